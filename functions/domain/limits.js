@@ -1,0 +1,29 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from './time.js';
+
+export const LIMITS = {
+  checkTimeoutMs: 10 * SECOND_MS,
+  maxAddressCount: 8,
+  maxRecentCheckCount: 30,
+  maxOnDemandCallsPerMinute: 60,
+
+  maxImportEntryCount: 5000,
+  maxImportByteCount: 2 * 1024 * 1024,
+  maxLabelLength: 80,
+
+  maxReminderDayCount: 10,
+  maxReminderDay: 365,
+  maxFailAlertAfter: 10,
+
+  maxEmailCount: 5,
+  maxWebhookCount: 10,
+
+  verificationCodeLength: 6,
+  verificationCodeLifetimeMs: 15 * MINUTE_MS,
+  verificationCodeIntervalMs: MINUTE_MS,
+  maxVerificationAttemptCount: 5,
+  maxVerificationCodesPerDay: 10,
+
+  deliveryRetentionMs: 90 * DAY_MS,
+  eventRetentionMs: 365 * DAY_MS,
+  jobRetentionMs: 7 * DAY_MS,
+};

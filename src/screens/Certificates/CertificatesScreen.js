@@ -1,0 +1,3 @@
+export function CertificatesScreen() {
+  return null;
+}

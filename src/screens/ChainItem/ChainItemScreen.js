@@ -1,0 +1,3 @@
+export function ChainItemScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RenewalScreen() {
+  return null;
+}
