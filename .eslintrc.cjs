@@ -44,6 +44,7 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   ignorePatterns: ['/android/', '/build/', '/ios/', '!.*.cjs'],
   env: { es2024: true },
+  parserOptions: { ecmaVersion: 'latest' },
   rules: {
     curly: 'error',
     'no-unused-vars': ['error', { ignoreRestSiblings: true }],
