@@ -1,1 +1,3 @@
-export {};
+export * from './entitlements.js';
+export * from './purchaseRecord.js';
+export * from './requests.js';

@@ -1,0 +1,49 @@
+import { v5 as createNameUuid } from 'uuid';
+import { DAY_MS } from '../time.js';
+import { getProduct } from './entitlements.js';
+
+export const MAX_INSTALLATIONS_PER_PURCHASE = 5;
+
+const PURCHASE_ID_NAMESPACE = '0b6f1f0e-6c1d-4d53-9a55-3f8f6f2f7c41';
+const REFUND_PERIOD_MS = 120 * DAY_MS;
+const SETTLED_RECHECK_INTERVAL_MS = 30 * DAY_MS;
+
+/** Returns the record of a verified transaction, held by no installation. */
+export function createPurchase(request, transaction, nowMs) {
+  const { platform, productId, transactionId } = request;
+
+  return {
+    // A restore can change transactionId but not originalTransactionId.
+    id: createNameUuid(
+      `${platform}:${transaction.originalTransactionId}`,
+      PURCHASE_ID_NAMESPACE,
+    ),
+    ...getProduct(productId),
+    platform,
+    transactionId,
+    environment: transaction.environment,
+    installationIds: [],
+    isRefunded: false,
+    createdAt: nowMs,
+    nextRecheckAt: nowMs,
+  };
+}
+
+/**
+ * Adds installationId to purchase.installationIds, which is ordered oldest
+ * first. Past MAX_INSTALLATIONS_PER_PURCHASE the oldest loses the purchase.
+ */
+export function grantPurchase(purchase, installationId) {
+  const installationIds = [
+    ...new Set([...purchase.installationIds, installationId]),
+  ].slice(-MAX_INSTALLATIONS_PER_PURCHASE);
+
+  return { ...purchase, installationIds, isRefunded: false };
+}
+
+/** A purchase is due on every run while refunds are common, then monthly. */
+export function getNextPurchaseRecheckAt(purchase, nowMs) {
+  const isSettled = nowMs - purchase.createdAt > REFUND_PERIOD_MS;
+
+  return isSettled ? nowMs + SETTLED_RECHECK_INTERVAL_MS : nowMs;
+}
