@@ -1,1 +1,3 @@
-export {};
+export { isIpAddress, isPublicAddress } from './addresses.js';
+export { DEFAULT_PORT, formatEndpoint, parseEndpoint } from './endpoint.js';
+export { getEndpointErrorMessage } from './errorMessages.js';
