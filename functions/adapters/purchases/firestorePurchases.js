@@ -28,6 +28,10 @@ export function createPurchaseFunctions(firestore) {
     return docs.map(document => document.data());
   }
 
+  async function setNextRecheckAt(purchaseId, nextRecheckAt) {
+    await collection.doc(purchaseId).update({ nextRecheckAt });
+  }
+
   /** Returns what installationId holds once changedPurchase is committed. */
   async function readEntitlements(
     transaction,
@@ -85,5 +89,5 @@ export function createPurchaseFunctions(firestore) {
     });
   }
 
-  return { listPurchases, listDuePurchases, savePurchase };
+  return { listPurchases, listDuePurchases, setNextRecheckAt, savePurchase };
 }
