@@ -1,0 +1,74 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, useTheme } from 'react-native-paper';
+import { AppText } from './AppText.js';
+import { Button } from './Button.js';
+import { Overlay } from './Overlay.js';
+
+/** Asks before a destructive action. */
+export function ConfirmDialog({
+  isVisible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isLoading = false,
+  onConfirm,
+  onDismiss,
+}) {
+  const { colors } = useTheme();
+  return (
+    <Overlay>
+      <Modal
+        visible={isVisible}
+        dismissable={!isLoading}
+        overlayAccessibilityLabel="Dismiss"
+        contentContainerStyle={[
+          styles.dialog,
+          { backgroundColor: colors.surface },
+        ]}
+        onDismiss={onDismiss}
+      >
+        <ScrollView>
+          <View role="alertdialog" aria-label={title} style={styles.content}>
+            <AppText variant="heading" accessibilityRole="header">
+              {title}
+            </AppText>
+            <AppText tone="muted">{message}</AppText>
+            <View style={styles.actions}>
+              <Button
+                label={cancelLabel}
+                variant="text"
+                disabled={isLoading}
+                onPress={onDismiss}
+              />
+              <Button
+                label={confirmLabel}
+                variant="danger"
+                isLoading={isLoading}
+                onPress={onConfirm}
+              />
+            </View>
+          </View>
+        </ScrollView>
+      </Modal>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '88%',
+    maxWidth: 400,
+    maxHeight: '88%',
+    borderRadius: 20,
+  },
+  content: { padding: 20, gap: 8 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: 8,
+    marginTop: 12,
+  },
+});

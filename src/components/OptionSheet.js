@@ -1,0 +1,44 @@
+import { BottomSheet } from './BottomSheet.js';
+import { Icon } from './Icon.js';
+import { ListRow } from './ListRow.js';
+
+/** A single choice among options: [{ value, label, description?, badge? }]. */
+export function OptionSheet({
+  options,
+  selectedValue,
+  onSelect,
+  onDismiss,
+  ...sheetProps
+}) {
+  return (
+    <BottomSheet onDismiss={onDismiss} {...sheetProps}>
+      {options.map(({ value, ...option }) => (
+        <OptionRow
+          key={String(value)}
+          {...option}
+          isSelected={value === selectedValue}
+          onPress={() => {
+            onSelect(value);
+            onDismiss();
+          }}
+        />
+      ))}
+    </BottomSheet>
+  );
+}
+
+export function OptionRow({ label, description, badge, isSelected, onPress }) {
+  return (
+    <ListRow
+      icon={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+      title={label}
+      titleTone={isSelected ? 'link' : 'text'}
+      subtitle={description}
+      trailing={badge}
+      accessibilityRole="radio"
+      accessibilityLabel={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+    />
+  );
+}

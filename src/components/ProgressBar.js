@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS } from '../theme.js';
+
+/** A bar filled by share (0 to 1); label is read by screen readers. */
+export function ProgressBar({ share, tone = 'link', label }) {
+  const { colors, tones } = useTheme();
+  const percent = Math.round(100 * Math.min(share, 1));
+  return (
+    <View
+      accessible
+      accessibilityRole="progressbar"
+      accessibilityLabel={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { backgroundColor: colors.outlineVariant }]}
+    >
+      <View
+        style={{ width: `${percent}%`, backgroundColor: tones[tone].color }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    height: 8,
+    borderRadius: RADIUS.pill,
+    overflow: 'hidden',
+  },
+});

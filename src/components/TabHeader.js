@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrow } from '../hooks/useIsNarrow.js';
+import { SPACING, TOUCH_TARGET_SIZE } from '../theme.js';
+import { AppText } from './AppText.js';
+
+/** The large title of a tab. Its children are the actions at its end. */
+export function TabHeader({ title, subtitle, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + 8 }]}>
+      <View style={styles.titleLine}>
+        <AppText
+          variant={useIsNarrow() ? 'heading' : 'title'}
+          accessibilityRole="header"
+          maxFontSizeMultiplier={1.5}
+        >
+          {title}
+        </AppText>
+        <View style={styles.actions}>{children}</View>
+      </View>
+      {subtitle ? (
+        <AppText variant="caption" tone="muted" style={styles.subtitle}>
+          {subtitle}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.screen, paddingBottom: 4 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  actions: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    minHeight: TOUCH_TARGET_SIZE,
+  },
+  subtitle: { marginTop: -4, marginBottom: 4 },
+});

@@ -1,0 +1,69 @@
+import { DAY_MS, formatCount, HOUR_MS, MINUTE_MS } from '@certleaf/domain';
+import moment from 'moment';
+
+/** Returns "Mar 11, 2027" in the device's time zone, like every date below. */
+export function formatDate(timeMs) {
+  return moment(timeMs).format('MMM D, YYYY');
+}
+
+/** Returns "Mar 11", with the year when it is not the year of nowMs. */
+export function formatShortDate(timeMs, nowMs) {
+  const time = moment(timeMs);
+  return time.isSame(nowMs, 'year') ? time.format('MMM D') : formatDate(timeMs);
+}
+
+export function formatTime(timeMs) {
+  return moment(timeMs).format('HH:mm');
+}
+
+/** Returns "yesterday", "today", "tomorrow" or a short date. */
+export function formatDay(timeMs, nowMs) {
+  const dayOffset = moment(timeMs)
+    .startOf('day')
+    .diff(moment(nowMs).startOf('day'), 'days');
+  return (
+    ['yesterday', 'today', 'tomorrow'][dayOffset + 1] ??
+    formatShortDate(timeMs, nowMs)
+  );
+}
+
+/** Returns "just now", "12 min ago", "2 hours ago" or "3 days ago". */
+export function formatTimeAgo(timeMs, nowMs) {
+  const elapsedMs = nowMs - timeMs;
+  if (elapsedMs < MINUTE_MS) {
+    return 'just now';
+  }
+  if (elapsedMs < HOUR_MS) {
+    return `${Math.floor(elapsedMs / MINUTE_MS)} min ago`;
+  }
+  if (elapsedMs < DAY_MS) {
+    return `${formatCount(Math.floor(elapsedMs / HOUR_MS), 'hour')} ago`;
+  }
+  return `${formatCount(Math.floor(elapsedMs / DAY_MS), 'day')} ago`;
+}
+
+/** Returns hex as OpenSSL prints a fingerprint: "05:C1:7A". */
+export function formatHexBytes(hex) {
+  return hex.toUpperCase().replace(/(\w\w)(?=\w)/g, '$1:');
+}
+
+/** Returns hex in groups of four for reading: "9F2C 41D8". */
+export function formatFingerprint(hex) {
+  return hex.toUpperCase().replace(/(.{4})(?=.)/g, '$1 ');
+}
+
+/** Returns "ECDSA P-256 · 256 bits". */
+export function formatPublicKey({ keyAlgorithm, keyCurve, keyBits }) {
+  const algorithm = keyCurve ? `${keyAlgorithm} ${keyCurve}` : keyAlgorithm;
+  return joinParts([algorithm, keyBits && `${keyBits} bits`]);
+}
+
+/** Turns Node's "TLSv1" and "TLSv1.3" into "TLS 1.0" and "TLS 1.3". */
+export function formatTlsVersion(tlsVersion) {
+  return tlsVersion === 'TLSv1' ? 'TLS 1.0' : tlsVersion.replace('v', ' ');
+}
+
+/** Joins the parts that are present with middle dots. */
+export function joinParts(parts) {
+  return parts.filter(Boolean).join(' · ');
+}
