@@ -1,1 +1,2 @@
-export {};
+export * from './callables.js';
+export * from './fields.js';

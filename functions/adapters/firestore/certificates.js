@@ -1,0 +1,139 @@
+import {
+  decodeCursor,
+  encodeCursor,
+  getChangedDocuments,
+  selectChanges,
+  toMicros,
+} from './cursors.js';
+import {
+  getExistingDocuments,
+  splitIntoChunks,
+  toRecord,
+} from './documents.js';
+import {
+  getCertificatesRef,
+  getEventsRef,
+  getSnapshotsRef,
+} from './references.js';
+import { addUpdatedAt, tryWrite, writeSnapshotAndEvents } from './writes.js';
+
+// A decoded response takes far more memory than the records in it.
+const READ_CHUNK_SIZE = 100;
+const DELETE_CHUNK_SIZE = 500;
+const MAX_IN_FILTER_SIZE = 30;
+
+export function selectEndpoint(certificatesRef, { host, port }) {
+  return certificatesRef.where('host', '==', host).where('port', '==', port);
+}
+
+/** version is the precondition that commitCheckResult takes. */
+function toVersionedCertificate(document) {
+  return {
+    path: document.ref.path,
+    installationId: document.ref.parent.parent.id,
+    certificate: toRecord(document),
+    version: document.updateTime,
+  };
+}
+
+export function createCertificateAdapter(firestore) {
+  async function deleteMatches(query) {
+    let page;
+    do {
+      page = await query.select().limit(DELETE_CHUNK_SIZE).get();
+      const batch = firestore.batch();
+      page.forEach(document => batch.delete(document.ref));
+      await batch.commit();
+    } while (page.size === DELETE_CHUNK_SIZE);
+  }
+
+  return {
+    async getVersionedCertificate(installationId, certificateId) {
+      const document = await getCertificatesRef(firestore, installationId)
+        .doc(certificateId)
+        .get();
+      return document.exists ? toVersionedCertificate(document) : null;
+    },
+
+    async getVersionedCertificates(certificatePaths) {
+      const versionedCertificates = [];
+      for (const paths of splitIntoChunks(certificatePaths, READ_CHUNK_SIZE)) {
+        const documents = await getExistingDocuments(
+          firestore,
+          paths.map(path => firestore.doc(path)),
+        );
+        versionedCertificates.push(...documents.map(toVersionedCertificate));
+      }
+      return versionedCertificates;
+    },
+
+    async findCertificates(installationId, endpoint) {
+      const certificatesRef = getCertificatesRef(firestore, installationId);
+      const { docs } = await selectEndpoint(certificatesRef, endpoint).get();
+      return docs.map(toRecord);
+    },
+
+    async listCertificates(installationId, syncCursor) {
+      const { changedSinceMicros } = decodeCursor(syncCursor);
+      const certificatesRef = getCertificatesRef(firestore, installationId);
+      const query = changedSinceMicros
+        ? selectChanges(certificatesRef, changedSinceMicros)
+        : certificatesRef;
+      const result = await query.get();
+      return {
+        certificates: getChangedDocuments(result, changedSinceMicros).map(
+          toRecord,
+        ),
+        syncCursor: encodeCursor({
+          changedSinceMicros: toMicros(result.readTime),
+        }),
+      };
+    },
+
+    /**
+     * Writes a certificate with its snapshot and events atomically. Returns
+     * false, and writes nothing, if it was changed or deleted after version.
+     */
+    commitCheckResult(installation, checkResult, version) {
+      const { certificate } = checkResult;
+      const batch = firestore.batch();
+      batch.update(
+        getCertificatesRef(firestore, installation.id).doc(certificate.id),
+        addUpdatedAt(certificate),
+        { lastUpdateTime: version },
+      );
+      writeSnapshotAndEvents(firestore, batch, installation, checkResult);
+      return tryWrite(batch.commit());
+    },
+
+    async getSnapshot(installationId, snapshotId) {
+      return toRecord(
+        await getSnapshotsRef(firestore, installationId).doc(snapshotId).get(),
+      );
+    },
+
+    async listSnapshots(installationId, certificateId) {
+      const { docs } = await getSnapshotsRef(firestore, installationId)
+        .where('certificateId', '==', certificateId)
+        .orderBy('firstSeenAt', 'desc')
+        .get();
+      return docs.map(toRecord);
+    },
+
+    async deleteSnapshotsAndEvents(installationId, certificateIds) {
+      const collections = [
+        getEventsRef(firestore, installationId),
+        getSnapshotsRef(firestore, installationId),
+      ];
+      const queries = splitIntoChunks(
+        certificateIds,
+        MAX_IN_FILTER_SIZE,
+      ).flatMap(ids =>
+        collections.map(collection =>
+          collection.where('certificateId', 'in', ids),
+        ),
+      );
+      await Promise.all(queries.map(deleteMatches));
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { RequestError, SECOND_MS, idSchema } from '@certleaf/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+const MAX_COMMIT_DELAY_MICROS = 10 * SECOND_MS * 1000;
+
+const timeSchema = z.int().nonnegative();
+
+const cursorSchema = z
+  .strictObject({
+    // List only the documents that were committed after this time.
+    changedSinceMicros: timeSchema,
+    // The read time of the first page, where the next sync starts.
+    firstReadMicros: timeSchema,
+    // The sort value and the id of the previous page's last document.
+    startAfter: z.tuple([timeSchema, idSchema]),
+  })
+  .partial();
+
+export function toMicros(timestamp) {
+  return timestamp.seconds * 1e6 + Math.floor(timestamp.nanoseconds / 1000);
+}
+
+export function toTimestamp(timeMicros) {
+  const seconds = Math.floor(timeMicros / 1e6);
+  return new Timestamp(seconds, (timeMicros - seconds * 1e6) * 1000);
+}
+
+export function encodeCursor(cursor) {
+  return Buffer.from(JSON.stringify(cursor)).toString('base64url');
+}
+
+export function decodeCursor(text) {
+  if (!text) {
+    return {};
+  }
+  try {
+    return cursorSchema.parse(JSON.parse(Buffer.from(text, 'base64url')));
+  } catch {
+    throw new RequestError(
+      'invalid-argument',
+      'invalidRequest',
+      `cursor "${text}" is malformed`,
+    );
+  }
+}
+
+/**
+ * serverTimestamp() is the time of the request, which precedes the commit. The
+ * query therefore starts early, and getChangedDocuments applies the exact
+ * commit time to its result.
+ */
+export function selectChanges(query, changedSinceMicros) {
+  return query
+    .where(
+      'updatedAt',
+      '>',
+      toTimestamp(changedSinceMicros - MAX_COMMIT_DELAY_MICROS),
+    )
+    .orderBy('updatedAt');
+}
+
+export function getChangedDocuments(querySnapshot, changedSinceMicros = 0) {
+  return querySnapshot.docs.filter(
+    document => toMicros(document.updateTime) > changedSinceMicros,
+  );
+}

@@ -1,0 +1,42 @@
+import { getExistingDocuments, toRecord } from './documents.js';
+import { getInstallationRef } from './references.js';
+import { createInstallationTransaction } from './transaction.js';
+import { tryWrite } from './writes.js';
+
+export function createInstallationAdapter(firestore) {
+  const getRef = installationId =>
+    getInstallationRef(firestore, installationId);
+
+  return {
+    async getInstallation(installationId) {
+      return toRecord(await getRef(installationId).get());
+    },
+
+    async getInstallations(installationIds) {
+      const documents = await getExistingDocuments(
+        firestore,
+        installationIds.map(getRef),
+      );
+      return documents.map(toRecord);
+    },
+
+    /** Returns false, and writes nothing, if the installation does not exist. */
+    updateInstallation(installationId, fields) {
+      return tryWrite(getRef(installationId).update(fields));
+    },
+
+    /** Deletes every subcollection, then the installation's own document. */
+    deleteInstallation(installationId) {
+      return firestore.recursiveDelete(getRef(installationId));
+    },
+
+    /** callback may run more than once, and must read before it writes. */
+    runTransaction(installationId, callback) {
+      return firestore.runTransaction(transaction =>
+        callback(
+          createInstallationTransaction(firestore, transaction, installationId),
+        ),
+      );
+    },
+  };
+}

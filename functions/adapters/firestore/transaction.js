@@ -1,0 +1,71 @@
+import { selectEndpoint } from './certificates.js';
+import { getExistingDocuments, toRecord } from './documents.js';
+import { getCertificatesRef, getInstallationRef } from './references.js';
+import {
+  addUpdatedAt,
+  writeCheckJob,
+  writeSnapshotAndEvents,
+} from './writes.js';
+
+/** Returns the operations of a transaction, confined to one installation. */
+export function createInstallationTransaction(
+  firestore,
+  transaction,
+  installationId,
+) {
+  const installationRef = getInstallationRef(firestore, installationId);
+  const certificatesRef = getCertificatesRef(firestore, installationId);
+
+  async function queryCertificates(query) {
+    const { docs } = await transaction.get(query);
+    return docs.map(toRecord);
+  }
+
+  return {
+    async getInstallation() {
+      return toRecord(await transaction.get(installationRef));
+    },
+
+    async getCertificates(certificateIds) {
+      const references = [...new Set(certificateIds)].map(id =>
+        certificatesRef.doc(id),
+      );
+      const documents = await getExistingDocuments(transaction, references);
+      return documents.map(toRecord);
+    },
+
+    listCertificates: () => queryCertificates(certificatesRef),
+
+    findCertificates: endpoint =>
+      queryCertificates(selectEndpoint(certificatesRef, endpoint)),
+
+    setInstallation(installation) {
+      transaction.set(installationRef, installation);
+    },
+
+    setCertificate(certificate) {
+      transaction.set(
+        certificatesRef.doc(certificate.id),
+        addUpdatedAt(certificate),
+      );
+    },
+
+    deleteCertificate(certificateId) {
+      transaction.delete(certificatesRef.doc(certificateId));
+    },
+
+    setSnapshotAndEvents(installation, checkResult) {
+      writeSnapshotAndEvents(firestore, transaction, installation, checkResult);
+    },
+
+    /** Queues a background check of those certificates that are not paused. */
+    queueChecks(certificates, nowMs) {
+      const certificatePaths = certificates
+        .filter(certificate => !certificate.paused)
+        .map(certificate => certificatesRef.doc(certificate.id).path);
+      if (certificatePaths.length > 0) {
+        writeCheckJob(firestore, transaction, certificatePaths, nowMs);
+      }
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits.js';
+import {
+  editableFieldsSchema,
+  idSchema,
+  newIdSchema,
+  settingsSchema,
+} from './fields.js';
+
+const cursorSchema = z.base64url().max(512).nullish();
+const idListSchema = z.array(idSchema).max(LIMITS.maxImportEntryCount);
+
+export const emptyRequestSchema = z.strictObject({});
+
+export const certificateRequestSchema = z.strictObject({
+  certificateId: idSchema,
+});
+
+/** parseEndpoint validates host and port, because its errors name the cause. */
+export const addCertificateRequestSchema = editableFieldsSchema.extend({
+  id: newIdSchema,
+  host: z.string().max(2048),
+  port: z.number().default(443),
+});
+
+export const importBatchRequestSchema = z.strictObject({
+  entries: z.array(addCertificateRequestSchema).max(LIMITS.maxImportEntryCount),
+});
+
+export const updateCertificateRequestSchema = editableFieldsSchema.extend({
+  certificateId: idSchema,
+});
+
+export const updateCertificatesRequestSchema = editableFieldsSchema.extend({
+  certificateIds: idListSchema,
+});
+
+export const deleteCertificatesRequestSchema = z.strictObject({
+  certificateIds: idListSchema,
+});
+
+export const listCertificatesRequestSchema = z.strictObject({
+  syncCursor: cursorSchema,
+});
+
+export const listEventsRequestSchema = z.strictObject({
+  certificateId: idSchema.nullish(),
+  syncCursor: cursorSchema,
+  pageCursor: cursorSchema,
+});
+
+export const markEventsReadRequestSchema = z.union([
+  z.strictObject({ eventIds: idListSchema }),
+  z.strictObject({
+    createdAtOrBefore: z.int(),
+    certificateId: idSchema.nullish(),
+  }),
+]);
+
+export const updateSettingsRequestSchema = settingsSchema.partial();
+
+export const registerPushTokenRequestSchema = z.strictObject({
+  pushToken: z.string().min(1).max(4096).nullable(),
+});

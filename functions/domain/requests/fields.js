@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits.js';
+
+/** The id of a stored record. It is one Firestore path segment, so no slash. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
+
+/** A client-generated id, which makes a repeated create request harmless. */
+export const newIdSchema = z.uuid().optional();
+
+export const labelSchema = z
+  .string()
+  .trim()
+  .max(
+    LIMITS.maxLabelLength,
+    `Use at most ${LIMITS.maxLabelLength} characters.`,
+  );
+
+const REMINDER_DAY_MESSAGE = `Enter a whole number from 1 to ${LIMITS.maxReminderDay}.`;
+
+export const reminderDaysSchema = z
+  .array(
+    z
+      .int(REMINDER_DAY_MESSAGE)
+      .min(1, REMINDER_DAY_MESSAGE)
+      .max(LIMITS.maxReminderDay, REMINDER_DAY_MESSAGE),
+  )
+  .max(
+    LIMITS.maxReminderDayCount,
+    `Choose at most ${LIMITS.maxReminderDayCount} reminder days.`,
+  );
+
+export const settingsSchema = z.strictObject({
+  reminderDays: reminderDaysSchema,
+  expiryDayAlert: z.boolean(),
+  failAlertAfter: z.int().min(1).max(LIMITS.maxFailAlertAfter),
+});
+
+/** null clears the label, or returns an override to the global setting. */
+export const editableFieldsSchema = z
+  .strictObject({
+    label: labelSchema.nullable(),
+    paused: z.boolean(),
+    reminderDays: reminderDaysSchema.nullable(),
+    expiryDayAlert: z.boolean().nullable(),
+    autoRenewEnabled: z.boolean(),
+  })
+  .partial();
