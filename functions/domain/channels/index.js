@@ -1,1 +1,5 @@
-export {};
+export * from './emailAddress.js';
+export * from './requests.js';
+export * from './rules.js';
+export * from './webhookFormats.js';
+export * from './webhookUrl.js';
