@@ -1,1 +1,6 @@
-export {};
+export * from './addresses.js';
+export * from './describeProblems.js';
+export * from './findings.js';
+export * from './ports.js';
+export * from './probeResult.js';
+export * from './sanMatch.js';

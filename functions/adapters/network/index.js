@@ -1,0 +1,2 @@
+export { createNetwork } from './createNetwork.js';
+export { resolvePublicAddresses } from './resolvePublicAddresses.js';

@@ -1,0 +1,57 @@
+import { formatEndpoint, isIpAddress } from '../input/index.js';
+import { getStartTlsProtocol } from './ports.js';
+
+const LINE_CONTINUATION = ' \\\n  ';
+
+function quoteArgument(value) {
+  return /^[\w.:-]+$/.test(value) ? value : `'${value.replace(/'/g, "'\\''")}'`;
+}
+
+function buildClientCommand({ host, port, affectedAddresses }, lastLines) {
+  const [target = host] = affectedAddresses;
+  const protocol = getStartTlsProtocol(port);
+  return [
+    'openssl s_client',
+    `-connect ${quoteArgument(formatEndpoint({ host: target, port }))}`,
+    !isIpAddress(host) && `-servername ${quoteArgument(host)}`,
+    protocol && `-starttls ${protocol}`,
+    ...lastLines,
+  ]
+    .filter(Boolean)
+    .join(LINE_CONTINUATION);
+}
+
+function buildLeafCommand(context, options) {
+  return buildClientCommand(context, [
+    '</dev/null | openssl x509',
+    `-noout ${options}`,
+  ]);
+}
+
+/** Read-only shell commands, each with the step that introduces it. */
+export const COMMANDS = {
+  dns: {
+    step: 'See what public DNS answers:',
+    build: ({ host }) => `dig @1.1.1.1 -q ${quoteArgument(host)}`,
+  },
+  handshake: {
+    step: 'Try it from outside your network:',
+    build: context => buildClientCommand(context, ['</dev/null']),
+  },
+  modernHandshake: {
+    step: 'See whether TLS 1.2 works:',
+    build: context => buildClientCommand(context, ['-tls1_2 </dev/null']),
+  },
+  chain: {
+    step: 'See the chain that the server sends:',
+    build: context => buildClientCommand(context, ['-showcerts </dev/null']),
+  },
+  dates: {
+    step: 'See the dates of what the server sends:',
+    build: context => buildLeafCommand(context, '-dates'),
+  },
+  leaf: {
+    step: 'See the certificate that the server sends:',
+    build: context => buildLeafCommand(context, '-text'),
+  },
+};

@@ -1,0 +1,87 @@
+import { getAffectedAddresses } from './addresses.js';
+import {
+  ADVICE_FINDINGS,
+  FAILURE_REASONS_BY_FINDING,
+  getInvalidReason,
+  sortFindings,
+} from './findings.js';
+import { BLOCKED_SMTP_PORT } from './ports.js';
+import { ADVICE_PROBLEMS, RENEWAL_GUIDES } from './problems/advice.js';
+import { CERTIFICATE_PROBLEMS } from './problems/certificates.js';
+import { BLOCKED_PORT_PROBLEM, FAILURE_PROBLEMS } from './problems/failures.js';
+
+const PROBLEMS = {
+  ...FAILURE_PROBLEMS,
+  ...CERTIFICATE_PROBLEMS,
+  ...ADVICE_PROBLEMS,
+  ...RENEWAL_GUIDES,
+};
+
+/**
+ * Returns {code, severity, shortTitle, title, hint} for each problem of a
+ * Certificate record, worst first. A finding that explains failureReason
+ * replaces it.
+ */
+export function describeProblems(certificate) {
+  return getProblemCodes(certificate).map(code => {
+    const problem = getProblem(code, certificate.port);
+    return {
+      code,
+      severity: ADVICE_FINDINGS.includes(code) ? 'warning' : 'danger',
+      shortTitle: problem.shortTitle,
+      title: problem.title,
+      hint: buildHint(problem, createContext(code, certificate)),
+    };
+  });
+}
+
+/**
+ * Returns {steps, command} for a failure reason, a finding, 'renewalDue' or
+ * 'renewalStalled'. The last step introduces the command.
+ */
+export function getTroubleshootingGuide(code, certificate) {
+  const { getSteps, command } = getProblem(code, certificate.port);
+  const context = createContext(code, certificate);
+  return {
+    steps: [...getSteps(context), command.step],
+    command: command.build(context),
+  };
+}
+
+function getProblemCodes({ failureReason, findings }) {
+  const isExplained =
+    failureReason === 'none' ||
+    failureReason === getInvalidReason(findings) ||
+    findings.some(code => FAILURE_REASONS_BY_FINDING[code] === failureReason);
+  const codes = sortFindings(findings);
+  return isExplained ? codes : [failureReason, ...codes];
+}
+
+function getProblem(code, port) {
+  const isBlocked =
+    port === BLOCKED_SMTP_PORT && ['timeout', 'connection'].includes(code);
+  return isBlocked ? BLOCKED_PORT_PROBLEM : PROBLEMS[code];
+}
+
+function createContext(code, certificate) {
+  const affectedAddresses = getAffectedAddresses(code, certificate);
+  return {
+    ...certificate,
+    affectedAddresses,
+    addressList: formatAddressList(affectedAddresses),
+  };
+}
+
+function formatAddressList(addresses) {
+  if (addresses.length <= 1) {
+    return addresses[0] ?? null;
+  }
+  return `${addresses.slice(0, -1).join(', ')} and ${addresses.at(-1)}`;
+}
+
+function buildHint(problem, context) {
+  const hint = problem.getHint(context);
+  return context.addressList && !problem.hintNamesAddresses
+    ? `${hint} This affects only ${context.addressList}.`
+    : hint;
+}
