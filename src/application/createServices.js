@@ -1,0 +1,32 @@
+import { ApiError } from '../domain/ApiError.js';
+import { createTaskQueue } from './createTaskQueue.js';
+import { createLocalStore } from './localStore/createLocalStore.js';
+
+/** Wraps api so that no response from before Delete cloud data is delivered. */
+function rejectResponsesAfterDeletion(api, localStore) {
+  async function callFunction(functionName, request = {}) {
+    const { cloudDeletionCount } = localStore.getData();
+    const response = await api.callFunction(functionName, request);
+    if (localStore.getData().cloudDeletionCount !== cloudDeletionCount) {
+      throw new ApiError(
+        'dataDeleted',
+        `Cloud data was deleted while ${functionName} was in flight`,
+      );
+    }
+    return response;
+  }
+
+  return { callFunction };
+}
+
+/** Call once per JavaScript runtime; screens and headless tasks share it. */
+export function createServices(adapters) {
+  const localStore = createLocalStore(adapters);
+  return {
+    ...adapters,
+    api: rejectResponsesAfterDeletion(adapters.api, localStore),
+    localStore,
+    syncQueue: createTaskQueue(),
+    publishQueue: createTaskQueue(),
+  };
+}

@@ -1,0 +1,101 @@
+import { MAX_QUERY_CACHE_LENGTH } from '../../domain/queryResults.js';
+import { mergeCertificates, mergeEvents } from '../../domain/records.js';
+
+export const CACHE_FORMAT_VERSION = 1;
+export const MAX_CACHED_EVENT_COUNT = 500;
+
+export const SYNC_KEY = 'certleaf/sync';
+export const EDITS_KEY = 'certleaf/edits';
+export const VALUES_KEY = 'certleaf/values';
+
+// Android cannot read a storage entry of more than about 2 MB, and a small
+// chunk keeps the write for one changed record small.
+const CHUNK_COUNT = 32;
+
+function getChunkKeys(collectionName) {
+  return Array.from(
+    { length: CHUNK_COUNT },
+    (_, index) => `certleaf/${collectionName}/${index}`,
+  );
+}
+
+const CERTIFICATE_KEYS = getChunkKeys('certificates');
+const EVENT_KEYS = getChunkKeys('events');
+const QUERY_KEYS = getChunkKeys('queries');
+
+export const CHUNK_KEYS = [...CERTIFICATE_KEYS, ...EVENT_KEYS, ...QUERY_KEYS];
+
+function getChunkIndex(id) {
+  let characterCodeSum = 0;
+  for (let index = 0; index < id.length; index += 1) {
+    characterCodeSum += id.charCodeAt(index);
+  }
+  return characterCodeSum % CHUNK_COUNT;
+}
+
+function splitIntoChunks(keys, records) {
+  const chunks = Object.fromEntries(keys.map(key => [key, []]));
+  for (const record of records) {
+    chunks[keys[getChunkIndex(record.id)]].push(record);
+  }
+  return chunks;
+}
+
+/** Returns the value of every storage key for the local data. */
+export function toCacheEntries(data) {
+  return {
+    ...splitIntoChunks(CERTIFICATE_KEYS, data.certificates),
+    ...splitIntoChunks(
+      EVENT_KEYS,
+      data.events.slice(0, MAX_CACHED_EVENT_COUNT),
+    ),
+    ...splitIntoChunks(
+      QUERY_KEYS,
+      data.queryResults.filter(
+        result => result.jsonLength <= MAX_QUERY_CACHE_LENGTH,
+      ),
+    ),
+    [VALUES_KEY]: data.cachedValues,
+    [EDITS_KEY]: {
+      queuedEdits: data.queuedEdits,
+      refusedEdits: data.refusedEdits,
+    },
+    [SYNC_KEY]: {
+      installation: data.installation,
+      settings: data.settings,
+      certificateCursor: data.certificateCursor,
+      eventCursor: data.eventCursor,
+      hasOlderEvents:
+        data.hasOlderEvents || data.events.length > MAX_CACHED_EVENT_COUNT,
+      lastSyncedAt: data.lastSyncedAt,
+    },
+  };
+}
+
+/** The inverse of toCacheEntries. */
+export function fromCacheEntries(entries) {
+  const joinChunks = keys => keys.flatMap(key => entries[key]);
+  return {
+    ...entries[SYNC_KEY],
+    ...entries[EDITS_KEY],
+    cachedValues: entries[VALUES_KEY],
+    certificates: mergeCertificates([], joinChunks(CERTIFICATE_KEYS)),
+    events: mergeEvents([], joinChunks(EVENT_KEYS)),
+    queryResults: joinChunks(QUERY_KEYS),
+  };
+}
+
+export function serializeEntry(value) {
+  return JSON.stringify({ formatVersion: CACHE_FORMAT_VERSION, value });
+}
+
+/** Throws when text is corrupt or has another format version. */
+export function parseEntry(text) {
+  const { formatVersion, value } = JSON.parse(text);
+  if (formatVersion !== CACHE_FORMAT_VERSION) {
+    throw new Error(
+      `Cache formatVersion is ${formatVersion}; expected ${CACHE_FORMAT_VERSION}`,
+    );
+  }
+  return value;
+}

@@ -1,0 +1,82 @@
+import { EMPTY_LOCAL_DATA } from '../../domain/localData.js';
+import { hasSameItems } from '../../domain/records.js';
+import {
+  CHUNK_KEYS,
+  EDITS_KEY,
+  fromCacheEntries,
+  parseEntry,
+  serializeEntry,
+  SYNC_KEY,
+  toCacheEntries,
+  VALUES_KEY,
+} from './cacheFormat.js';
+
+// multiSet is not atomic on iOS. Records are written before the cursors and
+// the queue, so a crash in between repeats work and loses none.
+const WRITE_STAGES = [CHUNK_KEYS, [VALUES_KEY, EDITS_KEY, SYNC_KEY]];
+
+function isShallowEqual(left, right) {
+  return (
+    hasSameItems(Object.keys(left), Object.keys(right)) &&
+    hasSameItems(Object.values(left), Object.values(right))
+  );
+}
+
+/** Persists the local data in storage. Calls must not overlap. */
+export function createCache({ storage, crashReporter }) {
+  // What storage holds. A key that is absent here is written by the next save.
+  const savedEntries = {};
+
+  async function readData() {
+    const entries = toCacheEntries(EMPTY_LOCAL_DATA);
+    const unreadableKeys = [];
+    for (const [key, text] of await storage.multiGet(Object.keys(entries))) {
+      try {
+        entries[key] = text === null ? entries[key] : parseEntry(text);
+      } catch {
+        // The parser's message is not reported: it quotes the user's data.
+        unreadableKeys.push(key);
+      }
+    }
+    if (unreadableKeys.length > 0) {
+      await discardEntries(entries, unreadableKeys);
+    }
+    Object.assign(savedEntries, entries);
+    return fromCacheEntries(entries);
+  }
+
+  /** Resets the cursors first, so that the next sync lists everything. */
+  async function discardEntries(entries, keys) {
+    crashReporter.reportError(
+      new Error(`Discarded ${keys.length} unreadable cache entries`),
+    );
+    entries[SYNC_KEY] = {
+      ...entries[SYNC_KEY],
+      certificateCursor: null,
+      eventCursor: null,
+    };
+    await storage.multiSet([[SYNC_KEY, serializeEntry(entries[SYNC_KEY])]]);
+    await storage.multiRemove(keys);
+  }
+
+  async function writeData(data) {
+    const entries = toCacheEntries(data);
+    const isChanged = key =>
+      !(key in savedEntries && isShallowEqual(savedEntries[key], entries[key]));
+    for (const keys of WRITE_STAGES) {
+      const changedKeys = keys.filter(isChanged);
+      if (changedKeys.length === 0) {
+        continue;
+      }
+      changedKeys.forEach(key => delete savedEntries[key]);
+      await storage.multiSet(
+        changedKeys.map(key => [key, serializeEntry(entries[key])]),
+      );
+      for (const key of changedKeys) {
+        savedEntries[key] = entries[key];
+      }
+    }
+  }
+
+  return { readData, writeData };
+}

@@ -1,0 +1,97 @@
+import { removeCertificates, removeCloudData } from '../domain/localData.js';
+import { mergeCertificates, mergeEvents } from '../domain/records.js';
+
+function toListRequest(syncCursor) {
+  return syncCursor === null ? {} : { syncCursor };
+}
+
+/** Returns {installation, settings}, or null when the backend has none. */
+async function fetchInstallation(api) {
+  try {
+    return await api.callFunction('getInstallation');
+  } catch (error) {
+    if (error.reason === 'notFound') {
+      return null;
+    }
+    throw error;
+  }
+}
+
+async function fetchCertificateChanges(api, data, expectedCount) {
+  if (data.certificateCursor !== null) {
+    const changes = await api.callFunction(
+      'listCertificates',
+      toListRequest(data.certificateCursor),
+    );
+    const merged = mergeCertificates(data.certificates, changes.certificates);
+    // The backend keeps no tombstones: only the count reveals a deletion.
+    if (merged.length === expectedCount) {
+      return { ...changes, deletedIds: [] };
+    }
+  }
+  const listing = await api.callFunction('listCertificates');
+  const listedIds = new Set(listing.certificates.map(({ id }) => id));
+  const knownIds = data.certificates.map(({ id }) => id);
+  return { ...listing, deletedIds: knownIds.filter(id => !listedIds.has(id)) };
+}
+
+function fetchEventChanges(api, { eventCursor }) {
+  return api.callFunction('listEvents', toListRequest(eventCursor));
+}
+
+/** Drops the cache of an installation that was deleted and created again. */
+function removeReplacedData(data, installation) {
+  const isReplaced =
+    data.installation !== null &&
+    data.installation.createdAt !== installation.createdAt;
+  return isReplaced ? removeCloudData(data) : data;
+}
+
+/** Returns what changed since the cursors, or null without an installation. */
+async function fetchChanges(api, cachedData) {
+  const response = await fetchInstallation(api);
+  if (response === null) {
+    return null;
+  }
+  const { installation, settings } = response;
+  const data = removeReplacedData(cachedData, installation);
+  const [certificateChanges, eventChanges] = await Promise.all([
+    fetchCertificateChanges(api, data, installation.certificateCount),
+    fetchEventChanges(api, data),
+  ]);
+  return { installation, settings, certificateChanges, eventChanges };
+}
+
+function applyChanges(cachedData, changes) {
+  if (changes === null) {
+    return removeCloudData(cachedData);
+  }
+  const { installation, settings, certificateChanges, eventChanges } = changes;
+  const data = removeReplacedData(cachedData, installation);
+  const mergedData = {
+    ...data,
+    installation,
+    settings,
+    certificates: mergeCertificates(
+      data.certificates,
+      certificateChanges.certificates,
+    ),
+    certificateCursor: certificateChanges.syncCursor,
+    events: mergeEvents(data.events, eventChanges.events),
+    eventCursor: eventChanges.syncCursor,
+    hasOlderEvents: data.hasOlderEvents || Boolean(eventChanges.pageCursor),
+  };
+  return removeCertificates(mergedData, certificateChanges.deletedIds);
+}
+
+/** Stores what changed in the backend, together with the new cursors. */
+export async function pullChanges(services) {
+  const { api, localStore } = services;
+  const data = localStore.getData();
+  const changes = await fetchChanges(api, data);
+  if (localStore.getData().storedResultCount !== data.storedResultCount) {
+    // An add, check or purchase finished meanwhile; changes may predate it.
+    return pullChanges(services);
+  }
+  return localStore.updateData(current => applyChanges(current, changes));
+}

@@ -1,0 +1,48 @@
+import { getEndpointErrorMessage, LIMITS } from '@certleaf/domain';
+
+const ENDPOINT_REASONS = [
+  'empty',
+  'invalidHost',
+  'invalidPort',
+  'wildcard',
+  'notPublic',
+];
+
+const MESSAGES_BY_REASON = {
+  offline: 'Can’t reach Certleaf. Check your connection and try again.',
+  serverError: 'Certleaf’s cloud had a problem. Try again in a moment.',
+  unauthenticated: 'Certleaf couldn’t identify this phone. Try again later.',
+  invalidRequest: 'Certleaf couldn’t accept that. Check it and try again.',
+  notFound: 'That no longer exists.',
+  dataDeleted: 'Your cloud data was deleted.',
+  slotLimit: 'All your slots are in use.',
+  duplicate: 'You’re already watching this domain and port.',
+  proRequired: 'This needs Certleaf PRO.',
+  rateLimited: `That’s more than ${LIMITS.maxOnDemandCallsPerMinute} checks or tests in a minute. Wait a moment and try again.`,
+  limitExceeded: 'That’s over the limit. Remove something and try again.',
+};
+
+const REFUSED_EDIT_TITLES = {
+  updateCertificates: 'Your change was undone.',
+  deleteCertificates: 'Couldn’t delete that.',
+  updateSettings: 'Your change to Settings was undone.',
+  markEventsRead: 'Couldn’t mark the alerts as read.',
+};
+
+/** Returns the text that the user sees for any error. */
+export function getErrorMessage({ reason }) {
+  if (ENDPOINT_REASONS.includes(reason)) {
+    return getEndpointErrorMessage(reason);
+  }
+  return MESSAGES_BY_REASON[reason] ?? 'Something went wrong. Try again.';
+}
+
+/** Returns one message for one or more edits that were rolled back. */
+export function getRefusedEditsMessage(refusedEdits) {
+  const [firstEdit] = refusedEdits;
+  const title =
+    refusedEdits.length === 1
+      ? REFUSED_EDIT_TITLES[firstEdit.functionName]
+      : `${refusedEdits.length} changes were undone.`;
+  return `${title} ${getErrorMessage(firstEdit)}`;
+}

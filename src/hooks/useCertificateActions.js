@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+
+import { queueEdit } from '../application/queueEdit.js';
+import { storeCheckResult } from '../application/storeResults.js';
+import { flushEdits } from '../application/syncData.js';
+import { useServices } from './useServices.js';
+
+export function useCertificateActions() {
+  const services = useServices();
+  return useMemo(() => {
+    async function runCheck(functionName, request) {
+      await flushEdits(services);
+      const result = await services.api.callFunction(functionName, request);
+      await storeCheckResult(services, result);
+      return result;
+    }
+
+    return {
+      addCertificate: request => runCheck('addCertificate', request),
+      checkNow: certificateId => runCheck('checkNow', { certificateId }),
+      updateCertificates: (certificateIds, changes) =>
+        queueEdit(services, 'updateCertificates', {
+          certificateIds,
+          ...changes,
+        }),
+      deleteCertificates: certificateIds =>
+        queueEdit(services, 'deleteCertificates', { certificateIds }),
+    };
+  }, [services]);
+}

@@ -1,0 +1,32 @@
+import { atom } from 'recoil';
+
+import { EMPTY_LOCAL_DATA } from '../domain/localData.js';
+
+/** Atoms that mirror the local store's field of the same name as their key. */
+export const MIRRORED_ATOMS = [];
+
+function createMirroredAtom(fieldName) {
+  const fieldAtom = atom({
+    key: fieldName,
+    default: EMPTY_LOCAL_DATA[fieldName],
+  });
+  MIRRORED_ATOMS.push(fieldAtom);
+  return fieldAtom;
+}
+
+export const installationAtom = createMirroredAtom('installation');
+export const settingsAtom = createMirroredAtom('settings');
+export const certificatesAtom = createMirroredAtom('certificates');
+export const eventsAtom = createMirroredAtom('events');
+export const hasOlderEventsAtom = createMirroredAtom('hasOlderEvents');
+export const queryResultsAtom = createMirroredAtom('queryResults');
+export const cachedValuesAtom = createMirroredAtom('cachedValues');
+export const queuedEditsAtom = createMirroredAtom('queuedEdits');
+export const refusedEditsAtom = createMirroredAtom('refusedEdits');
+export const isLoadedAtom = createMirroredAtom('isLoaded');
+export const isOnlineAtom = createMirroredAtom('isOnline');
+export const isSyncingAtom = createMirroredAtom('isSyncing');
+export const lastSyncedAtAtom = createMirroredAtom('lastSyncedAt');
+export const syncErrorAtom = createMirroredAtom('syncError');
+
+export const nowMsAtom = atom({ key: 'nowMs', default: 0 });
