@@ -1,1 +1,17 @@
-export {};
+export { buildEventFields } from './alertEvents.js';
+export { applyCertificateEdit, createCertificate } from './certificate.js';
+export { getCertificateState, hasCheckFailed } from './certificateState.js';
+export { evaluateCheck } from './evaluateCheck.js';
+export { RENEWAL_WATCH_TIMEOUT_MS, startRenewalWatch } from './renewalWatch.js';
+export {
+  isCheckOverdue,
+  RUN_GRACE_PERIOD_MS,
+  RUN_INTERVAL_MS,
+} from './schedule.js';
+export {
+  DEFAULT_SETTINGS,
+  getDaysLeft,
+  getOverdueThreshold,
+  getReminderDays,
+  shouldSuggestAutoRenew,
+} from './thresholds.js';

@@ -1,0 +1,42 @@
+import { describeAlert } from './alertText.js';
+import { deriveUuid, updateCheckState } from './checkState.js';
+import { getDaysLeft } from './thresholds.js';
+
+/** Returns the AlertEvent of alert, without an id. */
+export function buildEventFields(alert, certificate, nowMs) {
+  const { host, port, label, failureReason, sha256, expiresAt } = certificate;
+  const daysLeft = getDaysLeft(expiresAt, nowMs);
+  return {
+    certificateId: certificate.id,
+    type: alert.type,
+    ...describeAlert(alert, certificate, daysLeft),
+    host,
+    port,
+    label,
+    failureReason,
+    sha256,
+    expiresAt,
+    threshold: alert.threshold ?? null,
+    daysLeft,
+    createdAt: nowMs,
+    read: false,
+  };
+}
+
+/**
+ * Turns alerts into AlertEvents. Ids follow a per-certificate sequence number,
+ * so two evaluations of the same record write the same documents.
+ */
+export function createEvents(certificate, alerts, nowMs) {
+  const { id, createdAt } = certificate;
+  const { eventCount } = certificate.checkState;
+  return {
+    certificate: updateCheckState(certificate, {
+      eventCount: eventCount + alerts.length,
+    }),
+    events: alerts.map((alert, index) => ({
+      id: deriveUuid('event', id, createdAt, eventCount + index),
+      ...buildEventFields(alert, certificate, nowMs),
+    })),
+  };
+}

@@ -1,0 +1,144 @@
+import { describeProblems, getOutdatedAddresses } from '../diagnosis/index.js';
+import { formatEndpoint } from '../input/index.js';
+import { formatCount, formatUtcDate, formatUtcDateTime } from '../text.js';
+
+function getRenewalHint({ expiringIntermediate, autoRenewEnabled }) {
+  if (expiringIntermediate !== null) {
+    return 'Install your certificate authority’s current chain file and reload the server.';
+  }
+  return autoRenewEnabled
+    ? 'Check that automatic renewal is running, and that the server reloads after it.'
+    : 'Renew the certificate, install it and reload the server.';
+}
+
+/** Names the servers to update when the others have a newer certificate. */
+function getOutdatedAddressHint(certificate) {
+  const addresses = getOutdatedAddresses(certificate).map(
+    ({ address }) => address,
+  );
+  return addresses.length === 0
+    ? null
+    : `Install the new certificate on ${addresses.join(', ')} too, and reload the server.`;
+}
+
+function describeExpiry(certificate, endpoint, shortTime, fullTime) {
+  const { expiringIntermediate } = certificate;
+  const hint =
+    getOutdatedAddressHint(certificate) ?? getRenewalHint(certificate);
+  if (expiringIntermediate === null) {
+    return {
+      summary: `Expires ${shortTime}`,
+      message: `The certificate for ${endpoint} expires ${fullTime}.`,
+      hint,
+    };
+  }
+  return {
+    summary: `Intermediate “${expiringIntermediate}” expires ${shortTime}`,
+    message: `The intermediate certificate “${expiringIntermediate}” for ${endpoint} expires ${fullTime}.`,
+    hint,
+  };
+}
+
+function describeExpiryDay({ certificate, endpoint }) {
+  const time = `within 24 hours, on ${formatUtcDateTime(certificate.expiresAt)}`;
+  return describeExpiry(certificate, endpoint, time, time);
+}
+
+function describeExpiryReminder({ certificate, endpoint, daysLeft }) {
+  if (daysLeft === 0) {
+    return describeExpiryDay({ certificate, endpoint });
+  }
+  const time = `in ${formatCount(daysLeft, 'day')}`;
+  const date = formatUtcDate(certificate.expiresAt);
+  return describeExpiry(certificate, endpoint, time, `${time}, on ${date}`);
+}
+
+function describeExpired({ certificate, endpoint }) {
+  const subject =
+    certificate.status === 'error' ? 'last known certificate' : 'certificate';
+  const [problem] = describeProblems({
+    ...certificate,
+    failureReason: 'none',
+    findings: ['expired'],
+  });
+  return {
+    summary: `Expired on ${formatUtcDate(certificate.notAfter)}`,
+    message: `The ${subject} for ${endpoint} expired on ${formatUtcDateTime(certificate.notAfter)}.`,
+    hint: getOutdatedAddressHint(certificate) ?? problem.hint,
+  };
+}
+
+function describeInvalid({ certificate, endpoint }) {
+  const [problem] = describeProblems(certificate);
+  return {
+    summary: problem.title,
+    message: `The certificate for ${endpoint} isn’t valid. ${problem.title}.`,
+    hint: problem.hint,
+  };
+}
+
+function describeCheckFailing({ certificate, endpoint }) {
+  const [problem] = describeProblems(certificate);
+  const failureCount = certificate.consecutiveFailureCount;
+  const repetition = failureCount > 1 ? ` ${failureCount} times in a row` : '';
+  return {
+    summary: `${problem.shortTitle}${repetition}`,
+    message: `The check of ${endpoint} failed${repetition}. ${problem.title}.`,
+    hint: problem.hint,
+  };
+}
+
+function describeRecovered({ alert, endpoint }) {
+  return alert.isValidAgain
+    ? {
+        summary: 'Valid again',
+        message: `${endpoint} serves a valid certificate again.`,
+        hint: null,
+      }
+    : {
+        summary: 'Reachable again',
+        message: `${endpoint} is reachable again.`,
+        hint: null,
+      };
+}
+
+function describeRenewed({ certificate, endpoint }) {
+  const date = formatUtcDate(certificate.notAfter);
+  return {
+    summary: `Renewed until ${date}`,
+    message: `The certificate for ${endpoint} was renewed until ${date}.`,
+    hint: null,
+  };
+}
+
+function describeRenewalStalled({ certificate, endpoint }) {
+  const hasProblem = ['error', 'invalid'].includes(certificate.status);
+  const hint = hasProblem
+    ? describeProblems(certificate)[0].hint
+    : getOutdatedAddressHint(certificate);
+  return {
+    summary: 'Renewal still not confirmed',
+    message: `You marked ${endpoint} as renewed on ${formatUtcDate(certificate.renewalWatch.startedAt)}, but the renewal still isn’t confirmed.`,
+    hint:
+      hint ??
+      'Check that the server points at the renewed file, and reload it.',
+  };
+}
+
+const DESCRIBERS_BY_TYPE = {
+  expiryReminder: describeExpiryReminder,
+  expiryDay: describeExpiryDay,
+  expired: describeExpired,
+  invalid: describeInvalid,
+  checkFailing: describeCheckFailing,
+  recovered: describeRecovered,
+  renewed: describeRenewed,
+  renewalStalled: describeRenewalStalled,
+};
+
+/** Returns the {message, summary, hint} that the user reads for alert. */
+export function describeAlert(alert, certificate, daysLeft) {
+  const endpoint = formatEndpoint(certificate);
+  const describe = DESCRIBERS_BY_TYPE[alert.type];
+  return describe({ alert, certificate, endpoint, daysLeft });
+}

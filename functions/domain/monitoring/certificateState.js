@@ -1,0 +1,94 @@
+import {
+  capThreshold,
+  getDaysLeft,
+  getExpiringThreshold,
+} from './thresholds.js';
+
+const HIGH_RISK_DAYS = 7;
+const MEDIUM_RISK_DAYS = 30;
+const CHECK_FAILURE_REASONS = ['dns', 'timeout', 'connection', 'handshake'];
+
+/** Returns whether the last check of certificate obtained no certificate. */
+export function hasCheckFailed(certificate) {
+  return CHECK_FAILURE_REASONS.includes(certificate.failureReason);
+}
+
+export function isLeafExpired(certificate, nowMs) {
+  return certificate.notAfter !== null && certificate.notAfter < nowMs;
+}
+
+function isIntermediateExpired(certificate, nowMs) {
+  return (
+    certificate.expiringIntermediate !== null && certificate.expiresAt < nowMs
+  );
+}
+
+function getStatus(certificate, settings, nowMs) {
+  if (certificate.lastCheckedAt === null) {
+    return 'pending';
+  }
+  if (hasCheckFailed(certificate)) {
+    return 'error';
+  }
+  if (isLeafExpired(certificate, nowMs)) {
+    return 'expired';
+  }
+  if (
+    certificate.failureReason !== 'none' ||
+    isIntermediateExpired(certificate, nowMs)
+  ) {
+    return 'invalid';
+  }
+  return isRenewalDue(certificate, settings, nowMs) ? 'expiring' : 'ok';
+}
+
+/** Returns whether certificate has reached its largest reminder threshold. */
+export function isRenewalDue(certificate, settings, nowMs) {
+  const daysLeft = getDaysLeft(certificate.expiresAt, nowMs);
+  return (
+    daysLeft !== null && daysLeft <= getExpiringThreshold(certificate, settings)
+  );
+}
+
+function getRisk(certificate, status, daysLeft) {
+  const isWithinDays = limit =>
+    daysLeft !== null && daysLeft <= capThreshold(limit, certificate);
+
+  if (status === 'invalid' || isWithinDays(HIGH_RISK_DAYS)) {
+    return 'high';
+  }
+  if (status === 'error' || isWithinDays(MEDIUM_RISK_DAYS)) {
+    return 'medium';
+  }
+  return 'low';
+}
+
+/** Adds the findings of dates that have passed since the last check. */
+function getFindings(certificate, nowMs) {
+  let { findings } = certificate;
+  if (
+    isIntermediateExpired(certificate, nowMs) &&
+    !findings.includes('intermediateExpired')
+  ) {
+    findings = [
+      'intermediateExpired',
+      ...findings.filter(code => code !== 'intermediateExpiresBeforeLeaf'),
+    ];
+  }
+  if (isLeafExpired(certificate, nowMs) && !findings.includes('expired')) {
+    findings = ['expired', ...findings];
+  }
+  return findings;
+}
+
+/** Returns the fields of certificate that depend on the current time. */
+export function getCertificateState(certificate, settings, nowMs) {
+  const daysLeft = getDaysLeft(certificate.expiresAt, nowMs);
+  const status = getStatus(certificate, settings, nowMs);
+  return {
+    daysLeft,
+    status,
+    risk: getRisk(certificate, status, daysLeft),
+    findings: getFindings(certificate, nowMs),
+  };
+}

@@ -1,0 +1,36 @@
+import { DAY_MS, HOUR_MS } from '../time.js';
+import { hasCheckFailed } from './certificateState.js';
+import { getDaysLeft } from './thresholds.js';
+
+/** runChecks starts at 00, 06, 12 and 18 UTC: the multiples of this interval. */
+export const RUN_INTERVAL_MS = 6 * HOUR_MS;
+
+/** The time within which a run has finished its checks, retries included. */
+export const RUN_GRACE_PERIOD_MS = HOUR_MS;
+
+const FREQUENT_CHECK_DAYS = 14;
+
+/**
+ * Returns the time of the run that follows a check at checkedAt. It is rounded
+ * down: a check ends seconds after its run starts, and would otherwise miss the
+ * intended run by those seconds.
+ */
+export function getNextCheckAt(certificate, checkedAt) {
+  if (certificate.paused) {
+    return null;
+  }
+  const isFrequent =
+    hasCheckFailed(certificate) ||
+    getDaysLeft(certificate.expiresAt, checkedAt) <= FREQUENT_CHECK_DAYS;
+  const dueAt = checkedAt + (isFrequent ? RUN_INTERVAL_MS : DAY_MS);
+  return Math.floor(dueAt / RUN_INTERVAL_MS) * RUN_INTERVAL_MS;
+}
+
+/** Returns whether the run that should have checked certificate has passed. */
+export function isCheckOverdue({ nextCheckAt }, nowMs) {
+  if (nextCheckAt === null) {
+    return false;
+  }
+  const runAt = Math.ceil(nextCheckAt / RUN_INTERVAL_MS) * RUN_INTERVAL_MS;
+  return nowMs > runAt + RUN_GRACE_PERIOD_MS;
+}

@@ -1,0 +1,63 @@
+import { DAY_MS } from '../time.js';
+
+export const DEFAULT_SETTINGS = {
+  reminderDays: [30, 14, 7, 3, 1],
+  expiryDayAlert: true,
+  failAlertAfter: 3,
+};
+
+const OVERDUE_LIFETIME_FRACTION = 1 / 4;
+const MAX_AUTO_RENEW_SUGGESTION_DAYS = 100;
+
+/** Returns the whole days from nowMs to expiresAt; negative after expiry. */
+export function getDaysLeft(expiresAt, nowMs) {
+  return expiresAt === null ? null : Math.floor((expiresAt - nowMs) / DAY_MS);
+}
+
+/**
+ * notAfter is inclusive, so a 64-day certificate ends one second short of 64
+ * days. Rounding keeps that second from costing a whole day.
+ */
+function getLifetimeDays({ notBefore, notAfter }) {
+  return Math.round((notAfter - notBefore) / DAY_MS);
+}
+
+/**
+ * Returns the days left at which an automatic renewal counts as overdue, or
+ * null while no leaf is known.
+ */
+export function getOverdueThreshold(certificate) {
+  if (certificate.notAfter === null) {
+    return null;
+  }
+  return Math.floor(getLifetimeDays(certificate) * OVERDUE_LIFETIME_FRACTION);
+}
+
+/** Caps threshold at the overdue threshold when autoRenewEnabled is set. */
+export function capThreshold(threshold, certificate) {
+  if (!certificate.autoRenewEnabled) {
+    return threshold;
+  }
+  return Math.min(threshold, getOverdueThreshold(certificate) ?? threshold);
+}
+
+/** Returns the reminder thresholds that apply to certificate, largest first. */
+export function getReminderDays(certificate, settings) {
+  const reminderDays =
+    certificate.reminderDays ??
+    settings.reminderDays.map(day => capThreshold(day, certificate));
+  return [...new Set(reminderDays)].sort((first, second) => second - first);
+}
+
+/** Returns the largest reminder threshold, or 0 when reminders are off. */
+export function getExpiringThreshold(certificate, settings) {
+  return getReminderDays(certificate, settings)[0] ?? 0;
+}
+
+export function shouldSuggestAutoRenew(certificate) {
+  return (
+    !certificate.autoRenewEnabled &&
+    certificate.notAfter !== null &&
+    getLifetimeDays(certificate) <= MAX_AUTO_RENEW_SUGGESTION_DAYS
+  );
+}
