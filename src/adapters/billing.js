@@ -1,0 +1,57 @@
+import { PRODUCTS } from '@certleaf/domain';
+import { requireNativeModule } from 'expo';
+import { BillingError } from '../application/purchases/BillingError.js';
+
+function throwUnavailable(cause) {
+  throw new BillingError('billingUnavailable', { cause });
+}
+
+function getTransactions({ transactions, reason }) {
+  if (reason) {
+    throw new BillingError(reason);
+  }
+  return transactions;
+}
+
+/**
+ * The device's store, through modules/store-billing. A transaction is
+ * {platform, productId, transactionId, appAccountToken?}, which is what
+ * verifyPurchase takes. Calls reject with a BillingError.
+ */
+export function createBilling() {
+  const storeBilling = requireNativeModule('StoreBilling');
+
+  return {
+    /** Resolves a {productId, displayPrice} for each product that is on sale. */
+    listProducts: () =>
+      storeBilling
+        .listProducts(PRODUCTS.map(product => product.productId))
+        .catch(throwUnavailable),
+
+    async purchase(productId) {
+      const result = await storeBilling
+        .purchase(productId)
+        .catch(throwUnavailable);
+      return getTransactions(result)[0];
+    },
+
+    /** Resolves every owned transaction. On iOS it asks the user to sign in. */
+    async restore() {
+      const result = await storeBilling.restore().catch(throwUnavailable);
+      return getTransactions(result);
+    },
+
+    /** Resolves the transactions that are paid and not yet finished. */
+    listUnfinishedTransactions: () =>
+      storeBilling.listUnfinishedTransactions().catch(throwUnavailable),
+
+    finishTransaction: transactionId =>
+      storeBilling.finishTransaction(transactionId).catch(throwUnavailable),
+
+    /** Calls listener when a transaction changes outside purchase(). */
+    onUpdate(listener) {
+      const subscription = storeBilling.addListener('onUpdate', listener);
+      return () => subscription.remove();
+    },
+  };
+}
