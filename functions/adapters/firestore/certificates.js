@@ -22,10 +22,6 @@ const READ_CHUNK_SIZE = 100;
 const DELETE_CHUNK_SIZE = 500;
 const MAX_IN_FILTER_SIZE = 30;
 
-export function selectEndpoint(certificatesRef, { host, port }) {
-  return certificatesRef.where('host', '==', host).where('port', '==', port);
-}
-
 /** version is the precondition that commitCheckResult takes. */
 function toVersionedCertificate(document) {
   return {
@@ -65,12 +61,6 @@ export function createCertificateAdapter(firestore) {
         versionedCertificates.push(...documents.map(toVersionedCertificate));
       }
       return versionedCertificates;
-    },
-
-    async findCertificates(installationId, endpoint) {
-      const certificatesRef = getCertificatesRef(firestore, installationId);
-      const { docs } = await selectEndpoint(certificatesRef, endpoint).get();
-      return docs.map(toRecord);
     },
 
     async listCertificates(installationId, syncCursor) {

@@ -31,11 +31,17 @@ export function createInstallationAdapter(firestore) {
     },
 
     /** callback may run more than once, and must read before it writes. */
-    runTransaction(installationId, callback) {
-      return firestore.runTransaction(transaction =>
-        callback(
-          createInstallationTransaction(firestore, transaction, installationId),
-        ),
+    runTransaction(installationId, callback, { readOnly = false } = {}) {
+      return firestore.runTransaction(
+        transaction =>
+          callback(
+            createInstallationTransaction(
+              firestore,
+              transaction,
+              installationId,
+            ),
+          ),
+        { readOnly },
       );
     },
   };

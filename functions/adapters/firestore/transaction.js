@@ -1,4 +1,3 @@
-import { selectEndpoint } from './certificates.js';
 import { getExistingDocuments, toRecord } from './documents.js';
 import { getCertificatesRef, getInstallationRef } from './references.js';
 import {
@@ -36,8 +35,10 @@ export function createInstallationTransaction(
 
     listCertificates: () => queryCertificates(certificatesRef),
 
-    findCertificates: endpoint =>
-      queryCertificates(selectEndpoint(certificatesRef, endpoint)),
+    findCertificates: ({ host, port }) =>
+      queryCertificates(
+        certificatesRef.where('host', '==', host).where('port', '==', port),
+      ),
 
     setInstallation(installation) {
       transaction.set(installationRef, installation);

@@ -1,0 +1,51 @@
+import { RequestError } from '@certleaf/domain';
+import { HttpsError, onCall } from 'firebase-functions/https';
+
+import {
+  assertAuthenticated,
+  assertProOwned,
+  assertWithinRateLimit,
+  parseRequest,
+} from '../application/guards.js';
+
+/**
+ * Wraps a use case in a callable function. The installation id is the uid of
+ * the verified ID token, and never comes from the request body.
+ */
+function createCallable(
+  adapters,
+  { schema, handler, requiresPro, isRateLimited },
+  options,
+) {
+  return onCall(options, async ({ auth, data }) => {
+    try {
+      const installationId = auth?.uid;
+      assertAuthenticated(installationId);
+      const request = parseRequest(schema, data);
+      if (requiresPro) {
+        await assertProOwned(adapters, installationId);
+      }
+      if (isRateLimited) {
+        await assertWithinRateLimit(adapters, installationId);
+      }
+      return await handler(adapters, installationId, request);
+    } catch (error) {
+      throw error instanceof RequestError
+        ? new HttpsError(error.code, error.message, {
+            ...error.details,
+            reason: error.reason,
+          })
+        : error;
+    }
+  });
+}
+
+/** callables maps each function name to {schema, handler, requiresPro, isRateLimited}. */
+export function createCallables(adapters, callables, options) {
+  return Object.fromEntries(
+    Object.entries(callables).map(([functionName, callable]) => [
+      functionName,
+      createCallable(adapters, callable, options),
+    ]),
+  );
+}

@@ -1,0 +1,135 @@
+import {
+  RequestError,
+  createCertificate,
+  formatEndpoint,
+  parseEndpoint,
+} from '@certleaf/domain';
+import { v4 as createUuid } from 'uuid';
+
+import {
+  evaluateProbeResult,
+  probeCertificate,
+} from '../checks/checkCertificate.js';
+import { buildNewInstallation } from '../installations/ensureInstallation.js';
+import {
+  createEndpointError,
+  createInstallationNotFoundError,
+  createSlotLimitError,
+} from '../refusals.js';
+import { buildCertificateResponse } from './readCertificates.js';
+
+/**
+ * Refuses unless certificate can be added. savedCertificate is set when an
+ * earlier attempt of the same request has added it.
+ */
+async function validateAddition(
+  adapters,
+  transaction,
+  installationId,
+  certificate,
+) {
+  const storedInstallation = await transaction.getInstallation();
+  const [[sameEndpoint], [sameId]] = await Promise.all([
+    transaction.findCertificates(certificate),
+    transaction.getCertificates([certificate.id]),
+  ]);
+  if (sameEndpoint?.id === certificate.id) {
+    return { savedCertificate: sameEndpoint };
+  }
+  const duplicate = sameEndpoint ?? sameId;
+  if (duplicate) {
+    throw new RequestError(
+      'already-exists',
+      'duplicate',
+      `Certificate ${duplicate.id} already monitors ${formatEndpoint(duplicate)}.`,
+      { certificateId: duplicate.id },
+    );
+  }
+  const installation =
+    storedInstallation ??
+    (await buildNewInstallation(adapters, installationId));
+  if (installation.certificateCount >= installation.slotTotal) {
+    throw createSlotLimitError(installation);
+  }
+  return { installation, storedInstallation };
+}
+
+function saveCheckedCertificate(
+  adapters,
+  installationId,
+  { certificate, probeResult, previousInstallation },
+) {
+  return adapters.installations.runTransaction(
+    installationId,
+    async transaction => {
+      const { savedCertificate, installation, storedInstallation } =
+        await validateAddition(
+          adapters,
+          transaction,
+          installationId,
+          certificate,
+        );
+      if (savedCertificate) {
+        return savedCertificate;
+      }
+      const wasDataDeleted =
+        previousInstallation &&
+        previousInstallation.createdAt !== storedInstallation?.createdAt;
+      if (wasDataDeleted) {
+        throw createInstallationNotFoundError();
+      }
+
+      const checkResult = evaluateProbeResult(
+        adapters,
+        installation,
+        certificate,
+        probeResult,
+      );
+      transaction.setInstallation({
+        ...installation,
+        certificateCount: installation.certificateCount + 1,
+      });
+      transaction.setCertificate(checkResult.certificate);
+      transaction.setSnapshotAndEvents(installation, checkResult);
+      return checkResult.certificate;
+    },
+  );
+}
+
+export async function addCertificate(adapters, installationId, request) {
+  const endpoint = parseEndpoint(request.host, request.port);
+  if (endpoint.error) {
+    throw createEndpointError(endpoint.error);
+  }
+  const certificate = createCertificate(
+    { id: createUuid(), ...request, ...endpoint },
+    adapters.clock.getNowMs(),
+  );
+
+  // Validated before the probe too, so that a refusal never waits for a host.
+  const { savedCertificate, storedInstallation } =
+    await adapters.installations.runTransaction(
+      installationId,
+      transaction =>
+        validateAddition(adapters, transaction, installationId, certificate),
+      { readOnly: true },
+    );
+  if (savedCertificate) {
+    return buildCertificateResponse(adapters, installationId, savedCertificate);
+  }
+
+  const probeResult = await probeCertificate(adapters, certificate);
+  if (probeResult.findings.includes('privateAddress')) {
+    throw createEndpointError('notPublic');
+  }
+  const checkedCertificate = await saveCheckedCertificate(
+    adapters,
+    installationId,
+    {
+      certificate,
+      probeResult,
+      previousInstallation: storedInstallation,
+    },
+  );
+  return buildCertificateResponse(adapters, installationId, checkedCertificate);
+}

@@ -1,0 +1,89 @@
+import {
+  createCertificate,
+  formatEndpoint,
+  parseEndpoint,
+} from '@certleaf/domain';
+import { v4 as createUuid } from 'uuid';
+
+import { buildNewInstallation } from '../installations/ensureInstallation.js';
+import { toPublicCertificate } from './readCertificates.js';
+
+/** Returns one result per entry, and the certificates to save. */
+function planImport(entries, storedCertificates, slotTotal, nowMs) {
+  const certificateByEndpoint = new Map(
+    storedCertificates.map(certificate => [
+      formatEndpoint(certificate),
+      certificate,
+    ]),
+  );
+  const usedIds = new Set(storedCertificates.map(({ id }) => id));
+  const newCertificates = [];
+
+  function planEntry(entry) {
+    if (entry.error) {
+      return { outcome: 'invalid', error: entry.error };
+    }
+    const sameEndpoint = certificateByEndpoint.get(formatEndpoint(entry));
+    // An earlier attempt of the same request has added it.
+    if (sameEndpoint?.id === entry.id) {
+      return {
+        outcome: 'added',
+        certificate: toPublicCertificate(sameEndpoint),
+      };
+    }
+    if (sameEndpoint || usedIds.has(entry.id)) {
+      return { outcome: 'duplicate' };
+    }
+    if (usedIds.size >= slotTotal) {
+      return { outcome: 'slotLimit' };
+    }
+    const certificate = createCertificate(entry, nowMs);
+    certificateByEndpoint.set(formatEndpoint(entry), certificate);
+    usedIds.add(entry.id);
+    newCertificates.push(certificate);
+    return { outcome: 'added', certificate: toPublicCertificate(certificate) };
+  }
+
+  const results = entries.map(entry => ({
+    host: entry.host,
+    port: entry.port,
+    ...planEntry(entry),
+  }));
+  return { results, newCertificates };
+}
+
+/** Saves the new entries as pending; a job checks them in the background. */
+export function importBatch(adapters, installationId, request) {
+  const entries = request.entries.map(entry => ({
+    id: createUuid(),
+    ...entry,
+    ...parseEndpoint(entry.host, entry.port),
+  }));
+
+  return adapters.installations.runTransaction(
+    installationId,
+    async transaction => {
+      const installation =
+        (await transaction.getInstallation()) ??
+        (await buildNewInstallation(adapters, installationId));
+      const storedCertificates = await transaction.listCertificates();
+      const nowMs = adapters.clock.getNowMs();
+      const { results, newCertificates } = planImport(
+        entries,
+        storedCertificates,
+        installation.slotTotal,
+        nowMs,
+      );
+
+      if (newCertificates.length > 0) {
+        transaction.setInstallation({
+          ...installation,
+          certificateCount: storedCertificates.length + newCertificates.length,
+        });
+        newCertificates.forEach(transaction.setCertificate);
+        transaction.queueChecks(newCertificates, nowMs);
+      }
+      return { results };
+    },
+  );
+}

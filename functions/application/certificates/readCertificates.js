@@ -1,0 +1,61 @@
+import { createCertificateNotFoundError } from '../refusals.js';
+
+export function toPublicCertificate(certificate) {
+  const { checkState, ...publicFields } = certificate;
+  return publicFields;
+}
+
+/** Returns the API's {certificate, snapshot} for a stored certificate. */
+export async function buildCertificateResponse(
+  adapters,
+  installationId,
+  certificate,
+) {
+  const { currentSnapshotId } = certificate;
+  return {
+    certificate: toPublicCertificate(certificate),
+    snapshot: currentSnapshotId
+      ? await adapters.certificates.getSnapshot(
+          installationId,
+          currentSnapshotId,
+        )
+      : null,
+  };
+}
+
+/** Returns {installation, certificate, version}, or refuses with notFound. */
+export async function loadCertificate(adapters, installationId, certificateId) {
+  const [installation, versionedCertificate] = await Promise.all([
+    adapters.installations.getInstallation(installationId),
+    adapters.certificates.getVersionedCertificate(
+      installationId,
+      certificateId,
+    ),
+  ]);
+  if (!installation || !versionedCertificate) {
+    throw createCertificateNotFoundError(certificateId);
+  }
+  return { ...versionedCertificate, installation };
+}
+
+export async function getCertificate(
+  adapters,
+  installationId,
+  { certificateId },
+) {
+  const { certificate } = await loadCertificate(
+    adapters,
+    installationId,
+    certificateId,
+  );
+  return buildCertificateResponse(adapters, installationId, certificate);
+}
+
+export async function listCertificates(adapters, installationId, request) {
+  const { certificates, syncCursor } =
+    await adapters.certificates.listCertificates(
+      installationId,
+      request.syncCursor,
+    );
+  return { certificates: certificates.map(toPublicCertificate), syncCursor };
+}

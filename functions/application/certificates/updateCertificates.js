@@ -1,0 +1,70 @@
+import { applyCertificateEdit } from '@certleaf/domain';
+
+import {
+  createCertificateNotFoundError,
+  createSlotLimitError,
+} from '../refusals.js';
+import { getIdsOverSlotLimit } from './applySlotLimit.js';
+import { toPublicCertificate } from './readCertificates.js';
+
+async function assertSlotsHeld(transaction, certificateIds) {
+  const installation = await transaction.getInstallation();
+  if (
+    !installation ||
+    installation.certificateCount <= installation.slotTotal
+  ) {
+    return;
+  }
+  const idsOverLimit = getIdsOverSlotLimit(
+    await transaction.listCertificates(),
+    installation.slotTotal,
+  );
+  if (certificateIds.some(id => idsOverLimit.has(id))) {
+    throw createSlotLimitError(installation);
+  }
+}
+
+/** Skips unknown ids, so that a queued edit survives a deletion. */
+export function updateCertificates(
+  adapters,
+  installationId,
+  { certificateIds, ...changes },
+) {
+  return adapters.installations.runTransaction(
+    installationId,
+    async transaction => {
+      if (changes.paused === false) {
+        await assertSlotsHeld(transaction, certificateIds);
+      }
+      const storedCertificates =
+        await transaction.getCertificates(certificateIds);
+      const nowMs = adapters.clock.getNowMs();
+      const certificates = storedCertificates.map(certificate =>
+        applyCertificateEdit(certificate, changes, nowMs),
+      );
+      const resumedCertificates = certificates.filter(
+        (certificate, index) =>
+          storedCertificates[index].paused && !certificate.paused,
+      );
+
+      certificates.forEach(transaction.setCertificate);
+      transaction.queueChecks(resumedCertificates, nowMs);
+      return { certificates: certificates.map(toPublicCertificate) };
+    },
+  );
+}
+
+export async function updateCertificate(
+  adapters,
+  installationId,
+  { certificateId, ...changes },
+) {
+  const { certificates } = await updateCertificates(adapters, installationId, {
+    certificateIds: [certificateId],
+    ...changes,
+  });
+  if (certificates.length === 0) {
+    throw createCertificateNotFoundError(certificateId);
+  }
+  return { certificate: certificates[0] };
+}

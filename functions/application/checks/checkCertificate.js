@@ -1,0 +1,70 @@
+import { RequestError, evaluateCheck } from '@certleaf/domain';
+
+export async function assertCheckerAvailable(adapters) {
+  try {
+    await adapters.prober.assertResolverWorks();
+  } catch (error) {
+    throw new RequestError(
+      'unavailable',
+      'checkerUnavailable',
+      `The checker's own DNS resolver failed: ${error.message}`,
+    );
+  }
+}
+
+/** Blames a host for a DNS failure only while the checker's own DNS works. */
+export async function probeCertificate(adapters, certificate) {
+  const probeResult = await adapters.prober.probeEndpoint(
+    certificate,
+    adapters.clock.getNowMs(),
+  );
+  if (probeResult.failureReason === 'dns') {
+    await assertCheckerAvailable(adapters);
+  }
+  return probeResult;
+}
+
+export function evaluateProbeResult(
+  adapters,
+  installation,
+  certificate,
+  probeResult,
+) {
+  return evaluateCheck({
+    certificate,
+    probeResult,
+    settings: installation.settings,
+    proOwned: installation.proOwned,
+    nowMs: adapters.clock.getNowMs(),
+  });
+}
+
+/**
+ * Commits evaluate(certificate), which returns {certificate, snapshot, events},
+ * or null to write nothing. After a concurrent write, the record is read and
+ * evaluated again. Returns the committed certificate, or null if it was deleted
+ * or evaluate returned null.
+ */
+export async function commitEvaluation(adapters, loadedCertificate, evaluate) {
+  const { installation } = loadedCertificate;
+  let current = loadedCertificate;
+  while (current) {
+    const result = evaluate(current.certificate);
+    if (!result) {
+      return null;
+    }
+    const isCommitted = await adapters.certificates.commitCheckResult(
+      installation,
+      result,
+      current.version,
+    );
+    if (isCommitted) {
+      return result.certificate;
+    }
+    current = await adapters.certificates.getVersionedCertificate(
+      installation.id,
+      current.certificate.id,
+    );
+  }
+  return null;
+}

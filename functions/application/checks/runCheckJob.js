@@ -1,0 +1,164 @@
+import { SECOND_MS } from '@certleaf/domain';
+import pMap from 'p-map';
+
+import {
+  assertCheckerAvailable,
+  commitEvaluation,
+  evaluateProbeResult,
+  probeCertificate,
+} from './checkCertificate.js';
+
+export const JOB_TIMEOUT_SECONDS = 540;
+
+// Leaves a minute for the running checks and the continuation job.
+const LAST_CHECK_START_MS = (JOB_TIMEOUT_SECONDS - 60) * SECOND_MS;
+const MAX_CONCURRENT_CHECK_COUNT = 300;
+
+function isDue({ nextCheckAt }, nowMs) {
+  return nextCheckAt !== null && nextCheckAt <= nowMs;
+}
+
+function isKnownSlow({ failureReason, findings }) {
+  return (
+    failureReason === 'timeout' ||
+    failureReason === 'dns' ||
+    Boolean(findings?.includes('addressUnreachable'))
+  );
+}
+
+/** Known-slow endpoints come first, so their timeouts overlap the other checks. */
+async function loadDueCertificates(adapters, certificatePaths, nowMs) {
+  const versionedCertificates =
+    await adapters.certificates.getVersionedCertificates(certificatePaths);
+  const dueCertificates = versionedCertificates.filter(({ certificate }) =>
+    isDue(certificate, nowMs),
+  );
+
+  const installationIds = new Set(
+    dueCertificates.map(({ installationId }) => installationId),
+  );
+  const installations = await adapters.installations.getInstallations([
+    ...installationIds,
+  ]);
+  const installationById = new Map(
+    installations.map(installation => [installation.id, installation]),
+  );
+
+  return dueCertificates
+    .map(due => ({
+      ...due,
+      installation: installationById.get(due.installationId),
+    }))
+    .filter(({ installation }) => installation)
+    .sort(
+      (left, right) =>
+        isKnownSlow(right.certificate) - isKnownSlow(left.certificate),
+    );
+}
+
+/** Returns 'checked', or 'skipped' if it was paused, deleted or checked meanwhile. */
+async function checkDueCertificate(adapters, loadedCertificate, startedAt) {
+  const probeResult = await probeCertificate(
+    adapters,
+    loadedCertificate.certificate,
+  );
+  const checkedCertificate = await commitEvaluation(
+    adapters,
+    loadedCertificate,
+    certificate =>
+      isDue(certificate, startedAt)
+        ? evaluateProbeResult(
+            adapters,
+            loadedCertificate.installation,
+            certificate,
+            probeResult,
+          )
+        : null,
+  );
+  return checkedCertificate ? 'checked' : 'skipped';
+}
+
+/** Returns the outcome of one certificate, and never rejects. */
+async function runCheck(adapters, loadedCertificate, startedAt) {
+  if (adapters.clock.getNowMs() - startedAt > LAST_CHECK_START_MS) {
+    return 'deferred';
+  }
+  try {
+    return await checkDueCertificate(adapters, loadedCertificate, startedAt);
+  } catch (error) {
+    if (error.reason === 'checkerUnavailable') {
+      return 'unavailable';
+    }
+    // The certificate stays due, so the next run tries it again.
+    adapters.logger.error('Check failed', {
+      certificatePath: loadedCertificate.path,
+      error: error.stack,
+    });
+    return 'error';
+  }
+}
+
+async function checkCertificates(adapters, job) {
+  const startedAt = adapters.clock.getNowMs();
+  await assertCheckerAvailable(adapters);
+  const dueCertificates = await loadDueCertificates(
+    adapters,
+    job.certificatePaths,
+    startedAt,
+  );
+  const outcomes = await pMap(
+    dueCertificates,
+    due => runCheck(adapters, due, startedAt),
+    {
+      concurrency: MAX_CONCURRENT_CHECK_COUNT,
+    },
+  );
+  const getPaths = outcome =>
+    dueCertificates
+      .filter((_, index) => outcomes[index] === outcome)
+      .map(({ path }) => path);
+
+  const deferredPaths = getPaths('deferred');
+  if (deferredPaths.length > 0) {
+    await adapters.checkJobs.createJob(
+      deferredPaths,
+      adapters.clock.getNowMs(),
+    );
+  }
+  const unavailableCount = getPaths('unavailable').length;
+  adapters.logger.info('Check job ended', {
+    jobId: job.id,
+    certificateCount: job.certificatePaths.length,
+    dueCount: dueCertificates.length,
+    checkedCount: getPaths('checked').length,
+    errorCount: getPaths('error').length,
+    deferredCount: deferredPaths.length,
+    unavailableCount,
+    durationMs: adapters.clock.getNowMs() - startedAt,
+    oldestOverdueMs: Math.max(
+      0,
+      ...dueCertificates.map(
+        ({ certificate }) => startedAt - certificate.nextCheckAt,
+      ),
+    ),
+  });
+  if (unavailableCount > 0) {
+    throw new Error(
+      `The checker's own DNS resolver failed during ${unavailableCount} checks of job ${job.id}.`,
+    );
+  }
+}
+
+/**
+ * Checks those of job.certificatePaths that are still due, so running a job
+ * again repeats nothing. It rejects when the job should be retried.
+ */
+export async function runCheckJob(adapters, job) {
+  let state = 'failed';
+  try {
+    await checkCertificates(adapters, job);
+    state = 'finished';
+  } finally {
+    await adapters.checkJobs.setJobState(job.id, state);
+  }
+}

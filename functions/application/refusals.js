@@ -1,0 +1,35 @@
+import { RequestError } from '@certleaf/domain';
+
+export function createInstallationNotFoundError() {
+  return new RequestError(
+    'not-found',
+    'notFound',
+    'The installation has no record.',
+  );
+}
+
+export function createCertificateNotFoundError(certificateId) {
+  return new RequestError(
+    'not-found',
+    'notFound',
+    `certificateId ${certificateId} does not exist.`,
+  );
+}
+
+export function createSlotLimitError({ slotTotal }) {
+  return new RequestError(
+    'resource-exhausted',
+    'slotLimit',
+    `All ${slotTotal} slots are in use.`,
+    { slotTotal },
+  );
+}
+
+/** reason is an error code of parseEndpoint. */
+export function createEndpointError(reason) {
+  return new RequestError(
+    'invalid-argument',
+    reason,
+    `host and port are not a public endpoint: ${reason}.`,
+  );
+}
