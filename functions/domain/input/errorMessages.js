@@ -1,13 +1,22 @@
+import { LIMITS } from '../limits.js';
 import { isEmailAddress } from './endpoint.js';
 
+const MAX_MEGABYTE_COUNT = LIMITS.maxImportByteCount / 2 ** 20;
+const MAX_ENTRY_COUNT_TEXT = LIMITS.maxImportEntryCount.toLocaleString('en-US');
+
 const MESSAGE_BY_ERROR = {
-  empty: 'Enter a domain or URL',
-  invalidHost: 'Not a valid domain. Use a name like example.com',
-  invalidPort: 'The port must be a number from 1 to 65535',
+  empty: 'Enter a domain or URL.',
+  invalidHost: 'Not a valid domain. Use a name like example.com.',
+  invalidPort: 'The port must be a number from 1 to 65535.',
   wildcard:
-    'A wildcard can’t be checked. Use a real host name, like www.example.com',
+    'A wildcard can’t be checked. Use a real host name, like www.example.com.',
   notPublic:
-    'Not publicly reachable. LAN, VPN and private hosts can’t be checked',
+    'Not publicly reachable. LAN, VPN and private hosts can’t be checked.',
+  ambiguousPort:
+    'Is the number before the domain its port? Add a header row that names the columns.',
+  labelTooLong: `The label is longer than ${LIMITS.maxLabelLength} characters.`,
+  tooLarge: `That’s more than ${MAX_MEGABYTE_COUNT} MB, the most Certleaf reads at once.`,
+  tooManyEntries: `That’s more than ${MAX_ENTRY_COUNT_TEXT} entries, the most Certleaf reads at once.`,
 };
 
 /**
@@ -15,7 +24,11 @@ const MESSAGE_BY_ERROR = {
  * With the refused input, the message can name a more specific cause.
  */
 export function getEndpointErrorMessage(error, input = '') {
-  return error === 'invalidHost' && isEmailAddress(input.trim())
-    ? 'This is an email address. Use only the domain'
-    : MESSAGE_BY_ERROR[error];
+  if (error === 'invalidHost' && isEmailAddress(input.trim())) {
+    return 'This is an email address. Use only the domain.';
+  }
+  if (error === 'empty' && input.trim()) {
+    return 'This row has no domain.';
+  }
+  return MESSAGE_BY_ERROR[error];
 }

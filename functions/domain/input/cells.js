@@ -1,0 +1,55 @@
+import Papa from 'papaparse';
+
+import { isEndpointLike, splitOutsideUrls, splitTokens } from './tokens.js';
+
+const DELIMITERS = ['\t', '|', ';', ',', '；', '，', '、'];
+const URL_DELIMITERS = [',', ';'];
+const NUMBER_PATTERN = /^[-+:']?\p{Nd}+([.,]\d+)?(\/tcp)?$/iu;
+const SPACE_BEFORE_QUOTE_PATTERN = /(^|[\t,;|]) +"(?!")/g;
+
+/**
+ * Matches text that a spreadsheet would evaluate as a formula. The CSV export
+ * prefixes it with an apostrophe, and the import removes that prefix.
+ */
+export const FORMULA_PATTERN = /^'*[=+\-@＝＋－＠\t\r\n]/;
+
+/** Returns the delimiters that occur in text, in order of precedence. */
+export function findDelimiters(text) {
+  return DELIMITERS.filter(delimiter => text.includes(delimiter));
+}
+
+/**
+ * Splits a record into untrimmed cells. A delimiter in a URL's query string
+ * separates cells only if that yields no more than columnCount of them.
+ */
+export function splitCells(text, delimiter, columnCount = 0) {
+  if (text.includes('"')) {
+    const { data, errors } = Papa.parse(
+      text.replace(SPACE_BEFORE_QUOTE_PATTERN, '$1"').trimEnd(),
+      { delimiter, newline: '\n' },
+    );
+    if (errors.length === 0) {
+      return data[0];
+    }
+  }
+  const cells = text.split(delimiter);
+  return cells.length > columnCount && URL_DELIMITERS.includes(delimiter)
+    ? splitOutsideUrls(text, delimiter)
+    : cells;
+}
+
+function getCellType(text, tokens) {
+  if (text === '') {
+    return 'empty';
+  }
+  if (NUMBER_PATTERN.test(text)) {
+    return 'number';
+  }
+  return tokens.length > 0 && tokens.every(isEndpointLike) ? 'host' : 'text';
+}
+
+/** Returns {text, tokens, type}; type is empty, number, host or text. */
+export function parseCell(text) {
+  const tokens = splitTokens(text);
+  return { text, tokens, type: getCellType(text.trim(), tokens) };
+}
