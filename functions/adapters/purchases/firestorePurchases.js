@@ -1,4 +1,5 @@
 import { getEntitlements } from '@certleaf/domain';
+import { getInstallationRef } from '../firestore/references.js';
 
 export function createPurchaseFunctions(firestore) {
   const collection = firestore.collection('purchases');
@@ -9,6 +10,12 @@ export function createPurchaseFunctions(firestore) {
       'array-contains',
       installationId,
     );
+  }
+
+  async function hasPurchase(purchaseId) {
+    const { exists } = await collection.doc(purchaseId).get();
+
+    return exists;
   }
 
   async function listPurchases(installationId) {
@@ -67,7 +74,7 @@ export function createPurchaseFunctions(firestore) {
 
       const updates = [];
       for (const installationId of installationIds) {
-        const reference = firestore.doc(`installations/${installationId}`);
+        const reference = getInstallationRef(firestore, installationId);
         const { exists } = await transaction.get(reference);
         if (exists) {
           updates.push({
@@ -89,5 +96,11 @@ export function createPurchaseFunctions(firestore) {
     });
   }
 
-  return { listPurchases, listDuePurchases, setNextRecheckAt, savePurchase };
+  return {
+    hasPurchase,
+    listPurchases,
+    listDuePurchases,
+    setNextRecheckAt,
+    savePurchase,
+  };
 }

@@ -8,4 +8,6 @@ export const verifyPurchaseRequestSchema = z.strictObject({
   // segment, so it must not be "." or "..".
   transactionId: z.string().regex(/^[\w-][\w.:=-]{0,2047}$/),
   appAccountToken: z.uuid().nullish(),
+  // True when the app found the transaction by itself, without a user's action.
+  isRecovery: z.boolean().optional(),
 });

@@ -1,12 +1,19 @@
 import { verifyTransactions } from './verifyTransactions.js';
 
-/** Grants what was paid for but not delivered, and resolves those product ids. */
+/**
+ * Grants what was paid for but not finished, and resolves the product ids that
+ * this installation did not own before.
+ */
 export async function recoverPurchases(services) {
-  await services.localStore.load();
-  const transactions = await services.billing.listUnfinishedTransactions();
+  const { billing, localStore } = services;
+  await localStore.load();
+  const transactions = await billing.listUnfinishedTransactions();
+  const ownedProductIds =
+    localStore.getState().installation?.ownedProductIds ?? [];
 
-  return verifyTransactions(
+  const grantedProductIds = await verifyTransactions(
     services,
     transactions.map(transaction => ({ ...transaction, isRecovery: true })),
   );
+  return grantedProductIds.filter(id => !ownedProductIds.includes(id));
 }
