@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits.js';
+import { idSchema, newIdSchema } from '../requests/fields.js';
 import { emailAddressSchema } from './emailAddress.js';
 import { webhookFormatSchema } from './webhookFormats.js';
 
-const channelId = z.uuid();
-const id = z.uuid().optional();
+const channelId = idSchema;
+const id = newIdSchema;
 const secret = z.string().trim().nullable().optional();
 
 export const listChannelsRequestSchema = z.strictObject({});
@@ -45,5 +46,5 @@ export const updateChannelRequestSchema = z.strictObject({
 export const sendTestRequestSchema = z.strictObject({ id, channelId });
 
 export const listDeliveriesRequestSchema = z.strictObject({
-  pageCursor: z.uuid().nullish(),
+  pageCursor: z.string().max(512).nullish(),
 });

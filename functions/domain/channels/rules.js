@@ -1,4 +1,7 @@
+import { URL } from 'whatwg-url-minimum';
+
 import { MINUTE_MS } from '../time.js';
+import { WEBHOOK_FORMATS } from './webhookFormats.js';
 
 /** The delay after failed attempt number index + 1. */
 export const DELIVERY_RETRY_DELAYS_MS = [
@@ -9,4 +12,14 @@ export const DELIVERY_RETRY_DELAYS_MS = [
 
 export function isChannelActive(channel) {
   return channel.enabled && (channel.kind === 'webhook' || channel.verified);
+}
+
+/** Returns the address, the chat service, or the host of a generic webhook. */
+export function getChannelName({ kind, address, format, url }) {
+  if (kind === 'email') {
+    return address;
+  }
+  return format === 'generic'
+    ? new URL(url).hostname
+    : WEBHOOK_FORMATS[format].name;
 }

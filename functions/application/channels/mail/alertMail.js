@@ -1,6 +1,7 @@
 import {
   formatCount,
   formatEndpoint,
+  formatUtcDate,
   formatUtcDateTime,
 } from '@certleaf/domain';
 
@@ -24,12 +25,11 @@ const COLORS_BY_SEVERITY = {
 const ALERT_TEMPLATE = `<p style="margin:0;font-size:13px;color:#475569">{{time}}</p>
 {{#groups}}
 <div style="margin-top:16px;border:1px solid #e2e8f0;border-radius:10px;overflow:hidden">
-<h2 style="margin:0;padding:10px 16px;background:{{fillColor}};color:{{textColor}};font-size:15px">{{summary}}</h2>
+<h2 style="margin:0;padding:10px 16px;background:{{fillColor}};color:{{textColor}};font-size:15px">{{heading}}</h2>
 <div style="padding:12px 16px;line-height:1.7">
 {{#rows}}
 <div><b>{{endpoint}}</b>{{#label}} · {{.}}{{/label}}</div>
 {{/rows}}
-{{#expiry}}<div style="font-size:13px;color:#475569">Valid until {{.}}</div>{{/expiry}}
 </div>
 {{#hint}}<div style="padding:12px 16px;border-top:1px solid #e2e8f0;background:#f8fafc;font-size:14px;color:#475569"><b style="color:#0f172a">What to do:</b> {{.}}</div>{{/hint}}
 </div>
@@ -37,18 +37,24 @@ const ALERT_TEMPLATE = `<p style="margin:0;font-size:13px;color:#475569">{{time}
 
 const TEST_TEMPLATE = '<p style="margin:0;color:#475569">{{text}}</p>';
 
+function formatHeading({ type, summary, daysLeft, expiresAt }) {
+  return type === 'expiryReminder' && daysLeft > 0
+    ? `${summary}, on ${formatUtcDate(expiresAt)}`
+    : summary;
+}
+
 /** Groups the endpoints that share a problem, as those of one wildcard do. */
 function groupEvents(events) {
   const groupByKey = new Map();
   for (const event of events) {
-    const { type, summary, hint, expiresAt, label } = event;
-    const key = JSON.stringify([type, summary, hint, expiresAt]);
+    const { hint, label } = event;
+    const heading = formatHeading(event);
+    const key = JSON.stringify([heading, hint]);
     if (!groupByKey.has(key)) {
       groupByKey.set(key, {
         ...COLORS_BY_SEVERITY[getEventSeverity(event)],
-        summary,
+        heading,
         hint,
-        expiry: expiresAt && formatUtcDateTime(expiresAt),
         rows: [],
       });
     }

@@ -1,0 +1,98 @@
+import { DAY_MS, LIMITS } from '@certleaf/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { toRecord } from '../firestore/documents.js';
+import { getEventsRef, getInstallationRef } from '../firestore/references.js';
+import {
+  getChannelsRef,
+  getCodeQuotasRef,
+  getDeliveriesRef,
+  getMessagesRef,
+} from './references.js';
+
+/** Returns the operations of a transaction, confined to one installation. */
+export function createChannelTransaction(
+  firestore,
+  transaction,
+  installationId,
+) {
+  const channelsRef = getChannelsRef(firestore, installationId);
+  const deliveriesRef = getDeliveriesRef(firestore, installationId);
+  const eventsRef = getEventsRef(firestore, installationId);
+  const messagesRef = getMessagesRef(firestore, installationId);
+  const codeQuotasRef = getCodeQuotasRef(firestore);
+
+  async function getRecord(reference) {
+    return toRecord(await transaction.get(reference));
+  }
+
+  return {
+    getInstallation: () =>
+      getRecord(getInstallationRef(firestore, installationId)),
+
+    getChannel: channelId => getRecord(channelsRef.doc(channelId)),
+
+    async listChannels() {
+      const { docs } = await transaction.get(channelsRef);
+      return docs.map(toRecord);
+    },
+
+    setChannel(channel) {
+      transaction.set(channelsRef.doc(channel.id), channel);
+    },
+
+    deleteChannel(channelId) {
+      transaction.delete(channelsRef.doc(channelId));
+    },
+
+    async getIssuedCodes(quotaId) {
+      const quota = await getRecord(codeQuotasRef.doc(quotaId));
+      return quota?.issuedCodes ?? [];
+    },
+
+    setIssuedCodes(quotaId, issuedCodes, nowMs) {
+      transaction.set(codeQuotasRef.doc(quotaId), {
+        issuedCodes,
+        deleteAt: Timestamp.fromMillis(nowMs + DAY_MS),
+      });
+    },
+
+    async listPendingEventIds(maxCount) {
+      const { docs } = await transaction.get(
+        eventsRef.where('dispatchPending', '==', true).select().limit(maxCount),
+      );
+      return docs.map(document => document.id);
+    },
+
+    /** Leaves updatedAt alone, so that the app does not sync the event again. */
+    clearDispatchPending(eventId) {
+      transaction.update(eventsRef.doc(eventId), { dispatchPending: false });
+    },
+
+    getMessage: messageId => getRecord(messagesRef.doc(messageId)),
+
+    setMessage(message) {
+      transaction.set(messagesRef.doc(message.id), {
+        ...message,
+        deleteAt: Timestamp.fromMillis(
+          message.createdAt + LIMITS.jobRetentionMs,
+        ),
+      });
+    },
+
+    deleteMessage(messageId) {
+      transaction.delete(messagesRef.doc(messageId));
+    },
+
+    getDelivery: deliveryId => getRecord(deliveriesRef.doc(deliveryId)),
+
+    setDelivery(delivery) {
+      transaction.set(deliveriesRef.doc(delivery.id), {
+        ...delivery,
+        deleteAt: Timestamp.fromMillis(
+          delivery.at + LIMITS.deliveryRetentionMs,
+        ),
+      });
+    },
+  };
+}

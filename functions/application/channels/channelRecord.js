@@ -1,0 +1,85 @@
+import { LIMITS, maskWebhookUrl, RequestError } from '@certleaf/domain';
+
+const MAX_COUNT_BY_KIND = {
+  email: LIMITS.maxEmailCount,
+  webhook: LIMITS.maxWebhookCount,
+};
+
+/** Returns channel without its code hash, token, secret and full URL. */
+export function toPublicChannel(channel) {
+  const { id, kind, enabled, createdAt } = channel;
+  const details =
+    kind === 'email'
+      ? {
+          address: channel.address,
+          verified: channel.verified,
+          verifyCodeSentAt: channel.verifyCodeSentAt,
+        }
+      : {
+          url: maskWebhookUrl(channel.url),
+          format: channel.format,
+          hasSecret: channel.secret !== null,
+        };
+
+  return { id, kind, enabled, createdAt, ...details };
+}
+
+/** Throws unless channel exists and, if expectedKind is given, has that kind. */
+export function assertChannelExists(channel, channelId, expectedKind) {
+  if (!channel || (expectedKind && channel.kind !== expectedKind)) {
+    throw new RequestError(
+      'not-found',
+      'channelNotFound',
+      `${expectedKind ?? 'alert'} channel ${channelId} does not exist`,
+    );
+  }
+}
+
+export function assertChannelEnabled(channel) {
+  if (!channel.enabled) {
+    throw new RequestError(
+      'failed-precondition',
+      'channelDisabled',
+      `channel ${channel.id} is disabled`,
+    );
+  }
+}
+
+/**
+ * Throws if saving channel would duplicate a target, exceed the limit, or write
+ * under an installation that was deleted while the request ran.
+ */
+export async function assertChannelAllowed(transaction, channel) {
+  if ((await transaction.getInstallation()) === null) {
+    throw new RequestError(
+      'not-found',
+      'notFound',
+      'installation does not exist',
+    );
+  }
+  const { id, kind } = channel;
+  const storedChannels = await transaction.listChannels();
+  const targetField = kind === 'email' ? 'address' : 'url';
+  const otherChannels = storedChannels.filter(
+    other => other.kind === kind && other.id !== id,
+  );
+
+  if (
+    otherChannels.some(other => other[targetField] === channel[targetField])
+  ) {
+    throw new RequestError(
+      'already-exists',
+      'duplicate',
+      `another channel has the same ${targetField}`,
+    );
+  }
+  const limit = MAX_COUNT_BY_KIND[kind];
+  if (otherChannels.length >= limit) {
+    throw new RequestError(
+      'resource-exhausted',
+      'limitExceeded',
+      `an installation has at most ${limit} ${kind} channels`,
+      { limit },
+    );
+  }
+}

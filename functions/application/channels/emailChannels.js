@@ -1,0 +1,89 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import {
+  assertChannelAllowed,
+  assertChannelEnabled,
+  assertChannelExists,
+  toPublicChannel,
+} from './channelRecord.js';
+import { deliverCode, issueCode } from './verificationCodes.js';
+
+function createAddressFields(address) {
+  return {
+    address,
+    enabled: true,
+    unsubscribeToken: randomBytes(32).toString('hex'),
+  };
+}
+
+/**
+ * Stores getNextChannel(stored channel or null) with a new code, and mails the
+ * code. When getNextChannel returns null, nothing is stored or sent.
+ */
+async function saveWithNewCode(
+  adapters,
+  installationId,
+  channelId,
+  getNextChannel,
+) {
+  const result = await adapters.channels.runTransaction(
+    installationId,
+    async transaction => {
+      const storedChannel = await transaction.getChannel(channelId);
+      const channel = getNextChannel(storedChannel);
+      if (channel === null) {
+        return { channel: storedChannel };
+      }
+      await assertChannelAllowed(transaction, channel);
+      return issueCode(
+        transaction,
+        installationId,
+        channel,
+        adapters.clock.getNowMs(),
+      );
+    },
+  );
+
+  if (result.code) {
+    await deliverCode(adapters, installationId, result);
+  }
+  return { channel: toPublicChannel(result.channel) };
+}
+
+export function addEmail(
+  adapters,
+  installationId,
+  { id = randomUUID(), address },
+) {
+  const channel = {
+    id,
+    kind: 'email',
+    createdAt: adapters.clock.getNowMs(),
+    ...createAddressFields(address),
+  };
+
+  return saveWithNewCode(adapters, installationId, id, storedChannel =>
+    storedChannel ? null : channel,
+  );
+}
+
+export function changeEmailAddress(
+  adapters,
+  installationId,
+  { channelId, address },
+) {
+  return saveWithNewCode(adapters, installationId, channelId, channel => {
+    assertChannelExists(channel, channelId, 'email');
+    return channel.address === address
+      ? null
+      : { ...channel, ...createAddressFields(address) };
+  });
+}
+
+export function sendVerificationCode(adapters, installationId, { channelId }) {
+  return saveWithNewCode(adapters, installationId, channelId, channel => {
+    assertChannelExists(channel, channelId, 'email');
+    assertChannelEnabled(channel);
+    return channel.verified ? null : channel;
+  });
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from 'node:crypto';
+
+import { getChannelName } from '@certleaf/domain';
+
+import { summarizeEvents } from './eventText.js';
+import { buildAlertMail, buildTestMail } from './mail/alertMail.js';
+import { PROVIDER_BY_FORMAT } from './webhooks/index.js';
+
+function sendEmail({ mailer }, channel, message) {
+  const unsubscribeUrl = mailer.getUnsubscribeUrl(channel.unsubscribeToken);
+  const content = message.isTest
+    ? buildTestMail(unsubscribeUrl)
+    : buildAlertMail(message, unsubscribeUrl);
+
+  return mailer.sendMail({
+    id: message.id,
+    address: channel.address,
+    unsubscribeUrl,
+    ...content,
+  });
+}
+
+async function sendWebhook({ clock, webhookClient }, channel, message) {
+  const provider = PROVIDER_BY_FORMAT[channel.format];
+  const response = await webhookClient.postJson(
+    provider.buildRequest(channel, message, clock.getNowMs()),
+  );
+
+  return response.failureCause
+    ? response
+    : { httpCode: response.httpCode, ...provider.parseResponse(response) };
+}
+
+/**
+ * Makes one attempt to send message, {id, createdAt, events, isTest?}. Returns
+ * its unsaved Delivery, and whether another attempt could succeed.
+ */
+export async function sendMessage(adapters, channel, message, attemptNumber) {
+  const at = adapters.clock.getNowMs();
+  const send = channel.kind === 'email' ? sendEmail : sendWebhook;
+  const {
+    failureCause,
+    httpCode = null,
+    providerCode = null,
+    errorCode = null,
+    isPermanent = false,
+  } = await send(adapters, channel, message);
+
+  if (failureCause) {
+    adapters.logger.warn('Delivery attempt failed', {
+      channelId: channel.id,
+      failureCause,
+      httpCode,
+      providerCode,
+      errorCode,
+    });
+  }
+  const delivery = {
+    id: randomUUID(),
+    channelId: channel.id,
+    channelName: getChannelName(channel),
+    messageId: message.id,
+    eventId: message.events[0]?.id ?? null,
+    eventCount: message.events.length,
+    summary: message.isTest ? 'Test message' : summarizeEvents(message.events),
+    status: failureCause ? 'failed' : 'sent',
+    failureCause,
+    httpCode,
+    providerCode,
+    attemptNumber,
+    nextAttemptAt: null,
+    at,
+  };
+  return { delivery, isRetryable: failureCause !== null && !isPermanent };
+}

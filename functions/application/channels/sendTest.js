@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import { isChannelActive, RequestError } from '@certleaf/domain';
+
+import { assertChannelEnabled, assertChannelExists } from './channelRecord.js';
+import { sendMessage } from './sendMessage.js';
+
+/** A test has one attempt. Its id is the id of its Delivery. */
+async function sendTest(
+  adapters,
+  installationId,
+  { id = randomUUID(), channelId },
+  kind,
+) {
+  const { channels, clock } = adapters;
+  const [channel, storedDelivery] = await channels.runTransaction(
+    installationId,
+    transaction =>
+      Promise.all([
+        transaction.getChannel(channelId),
+        transaction.getDelivery(id),
+      ]),
+  );
+  if (storedDelivery) {
+    return { delivery: storedDelivery };
+  }
+  assertChannelExists(channel, channelId, kind);
+  assertChannelEnabled(channel);
+  if (!isChannelActive(channel)) {
+    throw new RequestError(
+      'failed-precondition',
+      'notVerified',
+      `email channel ${channelId} is not verified`,
+    );
+  }
+
+  const message = { id, createdAt: clock.getNowMs(), events: [], isTest: true };
+  const attempt = await sendMessage(adapters, channel, message, 1);
+  const delivery = { ...attempt.delivery, id };
+
+  await channels.runTransaction(installationId, async transaction => {
+    if (
+      (await transaction.getInstallation()) &&
+      (await transaction.getChannel(channelId))
+    ) {
+      transaction.setDelivery(delivery);
+    }
+  });
+  return { delivery };
+}
+
+export function sendTestEmail(adapters, installationId, request) {
+  return sendTest(adapters, installationId, request, 'email');
+}
+
+export function sendTestWebhook(adapters, installationId, request) {
+  return sendTest(adapters, installationId, request, 'webhook');
+}

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  getWebhookSecretError,
+  parseWebhookUrl,
+  RequestError,
+  WEBHOOK_FORMATS,
+} from '@certleaf/domain';
+
+import { assertChannelAllowed, toPublicChannel } from './channelRecord.js';
+
+// The messages leave out the URL and the secret, because errors are logged.
+function createUrlError(reason) {
+  return new RequestError(
+    'invalid-argument',
+    reason,
+    `url is refused: ${reason}`,
+  );
+}
+
+/** Returns the normalized URL. A name that does not resolve yet is accepted. */
+export async function validateWebhookUrl({ webhookClient }, input) {
+  const { url, host, error } = parseWebhookUrl(input);
+  if (error) {
+    throw createUrlError(error);
+  }
+  const { failureCause } = await webhookClient.resolveHost(host);
+  if (failureCause === 'notPublic') {
+    throw createUrlError(failureCause);
+  }
+  return url;
+}
+
+/** Returns the secret to store: null if it is empty or format does not sign. */
+export function validateWebhookSecret({ format, secret }) {
+  if (getWebhookSecretError(format, secret)) {
+    throw new RequestError(
+      'invalid-argument',
+      'invalidSecret',
+      `secret is not valid for format ${format}`,
+    );
+  }
+  return secret && WEBHOOK_FORMATS[format].supportsSecret ? secret : null;
+}
+
+export async function addWebhook(adapters, installationId, request) {
+  const newChannel = {
+    id: request.id ?? randomUUID(),
+    kind: 'webhook',
+    url: await validateWebhookUrl(adapters, request.url),
+    format: request.format,
+    secret: validateWebhookSecret(request),
+    enabled: true,
+    createdAt: adapters.clock.getNowMs(),
+  };
+
+  const channel = await adapters.channels.runTransaction(
+    installationId,
+    async transaction => {
+      const storedChannel = await transaction.getChannel(newChannel.id);
+      if (storedChannel) {
+        return storedChannel;
+      }
+      await assertChannelAllowed(transaction, newChannel);
+      transaction.setChannel(newChannel);
+      return newChannel;
+    },
+  );
+  return { channel: toPublicChannel(channel) };
+}
