@@ -1,5 +1,4 @@
 import { BottomSheet } from './BottomSheet.js';
-import { Icon } from './Icon.js';
 import { ListRow } from './ListRow.js';
 
 /** A single choice among options: [{ value, label, description?, badge? }]. */

@@ -42,6 +42,7 @@ export function InputBox({
         }}
         {...inputProps}
       />
+      {trailing}
     </View>
   );
 }
