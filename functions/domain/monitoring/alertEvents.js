@@ -3,21 +3,20 @@ import { deriveUuid, updateCheckState } from './checkState.js';
 import { getDaysLeft } from './thresholds.js';
 
 /** Returns the AlertEvent of alert, without an id. */
-export function buildEventFields(alert, certificate, nowMs) {
+function buildEventFields(alert, certificate, nowMs) {
   const { host, port, label, failureReason, sha256, expiresAt } = certificate;
-  const daysLeft = getDaysLeft(expiresAt, nowMs);
   return {
     certificateId: certificate.id,
     type: alert.type,
-    ...describeAlert(alert, certificate, daysLeft),
+    ...describeAlert(alert, certificate, nowMs),
     host,
     port,
     label,
     failureReason,
     sha256,
     expiresAt,
-    threshold: alert.threshold ?? null,
-    daysLeft,
+    threshold: alert.type === 'expired' ? null : (alert.threshold ?? null),
+    daysLeft: getDaysLeft(expiresAt, nowMs),
     createdAt: nowMs,
     read: false,
   };

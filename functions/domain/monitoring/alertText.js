@@ -1,6 +1,7 @@
 import { describeProblems, getOutdatedAddresses } from '../diagnosis/index.js';
 import { formatEndpoint } from '../input/index.js';
 import { formatCount, formatUtcDate, formatUtcDateTime } from '../text.js';
+import { getDaysLeft } from './thresholds.js';
 
 function getRenewalHint({ expiringIntermediate, autoRenewEnabled }) {
   if (expiringIntermediate !== null) {
@@ -45,7 +46,7 @@ function describeExpiryDay({ certificate, endpoint }) {
 }
 
 function describeExpiryReminder({ certificate, endpoint, daysLeft }) {
-  if (daysLeft === 0) {
+  if (daysLeft < 1) {
     return describeExpiryDay({ certificate, endpoint });
   }
   const time = `in ${formatCount(daysLeft, 'day')}`;
@@ -137,7 +138,8 @@ const DESCRIBERS_BY_TYPE = {
 };
 
 /** Returns the {message, summary, hint} that the user reads for alert. */
-export function describeAlert(alert, certificate, daysLeft) {
+export function describeAlert(alert, certificate, nowMs) {
+  const daysLeft = getDaysLeft(certificate.expiresAt, nowMs);
   const endpoint = formatEndpoint(certificate);
   const describe = DESCRIBERS_BY_TYPE[alert.type];
   return describe({ alert, certificate, endpoint, daysLeft });

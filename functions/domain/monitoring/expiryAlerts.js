@@ -1,5 +1,7 @@
+import { DAY_MS } from '../time.js';
 import { isLeafExpired } from './certificateState.js';
 import { appendHistoryEntry, updateCheckState } from './checkState.js';
+import { getFirstCheckAfter } from './schedule.js';
 import { getDaysLeft, getReminderDays } from './thresholds.js';
 
 // Both continue the descending reminder thresholds, so the lowest threshold
@@ -11,7 +13,7 @@ const EXPIRED_THRESHOLD = -1;
  * Returns the most urgent expiry alert that applies at nowMs, sent or not, as
  * {type, threshold}; null when none applies.
  */
-export function getExpiryAlert(certificate, settings, nowMs) {
+function getExpiryAlert(certificate, settings, nowMs) {
   if (isLeafExpired(certificate, nowMs)) {
     return { type: 'expired', threshold: EXPIRED_THRESHOLD };
   }
@@ -50,4 +52,32 @@ export function evaluateExpiryAlerts(certificate, settings, nowMs) {
     }),
     alerts: [alert],
   };
+}
+
+/**
+ * Returns the expiryReminder and expiryDay alerts that the scheduled checks
+ * will raise if nothing changes, as {type, threshold, checkAt}, earliest first.
+ */
+export function forecastReminders(certificate, settings) {
+  const { expiresAt, lastCheckedAt, paused } = certificate;
+  if (paused || expiresAt === null) {
+    return [];
+  }
+  const thresholds = [
+    ...getReminderDays(certificate, settings),
+    EXPIRY_DAY_THRESHOLD,
+  ];
+  const reminders = [];
+  let lowestThreshold =
+    getExpiryAlert(certificate, settings, lastCheckedAt)?.threshold ?? Infinity;
+  for (const threshold of thresholds) {
+    const crossedAfter = expiresAt - (threshold + 1) * DAY_MS;
+    const checkAt = getFirstCheckAfter(certificate, crossedAfter);
+    const alert = getExpiryAlert(certificate, settings, checkAt);
+    if (checkAt <= expiresAt && alert && alert.threshold < lowestThreshold) {
+      reminders.push({ ...alert, checkAt });
+      lowestThreshold = alert.threshold;
+    }
+  }
+  return reminders;
 }

@@ -1,7 +1,8 @@
-export { buildEventFields } from './alertEvents.js';
+export { describeAlert } from './alertText.js';
 export { applyCertificateEdit, createCertificate } from './certificate.js';
 export { getCertificateState, hasCheckFailed } from './certificateState.js';
 export { evaluateCheck } from './evaluateCheck.js';
+export { forecastReminders } from './expiryAlerts.js';
 export { RENEWAL_WATCH_TIMEOUT_MS, startRenewalWatch } from './renewalWatch.js';
 export {
   isCheckOverdue,

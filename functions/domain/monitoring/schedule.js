@@ -10,6 +10,10 @@ export const RUN_GRACE_PERIOD_MS = HOUR_MS;
 
 const FREQUENT_CHECK_DAYS = 14;
 
+function roundDownToRun(timeMs) {
+  return Math.floor(timeMs / RUN_INTERVAL_MS) * RUN_INTERVAL_MS;
+}
+
 /**
  * Returns the time of the run that follows a check at checkedAt. It is rounded
  * down: a check ends seconds after its run starts, and would otherwise miss the
@@ -22,8 +26,19 @@ export function getNextCheckAt(certificate, checkedAt) {
   const isFrequent =
     hasCheckFailed(certificate) ||
     getDaysLeft(certificate.expiresAt, checkedAt) <= FREQUENT_CHECK_DAYS;
-  const dueAt = checkedAt + (isFrequent ? RUN_INTERVAL_MS : DAY_MS);
-  return Math.floor(dueAt / RUN_INTERVAL_MS) * RUN_INTERVAL_MS;
+  return roundDownToRun(checkedAt + (isFrequent ? RUN_INTERVAL_MS : DAY_MS));
+}
+
+/** Returns the time of the first scheduled check of certificate after timeMs. */
+export function getFirstCheckAfter(certificate, timeMs) {
+  const { nextCheckAt } = certificate;
+  // At either interval there is a check every whole day after nextCheckAt.
+  const skippedDayCount = Math.max(0, getDaysLeft(timeMs, nextCheckAt));
+  let checkAt = roundDownToRun(nextCheckAt + skippedDayCount * DAY_MS);
+  while (checkAt <= timeMs || checkAt < nextCheckAt) {
+    checkAt = getNextCheckAt(certificate, checkAt);
+  }
+  return checkAt;
 }
 
 /** Returns whether the run that should have checked certificate has passed. */

@@ -1,0 +1,132 @@
+import {
+  DAY_MS,
+  describeAlert,
+  forecastReminders,
+  RUN_GRACE_PERIOD_MS,
+} from '@certleaf/domain';
+
+import { formatShortDate } from '../format.js';
+import {
+  formatNotificationTitle,
+  formatShortEndpoint,
+  formatSummaryLines,
+} from './notificationContent.js';
+
+/** Android accepts 50 triggers per app, and iOS 64. */
+export const MAX_TRIGGER_COUNT = 50;
+
+// Covers a cloud check that raises its reminder days late, after an outage.
+const FIRED_TRIGGER_RETENTION_MS = 7 * DAY_MS;
+
+/** Returns the same key for a forecast reminder and for its AlertEvent. */
+export function getReminderKey({ certificateId, expiresAt, threshold }) {
+  return `${certificateId}:${expiresAt}:${threshold}`;
+}
+
+/** Returns the forecast reminders in one group per UTC day, earliest first. */
+function groupRemindersByDay(certificates, settings) {
+  const reminders = certificates
+    .flatMap(certificate =>
+      forecastReminders(certificate, settings).map(alert => ({
+        certificate,
+        alert,
+      })),
+    )
+    .sort((left, right) => left.alert.checkAt - right.alert.checkAt);
+
+  const remindersByDay = new Map();
+  for (const reminder of reminders) {
+    const dayIndex = Math.floor(reminder.alert.checkAt / DAY_MS);
+    if (!remindersByDay.has(dayIndex)) {
+      remindersByDay.set(dayIndex, []);
+    }
+    remindersByDay.get(dayIndex).push(reminder);
+  }
+  return [...remindersByDay.values()];
+}
+
+function getTriggerAt(reminders) {
+  return reminders.at(-1).alert.checkAt + RUN_GRACE_PERIOD_MS;
+}
+
+function describeReminders(reminders, triggerAt) {
+  const getSummary = ({ alert, certificate }) =>
+    describeAlert(alert, certificate, triggerAt).summary;
+
+  if (reminders.length === 1) {
+    const [reminder] = reminders;
+    return {
+      title: formatNotificationTitle(reminder.certificate),
+      lines: [getSummary(reminder)],
+      certificateId: reminder.certificate.id,
+    };
+  }
+  return {
+    title: `${reminders.length} expiry reminders`,
+    lines: formatSummaryLines(
+      [...reminders].sort(
+        (left, right) =>
+          left.certificate.expiresAt - right.certificate.expiresAt,
+      ),
+      reminder =>
+        `${formatShortEndpoint(reminder.certificate)}: ${getSummary(reminder)}`,
+    ),
+    certificateId: null,
+  };
+}
+
+function buildTrigger(reminders, lastSyncedAt) {
+  const triggerAt = getTriggerAt(reminders);
+  const { title, lines, certificateId } = describeReminders(
+    reminders,
+    triggerAt,
+  );
+  const syncNote = `As of ${formatShortDate(lastSyncedAt, triggerAt)}. Open Certleaf for the latest.`;
+  return {
+    triggerAt,
+    notification: {
+      id: `reminders-${triggerAt}`,
+      title,
+      body: [...lines, syncNote].join('\n'),
+      isSilent: false,
+      certificateId,
+    },
+    reminderKeys: reminders.map(({ certificate, alert }) =>
+      getReminderKey({
+        certificateId: certificate.id,
+        expiresAt: certificate.expiresAt,
+        threshold: alert.threshold,
+      }),
+    ),
+  };
+}
+
+/**
+ * Returns the local notifications that announce the coming reminders if the app
+ * never runs again, as {triggerAt, notification, reminderKeys}: one per day,
+ * after the last cloud check that raises a reminder on that day.
+ */
+export function planReminderTriggers(
+  { certificates, settings, lastSyncedAt },
+  nowMs,
+) {
+  return groupRemindersByDay(certificates, settings)
+    .filter(reminders => getTriggerAt(reminders) > nowMs)
+    .slice(0, MAX_TRIGGER_COUNT)
+    .map(reminders => buildTrigger(reminders, lastSyncedAt));
+}
+
+/** An inexact alarm can be late, so a trigger still scheduled has not fired. */
+export function getFiredTriggers(triggers, scheduledIds, nowMs) {
+  return triggers.filter(
+    ({ triggerAt, notification }) =>
+      triggerAt <= nowMs && !scheduledIds.includes(notification.id),
+  );
+}
+
+/** Drops the fired triggers whose events must have synced by lastSyncedAt. */
+export function pruneFiredTriggers(firedTriggers, lastSyncedAt) {
+  return firedTriggers.filter(
+    ({ triggerAt }) => lastSyncedAt < triggerAt + FIRED_TRIGGER_RETENTION_MS,
+  );
+}

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import {
+  handleNotificationPress,
+  requestNotificationPermission,
+} from '../application/notifications/notificationActions.js';
+import { refreshPermissionStatus } from '../application/notifications/permission.js';
+import { useEntitlements } from './useEntitlements.js';
+import { useIsForeground } from './useIsForeground.js';
+import { useNotificationPermission } from './useNotificationPermission.js';
+import { useServices } from './useServices.js';
+
+function usePushRegistration() {
+  const { crashReporter, pushGateway } = useServices();
+
+  useEffect(() => {
+    pushGateway.register().catch(crashReporter.reportError);
+  }, [crashReporter, pushGateway]);
+}
+
+/** Reads the permission again whenever the user may return from system settings. */
+function usePermissionRefresh() {
+  const services = useServices();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (isForeground) {
+      refreshPermissionStatus(services).catch(
+        services.crashReporter.reportError,
+      );
+    }
+  }, [services, isForeground]);
+}
+
+/** Prompts once there is a certificate, when the reason to allow it is plain. */
+function usePermissionPrompt() {
+  const services = useServices();
+  const { permissionStatus } = useNotificationPermission();
+  const { usedSlotCount } = useEntitlements();
+  const shouldPrompt = permissionStatus === 'undetermined' && usedSlotCount > 0;
+
+  useEffect(() => {
+    if (shouldPrompt) {
+      requestNotificationPermission(services).catch(
+        services.crashReporter.reportError,
+      );
+    }
+  }, [services, shouldPrompt]);
+}
+
+function usePressNavigation() {
+  const services = useServices();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    const { crashReporter, notifications } = services;
+
+    function openTarget(certificateId) {
+      if (certificateId === null) {
+        const alertsTab = { screen: 'Alerts', params: { certificateId: null } };
+        navigation.navigate('Tabs', alertsTab, { pop: true });
+      } else {
+        navigation.navigate('Details', { certificateId });
+      }
+    }
+
+    function handlePress(press) {
+      return handleNotificationPress(services, press, openTarget).catch(
+        crashReporter.reportError,
+      );
+    }
+
+    notifications
+      .getInitialPress()
+      .then(press => press && handlePress(press))
+      .catch(crashReporter.reportError);
+    return notifications.onPress(handlePress);
+  }, [services, navigation]);
+}
+
+/** Mount it once, inside the NavigationContainer. */
+export function useNotificationEffects() {
+  usePushRegistration();
+  usePermissionRefresh();
+  usePermissionPrompt();
+  usePressNavigation();
+}
