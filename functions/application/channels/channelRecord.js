@@ -1,5 +1,7 @@
 import { LIMITS, maskWebhookUrl, RequestError } from '@certleaf/domain';
 
+import { createInstallationNotFoundError } from '../refusals.js';
+
 const MAX_COUNT_BY_KIND = {
   email: LIMITS.maxEmailCount,
   webhook: LIMITS.maxWebhookCount,
@@ -51,11 +53,7 @@ export function assertChannelEnabled(channel) {
  */
 export async function assertChannelAllowed(transaction, channel) {
   if ((await transaction.getInstallation()) === null) {
-    throw new RequestError(
-      'not-found',
-      'notFound',
-      'installation does not exist',
-    );
+    throw createInstallationNotFoundError();
   }
   const { id, kind } = channel;
   const storedChannels = await transaction.listChannels();

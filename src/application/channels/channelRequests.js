@@ -1,0 +1,61 @@
+import { getQueryId, upsertQueryResult } from '../../domain/queryResults.js';
+
+/** Replaces the cached response of functionName with getNextResponse(it). */
+function updateCachedResponse(
+  { clock, localStore },
+  functionName,
+  getNextResponse,
+) {
+  const request = {};
+
+  return localStore.updateData(data => {
+    const cachedResult = data.queryResults.find(
+      result => result.id === getQueryId(functionName, request),
+    );
+    const response = getNextResponse(cachedResult?.response ?? {});
+    return upsertQueryResult(
+      data,
+      { functionName, request, response },
+      clock.getNowMs(),
+    );
+  });
+}
+
+function omitRecord(records, recordId) {
+  return records.filter(record => record.id !== recordId);
+}
+
+/** Calls a function that returns {channel}; caches and returns the channel. */
+export async function saveChannel(services, functionName, request) {
+  const { channel } = await services.api.callFunction(functionName, request);
+  await updateCachedResponse(services, 'listChannels', ({ channels = [] }) => ({
+    channels: [...omitRecord(channels, channel.id), channel].sort(
+      (first, second) => first.createdAt - second.createdAt,
+    ),
+  }));
+  return channel;
+}
+
+export async function deleteChannel(services, channelId) {
+  await services.api.callFunction('deleteChannel', { channelId });
+  await updateCachedResponse(services, 'listChannels', ({ channels = [] }) => ({
+    channels: omitRecord(channels, channelId),
+  }));
+}
+
+/** Returns the Delivery of a test message, and adds it to the cached log. */
+export async function sendTestMessage(services, channel) {
+  const { delivery } = await services.api.callFunction(
+    channel.kind === 'email' ? 'sendTestEmail' : 'sendTestWebhook',
+    { id: services.createId(), channelId: channel.id },
+  );
+  await updateCachedResponse(
+    services,
+    'listDeliveries',
+    ({ deliveries = [], pageCursor = null }) => ({
+      deliveries: [delivery, ...omitRecord(deliveries, delivery.id)],
+      pageCursor,
+    }),
+  );
+  return delivery;
+}
