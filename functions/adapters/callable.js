@@ -40,12 +40,15 @@ function createCallable(
   });
 }
 
-/** callables maps each function name to {schema, handler, requiresPro, isRateLimited}. */
-export function createCallables(adapters, callables, options) {
+/**
+ * callables maps each function name to {schema, handler, requiresPro,
+ * isRateLimited}; getOptions returns the runtime options of one of them.
+ */
+export function createCallables(adapters, callables, getOptions) {
   return Object.fromEntries(
     Object.entries(callables).map(([functionName, callable]) => [
       functionName,
-      createCallable(adapters, callable, options),
+      createCallable(adapters, callable, getOptions(callable)),
     ]),
   );
 }

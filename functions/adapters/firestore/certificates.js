@@ -15,20 +15,25 @@ import {
   getEventsRef,
   getSnapshotsRef,
 } from './references.js';
-import { addUpdatedAt, tryWrite, writeSnapshotAndEvents } from './writes.js';
+import {
+  addUpdatedAt,
+  incrementVersion,
+  tryWrite,
+  writeSnapshotAndEvents,
+} from './writes.js';
 
 // A decoded response takes far more memory than the records in it.
 const READ_CHUNK_SIZE = 100;
 const DELETE_CHUNK_SIZE = 500;
 const MAX_IN_FILTER_SIZE = 30;
 
-/** version is the precondition that commitCheckResult takes. */
-function toVersionedCertificate(document) {
+/** updateTime is the precondition that commitCheckResult takes. */
+function toCertificateDocument(document) {
   return {
     path: document.ref.path,
     installationId: document.ref.parent.parent.id,
     certificate: toRecord(document),
-    version: document.updateTime,
+    updateTime: document.updateTime,
   };
 }
 
@@ -44,23 +49,23 @@ export function createCertificateAdapter(firestore) {
   }
 
   return {
-    async getVersionedCertificate(installationId, certificateId) {
+    async getCertificateDocument(installationId, certificateId) {
       const document = await getCertificatesRef(firestore, installationId)
         .doc(certificateId)
         .get();
-      return document.exists ? toVersionedCertificate(document) : null;
+      return document.exists ? toCertificateDocument(document) : null;
     },
 
-    async getVersionedCertificates(certificatePaths) {
-      const versionedCertificates = [];
+    async getCertificateDocuments(certificatePaths) {
+      const certificateDocuments = [];
       for (const paths of splitIntoChunks(certificatePaths, READ_CHUNK_SIZE)) {
         const documents = await getExistingDocuments(
           firestore,
           paths.map(path => firestore.doc(path)),
         );
-        versionedCertificates.push(...documents.map(toVersionedCertificate));
+        certificateDocuments.push(...documents.map(toCertificateDocument));
       }
-      return versionedCertificates;
+      return certificateDocuments;
     },
 
     async listCertificates(installationId, syncCursor) {
@@ -81,19 +86,19 @@ export function createCertificateAdapter(firestore) {
     },
 
     /**
-     * Writes a certificate with its snapshot and events atomically. Returns
-     * false, and writes nothing, if it was changed or deleted after version.
+     * Writes a certificate with its snapshot and events atomically. Returns the
+     * stored record, or null if it was changed or deleted after updateTime.
      */
-    commitCheckResult(installation, checkResult, version) {
-      const { certificate } = checkResult;
+    async commitCheckResult(installation, checkResult, updateTime) {
+      const certificate = incrementVersion(checkResult.certificate);
       const batch = firestore.batch();
       batch.update(
         getCertificatesRef(firestore, installation.id).doc(certificate.id),
         addUpdatedAt(certificate),
-        { lastUpdateTime: version },
+        { lastUpdateTime: updateTime },
       );
       writeSnapshotAndEvents(firestore, batch, installation, checkResult);
-      return tryWrite(batch.commit());
+      return (await tryWrite(batch.commit())) ? certificate : null;
     },
 
     async getSnapshot(installationId, snapshotId) {

@@ -2,6 +2,7 @@ import { getExistingDocuments, toRecord } from './documents.js';
 import { getCertificatesRef, getInstallationRef } from './references.js';
 import {
   addUpdatedAt,
+  incrementVersion,
   writeCheckJob,
   writeSnapshotAndEvents,
 } from './writes.js';
@@ -44,11 +45,11 @@ export function createInstallationTransaction(
       transaction.set(installationRef, installation);
     },
 
+    /** Returns the record as it will be stored. */
     setCertificate(certificate) {
-      transaction.set(
-        certificatesRef.doc(certificate.id),
-        addUpdatedAt(certificate),
-      );
+      const record = incrementVersion(certificate);
+      transaction.set(certificatesRef.doc(record.id), addUpdatedAt(record));
+      return record;
     },
 
     deleteCertificate(certificateId) {

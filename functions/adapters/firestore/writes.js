@@ -31,6 +31,11 @@ export function addUpdatedAt(fields) {
   return { ...fields, updatedAt: FieldValue.serverTimestamp() };
 }
 
+/** The app compares versions to drop a response that arrives late. */
+export function incrementVersion(certificate) {
+  return { ...certificate, version: (certificate.version ?? 0) + 1 };
+}
+
 /** writer is a WriteBatch or a Transaction. */
 export function writeSnapshotAndEvents(
   firestore,

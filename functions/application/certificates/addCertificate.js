@@ -89,9 +89,8 @@ function saveCheckedCertificate(
         ...installation,
         certificateCount: installation.certificateCount + 1,
       });
-      transaction.setCertificate(checkResult.certificate);
       transaction.setSnapshotAndEvents(installation, checkResult);
-      return checkResult.certificate;
+      return transaction.setCertificate(checkResult.certificate);
     },
   );
 }

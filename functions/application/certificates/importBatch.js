@@ -8,8 +8,11 @@ import { v4 as createUuid } from 'uuid';
 import { buildNewInstallation } from '../installations/ensureInstallation.js';
 import { toPublicCertificate } from './readCertificates.js';
 
-/** Returns one result per entry, and the certificates to save. */
-function planImport(entries, storedCertificates, slotTotal, nowMs) {
+/** Saves the entries that are new and fit, and returns one result per entry. */
+function saveEntries(
+  transaction,
+  { entries, storedCertificates, slotTotal, nowMs },
+) {
   const certificateByEndpoint = new Map(
     storedCertificates.map(certificate => [
       formatEndpoint(certificate),
@@ -19,7 +22,7 @@ function planImport(entries, storedCertificates, slotTotal, nowMs) {
   const usedIds = new Set(storedCertificates.map(({ id }) => id));
   const newCertificates = [];
 
-  function planEntry(entry) {
+  function saveEntry(entry) {
     if (entry.error) {
       return { outcome: 'invalid', error: entry.error };
     }
@@ -37,7 +40,9 @@ function planImport(entries, storedCertificates, slotTotal, nowMs) {
     if (usedIds.size >= slotTotal) {
       return { outcome: 'slotLimit' };
     }
-    const certificate = createCertificate(entry, nowMs);
+    const certificate = transaction.setCertificate(
+      createCertificate(entry, nowMs),
+    );
     certificateByEndpoint.set(formatEndpoint(entry), certificate);
     usedIds.add(entry.id);
     newCertificates.push(certificate);
@@ -47,7 +52,7 @@ function planImport(entries, storedCertificates, slotTotal, nowMs) {
   const results = entries.map(entry => ({
     host: entry.host,
     port: entry.port,
-    ...planEntry(entry),
+    ...saveEntry(entry),
   }));
   return { results, newCertificates };
 }
@@ -68,19 +73,18 @@ export function importBatch(adapters, installationId, request) {
         (await buildNewInstallation(adapters, installationId));
       const storedCertificates = await transaction.listCertificates();
       const nowMs = adapters.clock.getNowMs();
-      const { results, newCertificates } = planImport(
+      const { results, newCertificates } = saveEntries(transaction, {
         entries,
         storedCertificates,
-        installation.slotTotal,
+        slotTotal: installation.slotTotal,
         nowMs,
-      );
+      });
 
       if (newCertificates.length > 0) {
         transaction.setInstallation({
           ...installation,
           certificateCount: storedCertificates.length + newCertificates.length,
         });
-        newCertificates.forEach(transaction.setCertificate);
         transaction.queueChecks(newCertificates, nowMs);
       }
       return { results };

@@ -23,19 +23,16 @@ export async function buildCertificateResponse(
   };
 }
 
-/** Returns {installation, certificate, version}, or refuses with notFound. */
+/** Returns {installation, certificate, updateTime}, or refuses with notFound. */
 export async function loadCertificate(adapters, installationId, certificateId) {
-  const [installation, versionedCertificate] = await Promise.all([
+  const [installation, certificateDocument] = await Promise.all([
     adapters.installations.getInstallation(installationId),
-    adapters.certificates.getVersionedCertificate(
-      installationId,
-      certificateId,
-    ),
+    adapters.certificates.getCertificateDocument(installationId, certificateId),
   ]);
-  if (!installation || !versionedCertificate) {
+  if (!installation || !certificateDocument) {
     throw createCertificateNotFoundError(certificateId);
   }
-  return { ...versionedCertificate, installation };
+  return { ...certificateDocument, installation };
 }
 
 export async function getCertificate(

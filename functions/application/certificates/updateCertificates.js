@@ -40,14 +40,14 @@ export function updateCertificates(
         await transaction.getCertificates(certificateIds);
       const nowMs = adapters.clock.getNowMs();
       const certificates = storedCertificates.map(certificate =>
-        applyCertificateEdit(certificate, changes, nowMs),
+        transaction.setCertificate(
+          applyCertificateEdit(certificate, changes, nowMs),
+        ),
       );
       const resumedCertificates = certificates.filter(
         (certificate, index) =>
           storedCertificates[index].paused && !certificate.paused,
       );
-
-      certificates.forEach(transaction.setCertificate);
       transaction.queueChecks(resumedCertificates, nowMs);
       return { certificates: certificates.map(toPublicCertificate) };
     },

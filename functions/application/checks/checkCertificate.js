@@ -53,15 +53,15 @@ export async function commitEvaluation(adapters, loadedCertificate, evaluate) {
     if (!result) {
       return null;
     }
-    const isCommitted = await adapters.certificates.commitCheckResult(
+    const committedCertificate = await adapters.certificates.commitCheckResult(
       installation,
       result,
-      current.version,
+      current.updateTime,
     );
-    if (isCommitted) {
-      return result.certificate;
+    if (committedCertificate) {
+      return committedCertificate;
     }
-    current = await adapters.certificates.getVersionedCertificate(
+    current = await adapters.certificates.getCertificateDocument(
       installation.id,
       current.certificate.id,
     );

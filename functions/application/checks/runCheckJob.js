@@ -28,9 +28,9 @@ function isKnownSlow({ failureReason, findings }) {
 
 /** Known-slow endpoints come first, so their timeouts overlap the other checks. */
 async function loadDueCertificates(adapters, certificatePaths, nowMs) {
-  const versionedCertificates =
-    await adapters.certificates.getVersionedCertificates(certificatePaths);
-  const dueCertificates = versionedCertificates.filter(({ certificate }) =>
+  const certificateDocuments =
+    await adapters.certificates.getCertificateDocuments(certificatePaths);
+  const dueCertificates = certificateDocuments.filter(({ certificate }) =>
     isDue(certificate, nowMs),
   );
 

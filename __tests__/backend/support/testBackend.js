@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+
+import { CallError } from '../../../dev/backend/client.js';
+import { connectFirestore } from '../../../dev/backend/firestore.js';
+import { createDevStoreVerifier } from '../../../dev/functions/purchases.js';
+import { createAdapters } from '../../../functions/adapters/index.js';
+import { createFunctions } from '../../../functions/createFunctions.js';
+import { createFakeProber } from './fakeProber.js';
+
+/** A time at which runChecks starts. */
+export const START_MS = Date.parse('2027-03-01T00:00:00Z');
+
+function createTestClock(startMs) {
+  let nowMs = startMs;
+  return {
+    getNowMs: () => nowMs,
+    advance(durationMs) {
+      nowMs += durationMs;
+    },
+  };
+}
+
+function createTestLogger() {
+  const entries = [];
+  const createLogFunction = severity => (message, fields) => {
+    entries.push({ severity, message, ...fields });
+  };
+  return {
+    entries,
+    info: createLogFunction('info'),
+    warn: createLogFunction('warn'),
+    error: createLogFunction('error'),
+  };
+}
+
+function copyAsJson(value) {
+  return JSON.parse(JSON.stringify(value));
+}
+
+/**
+ * Returns the production functions, run in this process on the Firestore
+ * emulator with a project, a clock and a prober of their own. It is cheap
+ * enough to create one per test.
+ *
+ * parts replaces arguments of createAdapters (network, prober, storeVerifier,
+ * getMailConfig); adapters(firestore) replaces finished adapters.
+ */
+export function createTestBackend({
+  startMs = START_MS,
+  adapters: createOverrides,
+  ...parts
+} = {}) {
+  const clock = createTestClock(startMs);
+  const firestore = connectFirestore({ projectId: `demo-${randomUUID()}` });
+  const adapters = {
+    ...createAdapters({
+      firestore,
+      clock,
+      logger: createTestLogger(),
+      network: {},
+      prober: createFakeProber(startMs),
+      storeVerifier: createDevStoreVerifier(),
+      ...parts,
+    }),
+    ...createOverrides?.(firestore),
+  };
+  const functions = createFunctions(adapters);
+
+  function createClient(uid = randomUUID()) {
+    async function callFunction(functionName, data = {}) {
+      try {
+        return copyAsJson(
+          await functions[functionName].run({
+            auth: { uid },
+            data: copyAsJson(data),
+          }),
+        );
+      } catch (error) {
+        throw error.httpErrorCode ? new CallError(error.toJSON()) : error;
+      }
+    }
+
+    const buyProduct = productId =>
+      callFunction('verifyPurchase', {
+        platform: 'android',
+        productId,
+        transactionId: `dev-${randomUUID()}`,
+      });
+
+    return { uid, callFunction, buyProduct };
+  }
+
+  async function listQueuedJobs() {
+    const { docs } = await firestore.collection('checkJobs').get();
+    return docs.filter(document => document.get('state') === 'queued');
+  }
+
+  const runJob = jobDocument =>
+    functions.runCheckJob.run({ data: jobDocument });
+
+  /** Does what the Firestore trigger does in production. */
+  async function runQueuedJobs() {
+    for (const jobDocument of await listQueuedJobs()) {
+      await runJob(jobDocument);
+    }
+  }
+
+  async function runChecks() {
+    await functions.runChecks.run();
+    await runQueuedJobs();
+  }
+
+  return {
+    adapters,
+    clock: adapters.clock,
+    firestore,
+    functions,
+    logger: adapters.logger,
+    prober: adapters.prober,
+    createClient,
+    listQueuedJobs,
+    runChecks,
+    runJob,
+    runQueuedJobs,
+  };
+}

@@ -1,0 +1,22 @@
+import { MINUTE_MS } from '@certleaf/domain';
+
+import { callFunction } from './client.js';
+
+// Each of them does only what is due, so running it early changes nothing.
+const FUNCTION_NAMES = ['runChecks', 'dispatchAlerts'];
+
+async function runScheduledFunctions() {
+  for (const functionName of FUNCTION_NAMES) {
+    try {
+      await callFunction('runScheduledFunction', { functionName });
+    } catch (error) {
+      console.error(`${functionName} failed: ${error.message}`);
+    }
+  }
+}
+
+/** Runs the scheduled functions every minute; the emulator never fires them. */
+export function startSchedules() {
+  const timer = setInterval(runScheduledFunctions, MINUTE_MS);
+  return { stop: () => clearInterval(timer) };
+}

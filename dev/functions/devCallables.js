@@ -1,0 +1,59 @@
+import { SECOND_MS } from '@certleaf/domain';
+import { HttpsError, onCall } from 'firebase-functions/https';
+import { z } from 'zod';
+
+import { getCheckJobsRef } from '../../functions/adapters/firestore/references.js';
+import { waitUntil } from '../backend/waitUntil.js';
+import { devClock } from './clock.js';
+
+const TIMEOUT_SECONDS = 1800;
+
+function createDevCallable(fields, handler) {
+  return onCall({ timeoutSeconds: TIMEOUT_SECONDS }, ({ data }) => {
+    const result = z.strictObject(fields).safeParse(data);
+    if (!result.success) {
+      throw new HttpsError('invalid-argument', z.prettifyError(result.error));
+    }
+    return handler(result.data);
+  });
+}
+
+async function haveJobsEnded(firestore) {
+  const queuedJobs = await getCheckJobsRef(firestore)
+    .where('state', '==', 'queued')
+    .select()
+    .limit(1)
+    .get();
+  return queuedJobs.empty;
+}
+
+/** The emulator never fires a schedule, so these stand in for the passing of time. */
+export function createDevCallables(functions, firestore) {
+  return {
+    advanceClock: createDevCallable(
+      { durationMs: z.number() },
+      ({ durationMs }) => {
+        devClock.advance(Math.round(durationMs));
+        return { nowMs: devClock.getNowMs() };
+      },
+    ),
+
+    runScheduledFunction: createDevCallable(
+      {
+        functionName: z.enum([
+          'runChecks',
+          'dispatchAlerts',
+          'recheckPurchases',
+        ]),
+      },
+      async ({ functionName }) => {
+        await functions[functionName].run();
+        await waitUntil(() => haveJobsEnded(firestore), {
+          description: 'the check jobs have ended',
+          timeoutMs: TIMEOUT_SECONDS * SECOND_MS,
+        });
+        return {};
+      },
+    ),
+  };
+}
