@@ -1,22 +1,32 @@
 import { Component } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Button, Text, useTheme } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from './components/Button.js';
+import { EmptyState } from './components/EmptyState.js';
+import { Screen } from './components/Screen.js';
 
 function ErrorFallback({ onRetry }) {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   return (
-    <ScrollView
-      style={{ backgroundColor: colors.background }}
-      contentContainerStyle={styles.content}
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: colors.background, paddingTop: insets.top },
+      ]}
     >
-      <Text variant="titleLarge" role="heading">
-        Something went wrong
-      </Text>
-      <Text>Your certificates are still being checked from the cloud.</Text>
-      <Button mode="contained" onPress={onRetry}>
-        Try again
-      </Button>
-    </ScrollView>
+      <Screen>
+        <EmptyState
+          icon="alert-outline"
+          tone="warning"
+          title="Something went wrong"
+          message="Certleaf couldn’t show this screen. Your certificates are still being checked from the cloud."
+        >
+          <Button label="Try again" icon="refresh" onPress={onRetry} />
+        </EmptyState>
+      </Screen>
+    </View>
   );
 }
 
@@ -42,6 +52,4 @@ export class ErrorBoundary extends Component {
   }
 }
 
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: 12, padding: 16 },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

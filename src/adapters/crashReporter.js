@@ -10,6 +10,12 @@ export function createCrashReporter({ sentryDsn }) {
       // Breadcrumbs hold request URLs, deep links and console output.
       maxBreadcrumbs: 0,
       beforeSend: scrubCrashReport,
+      // Reports that the native SDKs create bypass beforeSend, and a native
+      // exception message can quote a host. The stores collect native crashes.
+      enableNativeCrashHandling: false,
+      enableAppHangTracking: false,
+      enableWatchdogTerminationTracking: false,
+      enableAutoSessionTracking: false,
     });
   }
   return {

@@ -1,0 +1,164 @@
+import {
+  DAY_MS,
+  formatCount,
+  formatEndpoint,
+  getCertificateState,
+  getDaysLeft,
+} from '@certleaf/domain';
+import moment from 'moment';
+import { formatShortDate, formatTime } from './format.js';
+
+export const CERTIFICATE_LIST_URL = 'certleaf://certificates';
+export const EXPIRY_ROW_COUNT = 3;
+
+const TIMELINE_DURATION_MS = 30 * DAY_MS;
+// WidgetKit renders every entry in advance, within a small memory limit.
+const MAX_ENTRY_COUNT = 100;
+
+const COUNT_LABELS = { ok: 'OK', warning: 'Warning', danger: 'Error' };
+const STATUS_TONES = {
+  ok: 'ok',
+  expiring: 'warning',
+  expired: 'danger',
+  invalid: 'danger',
+  error: 'danger',
+};
+const RISK_TONES = { low: 'ok', medium: 'warning', high: 'danger' };
+
+export const EMPTY_WIDGET_SUMMARY = {
+  entries: [createMessageEntry(0, 'Add your first domain')],
+};
+
+function createMessageEntry(startsAt, emptyText, syncedText = null) {
+  return {
+    startsAt,
+    syncedText,
+    expiredText: null,
+    emptyText,
+    counts: [],
+    expiries: [],
+  };
+}
+
+/** Returns the entry in effect at timeMs; entries are ordered by startsAt. */
+export function getEntryAt(entries, timeMs) {
+  return entries.findLast(entry => entry.startsAt <= timeMs) ?? entries[0];
+}
+
+/** Returns the first time after timeMs at which days left decreases. */
+function getNextDecrementTime({ expiresAt }, timeMs) {
+  return expiresAt - getDaysLeft(expiresAt, timeMs) * DAY_MS + 1;
+}
+
+/** Returns {startsAt, tone} for the status at nowMs and for each later change. */
+function getToneEntries(certificate, settings, nowMs) {
+  const getTone = timeMs =>
+    STATUS_TONES[getCertificateState(certificate, settings, timeMs).status];
+  const finalTone = getTone(nowMs + TIMELINE_DURATION_MS);
+  const entries = [{ startsAt: nowMs, tone: getTone(nowMs) }];
+
+  let timeMs = nowMs;
+  while (entries.at(-1).tone !== finalTone) {
+    timeMs = getNextDecrementTime(certificate, timeMs);
+    const tone = getTone(timeMs);
+    if (tone !== entries.at(-1).tone) {
+      entries.push({ startsAt: timeMs, tone });
+    }
+  }
+  return entries;
+}
+
+/** Returns the monitored certificates with a known expiry, earliest first. */
+function sortByExpiry(certificates) {
+  return certificates
+    .filter(({ paused, expiresAt }) => !paused && expiresAt !== null)
+    .sort((first, second) => first.expiresAt - second.expiresAt);
+}
+
+function getCounts(toneTimelines, timeMs) {
+  const tones = toneTimelines.map(entries => getEntryAt(entries, timeMs).tone);
+  return Object.entries(COUNT_LABELS).map(([tone, label]) => ({
+    label,
+    tone,
+    count: tones.filter(value => value === tone).length,
+  }));
+}
+
+function describeExpiry(certificate, settings, timeMs) {
+  const { daysLeft, risk } = getCertificateState(certificate, settings, timeMs);
+  return {
+    name:
+      certificate.port === 443 ? certificate.host : formatEndpoint(certificate),
+    dateText: formatShortDate(certificate.expiresAt, timeMs),
+    daysLeftText: daysLeft === 0 ? '< 1 day' : formatCount(daysLeft, 'day'),
+    tone: RISK_TONES[risk],
+    url: `${CERTIFICATE_LIST_URL}/${certificate.id}`,
+  };
+}
+
+function getSyncedText(lastSyncedAt, timeMs) {
+  if (lastSyncedAt === null) {
+    return null;
+  }
+  return moment(lastSyncedAt).isSame(timeMs, 'day')
+    ? `Synced ${formatTime(lastSyncedAt)}`
+    : `Synced ${formatShortDate(lastSyncedAt, timeMs)}`;
+}
+
+/**
+ * Returns what the widgets show from nowMs on without another sync: one entry
+ * for each time that their content changes, then one that asks for a sync.
+ */
+export function buildWidgetSummary(
+  { certificates, settings, lastSyncedAt },
+  nowMs,
+) {
+  if (certificates.length === 0) {
+    return EMPTY_WIDGET_SUMMARY;
+  }
+  const endsAt = nowMs + TIMELINE_DURATION_MS;
+  const sortedCertificates = sortByExpiry(certificates);
+  const toneTimelines = certificates.map(certificate =>
+    getToneEntries(certificate, settings, nowMs),
+  );
+  const changeTimes = [
+    ...toneTimelines.flat().map(entry => entry.startsAt),
+    moment(nowMs).add(1, 'day').startOf('day').valueOf(),
+    endsAt,
+  ].sort((first, second) => first - second);
+
+  const entries = [];
+  let timeMs = nowMs;
+  while (timeMs < endsAt && entries.length < MAX_ENTRY_COUNT - 1) {
+    const expiredCount = sortedCertificates.filter(
+      ({ expiresAt }) => expiresAt < timeMs,
+    ).length;
+    const nextCertificates = sortedCertificates.slice(
+      expiredCount,
+      expiredCount + EXPIRY_ROW_COUNT,
+    );
+    entries.push({
+      startsAt: timeMs,
+      syncedText: getSyncedText(lastSyncedAt, timeMs),
+      expiredText: expiredCount > 0 ? `${expiredCount} expired` : null,
+      emptyText: 'No upcoming expiries',
+      counts: getCounts(toneTimelines, timeMs),
+      expiries: nextCertificates.map(certificate =>
+        describeExpiry(certificate, settings, timeMs),
+      ),
+    });
+    timeMs = Math.min(
+      changeTimes.find(changeTime => changeTime > timeMs),
+      ...nextCertificates.map(certificate =>
+        getNextDecrementTime(certificate, timeMs),
+      ),
+    );
+  }
+
+  const outdatedEntry = createMessageEntry(
+    timeMs,
+    'Open Certleaf to update',
+    getSyncedText(lastSyncedAt, timeMs),
+  );
+  return { entries: [...entries, outdatedEntry] };
+}
