@@ -1,0 +1,42 @@
+import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Icon } from './components/Icon.js';
+import { SnackbarProvider } from './components/SnackbarProvider.js';
+import { ErrorBoundary } from './ErrorBoundary.js';
+import { AppNavigation } from './navigation/AppNavigation.js';
+import { ServicesProvider } from './state/ServicesProvider.js';
+import { DARK_THEME, LIGHT_THEME } from './theme.js';
+
+const PAPER_SETTINGS = { icon: props => <Icon {...props} /> };
+
+/** services come from the entry point; see application/createServices.js. */
+export function App({ services }) {
+  const theme = useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return (
+    <GestureHandlerRootView
+      style={[styles.root, { backgroundColor: theme.colors.background }]}
+    >
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+          <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
+          <ErrorBoundary onError={services.crashReporter.reportError}>
+            <ServicesProvider services={services}>
+              <SnackbarProvider>
+                <AppNavigation />
+              </SnackbarProvider>
+            </ServicesProvider>
+          </ErrorBoundary>
+        </PaperProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCertificate } from '../hooks/useCertificate.js';
+import { useSyncStatus } from '../hooks/useSyncStatus.js';
+import { Button } from './Button.js';
+import { EmptyState } from './EmptyState.js';
+import { Screen } from './Screen.js';
+import { Skeleton } from './Skeleton.js';
+
+function MissingCertificate() {
+  const navigation = useNavigation();
+  const { isLoaded, isSyncing } = useSyncStatus();
+  return (
+    <Screen>
+      {!isLoaded || isSyncing ? (
+        <Skeleton />
+      ) : (
+        <EmptyState
+          icon="shield-off-outline"
+          title="No longer in your list"
+          message="This certificate was deleted."
+        >
+          <Button
+            label="Show my certificates"
+            variant="secondary"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Certificates' })}
+          />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
+
+/**
+ * Renders children(certificate) once the certificate is loaded. A link or a
+ * notification can name one that has been deleted.
+ */
+export function CertificateGuard({ certificateId, children }) {
+  const certificate = useCertificate(certificateId);
+  return certificate ? children(certificate) : <MissingCertificate />;
+}

@@ -1,0 +1,71 @@
+import { StyleSheet } from 'react-native';
+import {
+  getRemainingShare,
+  RISK_APPEARANCES,
+  STATUS_APPEARANCES,
+} from '../domain/certificateText.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Ring } from './Ring.js';
+
+const SMALL = { size: 46, strokeWidth: 4, iconSize: 20 };
+const LARGE = { size: 88, strokeWidth: 7, iconSize: 34 };
+
+/** The days left, in a ring that shows the remaining lifetime in the risk's color. */
+export function DaysRing({ certificate, nowMs, isLarge = false }) {
+  const { daysLeft, paused, risk, status } = certificate;
+  const { iconSize, ...dimensions } = isLarge ? LARGE : SMALL;
+  const tone = paused ? 'neutral' : RISK_APPEARANCES[risk].tone;
+  const unit = daysLeft === 1 ? 'day' : 'days';
+
+  return (
+    <Ring
+      share={getRemainingShare(certificate, nowMs)}
+      tone={tone}
+      {...dimensions}
+    >
+      {daysLeft === null || daysLeft < 0 ? (
+        <Icon
+          name={STATUS_APPEARANCES[status].icon}
+          size={iconSize}
+          tone={paused ? 'neutral' : STATUS_APPEARANCES[status].tone}
+        />
+      ) : (
+        <>
+          <AppText
+            allowFontScaling={false}
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            style={isLarge ? styles.largeCount : styles.smallCount}
+          >
+            {daysLeft}
+          </AppText>
+          <AppText
+            tone="muted"
+            allowFontScaling={false}
+            style={isLarge ? styles.largeUnit : styles.smallUnit}
+          >
+            {isLarge ? `${unit} left` : unit}
+          </AppText>
+        </>
+      )}
+    </Ring>
+  );
+}
+
+const styles = StyleSheet.create({
+  smallCount: {
+    fontSize: 14,
+    lineHeight: 16,
+    fontWeight: '700',
+    letterSpacing: -0.3,
+  },
+  smallUnit: { fontSize: 9, lineHeight: 11 },
+  largeCount: {
+    fontSize: 26,
+    lineHeight: 30,
+    fontWeight: '700',
+    letterSpacing: -0.5,
+  },
+  largeUnit: { fontSize: 11, lineHeight: 14 },
+});

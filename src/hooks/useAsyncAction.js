@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { getErrorMessage } from '../domain/errorMessages.js';
+import { useServices } from './useServices.js';
+import { useSnackbar } from './useSnackbar.js';
+
+/**
+ * Returns { runAction, isRunning } for the control that starts action.
+ * runAction never rejects: a failure is shown in the snackbar.
+ */
+export function useAsyncAction(action, describeError = getErrorMessage) {
+  const { crashReporter } = useServices();
+  const { showMessage } = useSnackbar();
+  const [isRunning, setIsRunning] = useState(false);
+
+  async function runAction(...parameters) {
+    setIsRunning(true);
+    try {
+      await action(...parameters);
+    } catch (error) {
+      // An error without a reason is a defect, not a refusal.
+      if (!error.reason) {
+        crashReporter.reportError(error);
+      }
+      showMessage(describeError(error));
+    } finally {
+      setIsRunning(false);
+    }
+  }
+
+  return { runAction, isRunning };
+}

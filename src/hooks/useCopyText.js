@@ -1,0 +1,15 @@
+import { useAsyncAction } from './useAsyncAction.js';
+import { useServices } from './useServices.js';
+import { useSnackbar } from './useSnackbar.js';
+
+/** Returns copyText(name, text); the confirmation names what was copied. */
+export function useCopyText() {
+  const { clipboard, haptics } = useServices();
+  const { showMessage } = useSnackbar();
+
+  return useAsyncAction(async (name, text) => {
+    await clipboard.copyText(text);
+    haptics.playSelection();
+    showMessage(`${name} copied`);
+  }).runAction;
+}

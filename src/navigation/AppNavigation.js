@@ -1,0 +1,38 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useState } from 'react';
+import { Portal, useTheme } from 'react-native-paper';
+import { useAutoSync } from '../hooks/useAutoSync.js';
+import { useNotificationEffects } from '../hooks/useNotificationEffects.js';
+import { usePurchaseRecovery } from '../hooks/usePurchaseRecovery.js';
+import { useRefusedEditMessages } from '../hooks/useRefusedEditMessages.js';
+import { useSnackbar } from '../hooks/useSnackbar.js';
+import { LINKING } from './linking.js';
+import { navigationRef } from './navigationRef.js';
+import { RootStack } from './RootStack.js';
+
+/** The work that belongs to no screen. It may navigate, so it waits for onReady. */
+function AppEffects() {
+  useAutoSync();
+  useRefusedEditMessages(useSnackbar().showMessage);
+  useNotificationEffects();
+  usePurchaseRecovery();
+  return null;
+}
+
+export function AppNavigation() {
+  const [isReady, setIsReady] = useState(false);
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={useTheme().navigation}
+      linking={LINKING}
+      onReady={() => setIsReady(true)}
+    >
+      {/* Sheets render here: inside every provider, and under the snackbar. */}
+      <Portal.Host>
+        <RootStack />
+      </Portal.Host>
+      {isReady && <AppEffects />}
+    </NavigationContainer>
+  );
+}

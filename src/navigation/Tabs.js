@@ -1,0 +1,79 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/Icon.js';
+import { useEvents } from '../hooks/useEvents.js';
+import { AlertsScreen } from '../screens/Alerts/AlertsScreen.js';
+import { CertificatesScreen } from '../screens/Certificates/CertificatesScreen.js';
+import { HealthScreen } from '../screens/Health/HealthScreen.js';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen.js';
+
+const Tab = createBottomTabNavigator();
+
+const TAB_BAR_HEIGHT = 56;
+const MAX_BADGE_COUNT = 99;
+
+function createTabOptions(label, icon) {
+  return {
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} size={24} color={color} />
+    ),
+  };
+}
+
+function createAlertsTabOptions(unreadCount) {
+  if (unreadCount === 0) {
+    return createTabOptions('Alerts', 'bell');
+  }
+  return {
+    ...createTabOptions(`Alerts, ${unreadCount} unread`, 'bell'),
+    tabBarBadge:
+      unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+  };
+}
+
+export function Tabs() {
+  const { tones } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { unreadCount } = useEvents();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: tones.muted.color,
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.badge,
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen
+        name="Certificates"
+        component={CertificatesScreen}
+        options={createTabOptions('Certificates', 'shield-check')}
+      />
+      <Tab.Screen
+        name="Alerts"
+        component={AlertsScreen}
+        options={createAlertsTabOptions(unreadCount)}
+      />
+      <Tab.Screen
+        name="Health"
+        component={HealthScreen}
+        options={createTabOptions('Health', 'chart-box')}
+      />
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions('Settings', 'cog')}
+      />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+  badge: { fontSize: 11, fontWeight: '700' },
+});
