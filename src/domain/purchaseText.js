@@ -1,12 +1,5 @@
 import { FREE_SLOT_COUNT, getEntitlements, getProduct } from '@certleaf/domain';
 
-export const PRO_BENEFITS = [
-  'Renewal tracking and troubleshooting',
-  'Email alerts with a delivery log',
-  'Slack, WeCom, Feishu, DingTalk, webhooks',
-  'PDF reports for clients and audits',
-];
-
 /** Returns "5 slots", "PRO" or "PRO and 25 slots". */
 export function formatProducts(productIds) {
   const { proOwned, slotTotal } = getEntitlements(productIds.map(getProduct));

@@ -1,3 +1,72 @@
-export function StoreScreen() {
-  return null;
+import { useLayoutEffect } from 'react';
+import { ListCard } from '../../components/Card.js';
+import { Screen } from '../../components/Screen.js';
+import { Skeleton } from '../../components/Skeleton.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { ProCard } from './ProCard.js';
+import { RestoreLink } from './RestoreLink.js';
+import { SlotPackRow } from './SlotPackRow.js';
+import {
+  AvailabilityBanner,
+  OrderBanners,
+  ReasonBanner,
+} from './StoreBanners.js';
+import { useContinueAfterPurchase } from './useContinueAfterPurchase.js';
+import { useStoreListings } from './useStoreListings.js';
+import { useStoreOffers } from './useStoreOffers.js';
+
+export function StoreScreen({ navigation, route }) {
+  const { reason, host, next } = route.params ?? {};
+  const { isOnline } = useSyncStatus();
+  const { listings, isLoading, reload } = useStoreListings();
+  const { offers, activeProductId, acceptOffer } = useStoreOffers(listings);
+  useContinueAfterPurchase(reason, next);
+
+  useLayoutEffect(() => {
+    navigation.setOptions({ headerRight: () => <RestoreLink /> });
+  }, [navigation]);
+
+  const reasonBanner = reason && <ReasonBanner reason={reason} host={host} />;
+  if (isLoading) {
+    return (
+      <Screen>
+        {reasonBanner}
+        <Skeleton rowCount={offers.length} />
+      </Screen>
+    );
+  }
+
+  const checkout = { activeProductId, isOnline, acceptOffer };
+  const isProFirst = reason === 'proRequired';
+  const proCard = (
+    <ProCard
+      offer={offers.find(offer => offer.kind === 'pro')}
+      checkout={checkout}
+    />
+  );
+
+  return (
+    <Screen>
+      {reasonBanner}
+      <AvailabilityBanner
+        isOnline={isOnline}
+        isStoreAvailable={listings.length > 0}
+        onRetry={reload}
+      />
+      <OrderBanners offers={offers} />
+      {isProFirst && proCard}
+      <ListCard title="Slot packs · Yours for good, and they add up">
+        {offers
+          .filter(offer => offer.kind === 'slots')
+          .map(offer => (
+            <SlotPackRow
+              key={offer.productId}
+              offer={offer}
+              checkout={checkout}
+            />
+          ))}
+      </ListCard>
+      {!isProFirst && proCard}
+    </Screen>
+  );
 }

@@ -1,0 +1,16 @@
+import { ListRow } from '../../components/ListRow.js';
+import { usePurchaseRestore } from '../../hooks/usePurchaseRestore.js';
+
+export function RestorePurchasesRow() {
+  const { isRestoring, startRestore } = usePurchaseRestore();
+
+  return (
+    <ListRow
+      icon="receipt-text-outline"
+      title="Restore purchases"
+      hasChevron
+      isLoading={isRestoring}
+      onPress={startRestore}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { formatCount } from '@certleaf/domain';
+import { Banner } from '../../components/Banner.js';
+import { formatProducts } from '../../domain/purchaseText.js';
+import { useEntitlements } from '../../hooks/useEntitlements.js';
+
+/** Says why the Store opened. */
+export function ReasonBanner({ reason, host }) {
+  const { slotTotal, freeSlotCount } = useEntitlements();
+
+  if (reason === 'proRequired') {
+    return (
+      <Banner
+        tone="pro"
+        icon="lock-outline"
+        title="This is part of PRO"
+        message="Unlock it once and carry on where you were."
+      />
+    );
+  }
+  return (
+    <Banner
+      title={
+        freeSlotCount > 0
+          ? `Only ${formatCount(freeSlotCount, 'slot is', 'slots are')} free`
+          : `All ${slotTotal} slots are in use`
+      }
+      message={`Add slots to watch ${host ?? 'more domains'}.`}
+    />
+  );
+}
+
+export function AvailabilityBanner({ isOnline, isStoreAvailable, onRetry }) {
+  if (!isOnline) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="cloud-off-outline"
+        title="You’re offline"
+        message="Connect to buy or restore. What you own keeps working."
+      />
+    );
+  }
+  return isStoreAvailable ? null : (
+    <Banner
+      tone="warning"
+      icon="store-alert-outline"
+      title="The store isn’t available"
+      message="Check that this phone is signed in to its app store and allows purchases."
+      actionLabel="Try again"
+      onAction={onRetry}
+    />
+  );
+}
+
+/** Explains the orders that have started and are not delivered yet. */
+export function OrderBanners({ offers }) {
+  const formatOffers = state =>
+    formatProducts(
+      offers
+        .filter(offer => offer.state === state)
+        .map(offer => offer.productId),
+    );
+  const paidProducts = formatOffers('paid');
+  const pendingProducts = formatOffers('pending');
+
+  return (
+    <>
+      {paidProducts ? (
+        <Banner
+          tone="warning"
+          icon="receipt-text-check-outline"
+          title="Paid, but not confirmed yet"
+          message={`Tap Finish to get ${paidProducts}. Certleaf also tries each time it opens. You won’t be charged again.`}
+        />
+      ) : null}
+      {pendingProducts ? (
+        <Banner
+          tone="warning"
+          icon="clock-outline"
+          title="Waiting for approval"
+          message={`You’ll get ${pendingProducts} as soon as the store confirms the payment. You can leave this screen.`}
+        />
+      ) : null}
+    </>
+  );
+}

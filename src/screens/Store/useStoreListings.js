@@ -1,0 +1,26 @@
+import { useCallback, useEffect, useState } from 'react';
+import { useServices } from '../../hooks/useServices.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+
+/** Loads the store's prices. listings is empty when the store is unavailable. */
+export function useStoreListings() {
+  const { billing } = useServices();
+  const { isOnline } = useSyncStatus();
+  const [listings, setListings] = useState(null);
+
+  const loadListings = useCallback(
+    () => billing.listProducts().then(setListings, () => setListings([])),
+    [billing],
+  );
+
+  useEffect(() => {
+    loadListings();
+  }, [loadListings, isOnline]);
+
+  function reload() {
+    setListings(null);
+    loadListings();
+  }
+
+  return { listings: listings ?? [], isLoading: listings === null, reload };
+}
