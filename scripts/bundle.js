@@ -13,17 +13,15 @@ const HERMES_COMPILER_PATH = path.join(
   'hermesc',
 );
 
-/** A variable keeps its first value: from the environment, then .env, then the examples. */
+/** Loads the example values only when no real one is set, so a partial .env fails the build. */
 function loadConfiguration() {
   if (existsSync('.env')) {
     process.loadEnvFile('.env');
   }
-  if (!process.env.EXPO_PUBLIC_FUNCTIONS_URL) {
-    console.log(
-      'Using the values in .env.example; these bundles reach no backend.',
-    );
+  if (!Object.keys(process.env).some(name => name.startsWith('EXPO_PUBLIC_'))) {
+    console.log('Using .env.example; these bundles reach no backend.');
+    process.loadEnvFile('.env.example');
   }
-  process.loadEnvFile('.env.example');
 }
 
 function runCommand(command, commandArguments) {
