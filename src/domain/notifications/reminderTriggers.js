@@ -23,17 +23,27 @@ export function getReminderKey({ certificateId, expiresAt, threshold }) {
   return `${certificateId}:${expiresAt}:${threshold}`;
 }
 
-/** Returns the forecast reminders in one group per UTC day, earliest first. */
-function groupRemindersByDay(certificates, settings) {
-  const reminders = certificates
+/** Returns the reminders whose events have not synced yet, earliest first. */
+function listComingReminders({ certificates, events, settings }) {
+  // An event can sync before the certificate record of the same check.
+  const syncedKeys = new Set(events.map(getReminderKey));
+  return certificates
     .flatMap(certificate =>
       forecastReminders(certificate, settings).map(alert => ({
         certificate,
         alert,
+        key: getReminderKey({
+          certificateId: certificate.id,
+          expiresAt: certificate.expiresAt,
+          threshold: alert.threshold,
+        }),
       })),
     )
+    .filter(({ key }) => !syncedKeys.has(key))
     .sort((left, right) => left.alert.checkAt - right.alert.checkAt);
+}
 
+function groupByUtcDay(reminders) {
   const remindersByDay = new Map();
   for (const reminder of reminders) {
     const dayIndex = Math.floor(reminder.alert.checkAt / DAY_MS);
@@ -91,13 +101,7 @@ function buildTrigger(reminders, lastSyncedAt) {
       isSilent: false,
       certificateId,
     },
-    reminderKeys: reminders.map(({ certificate, alert }) =>
-      getReminderKey({
-        certificateId: certificate.id,
-        expiresAt: certificate.expiresAt,
-        threshold: alert.threshold,
-      }),
-    ),
+    reminderKeys: reminders.map(({ key }) => key),
   };
 }
 
@@ -106,14 +110,11 @@ function buildTrigger(reminders, lastSyncedAt) {
  * never runs again, as {triggerAt, notification, reminderKeys}: one per day,
  * after the last cloud check that raises a reminder on that day.
  */
-export function planReminderTriggers(
-  { certificates, settings, lastSyncedAt },
-  nowMs,
-) {
-  return groupRemindersByDay(certificates, settings)
+export function planReminderTriggers(state, nowMs) {
+  return groupByUtcDay(listComingReminders(state))
     .filter(reminders => getTriggerAt(reminders) > nowMs)
     .slice(0, MAX_TRIGGER_COUNT)
-    .map(reminders => buildTrigger(reminders, lastSyncedAt));
+    .map(reminders => buildTrigger(reminders, state.lastSyncedAt));
 }
 
 /** An inexact alarm can be late, so a trigger still scheduled has not fired. */

@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { describeProblems } from '@certleaf/domain';
+
+import { createMonitor } from './support/monitor.js';
+import { createLeaf } from './support/probeResults.js';
+
+for (const [behavior, leafOptions, expectedMessage] of [
+  [
+    'a reminder gives the days left and the date',
+    { daysLeft: 1 },
+    'The certificate for shop.example.com:443 expires in 1 day, on Jan 2, 2027.',
+  ],
+  [
+    'a reminder names the intermediate that sets expiresAt',
+    { daysLeft: 80, intermediateDaysLeft: 5 },
+    'The intermediate certificate “Example CA R1” for shop.example.com:443 expires in 5 days, on Jan 6, 2027.',
+  ],
+  [
+    'expiryDay gives the time of expiry',
+    { daysLeft: 0 },
+    'The certificate for shop.example.com:443 expires within 24 hours, on Jan 1, 2027, 20:00 UTC.',
+  ],
+  [
+    'expired gives the time of expiry',
+    { daysLeft: -1 },
+    'The certificate for shop.example.com:443 expired on Dec 31, 2026, 20:00 UTC.',
+  ],
+  [
+    'invalid names the worst problem',
+    { daysLeft: 80, findings: ['weakKey', 'incompleteChain'] },
+    'The certificate for shop.example.com:443 isn’t valid. Not trusted: incomplete chain.',
+  ],
+]) {
+  test(behavior, () => {
+    const monitor = createMonitor();
+
+    monitor.checkHost(createLeaf(leafOptions));
+
+    assert.equal(monitor.events[0].message, expectedMessage);
+  });
+}
+
+test('checkFailing gives the failure reason and count', () => {
+  const monitor = createMonitor();
+
+  monitor.runChecks(3, null);
+
+  assert.equal(monitor.events[0].summary, 'Timed out 3 times in a row');
+});
+
+for (const [type, leaf] of [
+  ['checkFailing', null],
+  ['invalid', createLeaf({ daysLeft: 80, findings: ['hostnameMismatch'] })],
+  ['expired', createLeaf({ daysLeft: -1 })],
+]) {
+  test(`${type} carries the hint that Details shows`, () => {
+    const monitor = createMonitor();
+
+    monitor.runChecks(3, leaf);
+
+    const [problem] = describeProblems(monitor.certificate);
+    assert.equal(monitor.getEvents(type)[0].hint, problem.hint);
+  });
+}
+
+test('expired says that the dates of an unreachable host are the last known', () => {
+  const monitor = createMonitor();
+  monitor.checkHost(createLeaf({ daysLeft: 0 }));
+
+  monitor.runDays(1, null);
+
+  assert.match(
+    monitor.getEvents('expired')[0].message,
+    /^The last known certificate/,
+  );
+});
+
+test('a reminder names the address that the renewal did not reach', () => {
+  const monitor = createMonitor();
+
+  monitor.checkHost(createLeaf({ daysLeft: 5 }), createLeaf({ daysLeft: 90 }));
+
+  assert.match(monitor.events[0].hint, /203\.0\.113\.10/);
+});

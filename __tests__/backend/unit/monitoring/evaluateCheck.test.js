@@ -1,0 +1,99 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { LIMITS } from '@certleaf/domain';
+
+import { createMonitor } from './support/monitor.js';
+import { createLeaf, START_MS } from './support/probeResults.js';
+
+const LEAF = createLeaf({ daysLeft: 200 });
+const OTHER_LEAF = createLeaf({ daysLeft: 300 });
+
+test('checks of an unchanged leaf write one snapshot', () => {
+  const monitor = createMonitor();
+
+  monitor.runChecks(5, LEAF);
+
+  assert.deepEqual(
+    monitor.snapshots.map(({ id }) => id),
+    [monitor.certificate.currentSnapshotId],
+  );
+});
+
+test('a leaf that is served again reuses its snapshot', () => {
+  const monitor = createMonitor();
+
+  [LEAF, OTHER_LEAF, LEAF].forEach(leaf => monitor.runChecks(1, leaf));
+
+  assert.equal(monitor.snapshots.length, 2);
+  assert.equal(monitor.certificate.currentSnapshotId, monitor.snapshots[0].id);
+});
+
+for (const change of [
+  { tlsVersion: 'TLSv1.2' },
+  { intermediateDaysLeft: 900 },
+]) {
+  test(`${JSON.stringify(change)} updates the snapshot and keeps firstSeenAt`, () => {
+    const monitor = createMonitor();
+    monitor.checkHost(LEAF);
+
+    monitor.runChecks(1, createLeaf({ daysLeft: 200, ...change }));
+
+    const [original, { id, firstSeenAt, checkedAt }] = monitor.snapshots;
+    assert.deepEqual(
+      [id, firstSeenAt, checkedAt],
+      [original.id, START_MS, monitor.nowMs],
+    );
+  });
+}
+
+test('a failure keeps the last known leaf and its snapshot', () => {
+  const monitor = createMonitor();
+  monitor.checkHost(LEAF);
+
+  monitor.runChecks(1, null);
+
+  const { sha256, notAfter, currentSnapshotId } = monitor.certificate;
+  assert.deepEqual(
+    [sha256, notAfter, currentSnapshotId],
+    [LEAF.sha256, LEAF.notAfter, monitor.snapshots[0].id],
+  );
+});
+
+test('recentChecks keeps the latest 30 results', () => {
+  const monitor = createMonitor();
+
+  monitor.runChecks(35, LEAF);
+
+  const { recentChecks } = monitor.certificate;
+  assert.equal(recentChecks.length, LIMITS.maxRecentCheckCount);
+  assert.equal(recentChecks.at(-1).checkedAt, monitor.nowMs);
+});
+
+test('statusSince is the first check that had the current status', () => {
+  const monitor = createMonitor();
+  monitor.checkHost(LEAF);
+
+  monitor.runChecks(3, null);
+
+  const { statusSince, recentChecks } = monitor.certificate;
+  assert.equal(statusSince, recentChecks[1].checkedAt);
+});
+
+test('two evaluations of the same record give an event the same id', () => {
+  const [first, second] = [createMonitor(), createMonitor()];
+  const leaf = createLeaf({ daysLeft: 5 });
+
+  first.checkHost(leaf);
+  second.runChecks(1, leaf);
+
+  assert.equal(first.events[0].id, second.events[0].id);
+});
+
+test('events of the same type and time have distinct ids', () => {
+  const monitor = createMonitor({ settings: { failAlertAfter: 1 } });
+
+  [null, LEAF, null, LEAF].forEach(leaf => monitor.checkHost(leaf));
+
+  assert.equal(new Set(monitor.events.map(({ id }) => id)).size, 4);
+});

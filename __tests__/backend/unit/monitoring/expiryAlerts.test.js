@@ -1,0 +1,196 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { DAY_MS } from '@certleaf/domain';
+
+import { createMonitor } from './support/monitor.js';
+import { createLeaf } from './support/probeResults.js';
+
+test('four checks of the same leaf at 13 days left raise one reminder', () => {
+  const monitor = createMonitor();
+
+  monitor.runChecks(4, createLeaf({ daysLeft: 13 }));
+
+  assert.deepEqual(monitor.getReminderThresholds(), [14]);
+});
+
+test('of several thresholds crossed at once, only the smallest is announced', () => {
+  const monitor = createMonitor({ settings: { reminderDays: [40, 30, 20] } });
+
+  monitor.runDays(10, createLeaf({ daysLeft: 19 }));
+
+  assert.deepEqual(monitor.getReminderThresholds(), [20]);
+});
+
+test('a leaf that is never renewed raises each expiry alert once, on its day', () => {
+  const monitor = createMonitor();
+
+  monitor.runDays(50, createLeaf({ daysLeft: 40 }));
+
+  assert.deepEqual(
+    monitor.events.map(({ type, daysLeft }) => [type, daysLeft]),
+    [
+      ['expiryReminder', 30],
+      ['expiryReminder', 14],
+      ['expiryReminder', 7],
+      ['expiryReminder', 3],
+      ['expiryReminder', 1],
+      ['expiryDay', 0],
+      ['expired', -1],
+    ],
+  );
+});
+
+test('per-certificate reminderDays replace the global days', () => {
+  const monitor = createMonitor({
+    settings: { reminderDays: [30] },
+    reminderDays: [5],
+  });
+
+  monitor.runDays(38, createLeaf({ daysLeft: 40 }));
+
+  assert.deepEqual(monitor.getReminderThresholds(), [5]);
+});
+
+test('with reminders and the expiry-day alert off, only expired is raised', () => {
+  const monitor = createMonitor({ reminderDays: [], expiryDayAlert: false });
+
+  monitor.runDays(12, createLeaf({ daysLeft: 10 }));
+
+  assert.deepEqual(monitor.getEventTypes(), ['expired']);
+});
+
+for (const [globalValue, override, expectedType] of [
+  [true, null, 'expiryDay'],
+  [false, null, 'expiryReminder'],
+  [true, false, 'expiryReminder'],
+  [false, true, 'expiryDay'],
+]) {
+  test(`day 0 raises ${expectedType} with expiryDayAlert ${globalValue} and override ${override}`, () => {
+    const monitor = createMonitor({
+      settings: { expiryDayAlert: globalValue },
+      expiryDayAlert: override,
+    });
+
+    monitor.runChecks(3, createLeaf({ daysLeft: 0 }));
+
+    assert.deepEqual(monitor.getEventTypes(), [expectedType]);
+  });
+}
+
+test('a CDN that alternates the old and the new leaf repeats no reminder', () => {
+  const monitor = createMonitor();
+  const oldLeaf = createLeaf({ daysLeft: 13 });
+  const newLeaf = createLeaf({ daysLeft: 90 });
+
+  for (const leaf of [oldLeaf, newLeaf, oldLeaf, newLeaf, oldLeaf]) {
+    monitor.runChecks(1, leaf);
+  }
+
+  assert.deepEqual(monitor.getEventTypes(), ['expiryReminder']);
+});
+
+test('a renewed leaf has reminders of its own', () => {
+  const monitor = createMonitor();
+  monitor.checkHost(createLeaf({ daysLeft: 30 }));
+
+  monitor.runDays(31, createLeaf({ daysLeft: 60 }));
+
+  assert.deepEqual(monitor.getReminderThresholds(), [30, 30]);
+});
+
+test('adding a larger threshold after a reminder raises no other', () => {
+  const monitor = createMonitor();
+  const leaf = createLeaf({ daysLeft: 13 });
+  monitor.checkHost(leaf);
+
+  monitor.settings.reminderDays = [20];
+  monitor.runChecks(1, leaf);
+
+  assert.deepEqual(monitor.getReminderThresholds(), [14]);
+});
+
+test('a reminder is raised while the host is unreachable', () => {
+  const monitor = createMonitor();
+  monitor.checkHost(createLeaf({ daysLeft: 31 }));
+
+  monitor.runDays(2, null);
+
+  assert.deepEqual(monitor.getReminderThresholds(), [30]);
+});
+
+test('a reminder is raised while the certificate is untrusted', () => {
+  const monitor = createMonitor();
+
+  monitor.runDays(2, createLeaf({ daysLeft: 31, findings: ['unknownRoot'] }));
+
+  assert.deepEqual(monitor.getReminderThresholds(), [30]);
+});
+
+test('expired is raised once from the last known dates of an unreachable host', () => {
+  const monitor = createMonitor();
+  monitor.checkHost(createLeaf({ daysLeft: 1 }));
+
+  monitor.runDays(5, null);
+
+  assert.equal(monitor.getEvents('expired').length, 1);
+});
+
+test('the leaf has its reminders again after an expiring intermediate is replaced', () => {
+  const monitor = createMonitor();
+  monitor.checkHost(createLeaf({ daysLeft: 40, intermediateDaysLeft: 5 }));
+
+  monitor.runDays(11, createLeaf({ daysLeft: 40 }));
+
+  assert.deepEqual(monitor.getReminderThresholds(), [7, 30]);
+});
+
+test('an on-demand check of a paused certificate raises no alert', () => {
+  const monitor = createMonitor({ paused: true });
+
+  monitor.checkHost(createLeaf({ daysLeft: 5, findings: ['selfSigned'] }));
+
+  assert.deepEqual(monitor.events, []);
+});
+
+test('the alerts withheld while paused are raised after resuming', () => {
+  const monitor = createMonitor({ paused: true });
+  const leaf = createLeaf({ daysLeft: 5, findings: ['selfSigned'] });
+  monitor.checkHost(leaf);
+
+  monitor.editCertificate({ paused: false });
+  monitor.checkHost(leaf);
+
+  assert.deepEqual(monitor.getEventTypes(), ['invalid', 'expiryReminder']);
+});
+
+/** Serves 64-day leaves, each replaced at 21 days left. Returns the last one. */
+function runAutomaticRenewals(monitor, cycleCount) {
+  const lifetimeMs = 64 * DAY_MS;
+  let leaf = null;
+  for (let index = 0; index < cycleCount; index += 1) {
+    leaf = createLeaf({ notAfter: monitor.nowMs + lifetimeMs, lifetimeMs });
+    monitor.runDays(64 - 21, leaf);
+  }
+  return leaf;
+}
+
+test('a year of healthy automatic renewals raises no reminder', () => {
+  const monitor = createMonitor({ autoRenewEnabled: true });
+
+  runAutomaticRenewals(monitor, 9);
+
+  assert.deepEqual(monitor.events, []);
+});
+
+test('a stopped automatic renewal raises one reminder at 16 days left', () => {
+  const monitor = createMonitor({ autoRenewEnabled: true });
+  const lastLeaf = runAutomaticRenewals(monitor, 9);
+
+  monitor.runDays(5, lastLeaf);
+
+  assert.deepEqual(
+    monitor.events.map(({ type, daysLeft }) => [type, daysLeft]),
+    [['expiryReminder', 16]],
+  );
+});

@@ -1,0 +1,164 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createMonitor } from './support/monitor.js';
+import { createLeaf } from './support/probeResults.js';
+
+const OLD_LEAF = createLeaf({ daysLeft: 25 });
+const NEW_LEAF = createLeaf({ daysLeft: 90 });
+
+function createWatchingMonitor(leaf = OLD_LEAF) {
+  const monitor = createMonitor({ proOwned: true });
+  monitor.checkHost(leaf);
+  return monitor;
+}
+
+test('a watch starts by itself at the largest reminder day', () => {
+  const leaf = createLeaf({ daysLeft: 35 });
+  const monitor = createMonitor({ proOwned: true });
+
+  monitor.runDays(5, leaf);
+
+  assert.deepEqual(monitor.certificate.renewalWatch, {
+    certificateId: monitor.certificate.id,
+    state: 'watching',
+    startedAt: monitor.nowMs,
+    startedBy: 'automatic',
+    oldSha256: leaf.sha256,
+    newSha256: null,
+    confirmedAt: null,
+  });
+});
+
+test('no watch starts without PRO', () => {
+  const monitor = createMonitor();
+
+  monitor.checkHost(OLD_LEAF);
+
+  assert.equal(monitor.certificate.renewalWatch.state, 'idle');
+});
+
+test('a new leaf with a later notAfter confirms the watch', () => {
+  const monitor = createWatchingMonitor();
+
+  monitor.runChecks(1, NEW_LEAF);
+
+  const { state, newSha256, confirmedAt } = monitor.certificate.renewalWatch;
+  assert.deepEqual(
+    [state, newSha256, confirmedAt],
+    ['confirmed', NEW_LEAF.sha256, monitor.nowMs],
+  );
+  assert.deepEqual(monitor.getEventTypes(), ['expiryReminder', 'renewed']);
+});
+
+for (const [replacement, leaves] of Object.entries({
+  'a mismatched leaf': [
+    createLeaf({ daysLeft: 90, findings: ['hostnameMismatch'] }),
+  ],
+  'a leaf with an incomplete chain': [
+    createLeaf({ daysLeft: 90, findings: ['incompleteChain'] }),
+  ],
+  'a leaf with the same notAfter': [createLeaf({ daysLeft: 25, serial: '02' })],
+  'a new leaf on one of two addresses': [OLD_LEAF, NEW_LEAF],
+  'a failed check': [null],
+})) {
+  test(`${replacement} confirms nothing`, () => {
+    const monitor = createWatchingMonitor();
+
+    monitor.runChecks(1, ...leaves);
+
+    assert.equal(monitor.certificate.renewalWatch.state, 'watching');
+    assert.deepEqual(monitor.getEvents('renewed'), []);
+  });
+}
+
+test('a later leaf that has expired too confirms nothing', () => {
+  const monitor = createWatchingMonitor(createLeaf({ daysLeft: -10 }));
+
+  monitor.runChecks(1, createLeaf({ daysLeft: -5 }));
+
+  assert.equal(monitor.certificate.renewalWatch.state, 'watching');
+});
+
+test('an unreachable address does not block the confirmation', () => {
+  const monitor = createWatchingMonitor();
+
+  monitor.runChecks(1, null, NEW_LEAF);
+
+  assert.equal(monitor.certificate.renewalWatch.state, 'confirmed');
+});
+
+test('a fault that the old leaf had too does not block the confirmation', () => {
+  const findings = ['unknownRoot'];
+  const monitor = createWatchingMonitor(createLeaf({ daysLeft: 25, findings }));
+
+  monitor.runChecks(1, createLeaf({ daysLeft: 90, findings }));
+
+  assert.equal(monitor.certificate.renewalWatch.state, 'confirmed');
+});
+
+for (const [dayCount, expectedState] of [
+  [2, 'watching'],
+  [3, 'stalled'],
+]) {
+  test(`a watch is ${expectedState} after ${dayCount * 24} h without a renewal`, () => {
+    const monitor = createWatchingMonitor();
+
+    monitor.runDays(dayCount, OLD_LEAF);
+
+    assert.equal(monitor.certificate.renewalWatch.state, expectedState);
+  });
+}
+
+test('an automatic watch stalls without an alert', () => {
+  const monitor = createWatchingMonitor();
+
+  monitor.runDays(5, OLD_LEAF);
+
+  assert.deepEqual(monitor.getEventTypes(), ['expiryReminder']);
+});
+
+test('a stalled watch can still be confirmed', () => {
+  const monitor = createWatchingMonitor();
+  monitor.runDays(5, OLD_LEAF);
+
+  monitor.runChecks(1, NEW_LEAF);
+
+  assert.equal(monitor.certificate.renewalWatch.state, 'confirmed');
+});
+
+test('renewed is raised once while a CDN alternates the old and the new leaf', () => {
+  const monitor = createWatchingMonitor();
+
+  for (const leaf of [NEW_LEAF, OLD_LEAF, NEW_LEAF, OLD_LEAF, NEW_LEAF]) {
+    monitor.runChecks(1, leaf);
+  }
+
+  assert.equal(monitor.getEvents('renewed').length, 1);
+});
+
+test('renewed takes the place of recovered after an expiry', () => {
+  const monitor = createWatchingMonitor(createLeaf({ daysLeft: -2 }));
+
+  monitor.runChecks(2, NEW_LEAF);
+
+  assert.deepEqual(monitor.getEventTypes(), ['expired', 'renewed']);
+});
+
+test('the next watch starts when the renewed leaf is due', () => {
+  const monitor = createWatchingMonitor();
+
+  monitor.runDays(60, NEW_LEAF);
+
+  const { state, oldSha256 } = monitor.certificate.renewalWatch;
+  assert.deepEqual([state, oldSha256], ['watching', NEW_LEAF.sha256]);
+});
+
+test('an automatic watch ends when its leaf is no longer due', () => {
+  const monitor = createWatchingMonitor();
+
+  monitor.editCertificate({ reminderDays: [5] });
+  monitor.runChecks(1, OLD_LEAF);
+
+  assert.equal(monitor.certificate.renewalWatch.state, 'idle');
+});

@@ -1,0 +1,82 @@
+import { createHash } from 'node:crypto';
+
+import {
+  combineAddressResults,
+  createFailureResult,
+  DAY_MS,
+  getInvalidReason,
+  HOUR_MS,
+} from '@certleaf/domain';
+
+/** The start of a run. */
+export const START_MS = Date.parse('2027-01-01T00:00:00Z');
+
+const TIMEOUT_RESULT = createFailureResult('timeout');
+
+/** Returns a time that has daysLeft whole days left at START_MS. */
+export function getExpiryTime(daysLeft) {
+  return START_MS + daysLeft * DAY_MS + 20 * HOUR_MS;
+}
+
+/**
+ * Returns what a server is configured to serve. Leaves with equal dates and
+ * serial have equal sha256. daysLeft and intermediateDaysLeft are at START_MS.
+ */
+export function createLeaf({
+  daysLeft,
+  notAfter = getExpiryTime(daysLeft),
+  lifetimeMs = 365 * DAY_MS,
+  serial = '01',
+  findings = [],
+  intermediateDaysLeft = 2000,
+  tlsVersion = 'TLSv1.3',
+}) {
+  const notBefore = notAfter - lifetimeMs;
+  const sha256 = createHash('sha256')
+    .update(`${notBefore}/${notAfter}/${serial}`)
+    .digest('hex');
+  const intermediate = {
+    role: 'intermediate',
+    name: 'Example CA R1',
+    notAfter: getExpiryTime(intermediateDaysLeft),
+    sha256: `intermediate-${intermediateDaysLeft}`,
+    findings: [],
+  };
+  return { sha256, notBefore, notAfter, findings, tlsVersion, intermediate };
+}
+
+function createAddressResult(leaf, nowMs) {
+  const { sha256, notBefore, notAfter, tlsVersion, intermediate } = leaf;
+  const findings = [
+    ...(notAfter < nowMs ? ['expired'] : []),
+    ...(intermediate.notAfter < nowMs ? ['intermediateExpired'] : []),
+    ...leaf.findings,
+  ];
+  return {
+    failureReason: getInvalidReason(findings),
+    findings,
+    expiresAt: Math.min(notAfter, intermediate.notAfter),
+    expiringIntermediate:
+      intermediate.notAfter < notAfter ? intermediate.name : null,
+    served: {
+      sha256,
+      notBefore,
+      notAfter,
+      tlsVersion,
+      cipher: 'TLS_AES_256_GCM_SHA384',
+      issuerCN: intermediate.name,
+      issuerOrganization: 'Example CA',
+      chain: [{ role: 'leaf', sha256, findings: leaf.findings }, intermediate],
+    },
+  };
+}
+
+/** Returns the ProbeResult of a host with one address per leaf; null times out. */
+export function createProbeResult(leaves, nowMs) {
+  return combineAddressResults(
+    leaves.map((leaf, index) => ({
+      ...(leaf === null ? TIMEOUT_RESULT : createAddressResult(leaf, nowMs)),
+      address: `203.0.113.${10 + index}`,
+    })),
+  );
+}
