@@ -30,3 +30,11 @@ function getAffectedEntries(code, certificate) {
       );
   }
 }
+
+/** Returns whether the last check of certificate ran until its deadline. */
+export function isKnownSlow({ failureReason, addresses = [] }) {
+  return (
+    failureReason === 'timeout' ||
+    addresses.some(entry => entry.failureReason === 'timeout')
+  );
+}

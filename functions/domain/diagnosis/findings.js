@@ -28,6 +28,7 @@ export const FAILURE_REASONS_BY_FINDING = {
   ipv6Only: 'connection',
   nonTlsResponse: 'handshake',
   startTlsRefused: 'handshake',
+  malformedCertificate: 'handshake',
 };
 
 /** Every finding, worst first. */

@@ -87,7 +87,7 @@ export const CERTIFICATE_PROBLEMS = {
       'A certificate in the chain isn’t allowed to issue the ones below it, so have yours reissued by a certificate authority.',
     getSteps: ({ host }) => [
       getPublicCertificateStep(host),
-      'If you run the authority, each issuer needs CA:TRUE, the keyCertSign usage and a path length that covers the chain.',
+      'If you run the authority, each issuer needs CA:TRUE, the keyCertSign usage, a path length that covers the chain and name constraints that allow every name.',
       INSTALL_STEP,
     ],
     command: COMMANDS.chain,
@@ -151,10 +151,10 @@ export const CERTIFICATE_PROBLEMS = {
     shortTitle: 'Chain rejected',
     title: 'Not trusted: chain rejected',
     getHint: () =>
-      'The chain fails verification, for example because its issuer may not sign for these names, so reinstall it or have the certificate reissued.',
+      'The chain fails verification as the server sends it, so reinstall it from the issuer or have the certificate reissued.',
     getSteps: () => [
       'Remove everything from the chain file but your certificate and its current intermediates.',
-      'Ask the issuer whether it may sign for every name in the certificate (name constraints), and have it reissued if not.',
+      'If it still fails, send the “verify error” lines from the command below to the issuer and have it reissued.',
       RELOAD_STEP,
     ],
     command: COMMANDS.chain,

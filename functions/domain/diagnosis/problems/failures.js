@@ -1,4 +1,5 @@
 import { COMMANDS } from '../commands.js';
+import { INSTALL_STEP } from './steps.js';
 
 /** Replaces the text of a timeout or a refused connection on port 25. */
 export const BLOCKED_PORT_PROBLEM = {
@@ -96,6 +97,17 @@ export const FAILURE_PROBLEMS = {
       'If the port is forwarded, make sure it leads to the TLS port and not to port 80.',
     ],
     command: COMMANDS.handshake,
+  },
+  malformedCertificate: {
+    shortTitle: 'Damaged certificate',
+    title: 'Handshake failed: damaged certificate',
+    getHint: () =>
+      'The server sends a certificate that can’t be read, so download the certificate and its chain again and reinstall them.',
+    getSteps: () => [
+      'Download the certificate and its chain again, or have it reissued if you made it yourself.',
+      INSTALL_STEP,
+    ],
+    command: COMMANDS.chain,
   },
   startTlsRefused: {
     shortTitle: 'STARTTLS refused',

@@ -1,0 +1,110 @@
+import fs from 'node:fs';
+import net from 'node:net';
+import tls from 'node:tls';
+
+import { createNetwork } from '../../functions/adapters/network/index.js';
+import { LOOPBACK_ADDRESS } from '../servers/loopbackServer.js';
+import {
+  getAddressScenarios,
+  readServerInfo,
+} from '../servers/standInState.js';
+
+const DOCUMENTATION_ADDRESS_PATTERN = /^(203\.0\.113\.|2001:db8:)/;
+const PEM_PATTERN =
+  /-----BEGIN CERTIFICATE-----[^-]+-----END CERTIFICATE-----/g;
+
+/**
+ * Returns the network of the dev backend. A name is looked up in
+ * DEV_HOSTS_FILE, then among the stand-ins, and in public DNS only when
+ * DEV_PUBLIC_DNS is 1. DEV_CA_FILE adds trusted roots.
+ */
+export function createDevNetwork(environment = process.env) {
+  const serverInfo = readServerInfo();
+  const isPublicEnabled = environment.DEV_PUBLIC_DNS === '1';
+  const network = createNetwork([
+    ...tls.rootCertificates,
+    serverInfo.rootPem,
+    ...readRoots(environment.DEV_CA_FILE),
+  ]);
+  const readHostsFile = createHostsFileReader(environment.DEV_HOSTS_FILE);
+  const isCustomAddress = address => readHostsFile().addresses.has(address);
+
+  async function resolveHost(host, family) {
+    const addresses =
+      readHostsFile().addressesByHost.get(host) ??
+      getAddressScenarios(host)?.map(scenario => scenario.address);
+    if (!addresses && isPublicEnabled) {
+      return network.resolver.resolve(host, family === 4 ? 'A' : 'AAAA');
+    }
+    if (!addresses?.length) {
+      throw Object.assign(new Error(`host ${host} does not resolve`), {
+        code: 'ENOTFOUND',
+      });
+    }
+    return addresses.filter(address => net.isIP(address) === family);
+  }
+
+  function connectSocket({ address, port, host }) {
+    const isPublic = isPublicEnabled && network.isAllowedAddress(address);
+    return isPublic || isCustomAddress(address)
+      ? network.connectSocket({ address, port, host })
+      : connectToStandIn(serverInfo, { address, port, host });
+  }
+
+  return {
+    ...network,
+    resolver: {
+      resolve4: host => resolveHost(host, 4),
+      resolve6: host => resolveHost(host, 6),
+    },
+    isAllowedAddress: address =>
+      DOCUMENTATION_ADDRESS_PATTERN.test(address) ||
+      network.isAllowedAddress(address) ||
+      isCustomAddress(address),
+    connectSocket,
+  };
+}
+
+function connectToStandIn(serverInfo, { address, port, host }) {
+  const scenario = getAddressScenarios(host)?.find(
+    candidate => candidate.address === address,
+  );
+  const isListening =
+    scenario &&
+    scenario.failure !== 'connection' &&
+    (scenario.ports?.includes(port) ?? true);
+  if (!isListening) {
+    return net.connect(serverInfo.closedPort, LOOPBACK_ADDRESS);
+  }
+  const socket = net.connect(serverInfo.port, LOOPBACK_ADDRESS).setNoDelay();
+  socket.write(`${JSON.stringify({ host, port, scenario })}\n`);
+  return socket;
+}
+
+function readRoots(filePath) {
+  if (!filePath) {
+    return [];
+  }
+  const roots = fs.readFileSync(filePath, 'utf8').match(PEM_PATTERN);
+  if (roots === null) {
+    throw new Error(`DEV_CA_FILE ${filePath} holds no PEM certificate`);
+  }
+  return roots;
+}
+
+/** The reader parses the file again after an edit, which needs no restart. */
+function createHostsFileReader(filePath) {
+  let content = { addressesByHost: new Map(), addresses: new Set() };
+  return () => {
+    const modifiedAt = filePath ? fs.statSync(filePath).mtimeMs : undefined;
+    if (modifiedAt !== content.modifiedAt) {
+      const hosts = JSON.parse(fs.readFileSync(filePath, 'utf8'));
+      content = {
+        modifiedAt,
+        addressesByHost: new Map(Object.entries(hosts)),
+        addresses: new Set(Object.values(hosts).flat()),
+      };
+    }
+    return content;
+  };
+}

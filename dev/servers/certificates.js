@@ -1,0 +1,173 @@
+import {
+  generateKeyPairSync,
+  randomBytes,
+  sign,
+  X509Certificate,
+} from 'node:crypto';
+
+import { DAY_MS } from '@certleaf/domain';
+import * as rsa from '@peculiar/asn1-rsa';
+import { AsnConvert } from '@peculiar/asn1-schema';
+import * as x509 from '@peculiar/asn1-x509';
+
+import { buildExtensions } from './certificateExtensions.js';
+
+const ATTRIBUTE_OIDS = {
+  C: '2.5.4.6',
+  O: '2.5.4.10',
+  OU: '2.5.4.11',
+  CN: '2.5.4.3',
+};
+
+const SIGNATURE_OIDS = {
+  ec: {
+    sha1: '1.2.840.10045.4.1',
+    sha256: '1.2.840.10045.4.3.2',
+    sha384: '1.2.840.10045.4.3.3',
+  },
+  rsa: {
+    md5: rsa.id_md5WithRSAEncryption,
+    sha1: rsa.id_sha1WithRSAEncryption,
+    sha256: rsa.id_sha256WithRSAEncryption,
+    sha384: rsa.id_sha384WithRSAEncryption,
+  },
+};
+const ED25519_OID = '1.3.101.112';
+const PSS_SALT_LENGTH = 32;
+
+/** Returns a certificate authority: a root, or an intermediate of issuer. */
+export function createAuthority(options = {}) {
+  return createCertificate({
+    subject: { CN: `Test CA ${randomBytes(4).toString('hex')}` },
+    notBefore: Date.now() - 3650 * DAY_MS,
+    notAfter: Date.now() + (options.issuer ? 3650 : 7300) * DAY_MS,
+    isAuthority: true,
+    keyUsages: ['keyCertSign', 'cRLSign'],
+    ...options,
+  });
+}
+
+/** Returns a server certificate for sans, self-signed when issuer is absent. */
+export function createLeaf(options) {
+  return createCertificate({
+    subject: { CN: options.sans[0] },
+    notBefore: Date.now() - 10 * DAY_MS,
+    notAfter: Date.now() + 80 * DAY_MS,
+    isAuthority: false,
+    extendedKeyUsages: ['serverAuth'],
+    ...options,
+  });
+}
+
+/**
+ * subject maps attribute types to a value or an array of values. key holds the
+ * type and options of generateKeyPairSync, and keyPair reuses existing keys.
+ * buildExtensions reads the other options.
+ */
+function createCertificate({
+  subject,
+  issuer,
+  notBefore,
+  notAfter,
+  key = { type: 'ec', namedCurve: 'P-256' },
+  keyPair = generateKeyPairSync(key.type, key),
+  hash = 'sha256',
+  isSignatureForged = false,
+  ...extensionOptions
+}) {
+  const spki = keyPair.publicKey.export({ type: 'spki', format: 'der' });
+  const signer = issuer ?? { subject, keyPair, spki };
+  const { privateKey } = signer.keyPair;
+  const signatureAlgorithm = getSignatureAlgorithm(privateKey, hash);
+  const tbsCertificate = new x509.TBSCertificate({
+    version: x509.Version.v3,
+    serialNumber: Uint8Array.of(0x05, ...randomBytes(15)).buffer,
+    signature: signatureAlgorithm,
+    issuer: buildName(signer.subject),
+    subject: buildName(subject),
+    validity: new x509.Validity({
+      notBefore: truncateToSecond(notBefore),
+      notAfter: truncateToSecond(notAfter),
+    }),
+    subjectPublicKeyInfo: AsnConvert.parse(spki, x509.SubjectPublicKeyInfo),
+    extensions: buildExtensions(spki, signer.spki, extensionOptions),
+  });
+  const signature = sign(
+    privateKey.asymmetricKeyType === 'ed25519' ? null : hash,
+    isSignatureForged
+      ? randomBytes(32)
+      : Buffer.from(AsnConvert.serialize(tbsCertificate)),
+    { key: privateKey, saltLength: PSS_SALT_LENGTH },
+  );
+  const der = AsnConvert.serialize(
+    new x509.Certificate({
+      tbsCertificate,
+      signatureAlgorithm,
+      signatureValue: Uint8Array.from(signature).buffer,
+    }),
+  );
+  const certificate = new X509Certificate(Buffer.from(der));
+  return {
+    subject,
+    keyPair,
+    spki,
+    pem: certificate.toString(),
+    keyPem: keyPair.privateKey.export({ type: 'pkcs8', format: 'pem' }),
+    sha256: certificate.fingerprint256.replaceAll(':', '').toLowerCase(),
+    notAfter: Date.parse(certificate.validTo),
+  };
+}
+
+function truncateToSecond(timeMs) {
+  return new Date(Math.floor(timeMs / 1000) * 1000);
+}
+
+function buildName(attributes) {
+  return new x509.Name(
+    Object.entries(attributes).flatMap(([type, values]) =>
+      [values].flat().map(
+        utf8String =>
+          new x509.RelativeDistinguishedName([
+            new x509.AttributeTypeAndValue({
+              type: ATTRIBUTE_OIDS[type],
+              value: new x509.AttributeValue({ utf8String }),
+            }),
+          ]),
+      ),
+    ),
+  );
+}
+
+function getSignatureAlgorithm({ asymmetricKeyType }, hash) {
+  if (asymmetricKeyType === 'ed25519') {
+    return new x509.AlgorithmIdentifier({ algorithm: ED25519_OID });
+  }
+  if (asymmetricKeyType === 'rsa-pss') {
+    const parameters = new rsa.RsaSaPssParams({
+      hashAlgorithm: rsa.sha256,
+      maskGenAlgorithm: new x509.AlgorithmIdentifier({
+        algorithm: rsa.id_mgf1,
+        parameters: AsnConvert.serialize(rsa.sha256),
+      }),
+      saltLength: PSS_SALT_LENGTH,
+    });
+    return new x509.AlgorithmIdentifier({
+      algorithm: rsa.id_RSASSA_PSS,
+      parameters: AsnConvert.serialize(parameters),
+    });
+  }
+  return new x509.AlgorithmIdentifier({
+    algorithm: SIGNATURE_OIDS[asymmetricKeyType][hash],
+    parameters: asymmetricKeyType === 'rsa' ? null : undefined,
+  });
+}
+
+/** Returns the key and cert options of a server that sends chain, leaf first. */
+export function getServerCredentials(chain) {
+  return {
+    key: chain[0].keyPem,
+    cert: chain.map(certificate => certificate.pem).join(''),
+    // OpenSSL otherwise refuses to serve weak keys and signatures.
+    ciphers: 'DEFAULT:@SECLEVEL=0',
+  };
+}

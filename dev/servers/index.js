@@ -1,0 +1,3 @@
+export { STAND_IN_HOSTS } from './standInHosts.js';
+export { startStandInServers } from './standInServers.js';
+export { resetStandInHosts, setStandInHost } from './standInState.js';

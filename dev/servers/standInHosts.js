@@ -1,0 +1,164 @@
+import { createHash } from 'node:crypto';
+
+const EXAMPLE_HOST_PATTERN = /(^|\.)example\.(com|net|org)$/;
+const ISSUERS = [
+  { issuer: 'Evergreen Trust', lifetimeDays: 90 },
+  { issuer: 'Harbor CA', lifetimeDays: 199 },
+  { issuer: 'Northwind PKI', lifetimeDays: 90 },
+  { issuer: 'Summit Secure', lifetimeDays: 180 },
+];
+const MIN_DEFAULT_DAYS_LEFT = 35;
+
+/** The scenario fields are described in docs/diagnosis.md. */
+const SCENARIOS_BY_HOST = {
+  'example.org': { description: 'valid', daysLeft: 74, ...ISSUERS[0] },
+  'expiring.example.com': { description: 'expires in 21 days', daysLeft: 21 },
+  'expiring-soon.example.com': {
+    description: 'expires in 5 days',
+    daysLeft: 5,
+  },
+  'expires-today.example.com': {
+    description: 'expires in 12 hours',
+    daysLeft: 0,
+  },
+  'expired.example.com': { description: 'expired', daysLeft: -3 },
+  'self-signed.example.com': { description: 'self-signed', selfSigned: true },
+  'hostname-mismatch.example.com': {
+    description: 'issued for another name',
+    sans: ['other.example.net'],
+  },
+  'incomplete-chain.example.com': {
+    description: 'sends no intermediate',
+    omitsIntermediate: true,
+  },
+  'unknown-root.example.com': {
+    description: 'issued by a private authority',
+    hasPrivateRoot: true,
+  },
+  'intermediate-expired.example.com': {
+    description: 'its intermediate has expired',
+    intermediate: { daysLeft: -3 },
+  },
+  'intermediate-expiring.example.com': {
+    description: 'its intermediate expires in 5 days',
+    daysLeft: 80,
+    intermediate: { daysLeft: 5 },
+  },
+  'not-yet-valid.example.com': {
+    description: 'valid from next week',
+    daysLeft: 97,
+    lifetimeDays: 90,
+  },
+  'weak-signature.example.com': {
+    description: 'signed with SHA-1',
+    leaf: { hash: 'sha1' },
+  },
+  'invalid-signature.example.com': {
+    description: 'its signature is forged',
+    leaf: { isSignatureForged: true },
+  },
+  'unauthorized-issuer.example.com': {
+    description: 'its issuer is not an authority',
+    intermediate: { isAuthority: false },
+  },
+  'wrong-key-usage.example.com': {
+    description: 'sends a client certificate',
+    leaf: { extendedKeyUsages: ['clientAuth'] },
+  },
+  'unknown-extension.example.com': {
+    description: 'has an unknown critical extension',
+    leaf: { hasUnknownCriticalExtension: true },
+  },
+  'chain-rejected.example.com': {
+    description: 'has an email name that its issuer excludes',
+    sans: ['chain-rejected.example.com', { rfc822Name: 'admin@example.com' }],
+    intermediate: { excludedNames: [{ rfc822Name: 'example.com' }] },
+  },
+  'weak-key.example.com': {
+    description: 'has a 1024-bit RSA key',
+    leaf: { key: { type: 'rsa', modulusLength: 1024 } },
+  },
+  'legacy-tls.example.com': {
+    description: 'offers only TLS 1.0',
+    tlsOptions: { minVersion: 'TLSv1', maxVersion: 'TLSv1' },
+  },
+  'client-certificate.example.com': {
+    description: 'requires a client certificate',
+    tlsOptions: { requestCert: true, rejectUnauthorized: true },
+  },
+  'partly-renewed.example.com': {
+    description: 'one of two addresses has the old certificate',
+    addresses: [{ daysLeft: 5 }, { daysLeft: 88 }],
+  },
+  'address-unreachable.example.com': {
+    description: 'one of two addresses refuses connections',
+    addresses: [{}, { failure: 'connection' }],
+  },
+  'dns-failure.example.com': {
+    description: 'does not resolve',
+    failure: 'dns',
+  },
+  'private-address.example.com': {
+    description: 'resolves to a private address',
+    addresses: [{ address: '10.0.0.10' }],
+  },
+  'timeout.example.com': { description: 'never answers', failure: 'timeout' },
+  'connection-refused.example.com': {
+    description: 'refuses connections',
+    failure: 'connection',
+  },
+  'ipv6-only.example.com': {
+    description: 'has only an unreachable IPv6 address',
+    addresses: [{ address: '2001:db8::10', failure: 'connection' }],
+  },
+  'handshake-failure.example.com': {
+    description: 'resets the handshake',
+    failure: 'handshake',
+  },
+  'plain-http.example.com': {
+    description: 'answers without TLS',
+    failure: 'nonTlsResponse',
+  },
+  'malformed-certificate.example.com': {
+    description: 'has an extension that cannot be decoded',
+    leaf: { hasMalformedExtension: true },
+  },
+  'starttls.example.com': {
+    description: 'a mail server, also on ports 143 and 110',
+    ports: [587, 143, 110],
+  },
+  'starttls-refused.example.com': {
+    description: 'a mail server that refuses STARTTLS',
+    ports: [587, 143, 110],
+    failure: 'startTlsRefused',
+  },
+  'x.y.a.com': { description: 'issued for *.a.com', sans: ['*.a.com'] },
+  host: { description: 'valid, and closed on other ports', ports: [8443] },
+};
+
+/** One {host, port, endpoint, description} for each named stand-in. */
+export const STAND_IN_HOSTS = Object.entries(SCENARIOS_BY_HOST).map(
+  ([host, { description, ports }]) => ({
+    host,
+    port: ports?.[0] ?? 443,
+    endpoint: ports ? `${host}:${ports[0]}` : host,
+    description,
+  }),
+);
+
+/** Returns the scenario that host has by default, or null for other hosts. */
+export function getBuiltInScenario(host) {
+  if (Object.hasOwn(SCENARIOS_BY_HOST, host)) {
+    return SCENARIOS_BY_HOST[host];
+  }
+  return EXAMPLE_HOST_PATTERN.test(host) ? {} : null;
+}
+
+/** Returns an issuer, lifetimeDays and daysLeft that depend only on host. */
+export function getDefaultProfile(host) {
+  const digest = createHash('sha256').update(host).digest();
+  const { issuer, lifetimeDays } = ISSUERS[digest[0] % ISSUERS.length];
+  const extraDays =
+    digest.readUInt16BE(1) % (lifetimeDays - MIN_DEFAULT_DAYS_LEFT - 1);
+  return { issuer, lifetimeDays, daysLeft: MIN_DEFAULT_DAYS_LEFT + extraDays };
+}

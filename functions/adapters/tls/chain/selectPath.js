@@ -1,0 +1,97 @@
+import { UNTRUSTED_FINDINGS } from '@certleaf/domain';
+
+import { attachStoredAlgorithms } from '../certificates/algorithms.js';
+import { readFields } from '../certificates/fields.js';
+import { buildPaths, truncateAtAnchor } from './buildPaths.js';
+import { evaluatePath } from './evaluatePath.js';
+import { getTrustFindings } from './trustFindings.js';
+
+const DATE_ERROR_CODES = ['CERT_HAS_EXPIRED', 'CERT_NOT_YET_VALID'];
+// Bounds the CPU time that one server can demand of a path search.
+const MAX_SEARCHED_CERTIFICATE_COUNT = 32;
+
+/** Returns the best evaluated path (see evaluatePath) that peer offers. */
+export function selectPath({ tlsSocket, acceptedChain }, check) {
+  return (
+    evaluateAcceptedChain(acceptedChain, check) ?? searchPaths(tlsSocket, check)
+  );
+}
+
+/**
+ * Evaluates a chain that OpenSSL verified, without repeating that work. Returns
+ * null when other served certificates could form a better path.
+ */
+function evaluateAcceptedChain(acceptedChain, check) {
+  const chain = listLinkedCertificates(acceptedChain).map(readFields);
+  const certificates = truncateAtAnchor(chain, check.trustStore);
+  if (certificates === null) {
+    return null;
+  }
+  certificates[0] = attachStoredAlgorithms(certificates[0], check.certificate);
+  const path = evaluatePath(certificates, [], check);
+  const [, ...issuerItems] = path.items;
+  return issuerItems.every(item => item.findings.length === 0) ? path : null;
+}
+
+/** Validates each path through the served certificates, in any order. */
+function searchPaths(tlsSocket, check) {
+  const [leaf, ...servedIssuers] = readServedCertificates(tlsSocket);
+  const paths = buildPaths(leaf, servedIssuers, check.trustStore).map(
+    certificates => {
+      const trustFindings = certificates.map((_certificate, index) =>
+        getTrustFindings(certificates, index, check.trustStore),
+      );
+      if (hasTrustError(tlsSocket) && trustFindings.flat().length === 0) {
+        trustFindings[0].push('chainRejected');
+      }
+      return evaluatePath(certificates, trustFindings, check);
+    },
+  );
+  return paths.sort(comparePaths)[0];
+}
+
+// getPeerX509Certificate() is the only way to read every served certificate,
+// but it leaks memory and works once per socket, so healthy chains avoid it.
+function readServedCertificates(tlsSocket) {
+  const served = listLinkedCertificates(tlsSocket.getPeerX509Certificate());
+  const distinct = new Map(served.map(x509 => [x509.fingerprint256, x509]));
+  return [...distinct.values()]
+    .slice(0, MAX_SEARCHED_CERTIFICATE_COUNT)
+    .map(x509 => readFields(x509.toLegacyObject()));
+}
+
+/** Follows issuerCertificate, which in a root refers to the root itself. */
+function listLinkedCertificates(first) {
+  const certificates = [];
+  let current = first;
+  while (current && !certificates.includes(current)) {
+    certificates.push(current);
+    current = current.issuerCertificate;
+  }
+  return certificates;
+}
+
+function hasTrustError({ authorizationError }) {
+  return (
+    Boolean(authorizationError) &&
+    !DATE_ERROR_CODES.includes(authorizationError)
+  );
+}
+
+function comparePaths(left, right) {
+  const compareCounts = codes =>
+    countFindings(left, codes) - countFindings(right, codes);
+  return (
+    compareCounts(['invalidSignature']) ||
+    compareCounts(['unknownRoot']) ||
+    compareCounts(UNTRUSTED_FINDINGS) ||
+    right.firstToExpire.notAfter - left.firstToExpire.notAfter ||
+    left.items.length - right.items.length
+  );
+}
+
+function countFindings(path, codes) {
+  return path.items
+    .flatMap(item => item.findings)
+    .filter(finding => codes.includes(finding)).length;
+}

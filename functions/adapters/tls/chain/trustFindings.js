@@ -1,0 +1,63 @@
+import { id_kp_serverAuth } from '@peculiar/asn1-x509';
+
+import { getExtensions } from '../certificates/extensions.js';
+import { isSelfIssued, isSelfSigned, isSignedBy } from './issuers.js';
+import { satisfiesNameConstraints } from './nameConstraints.js';
+
+const TLS_KEY_USAGES = ['digitalSignature', 'keyEncipherment', 'keyAgreement'];
+
+/**
+ * Returns the path validation faults of path[index], other than its dates and
+ * algorithms. OpenSSL finds these too, but reports only its last error, and
+ * none when the server aborts the handshake.
+ */
+export function getTrustFindings(path, index, trustStore) {
+  const certificate = path[index];
+  const issuer = path[index + 1];
+  const findings = [];
+  if (!issuer && !trustStore.hasCertificate(certificate)) {
+    if (index === 0 && isSelfSigned(certificate)) {
+      return ['selfSigned'];
+    }
+    findings.push(index === 0 ? 'incompleteChain' : 'unknownRoot');
+  }
+  if (issuer && !isSignedBy(certificate, issuer)) {
+    findings.push('invalidSignature');
+  }
+  if (index > 0 && !canIssue(certificate, path.slice(0, index))) {
+    findings.push('unauthorizedIssuer');
+  }
+  if (!allowsServerUse(certificate, index === 0)) {
+    findings.push('wrongKeyUsage');
+  }
+  if (getExtensions(certificate).hasUnknownCriticalExtension) {
+    findings.push('unknownCriticalExtension');
+  }
+  return findings;
+}
+
+function canIssue(issuer, [leaf, ...intermediates]) {
+  const { basicConstraints, keyUsages, nameConstraints } =
+    getExtensions(issuer);
+  // Version 1 roots have no extensions.
+  const isAuthority = basicConstraints?.cA ?? isSelfSigned(issuer);
+  const pathLength = intermediates.filter(item => !isSelfIssued(item)).length;
+  return (
+    isAuthority &&
+    pathLength <= (basicConstraints?.pathLenConstraint ?? Infinity) &&
+    (!keyUsages || keyUsages.includes('keyCertSign')) &&
+    (!nameConstraints || satisfiesNameConstraints(leaf, nameConstraints))
+  );
+}
+
+function allowsServerUse(certificate, isLeaf) {
+  const { keyUsages, extendedKeyUsages } = getExtensions(certificate);
+  if (extendedKeyUsages && !extendedKeyUsages.includes(id_kp_serverAuth)) {
+    return false;
+  }
+  return (
+    !isLeaf ||
+    !keyUsages ||
+    keyUsages.some(usage => TLS_KEY_USAGES.includes(usage))
+  );
+}

@@ -1,0 +1,1 @@
+export { createProber } from './createProber.js';
