@@ -29,18 +29,8 @@ export function ReasonBanner({ reason, host }) {
   );
 }
 
-export function AvailabilityBanner({ isOnline, isStoreAvailable, onRetry }) {
-  if (!isOnline) {
-    return (
-      <Banner
-        tone="neutral"
-        icon="cloud-off-outline"
-        title="You’re offline"
-        message="Connect to buy or restore. What you own keeps working."
-      />
-    );
-  }
-  return isStoreAvailable ? null : (
+export function UnavailableBanner({ onRetry }) {
+  return (
     <Banner
       tone="warning"
       icon="store-alert-outline"

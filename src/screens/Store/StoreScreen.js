@@ -1,5 +1,6 @@
 import { useLayoutEffect } from 'react';
 import { ListCard } from '../../components/Card.js';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
@@ -7,9 +8,9 @@ import { ProCard } from './ProCard.js';
 import { RestoreLink } from './RestoreLink.js';
 import { SlotPackRow } from './SlotPackRow.js';
 import {
-  AvailabilityBanner,
   OrderBanners,
   ReasonBanner,
+  UnavailableBanner,
 } from './StoreBanners.js';
 import { useContinueAfterPurchase } from './useContinueAfterPurchase.js';
 import { useStoreListings } from './useStoreListings.js';
@@ -48,11 +49,10 @@ export function StoreScreen({ navigation, route }) {
   return (
     <Screen>
       {reasonBanner}
-      <AvailabilityBanner
-        isOnline={isOnline}
-        isStoreAvailable={listings.length > 0}
-        onRetry={reload}
-      />
+      <OfflineBanner message="Connect to buy or restore. What you own keeps working." />
+      {isOnline && listings.length === 0 && (
+        <UnavailableBanner onRetry={reload} />
+      )}
       <OrderBanners offers={offers} />
       {isProFirst && proCard}
       <ListCard title="Slot packs · Yours for good, and they add up">

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useState } from 'react';
 import { purchaseProduct } from '../../application/purchases/purchaseProduct.js';
 import { recoverPurchases } from '../../application/purchases/recoverPurchases.js';
-import { getErrorMessage } from '../../domain/errorMessages.js';
 import { getPurchaseMessage } from '../../domain/purchaseText.js';
 import { getStoreOffers } from '../../domain/storeOffers.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useEntitlements } from '../../hooks/useEntitlements.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
@@ -29,7 +29,7 @@ export function useStoreOffers(listings) {
   }, [loadPaidTransactions]);
 
   /** Buys the product, or only verifies it when it is paid for already. */
-  async function acceptOffer({ productId, state }) {
+  async function completeOrder({ productId, state }) {
     setActiveProductId(productId);
     try {
       const result =
@@ -42,11 +42,13 @@ export function useStoreOffers(listings) {
         setPendingProductIds(productIds => [...productIds, productId]);
       }
       await loadPaidTransactions();
-      showMessage(getErrorMessage(error));
+      throw error;
+    } finally {
+      setActiveProductId(null);
     }
-    setActiveProductId(null);
   }
 
+  const { runAction: acceptOffer } = useAsyncAction(completeOrder);
   const offers = getStoreOffers({
     listings,
     ownedProductIds,
