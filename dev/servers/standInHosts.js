@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+export const WEBHOOK_RECEIVER_PORT = 8025;
+
 const EXAMPLE_HOST_PATTERN = /(^|\.)example\.(com|net|org)$/;
 const ISSUERS = [
   { issuer: 'Evergreen Trust', lifetimeDays: 90 },
@@ -131,6 +133,10 @@ const SCENARIOS_BY_HOST = {
     description: 'a mail server that refuses STARTTLS',
     ports: [587, 143, 110],
     failure: 'startTlsRefused',
+  },
+  'hooks.example.com': {
+    description: 'valid, and forwards to the dev webhook receiver',
+    forwardPort: WEBHOOK_RECEIVER_PORT,
   },
   'x.y.a.com': { description: 'issued for *.a.com', sans: ['*.a.com'] },
   host: { description: 'valid, and closed on other ports', ports: [8443] },
