@@ -22,6 +22,16 @@ export function getWebhookUrlErrorMessage(error) {
   return MESSAGE_BY_ERROR[error];
 }
 
+/** Credentials are decoded for Basic authentication, which a stray % prevents. */
+function canDecodeCredentials({ username, password }) {
+  try {
+    decodeURIComponent(`${username}:${password}`);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /**
  * Returns {url, host, port} with url normalized, or {error}: empty, urlTooLong,
  * httpsRequired, invalidUrl, notPublic or slackWorkflow.
@@ -35,7 +45,7 @@ export function parseWebhookUrl(input) {
     return { error: 'httpsRequired' };
   }
   const url = /\s/.test(text) ? null : URL.parse(text);
-  if (!url) {
+  if (!url || !canDecodeCredentials(url)) {
     return { error: 'invalidUrl' };
   }
   url.hash = '';

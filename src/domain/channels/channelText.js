@@ -1,13 +1,6 @@
-import {
-  getChannelName,
-  LIMITS,
-  MINUTE_MS,
-  SECOND_MS,
-  formatCount,
-  WEBHOOK_FORMATS,
-} from '@certleaf/domain';
+import { getChannelName, WEBHOOK_FORMATS } from '@certleaf/domain';
 
-export function formatMaskedUrl({ url }) {
+function formatMaskedUrl({ url }) {
   return url.replace('https://', '');
 }
 
@@ -48,20 +41,4 @@ export function describeChannel(channel) {
   const describe = channel.kind === 'email' ? describeEmail : describeWebhook;
 
   return { title: getChannelName(channel), ...describe(channel) };
-}
-
-/** Returns the remaining lifetime of a code, and the wait for the next one. */
-export function describeCodeAge(sentAt, nowMs) {
-  const ageMs = Math.max(nowMs - sentAt, 0);
-  const remainingMs = Math.max(LIMITS.verificationCodeLifetimeMs - ageMs, 0);
-  const resendDelayMs = Math.max(LIMITS.verificationCodeIntervalMs - ageMs, 0);
-
-  return {
-    remainingShare: remainingMs / LIMITS.verificationCodeLifetimeMs,
-    expiryText:
-      remainingMs > 0
-        ? `It expires in ${formatCount(Math.ceil(remainingMs / MINUTE_MS), 'minute')}.`
-        : 'It has expired. Send a new one.',
-    resendDelaySeconds: Math.ceil(resendDelayMs / SECOND_MS),
-  };
 }

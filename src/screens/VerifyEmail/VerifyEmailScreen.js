@@ -1,3 +1,97 @@
-export function VerifyEmailScreen() {
-  return null;
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { FieldMessage } from '../../components/FieldMessage.js';
+import { Icon } from '../../components/Icon.js';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
+import { Ring } from '../../components/Ring.js';
+import { Screen } from '../../components/Screen.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { SPACING } from '../../theme.js';
+import { useChannel } from '../Channels/useChannel.js';
+import { CodeInput } from './CodeInput.js';
+import { useVerification } from './useVerification.js';
+
+export function VerifyEmailScreen({ navigation, route }) {
+  const { isOnline } = useSyncStatus();
+  const isNarrow = useIsNarrow();
+  const channel = useChannel(route.params.channelId);
+  const verification = useVerification(channel, closeScreen);
+  const { error, resendDelaySeconds } = verification;
+
+  function closeScreen() {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  const verifyButton = (
+    <Button
+      label="Verify"
+      isLoading={verification.isVerifying}
+      disabled={!isOnline}
+      onPress={verification.verifyCode}
+    />
+  );
+
+  return (
+    <Screen footer={verifyButton}>
+      <OfflineBanner message="Connect to verify this address." />
+      <View style={styles.content}>
+        {/* On a small screen, the ring would push the code under the keyboard. */}
+        {!isNarrow && (
+          <Ring
+            share={verification.remainingShare}
+            tone="link"
+            size={76}
+            strokeWidth={6}
+          >
+            <Icon name="email-outline" size={32} tone="link" />
+          </Ring>
+        )}
+        <View style={styles.instruction}>
+          <AppText
+            variant="heading"
+            accessibilityRole="header"
+            style={styles.text}
+          >
+            Enter the 6-digit code
+          </AppText>
+          <AppText tone="muted" style={styles.text}>
+            We sent it to <AppText variant="label">{channel.address}</AppText>.
+            {'\n'}
+            {verification.expiryText}
+          </AppText>
+        </View>
+        <CodeInput
+          value={verification.code}
+          hasError={Boolean(error)}
+          onChangeText={verification.changeCode}
+        />
+        {error ? <FieldMessage>{error}</FieldMessage> : null}
+        <Button
+          label={
+            resendDelaySeconds > 0
+              ? `Send a new code in ${resendDelaySeconds} s`
+              : 'Send a new code'
+          }
+          variant="text"
+          isLoading={verification.isResending}
+          disabled={resendDelaySeconds > 0 || !isOnline}
+          onPress={verification.resendCode}
+        />
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    alignItems: 'center',
+    gap: SPACING.card,
+    paddingTop: SPACING.screen,
+  },
+  instruction: { alignSelf: 'stretch', gap: 6, marginBottom: 8 },
+  text: { textAlign: 'center' },
+});

@@ -1,0 +1,47 @@
+import { getChannelName } from '@certleaf/domain';
+import { useNavigation } from '@react-navigation/native';
+import { sendTestMessage } from '../../application/channels/channelRequests.js';
+import { Button } from '../../components/Button.js';
+import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
+import { formatTestResult } from '../../domain/channels/deliveryLog.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+
+/** The button of an enabled channel: Verify, or once verified Send test. */
+export function ChannelAction({ channel }) {
+  const navigation = useNavigation();
+  const services = useServices();
+  const { showMessage } = useSnackbar();
+  const { isOnline } = useSyncStatus();
+  const testAction = useAsyncAction(async () => {
+    showMessage(formatTestResult(await sendTestMessage(services, channel)));
+  }, getChannelErrorMessage);
+  const name = getChannelName(channel);
+
+  if (channel.kind === 'email' && !channel.verified) {
+    return (
+      <Button
+        label="Verify"
+        accessibilityLabel={`Verify ${name}`}
+        isCompact
+        disabled={!isOnline}
+        onPress={() =>
+          navigation.navigate('VerifyEmail', { channelId: channel.id })
+        }
+      />
+    );
+  }
+  return (
+    <Button
+      label="Send test"
+      accessibilityLabel={`Send test to ${name}`}
+      variant="secondary"
+      isCompact
+      isLoading={testAction.isRunning}
+      disabled={!isOnline}
+      onPress={testAction.runAction}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import { IconTile } from '../../components/IconTile.js';
+import { ListRow } from '../../components/ListRow.js';
+import { describeChannel } from '../../domain/channels/channelText.js';
+import { ChannelAction } from './ChannelAction.js';
+
+export function ChannelRow({ channel, onPress }) {
+  const { title, subtitle, icon, tone } = describeChannel(channel);
+
+  return (
+    <ListRow
+      leading={<IconTile name={icon} tone={tone} />}
+      title={title}
+      subtitle={subtitle}
+      action={channel.enabled && <ChannelAction channel={channel} />}
+      hasChevron={Boolean(onPress) && !channel.enabled}
+      accessibilityLabel={`${title}, ${subtitle}`}
+      onPress={onPress}
+    />
+  );
+}

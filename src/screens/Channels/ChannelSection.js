@@ -1,0 +1,57 @@
+import { LIMITS } from '@certleaf/domain';
+import { useNavigation } from '@react-navigation/native';
+import { ListCard } from '../../components/Card.js';
+import { ListRow } from '../../components/ListRow.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { ChannelRow } from './ChannelRow.js';
+
+const SECTION_BY_KIND = {
+  email: {
+    title: 'Email',
+    routeName: 'EmailChannel',
+    addLabel: 'Add email',
+    emptyText: 'Get alerts in your inbox, or your team’s',
+    maxCount: LIMITS.maxEmailCount,
+  },
+  webhook: {
+    title: 'Webhooks',
+    routeName: 'WebhookChannel',
+    addLabel: 'Add webhook',
+    emptyText: 'Slack, WeCom, Feishu, DingTalk or your own system',
+    maxCount: LIMITS.maxWebhookCount,
+  },
+};
+
+export function ChannelSection({ kind, channels }) {
+  const navigation = useNavigation();
+  const { isOnline } = useSyncStatus();
+  const { title, routeName, addLabel, emptyText, maxCount } =
+    SECTION_BY_KIND[kind];
+  const sectionChannels = channels.filter(channel => channel.kind === kind);
+  const isFull = sectionChannels.length >= maxCount;
+  const limitText =
+    isFull && `You can have ${maxCount}. Remove one to add another.`;
+
+  return (
+    <ListCard title={title}>
+      {sectionChannels.map(channel => (
+        <ChannelRow
+          key={channel.id}
+          channel={channel}
+          onPress={() =>
+            navigation.navigate(routeName, { channelId: channel.id })
+          }
+        />
+      ))}
+      <ListRow
+        icon="plus"
+        title={addLabel}
+        titleTone="link"
+        subtitle={sectionChannels.length === 0 ? emptyText : limitText}
+        accessibilityLabel={addLabel}
+        disabled={isFull || !isOnline}
+        onPress={() => navigation.navigate(routeName)}
+      />
+    </ListCard>
+  );
+}

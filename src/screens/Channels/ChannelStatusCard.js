@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { saveChannel } from '../../application/channels/channelRequests.js';
+import { ListCard } from '../../components/Card.js';
+import { SwitchRow } from '../../components/SwitchRow.js';
+import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { SPACING } from '../../theme.js';
+import { ChannelRow } from './ChannelRow.js';
+
+/** A saved channel with its on/off switch, which saves at once. */
+export function ChannelStatusCard({ channel }) {
+  const services = useServices();
+  const { isOnline } = useSyncStatus();
+  const [requestedValue, setRequestedValue] = useState(channel.enabled);
+  const { runAction, isRunning } = useAsyncAction(enabled => {
+    setRequestedValue(enabled);
+    return saveChannel(services, 'updateChannel', {
+      channelId: channel.id,
+      enabled,
+    });
+  }, getChannelErrorMessage);
+
+  return (
+    <ListCard>
+      <ChannelRow channel={channel} />
+      <View style={styles.switch}>
+        <SwitchRow
+          label="Send alerts here"
+          value={isRunning ? requestedValue : channel.enabled}
+          disabled={isRunning || !isOnline}
+          onValueChange={runAction}
+        />
+      </View>
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  switch: { paddingHorizontal: SPACING.card, paddingVertical: 4 },
+});

@@ -1,0 +1,66 @@
+import { DAY_MS, LIMITS } from '@certleaf/domain';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { Button } from '../../components/Button.js';
+import { ListCard } from '../../components/Card.js';
+import { ListRow } from '../../components/ListRow.js';
+import { Skeleton } from '../../components/Skeleton.js';
+import { getErrorMessage } from '../../domain/errorMessages.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+
+const RETENTION_TEXT = `The log keeps ${LIMITS.deliveryRetentionMs / DAY_MS} days.`;
+
+/** The end of the delivery log, or its loading, error or empty state. */
+export function DeliveryLogFooter({ log }) {
+  const { isOnline } = useSyncStatus();
+
+  if (log.isLoading) {
+    return <Skeleton rowCount={2} />;
+  }
+  if (log.error) {
+    return (
+      <ListCard>
+        <ListRow
+          title="Couldn’t load the log"
+          subtitle={getErrorMessage(log.error)}
+          action={
+            <Button
+              label="Try again"
+              variant="secondary"
+              isCompact
+              onPress={log.reload}
+            />
+          }
+        />
+      </ListCard>
+    );
+  }
+  if (log.deliveries.length === 0) {
+    return (
+      <ListCard>
+        <ListRow
+          icon="send-clock-outline"
+          title="Nothing sent yet"
+          subtitle={`Every alert and test appears here. ${RETENTION_TEXT}`}
+        />
+      </ListCard>
+    );
+  }
+  return log.hasMore ? (
+    <Button
+      label="Show older deliveries"
+      variant="text"
+      isLoading={log.isLoadingMore}
+      disabled={!isOnline}
+      onPress={log.loadMore}
+    />
+  ) : (
+    <AppText variant="caption" tone="muted" style={styles.note}>
+      {RETENTION_TEXT}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { textAlign: 'center' },
+});

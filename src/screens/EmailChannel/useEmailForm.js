@@ -1,0 +1,56 @@
+import { emailAddressSchema } from '@certleaf/domain';
+import { useState } from 'react';
+import { saveChannel } from '../../application/channels/channelRequests.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useFormAction } from '../Channels/useFormAction.js';
+
+const FIELD_BY_REASON = {
+  codeLimit: 'address',
+  codeNotSent: 'address',
+  codeTooSoon: 'address',
+  duplicate: 'address',
+};
+
+/** channel is null for a new address. onSaved receives the saved channel. */
+export function useEmailForm(channel, onSaved) {
+  const services = useServices();
+  const savedAddress = channel?.address ?? '';
+  // The id lasts as long as the text, so a retry cannot add the address twice.
+  const [{ id, text }, setInput] = useState({ id: null, text: savedAddress });
+
+  const { submitForm, isSubmitting, errors, setErrors } = useFormAction(
+    async nextAddress => {
+      const savedChannel = channel
+        ? await saveChannel(services, 'changeEmailAddress', {
+            channelId: channel.id,
+            address: nextAddress,
+          })
+        : await saveChannel(services, 'addEmail', { id, address: nextAddress });
+      onSaved(savedChannel);
+    },
+    FIELD_BY_REASON,
+  );
+  const { data: address, error } = emailAddressSchema.safeParse(text);
+
+  function setText(nextText) {
+    setInput({ id: services.createId(), text: nextText });
+    setErrors({});
+  }
+
+  function saveAddress() {
+    if (error) {
+      setErrors({ address: error.issues[0].message });
+    } else if (address !== savedAddress) {
+      submitForm(address);
+    }
+  }
+
+  return {
+    text,
+    setText,
+    error: errors.address,
+    hasChanges: (address ?? text) !== savedAddress,
+    isSubmitting,
+    saveAddress,
+  };
+}

@@ -1,0 +1,43 @@
+import { WEBHOOK_FORMATS } from '@certleaf/domain';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { Chip, ChipGroup } from '../../components/Chip.js';
+import { FieldMessage } from '../../components/FieldMessage.js';
+import { FieldLabel } from '../../components/TextField.js';
+import { SETUP_TEXT_BY_FORMAT } from '../../domain/channels/webhookForm.js';
+
+export function FormatField({ value, error, onChange }) {
+  return (
+    <View
+      accessibilityRole="radiogroup"
+      accessibilityLabel="Format"
+      style={styles.field}
+    >
+      <FieldLabel label="Format" />
+      <ChipGroup>
+        {Object.entries(WEBHOOK_FORMATS).map(([format, { name }]) => (
+          <Chip
+            key={format}
+            label={name}
+            icon={format === value ? 'check' : null}
+            isSelected={format === value}
+            accessibilityRole="radio"
+            aria-checked={format === value}
+            onPress={() => onChange(format)}
+          />
+        ))}
+      </ChipGroup>
+      {error ? (
+        <FieldMessage>{error}</FieldMessage>
+      ) : (
+        <AppText variant="caption" tone="muted">
+          {SETUP_TEXT_BY_FORMAT[value].description}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+});

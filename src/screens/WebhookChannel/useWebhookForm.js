@@ -1,0 +1,73 @@
+import { detectWebhookFormat } from '@certleaf/domain';
+import { useState } from 'react';
+import { saveChannel } from '../../application/channels/channelRequests.js';
+import {
+  createWebhookForm,
+  getWebhookChanges,
+  getWebhookFormErrors,
+} from '../../domain/channels/webhookForm.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { useFormAction } from '../Channels/useFormAction.js';
+
+const FIELD_BY_REASON = {
+  duplicate: 'url',
+  invalidSecret: 'secret',
+  notPublic: 'url',
+};
+
+/** channel is null for a new webhook. */
+export function useWebhookForm(channel, onSaved) {
+  const services = useServices();
+  const { showMessage } = useSnackbar();
+  const [values, setValues] = useState(() => createWebhookForm(channel));
+  const changes = getWebhookChanges(values, channel);
+
+  const { submitForm, isSubmitting, errors, setErrors } = useFormAction(
+    async () => {
+      if (channel) {
+        await saveChannel(services, 'updateChannel', {
+          channelId: channel.id,
+          ...changes,
+        });
+      } else {
+        await saveChannel(services, 'addWebhook', {
+          id: values.id,
+          ...changes,
+        });
+      }
+      showMessage('Webhook saved. Send a test to check it.');
+      onSaved();
+    },
+    FIELD_BY_REASON,
+  );
+
+  function changeValues(fields) {
+    // The id lasts as long as the input, so a retry cannot add the webhook twice.
+    setValues({ ...values, ...fields, id: services.createId() });
+    setErrors({});
+  }
+
+  function saveWebhook() {
+    const formErrors = getWebhookFormErrors(values, channel);
+    if (Object.values(formErrors).some(Boolean)) {
+      setErrors(formErrors);
+    } else {
+      submitForm();
+    }
+  }
+
+  return {
+    values,
+    errors,
+    hasChanges: channel
+      ? Object.keys(changes).length > 0
+      : Boolean(changes.url || changes.secret),
+    setUrl: url =>
+      changeValues({ url, format: detectWebhookFormat(url) ?? values.format }),
+    setFormat: format => changeValues({ format }),
+    setSecret: secret => changeValues({ secret }),
+    isSubmitting,
+    saveWebhook,
+  };
+}
