@@ -1,3 +1,101 @@
-export function AlertsScreen() {
-  return null;
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
+import { Screen } from '../../components/Screen.js';
+import { TabHeader } from '../../components/TabHeader.js';
+import { TextLink } from '../../components/TextLink.js';
+import { useCertificate } from '../../hooks/useCertificate.js';
+import { useEvents } from '../../hooks/useEvents.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { AlertList } from './AlertList.js';
+import {
+  CertificateFilterChip,
+  CertificateFilterSheet,
+} from './CertificateFilter.js';
+import { NoAlerts } from './NoAlerts.js';
+import { NotificationsOffBanner } from './NotificationsOffBanner.js';
+import { OlderAlertsFooter } from './OlderAlertsFooter.js';
+
+function formatUnreadCount({ events, unreadCount }) {
+  if (events.length === 0) {
+    return null;
+  }
+  return unreadCount > 0 ? `${unreadCount} unread` : 'All read';
 }
+
+export function AlertsScreen({ navigation, route }) {
+  // Null without a filter, and once the filter's certificate is deleted.
+  const certificate = useCertificate(route.params?.certificateId ?? null);
+  const certificateId = certificate?.id ?? null;
+  const alerts = useEvents(certificateId);
+  const { syncNow } = useSyncStatus();
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const hasEvents = alerts.events.length > 0;
+
+  function selectFilter(selectedId) {
+    navigation.setParams({ certificateId: selectedId });
+    setIsFilterOpen(false);
+  }
+
+  const header = (
+    <TabHeader title="Alerts" subtitle={formatUnreadCount(alerts)}>
+      {alerts.unreadCount > 0 && (
+        <TextLink label="Mark all read" onPress={alerts.markAllRead} />
+      )}
+    </TabHeader>
+  );
+  const listHeader = (
+    <>
+      <OfflineBanner message="New alerts will arrive when you reconnect." />
+      <NotificationsOffBanner />
+      {(hasEvents || certificate !== null) && (
+        <CertificateFilterChip
+          certificate={certificate}
+          onPress={() => setIsFilterOpen(true)}
+        />
+      )}
+    </>
+  );
+  const olderAlertsFooter = alerts.hasMore ? (
+    <OlderAlertsFooter
+      isLoading={alerts.isLoadingMore}
+      error={alerts.loadMoreError}
+      onLoad={alerts.loadMore}
+    />
+  ) : null;
+
+  return (
+    <Screen header={header} isScrollable={!hasEvents} onRefresh={syncNow}>
+      {hasEvents ? (
+        <AlertList
+          key={certificateId}
+          events={alerts.events}
+          header={<View style={styles.listHeader}>{listHeader}</View>}
+          footer={olderAlertsFooter}
+          onMarkRead={alerts.markRead}
+          onEndReached={alerts.loadMoreError ? null : alerts.loadMore}
+          onRefresh={syncNow}
+        />
+      ) : (
+        <>
+          {listHeader}
+          <NoAlerts
+            certificate={certificate}
+            olderAlertsFooter={olderAlertsFooter}
+            onClearFilter={() => selectFilter(null)}
+          />
+        </>
+      )}
+      <CertificateFilterSheet
+        isVisible={isFilterOpen}
+        selectedId={certificateId}
+        onSelect={selectFilter}
+        onDismiss={() => setIsFilterOpen(false)}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: 8, paddingBottom: 6 },
+});

@@ -1,0 +1,85 @@
+import { formatEndpoint } from '@certleaf/domain';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { AppText } from '../../components/AppText.js';
+import { EndpointText } from '../../components/EndpointText.js';
+import { IconTile } from '../../components/IconTile.js';
+import { ListRow } from '../../components/ListRow.js';
+import { STATUS_APPEARANCES } from '../../domain/certificateText.js';
+import { formatTime, joinParts } from '../../domain/format.js';
+import { RADIUS } from '../../theme.js';
+
+const APPEARANCES_BY_TYPE = {
+  expiryReminder: STATUS_APPEARANCES.expiring,
+  expiryDay: { icon: 'alarm', tone: 'danger' },
+  expired: STATUS_APPEARANCES.expired,
+  invalid: STATUS_APPEARANCES.invalid,
+  checkFailing: STATUS_APPEARANCES.error,
+  recovered: STATUS_APPEARANCES.ok,
+  renewed: { icon: 'autorenew', tone: 'ok' },
+  renewalStalled: { icon: 'timer-sand', tone: 'warning' },
+};
+
+function getAccessibilityLabel(event) {
+  return [
+    !event.read && 'Unread',
+    formatEndpoint(event),
+    event.label,
+    event.summary,
+    formatTime(event.createdAt),
+    event.hint,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** Keeps its space when read, so that the text does not wrap anew. */
+function UnreadMark({ isVisible }) {
+  const { color } = useTheme().tones.link;
+  return (
+    <View style={[styles.mark, isVisible && { backgroundColor: color }]} />
+  );
+}
+
+export const AlertRow = memo(function AlertRowContent({ event, onPress }) {
+  const { icon, tone } = APPEARANCES_BY_TYPE[event.type];
+  return (
+    <ListRow
+      leading={
+        <View style={styles.icon}>
+          <IconTile name={icon} tone={tone} />
+        </View>
+      }
+      title={
+        <EndpointText host={event.host} port={event.port} isDefaultPortHidden />
+      }
+      subtitle={joinParts([
+        event.summary,
+        formatTime(event.createdAt),
+        event.label,
+      ])}
+      trailing={<UnreadMark isVisible={!event.read} />}
+      accessibilityLabel={getAccessibilityLabel(event)}
+      onPress={() => onPress(event)}
+    >
+      {event.hint ? (
+        <AppText variant="caption" style={styles.hint}>
+          {event.hint}
+        </AppText>
+      ) : null}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  icon: { alignSelf: 'flex-start' },
+  hint: { marginTop: 4 },
+  mark: {
+    alignSelf: 'flex-start',
+    width: 8,
+    height: 8,
+    marginTop: 15,
+    borderRadius: RADIUS.pill,
+  },
+});
