@@ -2,9 +2,11 @@ import Papa from 'papaparse';
 
 import { isEndpointLike, splitOutsideUrls, splitTokens } from './tokens.js';
 
-const DELIMITERS = ['\t', '|', ';', ',', '；', '，', '、'];
+const COLUMN_GAP = '  ';
+const DELIMITERS = ['\t', '|', ';', ',', '；', '，', '、', COLUMN_GAP];
 const URL_DELIMITERS = [',', ';'];
-const NUMBER_PATTERN = /^[-+:']?\p{Nd}+([.,]\d+)?(\/tcp)?$/iu;
+// Includes mistyped ports, which would otherwise be read as labels.
+const NUMBER_PATTERN = /^[-+:']?\p{Nd}+([.,a-z]\d+)?(\/tcp)?$/iu;
 const SPACE_BEFORE_QUOTE_PATTERN = /(^|[\t,;|]) +"(?!")/g;
 
 /**
@@ -18,11 +20,11 @@ export function findDelimiters(text) {
   return DELIMITERS.filter(delimiter => text.includes(delimiter));
 }
 
-/**
- * Splits a record into untrimmed cells. A delimiter in a URL's query string
- * separates cells only if that yields no more than columnCount of them.
- */
+/** Splits a record into untrimmed cells; columnCount comes from its header. */
 export function splitCells(text, delimiter, columnCount = 0) {
+  if (delimiter === COLUMN_GAP) {
+    return text.trim().split(/ {2,}/);
+  }
   if (text.includes('"')) {
     const { data, errors } = Papa.parse(
       text.replace(SPACE_BEFORE_QUOTE_PATTERN, '$1"').trimEnd(),
@@ -32,10 +34,9 @@ export function splitCells(text, delimiter, columnCount = 0) {
       return data[0];
     }
   }
-  const cells = text.split(delimiter);
-  return cells.length > columnCount && URL_DELIMITERS.includes(delimiter)
-    ? splitOutsideUrls(text, delimiter)
-    : cells;
+  return URL_DELIMITERS.includes(delimiter)
+    ? splitOutsideUrls(text, delimiter, columnCount)
+    : text.split(delimiter);
 }
 
 function getCellType(text, tokens) {
@@ -50,6 +51,10 @@ function getCellType(text, tokens) {
 
 /** Returns {text, tokens, type}; type is empty, number, host or text. */
 export function parseCell(text) {
-  const tokens = splitTokens(text);
+  const tokens = text === '' ? [] : splitTokens(text);
   return { text, tokens, type: getCellType(text.trim(), tokens) };
+}
+
+export function isValueCell({ type }) {
+  return type === 'host' || type === 'number';
 }

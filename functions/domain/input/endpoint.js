@@ -17,12 +17,15 @@ const PORT_BY_SCHEME = new Map([
 ]);
 
 // The second alternative accepts a mistyped "https:/" or "https//".
-const SCHEME_PATTERN = /^(?:([a-z][a-z\d+-]*):)?\/\/|^https?(?::\/?|\/\/)/i;
+const SCHEME_PATTERN =
+  /^(?:([a-z][a-z\d+-]*):)?\/\/|^https?(?::\/|\/\/|:(?!\d))/i;
 const AUTHORITY_PATTERN = /^(\[[^\]]*\]|[^:]*)(?::([^:]*))?$/;
+const IPV6_ZONE_PATTERN = /^(\[?fe80:[\da-f:]+)%\w+/i;
 const DNS_LABEL_PATTERN = /^(?!-)[a-z\d_-]{0,62}[a-z\d_]$/;
 const PRIVATE_NAME_PATTERN =
   /(^|\.)(localhost|localdomain|local|internal|lan|home\.arpa)$/;
-const EMAIL_ADDRESS_PATTERN = /^(mailto:)?[^\s:/@]+@/i;
+const EMAIL_ADDRESS_PATTERN = /^(mailto:)?[^\s:/?#@]+@/i;
+const SECOND_URL_PATTERN = /[\s,;]https?:\/\//i;
 const FORMAT_CHARACTER_PATTERN =
   /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const JOINER_PATTERN = /\u200c|\u200d/g;
@@ -40,7 +43,9 @@ export function isEmailAddress(input) {
 function splitInput(text) {
   const [schemePrefix = '', scheme = ''] = SCHEME_PATTERN.exec(text) ?? [];
   const [authority] = text.slice(schemePrefix.length).split(/[/\\?#]/, 1);
-  const hostAndPort = authority.slice(authority.lastIndexOf('@') + 1);
+  const hostAndPort = authority
+    .slice(authority.lastIndexOf('@') + 1)
+    .replace(IPV6_ZONE_PATTERN, '$1');
   const match = AUTHORITY_PATTERN.exec(
     isIpv6Address(hostAndPort) ? `[${hostAndPort}]` : hostAndPort,
   );
@@ -95,8 +100,8 @@ export function parseEndpoint(input, defaultPort = DEFAULT_PORT) {
   if (text === '') {
     return { error: 'empty' };
   }
-  const parts = isEmailAddress(text) ? null : splitInput(text);
-  if (!parts) {
+  const parts = splitInput(text);
+  if (!parts || isEmailAddress(text) || SECOND_URL_PATTERN.test(text)) {
     return { error: 'invalidHost' };
   }
 

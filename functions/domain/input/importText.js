@@ -1,12 +1,13 @@
 import { LIMITS } from '../limits.js';
 import { FORMULA_PATTERN } from './cells.js';
 import { DEFAULT_PORT, parseEndpoint } from './endpoint.js';
-import { readLine } from './line.js';
+import { isTitle, readLine } from './line.js';
 import { splitRecords } from './records.js';
 import { isListHeader, parseHeader, readTableRow } from './table.js';
 import { isEndpointLike } from './tokens.js';
 
 const SAMPLE_ROW_COUNT = 20;
+const MAX_FIELD_COUNT = 4 * LIMITS.maxImportEntryCount;
 // Spreadsheets and scanners write port 443 as "'443", "443.0" or "443/tcp".
 const PORT_DECORATION_PATTERN = /^[:']|([.,]0{1,2}|\/tcp)$/gi;
 
@@ -16,6 +17,17 @@ export function isImportTooLarge(text) {
     text.length > LIMITS.maxImportByteCount ||
     new TextEncoder().encode(text).length > LIMITS.maxImportByteCount
   );
+}
+
+/** Refuses a huge line before the slower tokenizer reads it. */
+function hasTooManyFields({ text }) {
+  return (
+    text.split(/[\s,;|，；、]/, MAX_FIELD_COUNT).length === MAX_FIELD_COUNT
+  );
+}
+
+function createRefusal(error) {
+  return [{ lineNumber: 1, input: '', error }];
 }
 
 function parseLabel(labelText) {
@@ -47,36 +59,37 @@ function parseCandidate({ input, portText, labelText, error }) {
 
 /**
  * Returns the candidates of all records, stopping once they exceed the limit.
- * A record without a host is a candidate too, unless it is a title above a
- * header.
+ * A record without a host is an invalid candidate, but a header discards the
+ * titles above it.
  */
 function readRecords(records) {
+  const texts = records.map(record => record.text);
   const candidates = [];
   let table = null;
+  let isAtStart = true;
   let titleStartIndex = 0;
 
   for (const [index, record] of records.entries()) {
     const { lineNumber, text } = record;
-    const isAtStart = titleStartIndex === 0;
-    const sampleTexts = records
-      .slice(index + 1, index + 1 + SAMPLE_ROW_COUNT)
-      .map(sample => sample.text);
+    const sampleTexts = texts.slice(index + 1, index + 1 + SAMPLE_ROW_COUNT);
     const header = parseHeader(text, {
       sampleTexts,
       isAtStart: isAtStart && !table,
     });
-    if (header || (isAtStart && isListHeader(text))) {
+    if (header || (isAtStart && isListHeader(text, sampleTexts))) {
       table = header;
       candidates.length = titleStartIndex;
       continue;
     }
 
-    const found = (table && readTableRow(text, table)) ?? readLine(record);
+    const tableRow = table && readTableRow(text, table);
+    const found = tableRow ?? readLine(record);
     found.forEach(candidate => candidates.push({ lineNumber, ...candidate }));
-    if (found.length > 0) {
-      titleStartIndex = candidates.length;
-    } else {
+    isAtStart &&= !tableRow && isTitle(text);
+    if (found.length === 0) {
       candidates.push({ lineNumber, input: text.trim(), error: 'invalidHost' });
+    } else if (!isAtStart) {
+      titleStartIndex = candidates.length;
     }
     if (candidates.length > LIMITS.maxImportEntryCount) {
       break;
@@ -92,12 +105,15 @@ function readRecords(records) {
  */
 export function parseImportText(text) {
   if (isImportTooLarge(text)) {
-    return [{ lineNumber: 1, input: '', error: 'tooLarge' }];
+    return createRefusal('tooLarge');
   }
-  const candidates = readRecords(splitRecords(text));
+  const records = splitRecords(text);
+  if (records.some(hasTooManyFields)) {
+    return createRefusal('tooManyEntries');
+  }
+  const candidates = readRecords(records);
   if (candidates.length > LIMITS.maxImportEntryCount) {
-    const { lineNumber } = candidates[LIMITS.maxImportEntryCount];
-    return [{ lineNumber, input: '', error: 'tooManyEntries' }];
+    return createRefusal('tooManyEntries');
   }
   return candidates.map(candidate => ({
     lineNumber: candidate.lineNumber,

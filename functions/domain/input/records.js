@@ -2,6 +2,7 @@ import { removeFormatCharacters } from './endpoint.js';
 
 const LINE_BREAK_PATTERN = /\r\n|[\n\r\u2028\u2029]/;
 const NON_ASCII_SPACE_PATTERN = /[\u00a0\u2000-\u200a\u202f\u3000]/g;
+const SLACK_LINK_PATTERN = /<(https?:[^\s<>|]+)\|[^<>\n]*>/g;
 const OPEN_CELL_PATTERN = /(^|[\t,;]) ?"[^"]*$/;
 const CLOSED_CELL_PATTERN = /^[^"]*" *([\t,;]|$)/;
 
@@ -44,6 +45,7 @@ function findRecordEnd(lines, startIndex) {
 export function splitRecords(text) {
   const lines = removeFormatCharacters(text)
     .replace(NON_ASCII_SPACE_PATTERN, ' ')
+    .replace(SLACK_LINK_PATTERN, '$1')
     .split(LINE_BREAK_PATTERN);
   const records = [];
   for (let index = 0; index < lines.length; index += 1) {

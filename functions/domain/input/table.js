@@ -1,7 +1,7 @@
-import { findDelimiters, parseCell, splitCells } from './cells.js';
+import { findDelimiters, isValueCell, parseCell, splitCells } from './cells.js';
 import { rankColumnTitle } from './columnNames.js';
 import { isEmailAddress } from './endpoint.js';
-import { findCandidates } from './prose.js';
+import { readProse } from './prose.js';
 import { getLinkTitle, isEndpointLike, splitTokens } from './tokens.js';
 
 function isNamedColumn({ hostRank, portRank, labelRank }) {
@@ -30,7 +30,7 @@ function findColumnIndex(columns, rankKey) {
 
 function parseHeaderCells(text, delimiter, { sampleTexts, isAtStart }) {
   const titles = splitCells(text, delimiter);
-  if (titles.some(title => /host|number/.test(parseCell(title).type))) {
+  if (titles.some(title => isValueCell(parseCell(title)))) {
     return null;
   }
   const columns = titles.map((title, index) => ({
@@ -87,8 +87,9 @@ export function parseHeader(text, context) {
 }
 
 /** Returns whether text is an undelimited header: "Domains", "HOST  PORT". */
-export function isListHeader(text) {
+export function isListHeader(text, sampleTexts) {
   return (
+    sampleTexts.some(containsHost) &&
     !containsHost(text) &&
     !/\d/.test(text) &&
     (rankColumnTitle(text).isHostName ||
@@ -110,7 +111,7 @@ export function readTableRow(text, table) {
     labelIndex === columnCount - 1
       ? cells.slice(labelIndex).filter(Boolean).join(delimiter)
       : cells[labelIndex];
-  const candidates = findCandidates(splitTokens(hostText));
+  const candidates = readProse(hostText);
   if (candidates.length === 0) {
     candidates.push(
       hostText.trim()
@@ -118,9 +119,10 @@ export function readTableRow(text, table) {
         : { input: text.trim(), error: 'empty' },
     );
   }
+  const linkTitle = getLinkTitle(hostText);
   return candidates.map(candidate => ({
     ...candidate,
     portText: candidate.portText ?? cells[portIndex],
-    labelText: labelText?.trim() || getLinkTitle(hostText),
+    labelText: labelText?.trim() || linkTitle,
   }));
 }
