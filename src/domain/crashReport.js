@@ -1,6 +1,6 @@
 const REDACTED = '[redacted]';
 const MAX_TEXT_LENGTH = 1000;
-const WORD_PATTERN = /[^\s"'`<>(){},;]+/g;
+const WORD_PATTERN = /[^\s"`<>(){},;]+/g;
 const URL_PATTERN = /\b[a-z]{2,16}:\/\/\S+/gi;
 const SENSITIVE_WORD_PATTERNS = [
   // A host name, an IPv4 address, an email address or a JWT.
@@ -8,7 +8,7 @@ const SENSITIVE_WORD_PATTERNS = [
   // An IPv6 address or host:port.
   /:[\da-f:]/i,
   // A uid, token, secret or fingerprint.
-  /[\w+/=-]{24}/,
+  /[\w+/=-]{20}/,
   // An email verification code.
   /\d{6}/,
 ];

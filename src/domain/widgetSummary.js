@@ -6,6 +6,7 @@ import {
   getDaysLeft,
 } from '@certleaf/domain';
 import moment from 'moment';
+import { RISK_APPEARANCES, STATUS_APPEARANCES } from './certificateText.js';
 import { formatShortDate, formatTime } from './format.js';
 
 export const CERTIFICATE_LIST_URL = 'certleaf://certificates';
@@ -16,14 +17,6 @@ const TIMELINE_DURATION_MS = 30 * DAY_MS;
 const MAX_ENTRY_COUNT = 100;
 
 const COUNT_LABELS = { ok: 'OK', warning: 'Warning', danger: 'Error' };
-const STATUS_TONES = {
-  ok: 'ok',
-  expiring: 'warning',
-  expired: 'danger',
-  invalid: 'danger',
-  error: 'danger',
-};
-const RISK_TONES = { low: 'ok', medium: 'warning', high: 'danger' };
 
 export const EMPTY_WIDGET_SUMMARY = {
   entries: [createMessageEntry(0, 'Add your first domain')],
@@ -52,8 +45,10 @@ function getNextDecrementTime({ expiresAt }, timeMs) {
 
 /** Returns {startsAt, tone} for the status at nowMs and for each later change. */
 function getToneEntries(certificate, settings, nowMs) {
-  const getTone = timeMs =>
-    STATUS_TONES[getCertificateState(certificate, settings, timeMs).status];
+  const getTone = timeMs => {
+    const { status } = getCertificateState(certificate, settings, timeMs);
+    return STATUS_APPEARANCES[status].tone;
+  };
   const finalTone = getTone(nowMs + TIMELINE_DURATION_MS);
   const entries = [{ startsAt: nowMs, tone: getTone(nowMs) }];
 
@@ -91,7 +86,7 @@ function describeExpiry(certificate, settings, timeMs) {
       certificate.port === 443 ? certificate.host : formatEndpoint(certificate),
     dateText: formatShortDate(certificate.expiresAt, timeMs),
     daysLeftText: daysLeft === 0 ? '< 1 day' : formatCount(daysLeft, 'day'),
-    tone: RISK_TONES[risk],
+    tone: RISK_APPEARANCES[risk].tone,
     url: `${CERTIFICATE_LIST_URL}/${certificate.id}`,
   };
 }
