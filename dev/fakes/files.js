@@ -1,22 +1,27 @@
 /* eslint-env browser */
 
-function downloadFile(uri, fileName) {
-  const link = document.createElement('a');
-  link.href = uri;
-  link.download = fileName;
-  link.click();
-}
+import { getPrintedHtml } from './printer.js';
 
 /** Files for the browser preview: sharing downloads, and picking uploads. */
 export function createBrowserFiles() {
   return {
     async shareText({ fileName, mimeType, text }) {
-      const blob = new Blob([text], { type: mimeType });
-      downloadFile(URL.createObjectURL(blob), fileName);
+      const link = document.createElement('a');
+      link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+      link.download = fileName;
+      link.click();
     },
 
-    async shareFile({ uri, fileName }) {
-      downloadFile(uri, fileName);
+    /** The fake printer outputs HTML; the print dialog saves it as a PDF. */
+    async shareFile({ uri }) {
+      const frame = document.createElement('iframe');
+      frame.hidden = true;
+      frame.srcdoc = getPrintedHtml(uri);
+      frame.onload = () => {
+        frame.contentWindow.onafterprint = () => frame.remove();
+        frame.contentWindow.print();
+      };
+      document.body.append(frame);
     },
 
     pickText() {

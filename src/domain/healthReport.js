@@ -1,0 +1,108 @@
+import {
+  getCertificateSummary,
+  formatExpiry,
+  STATUS_APPEARANCES,
+} from './certificateText.js';
+import { formatDay, joinParts } from './format.js';
+import { needsAttention } from './listQuery.js';
+
+const URGENT_DAYS_LEFT = 7;
+const STATUS_ORDER = Object.keys(STATUS_APPEARANCES);
+const EXPIRY_BUCKETS = [
+  { label: 'Past', severity: 'danger', maxDaysLeft: -1 },
+  { label: '0–7', severity: 'danger', maxDaysLeft: URGENT_DAYS_LEFT },
+  { label: '8–30', severity: 'warning', maxDaysLeft: 30 },
+  { label: '31–60', severity: 'ok', maxDaysLeft: 60 },
+  { label: '61–90', severity: 'ok', maxDaysLeft: 90 },
+  { label: '90+', severity: 'ok', maxDaysLeft: Infinity },
+];
+
+function countStatuses(certificates) {
+  const counts = Object.fromEntries(STATUS_ORDER.map(status => [status, 0]));
+  for (const { status } of certificates) {
+    counts[status] += 1;
+  }
+  return counts;
+}
+
+function getDistribution(certificates) {
+  const buckets = certificates
+    .filter(({ daysLeft }) => daysLeft !== null)
+    .map(({ daysLeft }) =>
+      EXPIRY_BUCKETS.find(bucket => daysLeft <= bucket.maxDaysLeft),
+    );
+  return EXPIRY_BUCKETS.map(({ label, severity }) => ({
+    label,
+    severity,
+    count: buckets.filter(bucket => bucket.label === label).length,
+  }));
+}
+
+function isExpiryUrgent({ daysLeft }) {
+  return daysLeft !== null && daysLeft <= URGENT_DAYS_LEFT;
+}
+
+function isPriority(certificate) {
+  const isFailing = STATUS_APPEARANCES[certificate.status].tone === 'danger';
+  return !certificate.paused && (isFailing || isExpiryUrgent(certificate));
+}
+
+/** With reminders off, a certificate is "ok" until it expires. */
+function getIssueStatus({ status }) {
+  return status === 'ok' ? 'expiring' : status;
+}
+
+function comparePriority(first, second) {
+  const getRank = certificate =>
+    STATUS_ORDER.indexOf(getIssueStatus(certificate));
+  const getExpiry = ({ expiresAt }) => expiresAt ?? Number.MAX_SAFE_INTEGER;
+  return (
+    getRank(first) - getRank(second) || getExpiry(first) - getExpiry(second)
+  );
+}
+
+function getIssueSummary(certificate, status, nowMs) {
+  const hasExpiryText = status !== 'expired' && isExpiryUrgent(certificate);
+  return joinParts([
+    status !== 'expiring' && getCertificateSummary(certificate, nowMs),
+    status === 'error' && `since ${formatDay(certificate.statusSince, nowMs)}`,
+    hasExpiryText && formatExpiry(certificate.expiresAt, nowMs),
+  ]);
+}
+
+function createIssue(certificate, nowMs) {
+  const status = getIssueStatus(certificate);
+  const { tone, icon } = STATUS_APPEARANCES[status];
+  return {
+    certificate,
+    severity: tone,
+    icon,
+    summary: getIssueSummary(certificate, status, nowMs),
+  };
+}
+
+/**
+ * Summarizes certificates, which have getCertificateState merged in. The
+ * counts and the distribution include paused certificates; attentionCount and
+ * priorityIssues (expired, failing or at most 7 days left) do not.
+ */
+export function getHealthReport(certificates, nowMs) {
+  const statusCounts = countStatuses(certificates);
+  const { ok, expiring, expired, invalid, error } = statusCounts;
+  return {
+    totalCount: certificates.length,
+    pausedCount: certificates.filter(({ paused }) => paused).length,
+    attentionCount: certificates.filter(needsAttention).length,
+    statusCounts,
+    severityCounts: {
+      ok,
+      warning: expiring,
+      danger: expired + invalid + error,
+    },
+    priorityIssues: certificates
+      .filter(isPriority)
+      .sort(comparePriority)
+      .map(certificate => createIssue(certificate, nowMs)),
+    distribution: getDistribution(certificates),
+  };
+}
