@@ -59,7 +59,7 @@ async function leaseMessage(transaction, dueMessage, eventCount, nowMs) {
 async function recordAttempt(transaction, message, delivery) {
   const storedMessage = await transaction.getMessage(message.id);
   const installation = await transaction.getInstallation();
-  if (storedMessage?.leaseId !== message.leaseId || !installation) {
+  if (storedMessage?.leaseId !== message.leaseId || !installation?.proOwned) {
     return;
   }
 

@@ -52,7 +52,8 @@ export function assertChannelEnabled(channel) {
  * under an installation that was deleted while the request ran.
  */
 export async function assertChannelAllowed(transaction, channel) {
-  if ((await transaction.getInstallation()) === null) {
+  const installation = await transaction.getInstallation();
+  if (!installation?.proOwned) {
     throw createInstallationNotFoundError();
   }
   const { id, kind } = channel;

@@ -21,7 +21,8 @@ async function queueReadyEvents(adapters) {
     installationIds,
     installationId =>
       queueMessages(adapters, installationId).catch(error =>
-        adapters.logger.error('Queueing messages failed', error, {
+        adapters.logger.error('Queueing messages failed', {
+          error: error.stack,
           installationId,
         }),
       ),
@@ -61,7 +62,8 @@ async function attemptDueMessages(adapters) {
         counts[status] += 1;
       } catch (error) {
         counts.error += 1;
-        adapters.logger.error('Attempting a message failed', error, {
+        adapters.logger.error('Attempting a message failed', {
+          error: error.stack,
           installationId: message.installationId,
           messageId: message.id,
         });

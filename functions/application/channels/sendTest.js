@@ -39,10 +39,9 @@ async function sendTest(
   const delivery = { ...attempt.delivery, id };
 
   await channels.runTransaction(installationId, async transaction => {
-    if (
-      (await transaction.getInstallation()) &&
-      (await transaction.getChannel(channelId))
-    ) {
+    // The cloud data may have been deleted during the attempt.
+    const installation = await transaction.getInstallation();
+    if (installation?.proOwned) {
       transaction.setDelivery(delivery);
     }
   });

@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+// Function workers and tests read this from other processes.
+const STATE_DIRECTORY = fileURLToPath(
+  new URL('../../build/channels', import.meta.url),
+);
+const SMTP_CONFIG_FILE = path.join(STATE_DIRECTORY, 'smtp.json');
+
+export function initializeChannelState(smtpConfig) {
+  fs.rmSync(STATE_DIRECTORY, { recursive: true, force: true });
+  fs.mkdirSync(STATE_DIRECTORY, { recursive: true });
+  fs.writeFileSync(SMTP_CONFIG_FILE, JSON.stringify(smtpConfig));
+}
+
+export function readSmtpConfig() {
+  return JSON.parse(fs.readFileSync(SMTP_CONFIG_FILE, 'utf8'));
+}
+
+/** Returns the path of the new file. */
+export function writeRawMail(rawMail) {
+  const basePath = path.join(STATE_DIRECTORY, `${Date.now()}-${randomUUID()}`);
+  fs.writeFileSync(basePath, rawMail);
+  fs.renameSync(basePath, `${basePath}.eml`);
+  return `${basePath}.eml`;
+}
+
+/** Returns the oldest first. */
+export function readRawMails() {
+  return fs
+    .readdirSync(STATE_DIRECTORY)
+    .filter(fileName => fileName.endsWith('.eml'))
+    .sort()
+    .map(fileName => fs.readFileSync(path.join(STATE_DIRECTORY, fileName)));
+}
