@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@certleaf/domain';
+import { SECOND_MS, isKnownSlow } from '@certleaf/domain';
 import pMap from 'p-map';
 
 import {
@@ -16,14 +16,6 @@ const MAX_CONCURRENT_CHECK_COUNT = 300;
 
 function isDue({ nextCheckAt }, nowMs) {
   return nextCheckAt !== null && nextCheckAt <= nowMs;
-}
-
-function isKnownSlow({ failureReason, findings }) {
-  return (
-    failureReason === 'timeout' ||
-    failureReason === 'dns' ||
-    Boolean(findings?.includes('addressUnreachable'))
-  );
 }
 
 /** Known-slow endpoints come first, so their timeouts overlap the other checks. */

@@ -1,0 +1,55 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import {
+  callFunction,
+  signInAnonymously,
+  waitUntil,
+} from '../../../../dev/backend/index.js';
+import { listCertificates } from '../../support/scenarios.js';
+
+// These tests go over HTTP to the Functions emulator, with real ID tokens and
+// real TLS handshakes. The others run the same functions in their own process.
+
+test('addCertificate records what a real handshake served', async () => {
+  const client = await signInAnonymously();
+
+  const { certificate, snapshot } = await client.callFunction(
+    'addCertificate',
+    { host: 'expired.example.com', port: 443 },
+  );
+
+  assert.deepEqual([certificate.status, certificate.risk], ['expired', 'high']);
+  assert.deepEqual(
+    snapshot.chain.map(item => item.role),
+    ['leaf', 'intermediate', 'anchor'],
+  );
+});
+
+test('importBatch triggers a job that checks its hosts', async () => {
+  const client = await signInAnonymously();
+
+  await client.callFunction('importBatch', {
+    entries: [{ host: 'example.org' }, { host: 'self-signed.example.com' }],
+  });
+
+  const statuses = await waitUntil(async () => {
+    const certificates = await listCertificates(client);
+    return (
+      certificates.every(({ lastCheckedAt }) => lastCheckedAt) &&
+      certificates.map(({ status }) => status)
+    );
+  });
+  assert.deepEqual(statuses.sort(), ['invalid', 'ok']);
+});
+
+for (const [description, idToken] of [
+  ['no token', null],
+  ['a malformed token', 'not-a-token'],
+]) {
+  test(`a call with ${description} is unauthenticated`, async () => {
+    await assert.rejects(callFunction('listCertificates', {}, idToken), {
+      code: 'unauthenticated',
+    });
+  });
+}

@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { buildFailedResult } from '../../support/fakeProber.js';
+import {
+  HOST,
+  buildEntries,
+  getInstallation,
+  importHosts,
+  listCertificates,
+  setUpCertificate,
+  setUpClient,
+} from '../../support/scenarios.js';
+
+const getOutcomes = ({ results }) => results.map(result => result.outcome);
+
+test('importBatch returns one outcome per entry, in order', async () => {
+  const { client } = await setUpCertificate();
+  const hosts = [
+    HOST,
+    'a.example.org',
+    '10.0.0.1',
+    'A.example.org',
+    'b.example.org',
+    'c.example.org',
+  ];
+
+  const response = await client.callFunction('importBatch', {
+    entries: hosts.map(host => ({ host })),
+  });
+
+  assert.deepEqual(getOutcomes(response), [
+    'duplicate',
+    'added',
+    'invalid',
+    'duplicate',
+    'added',
+    'slotLimit',
+  ]);
+  assert.equal(response.results[2].error, 'notPublic');
+});
+
+test('importBatch answers before any host is probed', async () => {
+  const { backend, client } = setUpClient();
+
+  const certificates = await importHosts(client, 2);
+
+  assert.deepEqual(
+    certificates.map(({ status }) => status),
+    ['pending', 'pending'],
+  );
+  assert.deepEqual(backend.prober.probedHosts, []);
+});
+
+test('a job checks the imported certificates, dead hosts included', async () => {
+  const { backend, client } = setUpClient();
+  const [deadCertificate] = await importHosts(client, 3);
+  backend.prober.setResult(deadCertificate.host, buildFailedResult('timeout'));
+
+  await backend.runQueuedJobs();
+
+  const certificates = await listCertificates(client);
+  assert.deepEqual(certificates.map(({ status }) => status).sort(), [
+    'error',
+    'ok',
+    'ok',
+  ]);
+});
+
+test('importBatch keeps the label, the paused state and the overrides', async () => {
+  const { client } = setUpClient();
+  const entry = {
+    host: HOST,
+    port: 8443,
+    label: 'Client A',
+    paused: true,
+    reminderDays: [5],
+    expiryDayAlert: false,
+    autoRenewEnabled: true,
+  };
+
+  await client.callFunction('importBatch', { entries: [entry] });
+
+  const [certificate] = await listCertificates(client);
+  assert.deepEqual(certificate, {
+    ...certificate,
+    ...entry,
+    nextCheckAt: null,
+  });
+});
+
+test('a repeated importBatch with ids answers as before and queues no second job', async () => {
+  const { backend, client } = setUpClient();
+  const entries = buildEntries(4).map(entry => ({
+    ...entry,
+    id: randomUUID(),
+  }));
+  const expected = await client.callFunction('importBatch', { entries });
+
+  const response = await client.callFunction('importBatch', { entries });
+
+  assert.deepEqual(response, expected);
+  assert.equal((await backend.listQueuedJobs()).length, 1);
+});
+
+test('a repeated importBatch without ids adds nothing', async () => {
+  const { client } = setUpClient();
+  await importHosts(client, 2);
+
+  const response = await client.callFunction('importBatch', {
+    entries: buildEntries(2),
+  });
+
+  assert.deepEqual(getOutcomes(response), ['duplicate', 'duplicate']);
+  assert.equal((await getInstallation(client)).certificateCount, 2);
+});
+
+test('importBatch fills 628 slots from 5,000 entries', async () => {
+  const { client } = setUpClient();
+  for (const productId of ['slots_5', 'slots_20', 'slots_100', 'slots_500']) {
+    await client.buyProduct(productId);
+  }
+
+  const response = await client.callFunction('importBatch', {
+    entries: buildEntries(5000),
+  });
+
+  assert.deepEqual(getOutcomes(response), [
+    ...Array(628).fill('added'),
+    ...Array(5000 - 628).fill('slotLimit'),
+  ]);
+  assert.equal((await getInstallation(client)).certificateCount, 628);
+});

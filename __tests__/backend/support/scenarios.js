@@ -1,0 +1,68 @@
+import { createTestBackend } from './testBackend.js';
+
+export const HOST = 'example.org';
+
+/** Returns count import entries with distinct hosts. */
+export function buildEntries(count) {
+  return Array.from({ length: count }, (_, index) => ({
+    host: `host-${index}.example.org`,
+    port: 443,
+  }));
+}
+
+/** Returns a backend and a client that has made no call yet. */
+export function setUpClient(backendOptions) {
+  const backend = createTestBackend(backendOptions);
+  return { backend, client: backend.createClient() };
+}
+
+/** Returns a backend whose client has added HOST while it served probeResult. */
+export async function setUpCertificate({
+  probeResult,
+  productId,
+  ...backendOptions
+} = {}) {
+  const { backend, client } = setUpClient(backendOptions);
+  if (probeResult) {
+    backend.prober.setResult(HOST, probeResult);
+  }
+  if (productId) {
+    await client.buyProduct(productId);
+  }
+  const { certificate } = await client.callFunction('addCertificate', {
+    host: HOST,
+  });
+  return { backend, client, certificateId: certificate.id };
+}
+
+/** Returns the imported certificates, whose first checks are still queued. */
+export async function importHosts(client, count) {
+  const { results } = await client.callFunction('importBatch', {
+    entries: buildEntries(count),
+  });
+  return results.map(result => result.certificate);
+}
+
+export async function listCertificates(client) {
+  const { certificates } = await client.callFunction('listCertificates');
+  return certificates;
+}
+
+/** Returns the types of the client's events, oldest first. */
+export async function listEventTypes(client) {
+  const { events } = await client.callFunction('listEvents');
+  return events.map(event => event.type).reverse();
+}
+
+export async function getInstallation(client) {
+  const { installation } = await client.callFunction('getInstallation');
+  return installation;
+}
+
+/** Returns the names of the non-empty collections under the installation. */
+export async function listCollectionIds(backend, client) {
+  const collections = await backend.firestore
+    .doc(`installations/${client.uid}`)
+    .listCollections();
+  return collections.map(collection => collection.id).sort();
+}

@@ -1,0 +1,97 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { constants } from 'node:os';
+import path from 'node:path';
+
+import { EMULATOR_HOST, EMULATOR_PORTS, PROJECT_ID } from '../emulators.js';
+import { devClock } from '../functions/clock.js';
+import { resetStandInHosts, startStandInServers } from '../servers/index.js';
+import { clearFirestore } from './client.js';
+import { startEmulators } from './emulatorProcess.js';
+import { startSchedules } from './schedules.js';
+
+export { callFunction, signInAnonymously } from './client.js';
+export { waitUntil } from './waitUntil.js';
+
+const EXIT_SIGNALS = ['SIGHUP', 'SIGINT', 'SIGTERM'];
+
+/** The functions run in another directory, so file paths become absolute. */
+function getFunctionsEnvironment({ publicDns, checkTimeoutMs }) {
+  const { DEV_CA_FILE, DEV_CHECK_TIMEOUT_MS, DEV_HOSTS_FILE } = process.env;
+  return {
+    DEV_CA_FILE: DEV_CA_FILE && path.resolve(DEV_CA_FILE),
+    DEV_HOSTS_FILE: DEV_HOSTS_FILE && path.resolve(DEV_HOSTS_FILE),
+    DEV_CHECK_TIMEOUT_MS: checkTimeoutMs ?? DEV_CHECK_TIMEOUT_MS,
+    DEV_PUBLIC_DNS: publicDns ? '1' : undefined,
+  };
+}
+
+async function stopServices(services) {
+  for (const service of services.toReversed()) {
+    await service.stop();
+  }
+}
+
+/**
+ * Starts the stand-in servers and the emulators, and resolves {stop}. A signal
+ * such as Ctrl-C stops them too, and then ends this process.
+ */
+export async function startBackend({
+  publicDns = false,
+  runSchedules = false,
+  printLogs = false,
+  checkTimeoutMs,
+} = {}) {
+  if (await isBackendRunning()) {
+    throw new Error(
+      `Port ${EMULATOR_PORTS.functions} is in use. Stop "npm run dev" or "npm run backend" first.`,
+    );
+  }
+  const services = [];
+  let pendingStop = null;
+  const stop = () => (pendingStop ??= stopServices(services));
+
+  for (const signal of EXIT_SIGNALS) {
+    process.on(signal, async () => {
+      await stop();
+      process.exit(128 + constants.signals[signal]);
+    });
+  }
+
+  try {
+    devClock.reset();
+    services.push(await startStandInServers());
+    services.push(
+      await startEmulators({
+        environment: getFunctionsEnvironment({ publicDns, checkTimeoutMs }),
+        printLogs,
+      }),
+    );
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+  if (runSchedules) {
+    services.push(startSchedules());
+  }
+  return { stop };
+}
+
+export async function isBackendRunning() {
+  const socket = connect(EMULATOR_PORTS.functions, EMULATOR_HOST);
+  try {
+    await once(socket, 'connect');
+    return true;
+  } catch {
+    return false;
+  } finally {
+    socket.destroy();
+  }
+}
+
+/** Deletes all data, and restores the clock and the stand-in hosts. */
+export async function resetBackend() {
+  await clearFirestore(PROJECT_ID);
+  devClock.reset();
+  await resetStandInHosts();
+}

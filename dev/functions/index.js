@@ -1,0 +1,71 @@
+import { LIMITS } from '@certleaf/domain';
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import { createAdapters } from '../../functions/adapters/index.js';
+import { createProber } from '../../functions/adapters/tls/index.js';
+import { createFunctions } from '../../functions/createFunctions.js';
+import { devClock } from './clock.js';
+import { createDevCallables } from './devCallables.js';
+import { createDevNetwork } from './network.js';
+import { createDevStoreVerifier } from './purchases.js';
+
+const firestore = getFirestore(initializeApp());
+const network = createDevNetwork();
+const timeoutMs = Number(
+  process.env.DEV_CHECK_TIMEOUT_MS ?? LIMITS.checkTimeoutMs,
+);
+const functions = createFunctions(
+  createAdapters({
+    firestore,
+    clock: devClock,
+    logger,
+    network,
+    prober: createProber(network, { timeoutMs }),
+    storeVerifier: createDevStoreVerifier(),
+  }),
+);
+
+export const {
+  addCertificate,
+  addEmail,
+  addWebhook,
+  changeEmailAddress,
+  checkNow,
+  deleteCertificate,
+  deleteCertificates,
+  deleteChannel,
+  deleteCloudData,
+  dispatchAlerts,
+  getCertificate,
+  getInstallation,
+  importBatch,
+  listCertificates,
+  listChannels,
+  listDeliveries,
+  listEvents,
+  listSnapshots,
+  markEventsRead,
+  markRenewed,
+  recheckPurchases,
+  recheckRenewal,
+  registerPushToken,
+  runCheckJob,
+  runChecks,
+  sendTestEmail,
+  sendTestWebhook,
+  sendVerificationCode,
+  unsubscribeEmail,
+  updateCertificate,
+  updateCertificates,
+  updateChannel,
+  updateSettings,
+  verifyEmail,
+  verifyPurchase,
+} = functions;
+
+export const { advanceClock, runScheduledFunction } = createDevCallables(
+  functions,
+  firestore,
+);

@@ -1,0 +1,62 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import { getMailConfig, mailSecrets } from './adapters/channels/production.js';
+import { createAdapters } from './adapters/index.js';
+import { createNetwork } from './adapters/network/index.js';
+import {
+  createStoreVerifier,
+  purchaseSecrets,
+} from './adapters/purchases/production.js';
+import { createProber } from './adapters/tls/index.js';
+import { createFunctions } from './createFunctions.js';
+
+const network = createNetwork();
+const adapters = createAdapters({
+  firestore: getFirestore(initializeApp()),
+  clock: { getNowMs: Date.now },
+  logger,
+  network,
+  prober: createProber(network),
+  storeVerifier: createStoreVerifier(),
+  getMailConfig,
+});
+
+export const {
+  addCertificate,
+  addEmail,
+  addWebhook,
+  changeEmailAddress,
+  checkNow,
+  deleteCertificate,
+  deleteCertificates,
+  deleteChannel,
+  deleteCloudData,
+  dispatchAlerts,
+  getCertificate,
+  getInstallation,
+  importBatch,
+  listCertificates,
+  listChannels,
+  listDeliveries,
+  listEvents,
+  listSnapshots,
+  markEventsRead,
+  markRenewed,
+  recheckPurchases,
+  recheckRenewal,
+  registerPushToken,
+  runCheckJob,
+  runChecks,
+  sendTestEmail,
+  sendTestWebhook,
+  sendVerificationCode,
+  unsubscribeEmail,
+  updateCertificate,
+  updateCertificates,
+  updateChannel,
+  updateSettings,
+  verifyEmail,
+  verifyPurchase,
+} = createFunctions(adapters, { mailSecrets, purchaseSecrets });
