@@ -1,6 +1,7 @@
 import { ApiError } from '../domain/ApiError.js';
 import { createTaskQueue } from './createTaskQueue.js';
 import { createLocalStore } from './localStore/createLocalStore.js';
+import { subscribeToPushGateway } from './notifications/subscribeToPushGateway.js';
 
 /** Wraps api so that no response from before Delete cloud data is delivered. */
 function rejectResponsesAfterDeletion(api, localStore) {
@@ -22,11 +23,13 @@ function rejectResponsesAfterDeletion(api, localStore) {
 /** Call once per JavaScript runtime; screens and headless tasks share it. */
 export function createServices(adapters) {
   const localStore = createLocalStore(adapters);
-  return {
+  const services = {
     ...adapters,
     api: rejectResponsesAfterDeletion(adapters.api, localStore),
     localStore,
     syncQueue: createTaskQueue(),
     publishQueue: createTaskQueue(),
   };
+  subscribeToPushGateway(services);
+  return services;
 }

@@ -1,9 +1,7 @@
-import { HOUR_MS } from '@certleaf/domain';
+import { HOUR_MS, LIMITS } from '@certleaf/domain';
 
 import { mergeEvents } from '../domain/records.js';
 import { queueEdit } from './queueEdit.js';
-
-const EVENT_IDS_PER_REQUEST = 500;
 
 // An upper bound on the time between an event's createdAt and its commit.
 const MAX_COMMIT_DELAY_MS = HOUR_MS;
@@ -23,7 +21,9 @@ export function markEventsRead(services, eventIds) {
     .map(event => event.id);
   const requests = [];
   while (unreadIds.length > 0) {
-    requests.push({ eventIds: unreadIds.splice(0, EVENT_IDS_PER_REQUEST) });
+    requests.push({
+      eventIds: unreadIds.splice(0, LIMITS.maxImportEntryCount),
+    });
   }
   return Promise.all(
     requests.map(request => queueEdit(services, 'markEventsRead', request)),

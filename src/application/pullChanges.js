@@ -1,10 +1,6 @@
 import { removeCertificates, removeCloudData } from '../domain/localData.js';
 import { mergeCertificates, mergeEvents } from '../domain/records.js';
 
-function toListRequest(syncCursor) {
-  return syncCursor === null ? {} : { syncCursor };
-}
-
 /** Returns {installation, settings}, or null when the backend has none. */
 async function fetchInstallation(api) {
   try {
@@ -19,10 +15,9 @@ async function fetchInstallation(api) {
 
 async function fetchCertificateChanges(api, data, expectedCount) {
   if (data.certificateCursor !== null) {
-    const changes = await api.callFunction(
-      'listCertificates',
-      toListRequest(data.certificateCursor),
-    );
+    const changes = await api.callFunction('listCertificates', {
+      syncCursor: data.certificateCursor,
+    });
     const merged = mergeCertificates(data.certificates, changes.certificates);
     // The backend keeps no tombstones: only the count reveals a deletion.
     if (merged.length === expectedCount) {
@@ -35,8 +30,21 @@ async function fetchCertificateChanges(api, data, expectedCount) {
   return { ...listing, deletedIds: knownIds.filter(id => !listedIds.has(id)) };
 }
 
-function fetchEventChanges(api, { eventCursor }) {
-  return api.callFunction('listEvents', toListRequest(eventCursor));
+/** Returns every event since the cursor; without one, the newest page. */
+async function fetchEventChanges(api, { eventCursor, hasOlderEvents }) {
+  if (eventCursor === null) {
+    const firstPage = await api.callFunction('listEvents');
+    return { ...firstPage, hasOlderEvents: firstPage.pageCursor !== null };
+  }
+  const events = [];
+  let page = { syncCursor: eventCursor };
+  do {
+    page = await api.callFunction('listEvents', {
+      syncCursor: page.syncCursor,
+    });
+    events.push(...page.events);
+  } while (page.pageCursor !== null);
+  return { events, syncCursor: page.syncCursor, hasOlderEvents };
 }
 
 /** Drops the cache of an installation that was deleted and created again. */
@@ -79,7 +87,7 @@ function applyChanges(cachedData, changes) {
     certificateCursor: certificateChanges.syncCursor,
     events: mergeEvents(data.events, eventChanges.events),
     eventCursor: eventChanges.syncCursor,
-    hasOlderEvents: data.hasOlderEvents || Boolean(eventChanges.pageCursor),
+    hasOlderEvents: eventChanges.hasOlderEvents,
   };
   return removeCertificates(mergedData, certificateChanges.deletedIds);
 }

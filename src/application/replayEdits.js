@@ -4,7 +4,7 @@ import {
   rollBackEdit,
 } from '../domain/edits.js';
 
-export const MAX_EDIT_FAILURE_COUNT = 5;
+export const MAX_EDIT_FAILURE_COUNT = 10;
 
 const TRANSIENT_REASONS = ['serverError', 'unauthenticated', 'rateLimited'];
 

@@ -20,6 +20,18 @@ const MESSAGES_BY_REASON = {
   proRequired: 'This needs Certleaf PRO.',
   rateLimited: `That’s more than ${LIMITS.maxOnDemandCallsPerMinute} checks or tests in a minute. Wait a moment and try again.`,
   limitExceeded: 'That’s over the limit. Remove something and try again.',
+  checkerUnavailable:
+    'Certleaf can’t run checks right now. Try again in a few minutes.',
+
+  billingUnavailable:
+    'The store isn’t available right now. Check that you’re signed in to it, then try again.',
+  storeUnavailable:
+    'The store couldn’t confirm your purchase just now. Try again in a few minutes.',
+  purchaseInvalid:
+    'The store doesn’t recognize this purchase yet. Try Restore purchases in a few minutes.',
+  purchasePending: 'Your payment is still waiting for approval.',
+  purchaseCancelled: 'Cancelled. You weren’t charged.',
+  purchaseRefunded: 'This purchase was refunded.',
 };
 
 const REFUSED_EDIT_TITLES = {

@@ -1,0 +1,53 @@
+import './index.css';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+import { AppRegistry } from 'react-native';
+import { v4 as createUuid } from 'uuid';
+
+import appJson from '../../app.json';
+import packageJson from '../../package.json';
+import { createConnectivity } from '../../src/adapters/connectivity.js';
+import { createServices } from '../../src/application/createServices.js';
+import { syncData } from '../../src/application/syncData.js';
+import { registerApp } from '../../src/registerApp.js';
+import { connectToEmulators } from '../connectToEmulators.js';
+import { createFakeCrashReporter } from '../fakes/crashReporter.js';
+import { createBrowserFiles } from '../fakes/files.js';
+import { createFakeNativeAdapters } from '../fakes/nativeAdapters.js';
+import { navigateToRoute } from '../navigateToRoute.js';
+import { createPreviewClock } from './clock.js';
+
+const storage = AsyncStorage;
+const { api, auth } = connectToEmulators({
+  persistence: browserLocalPersistence,
+  storage,
+});
+
+const services = createServices({
+  ...createFakeNativeAdapters(storage),
+  api,
+  appVersion: packageJson.version,
+  clipboard: { copyText: text => navigator.clipboard.writeText(text) },
+  clock: createPreviewClock(),
+  connectivity: createConnectivity(),
+  crashReporter: createFakeCrashReporter({
+    onError: error => window.reportError(error),
+  }),
+  createId: () => createUuid(),
+  files: createBrowserFiles(),
+  storage,
+});
+
+// For dev/driver/ and for the browser's console.
+window.certleaf = {
+  services,
+  getIdToken: auth.getIdToken,
+  navigateToRoute,
+  syncNow: () => syncData(services),
+};
+
+registerApp(services);
+AppRegistry.runApplication(appJson.name, {
+  rootTag: document.getElementById('root'),
+});

@@ -1,0 +1,48 @@
+import { SECOND_MS } from '@certleaf/domain';
+import axios from 'axios';
+
+import { ApiError } from '../domain/ApiError.js';
+
+// Longer than the 60 s after which a callable function times out.
+const REQUEST_TIMEOUT_MS = 70 * SECOND_MS;
+
+function isNetworkError(error) {
+  return axios.isAxiosError(error)
+    ? error.response === undefined
+    : ['auth/network-request-failed', 'auth/timeout'].includes(error.code);
+}
+
+function toApiError(functionName, error) {
+  const { message = error.message, details } =
+    error.response?.data?.error ?? {};
+  const reason =
+    details?.reason ?? (isNetworkError(error) ? 'offline' : 'serverError');
+  return new ApiError(reason, `${functionName} failed: ${message}`, details);
+}
+
+/** A client for Firebase's callable protocol. It rejects only with ApiError. */
+export function createApi({ auth, functionsUrl }) {
+  const client = axios.create({
+    baseURL: functionsUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+  });
+
+  async function callFunction(functionName, request = {}) {
+    try {
+      const idToken = await auth.getIdToken();
+      const { data } = await client.post(
+        functionName,
+        { data: request },
+        { headers: { Authorization: `Bearer ${idToken}` } },
+      );
+      if (data?.result === undefined) {
+        throw new Error('the response has no result field');
+      }
+      return data.result;
+    } catch (error) {
+      throw toApiError(functionName, error);
+    }
+  }
+
+  return { callFunction };
+}

@@ -1,0 +1,5 @@
+import { setStringAsync } from 'expo-clipboard';
+
+export function createClipboard() {
+  return { copyText: text => setStringAsync(text) };
+}
