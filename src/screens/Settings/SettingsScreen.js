@@ -1,3 +1,41 @@
+import { OfflineBanner } from '../../components/OfflineBanner.js';
+import { Screen } from '../../components/Screen.js';
+import { Skeleton } from '../../components/Skeleton.js';
+import { TabHeader } from '../../components/TabHeader.js';
+import { useSettings } from '../../hooks/useSettings.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { AboutCard } from './AboutCard.js';
+import { FailureAlertCard } from './FailureAlertCard.js';
+import { NotificationsCard } from './NotificationsCard.js';
+import { PlanCard } from './PlanCard.js';
+import { RemindersCard } from './RemindersCard.js';
+
+function SettingsCards() {
+  const { settings, updateSettings } = useSettings();
+  return (
+    <>
+      <OfflineBanner />
+      <PlanCard />
+      <RemindersCard
+        reminderDays={settings.reminderDays}
+        expiryDayAlert={settings.expiryDayAlert}
+        onChange={updateSettings}
+      />
+      <FailureAlertCard
+        failAlertAfter={settings.failAlertAfter}
+        onChange={updateSettings}
+      />
+      <NotificationsCard />
+      <AboutCard />
+    </>
+  );
+}
+
 export function SettingsScreen() {
-  return null;
+  const { isLoaded, syncNow } = useSyncStatus();
+  return (
+    <Screen header={<TabHeader title="Settings" />} onRefresh={syncNow}>
+      {isLoaded ? <SettingsCards /> : <Skeleton />}
+    </Screen>
+  );
 }

@@ -1,0 +1,21 @@
+import { AppText } from '../../components/AppText.js';
+import { Card } from '../../components/Card.js';
+import { useServices } from '../../hooks/useServices.js';
+
+export function AboutCard() {
+  const { appVersion } = useServices();
+  return (
+    <Card title="About">
+      <AppText variant="row">{`Certleaf ${appVersion}`}</AppText>
+      <AppText tone="muted">
+        Certleaf helps you monitor and troubleshoot certificates. It doesn’t
+        replace a certificate authority, your server configuration or production
+        monitoring.
+      </AppText>
+      <AppText tone="muted">
+        Checks run from the cloud, so only publicly reachable hosts can be
+        checked. There is no account, and there are no ads.
+      </AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,79 @@
+import { formatCount, LIMITS } from '@certleaf/domain';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { AppText } from '../../components/AppText.js';
+import { Card } from '../../components/Card.js';
+import { Chip, ChipGroup } from '../../components/Chip.js';
+import { SwitchRow } from '../../components/SwitchRow.js';
+import { ReminderDaySheet } from './ReminderDaySheet.js';
+
+/** Edits the global reminders or one certificate's. onChange gets one field. */
+export function RemindersCard({ reminderDays, expiryDayAlert, onChange }) {
+  const [sheet, setSheet] = useState({
+    isVisible: false,
+    editedDay: null,
+    openCount: 0,
+  });
+  const isFull = reminderDays.length >= LIMITS.maxReminderDayCount;
+
+  function openSheet(editedDay) {
+    setSheet({ isVisible: true, editedDay, openCount: sheet.openCount + 1 });
+  }
+
+  function closeSheet() {
+    Keyboard.dismiss();
+    setSheet({ ...sheet, isVisible: false });
+  }
+
+  function saveDays(nextDays) {
+    onChange({ reminderDays: nextDays });
+    closeSheet();
+  }
+
+  return (
+    <Card title="Days before expiry to remind me">
+      <ChipGroup>
+        {reminderDays.map(day => (
+          <Chip
+            key={day}
+            label={String(day)}
+            accessibilityLabel={`Reminder ${formatCount(day, 'day')} before expiry`}
+            accessibilityHint="Changes or removes it"
+            isSelected
+            onPress={() => openSheet(day)}
+          />
+        ))}
+        {!isFull && (
+          <Chip
+            icon="plus"
+            label="Add"
+            accessibilityLabel="Add reminder"
+            onPress={() => openSheet(null)}
+          />
+        )}
+      </ChipGroup>
+      {reminderDays.length === 0 && (
+        <AppText variant="caption" tone="warning">
+          With no days set, you get no warning ahead of the expiry day.
+        </AppText>
+      )}
+      {isFull && (
+        <AppText variant="caption" tone="muted">
+          {`You can have up to ${LIMITS.maxReminderDayCount} days. Tap one to change or remove it.`}
+        </AppText>
+      )}
+      <SwitchRow
+        label="Alert on the expiry day"
+        value={expiryDayAlert}
+        onValueChange={value => onChange({ expiryDayAlert: value })}
+      />
+      <ReminderDaySheet
+        {...sheet}
+        reminderDays={reminderDays}
+        onSave={saveDays}
+        onDismiss={closeSheet}
+      />
+    </Card>
+  );
+}
