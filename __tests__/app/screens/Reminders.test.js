@@ -1,0 +1,99 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  buildCertificate,
+  buildPendingCertificate,
+} from '../support/records.js';
+import { renderApp } from '../support/renderApp.js';
+
+const OVERRIDE = { reminderDays: [5], expiryDayAlert: false };
+
+async function renderReminders(certificate) {
+  const { backend } = await renderApp({
+    certificates: [certificate],
+    route: { name: 'Reminders', params: { certificateId: certificate.id } },
+  });
+  return { getSavedCertificate: () => backend.records.certificates[0] };
+}
+
+function pressText(text) {
+  return act(async () => fireEvent.press(screen.getByText(text)));
+}
+
+test('a certificate without an override shows the global reminders', async () => {
+  await renderReminders(buildCertificate());
+
+  expect(screen.getByLabelText('Same as Settings')).toBeChecked();
+  expect(
+    screen.getByText('30, 14, 7, 3 and 1 day before, and on the expiry day'),
+  ).toBeOnTheScreen();
+});
+
+test('Custom starts from the global reminders', async () => {
+  const { getSavedCertificate } = await renderReminders(buildCertificate());
+
+  await pressText('Custom for this certificate');
+
+  expect(getSavedCertificate()).toMatchObject({
+    reminderDays: [30, 14, 7, 3, 1],
+    expiryDayAlert: true,
+  });
+});
+
+test('an added day is saved on the certificate', async () => {
+  const { getSavedCertificate } = await renderReminders(
+    buildCertificate(OVERRIDE),
+  );
+  await pressText('Add');
+  fireEvent.changeText(screen.getByLabelText('Days before expiry'), '20');
+
+  await pressText('Save reminder');
+
+  expect(getSavedCertificate().reminderDays).toEqual([20, 5]);
+});
+
+test('Same as Settings clears the override', async () => {
+  const { getSavedCertificate } = await renderReminders(
+    buildCertificate(OVERRIDE),
+  );
+
+  await pressText('Same as Settings');
+
+  expect(getSavedCertificate()).toMatchObject({
+    reminderDays: null,
+    expiryDayAlert: null,
+  });
+});
+
+test('Undo restores a cleared override', async () => {
+  const { getSavedCertificate } = await renderReminders(
+    buildCertificate(OVERRIDE),
+  );
+  await pressText('Same as Settings');
+
+  await pressText('Undo');
+
+  expect(getSavedCertificate()).toMatchObject(OVERRIDE);
+});
+
+test('automatic renewal moves the first reminder of a 90-day certificate to 22 days', async () => {
+  await renderReminders(buildCertificate());
+
+  await act(async () =>
+    fireEvent(
+      screen.getByLabelText('Renews automatically'),
+      'valueChange',
+      true,
+    ),
+  );
+
+  expect(screen.getByText('22 days before')).toBeOnTheScreen();
+  expect(screen.queryByText('30 days before')).toBeNull();
+});
+
+test('a pending certificate lists its reminders without dates', async () => {
+  await renderReminders(buildPendingCertificate());
+
+  expect(screen.getByText('30 days before')).toBeOnTheScreen();
+  expect(screen.queryByText(/^By /)).toBeNull();
+});

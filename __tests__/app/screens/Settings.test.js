@@ -1,0 +1,124 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { ApiError } from '../../../src/domain/ApiError.js';
+import { renderApp } from '../support/renderApp.js';
+
+function renderSettings(options) {
+  return renderApp({ route: { name: 'Settings' }, ...options });
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function saveDay(text) {
+  fireEvent.changeText(screen.getByLabelText('Days before expiry'), text);
+  pressButton('Save reminder');
+}
+
+function waitForSettings(backend, expected) {
+  return waitFor(() =>
+    expect(backend.records.settings).toMatchObject(expected),
+  );
+}
+
+test('an added reminder day is saved in descending order', async () => {
+  const { backend } = await renderSettings();
+  pressButton('Add reminder');
+
+  saveDay('10');
+
+  await waitForSettings(backend, { reminderDays: [30, 14, 10, 7, 3, 1] });
+});
+
+test('a changed reminder day replaces the old one', async () => {
+  const { backend } = await renderSettings();
+  pressButton('Reminder 30 days before expiry');
+
+  pressButton('Use 45 days');
+  pressButton('Save reminder');
+
+  await waitForSettings(backend, { reminderDays: [45, 14, 7, 3, 1] });
+});
+
+test('removing the last reminder day shows a warning', async () => {
+  const { backend } = await renderSettings({ settings: { reminderDays: [7] } });
+  pressButton('Reminder 7 days before expiry');
+
+  pressButton('Remove reminder');
+
+  await waitForSettings(backend, { reminderDays: [] });
+  expect(screen.getByText(/you get no warning/)).toBeOnTheScreen();
+});
+
+test('an invalid day shows its error and saves nothing', async () => {
+  const { services } = await renderSettings();
+  pressButton('Add reminder');
+
+  saveDay('366');
+
+  expect(
+    screen.getByText('Enter a whole number from 1 to 365.'),
+  ).toBeOnTheScreen();
+  expect(services.localStore.getState().queuedEdits).toEqual([]);
+});
+
+test('with ten days, the limit is shown in place of Add', async () => {
+  await renderSettings({
+    settings: { reminderDays: [10, 9, 8, 7, 6, 5, 4, 3, 2, 1] },
+  });
+
+  expect(screen.queryByLabelText('Add reminder')).toBeNull();
+  expect(screen.getByText(/up to 10 days/)).toBeOnTheScreen();
+});
+
+test('the expiry-day switch saves expiryDayAlert', async () => {
+  const { backend } = await renderSettings();
+
+  fireEvent(
+    screen.getByLabelText('Alert on the expiry day'),
+    'valueChange',
+    false,
+  );
+
+  await waitForSettings(backend, { expiryDayAlert: false });
+});
+
+test('the failure sheet saves failAlertAfter', async () => {
+  const { backend } = await renderSettings();
+  fireEvent.press(screen.getByText('After 3 failed checks in a row'));
+
+  fireEvent.press(screen.getByLabelText('After the first failed check'));
+
+  await waitForSettings(backend, { failAlertAfter: 1 });
+});
+
+test('a refused change is undone with a message', async () => {
+  await renderSettings({
+    handlers: {
+      updateSettings() {
+        throw new ApiError('invalidRequest', 'expiryDayAlert is invalid');
+      },
+    },
+  });
+
+  fireEvent(
+    screen.getByLabelText('Alert on the expiry day'),
+    'valueChange',
+    false,
+  );
+
+  expect(
+    await screen.findByText(/Your change to Settings was undone/),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Alert on the expiry day')).toBeChecked();
+});
+
+test('About shows the version and what the app does not replace', async () => {
+  await renderSettings();
+
+  expect(screen.getByText('Certleaf 1.2.3')).toBeOnTheScreen();
+  expect(
+    screen.getByText(/doesn’t replace a certificate authority/),
+  ).toBeOnTheScreen();
+});

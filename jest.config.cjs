@@ -1,0 +1,31 @@
+// Packages that are published as ES modules, JSX or Flow.
+const UNTRANSPILED_PACKAGES = [
+  '@dr.pogodin/.*',
+  '@?firebase.*',
+  '@?react-native.*',
+  '@react-navigation/.*',
+  '@shopify/flash-list',
+  'expo.*',
+  'p-limit',
+  'recoil',
+  'standard-navigation',
+  'uuid',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['__tests__/app', 'dev/fakes', 'functions/domain', 'src'],
+  testMatch: ['<rootDir>/__tests__/app/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/app/support/setup.js'],
+  transform: {
+    '\\.mjs$': 'babel-jest',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+  // The first render of a file transforms React Native's lazily loaded modules.
+  testTimeout: 120_000,
+};
