@@ -1,3 +1,4 @@
+import { formatCount } from '@certleaf/domain';
 import {
   getCertificateSummary,
   formatExpiry,
@@ -105,4 +106,22 @@ export function getHealthReport(certificates, nowMs) {
       .map(certificate => createIssue(certificate, nowMs)),
     distribution: getDistribution(certificates),
   };
+}
+
+/** Returns the one-line verdict of a health report. */
+export function getHealthHeadline(report) {
+  const { totalCount, pausedCount, statusCounts, priorityIssues } = report;
+  const issueCount = Math.max(report.attentionCount, priorityIssues.length);
+  if (issueCount > 0) {
+    return formatCount(issueCount, 'needs attention', 'need attention');
+  }
+  if (pausedCount === totalCount) {
+    return 'Monitoring is paused';
+  }
+  if (statusCounts.pending === totalCount) {
+    return 'Waiting for the first checks';
+  }
+  return statusCounts.ok === totalCount
+    ? 'All healthy'
+    : 'Nothing needs attention';
 }

@@ -1,3 +1,61 @@
-export function HealthScreen() {
-  return null;
+import { formatCount } from '@certleaf/domain';
+import { useMemo } from 'react';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
+import { Screen } from '../../components/Screen.js';
+import { TabHeader } from '../../components/TabHeader.js';
+import { formatTimeAgo, joinParts } from '../../domain/format.js';
+import { getHealthReport } from '../../domain/healthReport.js';
+import { useCertificates } from '../../hooks/useCertificates.js';
+import { useNowMs } from '../../hooks/useNowMs.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { DistributionCard } from './DistributionCard.js';
+import { NoReport } from './NoReport.js';
+import { PriorityCard } from './PriorityCard.js';
+import { ShareButton } from './ShareButton.js';
+import { StatusCard } from './StatusCard.js';
+
+export function HealthScreen({ navigation }) {
+  const certificates = useCertificates();
+  const nowMs = useNowMs();
+  const { isOnline, error, lastSyncedAt, syncNow } = useSyncStatus();
+  const report = useMemo(
+    () => getHealthReport(certificates, nowMs),
+    [certificates, nowMs],
+  );
+  const hasCertificates = report.totalCount > 0;
+  const isStale = (!isOnline || error !== null) && lastSyncedAt !== null;
+  const subtitle = joinParts([
+    hasCertificates && formatCount(report.totalCount, 'certificate'),
+    report.pausedCount > 0 && `${report.pausedCount} paused`,
+    isStale && `Last synced ${formatTimeAgo(lastSyncedAt, nowMs)}`,
+  ]);
+
+  function openList(statusFilter) {
+    navigation.navigate('Certificates', { statusFilter });
+  }
+
+  return (
+    <Screen
+      header={
+        <TabHeader title="Health" subtitle={subtitle}>
+          {hasCertificates && <ShareButton />}
+        </TabHeader>
+      }
+      onRefresh={syncNow}
+    >
+      <OfflineBanner />
+      {hasCertificates ? (
+        <>
+          <StatusCard report={report} onSelectStatus={openList} />
+          <PriorityCard
+            issues={report.priorityIssues}
+            onShowAll={() => openList('attention')}
+          />
+          <DistributionCard distribution={report.distribution} />
+        </>
+      ) : (
+        <NoReport />
+      )}
+    </Screen>
+  );
 }

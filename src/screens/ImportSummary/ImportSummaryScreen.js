@@ -1,3 +1,69 @@
-export function ImportSummaryScreen() {
-  return null;
+import { FlashList } from '@shopify/flash-list';
+import { Button } from '../../components/Button.js';
+import { CardSegment, ListTitle } from '../../components/Card.js';
+import { CertificateRow } from '../../components/CertificateRow.js';
+import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { ImportRow } from '../Import/ImportRow.js';
+import { SummaryHeader } from './SummaryHeader.js';
+import { useImportSummary } from './useImportSummary.js';
+
+export function ImportSummaryScreen({ navigation, route }) {
+  const { result, isRestore = false } = route.params;
+  const { summary, importableCount, importRemaining, isImporting } =
+    useImportSummary(result.rows);
+  const { isOnline } = useSyncStatus();
+
+  function renderItem({ item: { type, value, isFirst, isLast } }) {
+    if (type === 'title') {
+      return <ListTitle>{value}</ListTitle>;
+    }
+    return (
+      <CardSegment isFirst={isFirst} isLast={isLast}>
+        {type === 'certificate' ? (
+          <CertificateRow
+            certificate={value}
+            onPress={() =>
+              navigation.navigate('Details', { certificateId: value.id })
+            }
+          />
+        ) : (
+          <ImportRow row={value} />
+        )}
+      </CardSegment>
+    );
+  }
+
+  const footer = (
+    <>
+      {importableCount > 0 && (
+        <Button
+          label={`Import ${importableCount} more`}
+          variant="secondary"
+          isLoading={isImporting}
+          disabled={!isOnline}
+          onPress={importRemaining}
+        />
+      )}
+      <Button
+        label="Done"
+        onPress={() => navigation.popTo('Tabs', { screen: 'Certificates' })}
+      />
+    </>
+  );
+
+  return (
+    <Screen isScrollable={false} footer={footer}>
+      <FlashList
+        data={summary.items}
+        renderItem={renderItem}
+        getItemType={item => item.type}
+        ListHeaderComponent={
+          <SummaryHeader summary={summary} isRestore={isRestore} />
+        }
+        contentContainerStyle={LIST_CONTENT_STYLE}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,47 @@
+import { filterByOutcome } from './importPreview.js';
+
+const MAX_LEADING_ADDED_COUNT = 5;
+
+function createSection(title, type, values) {
+  const items = values.map((value, index) => ({
+    type,
+    value,
+    isFirst: index === 0,
+    isLast: index === values.length - 1,
+  }));
+  return items.length > 0 ? [{ type: 'title', value: title }, ...items] : [];
+}
+
+/**
+ * Returns the counts and the list items for the rows of a finished import.
+ * certificates supply the current state of the added rows.
+ */
+export function getImportSummary(rows, certificates) {
+  const certificateById = new Map(
+    certificates.map(certificate => [certificate.id, certificate]),
+  );
+  const addedRows = filterByOutcome(rows, 'added');
+  const skippedRows = rows.filter(row => row.outcome !== 'added');
+  const added = addedRows.flatMap(
+    row => certificateById.get(row.certificateId) ?? [],
+  );
+  const monitored = added.filter(certificate => !certificate.paused);
+  const sections = [
+    createSection('Added', 'certificate', added),
+    createSection('Not added', 'row', skippedRows),
+  ];
+  // A long list of successes would hide the failures below it.
+  if (added.length > MAX_LEADING_ADDED_COUNT) {
+    sections.reverse();
+  }
+
+  return {
+    addedCount: addedRows.length,
+    skippedCount: skippedRows.length,
+    overLimitCount: filterByOutcome(rows, 'slotLimit').length,
+    checkCount: monitored.length,
+    finishedCheckCount: monitored.filter(({ status }) => status !== 'pending')
+      .length,
+    items: sections.flat(),
+  };
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { ListCard } from '../../components/Card.js';
+import { EndpointText } from '../../components/EndpointText.js';
+import { IconTile } from '../../components/IconTile.js';
+import { ListRow } from '../../components/ListRow.js';
+
+// The virtualized certificate list shows the rest.
+const MAX_ROW_COUNT = 8;
+
+export function PriorityCard({ issues, onShowAll }) {
+  const navigation = useNavigation();
+  return (
+    <ListCard title="Fix first">
+      {issues.length === 0 && (
+        <ListRow
+          leading={<IconTile name="check" tone="ok" />}
+          title="Nothing urgent"
+          subtitle="Anything that fails or expires within 7 days shows up here"
+        />
+      )}
+      {issues
+        .slice(0, MAX_ROW_COUNT)
+        .map(({ certificate, severity, icon, summary }) => (
+          <ListRow
+            key={certificate.id}
+            leading={<IconTile name={icon} tone={severity} />}
+            title={
+              <EndpointText
+                host={certificate.host}
+                port={certificate.port}
+                isDefaultPortHidden
+              />
+            }
+            subtitle={summary}
+            hasChevron
+            onPress={() =>
+              navigation.navigate('Details', { certificateId: certificate.id })
+            }
+          />
+        ))}
+      {issues.length > MAX_ROW_COUNT && (
+        <ListRow
+          title={`See ${issues.length - MAX_ROW_COUNT} more in the list`}
+          titleTone="link"
+          hasChevron
+          onPress={onShowAll}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,24 @@
+import { ListCard } from '../../components/Card.js';
+import { ListRow } from '../../components/ListRow.js';
+
+export function ImportHints() {
+  return (
+    <ListCard title="What you can paste">
+      <ListRow
+        icon="format-list-bulleted"
+        title="A list"
+        subtitle="Domains or URLs, one per line or separated by commas"
+      />
+      <ListRow
+        icon="table"
+        title="Spreadsheet rows"
+        subtitle="Host, port and label, with or without a header"
+      />
+      <ListRow
+        icon="message-text-outline"
+        title="A message"
+        subtitle="Certleaf picks out the domains in it"
+      />
+    </ListCard>
+  );
+}

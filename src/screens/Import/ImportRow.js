@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { AppText } from '../../components/AppText.js';
+import { Badge } from '../../components/Badge.js';
+import { EndpointText } from '../../components/EndpointText.js';
+import { ListRow } from '../../components/ListRow.js';
+import {
+  describeImportRow,
+  OUTCOME_APPEARANCES,
+} from '../../domain/importPreview.js';
+
+/** An entry with its outcome. A row over the slot limit opens the Store. */
+export function ImportRow({ row }) {
+  const navigation = useNavigation();
+  const { host, port, input, outcome } = row;
+  const isOverLimit = outcome === 'slotLimit';
+
+  function openStore() {
+    navigation.navigate('Store', { reason: 'slotLimit', host });
+  }
+
+  return (
+    <ListRow
+      title={host ? <EndpointText host={host} port={port} /> : input}
+      subtitle={describeImportRow(row)}
+      badge={<Badge {...OUTCOME_APPEARANCES[outcome]} />}
+      onPress={isOverLimit ? openStore : undefined}
+    >
+      {isOverLimit && (
+        <AppText variant="label" tone="link">
+          Get more slots
+        </AppText>
+      )}
+    </ListRow>
+  );
+}

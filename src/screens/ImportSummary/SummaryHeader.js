@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText.js';
+import { Card } from '../../components/Card.js';
+import { Icon } from '../../components/Icon.js';
+import { OfflineBanner } from '../../components/OfflineBanner.js';
+import { Ring } from '../../components/Ring.js';
+import { SPACING } from '../../theme.js';
+import { CountLabel } from '../Health/CountLabel.js';
+
+function getAppearance(summary, isRestore) {
+  const { addedCount, skippedCount, checkCount, finishedCheckCount } = summary;
+  if (finishedCheckCount < checkCount) {
+    return {
+      tone: 'link',
+      icon: 'cloud-sync-outline',
+      share: finishedCheckCount / checkCount,
+      title: 'Running the first checks',
+      message: `${finishedCheckCount} of ${checkCount} checked. You can leave: the checks go on in the cloud.`,
+    };
+  }
+  const isUnsuccessful = addedCount === 0 && skippedCount > 0;
+  const finishedTitle = isRestore ? 'Restore finished' : 'Import finished';
+  return {
+    tone: isUnsuccessful ? 'warning' : 'ok',
+    icon: isUnsuccessful ? 'exclamation' : 'check',
+    share: 1,
+    title: isUnsuccessful ? 'No domains were added' : finishedTitle,
+    message: isRestore ? 'Your reminder settings were restored.' : null,
+  };
+}
+
+export function SummaryHeader({ summary, isRestore }) {
+  const { tone, icon, share, title, message } = getAppearance(
+    summary,
+    isRestore,
+  );
+  return (
+    <View style={styles.header}>
+      <View style={styles.status}>
+        <Ring share={share} tone={tone} size={76} strokeWidth={6}>
+          <Icon name={icon} size={34} tone={tone} />
+        </Ring>
+        <AppText
+          variant="heading"
+          accessibilityRole="header"
+          accessibilityLiveRegion="polite"
+          style={[styles.text, styles.title]}
+        >
+          {title}
+        </AppText>
+        {message && (
+          <AppText tone="muted" style={styles.text}>
+            {message}
+          </AppText>
+        )}
+      </View>
+      <OfflineBanner />
+      <Card style={styles.counts}>
+        <CountLabel count={summary.addedCount} label="Added" tone="ok" />
+        <CountLabel
+          count={summary.skippedCount}
+          label="Not added"
+          tone="warning"
+        />
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.gap, marginBottom: SPACING.gap },
+  status: { alignItems: 'center', gap: 4 },
+  text: { textAlign: 'center', paddingHorizontal: SPACING.screen },
+  title: { marginTop: 6 },
+  counts: { flexDirection: 'row', paddingVertical: 10 },
+});

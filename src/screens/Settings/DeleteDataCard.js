@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { deleteCloudData } from '../../application/deleteCloudData.js';
+import { ListCard } from '../../components/Card.js';
+import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { ListRow } from '../../components/ListRow.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+
+export function DeleteDataCard() {
+  const services = useServices();
+  const { isOnline } = useSyncStatus();
+  const { showMessage } = useSnackbar();
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const { runAction: deleteData, isRunning } = useAsyncAction(async () => {
+    await deleteCloudData(services);
+    setIsDialogVisible(false);
+    showMessage('Your cloud data was deleted.');
+  });
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          icon="trash-can-outline"
+          title="Delete cloud data"
+          titleTone="danger"
+          subtitle={isOnline ? null : 'Needs a connection'}
+          disabled={!isOnline}
+          onPress={() => setIsDialogVisible(true)}
+        />
+      </ListCard>
+      <ConfirmDialog
+        isVisible={isDialogVisible}
+        title="Delete your cloud data?"
+        message="Monitoring stops. Your certificates, alerts, settings, email addresses and webhooks are removed from the cloud and from this phone. This can’t be undone. Your purchases are kept."
+        confirmLabel="Delete everything"
+        isLoading={isRunning}
+        onConfirm={deleteData}
+        onDismiss={() => setIsDialogVisible(false)}
+      />
+    </>
+  );
+}
