@@ -1,0 +1,156 @@
+import {
+  formatEndpoint,
+  formatUtcDate,
+  formatUtcDateTime,
+  getSanMatch,
+  getTroubleshootingGuide,
+} from '@certleaf/domain';
+import {
+  CHAIN_ROLE_LABELS,
+  formatExpiry,
+  RISK_APPEARANCES,
+  STATUS_APPEARANCES,
+} from '../certificateText.js';
+import {
+  formatFingerprint,
+  formatHexBytes,
+  formatPublicKey,
+  formatTlsVersion,
+  joinParts,
+} from '../format.js';
+import { CERTIFICATE_TEMPLATE } from './certificateTemplate.js';
+import { addHeading, getReportFileName, renderReport } from './renderReport.js';
+import { getReportProblems } from './reportProblems.js';
+
+const DEFAULT_PORT = 443;
+const SAN_MATCH_LABELS = { exact: 'Exact match', wildcard: 'Wildcard match' };
+
+/** Returns {html, fileName}. snapshot is null when no check obtained one. */
+export function createCertificateReport(certificate, snapshot, nowMs) {
+  const { host, port } = certificate;
+  const view = {
+    documentTitle: 'TLS certificate report',
+    endpoint: formatEndpoint(certificate),
+    label: certificate.label,
+    checkSummary: getCheckSummary(certificate),
+    tiles: getTiles(certificate, nowMs),
+    findings: addHeading('Findings', getFindings(certificate, nowMs)),
+    ...(snapshot && getSnapshotView(certificate, snapshot)),
+  };
+
+  return {
+    html: renderReport(CERTIFICATE_TEMPLATE, view, nowMs),
+    fileName: getReportFileName(
+      port === DEFAULT_PORT ? host : `${host}-${port}`,
+      nowMs,
+    ),
+  };
+}
+
+function getCheckSummary({ lastCheckedAt, paused }) {
+  return joinParts([
+    lastCheckedAt === null
+      ? 'Not checked yet'
+      : `Last checked ${formatUtcDateTime(lastCheckedAt)}`,
+    paused && 'Monitoring is paused',
+  ]);
+}
+
+function getTiles({ status, risk, expiresAt }, nowMs) {
+  const createTile = (caption, { label, tone }) => ({
+    caption,
+    value: label,
+    tone,
+  });
+  const tiles = [createTile('Status', STATUS_APPEARANCES[status])];
+  if (status !== 'pending') {
+    tiles.push(createTile('Assessment', RISK_APPEARANCES[risk]));
+  }
+  if (expiresAt !== null) {
+    tiles.push({
+      caption: formatExpiry(expiresAt, nowMs),
+      value: formatUtcDate(expiresAt),
+      tone: 'neutral',
+    });
+  }
+  return tiles;
+}
+
+function getFindings(certificate, nowMs) {
+  const problems = getReportProblems(certificate, nowMs);
+  if (problems.length === 0 && certificate.status === 'ok') {
+    return [
+      {
+        title: 'No problems found',
+        hint: 'The certificate is in date, covers this host and leads to a trusted root.',
+      },
+    ];
+  }
+
+  return problems.map(problem => {
+    const guide = getTroubleshootingGuide(problem.code, certificate);
+    return {
+      ...problem,
+      urgency: problem.severity === 'danger' ? 'Fix now' : 'Recommended',
+      steps: guide.steps,
+      // The guide wraps its command for a phone screen.
+      command: guide.command.replace(/\s*\\\n\s*/g, ' '),
+    };
+  });
+}
+
+function getSnapshotView(certificate, snapshot) {
+  return {
+    fields: addHeading(
+      certificate.status === 'error' ? 'Last certificate seen' : 'Certificate',
+      getFields(snapshot),
+    ),
+    chain: addHeading('Trust chain', snapshot.chain.map(getChainItemView)),
+    hasSans: snapshot.sans.length > 0,
+    sans: snapshot.sans.map(name => ({
+      name,
+      match: SAN_MATCH_LABELS[getSanMatch(certificate.host, name)],
+    })),
+  };
+}
+
+function getFields(snapshot) {
+  return [
+    { name: 'Subject', value: snapshot.subject || 'None' },
+    { name: 'Issuer', value: snapshot.issuer },
+    { name: 'Valid from', value: formatUtcDateTime(snapshot.notBefore) },
+    { name: 'Valid until', value: formatUtcDateTime(snapshot.notAfter) },
+    { name: 'Public key', value: formatPublicKey(snapshot) },
+    { name: 'Signature', value: snapshot.signatureAlgorithm },
+    {
+      name: 'Serial number',
+      value: formatHexBytes(snapshot.serial),
+      className: 'monospace',
+    },
+    {
+      name: 'SHA-256 fingerprint',
+      value: formatFingerprint(snapshot.sha256),
+      className: 'monospace',
+    },
+    {
+      name: 'Connection',
+      value: joinParts([
+        snapshot.tlsVersion && formatTlsVersion(snapshot.tlsVersion),
+        snapshot.cipher,
+      ]),
+    },
+  ];
+}
+
+function getChainItemView(item) {
+  return {
+    name: item.name,
+    role: CHAIN_ROLE_LABELS[item.role],
+    details: joinParts([
+      `Issued by ${item.issuerName}`,
+      `Valid until ${formatUtcDate(item.notAfter)}`,
+      formatPublicKey(item),
+    ]),
+    fingerprint: formatFingerprint(item.sha256),
+  };
+}

@@ -1,0 +1,99 @@
+import {
+  formatCount,
+  formatEndpoint,
+  formatUtcDate,
+  formatUtcDateTime,
+} from '@certleaf/domain';
+import { RISK_APPEARANCES, STATUS_APPEARANCES } from '../certificateText.js';
+import { joinParts } from '../format.js';
+import { getHealthReport } from '../healthReport.js';
+import { DEFAULT_LIST_OPTIONS, queryCertificates } from '../listQuery.js';
+import { FLEET_TEMPLATE } from './fleetTemplate.js';
+import { paginateRows } from './paginateRows.js';
+import { addHeading, getReportFileName, renderReport } from './renderReport.js';
+import { getReportProblems } from './reportProblems.js';
+
+const TILE_STATUSES = ['ok', 'expiring', 'expired', 'invalid', 'error'];
+const UNKNOWN_VALUE = '–';
+
+/** Returns {html, fileName} for certificates that have their current state. */
+export function createFleetReport(certificates, lastSyncedAt, nowMs) {
+  const health = getHealthReport(certificates, nowMs);
+  const rows = queryCertificates(certificates, '', DEFAULT_LIST_OPTIONS).map(
+    getRow,
+  );
+  const view = {
+    documentTitle: 'Certificate health report',
+    headline: getHeadline(health),
+    scope: getScope(health, lastSyncedAt),
+    tiles: TILE_STATUSES.map(status => getTile(status, health.statusCounts)),
+    distribution: getBars(health.distribution),
+    issues: addHeading(
+      'Priority issues',
+      health.priorityIssues.map(issue => getIssue(issue, nowMs)),
+    ),
+    tables: addHeading(
+      'All certificates, by expiry',
+      paginateRows(rows).map(pageRows => ({ rows: pageRows })),
+    ),
+  };
+
+  return {
+    html: renderReport(FLEET_TEMPLATE, view, nowMs),
+    fileName: getReportFileName('health-report', nowMs),
+  };
+}
+
+function getHeadline({ attentionCount }) {
+  return attentionCount === 0
+    ? 'No certificate needs attention'
+    : `${formatCount(attentionCount, 'certificate needs', 'certificates need')} attention`;
+}
+
+function getScope({ totalCount, pausedCount, statusCounts }, lastSyncedAt) {
+  return joinParts([
+    formatCount(totalCount, 'endpoint'),
+    pausedCount > 0 && `${pausedCount} paused`,
+    statusCounts.pending > 0 && `${statusCounts.pending} not checked yet`,
+    lastSyncedAt && `Results as of ${formatUtcDateTime(lastSyncedAt)}`,
+  ]);
+}
+
+function getTile(status, statusCounts) {
+  const { label, tone } = STATUS_APPEARANCES[status];
+  const count = statusCounts[status];
+  return { caption: label, value: count, tone: count > 0 ? tone : 'neutral' };
+}
+
+function getBars(distribution) {
+  const maxCount = Math.max(1, ...distribution.map(({ count }) => count));
+  return distribution.map(bucket => ({
+    ...bucket,
+    percent: Math.ceil((100 * bucket.count) / maxCount),
+  }));
+}
+
+function getIssue({ certificate, severity, summary }, nowMs) {
+  return {
+    endpoint: formatEndpoint(certificate),
+    severity,
+    summary,
+    hints: getReportProblems(certificate, nowMs).map(({ hint }) => hint),
+  };
+}
+
+function getRow(certificate) {
+  const { status, risk, paused, label, expiresAt } = certificate;
+  const riskLabel = RISK_APPEARANCES[risk].label.replace(' risk', '');
+
+  return {
+    endpoint: formatEndpoint(certificate),
+    note: joinParts([paused && 'Paused', label]),
+    status: STATUS_APPEARANCES[status].label,
+    tone: paused ? 'neutral' : STATUS_APPEARANCES[status].tone,
+    risk: status === 'pending' ? UNKNOWN_VALUE : riskLabel,
+    expiryDate: expiresAt === null ? UNKNOWN_VALUE : formatUtcDate(expiresAt),
+    daysLeft: certificate.daysLeft ?? UNKNOWN_VALUE,
+    issuer: certificate.issuer ?? UNKNOWN_VALUE,
+  };
+}

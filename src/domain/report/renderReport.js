@@ -1,0 +1,60 @@
+import { formatUtcDateTime } from '@certleaf/domain';
+import moment from 'moment';
+import Mustache from 'mustache';
+import { REPORT_STYLES } from './reportStyles.js';
+
+const MAX_FILE_SUBJECT_LENGTH = 100;
+
+const LAYOUT_TEMPLATE = `<!doctype html>
+<html lang="en">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title>{{documentTitle}}</title>
+  <style>{{{styles}}}</style>
+</head>
+<body>
+  <header>
+    <svg width="22" height="22" viewBox="0 0 24 24" aria-hidden="true">
+      <path d="M12 2A10 10 0 1 1 2 12" fill="none" stroke="#059669" stroke-width="2.4" stroke-linecap="round"/>
+      <path d="M7.5 16.5C7 10.5 10.5 7.5 16.5 7.5c0 6-3 9.5-9 9z" fill="#059669"/>
+    </svg>
+    <strong>{{documentTitle}}</strong>
+    <span class="muted">Created {{createdAt}}</span>
+  </header>
+  <main>{{> body}}</main>
+  <footer class="avoid-break muted">
+    Certleaf checks each endpoint with a TLS handshake from the public internet.
+    This report shows the latest results; it does not cover revocation and is
+    not a security audit. Dates and times are UTC.
+  </footer>
+</body>
+</html>`;
+
+/** Returns a whole HTML document. Mustache escapes every value of view. */
+export function renderReport(bodyTemplate, view, nowMs) {
+  return Mustache.render(
+    LAYOUT_TEMPLATE,
+    { ...view, styles: REPORT_STYLES, createdAt: formatUtcDateTime(nowMs) },
+    { body: bodyTemplate },
+  );
+}
+
+export function getReportFileName(subject, nowMs) {
+  const safeSubject = subject
+    .replace(/[^\w.-]+/g, '-')
+    .slice(0, MAX_FILE_SUBJECT_LENGTH);
+
+  return `certleaf-${safeSubject}-${moment.utc(nowMs).format('YYYY-MM-DD')}.pdf`;
+}
+
+/**
+ * Gives the first item a heading. A template prints the two in one block,
+ * because WebKit ignores break-after: avoid.
+ */
+export function addHeading(heading, items) {
+  return items.map((item, index) => ({
+    ...item,
+    heading: index === 0 ? heading : null,
+  }));
+}
