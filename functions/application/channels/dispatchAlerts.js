@@ -1,8 +1,7 @@
-import { SECOND_MS } from '@certleaf/domain';
+import { SECOND_MS, sortByUrgency } from '@certleaf/domain';
 import pMap from 'p-map';
 
 import { attemptMessage } from './attemptMessage.js';
-import { sortByUrgency } from './eventText.js';
 import { getReadyInstallationIds, queueMessages } from './queueMessages.js';
 
 const QUEUE_CONCURRENCY = 20;

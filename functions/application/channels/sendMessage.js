@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { getChannelName } from '@certleaf/domain';
+import { getChannelName, summarizeEvents } from '@certleaf/domain';
 
-import { summarizeEvents } from './eventText.js';
 import { buildAlertMail, buildTestMail } from './mail/alertMail.js';
 import { PROVIDER_BY_FORMAT } from './webhooks/index.js';
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { sortByUrgency } from '../../../../functions/application/channels/eventText.js';
+import { sortByUrgency } from '@certleaf/domain';
+
 import { PROVIDER_BY_FORMAT } from '../../../../functions/application/channels/webhooks/index.js';
 import {
   createEvent,

@@ -3,12 +3,12 @@ import {
   formatEndpoint,
   formatUtcDate,
   formatUtcDateTime,
+  getEventSeverity,
+  summarizeEvents,
 } from '@certleaf/domain';
 
 import {
   formatEventLine,
-  getEventSeverity,
-  summarizeEvents,
   TEST_TEXT,
   TEST_TITLE,
   toSingleLine,
@@ -83,7 +83,8 @@ export function buildAlertMail({ events, createdAt }, unsubscribeUrl) {
     events.length === 1 ? formatEventLine(events[0]) : summarizeEvents(events);
 
   return {
-    subject: `Certleaf: ${topic}`,
+    // A mail client would decode "=?…?=" in a label as an RFC 2047 word.
+    subject: `Certleaf: ${topic.replaceAll('=?', '= ?')}`,
     text: formatTextPart(
       [`${title}, ${time}`, ...events.map(formatTextEntry)],
       unsubscribeUrl,

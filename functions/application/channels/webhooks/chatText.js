@@ -1,9 +1,11 @@
-import { formatUtcDateTime } from '@certleaf/domain';
+import {
+  formatUtcDateTime,
+  getEventSeverity,
+  summarizeEvents,
+} from '@certleaf/domain';
 
 import {
   formatEventLine,
-  getEventSeverity,
-  summarizeEvents,
   TEST_TEXT,
   TEST_TITLE,
   toSingleLine,

@@ -1,6 +1,6 @@
+import { getEventSeverity } from '@certleaf/domain';
 import { Webhook } from 'standardwebhooks';
 
-import { getEventSeverity } from '../eventText.js';
 import { getHttpFailureCause } from './responses.js';
 
 function formatIsoTime(timeMs) {
