@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { EMULATOR_HOST, EMULATOR_PORTS, PROJECT_ID } from '../emulators.js';
 import { devClock } from '../functions/clock.js';
+import { startChannelServers } from '../servers/channelServers.js';
 import { resetStandInHosts, startStandInServers } from '../servers/index.js';
 import { clearFirestore } from './client.js';
 import { startEmulators } from './emulatorProcess.js';
@@ -61,6 +62,9 @@ export async function startBackend({
   try {
     devClock.reset();
     services.push(await startStandInServers());
+    services.push(
+      await startChannelServers({ printLogs: printLogs || runSchedules }),
+    );
     services.push(
       await startEmulators({
         environment: getFunctionsEnvironment({ publicDns, checkTimeoutMs }),

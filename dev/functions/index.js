@@ -6,6 +6,7 @@ import * as logger from 'firebase-functions/logger';
 import { createAdapters } from '../../functions/adapters/index.js';
 import { createProber } from '../../functions/adapters/tls/index.js';
 import { createFunctions } from '../../functions/createFunctions.js';
+import { getDevMailConfig } from './channels.js';
 import { devClock } from './clock.js';
 import { createDevCallables } from './devCallables.js';
 import { createDevNetwork } from './network.js';
@@ -24,6 +25,7 @@ const functions = createFunctions(
     network,
     prober: createProber(network, { timeoutMs }),
     storeVerifier: createDevStoreVerifier(),
+    getMailConfig: getDevMailConfig,
   }),
 );
 

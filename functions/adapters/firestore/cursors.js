@@ -2,7 +2,8 @@ import { RequestError, SECOND_MS, idSchema } from '@certleaf/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-const MAX_COMMIT_DELAY_MICROS = 10 * SECOND_MS * 1000;
+// The deadline of a Commit call, so no write waits longer for a lock.
+const MAX_COMMIT_DELAY_MICROS = 60 * SECOND_MS * 1000;
 
 const timeSchema = z.int().nonnegative();
 

@@ -15,6 +15,8 @@ export async function deleteCloudData(adapters, installationId) {
         transaction.setInstallation({
           ...installation,
           certificateCount: 0,
+          // Without PRO, a running delivery writes nothing more.
+          proOwned: false,
           // A changed createdAt makes a running addCertificate give up.
           createdAt: adapters.clock.getNowMs(),
         });
