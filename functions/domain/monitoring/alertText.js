@@ -3,7 +3,7 @@ import { formatEndpoint } from '../input/index.js';
 import { formatCount, formatUtcDate, formatUtcDateTime } from '../text.js';
 import { getDaysLeft } from './thresholds.js';
 
-function getRenewalHint({ expiringIntermediate, autoRenewEnabled }) {
+export function getRenewalHint({ expiringIntermediate, autoRenewEnabled }) {
   if (expiringIntermediate !== null) {
     return 'Install your certificate authority’s current chain file and reload the server.';
   }

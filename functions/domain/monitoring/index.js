@@ -1,4 +1,4 @@
-export { describeAlert } from './alertText.js';
+export { describeAlert, getRenewalHint } from './alertText.js';
 export { applyCertificateEdit, createCertificate } from './certificate.js';
 export { getCertificateState, hasCheckFailed } from './certificateState.js';
 export { evaluateCheck } from './evaluateCheck.js';

@@ -1,3 +1,5 @@
+import { sortByUrgency, summarizeEvents } from '@certleaf/domain';
+
 import {
   formatNotificationTitle,
   formatShortEndpoint,
@@ -5,24 +7,6 @@ import {
 } from './notificationContent.js';
 
 const MAX_SEPARATE_NOTIFICATION_COUNT = 3;
-
-const TYPES_BY_URGENCY = [
-  'expired',
-  'invalid',
-  'expiryDay',
-  'checkFailing',
-  'renewalStalled',
-  'expiryReminder',
-  'recovered',
-  'renewed',
-];
-
-function compareUrgency(left, right) {
-  return (
-    TYPES_BY_URGENCY.indexOf(left.type) -
-      TYPES_BY_URGENCY.indexOf(right.type) || left.daysLeft - right.daysLeft
-  );
-}
 
 function isSilentEvent(event) {
   return event.type === 'renewed';
@@ -44,12 +28,12 @@ function buildSummaryNotification(events) {
     event => event.certificateId === certificateId,
   );
   const lines = formatSummaryLines(
-    [...events].sort(compareUrgency),
+    sortByUrgency(events),
     event => `${formatShortEndpoint(event)}: ${event.summary}`,
   );
   return {
     id: `summary-${id}`,
-    title: `${events.length} new certificate alerts`,
+    title: summarizeEvents(events),
     body: lines.join('\n'),
     isSilent: events.every(isSilentEvent),
     certificateId: hasOneCertificate ? certificateId : null,

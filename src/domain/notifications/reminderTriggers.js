@@ -13,7 +13,7 @@ import {
 } from './notificationContent.js';
 
 /** Android accepts 50 triggers per app, and iOS 64. */
-export const MAX_TRIGGER_COUNT = 50;
+const MAX_TRIGGER_COUNT = 50;
 
 // Covers a cloud check that raises its reminder days late, after an outage.
 const FIRED_TRIGGER_RETENTION_MS = 7 * DAY_MS;
