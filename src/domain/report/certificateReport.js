@@ -30,12 +30,12 @@ export function createCertificateReport(certificate, snapshot, nowMs) {
   const { host, port } = certificate;
   const view = {
     documentTitle: 'TLS certificate report',
-    endpoint: formatEndpoint(certificate),
+    headline: formatEndpoint(certificate),
     label: certificate.label,
-    checkSummary: getCheckSummary(certificate),
+    subtitle: getCheckSummary(certificate),
     tiles: getTiles(certificate, nowMs),
     findings: addHeading('Findings', getFindings(certificate, nowMs)),
-    ...(snapshot && getSnapshotView(certificate, snapshot)),
+    snapshot: snapshot && getSnapshotView(certificate, snapshot),
   };
 
   return {
@@ -87,26 +87,19 @@ function getFindings(certificate, nowMs) {
     ];
   }
 
-  return problems.map(problem => {
-    const guide = getTroubleshootingGuide(problem.code, certificate);
-    return {
-      ...problem,
-      urgency: problem.severity === 'danger' ? 'Fix now' : 'Recommended',
-      steps: guide.steps,
-      // The guide wraps its command for a phone screen.
-      command: guide.command.replace(/\s*\\\n\s*/g, ' '),
-    };
-  });
+  return problems.map(problem => ({
+    ...problem,
+    ...getTroubleshootingGuide(problem.code, certificate),
+    urgency: problem.severity === 'danger' ? 'Fix now' : 'Recommended',
+  }));
 }
 
 function getSnapshotView(certificate, snapshot) {
   return {
-    fields: addHeading(
+    heading:
       certificate.status === 'error' ? 'Last certificate seen' : 'Certificate',
-      getFields(snapshot),
-    ),
-    chain: addHeading('Trust chain', snapshot.chain.map(getChainItemView)),
-    hasSans: snapshot.sans.length > 0,
+    fields: getFields(snapshot),
+    chain: snapshot.chain.map(getChainItemView),
     sans: snapshot.sans.map(name => ({
       name,
       match: SAN_MATCH_LABELS[getSanMatch(certificate.host, name)],

@@ -1,13 +1,4 @@
 export const CERTIFICATE_TEMPLATE = `
-<h1>{{endpoint}}</h1>
-{{#label}}<p class="subtitle">{{label}}</p>{{/label}}
-<p class="subtitle muted">{{checkSummary}}</p>
-<div class="tiles">
-  {{#tiles}}
-  <div class="tile {{tone}}">{{caption}}<strong>{{value}}</strong></div>
-  {{/tiles}}
-</div>
-
 {{#findings}}
 <div class="avoid-break">
   {{#heading}}<h2>{{heading}}</h2>{{/heading}}
@@ -25,30 +16,19 @@ export const CERTIFICATE_TEMPLATE = `
 </div>
 {{/findings}}
 
-{{#fields}}
+{{#snapshot}}
 <div class="avoid-break">
-  {{#heading}}<h2>{{heading}}</h2>{{/heading}}
-  <div class="field">
-    <dl><dt class="muted">{{name}}</dt><dd class="{{className}}">{{value}}</dd></dl>
-  </div>
-</div>
-{{/fields}}
-
-{{#chain}}
-<div class="avoid-break">
-  {{#heading}}<h2>{{heading}}</h2>{{/heading}}
-  <div class="entry">
-    <div class="entry-title">
-      <h3>{{name}}</h3>
-      <span class="badge neutral">{{role}}</span>
+  <h2>{{heading}}</h2>
+  <dl>
+    {{#fields}}
+    <div class="field">
+      <dt class="muted">{{name}}</dt>
+      <dd class="{{className}}">{{value}}</dd>
     </div>
-    <p class="muted">{{details}}</p>
-    <p class="muted monospace">{{fingerprint}}</p>
-  </div>
+    {{/fields}}
+  </dl>
 </div>
-{{/chain}}
 
-{{#hasSans}}
 <div class="avoid-break">
   <h2>Names covered</h2>
   <div class="entry">
@@ -58,7 +38,22 @@ export const CERTIFICATE_TEMPLATE = `
       {{#match}}<span class="badge ok">{{match}}</span>{{/match}}
     </span>
     {{/sans}}
+    {{^sans}}The certificate lists no alternative names.{{/sans}}
   </div>
 </div>
-{{/hasSans}}
+
+<div class="avoid-break">
+  <h2>Trust chain</h2>
+  {{#chain}}
+  <div class="entry avoid-break">
+    <div class="entry-title">
+      <h3>{{name}}</h3>
+      <span class="badge neutral">{{role}}</span>
+    </div>
+    <p class="muted">{{details}}</p>
+    <p class="muted monospace">{{fingerprint}}</p>
+  </div>
+  {{/chain}}
+</div>
+{{/snapshot}}
 `;

@@ -4,9 +4,13 @@ import {
   formatUtcDate,
   formatUtcDateTime,
 } from '@certleaf/domain';
-import { RISK_APPEARANCES, STATUS_APPEARANCES } from '../certificateText.js';
+import {
+  formatExpiry,
+  RISK_APPEARANCES,
+  STATUS_APPEARANCES,
+} from '../certificateText.js';
 import { joinParts } from '../format.js';
-import { getHealthReport } from '../healthReport.js';
+import { getHealthHeadline, getHealthReport } from '../healthReport.js';
 import { DEFAULT_LIST_OPTIONS, queryCertificates } from '../listQuery.js';
 import { FLEET_TEMPLATE } from './fleetTemplate.js';
 import { paginateRows } from './paginateRows.js';
@@ -24,8 +28,11 @@ export function createFleetReport(certificates, lastSyncedAt, nowMs) {
   );
   const view = {
     documentTitle: 'Certificate health report',
-    headline: getHeadline(health),
-    scope: getScope(health, lastSyncedAt),
+    headline: joinParts([
+      formatCount(health.totalCount, 'certificate'),
+      getHealthHeadline(health),
+    ]),
+    subtitle: getSubtitle(health, lastSyncedAt),
     tiles: TILE_STATUSES.map(status => getTile(status, health.statusCounts)),
     distribution: getBars(health.distribution),
     issues: addHeading(
@@ -44,18 +51,11 @@ export function createFleetReport(certificates, lastSyncedAt, nowMs) {
   };
 }
 
-function getHeadline({ attentionCount }) {
-  return attentionCount === 0
-    ? 'No certificate needs attention'
-    : `${formatCount(attentionCount, 'certificate needs', 'certificates need')} attention`;
-}
-
-function getScope({ totalCount, pausedCount, statusCounts }, lastSyncedAt) {
+function getSubtitle({ pausedCount, statusCounts }, lastSyncedAt) {
   return joinParts([
-    formatCount(totalCount, 'endpoint'),
+    lastSyncedAt && `Results as of ${formatUtcDateTime(lastSyncedAt)}`,
     pausedCount > 0 && `${pausedCount} paused`,
     statusCounts.pending > 0 && `${statusCounts.pending} not checked yet`,
-    lastSyncedAt && `Results as of ${formatUtcDateTime(lastSyncedAt)}`,
   ]);
 }
 
@@ -73,17 +73,24 @@ function getBars(distribution) {
   }));
 }
 
-function getIssue({ certificate, severity, summary }, nowMs) {
+// issue.summary is not used: its "since yesterday" is wrong in a kept document.
+function getIssue({ certificate, severity }, nowMs) {
+  const { status, statusSince, expiresAt } = certificate;
+
   return {
     endpoint: formatEndpoint(certificate),
     severity,
-    summary,
-    hints: getReportProblems(certificate, nowMs).map(({ hint }) => hint),
+    summary: joinParts([
+      status === 'error' && `Failing since ${formatUtcDate(statusSince)}`,
+      status === 'invalid' && STATUS_APPEARANCES.invalid.label,
+      expiresAt !== null && formatExpiry(expiresAt, nowMs),
+    ]),
+    problems: getReportProblems(certificate, nowMs),
   };
 }
 
 function getRow(certificate) {
-  const { status, risk, paused, label, expiresAt } = certificate;
+  const { status, risk, paused, label, expiresAt, daysLeft } = certificate;
   const riskLabel = RISK_APPEARANCES[risk].label.replace(' risk', '');
 
   return {
@@ -93,7 +100,7 @@ function getRow(certificate) {
     tone: paused ? 'neutral' : STATUS_APPEARANCES[status].tone,
     risk: status === 'pending' ? UNKNOWN_VALUE : riskLabel,
     expiryDate: expiresAt === null ? UNKNOWN_VALUE : formatUtcDate(expiresAt),
-    daysLeft: certificate.daysLeft ?? UNKNOWN_VALUE,
+    daysLeft: daysLeft < 0 ? 'Past' : (daysLeft ?? UNKNOWN_VALUE),
     issuer: certificate.issuer ?? UNKNOWN_VALUE,
   };
 }

@@ -1,12 +1,4 @@
 export const FLEET_TEMPLATE = `
-<h1>{{headline}}</h1>
-<p class="subtitle muted">{{scope}}</p>
-<div class="tiles">
-  {{#tiles}}
-  <div class="tile {{tone}}">{{caption}}<strong>{{value}}</strong></div>
-  {{/tiles}}
-</div>
-
 <h2>Days until expiry</h2>
 {{#distribution}}
 <div class="bar-row">
@@ -24,7 +16,7 @@ export const FLEET_TEMPLATE = `
       <h3>{{endpoint}}</h3>
       <span class="badge {{severity}}">{{summary}}</span>
     </div>
-    {{#hints}}<p class="muted">{{.}}</p>{{/hints}}
+    {{#problems}}<p>{{shortTitle}}. <span class="muted">{{hint}}</span></p>{{/problems}}
   </div>
 </div>
 {{/issues}}

@@ -22,12 +22,21 @@ const LAYOUT_TEMPLATE = `<!doctype html>
     <strong>{{documentTitle}}</strong>
     <span class="muted">Created {{createdAt}}</span>
   </header>
-  <main>{{> body}}</main>
-  <footer class="avoid-break muted">
-    Certleaf checks each endpoint with a TLS handshake from the public internet.
-    This report shows the latest results; it does not cover revocation and is
-    not a security audit. Dates and times are UTC.
-  </footer>
+  <main>
+    <h1>{{headline}}</h1>
+    {{#label}}<p class="subtitle">{{label}}</p>{{/label}}
+    <p class="subtitle muted">{{subtitle}}</p>
+    <div class="tiles">
+      {{#tiles}}
+      <div class="tile {{tone}}">{{caption}}<strong>{{value}}</strong></div>
+      {{/tiles}}
+    </div>
+    <p class="method muted">
+      Checked with a TLS handshake from the public internet. Revocation is not
+      checked. Dates and times are UTC.
+    </p>
+{{> body}}
+  </main>
 </body>
 </html>`;
 
@@ -48,10 +57,7 @@ export function getReportFileName(subject, nowMs) {
   return `certleaf-${safeSubject}-${moment.utc(nowMs).format('YYYY-MM-DD')}.pdf`;
 }
 
-/**
- * Gives the first item a heading. A template prints the two in one block,
- * because WebKit ignores break-after: avoid.
- */
+/** Gives the first item the heading, so that the two print on one page. */
 export function addHeading(heading, items) {
   return items.map((item, index) => ({
     ...item,

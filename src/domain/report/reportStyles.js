@@ -1,7 +1,8 @@
 import { PAGE } from './pageLayout.js';
 
 // iOS prints with WebKit, which honors break-inside only on blocks: it splits
-// table rows and flex items, and does not repeat a table's header.
+// table rows, repeats no table header and ignores break-after: avoid. So a
+// heading shares an avoid-break block with the content that follows it.
 export const REPORT_STYLES = `
 /* Matches everywhere but iOS, where the printer sets the margins. */
 @supports not (-webkit-touch-callout: none) {
@@ -44,8 +45,8 @@ pre, .monospace { font: 9.5px/16px Menlo, "Droid Sans Mono", monospace; }
 
 header { display: flex; align-items: center; gap: 8px; margin-bottom: 20px; padding-bottom: 10px; border-bottom: 2px solid #0f172a; }
 header strong { flex: 1; font-size: 13px; }
-footer { padding-top: 20px; font-size: 9.5px; line-height: 14px; }
 
+.method { padding-top: 8px; font-size: 9.5px; }
 .subtitle { padding-top: 2px; font-size: 12px; }
 .tiles { display: flex; gap: 8px; padding-top: 16px; }
 .tile { flex: 1; padding: 10px 12px; border-radius: 8px; }
@@ -54,8 +55,7 @@ footer { padding-top: 20px; font-size: 9.5px; line-height: 14px; }
 .entry { padding: 7px 0; border-top: 1px solid #e2e8f0; }
 .entry-title { display: flex; align-items: flex-start; justify-content: space-between; gap: 12px; }
 .san { display: inline-block; padding: 1px 16px 1px 0; }
-.field { padding: 4px 0; border-top: 1px solid #e2e8f0; }
-.field dl { display: flex; }
+.field { display: flex; padding: 4px 0; border-top: 1px solid #e2e8f0; }
 .field dt { flex: 0 0 130px; padding-right: 8px; }
 
 .bar-row { display: flex; align-items: center; gap: 8px; padding: 2px 0; }
