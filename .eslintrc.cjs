@@ -35,6 +35,16 @@ const IO_IMPORTS = {
   message: 'Native modules and I/O belong in adapters/.',
 };
 
+// Jest and the preview run on V8, so only this rule catches them before a phone does.
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+].map(entry => ({ ...entry, message: 'Hermes does not implement it.' }));
+
 function restrictImports(files, patterns) {
   return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
@@ -71,6 +81,10 @@ module.exports = {
         IO_IMPORTS,
       ],
     ),
+    {
+      files: ['./index.js', 'src/**', 'functions/domain/**'],
+      rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+    },
     {
       files: ['*.cjs', '{__tests__,benchmarks,dev,functions,scripts}/**'],
       env: { node: true },
