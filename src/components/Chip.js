@@ -67,5 +67,10 @@ const styles = StyleSheet.create({
   },
   label: { flexShrink: 1, fontSize: 13, fontWeight: '600' },
   dimmed: { opacity: DISABLED_OPACITY },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    maxWidth: '100%',
+  },
 });

@@ -8,13 +8,13 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Ring } from './Ring.js';
 
-const SMALL = { size: 46, strokeWidth: 4, iconSize: 20 };
-const LARGE = { size: 88, strokeWidth: 7, iconSize: 34 };
+export const SMALL_RING = { size: 46, strokeWidth: 4, iconSize: 20 };
+const LARGE_RING = { size: 88, strokeWidth: 7, iconSize: 34 };
 
 /** The days left, in a ring that shows the remaining lifetime in the risk's color. */
 export function DaysRing({ certificate, nowMs, isLarge = false }) {
   const { daysLeft, paused, risk, status } = certificate;
-  const { iconSize, ...dimensions } = isLarge ? LARGE : SMALL;
+  const { iconSize, ...dimensions } = isLarge ? LARGE_RING : SMALL_RING;
   const tone = paused ? 'neutral' : RISK_APPEARANCES[risk].tone;
   const unit = daysLeft === 1 ? 'day' : 'days';
 

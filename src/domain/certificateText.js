@@ -1,4 +1,10 @@
-import { DAY_MS, describeProblems, formatCount } from '@certleaf/domain';
+import {
+  ADVICE_FINDINGS,
+  DAY_MS,
+  describeProblems,
+  formatCount,
+  getInvalidReason,
+} from '@certleaf/domain';
 import { formatShortDate } from './format.js';
 
 /** Every status, worst first, with its label and the tone of its badge. */
@@ -55,4 +61,37 @@ export function getRemainingShare({ notBefore, expiresAt }, nowMs) {
     return 0;
   }
   return (expiresAt - nowMs) / (expiresAt - Math.min(notBefore, nowMs));
+}
+
+export function formatAttentionCount(count) {
+  return formatCount(count, 'needs attention', 'need attention');
+}
+
+/** Returns the icon of a failure reason or finding. */
+export function getProblemIcon(code) {
+  if (ADVICE_FINDINGS.includes(code)) {
+    return 'alert-outline';
+  }
+  if (code === 'expired') {
+    return STATUS_APPEARANCES.expired.icon;
+  }
+  const status = getInvalidReason([code]) === 'none' ? 'error' : 'invalid';
+  return STATUS_APPEARANCES[status].icon;
+}
+
+/** Returns "Let's Encrypt (R11)" for a Snapshot. */
+export function formatIssuer({ issuer, issuerCN, issuerOrganization }) {
+  if (issuerOrganization && issuerCN && issuerOrganization !== issuerCN) {
+    return `${issuerOrganization} (${issuerCN})`;
+  }
+  return issuerOrganization || issuerCN || issuer || 'None';
+}
+
+/** Returns the snackbar text for the record that an on-demand check returned. */
+export function getCheckResultMessage(certificate) {
+  const [problem] = describeProblems(certificate);
+  const result =
+    problem?.title ??
+    formatExpiry(certificate.expiresAt, certificate.lastCheckedAt);
+  return `Checked. ${result}.`;
 }

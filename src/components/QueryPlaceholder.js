@@ -1,0 +1,20 @@
+import { getErrorMessage } from '../domain/errorMessages.js';
+import { Banner } from './Banner.js';
+import { Skeleton } from './Skeleton.js';
+
+/** Takes the place of a card whose query has no data yet. subject names that data. */
+export function QueryPlaceholder({ subject, isLoading, error, reload }) {
+  if (error) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="cloud-alert-outline"
+        title={`Couldn’t load ${subject}`}
+        message={getErrorMessage(error)}
+        actionLabel="Try again"
+        onAction={reload}
+      />
+    );
+  }
+  return isLoading ? <Skeleton rowCount={3} /> : null;
+}

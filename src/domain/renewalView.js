@@ -1,0 +1,103 @@
+import {
+  describeProblems,
+  getOutdatedAddresses,
+  getTroubleshootingGuide,
+} from '@certleaf/domain';
+import { formatExpiry } from './certificateText.js';
+import { formatDate } from './format.js';
+
+export const WATCH_APPEARANCES = {
+  idle: {
+    label: 'Idle',
+    title: 'No renewal due',
+    tone: 'neutral',
+    icon: 'calendar-check-outline',
+  },
+  watching: {
+    label: 'Watching',
+    title: 'Waiting for the new certificate',
+    tone: 'link',
+    icon: 'eye-outline',
+  },
+  stalled: {
+    label: 'Stalled',
+    title: 'Renewal not confirmed',
+    tone: 'warning',
+    icon: 'timer-sand',
+  },
+  confirmed: {
+    label: 'Confirmed',
+    title: 'New certificate served',
+    tone: 'ok',
+    icon: 'check-circle-outline',
+  },
+};
+
+function describePartialRenewal(certificate, outdatedEntries, nowMs) {
+  const serverCount = certificate.addresses.filter(
+    ({ sha256 }) => sha256 !== null,
+  ).length;
+  const renewedCount = serverCount - outdatedEntries.length;
+  const addresses = outdatedEntries.map(({ address }) => address).join(', ');
+  const expiry = formatExpiry(outdatedEntries[0].notAfter, nowMs).toLowerCase();
+  return [
+    `${renewedCount} of ${serverCount} servers ${renewedCount === 1 ? 'has' : 'have'} the new certificate.`,
+    `${addresses} still ${outdatedEntries.length === 1 ? 'serves' : 'serve'} the one that ${expiry}.`,
+  ].join(' ');
+}
+
+function describeOpenWatch(certificate, nowMs) {
+  const { status, sha256, notAfter, renewalWatch } = certificate;
+  const outdatedEntries = getOutdatedAddresses(certificate);
+  if (status === 'error' || status === 'pending') {
+    return 'Certleaf can’t confirm the renewal until a check gets a certificate from this host.';
+  }
+  if (outdatedEntries.length > 0) {
+    return describePartialRenewal(certificate, outdatedEntries, nowMs);
+  }
+  if (sha256 !== renewalWatch.oldSha256) {
+    return status === 'invalid'
+      ? 'A new certificate is served, but it has a problem. The renewal counts once that is fixed.'
+      : 'Another certificate is served, but it doesn’t last longer than the old one.';
+  }
+  return `The server still sends the certificate that ${formatExpiry(notAfter, nowMs).toLowerCase()}. Certleaf confirms the renewal as soon as the new one is served.`;
+}
+
+/** Returns what the renewal watch of certificate is waiting for, or has seen. */
+export function describeWatch(certificate, nowMs) {
+  switch (certificate.renewalWatch.state) {
+    case 'idle':
+      return 'Certleaf starts watching for the new certificate at your first reminder. If you’ve renewed early, say so and it confirms that the new one is served.';
+    case 'confirmed':
+      return `Every server that answered sent the new certificate. It’s valid until ${formatDate(certificate.notAfter)}.`;
+    default:
+      return describeOpenWatch(certificate, nowMs);
+  }
+}
+
+/** Returns [{ code, title, steps, command }]: one guide per problem, or else one for the renewal. */
+export function getGuides(certificate) {
+  const { state, startedBy } = certificate.renewalWatch;
+  const isWatchOpen = state === 'watching' || state === 'stalled';
+  const problems = describeProblems(certificate);
+  const topics = problems.map(({ code, title }) => ({ code, title }));
+  const isRenewalExplained = problems.some(
+    ({ code, severity }) =>
+      severity === 'danger' ||
+      code === 'addressCertificateMismatch' ||
+      code === 'intermediateExpiresBeforeLeaf',
+  );
+
+  if (!isRenewalExplained && isWatchOpen && startedBy === 'user') {
+    topics.unshift({
+      code: 'renewalStalled',
+      title: 'Serve the new certificate',
+    });
+  } else if (!isRenewalExplained && certificate.status === 'expiring') {
+    topics.unshift({ code: 'renewalDue', title: 'Renew the certificate' });
+  }
+  return topics.map(topic => ({
+    ...topic,
+    ...getTroubleshootingGuide(topic.code, certificate),
+  }));
+}

@@ -1,0 +1,63 @@
+import { formatCount, getDaysLeft } from '@certleaf/domain';
+import { formatDate, joinParts } from './format.js';
+
+const getIssuerName = snapshot =>
+  snapshot.issuerOrganization ?? snapshot.issuerCN;
+
+function getUpdateTitle(snapshot, previous) {
+  if (snapshot.notAfter <= previous.notAfter) {
+    return 'Replaced, not extended';
+  }
+  const daysLeft = getDaysLeft(previous.notAfter, snapshot.firstSeenAt);
+  return daysLeft < 0
+    ? 'Renewed after it expired'
+    : `Renewed with ${formatCount(daysLeft, 'day')} left`;
+}
+
+function createUpdateRecord(snapshot, previous) {
+  const at = snapshot.firstSeenAt;
+  const issuer = getIssuerName(snapshot);
+  const validity = `valid until ${formatDate(snapshot.notAfter)}`;
+  if (!previous) {
+    const caption = joinParts([formatDate(at), issuer, validity]);
+    return {
+      at,
+      icon: 'flag-outline',
+      tone: 'neutral',
+      title: 'First seen',
+      caption,
+    };
+  }
+  const previousIssuer = getIssuerName(previous);
+  return {
+    at,
+    icon: 'autorenew',
+    tone: snapshot.notAfter > previous.notAfter ? 'ok' : 'warning',
+    title: getUpdateTitle(snapshot, previous),
+    caption: joinParts([
+      formatDate(at),
+      issuer === previousIssuer ? issuer : `${previousIssuer} → ${issuer}`,
+      snapshot.publicKeySha256 === previous.publicKeySha256
+        ? 'same key'
+        : 'new key',
+      validity,
+    ]),
+  };
+}
+
+/** Returns the timeline items of the update history. Both it and snapshots are newest first. */
+export function getUpdateRecords(snapshots, { startedAt, startedBy }) {
+  const records = snapshots.map((snapshot, index) =>
+    createUpdateRecord(snapshot, snapshots[index + 1]),
+  );
+  if (startedAt !== null) {
+    records.unshift({
+      at: startedAt,
+      icon: 'eye-outline',
+      tone: 'link',
+      title: startedBy === 'user' ? 'You marked it renewed' : 'Watch started',
+      caption: formatDate(startedAt),
+    });
+  }
+  return records.sort((first, second) => second.at - first.at);
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { useRestoreBackup } from '../../hooks/useRestoreBackup.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+
+export function FirstLaunch() {
+  const navigation = useNavigation();
+  const { isOnline } = useSyncStatus();
+  const { restoreBackup, isRestoring } = useRestoreBackup();
+
+  return (
+    <EmptyState
+      icon="leaf"
+      tone="ok"
+      ringShare={0.75}
+      title="Add your first domain"
+      message="Certleaf checks its certificate from the cloud every day and warns you well before it expires."
+    >
+      <Button
+        label="Add domain"
+        icon="plus"
+        disabled={!isOnline}
+        onPress={() => navigation.navigate('AddCertificate')}
+      />
+      <Button
+        label="Import a list"
+        icon="tray-arrow-down"
+        variant="secondary"
+        disabled={!isOnline}
+        onPress={() => navigation.navigate('Import')}
+      />
+      <Button
+        label="Restore from a backup"
+        variant="text"
+        isLoading={isRestoring}
+        disabled={!isOnline}
+        onPress={restoreBackup}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { IconButton } from '../../components/IconButton.js';
+import { SlotCounter } from '../../components/SlotCounter.js';
+import { TabHeader } from '../../components/TabHeader.js';
+import { formatAttentionCount } from '../../domain/certificateText.js';
+import { formatTimeAgo, joinParts } from '../../domain/format.js';
+import { needsAttention } from '../../domain/listQuery.js';
+import { useNowMs } from '../../hooks/useNowMs.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+
+function getSubtitle(certificates, { isOnline, error, lastSyncedAt }, nowMs) {
+  if (certificates.length === 0) {
+    return 'No account. No ads.';
+  }
+  const attentionCount = certificates.filter(needsAttention).length;
+  const syncPrefix = isOnline && !error ? 'Synced' : 'Last synced';
+  return joinParts([
+    attentionCount > 0 && formatAttentionCount(attentionCount),
+    lastSyncedAt && `${syncPrefix} ${formatTimeAgo(lastSyncedAt, nowMs)}`,
+  ]);
+}
+
+export function ListHeader({ certificates }) {
+  const navigation = useNavigation();
+  const syncStatus = useSyncStatus();
+  const nowMs = useNowMs();
+
+  if (!syncStatus.isLoaded) {
+    return <TabHeader title="Certificates" subtitle="Loading…" />;
+  }
+  return (
+    <TabHeader
+      title="Certificates"
+      subtitle={getSubtitle(certificates, syncStatus, nowMs)}
+    >
+      <SlotCounter />
+      {certificates.length > 0 && (
+        <IconButton
+          icon="tray-arrow-down"
+          label="Import a list"
+          disabled={!syncStatus.isOnline}
+          onPress={() => navigation.navigate('Import')}
+        />
+      )}
+    </TabHeader>
+  );
+}

@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { Badge } from '../../components/Badge.js';
+import { Chip } from '../../components/Chip.js';
+import { OptionSheet } from '../../components/OptionSheet.js';
+
+/** A chip that shows the selected option, or label, and opens a sheet of options. */
+export function OptionChip({
+  title,
+  label,
+  options,
+  selectedValue,
+  onSelect,
+  ...chipProps
+}) {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const selectedOption = options.find(({ value }) => value === selectedValue);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetVisible(true);
+  }
+
+  return (
+    <>
+      <Chip
+        label={label ?? selectedOption.label}
+        accessibilityLabel={`${title}: ${selectedOption.label}`}
+        onPress={openSheet}
+        {...chipProps}
+      />
+      <OptionSheet
+        isVisible={isSheetVisible}
+        title={title}
+        options={options}
+        selectedValue={selectedValue}
+        onSelect={onSelect}
+        onDismiss={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+function MatchCount({ certificates, matchesFilter, value }) {
+  const matches = certificates.filter(certificate =>
+    matchesFilter(certificate, value),
+  );
+  return <Badge label={matches.length} />;
+}
+
+/** An OptionChip whose null option means no filter; each option shows its match count. */
+export function FilterChip({
+  name,
+  options,
+  certificates,
+  matchesFilter,
+  ...props
+}) {
+  const isActive = props.selectedValue !== null;
+  return (
+    <OptionChip
+      title={`Filter by ${name.toLowerCase()}`}
+      label={isActive ? null : name}
+      trailingIcon="chevron-down"
+      isSelected={isActive}
+      options={options.map(option => ({
+        ...option,
+        badge: (
+          <MatchCount
+            certificates={certificates}
+            matchesFilter={matchesFilter}
+            value={option.value}
+          />
+        ),
+      }))}
+      {...props}
+    />
+  );
+}

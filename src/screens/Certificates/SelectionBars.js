@@ -1,0 +1,90 @@
+import { formatCount } from '@certleaf/domain';
+import { ActionBar, ActionTile } from '../../components/ActionBar.js';
+import { Button } from '../../components/Button.js';
+import { IconButton } from '../../components/IconButton.js';
+import { TabHeader } from '../../components/TabHeader.js';
+import { useCertificateActions } from '../../hooks/useCertificateActions.js';
+import { useSnackbar } from '../../hooks/useSnackbar.js';
+
+export function SelectionHeader({ selection }) {
+  return (
+    <TabHeader
+      title={`${selection.selectedCertificates.length} selected`}
+      subtitle="Tap rows to select more"
+    >
+      <Button
+        label="Select all"
+        variant="text"
+        isCompact
+        onPress={selection.selectAll}
+      />
+      <IconButton
+        icon="close"
+        label="Cancel selection"
+        tone="text"
+        onPress={selection.clearSelection}
+      />
+    </TabHeader>
+  );
+}
+
+export function SelectionActions({ selection, rowActions }) {
+  const { updateCertificates } = useCertificateActions();
+  const { showMessage } = useSnackbar();
+  const { selectedCertificates, clearSelection } = selection;
+  const pausedCertificates = selectedCertificates.filter(
+    ({ paused }) => paused,
+  );
+  const activeCertificates = selectedCertificates.filter(
+    ({ paused }) => !paused,
+  );
+  const isEmpty = selectedCertificates.length === 0;
+  const hasManualRenewal = selectedCertificates.some(
+    ({ autoRenewEnabled }) => !autoRenewEnabled,
+  );
+
+  function setPaused(certificates, paused) {
+    rowActions.setPaused(certificates, paused);
+    clearSelection();
+  }
+
+  function toggleAutoRenew() {
+    const autoRenewEnabled = hasManualRenewal;
+    const ids = selectedCertificates.map(({ id }) => id);
+    updateCertificates(ids, { autoRenewEnabled });
+    showMessage(
+      `Marked ${formatCount(ids.length, 'certificate')} as renewing ${autoRenewEnabled ? 'automatically' : 'manually'}`,
+    );
+    clearSelection();
+  }
+
+  return (
+    <ActionBar>
+      <ActionTile
+        label="Pause"
+        icon="pause"
+        disabled={activeCertificates.length === 0}
+        onPress={() => setPaused(activeCertificates, true)}
+      />
+      <ActionTile
+        label="Resume"
+        icon="play"
+        disabled={pausedCertificates.length === 0}
+        onPress={() => setPaused(pausedCertificates, false)}
+      />
+      <ActionTile
+        label={hasManualRenewal ? 'Auto-renews' : 'Renews manually'}
+        icon={hasManualRenewal ? 'autorenew' : 'autorenew-off'}
+        disabled={isEmpty}
+        onPress={toggleAutoRenew}
+      />
+      <ActionTile
+        label="Delete"
+        icon="trash-can-outline"
+        tone="danger"
+        disabled={isEmpty}
+        onPress={() => rowActions.requestDeletion(selectedCertificates)}
+      />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { ActionBar, ActionTile } from '../../components/ActionBar.js';
+import { getCheckResultMessage } from '../../domain/certificateText.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useCertificateActions } from '../../hooks/useCertificateActions.js';
+import { useEntitlements } from '../../hooks/useEntitlements.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
+import { useProNavigation } from '../../hooks/useProNavigation.js';
+import { useSetPaused } from '../../hooks/useSetPaused.js';
+import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+
+export function DetailsActions({ certificate }) {
+  const navigation = useNavigation();
+  const openProScreen = useProNavigation();
+  const setPaused = useSetPaused();
+  const { checkNow } = useCertificateActions();
+  const { proOwned } = useEntitlements();
+  const { isOnline } = useSyncStatus();
+  const { showMessage } = useSnackbar();
+  const style = useIsNarrow() && styles.wrappedTile;
+  const { id: certificateId, paused } = certificate;
+
+  const check = useAsyncAction(async () => {
+    const result = await checkNow(certificateId);
+    showMessage(getCheckResultMessage(result.certificate));
+  });
+
+  return (
+    <ActionBar>
+      <ActionTile
+        label="Check now"
+        icon="refresh"
+        isLoading={check.isRunning}
+        disabled={!isOnline}
+        style={style}
+        onPress={check.runAction}
+      />
+      <ActionTile
+        label={paused ? 'Resume' : 'Pause'}
+        icon={paused ? 'play' : 'pause'}
+        style={style}
+        onPress={() => setPaused([certificate], !paused)}
+      />
+      <ActionTile
+        label="Reminders"
+        icon="bell-cog-outline"
+        style={style}
+        onPress={() => navigation.navigate('Reminders', { certificateId })}
+      />
+      <ActionTile
+        label="Renewal"
+        icon="autorenew"
+        isLocked={!proOwned}
+        style={style}
+        onPress={() => openProScreen('Renewal', { certificateId })}
+      />
+      <ActionTile
+        label="PDF"
+        icon="file-document-outline"
+        isLocked={!proOwned}
+        style={style}
+        onPress={() => openProScreen('Report', { certificateId })}
+      />
+    </ActionBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrappedTile: { minWidth: '30%' },
+});

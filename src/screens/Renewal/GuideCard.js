@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { AppText } from '../../components/AppText.js';
+import { Card } from '../../components/Card.js';
+import { IconButton } from '../../components/IconButton.js';
+import { useCopyText } from '../../hooks/useCopyText.js';
+import { RADIUS, SPACING } from '../../theme.js';
+
+function Step({ number, text }) {
+  const { fill } = useTheme().tones.link;
+  return (
+    <View style={styles.step}>
+      <View style={[styles.stepNumber, { backgroundColor: fill }]}>
+        <AppText variant="badge" tone="link" allowFontScaling={false}>
+          {number}
+        </AppText>
+      </View>
+      <AppText style={styles.stepText}>{text}</AppText>
+    </View>
+  );
+}
+
+function Command({ command }) {
+  const copyText = useCopyText();
+  const { background, outlineVariant } = useTheme().colors;
+  return (
+    <View
+      style={[
+        styles.command,
+        { backgroundColor: background, borderColor: outlineVariant },
+      ]}
+    >
+      <AppText variant="monospace" selectable style={styles.commandText}>
+        {command}
+      </AppText>
+      <IconButton
+        icon="content-copy"
+        label="Copy command"
+        size={18}
+        onPress={() => copyText('Command', command)}
+      />
+    </View>
+  );
+}
+
+export function GuideCard({ guide: { title, steps, command } }) {
+  return (
+    <Card title="What to try">
+      <AppText variant="row">{title}</AppText>
+      {steps.map((text, index) => (
+        <Step key={text} number={index + 1} text={text} />
+      ))}
+      <Command command={command} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', gap: 10 },
+  stepNumber: {
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  stepText: { flex: 1, paddingTop: 2 },
+  command: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+  },
+  commandText: { flex: 1, padding: SPACING.gap, paddingRight: 0 },
+});
