@@ -1,0 +1,52 @@
+import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
+
+import { startBackend } from '../backend/index.js';
+import { getFunctionsUrl } from '../emulators.js';
+import { servePreview } from '../preview/bundle.js';
+import { STAND_IN_HOSTS } from '../servers/index.js';
+
+const PREVIEW_PORT = 8090;
+const METRO_PORT = 8081;
+
+function startMetro() {
+  const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const metro = spawn(
+    process.execPath,
+    [expoCliPath, 'start', '--offline', '--port', METRO_PORT],
+    {
+      env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  // On a terminal of its own, the CLI would clear it and read the keyboard.
+  metro.stdout.pipe(process.stdout);
+  process.once('exit', () => metro.kill());
+}
+
+function formatStandInHosts() {
+  const columnWidth = Math.max(
+    ...STAND_IN_HOSTS.map(({ endpoint }) => endpoint.length),
+  );
+  return STAND_IN_HOSTS.map(
+    ({ endpoint, description }) =>
+      `  ${endpoint.padEnd(columnWidth)}  ${description}`,
+  ).join('\n');
+}
+
+console.log('Starting the Firebase emulators…');
+// On Ctrl-C, startBackend stops the emulators and ends this process.
+await startBackend({ publicDns: true, runSchedules: true });
+const preview = await servePreview(PREVIEW_PORT);
+startMetro();
+
+console.log(`
+Add any public domain, or one of these stand-ins:
+${formatStandInHosts()}
+
+Certleaf is running. Press Ctrl-C to stop it.
+  Browser preview  ${preview.url}
+  Metro            http://localhost:${METRO_PORT} (npm run android, npm run ios)
+  Functions        ${getFunctionsUrl()}
+  Backend log      build/backend/emulators.log
+`);

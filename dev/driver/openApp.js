@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+
+import { callFunction } from '../backend/client.js';
+import { CLOCK_OFFSET_KEY } from '../preview/clock.js';
+import { swipeLeft } from './gestures.js';
+import { injectFault, PREVIEW_URL, routeRequests } from './network.js';
+
+export const PHONE_VIEWPORT = { width: 390, height: 844 };
+
+const CONTEXT_OPTIONS = {
+  viewport: PHONE_VIEWPORT,
+  colorScheme: 'dark',
+  hasTouch: true,
+  locale: 'en-US',
+  timezoneId: 'UTC',
+  // A page that Playwright serves needs local-network-access to reach loopback.
+  permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
+};
+
+// A page with the preview's localStorage on which the app does not run.
+const CLOSED_APP_URL = `${PREVIEW_URL}/index.css`;
+
+/** Controls the backend as the app's installation, without the app's help. */
+function createBackendControls(page) {
+  let idToken = null;
+  async function getIdToken() {
+    idToken ??= await page.evaluate(() => window.certleaf.getIdToken());
+    return idToken;
+  }
+
+  async function callAsApp(functionName, request) {
+    return callFunction(functionName, request, await getIdToken());
+  }
+
+  return {
+    getIdToken,
+    callFunction: callAsApp,
+
+    /** Records a purchase in the backend, bypassing the Store screen. */
+    grantProduct: productId =>
+      callAsApp('verifyPurchase', {
+        platform: 'android',
+        productId,
+        transactionId: `dev-${randomUUID()}`,
+      }),
+
+    runScheduledFunction: functionName =>
+      callFunction('runScheduledFunction', { functionName }),
+
+    /** Moves the backend's clock and the app's. */
+    async advanceClock(durationMs) {
+      await callFunction('advanceClock', { durationMs });
+      await page.evaluate(
+        ([key, addedMs]) =>
+          localStorage.setItem(
+            key,
+            Number(localStorage.getItem(key)) + addedMs,
+          ),
+        [CLOCK_OFFSET_KEY, durationMs],
+      );
+    },
+  };
+}
+
+/** Opens a fresh installation. Other options are Playwright context options. */
+export async function openApp(
+  { browser, previewFiles },
+  { isOffline = false, ...contextOptions } = {},
+) {
+  const errors = [];
+  const context = await browser.newContext({
+    ...CONTEXT_OPTIONS,
+    ...contextOptions,
+    offline: isOffline,
+  });
+  await routeRequests(context, previewFiles, error => errors.push(error));
+  const page = await context.newPage();
+  page.on('pageerror', error => errors.push(error));
+  const backendControls = createBackendControls(page);
+
+  async function launch() {
+    await page.goto(PREVIEW_URL);
+    assertNoErrors();
+    await page.getByRole('tablist').waitFor();
+  }
+
+  function assertNoErrors() {
+    if (errors.length > 0) {
+      const stacks = errors.map(error => error.stack || error.message);
+      throw new Error(`The app reported errors:\n${stacks.join('\n')}`);
+    }
+  }
+
+  await launch();
+  if (!isOffline) {
+    await backendControls.getIdToken();
+  }
+
+  return {
+    ...backendControls,
+    page,
+    swipeLeft,
+
+    /** Starts the app as a new process, with its storage kept. */
+    launch,
+    quit: () => page.goto(CLOSED_APP_URL),
+    syncNow: () => page.evaluate(() => window.certleaf.syncNow()),
+    openRoute: (name, params) =>
+      page.evaluate(
+        route => window.certleaf.navigateToRoute(route.name, route.params),
+        { name, params },
+      ),
+    setOffline: value => context.setOffline(value),
+    injectFault: (functionName, faultName) =>
+      injectFault(context, functionName, faultName),
+
+    /** Runs callback(services, argument) in the page, to reach the fakes. */
+    async evaluateServices(callback, argument) {
+      const services = await page.evaluateHandle(
+        () => window.certleaf.services,
+      );
+      return services.evaluate(callback, argument);
+    },
+
+    /** Rejects if the app threw, reported an error or tried to leave loopback. */
+    async close() {
+      await context.close();
+      assertNoErrors();
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
+
+const FREE_FLEET = { entries: FLEET.slice(1, 3), productIds: [] };
+
+export async function captureSettings(app, capture) {
+  const { page } = app;
+  await seedFleet(app, FREE_FLEET);
+  await app.openRoute('Settings');
+  await capture('top');
+
+  await page.getByLabel('Reminder 14 days before expiry').click();
+  await capture('edit-day');
+  await page.getByLabel('Close sheet').click();
+
+  await page.getByLabel('Add reminder').click();
+  await page.getByRole('textbox', { name: 'Days before expiry' }).fill('400');
+  await page.getByLabel('Save reminder').click();
+  await capture('new-day-invalid');
+  await page.getByLabel('Close sheet').click();
+
+  await page.getByText('After 3 failed checks in a row').click();
+  await capture('failure-alert');
+  await page.getByLabel('Close sheet').click();
+
+  await page.getByText('There is no account').scrollIntoViewIfNeeded();
+  await capture('bottom');
+}
+
+export async function captureOfflineSettings(app, capture) {
+  await app.callFunction('updateSettings', { reminderDays: [] });
+  await app.syncNow();
+  await app.openRoute('Settings');
+  await app.setOffline(true);
+  await app.page
+    .getByRole('switch', { name: 'Alert on the expiry day' })
+    .click();
+  await capture('offline-no-days');
+}
+
+export async function captureReminders(app, capture) {
+  const { page } = app;
+  const certificates = await seedFleet(app, {
+    entries: [
+      { host: 'example.org' },
+      {
+        host: LONGEST_HOST,
+        scenario: { daysLeft: 10 },
+        isPausedAfterCheck: true,
+      },
+    ],
+    productIds: [],
+  });
+  await app.openRoute('Reminders', {
+    certificateId: certificates['example.org'].id,
+  });
+  await page.getByRole('switch', { name: 'Renews automatically' }).click();
+  await capture('reminders-auto-renew');
+
+  await page.getByLabel('Custom for this certificate').click();
+  await capture('reminders-custom');
+
+  await app.openRoute('Reminders', {
+    certificateId: certificates[LONGEST_HOST].id,
+  });
+  await capture('reminders-paused');
+}
