@@ -18,6 +18,9 @@ export function useCertificateActions() {
     return {
       addCertificate: request => runCheck('addCertificate', request),
       checkNow: certificateId => runCheck('checkNow', { certificateId }),
+      markRenewed: certificateId => runCheck('markRenewed', { certificateId }),
+      recheckRenewal: certificateId =>
+        runCheck('recheckRenewal', { certificateId }),
       updateCertificates: (certificateIds, changes) =>
         queueEdit(services, 'updateCertificates', {
           certificateIds,

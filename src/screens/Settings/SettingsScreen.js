@@ -5,6 +5,8 @@ import { TabHeader } from '../../components/TabHeader.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { AboutCard } from './AboutCard.js';
+import { DataCard } from './DataCard.js';
+import { DeleteDataCard } from './DeleteDataCard.js';
 import { FailureAlertCard } from './FailureAlertCard.js';
 import { NotificationsCard } from './NotificationsCard.js';
 import { PlanCard } from './PlanCard.js';
@@ -26,6 +28,8 @@ function SettingsCards() {
         onChange={updateSettings}
       />
       <NotificationsCard />
+      <DataCard />
+      <DeleteDataCard />
       <AboutCard />
     </>
   );
