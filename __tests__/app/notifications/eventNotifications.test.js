@@ -1,0 +1,193 @@
+import { DAY_MS, MINUTE_MS } from '@certleaf/domain';
+
+import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
+import {
+  loadOlderEvents,
+  markEventsRead,
+} from '../../../src/application/events.js';
+import { syncData } from '../../../src/application/syncData.js';
+import { createTestServices } from '../support/createTestServices.js';
+import { buildCertificate, buildEvent, NOW_MS } from '../support/records.js';
+
+const certificate = buildCertificate({ host: 'shop.example.com' });
+
+async function createPhone({ permissionStatus = 'granted', ...options } = {}) {
+  const notifications = createFakeNotifications({ permissionStatus });
+  const phone = await createTestServices({
+    certificates: [certificate],
+    adapters: { notifications },
+    ...options,
+  });
+
+  function syncEvents(...events) {
+    phone.backend.records.events = [...phone.backend.records.events, ...events];
+    return syncData(phone.services);
+  }
+
+  return { ...phone, system: notifications.state, syncEvents };
+}
+
+function buildFleetEvents(eventCount, fields) {
+  return Array.from({ length: eventCount }, (_, index) =>
+    buildEvent(buildCertificate({ host: `site${index}.example.com` }), fields),
+  );
+}
+
+test('a new event is notified with sound, its summary and its hint', async () => {
+  const { system, syncEvents } = await createPhone();
+  const event = buildEvent(certificate, { label: 'Shop', hint: 'Renew it.' });
+
+  await syncEvents(event);
+
+  expect(system.displayed).toEqual([
+    {
+      id: event.id,
+      title: 'shop.example.com · Shop',
+      body: 'Expires in 7 days\nRenew it.',
+      isSilent: false,
+      certificateId: certificate.id,
+    },
+  ]);
+});
+
+test('a renewed event is notified without sound', async () => {
+  const { system, syncEvents } = await createPhone();
+
+  await syncEvents(buildEvent(certificate, { type: 'renewed' }));
+
+  expect(system.displayed).toMatchObject([{ isSilent: true }]);
+});
+
+test('many new events become one summary, most urgent first', async () => {
+  const { system, syncEvents } = await createPhone();
+  const expired = buildEvent(certificate, {
+    type: 'expired',
+    summary: 'Expired on Jan 8, 2027',
+  });
+
+  await syncEvents(expired, ...buildFleetEvents(39));
+
+  expect(system.displayed).toMatchObject([
+    {
+      title: '40 alerts (1 expired, 39 expiring)',
+      body: expect.stringMatching(
+        /^shop\.example\.com: Expired.*and 36 more$/s,
+      ),
+      isSilent: false,
+      certificateId: null,
+    },
+  ]);
+});
+
+test('a summary of renewals only is silent', async () => {
+  const { system, syncEvents } = await createPhone();
+
+  await syncEvents(...buildFleetEvents(5, { type: 'renewed' }));
+
+  expect(system.displayed).toMatchObject([{ isSilent: true }]);
+});
+
+test('overlapping syncs notify an event once', async () => {
+  const { services, system, syncEvents } = await createPhone();
+
+  await Promise.all([syncEvents(buildEvent(certificate)), syncData(services)]);
+  await syncData(services);
+
+  expect(system.displayed).toHaveLength(1);
+});
+
+test('an event is not notified again after a restart', async () => {
+  const { system, syncEvents, restartServices } = await createPhone();
+  await syncEvents(buildEvent(certificate));
+
+  await syncData(await restartServices());
+
+  expect(system.displayed).toHaveLength(1);
+});
+
+test('an event whose notification failed is notified by the next sync', async () => {
+  const { services, system, syncEvents } = await createPhone();
+  jest.spyOn(services.crashReporter, 'reportError').mockImplementation();
+  jest
+    .spyOn(services.notifications, 'displayNotification')
+    .mockRejectedValueOnce(new Error('displayNotification failed'));
+  await syncEvents(buildEvent(certificate));
+
+  await syncData(services);
+
+  expect(system.displayed).toHaveLength(1);
+});
+
+test('an event that commits after a newer one is notified too', async () => {
+  const { system, syncEvents } = await createPhone();
+  await syncEvents(buildEvent(certificate, { createdAt: NOW_MS }));
+
+  await syncEvents(
+    buildEvent(certificate, { createdAt: NOW_MS - 5 * MINUTE_MS }),
+  );
+
+  expect(system.displayed).toHaveLength(2);
+});
+
+test('an event is notified however long the phone did not sync', async () => {
+  const { services, system, syncEvents } = await createPhone();
+  services.clock.advance(30 * DAY_MS);
+
+  await syncEvents(buildEvent(certificate, { createdAt: NOW_MS + DAY_MS }));
+
+  expect(system.displayed).toHaveLength(1);
+});
+
+test('the first successful sync notifies none of the existing events', async () => {
+  const { services, system } = await createPhone({
+    events: buildFleetEvents(20),
+    isSynced: false,
+    isOnline: false,
+  });
+  await syncData(services);
+
+  services.connectivity.setConnected(true);
+  await syncData(services);
+
+  expect(services.localStore.getState().events).toHaveLength(20);
+  expect(system.displayed).toEqual([]);
+});
+
+test('loading older alerts notifies none of them', async () => {
+  const [newer, older] = [NOW_MS, NOW_MS - MINUTE_MS].map(createdAt =>
+    buildEvent(certificate, { createdAt }),
+  );
+  const listEvents = ({ pageCursor, syncCursor }) => ({
+    events: pageCursor ? [older] : [newer],
+    syncCursor: 'event-cursor',
+    pageCursor: pageCursor || syncCursor ? null : 'page-2',
+  });
+  const { services, system } = await createPhone({ handlers: { listEvents } });
+
+  await loadOlderEvents(services, { pageCursor: 'page-2' });
+  await syncData(services);
+
+  expect(services.localStore.getState().events).toHaveLength(2);
+  expect(system.displayed).toEqual([]);
+});
+
+test('events from while the permission was denied are not notified later', async () => {
+  const { services, system, syncEvents } = await createPhone({
+    permissionStatus: 'denied',
+  });
+  await syncEvents(buildEvent(certificate));
+
+  system.permissionStatus = 'granted';
+  await syncData(services);
+
+  expect(system.displayed).toEqual([]);
+});
+
+test('the app badge is the number of unread events', async () => {
+  const events = buildFleetEvents(3);
+  const { services, system } = await createPhone({ events });
+
+  await markEventsRead(services, [events[0].id]);
+
+  expect(system.badgeCount).toBe(2);
+});

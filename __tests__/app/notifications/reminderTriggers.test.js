@@ -1,0 +1,188 @@
+import { DAY_MS, HOUR_MS } from '@certleaf/domain';
+
+import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
+import { deleteCloudData } from '../../../src/application/deleteCloudData.js';
+import { queueEdit } from '../../../src/application/queueEdit.js';
+import { syncData } from '../../../src/application/syncData.js';
+import { formatShortDate } from '../../../src/domain/format.js';
+import { createTestServices } from '../support/createTestServices.js';
+import { buildCertificate, buildEvent, NOW_MS } from '../support/records.js';
+
+const certificate = buildCertificate({
+  host: 'shop.example.com',
+  daysLeft: 10,
+});
+
+// The first run at which certificate has 7 days left.
+const REMINDER_CHECK_AT = Date.parse('2027-01-11T18:00:00Z');
+const TRIGGER_AT = REMINDER_CHECK_AT + HOUR_MS;
+const reminderEvent = buildEvent(certificate, { createdAt: REMINDER_CHECK_AT });
+
+async function createPhone({ permissionStatus = 'granted', ...options } = {}) {
+  const notifications = createFakeNotifications({ permissionStatus });
+  const phone = await createTestServices({
+    certificates: [certificate],
+    settings: { reminderDays: [7], expiryDayAlert: false },
+    adapters: { notifications },
+    ...options,
+  });
+
+  function fireTrigger() {
+    phone.services.clock.advance(TRIGGER_AT - NOW_MS);
+    notifications.fireDueTriggers(TRIGGER_AT);
+  }
+
+  return { ...phone, system: notifications.state, fireTrigger };
+}
+
+test('a reminder is scheduled after its cloud check, worded as of the last sync', async () => {
+  const { system } = await createPhone();
+
+  expect(system.scheduled).toMatchObject([
+    {
+      triggerAt: TRIGGER_AT,
+      title: 'shop.example.com',
+      body: `Expires in 7 days\nAs of ${formatShortDate(NOW_MS, NOW_MS)}. Open Certleaf for the latest.`,
+      certificateId: certificate.id,
+    },
+  ]);
+});
+
+test('the reminders of one day share one trigger', async () => {
+  const certificates = Array.from({ length: 40 }, () =>
+    buildCertificate({ daysLeft: 10 }),
+  );
+
+  const { system } = await createPhone({ certificates });
+
+  expect(system.scheduled).toMatchObject([
+    { title: '40 expiry reminders', certificateId: null },
+  ]);
+});
+
+test('only the earliest 50 days with reminders are scheduled', async () => {
+  const certificates = Array.from({ length: 80 }, (_, index) =>
+    buildCertificate({ daysLeft: 89 - index }),
+  );
+
+  const { system } = await createPhone({ certificates });
+
+  expect(system.scheduled.map(({ triggerAt }) => triggerAt)).toEqual(
+    Array.from({ length: 50 }, (_, index) => TRIGGER_AT + index * DAY_MS),
+  );
+});
+
+test('nothing is scheduled while the permission is denied', async () => {
+  const { system } = await createPhone({ permissionStatus: 'denied' });
+
+  expect(system.scheduled).toEqual([]);
+});
+
+test('a sync that changes nothing schedules nothing again', async () => {
+  const { services } = await createPhone();
+  jest.spyOn(services.notifications, 'scheduleNotification');
+
+  await syncData(services);
+
+  expect(services.notifications.scheduleNotification).not.toHaveBeenCalled();
+});
+
+test('a sync restores a trigger that the system dropped', async () => {
+  const { services, system } = await createPhone();
+  system.scheduled = [];
+
+  await syncData(services);
+
+  expect(system.scheduled).toMatchObject([{ triggerAt: TRIGGER_AT }]);
+});
+
+test('a renewal replaces the trigger with that of the new leaf', async () => {
+  const { services, backend, system } = await createPhone();
+  backend.records.certificates = [
+    buildCertificate({ id: certificate.id, daysLeft: 90, version: 2 }),
+  ];
+
+  await syncData(services);
+
+  expect(system.scheduled).toMatchObject([
+    { triggerAt: TRIGGER_AT + 80 * DAY_MS },
+  ]);
+});
+
+test.each([
+  ['pausing', 'updateCertificates', { paused: true }],
+  ['deleting', 'deleteCertificates', {}],
+])(
+  '%s a certificate offline cancels its trigger',
+  async (_, functionName, changes) => {
+    const { services, system } = await createPhone({ isOnline: false });
+
+    await queueEdit(services, functionName, {
+      certificateIds: [certificate.id],
+      ...changes,
+    });
+
+    expect(system.scheduled).toEqual([]);
+  },
+);
+
+test('deleting the cloud data cancels every trigger', async () => {
+  const { services, system } = await createPhone();
+
+  await deleteCloudData(services);
+
+  expect(system.scheduled).toEqual([]);
+});
+
+test('an event that syncs before its trigger fires cancels the trigger', async () => {
+  const { services, backend, system } = await createPhone();
+  services.clock.advance(REMINDER_CHECK_AT - NOW_MS);
+  backend.records.events = [reminderEvent];
+
+  await syncData(services);
+
+  expect(system.displayed).toMatchObject([{ id: reminderEvent.id }]);
+  expect(system.scheduled).toEqual([]);
+});
+
+test('an event that syncs after its trigger fired is not notified again', async () => {
+  const { backend, system, fireTrigger, restartServices } = await createPhone();
+  fireTrigger();
+  backend.records.events = [reminderEvent];
+
+  await syncData(await restartServices());
+
+  expect(system.displayed).toHaveLength(1);
+});
+
+test('a fired trigger still covers an event that a later sync brings', async () => {
+  const { services, backend, system, fireTrigger } = await createPhone();
+  fireTrigger();
+  await syncData(services);
+  backend.records.events = [reminderEvent];
+
+  await syncData(services);
+
+  expect(system.displayed).toHaveLength(1);
+});
+
+test('a fired trigger does not cover another threshold of the same leaf', async () => {
+  const { services, backend, system, fireTrigger } = await createPhone();
+  fireTrigger();
+  backend.records.events = [buildEvent(certificate, { threshold: 3 })];
+
+  await syncData(services);
+
+  expect(system.displayed).toHaveLength(2);
+});
+
+test('an event takes the place of a trigger that the system has delayed', async () => {
+  const { services, backend, system } = await createPhone();
+  services.clock.advance(TRIGGER_AT + HOUR_MS - NOW_MS);
+  backend.records.events = [reminderEvent];
+
+  await syncData(services);
+
+  expect(system.displayed).toMatchObject([{ id: reminderEvent.id }]);
+  expect(system.scheduled).toEqual([]);
+});

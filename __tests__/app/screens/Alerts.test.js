@@ -1,0 +1,206 @@
+import { DAY_MS } from '@certleaf/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
+import { ApiError } from '../../../src/domain/ApiError.js';
+import { getErrorMessage } from '../../../src/domain/errorMessages.js';
+import { buildCertificate, buildEvent } from '../support/records.js';
+import { renderApp } from '../support/renderApp.js';
+
+// Noon in the local time zone, by which the screen groups its days.
+const LOCAL_NOON_MS = new Date(2027, 0, 9, 12).getTime();
+
+const shop = buildCertificate({ host: 'shop.example.com' });
+const mail = buildCertificate({ host: 'mail.example.net', port: 993 });
+const reminder = buildEvent(shop, { createdAt: LOCAL_NOON_MS - 2 * DAY_MS });
+const failure = buildEvent(mail, {
+  type: 'checkFailing',
+  summary: 'Timed out 3 times in a row',
+  hint: 'Check that your firewall allows port 993.',
+  createdAt: LOCAL_NOON_MS,
+});
+const SERVER_ERROR = new ApiError('serverError', 'listEvents failed');
+
+function renderAlerts({ certificateId, ...options } = {}) {
+  return renderApp({
+    certificates: [shop, mail],
+    events: [reminder, failure],
+    nowMs: LOCAL_NOON_MS,
+    route: { name: 'Alerts', params: { certificateId } },
+    ...options,
+  });
+}
+
+function pressByLabel(label) {
+  return act(async () => fireEvent.press(screen.getByLabelText(label)));
+}
+
+/** Returns a listEvents handler whose second page is getOlderEvents(). */
+function createPagedHandler(getOlderEvents) {
+  return ({ pageCursor, syncCursor }) => ({
+    events: pageCursor ? getOlderEvents() : [failure],
+    syncCursor: 'event-cursor',
+    pageCursor: pageCursor || syncCursor ? null : 'page-2',
+  });
+}
+
+test('alerts are grouped by day, newest first', async () => {
+  await renderAlerts();
+
+  const texts = screen.getAllByText(/^(Today|Thursday|Timed out|Expires in 7)/);
+
+  expect(texts.map(text => text.props.children)).toEqual([
+    'Today',
+    'Timed out 3 times in a row · 12:00',
+    'Thursday, Jan 7',
+    'Expires in 7 days · 12:00',
+  ]);
+});
+
+test('a problem alert shows its hint', async () => {
+  await renderAlerts();
+
+  expect(screen.getByText(failure.hint)).toBeOnTheScreen();
+});
+
+test('a tap opens Details and marks that alert read', async () => {
+  const app = await renderAlerts();
+
+  await pressByLabel(/^Unread, shop\.example\.com/);
+
+  expect(app.getCurrentRoute()).toMatchObject({
+    name: 'Details',
+    params: { certificateId: shop.id },
+  });
+  expect(app.backend.getRequests('markEventsRead')).toEqual([
+    { eventIds: [reminder.id] },
+  ]);
+});
+
+test('Mark all read clears every unread mark, also offline', async () => {
+  await renderAlerts({ isOnline: false });
+
+  await pressByLabel('Mark all read');
+
+  expect(screen.queryByLabelText(/^Unread/)).toBeNull();
+  expect(screen.getByText('All read')).toBeOnTheScreen();
+});
+
+test('Mark all read under a filter leaves the other alerts unread', async () => {
+  await renderAlerts({ certificateId: shop.id });
+
+  await pressByLabel('Mark all read');
+
+  expect(screen.getByLabelText('Alerts, 1 unread')).toBeOnTheScreen();
+});
+
+test('the filter finds one of 628 certificates and shows only its alerts', async () => {
+  const others = Array.from({ length: 626 }, (_, index) =>
+    buildCertificate({ host: `app${index}.example.org` }),
+  );
+  await renderAlerts({ certificates: [...others, shop, mail] });
+
+  await pressByLabel('Filter by certificate: All certificates');
+  fireEvent.changeText(screen.getByLabelText('Search certificates'), 'shop');
+  await pressByLabel('shop.example.com:443');
+
+  expect(screen.getByText(/^Expires in 7 days/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Timed out/)).toBeNull();
+});
+
+test('the filter says when no certificate matches the search', async () => {
+  await renderAlerts();
+
+  await pressByLabel('Filter by certificate: All certificates');
+  fireEvent.changeText(screen.getByLabelText('Search certificates'), 'zzz');
+
+  expect(screen.getByText(/^No certificate matches/)).toBeOnTheScreen();
+});
+
+test('a filter without alerts leads back to all alerts', async () => {
+  await renderAlerts({ certificateId: shop.id, events: [failure] });
+
+  await pressByLabel('Show all alerts');
+
+  expect(screen.getByText(/^Timed out/)).toBeOnTheScreen();
+});
+
+test('the filter of a deleted certificate is dropped', async () => {
+  await renderAlerts({ certificateId: 'deleted-certificate' });
+
+  expect(screen.getByText('2 unread')).toBeOnTheScreen();
+});
+
+test('older alerts load at the end of the list', async () => {
+  const listEvents = createPagedHandler(() => [reminder]);
+
+  await renderAlerts({ handlers: { listEvents } });
+
+  expect(await screen.findByText(/^Expires in 7 days/)).toBeOnTheScreen();
+});
+
+test('older alerts that failed to load can be requested again', async () => {
+  const getOlderEvents = jest
+    .fn(() => [reminder])
+    .mockImplementationOnce(() => {
+      throw SERVER_ERROR;
+    });
+  await renderAlerts({
+    handlers: { listEvents: createPagedHandler(getOlderEvents) },
+  });
+  await screen.findByText(getErrorMessage(SERVER_ERROR));
+
+  await pressByLabel('Load older alerts');
+
+  expect(screen.getByText(/^Expires in 7 days/)).toBeOnTheScreen();
+});
+
+test('with the permission denied, a banner opens the system settings', async () => {
+  const notifications = createFakeNotifications({ permissionStatus: 'denied' });
+  await renderAlerts({ adapters: { notifications } });
+
+  await pressByLabel('Open system settings');
+
+  expect(notifications.state.settingsOpenCount).toBe(1);
+});
+
+test('with the permission denied, a new alert still appears', async () => {
+  const notifications = createFakeNotifications({ permissionStatus: 'denied' });
+  const app = await renderAlerts({ events: [], adapters: { notifications } });
+  app.backend.records.events = [failure];
+
+  await app.syncNow();
+
+  expect(screen.getByText(/^Timed out/)).toBeOnTheScreen();
+});
+
+test('without certificates, the empty state leads to Add', async () => {
+  const app = await renderAlerts({ certificates: [], events: [] });
+
+  await pressByLabel('Add a domain');
+
+  expect(app.getCurrentRoute().name).toBe('AddCertificate');
+});
+
+test('a skeleton shows until the first sync ends', async () => {
+  await renderAlerts({
+    isSynced: false,
+    handlers: { listEvents: () => new Promise(() => {}) },
+  });
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+test('a failed first sync can be retried', async () => {
+  const listEvents = jest.fn().mockRejectedValue(SERVER_ERROR);
+  await renderAlerts({ isSynced: false, handlers: { listEvents } });
+  listEvents.mockResolvedValue({
+    events: [failure],
+    syncCursor: 'event-cursor',
+    pageCursor: null,
+  });
+
+  await pressByLabel('Try again');
+
+  expect(screen.getByText(/^Timed out/)).toBeOnTheScreen();
+});
