@@ -3,15 +3,13 @@ import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../components/Badge.js';
-import { Button } from '../../components/Button.js';
 import { CardSegment, ListTitle } from '../../components/Card.js';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen.js';
-import { filterByOutcome } from '../../domain/importPreview.js';
 import { useEntitlements } from '../../hooks/useEntitlements.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
+import { ImportButton } from './ImportButton.js';
 import { ImportHints } from './ImportHints.js';
 import { ImportRow } from './ImportRow.js';
 import { ImportTextCard } from './ImportTextCard.js';
@@ -25,21 +23,6 @@ function FreeSlotBadge() {
     <Badge
       label={`${formatCount(freeSlotCount, 'slot')} free`}
       tone={freeSlotCount === 0 ? 'warning' : 'neutral'}
-    />
-  );
-}
-
-function ImportButton({ form }) {
-  const { isOnline } = useSyncStatus();
-  const newCount = filterByOutcome(form.rows, 'new').length;
-  return (
-    <Button
-      label={
-        newCount > 0 ? `Import ${formatCount(newCount, 'domain')}` : 'Import'
-      }
-      isLoading={form.isImporting}
-      disabled={!isOnline || newCount === 0}
-      onPress={form.startImport}
     />
   );
 }
@@ -75,7 +58,11 @@ export function ImportScreen({ navigation }) {
                 <ListTitle>
                   Preview · {formatCount(form.rows.length, 'entry', 'entries')}
                 </ListTitle>
-                {filterProps && <OutcomeFilter {...filterProps} />}
+                {filterProps && (
+                  <View style={styles.filter}>
+                    <OutcomeFilter {...filterProps} />
+                  </View>
+                )}
               </View>
             )}
           </View>
@@ -92,4 +79,5 @@ export function ImportScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.gap },
+  filter: { marginTop: -4, marginBottom: 8 },
 });

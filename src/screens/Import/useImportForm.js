@@ -16,6 +16,7 @@ export function useImportForm() {
   const certificates = useCertificates();
   const { freeSlotCount } = useEntitlements();
   const [text, setText] = useState('');
+  const [submittedRows, setSubmittedRows] = useState([]);
 
   // The preview of a long list must not delay the keystroke.
   const previewText = useDeferredValue(text);
@@ -35,6 +36,7 @@ export function useImportForm() {
 
   const importAction = useAsyncAction(async () => {
     const preview = getImportPreview(text, certificates, freeSlotCount);
+    setSubmittedRows(preview.rows);
     const result = { rows: await importRows(services, preview.rows) };
     if (navigation.isFocused()) {
       discardGuard.allowExit();
@@ -48,7 +50,8 @@ export function useImportForm() {
   return {
     text,
     setText,
-    rows,
+    // Once saved, the submitted rows would show as duplicates.
+    rows: importAction.isRunning ? submittedRows : rows,
     error,
     openFile: fileAction.runAction,
     isOpeningFile: fileAction.isRunning,

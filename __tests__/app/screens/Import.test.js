@@ -1,0 +1,150 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ApiError } from '../../../src/domain/ApiError.js';
+import { createImportHandler } from '../fleet/support/certificates.js';
+import { buildCertificate } from '../support/records.js';
+import { renderApp } from '../support/renderApp.js';
+
+const FIELD_LABEL = 'Domains or URLs';
+
+async function renderImport(text, options) {
+  const app = await renderApp({
+    route: { name: 'Import' },
+    handlers: { importBatch: createImportHandler(3) },
+    ...options,
+  });
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText(FIELD_LABEL), text),
+  );
+  return app;
+}
+
+function pressText(text) {
+  return act(async () => fireEvent.press(screen.getByText(text)));
+}
+
+function createHostList(hostCount) {
+  return Array.from({ length: hostCount }, (_, index) => `h${index}.test`).join(
+    '\n',
+  );
+}
+
+test('the preview marks each entry', async () => {
+  await renderImport('a.test\na.test\nnas.lan\nb.test\nc.test\nd.test');
+
+  const badges = screen.getAllByText(/^(New|Duplicate|Invalid|Over limit)$/);
+  expect(badges.map(badge => badge.props.children)).toEqual([
+    'New',
+    'Duplicate',
+    'Invalid',
+    'New',
+    'New',
+    'Over limit',
+  ]);
+  expect(screen.getByLabelText('Import 3 domains')).toBeEnabled();
+});
+
+test('a filter finds the invalid entry at the end of a long preview', async () => {
+  await renderImport(`${createHostList(499)}\nnas.lan`);
+  expect(screen.queryByText('nas.lan')).toBeNull();
+
+  await pressText('Invalid 1');
+
+  expect(screen.getByText(/^Line 500 · Not publicly reachable/)).toBeVisible();
+});
+
+test('an opened file is appended to the typed text', async () => {
+  const { services } = await renderImport('a.test');
+  services.files.setPickedText('b.test');
+
+  await pressText('Open a file');
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue(
+    'a.test\nb.test',
+  );
+});
+
+test('import is disabled offline', async () => {
+  await renderImport('a.test', { isOnline: false });
+
+  expect(screen.getByLabelText('Import 1 domain')).toBeDisabled();
+});
+
+test('without a free slot the main button opens the Store', async () => {
+  const certificates = [1, 2, 3].map(port => buildCertificate({ port }));
+  const app = await renderImport('a.test', { certificates });
+
+  await pressText('Add slots to import');
+
+  expect(app.getCurrentRoute()).toMatchObject({
+    name: 'Store',
+    params: { reason: 'slotLimit' },
+  });
+});
+
+test('leaving asks before it discards the text', async () => {
+  const app = await renderImport('a.test');
+
+  await app.goBack();
+
+  expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
+});
+
+test('a failed import keeps the text', async () => {
+  const importBatch = () =>
+    Promise.reject(new ApiError('serverError', 'HTTP 500'));
+  await renderImport('a.test', { handlers: { importBatch } });
+
+  await pressText('Import 1 domain');
+
+  expect(screen.getByText(/cloud had a problem/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('a.test');
+});
+
+test('import sends each valid endpoint once, with its label', async () => {
+  const { backend } = await renderImport(
+    'a.test,8443,Shop\nnas.lan\na.test:8443',
+  );
+
+  await pressText('Import 1 domain');
+
+  expect(backend.getRequests('importBatch')).toEqual([
+    {
+      entries: [
+        { id: expect.any(String), host: 'a.test', port: 8443, label: 'Shop' },
+      ],
+    },
+  ]);
+});
+
+test('the summary shows progress until the first checks finish', async () => {
+  const { backend, syncNow } = await renderImport('a.test\nb.test');
+  await pressText('Import 2 domains');
+  expect(screen.getByText(/^0 of 2 checked/)).toBeVisible();
+
+  backend.records.certificates = backend.records.certificates.map(
+    ({ id, host }) => buildCertificate({ id, host, version: 2 }),
+  );
+  await syncNow();
+
+  expect(screen.getByText('Import finished')).toBeVisible();
+});
+
+test('the summary imports the rest once there are more slots', async () => {
+  const { backend, syncNow } = await renderImport(createHostList(5));
+  await pressText('Import 3 domains');
+  backend.records.installation.slotTotal = 8;
+  await syncNow();
+
+  await pressText('Import 2 more');
+
+  expect(screen.getByLabelText('5 Added')).toBeVisible();
+});
+
+test('Done returns to the certificate list', async () => {
+  const app = await renderImport('a.test');
+  await pressText('Import 1 domain');
+
+  await pressText('Done');
+
+  expect(app.getCurrentRoute().name).toBe('Certificates');
+});

@@ -1,0 +1,94 @@
+import { DEFAULT_SETTINGS } from '@certleaf/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ApiError } from '../../../src/domain/ApiError.js';
+import { parseBackup, serializeBackup } from '../../../src/domain/backup.js';
+import { createImportHandler } from '../fleet/support/certificates.js';
+import { buildCertificate, NOW_MS } from '../support/records.js';
+import { renderApp } from '../support/renderApp.js';
+
+function renderSettings(options) {
+  return renderApp({
+    route: { name: 'Settings' },
+    certificates: [buildCertificate()],
+    ...options,
+  });
+}
+
+function pressText(text) {
+  return act(async () => fireEvent.press(screen.getByText(text)));
+}
+
+test('a CSV export without certificates says so', async () => {
+  await renderSettings({ certificates: [] });
+
+  await pressText('Export status as CSV');
+
+  expect(screen.getByText(/^Nothing to export yet/)).toBeOnTheScreen();
+});
+
+test('a backup can be shared offline', async () => {
+  const { services } = await renderSettings({ isOnline: false });
+
+  await pressText('Back up as JSON');
+
+  const [{ text }] = services.files.sharedFiles;
+  expect(parseBackup(text).entries).toMatchObject([{ host: 'example.org' }]);
+});
+
+test('a restore reports what it skipped and why', async () => {
+  const certificates = ['a.test', 'nas.lan', 'b.test'].map(host =>
+    buildCertificate({ host }),
+  );
+  const { services } = await renderSettings({
+    handlers: { importBatch: createImportHandler(1) },
+  });
+  services.files.setPickedText(
+    serializeBackup({ certificates, settings: DEFAULT_SETTINGS }, NOW_MS),
+  );
+
+  await pressText('Restore a backup');
+
+  expect(screen.getByLabelText('2 Not added')).toBeVisible();
+  expect(screen.getByText(/^Not publicly reachable/)).toBeOnTheScreen();
+  expect(screen.getByText('Over limit')).toBeOnTheScreen();
+});
+
+test('restoring a file that is no backup says so', async () => {
+  const { services } = await renderSettings();
+  services.files.setPickedText('a.test');
+
+  await pressText('Restore a backup');
+
+  expect(screen.getByText(/isn’t a Certleaf backup/)).toBeOnTheScreen();
+});
+
+test('cancelling the confirmation deletes nothing', async () => {
+  const { backend } = await renderSettings();
+
+  await pressText('Delete cloud data');
+  await pressText('Cancel');
+
+  expect(backend.getRequests('deleteCloudData')).toEqual([]);
+});
+
+test('confirming deletes the cloud data', async () => {
+  const { backend } = await renderSettings();
+
+  await pressText('Delete cloud data');
+  await pressText('Delete everything');
+
+  expect(backend.records.installation).toBeNull();
+  expect(screen.getByText('Your cloud data was deleted.')).toBeOnTheScreen();
+});
+
+test('a failed deletion is shown and keeps the data', async () => {
+  const deleteCloudData = () =>
+    Promise.reject(new ApiError('serverError', 'HTTP 500'));
+  const { services } = await renderSettings({ handlers: { deleteCloudData } });
+
+  await pressText('Delete cloud data');
+  await pressText('Delete everything');
+
+  expect(screen.getByText(/cloud had a problem/)).toBeOnTheScreen();
+  expect(services.localStore.getState().certificates).toHaveLength(1);
+});
