@@ -1,8 +1,6 @@
-import { z } from 'zod';
-
 import { renderLayout } from './mail/layout.js';
 
-const tokenSchema = z.string().regex(/^[\da-f]{64}$/);
+const TOKEN_PATTERN = /[?&]token=([\da-f]{64})(&|$)/;
 
 const RESPONSE_HEADERS = {
   'Cache-Control': 'no-store',
@@ -49,8 +47,8 @@ function disableChannel(
 }
 
 /** Only a POST unsubscribes (RFC 8058): mail scanners GET every link. */
-async function handleRequest(adapters, { method, query }) {
-  const { data: token } = tokenSchema.safeParse(query.token);
+async function handleRequest(adapters, { method, url }) {
+  const token = TOKEN_PATTERN.exec(url)?.[1];
   const channel =
     token && (await adapters.channels.findChannelByUnsubscribeToken(token));
   if (!channel) {
@@ -73,8 +71,7 @@ export function createUnsubscribeHandler(adapters) {
     );
 
     response
-      .status(httpCode)
-      .set(RESPONSE_HEADERS)
-      .send(renderLayout(template, view));
+      .writeHead(httpCode, RESPONSE_HEADERS)
+      .end(renderLayout(template, view));
   };
 }

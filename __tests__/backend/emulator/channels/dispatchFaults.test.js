@@ -1,0 +1,197 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { HOUR_MS, MINUTE_MS } from '@certleaf/domain';
+
+import { waitUntil } from '../../../../dev/backend/waitUntil.js';
+import { respondByPath } from '../../../../dev/servers/webhookServer.js';
+import { LEASE_DURATION_MS } from '../../../../functions/application/channels/attemptMessage.js';
+import { createEvent } from '../../support/alertEvents.js';
+import { createChannelBackend } from '../../support/channelBackend.js';
+
+function rejectOnce(t, adapter, functionName) {
+  t.mock.method(
+    adapter,
+    functionName,
+    () => Promise.reject(new Error('injected crash')),
+    { times: 1 },
+  );
+}
+
+/** Runs callback while the receiver holds its next request. */
+function runDuringRequest(receiver, callback) {
+  receiver.sendResponse = async (request, response) => {
+    receiver.sendResponse = respondByPath;
+    await callback();
+    respondByPath(request, response);
+  };
+}
+
+test('two simultaneous runs send the message once', async t => {
+  const { addWebhook, clock, dispatchAlerts, receiver, storeEvents } =
+    await createChannelBackend(t);
+  await addWebhook('generic');
+  await storeEvents();
+  clock.advance(MINUTE_MS);
+
+  await Promise.all([dispatchAlerts(), dispatchAlerts()]);
+
+  assert.equal(receiver.requests.length, 1);
+});
+
+test('the next run skips a message whose attempt is in progress', async t => {
+  const { addWebhook, dispatchAfter, dispatchEvents, receiver } =
+    await createChannelBackend(t);
+  await addWebhook('generic');
+  runDuringRequest(receiver, () => dispatchAfter(MINUTE_MS));
+
+  await dispatchEvents();
+
+  assert.equal(receiver.requests.length, 1);
+});
+
+for (const [stage, adapterName, functionName] of [
+  ['while queueing', 'channels', 'runTransaction'],
+  ['after queueing', 'channels', 'getEvents'],
+  ['after taking the lease', 'webhookClient', 'postJson'],
+]) {
+  test(`after a crash ${stage}, a later run sends the message once`, async t => {
+    const { adapters, addWebhook, dispatchAfter, dispatchEvents, receiver } =
+      await createChannelBackend(t);
+    await addWebhook('generic');
+    rejectOnce(t, adapters[adapterName], functionName);
+    await dispatchEvents();
+    assert.equal(receiver.requests.length, 0);
+
+    await dispatchAfter(LEASE_DURATION_MS);
+    await dispatchAfter(HOUR_MS);
+
+    assert.equal(receiver.requests.length, 1);
+  });
+}
+
+test('after a crash between sending and recording, the repeat has the same webhook-id', async t => {
+  const { adapters, addWebhook, dispatchAfter, dispatchEvents, receiver } =
+    await createChannelBackend(t);
+  await addWebhook('generic');
+  runDuringRequest(receiver, () =>
+    rejectOnce(t, adapters.channels, 'runTransaction'),
+  );
+  await dispatchEvents();
+
+  await dispatchAfter(LEASE_DURATION_MS);
+
+  const [firstRequest, secondRequest] = receiver.requests;
+  assert.equal(
+    secondRequest.headers['webhook-id'],
+    firstRequest.headers['webhook-id'],
+  );
+});
+
+test('an error in one message is logged and stops no other', async t => {
+  const { adapters, addWebhook, dispatchEvents, logger, receiver } =
+    await createChannelBackend(t);
+  await addWebhook('generic');
+  await addWebhook('slack');
+  rejectOnce(t, adapters.webhookClient, 'postJson');
+
+  await dispatchEvents();
+
+  assert.equal(receiver.requests.length, 1);
+  assert.match(
+    logger.entries.find(({ severity }) => severity === 'error').error,
+    /injected crash/,
+  );
+});
+
+test('silent receivers delay no other channel', async t => {
+  const backend = await createChannelBackend(t);
+  const emailId = await backend.addVerifiedEmail();
+  for (const format of ['generic', 'slack', 'wecom']) {
+    await backend.addWebhook(format);
+  }
+  const openResponses = [];
+  backend.receiver.sendResponse = (request, response) =>
+    openResponses.push(response);
+
+  const pendingRun = backend.dispatchEvents();
+  await waitUntil(
+    async () =>
+      openResponses.length === 3 && (await backend.listDeliveries()).length > 0,
+  );
+  const deliveries = await backend.listDeliveries();
+  openResponses.forEach(response => response.destroy());
+  await pendingRun;
+
+  assert.deepEqual(
+    deliveries.map(({ channelId, status }) => [channelId, status]),
+    [[emailId, 'sent']],
+  );
+});
+
+for (const [change, applyChange] of Object.entries({
+  'its channel is removed': ({ callFunction }, channelId) =>
+    callFunction('deleteChannel', { channelId }),
+  'its channel is disabled': ({ callFunction }, channelId) =>
+    callFunction('updateChannel', { channelId, enabled: false }),
+  'PRO is lost': ({ installationRef }) =>
+    installationRef.update({ proOwned: false }),
+  'its events are deleted': ({ firestore, installationRef }) =>
+    firestore.recursiveDelete(installationRef.collection('events')),
+})) {
+  test(`a retry is cancelled when ${change}`, async t => {
+    const backend = await createChannelBackend(t);
+    const channelId = await backend.addWebhook('generic', {
+      path: 'unavailable',
+    });
+    await backend.dispatchEvents();
+
+    await applyChange(backend, channelId);
+    await backend.dispatchAfter(MINUTE_MS);
+
+    const { docs } = await backend.installationRef
+      .collection('deliveries')
+      .get();
+    assert.equal(backend.receiver.requests.length, 1);
+    assert.deepEqual(
+      docs.map(document => document.get('status')),
+      ['failed'],
+    );
+  });
+}
+
+test('a channel that is removed during an attempt stays removed and gets no retry', async t => {
+  const backend = await createChannelBackend(t);
+  const channelId = await backend.addWebhook('generic', {
+    path: 'unavailable',
+  });
+  runDuringRequest(backend.receiver, () =>
+    backend.callFunction('deleteChannel', { channelId }),
+  );
+
+  await backend.dispatchEvents();
+  await backend.dispatchAfter(HOUR_MS);
+
+  assert.deepEqual(await backend.listChannels(), []);
+  assert.equal(backend.receiver.requests.length, 1);
+});
+
+for (const [name, sendMessage] of Object.entries({
+  'an alert': backend => backend.dispatchEvents([createEvent()]),
+  'a test': (backend, channelId) =>
+    backend.callFunction('sendTestWebhook', { channelId }),
+})) {
+  test(`cloud data that is deleted while ${name} is sent stays deleted`, async t => {
+    const backend = await createChannelBackend(t);
+    const channelId = await backend.addWebhook('generic', {
+      path: 'unavailable',
+    });
+    runDuringRequest(backend.receiver, () =>
+      backend.callFunction('deleteCloudData'),
+    );
+
+    await sendMessage(backend, channelId);
+
+    assert.deepEqual(await backend.installationRef.listCollections(), []);
+  });
+}

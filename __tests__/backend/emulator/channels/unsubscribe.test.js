@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { createServer } from 'node:http';
+import { test } from 'node:test';
+
+import {
+  LOOPBACK_ADDRESS,
+  startLoopbackServer,
+} from '../../../../dev/servers/loopbackServer.js';
+import { createChannelBackend } from '../../support/channelBackend.js';
+
+const ONE_CLICK_REQUEST = {
+  method: 'POST',
+  body: new URLSearchParams('List-Unsubscribe=One-Click'),
+};
+
+/** Sends an alert mail, and serves the function behind its List-Unsubscribe. */
+async function receiveAlertMail(t) {
+  const backend = await createChannelBackend(t);
+  const channelId = await backend.addVerifiedEmail();
+  await backend.dispatchEvents();
+  const mail = backend.mails.pop();
+  const httpServer = createServer(backend.functions.unsubscribeEmail);
+  const { port, stop } = await startLoopbackServer(socket =>
+    httpServer.emit('connection', socket),
+  );
+  t.after(stop);
+
+  const origin = `http://${LOOPBACK_ADDRESS}:${port}`;
+  const { search } = new URL(mail.headers.get('list').unsubscribe.url);
+  return {
+    ...backend,
+    channelId,
+    mail,
+    origin,
+    url: `${origin}/${search}`,
+    isEnabled: async () => (await backend.listChannels())[0].enabled,
+  };
+}
+
+test('an alert mail offers one-click unsubscribe', async t => {
+  const { mail } = await receiveAlertMail(t);
+
+  assert.ok(
+    mail.headerLines.some(
+      ({ line }) =>
+        line === 'List-Unsubscribe-Post: List-Unsubscribe=One-Click',
+    ),
+  );
+});
+
+test('a GET asks for confirmation and changes nothing', async t => {
+  const { isEnabled, url } = await receiveAlertMail(t);
+
+  const response = await fetch(url);
+
+  assert.match(await response.text(), /<form method="post">/);
+  assert.equal(await isEnabled(), true);
+});
+
+test('after a POST, the address gets no more alerts', async t => {
+  const { dispatchEvents, isEnabled, mails, url } = await receiveAlertMail(t);
+
+  await fetch(url, ONE_CLICK_REQUEST);
+  await dispatchEvents();
+
+  assert.equal(await isEnabled(), false);
+  assert.deepEqual(mails, []);
+});
+
+test('a missing, malformed or unknown token changes nothing', async t => {
+  const { isEnabled, origin } = await receiveAlertMail(t);
+
+  for (const search of ['', '?token=1', `?token=${'0'.repeat(64)}`]) {
+    const response = await fetch(`${origin}/${search}`, ONE_CLICK_REQUEST);
+    assert.equal(response.status, 404);
+  }
+  assert.equal(await isEnabled(), true);
+});
+
+test('the token of a replaced address does not disable the new one', async t => {
+  const { callFunction, channelId, isEnabled, url } = await receiveAlertMail(t);
+  await callFunction('changeEmailAddress', {
+    channelId,
+    address: 'new@example.com',
+  });
+
+  await fetch(url, ONE_CLICK_REQUEST);
+
+  assert.equal(await isEnabled(), true);
+});
