@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import axe from 'axe-core';
 
 import { PHONE_VIEWPORT } from './openApp.js';
@@ -55,12 +53,14 @@ async function findViolations(page) {
  */
 export async function captureVariants(page, pathPrefix) {
   const violations = new Set();
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   for (const { viewport, colorScheme } of VARIANTS) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({
-      path: path.resolve(`${pathPrefix}-${colorScheme}-${viewport.width}.png`),
+      path: `${pathPrefix}-${colorScheme}-${viewport.width}.png`,
     });
     if (viewport === PHONE_VIEWPORT) {
       (await findViolations(page)).forEach(text => violations.add(text));

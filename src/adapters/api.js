@@ -5,6 +5,8 @@ import { ApiError } from '../domain/ApiError.js';
 
 // Longer than the 60 s after which a callable function times out.
 const REQUEST_TIMEOUT_MS = 70 * SECOND_MS;
+// Every sync starts with this small call, so it reveals a dead connection.
+const TIMEOUT_MS_BY_FUNCTION = { getInstallation: 20 * SECOND_MS };
 
 function isNetworkError(error) {
   return axios.isAxiosError(error)
@@ -22,18 +24,16 @@ function toApiError(functionName, error) {
 
 /** A client for Firebase's callable protocol. It rejects only with ApiError. */
 export function createApi({ auth, functionsUrl }) {
-  const client = axios.create({
-    baseURL: functionsUrl,
-    timeout: REQUEST_TIMEOUT_MS,
-  });
-
   async function callFunction(functionName, request = {}) {
     try {
       const idToken = await auth.getIdToken();
-      const { data } = await client.post(
-        functionName,
+      const { data } = await axios.post(
+        `${functionsUrl}/${functionName}`,
         { data: request },
-        { headers: { Authorization: `Bearer ${idToken}` } },
+        {
+          headers: { Authorization: `Bearer ${idToken}` },
+          timeout: TIMEOUT_MS_BY_FUNCTION[functionName] ?? REQUEST_TIMEOUT_MS,
+        },
       );
       if (data?.result === undefined) {
         throw new Error('the response has no result field');

@@ -94,12 +94,16 @@ function applyChanges(cachedData, changes) {
 
 /** Stores what changed in the backend, together with the new cursors. */
 export async function pullChanges(services) {
-  const { api, localStore } = services;
+  const { api, clock, localStore } = services;
   const data = localStore.getData();
+  const lastSyncedAt = clock.getNowMs();
   const changes = await fetchChanges(api, data);
   if (localStore.getData().storedResultCount !== data.storedResultCount) {
     // An add, check or purchase finished meanwhile; changes may predate it.
     return pullChanges(services);
   }
-  return localStore.updateData(current => applyChanges(current, changes));
+  return localStore.updateData(current => ({
+    ...applyChanges(current, changes),
+    lastSyncedAt,
+  }));
 }

@@ -3,11 +3,9 @@ import { pullChanges } from './pullChanges.js';
 import { recordEditFailure, replayEdits } from './replayEdits.js';
 
 async function exchangeChanges(services) {
-  const { clock, localStore } = services;
   const editFailure = await replayEdits(services);
   // A failing edit must not keep new alerts from arriving.
   await pullChanges(services);
-  await localStore.setFields({ lastSyncedAt: clock.getNowMs() });
   if (editFailure !== null) {
     await recordEditFailure(services, editFailure);
     throw editFailure.error;

@@ -19,7 +19,6 @@ const MESSAGES_BY_REASON = {
   duplicate: 'You’re already watching this domain and port.',
   proRequired: 'This needs Certleaf PRO.',
   rateLimited: `That’s more than ${LIMITS.maxOnDemandCallsPerMinute} checks or tests in a minute. Wait a moment and try again.`,
-  limitExceeded: 'That’s over the limit. Remove something and try again.',
   checkerUnavailable:
     'Certleaf can’t run checks right now. Try again in a few minutes.',
 
@@ -42,7 +41,10 @@ const REFUSED_EDIT_TITLES = {
 };
 
 /** Returns the text that the user sees for any error. */
-export function getErrorMessage({ reason }) {
+export function getErrorMessage({ reason, details }) {
+  if (reason === 'limitExceeded') {
+    return `That’s over the limit of ${details.limit}.`;
+  }
   if (ENDPOINT_REASONS.includes(reason)) {
     return getEndpointErrorMessage(reason);
   }

@@ -16,10 +16,10 @@ export function upsertQueryResult(
   const id = getQueryId(functionName, request);
   const certificateId = request.certificateId ?? null;
   const knownResult = data.queryResults.find(result => result.id === id);
-  if (
-    isSameJson(knownResult?.response, response) ||
-    data.deletedCertificateIds.includes(certificateId)
-  ) {
+  const isCertificateDeleted =
+    certificateId !== null &&
+    !data.certificates.some(certificate => certificate.id === certificateId);
+  if (isCertificateDeleted || isSameJson(knownResult?.response, response)) {
     return data;
   }
 

@@ -6,10 +6,17 @@ import {
   reminderDaysSchema,
 } from '@certleaf/domain';
 
+import { joinParts } from './format.js';
+
 const COMMON_REMINDER_DAYS = [60, 45, 30, 21, 14, 7, 3, 1];
 
 export function getSuggestedDays(reminderDays) {
   return COMMON_REMINDER_DAYS.filter(day => !reminderDays.includes(day));
+}
+
+/** Returns the days in effect. Automatic renewal can cap one to 0, which is not a valid override. */
+export function getEditableDays(certificate, settings) {
+  return getReminderDays(certificate, settings).filter(day => day > 0);
 }
 
 /** Returns {reminderDays}, largest first, with the day in text added; or {error}. */
@@ -24,7 +31,7 @@ export function addReminderDay(reminderDays, text) {
     : { error: result.error.issues[0].message };
 }
 
-/** Returns "30, 14 and 7 days before, and on the expiry day". */
+/** Returns "30, 14 and 7 days before · Expiry day". */
 export function describeReminders({ reminderDays, expiryDayAlert }) {
   if (reminderDays.length === 0) {
     return expiryDayAlert ? 'Only on the expiry day' : 'No reminders';
@@ -32,7 +39,7 @@ export function describeReminders({ reminderDays, expiryDayAlert }) {
   const earlierDays = reminderDays.slice(0, -1).join(', ');
   const lastDay = formatCount(reminderDays.at(-1), 'day');
   const days = earlierDays ? `${earlierDays} and ${lastDay}` : lastDay;
-  return `${days} before${expiryDayAlert ? ', and on the expiry day' : ''}`;
+  return joinParts([`${days} before`, expiryDayAlert && 'Expiry day']);
 }
 
 export function describeFailAlertAfter(failureCount) {
@@ -50,7 +57,7 @@ export function describeAutoRenew(certificate) {
     certificate.notAfter === null
       ? 'a quarter of its lifetime'
       : formatCount(getOverdueThreshold(certificate), 'day');
-  return `Let’s Encrypt and similar services renew well before expiry. With this on, reminders wait until renewal is late: at ${lateRenewal} left.`;
+  return `Let’s Encrypt and similar services renew well before expiry. With this on, you get no reminder while it has more than ${lateRenewal} left.`;
 }
 
 /**

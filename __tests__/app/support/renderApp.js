@@ -1,4 +1,3 @@
-/* eslint-env jest */
 import { act, render } from '@testing-library/react-native';
 
 import { navigateToRoute } from '../../../dev/navigateToRoute.js';
@@ -6,17 +5,14 @@ import { App } from '../../../src/App.js';
 import { syncData } from '../../../src/application/syncData.js';
 import { navigationRef } from '../../../src/navigation/navigationRef.js';
 import { createTestServices } from './createTestServices.js';
+import { installFakeTimers } from './fakeTimers.js';
 
 /**
  * Renders the whole app on fakes, opens route ({name, params}), and resolves
  * once the first sync is done. Other options go to createTestServices.
- *
- * Timers are fake for the rest of the test; waitFor and findBy advance them.
  */
 export async function renderApp({ route, ...options } = {}) {
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
+  installFakeTimers();
   const { services, backend } = await createTestServices(options);
   await services.localStore.load();
   const view = render(<App services={services} />);

@@ -85,17 +85,43 @@ export function fromCacheEntries(entries) {
   };
 }
 
-export function serializeEntry(value) {
-  return JSON.stringify({ formatVersion: CACHE_FORMAT_VERSION, value });
+/** The field names in recentChecks would be a fifth of a stored certificate. */
+function packCertificate(certificate) {
+  const recentChecks = certificate.recentChecks.map(
+    ({ checkedAt, status, failureReason }) => [
+      checkedAt,
+      status,
+      failureReason,
+    ],
+  );
+  return { ...certificate, recentChecks };
+}
+
+function unpackCertificate(certificate) {
+  const recentChecks = certificate.recentChecks.map(
+    ([checkedAt, status, failureReason]) => ({
+      checkedAt,
+      status,
+      failureReason,
+    }),
+  );
+  return { ...certificate, recentChecks };
+}
+
+export function serializeEntry(key, value) {
+  return JSON.stringify({
+    formatVersion: CACHE_FORMAT_VERSION,
+    value: CERTIFICATE_KEYS.includes(key) ? value.map(packCertificate) : value,
+  });
 }
 
 /** Throws when text is corrupt or has another format version. */
-export function parseEntry(text) {
+export function parseEntry(key, text) {
   const { formatVersion, value } = JSON.parse(text);
   if (formatVersion !== CACHE_FORMAT_VERSION) {
     throw new Error(
       `Cache formatVersion is ${formatVersion}; expected ${CACHE_FORMAT_VERSION}`,
     );
   }
-  return value;
+  return CERTIFICATE_KEYS.includes(key) ? value.map(unpackCertificate) : value;
 }

@@ -32,7 +32,7 @@ export function createCache({ storage, crashReporter }) {
     const unreadableKeys = [];
     for (const [key, text] of await storage.multiGet(Object.keys(entries))) {
       try {
-        entries[key] = text === null ? entries[key] : parseEntry(text);
+        entries[key] = text === null ? entries[key] : parseEntry(key, text);
       } catch {
         // The parser's message is not reported: it quotes the user's data.
         unreadableKeys.push(key);
@@ -55,7 +55,9 @@ export function createCache({ storage, crashReporter }) {
       certificateCursor: null,
       eventCursor: null,
     };
-    await storage.multiSet([[SYNC_KEY, serializeEntry(entries[SYNC_KEY])]]);
+    await storage.multiSet([
+      [SYNC_KEY, serializeEntry(SYNC_KEY, entries[SYNC_KEY])],
+    ]);
     await storage.multiRemove(keys);
   }
 
@@ -70,7 +72,7 @@ export function createCache({ storage, crashReporter }) {
       }
       changedKeys.forEach(key => delete savedEntries[key]);
       await storage.multiSet(
-        changedKeys.map(key => [key, serializeEntry(entries[key])]),
+        changedKeys.map(key => [key, serializeEntry(key, entries[key])]),
       );
       for (const key of changedKeys) {
         savedEntries[key] = entries[key];

@@ -1,14 +1,16 @@
+import { getEditableDays } from '../../domain/reminders.js';
 import { useCertificateActions } from '../../hooks/useCertificateActions.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
 
-export function useReminderOverride({ id, reminderDays, expiryDayAlert }) {
+export function useReminderOverride(certificate) {
+  const { id, reminderDays, expiryDayAlert } = certificate;
   const { settings } = useSettings();
   const { updateCertificates } = useCertificateActions();
   const { showMessage } = useSnackbar();
   const isCustom = reminderDays !== null || expiryDayAlert !== null;
   const reminders = {
-    reminderDays: reminderDays ?? settings.reminderDays,
+    reminderDays: getEditableDays(certificate, settings),
     expiryDayAlert: expiryDayAlert ?? settings.expiryDayAlert,
   };
   const saveChanges = changes => updateCertificates([id], changes);

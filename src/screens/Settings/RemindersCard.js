@@ -1,6 +1,6 @@
 import { formatCount, LIMITS } from '@certleaf/domain';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
@@ -32,7 +32,7 @@ export function RemindersCard({ reminderDays, expiryDayAlert, onChange }) {
   }
 
   return (
-    <Card title="Days before expiry to remind me">
+    <Card title="Days before expiry to remind me" style={styles.card}>
       <ChipGroup>
         {reminderDays.map(day => (
           <Chip
@@ -46,8 +46,7 @@ export function RemindersCard({ reminderDays, expiryDayAlert, onChange }) {
         ))}
         {!isFull && (
           <Chip
-            icon="plus"
-            label="Add"
+            label="+ Add"
             accessibilityLabel="Add reminder"
             onPress={() => openSheet(null)}
           />
@@ -77,3 +76,8 @@ export function RemindersCard({ reminderDays, expiryDayAlert, onChange }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch targets of the chips and the switch bring their own padding.
+  card: { gap: 4, paddingBottom: 8 },
+});

@@ -1,0 +1,117 @@
+import { Buffer } from 'node:buffer';
+
+import { FREE_SLOT_COUNT, LIMITS, PRODUCTS } from '@certleaf/domain';
+
+import { MAX_CACHED_EVENT_COUNT } from '../../../src/application/localStore/cacheFormat.js';
+import { upsertQueryResult } from '../../../src/domain/queryResults.js';
+import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
+import { createTestServices } from '../support/createTestServices.js';
+import {
+  buildCertificate,
+  buildEvent,
+  buildSnapshot,
+  NOW_MS,
+} from '../support/records.js';
+
+// The defaults of AsyncStorage on Android.
+const MAX_DATABASE_BYTE_COUNT = 6 * 1024 * 1024;
+const MAX_ENTRY_BYTE_COUNT = 2 * 1024 * 1024;
+// The rest is left for SQLite's pages and for rewriting an entry.
+const USABLE_DATABASE_SHARE = 0.9;
+
+const MAX_SLOT_COUNT = PRODUCTS.reduce(
+  (sum, product) => sum + product.slotsAdded,
+  FREE_SLOT_COUNT,
+);
+const SHA256 = 'f'.repeat(64);
+
+function buildLargestCertificate(index) {
+  const certificate = buildCertificate({
+    daysLeft: 31 + (index % 20),
+    host: String(index).padEnd(253, 'a'),
+    label: '证'.repeat(LIMITS.maxLabelLength),
+    issuer: '证'.repeat(64),
+    expiringIntermediate: '证'.repeat(64),
+    reminderDays: [30, 28, 26, 24, 22, 20, 18, 16, 14, 12],
+    findings: Array(8).fill('intermediateExpiresBeforeLeaf'),
+    addresses: Array(LIMITS.maxAddressCount).fill({
+      address: '2001:0db8:1111:2222:3333:4444:5555:6666',
+      failureReason: 'hostnameMismatch',
+      sha256: SHA256,
+      notAfter: NOW_MS,
+    }),
+    recentChecks: Array(LIMITS.maxRecentCheckCount).fill({
+      checkedAt: NOW_MS,
+      status: 'invalid',
+      failureReason: 'hostnameMismatch',
+    }),
+  });
+  const renewalWatch = {
+    ...certificate.renewalWatch,
+    startedAt: NOW_MS,
+    confirmedAt: NOW_MS,
+    oldSha256: SHA256,
+    newSha256: SHA256,
+  };
+  return { ...certificate, renewalWatch };
+}
+
+function buildLargestEvent(certificate) {
+  return buildEvent(certificate, {
+    message: `${certificate.host} ${certificate.label} ${'m'.repeat(120)}`,
+    hint: 'h'.repeat(400),
+  });
+}
+
+function addSnapshot(data, certificate) {
+  const query = {
+    functionName: 'getCertificate',
+    request: { certificateId: certificate.id },
+    response: { certificate, snapshot: buildSnapshot(certificate) },
+  };
+  return upsertQueryResult(data, query, NOW_MS);
+}
+
+let entryByteCounts;
+let restartedState;
+
+beforeAll(async () => {
+  const certificates = Array.from({ length: MAX_SLOT_COUNT }, (_, index) =>
+    buildLargestCertificate(index),
+  );
+  const { services, restartServices } = await createTestServices({
+    certificates,
+    events: certificates.map(buildLargestEvent),
+    adapters: {
+      notifications: createFakeNotifications({ permissionStatus: 'granted' }),
+    },
+  });
+  await services.localStore.updateData(data =>
+    certificates.reduce(addSnapshot, data),
+  );
+  entryByteCounts = [...services.storage.entries.values()].map(text =>
+    Buffer.byteLength(text),
+  );
+  restartedState = (await restartServices()).localStore.getState();
+});
+
+test('the largest possible cache fits in Android’s database', () => {
+  const totalByteCount = entryByteCounts.reduce((sum, count) => sum + count);
+
+  expect(totalByteCount).toBeLessThan(
+    MAX_DATABASE_BYTE_COUNT * USABLE_DATABASE_SHARE,
+  );
+});
+
+test('every entry of the largest possible cache can be read on Android', () => {
+  expect(Math.max(...entryByteCounts)).toBeLessThan(MAX_ENTRY_BYTE_COUNT);
+});
+
+test('the largest possible cache holds every certificate', () => {
+  expect(restartedState.certificates).toHaveLength(MAX_SLOT_COUNT);
+});
+
+test('events beyond the cached ones are left to paging', () => {
+  expect(restartedState.events).toHaveLength(MAX_CACHED_EVENT_COUNT);
+  expect(restartedState.hasOlderEvents).toBe(true);
+});

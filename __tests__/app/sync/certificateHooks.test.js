@@ -1,0 +1,120 @@
+import { DAY_MS, MINUTE_MS } from '@certleaf/domain';
+import { act } from '@testing-library/react-native';
+
+import { syncData } from '../../../src/application/syncData.js';
+import { ApiError } from '../../../src/domain/ApiError.js';
+import { useCertificateActions } from '../../../src/hooks/useCertificateActions.js';
+import { useCertificates } from '../../../src/hooks/useCertificates.js';
+import { useSnapshot } from '../../../src/hooks/useSnapshot.js';
+import { advanceTimers } from '../support/fakeTimers.js';
+import { buildCertificate } from '../support/records.js';
+import { renderDataHook } from '../support/renderDataHook.js';
+
+const certificates = ['shop', 'blog', 'mail'].map(name =>
+  buildCertificate({ host: `${name}.example.com`, daysLeft: 31 }),
+);
+const [shop, blog] = certificates;
+
+function useCertificateList() {
+  return { certificates: useCertificates(), ...useCertificateActions() };
+}
+
+function useFirstSnapshot() {
+  return useSnapshot(useCertificates()[0]);
+}
+
+function getChangedHosts(before, after) {
+  return after.filter(item => !before.includes(item)).map(({ host }) => host);
+}
+
+test('pausing one certificate changes the identity of that one only', async () => {
+  const { result } = await renderDataHook(useCertificateList, { certificates });
+  const before = result.current.certificates;
+
+  await act(() =>
+    result.current.updateCertificates([blog.id], { paused: true }),
+  );
+
+  expect(getChangedHosts(before, result.current.certificates)).toEqual([
+    blog.host,
+  ]);
+});
+
+test('a minute that passes changes no identity', async () => {
+  const { result, services } = await renderDataHook(useCertificateList, {
+    certificates,
+  });
+  const before = result.current.certificates;
+
+  services.clock.advance(MINUTE_MS);
+  await advanceTimers(MINUTE_MS);
+
+  expect(getChangedHosts(before, result.current.certificates)).toEqual([]);
+});
+
+test('the status follows the clock without a sync', async () => {
+  const { result, services } = await renderDataHook(useCertificateList, {
+    certificates,
+  });
+
+  services.clock.advance(DAY_MS);
+  await advanceTimers(MINUTE_MS);
+
+  expect(result.current.certificates[0]).toMatchObject({
+    daysLeft: 30,
+    status: 'expiring',
+  });
+});
+
+test('an add waits for the queued delete that frees its slot', async () => {
+  const { result, backend } = await renderDataHook(useCertificateList, {
+    certificates,
+  });
+
+  await act(async () => {
+    result.current.deleteCertificates([shop.id]);
+    await result.current.addCertificate({ host: 'example.org', port: 443 });
+  });
+
+  const writes = backend.calls
+    .map(call => call.functionName)
+    .filter(name => /^(add|delete)/.test(name));
+  expect(writes).toEqual(['deleteCertificates', 'addCertificate']);
+});
+
+test('a cached snapshot stays when its refresh fails', async () => {
+  const { result, services } = await renderDataHook(useFirstSnapshot, {
+    certificates,
+  });
+  services.connectivity.setConnected(false);
+
+  await act(() => result.current.reload());
+
+  expect(result.current).toMatchObject({
+    snapshot: { id: shop.currentSnapshotId },
+    error: { reason: 'offline' },
+  });
+});
+
+test('the cached snapshot of a replaced leaf is not shown', async () => {
+  const { result, services, backend } = await renderDataHook(useFirstSnapshot, {
+    certificates: [shop],
+  });
+  backend.records.certificates = [
+    {
+      ...shop,
+      currentSnapshotId: 'renewed',
+      lastCheckedAt: shop.lastCheckedAt + 1,
+    },
+  ];
+  backend.handlers.getCertificate = () => {
+    throw new ApiError('serverError', 'INTERNAL');
+  };
+
+  await act(() => syncData(services));
+
+  expect(result.current).toMatchObject({
+    snapshot: null,
+    error: { reason: 'serverError' },
+  });
+});

@@ -1,0 +1,131 @@
+import { DEFAULT_SETTINGS } from '@certleaf/domain';
+
+import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
+import { deleteCloudData } from '../../../src/application/deleteCloudData.js';
+import { queueEdit } from '../../../src/application/queueEdit.js';
+import { storeCheckResult } from '../../../src/application/storeResults.js';
+import { syncData } from '../../../src/application/syncData.js';
+import { ApiError } from '../../../src/domain/ApiError.js';
+import { createTestServices } from '../support/createTestServices.js';
+import { delayNextResponse } from '../support/delayNextResponse.js';
+import {
+  buildCertificate,
+  buildEvent,
+  buildSnapshot,
+} from '../support/records.js';
+
+const shop = buildCertificate({ host: 'shop.example.com' });
+const EMPTY_STATE = {
+  installation: null,
+  settings: DEFAULT_SETTINGS,
+  certificates: [],
+  events: [],
+  queuedEdits: [],
+};
+
+function createServicesWithData(options) {
+  return createTestServices({
+    certificates: [shop],
+    events: [buildEvent(shop)],
+    settings: { failAlertAfter: 5 },
+    adapters: {
+      notifications: createFakeNotifications({ permissionStatus: 'granted' }),
+    },
+    ...options,
+  });
+}
+
+test('no stored entry names a host afterwards', async () => {
+  const { services } = await createServicesWithData();
+  await storeCheckResult(services, {
+    certificate: shop,
+    snapshot: buildSnapshot(shop),
+  });
+  await services.localStore.setCachedValue('example', shop.host);
+
+  await deleteCloudData(services);
+
+  expect([...services.storage.entries.values()].join()).not.toContain(
+    shop.host,
+  );
+});
+
+test('the scheduled reminders are cancelled', async () => {
+  const { services } = await createServicesWithData();
+  expect(services.notifications.state.scheduled).not.toEqual([]);
+
+  await deleteCloudData(services);
+
+  expect(services.notifications.state.scheduled).toEqual([]);
+});
+
+test('offline, it rejects and removes nothing', async () => {
+  const { services } = await createServicesWithData({ isOnline: false });
+
+  await expect(deleteCloudData(services)).rejects.toMatchObject({
+    reason: 'offline',
+  });
+
+  expect(services.localStore.getState().certificates).toEqual([shop]);
+});
+
+test('a running sync brings nothing back', async () => {
+  const { services, backend } = await createServicesWithData();
+  const delay = delayNextResponse(backend, 'listCertificates');
+  const sync = syncData(services);
+  await delay.requested;
+
+  const deletion = deleteCloudData(services);
+  delay.releaseResponse();
+  await Promise.all([sync, deletion]);
+
+  expect(services.localStore.getState()).toMatchObject(EMPTY_STATE);
+});
+
+test('the response to an earlier request is rejected', async () => {
+  const { services, backend } = await createServicesWithData();
+  const delay = delayNextResponse(backend, 'checkNow');
+  const check = services.api.callFunction('checkNow', {
+    certificateId: shop.id,
+  });
+  await delay.requested;
+
+  await deleteCloudData(services);
+  delay.releaseResponse();
+
+  await expect(check).rejects.toMatchObject({ reason: 'dataDeleted' });
+});
+
+test('an edit made during the deletion does not create the installation again', async () => {
+  const { services, backend } = await createServicesWithData();
+  const delay = delayNextResponse(backend, 'deleteCloudData');
+  const deletion = deleteCloudData(services);
+  await delay.requested;
+
+  await queueEdit(services, 'updateSettings', { failAlertAfter: 2 });
+  delay.releaseResponse();
+  await deletion;
+  await syncData(services);
+
+  expect(backend.records.installation).toBeNull();
+});
+
+test('after a lost response, the next sync empties the phone and sends no edit', async () => {
+  const { services, backend } = await createServicesWithData({
+    isOnline: false,
+  });
+  await queueEdit(services, 'updateSettings', { failAlertAfter: 2 });
+  await syncData(services);
+  const deleteRecords = backend.handlers.deleteCloudData;
+  backend.handlers.deleteCloudData = () => {
+    deleteRecords();
+    throw new ApiError('offline', 'The connection was reset');
+  };
+  services.connectivity.setConnected(true);
+  await expect(deleteCloudData(services)).rejects.toThrow(ApiError);
+
+  await syncData(services);
+
+  expect(backend.records.installation).toBeNull();
+  expect(services.localStore.getState()).toMatchObject(EMPTY_STATE);
+});
