@@ -1,0 +1,91 @@
+import { DAY_MS } from '@certleaf/domain';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { ApiError } from '../../../src/domain/ApiError.js';
+import { buildCertificate, NOW_MS } from '../support/records.js';
+import { renderApp } from '../support/renderApp.js';
+
+test('a fresh installation invites the user to add a domain', async () => {
+  await renderApp({ installation: null });
+
+  expect(screen.getByText('Add your first domain')).toBeOnTheScreen();
+  expect(screen.getByText('0/3 used')).toBeOnTheScreen();
+});
+
+test.each([
+  [{ daysLeft: 60 }, 'OK, 60 days left, Mar 10 · Example Trust'],
+  [{ daysLeft: 5 }, 'Expiring, 5 days left, Jan 14 · Example Trust'],
+  [{ daysLeft: -3 }, 'Expired, Expired 2 days ago · Example Trust'],
+  [{ paused: true }, 'OK, 60 days left, Paused · Example Trust'],
+  [{ label: 'Shop' }, 'OK, 60 days left, Mar 10 · Example Trust · Shop'],
+  [
+    { failureReason: 'timeout' },
+    'Error, 60 days left, Timed out · Example Trust',
+  ],
+])('the row of %j reads "%s"', async (fields, expected) => {
+  await renderApp({ certificates: [buildCertificate(fields)] });
+
+  expect(
+    screen.getByLabelText(`example.org:443, ${expected}`),
+  ).toBeOnTheScreen();
+});
+
+test('a row opens its Details', async () => {
+  const certificate = buildCertificate();
+  const { getCurrentRoute } = await renderApp({ certificates: [certificate] });
+
+  fireEvent.press(screen.getByLabelText(/^example.org:443/));
+
+  await screen.findByText('Trust chain');
+  expect(getCurrentRoute().params).toEqual({ certificateId: certificate.id });
+});
+
+test('offline, the list shows when it last synced', async () => {
+  await renderApp({ certificates: [buildCertificate()], isOnline: false });
+
+  expect(screen.getByText('Last synced just now')).toBeOnTheScreen();
+});
+
+test.each(['Add certificate', 'Import a list'])(
+  'offline, "%s" is disabled',
+  async label => {
+    await renderApp({ certificates: [buildCertificate()], isOnline: false });
+
+    expect(screen.getByLabelText(label)).toBeDisabled();
+  },
+);
+
+test('a missed cloud check raises a warning', async () => {
+  const certificate = buildCertificate({ nextCheckAt: NOW_MS - DAY_MS });
+
+  await renderApp({ certificates: [certificate] });
+
+  expect(screen.getByText('Cloud checks are overdue')).toBeOnTheScreen();
+});
+
+test('a certificate that lost its slot is explained', async () => {
+  const certificate = buildCertificate({
+    paused: true,
+    pausedReason: 'slotLimit',
+  });
+
+  await renderApp({ certificates: [certificate] });
+
+  expect(
+    screen.getByText('1 certificate paused: not enough slots'),
+  ).toBeOnTheScreen();
+});
+
+test('a failed sync keeps the rows and offers a retry', async () => {
+  const { backend, syncNow } = await renderApp({
+    certificates: [buildCertificate()],
+  });
+  backend.handlers.getInstallation = () => {
+    throw new ApiError('serverError', 'getInstallation failed');
+  };
+
+  await syncNow();
+
+  expect(screen.getByLabelText('Try again')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^example.org:443/)).toBeOnTheScreen();
+});

@@ -1,0 +1,167 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import * as certificateText from '../../../src/domain/certificateText.js';
+import { pressLabel } from '../support/pressLabel.js';
+import { buildCertificate } from '../support/records.js';
+import { renderApp } from '../support/renderApp.js';
+
+const ROW_LABEL_PATTERN = /^(\w+)\.example\.org:443,/;
+
+function renderList() {
+  return renderApp({
+    certificates: [
+      buildCertificate({
+        host: 'api.example.org',
+        daysLeft: 80,
+        issuer: 'DigiCert',
+      }),
+      buildCertificate({
+        host: 'blog.example.org',
+        daysLeft: 50,
+        label: 'Client A',
+      }),
+      buildCertificate({ host: 'shop.example.org', daysLeft: 5 }),
+    ],
+  });
+}
+
+function getRowNames() {
+  return screen
+    .queryAllByLabelText(ROW_LABEL_PATTERN)
+    .map(row => ROW_LABEL_PATTERN.exec(row.props.accessibilityLabel)[1])
+    .sort();
+}
+
+const getRow = name => screen.getByLabelText(new RegExp(`^${name}\\.example`));
+
+function runRowAction(name, actionName) {
+  fireEvent(getRow(name), 'accessibilityAction', {
+    nativeEvent: { actionName },
+  });
+}
+
+function waitForValues(backend, fieldName, expected) {
+  return waitFor(() =>
+    expect(
+      backend.records.certificates.map(record => record[fieldName]),
+    ).toEqual(expected),
+  );
+}
+
+function searchFor(text) {
+  fireEvent.changeText(screen.getByLabelText(/^Search domain/), text);
+}
+
+test('the search narrows the rows', async () => {
+  await renderList();
+
+  searchFor('client');
+
+  expect(getRowNames()).toEqual(['blog']);
+});
+
+test('a search without a match leads back to all rows', async () => {
+  await renderList();
+  searchFor('missing');
+
+  await pressLabel('Show all certificates');
+
+  expect(getRowNames()).toEqual(['api', 'blog', 'shop']);
+});
+
+test.each([
+  [/^Filter by status/, 'Expiring', ['shop']],
+  [/^Filter by risk/, 'Low risk', ['api', 'blog']],
+])('%s with "%s" leaves %j', async (chipLabel, optionLabel, expected) => {
+  await renderList();
+  await pressLabel(chipLabel);
+
+  await pressLabel(optionLabel);
+
+  expect(getRowNames()).toEqual(expected);
+});
+
+test('the statusFilter parameter replaces the search', async () => {
+  const { openRoute } = await renderList();
+  searchFor('api');
+
+  await openRoute('Certificates', { statusFilter: 'expiring' });
+
+  expect(getRowNames()).toEqual(['shop']);
+});
+
+test('grouping adds a header for each issuer', async () => {
+  await renderList();
+
+  await pressLabel('Group by issuer');
+
+  expect(screen.getByText('DigiCert · 1')).toBeOnTheScreen();
+  expect(screen.getByText('Example Trust · 2')).toBeOnTheScreen();
+});
+
+test('the sort order is remembered after a restart', async () => {
+  const { backend, services, unmount } = await renderList();
+  await pressLabel('Sort by: Expiry');
+  await pressLabel('Domain');
+  unmount();
+
+  await renderApp({
+    storage: services.storage,
+    certificates: backend.records.certificates,
+  });
+
+  expect(screen.getByLabelText('Sort by: Domain')).toBeOnTheScreen();
+});
+
+test('the pause action of a row pauses only that certificate', async () => {
+  const { backend } = await renderList();
+
+  runRowAction('blog', 'togglePause');
+
+  await waitForValues(backend, 'paused', [false, true, false]);
+});
+
+test('pausing one row renders only that row', async () => {
+  const { backend } = await renderList();
+  const ringSpy = jest.spyOn(certificateText, 'getRemainingShare');
+
+  runRowAction('blog', 'togglePause');
+  await waitForValues(backend, 'paused', [false, true, false]);
+
+  const renderedHosts = ringSpy.mock.calls.map(([{ host }]) => host);
+  expect(new Set(renderedHosts)).toEqual(new Set(['blog.example.org']));
+});
+
+test('the delete action of a row asks first', async () => {
+  const { backend } = await renderList();
+
+  runRowAction('blog', 'delete');
+
+  expect(await screen.findByText('Delete this certificate?')).toBeOnTheScreen();
+  expect(backend.records.certificates).toHaveLength(3);
+});
+
+test.each([
+  ['Pause', 'paused'],
+  ['Auto-renews', 'autoRenewEnabled'],
+])('"%s" sets %s on the selected rows', async (actionLabel, fieldName) => {
+  const { backend } = await renderList();
+  fireEvent(getRow('api'), 'longPress');
+  fireEvent.press(getRow('shop'));
+
+  await pressLabel(actionLabel);
+
+  await waitForValues(backend, fieldName, [true, false, true]);
+});
+
+test('deleting a selection spares a selected row that the search hides', async () => {
+  const { backend } = await renderList();
+  fireEvent(getRow('api'), 'longPress');
+  await pressLabel('Select all');
+  searchFor('example trust');
+  await pressLabel('Delete');
+
+  fireEvent.press(screen.getAllByLabelText('Delete').at(-1));
+
+  await waitForValues(backend, 'host', ['api.example.org']);
+});

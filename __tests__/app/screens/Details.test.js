@@ -1,0 +1,99 @@
+import { DAY_MS } from '@certleaf/domain';
+import { screen } from '@testing-library/react-native';
+
+import { pressLabel } from '../support/pressLabel.js';
+import { NOW_MS } from '../support/records.js';
+import { renderCertificateScreen } from '../support/renderCertificateScreen.js';
+
+const renderDetails = options => renderCertificateScreen('Details', options);
+
+test.each([
+  'Subject: example.org',
+  'Issuer: Example Trust (Example CA 1)',
+  'Valid until: Mar 10, 2027, 14:00 UTC',
+  'Public key: ECDSA P-256 · 256 bits',
+  'Signature: ECDSA with SHA-384',
+  'Serial number: 05:C1:7A:9E:42:B8:0D:63',
+  'Protocol: TLS 1.3',
+  'Cipher suite: TLS_AES_256_GCM_SHA384',
+])('Details shows "%s"', async expected => {
+  await renderDetails();
+
+  expect(screen.getByLabelText(expected)).toBeOnTheScreen();
+});
+
+test('all findings are shown, worst first', async () => {
+  await renderDetails({
+    certificate: {
+      daysLeft: -3,
+      failureReason: 'selfSigned',
+      findings: ['hostnameMismatch', 'selfSigned', 'expired'],
+    },
+  });
+
+  const titles = screen.getAllByText(
+    /^(Certificate expired|Not trusted|Name doesn’t)/,
+  );
+  expect(titles.map(title => title.props.children)).toEqual([
+    'Certificate expired',
+    'Not trusted: self-signed',
+    'Name doesn’t match',
+  ]);
+});
+
+test('exact and wildcard matches are shown ahead of 1,000 other names', async () => {
+  const otherSans = Array.from(
+    { length: 1000 },
+    (_, index) => `s${index}.example.net`,
+  );
+
+  await renderDetails({
+    certificate: { host: 'shop.example.org' },
+    snapshot: { sans: [...otherSans, '*.example.org', 'shop.example.org'] },
+  });
+
+  expect(screen.getByText('Exact match')).toBeOnTheScreen();
+  expect(screen.getByText('Wildcard match')).toBeOnTheScreen();
+});
+
+test('the address that serves an older certificate is named', async () => {
+  const addresses = [
+    { address: '203.0.113.10', sha256: 'old', notAfter: NOW_MS + DAY_MS },
+    { address: '203.0.113.11', sha256: 'new', notAfter: NOW_MS + 90 * DAY_MS },
+  ];
+
+  await renderDetails({
+    certificate: { findings: ['addressCertificateMismatch'], addresses },
+  });
+
+  expect(
+    screen.getByText(/still served by 203\.0\.113\.10,/),
+  ).toBeOnTheScreen();
+});
+
+test('a chain item opens its own details', async () => {
+  await renderDetails();
+
+  await pressLabel(/^Example CA 1, Intermediate/);
+
+  expect(screen.getByLabelText('Issuer: CN=Example Root')).toBeOnTheScreen();
+});
+
+test('History names the cause of a failed check', async () => {
+  const recentChecks = [
+    { checkedAt: NOW_MS, status: 'error', failureReason: 'timeout' },
+  ];
+  await renderDetails({ certificate: { recentChecks } });
+
+  await pressLabel('History');
+
+  expect(screen.getByText('Timed out')).toBeOnTheScreen();
+});
+
+test('a deleted certificate leads back to the list', async () => {
+  const { getCurrentRoute } = await renderDetails({ certificates: [] });
+
+  await pressLabel('Show my certificates');
+
+  expect(getCurrentRoute().name).toBe('Certificates');
+});

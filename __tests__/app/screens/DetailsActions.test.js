@@ -1,0 +1,78 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { pressLabel } from '../support/pressLabel.js';
+import { renderCertificateScreen } from '../support/renderCertificateScreen.js';
+
+const renderDetails = options => renderCertificateScreen('Details', options);
+
+test('Check now shows the new result', async () => {
+  const { backend } = await renderDetails();
+  const [certificate] = backend.records.certificates;
+  backend.records.certificates = [
+    { ...certificate, failureReason: 'timeout', version: 2 },
+  ];
+
+  await pressLabel('Check now');
+
+  expect(screen.getByText('Error')).toBeOnTheScreen();
+});
+
+test('Check now is disabled offline', async () => {
+  await renderDetails({ isOnline: false });
+
+  expect(screen.getByLabelText('Check now')).toBeDisabled();
+});
+
+test.each([
+  ['Pause', { paused: true }],
+  ['Yes, it renews automatically', { autoRenewEnabled: true }],
+])('"%s" saves %j', async (label, expected) => {
+  const { backend } = await renderDetails();
+
+  await pressLabel(label);
+
+  expect(backend.records.certificates).toMatchObject([expected]);
+});
+
+test('a label is saved', async () => {
+  const { backend } = await renderDetails();
+  await pressLabel('More actions');
+  await pressLabel('Add a label');
+  fireEvent.changeText(screen.getByLabelText('Label'), 'Client A');
+
+  await pressLabel('Save');
+
+  expect(backend.records.certificates).toMatchObject([{ label: 'Client A' }]);
+});
+
+test('a confirmed deletion returns to an empty list', async () => {
+  const { backend } = await renderDetails();
+  await pressLabel('More actions');
+  await pressLabel('Delete certificate');
+
+  await pressLabel('Delete');
+
+  expect(screen.getByText('Add your first domain')).toBeOnTheScreen();
+  expect(backend.records.certificates).toEqual([]);
+});
+
+test('the fingerprint is copied as OpenSSL prints it', async () => {
+  const { services } = await renderDetails();
+
+  await pressLabel(/^SHA-256 fingerprint/);
+
+  expect(services.clipboard.copiedTexts).toEqual([
+    Array(32).fill('A1').join(':'),
+  ]);
+});
+
+test.each(['Renewal, needs PRO', 'PDF, needs PRO'])(
+  '"%s" opens the Store',
+  async label => {
+    const { getCurrentRoute } = await renderDetails();
+
+    await pressLabel(label);
+
+    expect(getCurrentRoute().name).toBe('Store');
+  },
+);

@@ -1,0 +1,79 @@
+import { DAY_MS } from '@certleaf/domain';
+import { screen } from '@testing-library/react-native';
+
+import { pressLabel } from '../support/pressLabel.js';
+import { NOW_MS } from '../support/records.js';
+import { renderCertificateScreen } from '../support/renderCertificateScreen.js';
+
+const STALLED_CERTIFICATE = {
+  daysLeft: 5,
+  sha256: 'old',
+  findings: ['addressCertificateMismatch'],
+  addresses: [
+    { address: '203.0.113.10', sha256: 'old', notAfter: NOW_MS + 5 * DAY_MS },
+    { address: '203.0.113.11', sha256: 'new', notAfter: NOW_MS + 90 * DAY_MS },
+  ],
+  renewalWatch: {
+    state: 'stalled',
+    startedAt: NOW_MS - 3 * DAY_MS,
+    startedBy: 'user',
+    oldSha256: 'old',
+    confirmedAt: null,
+  },
+};
+
+function renderRenewal(options) {
+  return renderCertificateScreen('Renewal', {
+    installation: { proOwned: true },
+    certificate: STALLED_CERTIFICATE,
+    ...options,
+  });
+}
+
+test('a stalled watch names the address that serves the old certificate', async () => {
+  await renderRenewal();
+
+  expect(
+    screen.getByText(
+      '1 of 2 servers has the new certificate. 203.0.113.10 still serves the one that expires in 5 days.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('the copied command connects to the outdated address', async () => {
+  const { services } = await renderRenewal();
+
+  await pressLabel('Copy command');
+
+  expect(services.clipboard.copiedTexts[0]).toContain(
+    '-connect 203.0.113.10:443',
+  );
+});
+
+test('the guide follows the current failure', async () => {
+  await renderRenewal({ certificate: { failureReason: 'dns' } });
+
+  expect(screen.getByText(/^dig .* example\.org$/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['I renewed', 'markRenewed'],
+  ['Recheck', 'recheckRenewal'],
+])('"%s" shows the watch that %s returns', async (label, functionName) => {
+  const { backend } = await renderRenewal();
+  const [certificate] = backend.records.certificates;
+  const renewalWatch = { ...certificate.renewalWatch, state: 'confirmed' };
+  backend.handlers[functionName] = () => ({
+    certificate: { ...certificate, renewalWatch, version: 2 },
+  });
+
+  await pressLabel(label);
+
+  expect(screen.getByText('Confirmed')).toBeOnTheScreen();
+});
+
+test('Renewal is locked without PRO', async () => {
+  await renderRenewal({ installation: { proOwned: false } });
+
+  expect(screen.getByText('Part of Certleaf PRO')).toBeOnTheScreen();
+});

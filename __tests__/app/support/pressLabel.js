@@ -1,0 +1,6 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+/** Presses the control with this accessibility label, and lets the fakes settle. */
+export function pressLabel(label) {
+  return fireEventAsync.press(screen.getByLabelText(label));
+}
