@@ -1,4 +1,5 @@
 import {
+  DEFAULT_PORT,
   formatEndpoint,
   formatUtcDate,
   formatUtcDateTime,
@@ -22,7 +23,6 @@ import { CERTIFICATE_TEMPLATE } from './certificateTemplate.js';
 import { addHeading, getReportFileName, renderReport } from './renderReport.js';
 import { getReportProblems } from './reportProblems.js';
 
-const DEFAULT_PORT = 443;
 const SAN_MATCH_LABELS = { exact: 'Exact match', wildcard: 'Wildcard match' };
 
 /** Returns {html, fileName}. snapshot is null when no check obtained one. */

@@ -1,24 +1,45 @@
-import { describeProblems, formatUtcDateTime } from '@certleaf/domain';
+import {
+  describeProblems,
+  formatUtcDateTime,
+  getOutdatedAddresses,
+} from '@certleaf/domain';
 import { formatExpiry } from '../certificateText.js';
 
-/** Returns describeProblems(certificate), led by a renewal that is due. */
+/** Returns describeProblems(certificate), with a coming expiry accounted for. */
 export function getReportProblems(certificate, nowMs) {
-  const { status, risk, expiresAt, expiringIntermediate } = certificate;
+  const { status, risk, expiresAt } = certificate;
   const problems = describeProblems(certificate);
   // With reminders off, the status stays ok while the risk rises.
-  const isRenewalDue =
+  const isExpiring =
     status === 'expiring' || (status === 'ok' && risk === 'high');
-  // An intermediate that expires first has a finding and a fix of its own.
-  if (!isRenewalDue || expiringIntermediate) {
+  if (!isExpiring) {
     return problems;
+  }
+
+  const severity = risk === 'high' ? 'danger' : 'warning';
+  const causeCode = getExpiryCause(certificate);
+  if (problems.some(({ code }) => code === causeCode)) {
+    return problems.map(problem =>
+      problem.code === causeCode ? { ...problem, severity } : problem,
+    );
   }
 
   const renewal = {
     code: 'renewalDue',
-    severity: risk === 'high' ? 'danger' : 'warning',
+    severity,
     shortTitle: 'Renewal due',
     title: formatExpiry(expiresAt, nowMs),
     hint: `Renew it before ${formatUtcDateTime(expiresAt)}.`,
   };
   return [renewal, ...problems];
+}
+
+/** Returns the finding behind an expiry that renewing would not fix. */
+function getExpiryCause(certificate) {
+  if (certificate.expiringIntermediate) {
+    return 'intermediateExpiresBeforeLeaf';
+  }
+  return getOutdatedAddresses(certificate).length > 0
+    ? 'addressCertificateMismatch'
+    : null;
 }

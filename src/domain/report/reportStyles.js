@@ -31,7 +31,7 @@ h1 { font-size: 24px; line-height: 30px; letter-spacing: -0.4px; }
 h2 { padding: 22px 0 8px; font-size: 14px; line-height: 18px; }
 h3 { font-size: 12px; }
 ol { padding: 6px 0 6px 18px; }
-pre { padding: 6px 10px; border-radius: 6px; background: #f1f5f9; white-space: pre-wrap; }
+pre { margin-bottom: 4px; padding: 6px 10px; border-radius: 6px; background: #f1f5f9; white-space: pre-wrap; }
 pre, .monospace { font: 9.5px/16px Menlo, "Droid Sans Mono", monospace; }
 
 .avoid-break { break-inside: avoid; }

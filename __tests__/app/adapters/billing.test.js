@@ -1,0 +1,46 @@
+import { requireNativeModule } from 'expo';
+import { createBilling } from '../../../src/adapters/billing.js';
+
+jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
+
+function createBillingOn(nativeModule) {
+  requireNativeModule.mockReturnValue(nativeModule);
+  return createBilling();
+}
+
+test('purchase resolves the native transaction', async () => {
+  const transaction = { platform: 'ios', productId: 'pro', transactionId: '1' };
+  const billing = createBillingOn({
+    purchase: async () => ({ transactions: [transaction] }),
+  });
+
+  expect(await billing.purchase('pro')).toEqual(transaction);
+});
+
+test.each(['purchase', 'restore'])(
+  '%s rejects with the native reason',
+  async methodName => {
+    const billing = createBillingOn({
+      [methodName]: async () => ({ reason: 'purchaseCancelled' }),
+    });
+
+    await expect(billing[methodName]('pro')).rejects.toMatchObject({
+      reason: 'purchaseCancelled',
+    });
+  },
+);
+
+test.each([
+  'listProducts',
+  'purchase',
+  'restore',
+  'listUnfinishedTransactions',
+])('%s turns a native exception into billingUnavailable', async methodName => {
+  const billing = createBillingOn({
+    [methodName]: () => Promise.reject(new Error('responseCode is 3')),
+  });
+
+  await expect(billing[methodName]('pro')).rejects.toMatchObject({
+    reason: 'billingUnavailable',
+  });
+});

@@ -1,0 +1,199 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeBilling } from '../../../dev/fakes/billing.js';
+import { createFakeStorage } from '../../../dev/fakes/storage.js';
+import {
+  createGrantingHandler,
+  createRefusingHandler,
+} from '../support/purchases.js';
+import { buildCertificate } from '../support/records.js';
+import { renderApp } from '../support/renderApp.js';
+
+const BUY_PACK = 'Buy 5 slots for $1.99';
+const BUY_PRO = 'Unlock PRO · $9.99';
+const FULL_LIST = ['a.com', 'b.com', 'c.com'].map(host =>
+  buildCertificate({ host }),
+);
+
+let billing;
+
+beforeEach(() => {
+  billing = createFakeBilling(createFakeStorage());
+});
+
+function renderStore({ params, ...options } = {}) {
+  return renderApp({
+    route: { name: 'Store', params },
+    adapters: { billing },
+    handlers: { verifyPurchase: createGrantingHandler() },
+    ...options,
+  });
+}
+
+function pressButton(label) {
+  return act(async () => fireEvent.press(screen.getByLabelText(label)));
+}
+
+test('a skeleton stands in until the prices arrive', async () => {
+  billing.listProducts = () => new Promise(() => {});
+
+  await renderStore();
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
+test('a bought pack is marked as owned and raises the other totals', async () => {
+  await renderStore();
+
+  await pressButton(BUY_PACK);
+
+  expect(screen.getByText('Owned')).toBeOnTheScreen();
+  expect(screen.getByText('28 in total')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(BUY_PACK)).toBeNull();
+});
+
+test('no second purchase can start while one is running', async () => {
+  billing.purchase = () => new Promise(() => {});
+  await renderStore();
+
+  await pressButton(BUY_PACK);
+
+  expect(screen.getByLabelText(BUY_PRO)).toBeDisabled();
+});
+
+test('a cancelled purchase can be started again', async () => {
+  billing.setScenario('cancelled');
+  await renderStore();
+
+  await pressButton(BUY_PACK);
+
+  expect(screen.getByText(/You weren’t charged/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(BUY_PACK)).toBeEnabled();
+});
+
+test('a pending purchase waits for approval', async () => {
+  billing.setScenario('pending');
+  const { backend } = await renderStore();
+
+  await pressButton(BUY_PACK);
+
+  expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
+  expect(backend.getRequests('verifyPurchase')).toEqual([]);
+});
+
+test('a pending purchase is granted when the store approves it', async () => {
+  billing.setScenario('pending');
+  await renderStore();
+  await pressButton(BUY_PACK);
+
+  await act(billing.approvePendingOrders);
+
+  expect(await screen.findByText('Owned')).toBeOnTheScreen();
+  expect(screen.queryByText('Waiting for approval')).toBeNull();
+});
+
+test('buying what the store account owns restores it', async () => {
+  billing.setScenario('alreadyOwned');
+  await renderStore();
+
+  await pressButton(BUY_PRO);
+
+  expect(
+    screen.getByText('You already own this. Restored PRO.'),
+  ).toBeOnTheScreen();
+});
+
+test('a paid purchase that was not verified is finished without paying again', async () => {
+  const { backend } = await renderStore({
+    handlers: { verifyPurchase: createRefusingHandler('storeUnavailable') },
+  });
+  await pressButton(BUY_PACK);
+  backend.handlers.verifyPurchase = createGrantingHandler();
+  jest.spyOn(billing, 'purchase');
+
+  await pressButton('Finish buying 5 slots');
+
+  expect(screen.getByText('Owned')).toBeOnTheScreen();
+  expect(billing.purchase).not.toHaveBeenCalled();
+});
+
+test('an interrupted purchase is granted at start', async () => {
+  await billing.addOrder('pro', 'paid');
+
+  await renderStore({ route: null });
+
+  expect(await screen.findByText('PRO added. Thank you!')).toBeOnTheScreen();
+});
+
+test('an interrupted purchase is granted on reconnect', async () => {
+  const { setOnline } = await renderStore({ route: null, isOnline: false });
+  await billing.addOrder('pro', 'paid');
+
+  await setOnline(true);
+
+  expect(await screen.findByText('PRO added. Thank you!')).toBeOnTheScreen();
+});
+
+test('an unavailable store can be tried again', async () => {
+  billing.setScenario('unavailable');
+  await renderStore();
+  billing.setScenario('available');
+
+  await pressButton('Try again');
+
+  expect(screen.getByLabelText(BUY_PACK)).toBeOnTheScreen();
+});
+
+test('nothing can be bought offline, where it could not be verified', async () => {
+  await renderStore({ isOnline: false });
+
+  expect(screen.getByLabelText(BUY_PACK)).toBeDisabled();
+});
+
+test.each([
+  [[], 'This store account has no purchases to restore.'],
+  [['slots_5', 'slots_20', 'pro'], 'Restored PRO and 25 slots.'],
+])('restoring %j reports the result', async (productIds, expectedMessage) => {
+  for (const productId of productIds) {
+    await billing.addOrder(productId, 'finished');
+  }
+  await renderStore();
+
+  await pressButton('Restore');
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a pack closes the Store that the slot limit opened', async () => {
+  const { getCurrentRoute } = await renderStore({
+    certificates: FULL_LIST,
+    params: { reason: 'slotLimit' },
+  });
+
+  await pressButton(BUY_PACK);
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe('Certificates'));
+});
+
+test('PRO leaves the slot limit in place', async () => {
+  await renderStore({
+    certificates: FULL_LIST,
+    params: { reason: 'slotLimit', host: 'd.com' },
+  });
+
+  await pressButton(BUY_PRO);
+
+  expect(screen.getByText('Owned')).toBeOnTheScreen();
+  expect(screen.getByText('Add slots to watch d.com.')).toBeOnTheScreen();
+});
+
+test('PRO leads on to the screen that needed it', async () => {
+  const next = { name: 'Report', params: { certificateId: FULL_LIST[0].id } };
+  const { getCurrentRoute } = await renderStore({
+    certificates: FULL_LIST,
+    params: { reason: 'proRequired', next },
+  });
+
+  await pressButton(BUY_PRO);
+
+  await waitFor(() => expect(getCurrentRoute()).toMatchObject(next));
+});

@@ -1,0 +1,20 @@
+import { getEntitlements, getProduct } from '@certleaf/domain';
+import { ApiError } from '../../../src/domain/ApiError.js';
+import { buildInstallation } from './records.js';
+
+/** Returns a verifyPurchase handler that grants each transaction once. */
+export function createGrantingHandler() {
+  const productByTransactionId = new Map();
+
+  return ({ productId, transactionId }) => {
+    productByTransactionId.set(transactionId, getProduct(productId));
+    const entitlements = getEntitlements([...productByTransactionId.values()]);
+    return { installation: buildInstallation(entitlements) };
+  };
+}
+
+export function createRefusingHandler(reason) {
+  return () => {
+    throw new ApiError(reason, `The request was refused with ${reason}.`);
+  };
+}
