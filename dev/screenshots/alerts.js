@@ -1,0 +1,102 @@
+import { DAY_MS } from '@certleaf/domain';
+
+import { setStandInHost } from '../servers/index.js';
+import { LONGEST_HOST, seedFleet } from './support/fleet.js';
+
+const HEALTHY_FLEET = { entries: [{ host: 'example.org' }], productIds: [] };
+
+async function denyPermission(app) {
+  await app.evaluateServices(({ notifications }) => {
+    notifications.state.permissionStatus = 'denied';
+  });
+  await app.syncNow();
+}
+
+/** Runs four days of checks that raise every type of alert. */
+async function seedAlerts(app) {
+  const certificates = await seedFleet(app, {
+    productIds: ['slots_20', 'pro'],
+  });
+  await app.callFunction('markRenewed', {
+    certificateId: certificates['shop.example.com'].id,
+  });
+  for (const [host, scenario] of [
+    ['old.example.com', { daysLeft: 88 }],
+    ['api.example.org', { daysLeft: 61 }],
+    ['cdn.example.net', { daysLeft: 3 }],
+    ['status.example.com', { sans: ['other.example.net'] }],
+  ]) {
+    setStandInHost(host, scenario);
+    await app.advanceClock(DAY_MS);
+    await app.runScheduledFunction('runChecks');
+  }
+  await app.syncNow();
+  return certificates;
+}
+
+export async function captureAlerts(app, capture) {
+  const { page } = app;
+  const certificates = await seedAlerts(app);
+  await app.openRoute('Alerts');
+  await capture('list');
+
+  await page.getByLabel('Filter by certificate').click();
+  await capture('filter');
+  await page.getByLabel('Search certificates').fill('nothing');
+  await capture('filter-no-match');
+  await page.getByLabel('Search certificates').fill('checkout');
+  await page.getByRole('radio', { name: LONGEST_HOST }).click();
+  await capture('filtered');
+
+  await app.openRoute('Alerts', {
+    certificateId: certificates['example.org'].id,
+  });
+  await capture('filtered-empty');
+
+  await page.getByLabel('Show all alerts').click();
+  await page.getByLabel('Mark all read').click();
+  await denyPermission(app);
+  await capture('notifications-off');
+
+  await app.setOffline(true);
+  await capture('offline');
+}
+
+export async function captureEmptyAlerts(app, capture) {
+  await app.syncNow();
+  await app.openRoute('Alerts');
+  await capture('no-certificates');
+
+  await seedFleet(app, HEALTHY_FLEET);
+  await capture('no-alerts');
+}
+
+export async function captureFirstSync(app, capture) {
+  await app.syncNow();
+  await app.evaluateServices(({ localStore }) =>
+    localStore.setFields({ lastSyncedAt: null }),
+  );
+  const removeFault = await app.injectFault('getInstallation', 'serverError');
+  await app.launch();
+  await app.openRoute('Alerts');
+  await app.page.getByText('Couldn’t load your alerts').waitFor();
+  await capture('error');
+
+  await app.quit();
+  await removeFault();
+  await app.injectFault('getInstallation', 'noResponse');
+  await app.launch();
+  await app.openRoute('Alerts');
+  await capture('loading');
+}
+
+export async function captureNotificationSettings(app, capture) {
+  const testRow = app.page.getByText('Send a test notification');
+  await app.openRoute('Settings');
+  await testRow.scrollIntoViewIfNeeded();
+  await capture('settings-undetermined');
+
+  await denyPermission(app);
+  await testRow.click();
+  await capture('settings-denied');
+}
