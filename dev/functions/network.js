@@ -10,13 +10,15 @@ import {
 } from '../servers/standInState.js';
 
 const DOCUMENTATION_ADDRESS_PATTERN = /^(203\.0\.113\.|2001:db8:)/;
+const LOOPBACK_ADDRESS_PATTERN = /^(127\.|::1$)/;
 const PEM_PATTERN =
   /-----BEGIN CERTIFICATE-----[^-]+-----END CERTIFICATE-----/g;
 
 /**
  * Returns the network of the dev backend. A name is looked up in
  * DEV_HOSTS_FILE, then among the stand-ins, and in public DNS only when
- * DEV_PUBLIC_DNS is 1. DEV_CA_FILE adds trusted roots.
+ * DEV_PUBLIC_DNS is 1. Of the private addresses in DEV_HOSTS_FILE, only loopback
+ * ones are allowed. DEV_CA_FILE adds trusted roots.
  */
 export function createDevNetwork(environment = process.env) {
   const serverInfo = readServerInfo();
@@ -27,7 +29,10 @@ export function createDevNetwork(environment = process.env) {
     ...readRoots(environment.DEV_CA_FILE),
   ]);
   const readHostsFile = createHostsFileReader(environment.DEV_HOSTS_FILE);
-  const isCustomAddress = address => readHostsFile().addresses.has(address);
+  const isCustomAddress = address =>
+    readHostsFile().addresses.has(address) &&
+    (LOOPBACK_ADDRESS_PATTERN.test(address) ||
+      network.isAllowedAddress(address));
 
   async function resolveHost(host, family) {
     const addresses =
@@ -45,9 +50,11 @@ export function createDevNetwork(environment = process.env) {
   }
 
   function connectSocket({ address, port, host }) {
-    const isPublic = isPublicEnabled && network.isAllowedAddress(address);
-    return isPublic || isCustomAddress(address)
-      ? network.connectSocket({ address, port, host })
+    // A host that is an IP address is never resolved, so it is mapped here.
+    const [target] = readHostsFile().addressesByHost.get(address) ?? [address];
+    const isPublic = isPublicEnabled && network.isAllowedAddress(target);
+    return isPublic || isCustomAddress(target)
+      ? network.connectSocket({ address: target, port, host })
       : connectToStandIn(serverInfo, { address, port, host });
   }
 

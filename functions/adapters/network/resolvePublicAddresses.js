@@ -1,9 +1,11 @@
 import { isIP } from 'node:net';
 
+const MISSING_RECORD_CODES = ['ENODATA', 'ENOTFOUND'];
+
 /**
  * Returns the allowed addresses of host, sorted: IPv4, or IPv6 when there is
  * no allowed IPv4 address. The array is empty when every address is private.
- * Rejects with the resolver's error when host has no address.
+ * Rejects when host has no address or the lookup fails.
  */
 export async function resolvePublicAddresses(network, host) {
   const selectAllowed = addresses =>
@@ -26,14 +28,14 @@ export async function resolvePublicAddresses(network, host) {
     .catch(handleMissingRecords);
   if (ipv4Addresses.length === 0 && ipv6Addresses.length === 0) {
     throw Object.assign(new Error(`host ${host} has no A or AAAA record`), {
-      code: 'ENODATA',
+      code: 'ENOTFOUND',
     });
   }
   return selectAllowed(ipv6Addresses);
 }
 
 function handleMissingRecords(error) {
-  if (error.code !== 'ENODATA') {
+  if (!MISSING_RECORD_CODES.includes(error.code)) {
     throw error;
   }
   return [];

@@ -37,7 +37,7 @@ export function inspectPeer(peer, check) {
       subjectCN: leaf.subjectCN,
       publicKeySha256: getAlgorithms(leaf).publicKeySha256,
       tlsVersion,
-      cipher: peer.tlsSocket.getCipher().standardName,
+      cipher: peer.tlsSocket.getCipher().name,
       sans: [...leaf.dnsNames, ...leaf.ipAddresses],
       chain,
     },

@@ -1,6 +1,6 @@
-const MAX_ACTIVE_TASK_COUNT = 128;
+export const MAX_ACTIVE_TASK_COUNT = 128;
 // A task that runs this long is waiting for a silent peer and uses no CPU.
-const ACTIVE_PERIOD_MS = 1000;
+export const ACTIVE_PERIOD_MS = 1000;
 
 /**
  * Returns runPaced(task, {hasPriority}), which starts at most one task per

@@ -31,45 +31,45 @@ const EXCHANGES_BY_PROTOCOL = {
 };
 
 /** Resolves when the mail server on socket is ready for a TLS handshake. */
-export async function negotiateStartTls(socket, protocol) {
-  for (const exchange of EXCHANGES_BY_PROTOCOL[protocol]) {
-    if (exchange.command) {
-      socket.write(`${exchange.command}\r\n`);
-    }
-    const line = await readFinalLine(socket, exchange.continuation);
-    if (!exchange.success.test(line)) {
-      throw new EndpointError('handshake', { finding: 'startTlsRefused' });
-    }
-  }
-}
+export function negotiateStartTls(socket, protocol) {
+  const exchanges = [...EXCHANGES_BY_PROTOCOL[protocol]];
+  let partialLine = '';
 
-function readFinalLine(socket, continuation) {
   return new Promise((resolve, reject) => {
-    let partialLine = '';
-
     function stopReading() {
-      socket.pause().off('data', handleData).off('close', handleFailure);
+      socket.pause().off('data', handleData);
     }
 
-    function handleFailure() {
+    function failNegotiation(finding) {
       stopReading();
-      reject(new EndpointError('handshake'));
+      reject(new EndpointError('handshake', { finding }));
     }
 
     function handleData(chunk) {
       const lines = (partialLine + chunk.toString('latin1')).split('\n');
       partialLine = lines.pop();
-      const finalLine = lines.find(
-        line => line.trim() !== '' && !continuation?.test(line),
-      );
-      if (finalLine !== undefined) {
-        stopReading();
-        resolve(finalLine);
-      } else if (socket.bytesRead > MAX_REPLY_BYTE_COUNT) {
-        handleFailure();
+      for (const line of lines) {
+        const [{ continuation, success }] = exchanges;
+        if (line.trim() === '' || continuation?.test(line)) {
+          continue;
+        }
+        if (!success.test(line)) {
+          failNegotiation('startTlsRefused');
+          return;
+        }
+        exchanges.shift();
+        if (exchanges.length === 0) {
+          stopReading();
+          resolve();
+          return;
+        }
+        socket.write(`${exchanges[0].command}\r\n`);
+      }
+      if (socket.bytesRead > MAX_REPLY_BYTE_COUNT) {
+        failNegotiation(null);
       }
     }
 
-    socket.on('data', handleData).on('close', handleFailure).resume();
+    socket.on('data', handleData).once('close', () => failNegotiation(null));
   });
 }

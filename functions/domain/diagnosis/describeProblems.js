@@ -51,6 +51,7 @@ export function getTroubleshootingGuide(code, certificate) {
 function getProblemCodes({ failureReason, findings }) {
   const isExplained =
     failureReason === 'none' ||
+    findings.includes(failureReason) ||
     failureReason === getInvalidReason(findings) ||
     findings.some(code => FAILURE_REASONS_BY_FINDING[code] === failureReason);
   const codes = sortFindings(findings);

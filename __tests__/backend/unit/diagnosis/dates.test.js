@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import {
+  assertUntrusted,
+  assertVerdict,
+  evaluateFirstCheck,
+} from './support/assertions.js';
+import {
+  createAuthority,
+  createChain,
+  createIntermediate,
+  getTimeInDays,
+  intermediate,
+  leaf,
+  validChain,
+} from './support/chains.js';
+import { probeChain } from './support/probe.js';
+
+const expiringIssuer = createIntermediate({
+  subject: { CN: 'Expiring CA' },
+  notAfter: getTimeInDays(5.5),
+});
+const futureChain = createChain([intermediate], {
+  notBefore: getTimeInDays(10),
+});
+
+function probeUnderRoot(t, notAfter) {
+  const oldRoot = createAuthority({ subject: { CN: 'Old Root' }, notAfter });
+  const chain = createChain([createIntermediate({ issuer: oldRoot })]);
+  return probeChain(t, chain, { roots: [oldRoot] });
+}
+
+test('a healthy chain expires with its leaf', async t => {
+  const result = await probeChain(t, validChain);
+
+  assert.equal(result.expiresAt, leaf.notAfter);
+  assert.equal(result.expiringIntermediate, null);
+});
+
+test('a leaf that is not yet valid is untrusted', async t => {
+  assertUntrusted(await probeChain(t, futureChain), ['notYetValid']);
+});
+
+test('an intermediate that expires before the leaf sets expiresAt', async t => {
+  const result = await probeChain(t, createChain([expiringIssuer]));
+
+  assertVerdict(result, {
+    status: 'expiring',
+    findings: ['intermediateExpiresBeforeLeaf'],
+  });
+  assert.equal(result.expiresAt, expiringIssuer.notAfter);
+});
+
+test('the reminder names an expiring intermediate', async t => {
+  const result = await probeChain(t, createChain([expiringIssuer]));
+
+  const [reminder] = evaluateFirstCheck(result).events;
+
+  assert.match(reminder.message, /Expiring CA.*5 days/);
+});
+
+test('an expiring root is named', async t => {
+  const result = await probeUnderRoot(t, getTimeInDays(5));
+
+  assertVerdict(result, {
+    status: 'expiring',
+    findings: ['intermediateExpiresBeforeLeaf'],
+  });
+  assert.equal(result.expiringIntermediate, 'Old Root');
+});
+
+test('an expired root is untrusted', async t => {
+  const result = await probeUnderRoot(t, getTimeInDays(-1));
+
+  assertUntrusted(result, ['intermediateExpired']);
+});
+
+for (const [name, chain, nowMs, expected] of [
+  ['at notAfter', validChain, leaf.notAfter, []],
+  ['just after notAfter', validChain, leaf.notAfter + 1, ['expired']],
+  ['before notBefore', validChain, getTimeInDays(-11), ['notYetValid']],
+  ['after a future notBefore', futureChain, getTimeInDays(11), []],
+  [
+    'after the intermediate',
+    createChain([expiringIssuer]),
+    getTimeInDays(6),
+    ['intermediateExpired'],
+  ],
+]) {
+  test(`date findings follow a nowMs ${name}`, async t => {
+    const { findings } = await probeChain(t, chain, { nowMs });
+
+    assert.deepEqual(findings, expected);
+  });
+}

@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createNetwork } from '../../../../functions/adapters/network/index.js';
+import { assertFailure, assertOk } from './support/assertions.js';
+import { HOST, root, validChain } from './support/chains.js';
+import { startDnsServer } from './support/dnsServer.js';
+import { serveChain, SHORT_TIMEOUT_MS, startProber } from './support/probe.js';
+
+// The guard needs routable addresses. The injected socket leads to loopback.
+const PUBLIC_IPV4 = '93.184.216.34';
+const PUBLIC_IPV6 = '2606:2800:220:1::1';
+
+/** Returns a prober with the production resolver and address guard. */
+async function startGuardedProber(t, zone, options) {
+  const { prober, network } = await startProber(
+    t,
+    [serveChain(validChain)],
+    options,
+  );
+  const { resolver, isAllowedAddress } = createNetwork([root.pem]);
+  resolver.setServers([await startDnsServer(t, zone)]);
+  t.after(() => resolver.cancel());
+  Object.assign(network, { resolver, isAllowedAddress });
+  return { prober, connectSocket: t.mock.method(network, 'connectSocket') };
+}
+
+async function probeZone(t, zone, { host = HOST, timeoutMs } = {}) {
+  const { prober, connectSocket } = await startGuardedProber(t, zone, {
+    timeoutMs,
+  });
+  const result = await prober.probeEndpoint({ host, port: 443 }, Date.now());
+  const connectedAddresses = connectSocket.mock.calls.map(
+    call => call.arguments[0].address,
+  );
+  return { result, connectedAddresses };
+}
+
+for (const [name, addresses, expected] of [
+  ['IPv4 beside IPv6', [PUBLIC_IPV6, PUBLIC_IPV4], PUBLIC_IPV4],
+  ['IPv6 when there is no IPv4', [PUBLIC_IPV6], PUBLIC_IPV6],
+  ['IPv6 when IPv4 is private', ['10.0.0.1', PUBLIC_IPV6], PUBLIC_IPV6],
+  [
+    'the public one of mixed addresses',
+    ['10.0.0.1', PUBLIC_IPV4, '127.0.0.1'],
+    PUBLIC_IPV4,
+  ],
+  ['one of two equal addresses', [PUBLIC_IPV4, PUBLIC_IPV4], PUBLIC_IPV4],
+]) {
+  test(`a check connects only to ${name}`, async t => {
+    const { result, connectedAddresses } = await probeZone(t, {
+      [HOST]: { addresses },
+    });
+
+    assertOk(result);
+    assert.deepEqual(connectedAddresses, [expected]);
+  });
+}
+
+test('CNAMEs are followed and the certificate must cover the original name', async t => {
+  const { result } = await probeZone(t, {
+    [HOST]: { cname: 'cdn.example.net' },
+    'cdn.example.net': { cname: 'edge.example.net' },
+    'edge.example.net': { addresses: [PUBLIC_IPV4] },
+  });
+
+  assertOk(result);
+});
+
+for (const address of [
+  '10.0.0.1',
+  '127.0.0.1',
+  '169.254.0.1',
+  '100.64.0.1',
+  '::1',
+  'fd00::1',
+  '::ffff:10.0.0.1',
+]) {
+  test(`a name that resolves to ${address} is never connected to`, async t => {
+    const { result, connectedAddresses } = await probeZone(t, {
+      [HOST]: { addresses: [address] },
+    });
+
+    assertFailure(result, 'dns', ['privateAddress']);
+    assert.deepEqual(connectedAddresses, []);
+  });
+}
+
+test('a private IP address as the host is never connected to', async t => {
+  const { result, connectedAddresses } = await probeZone(
+    t,
+    {},
+    { host: '192.168.0.1' },
+  );
+
+  assertFailure(result, 'dns', ['privateAddress']);
+  assert.deepEqual(connectedAddresses, []);
+});
+
+for (const [name, zone] of [
+  ['NXDOMAIN', {}],
+  ['SERVFAIL', { [HOST]: { error: 'SERVFAIL' } }],
+  ['a name without addresses', { [HOST]: { addresses: [] } }],
+  ['a dangling CNAME', { [HOST]: { cname: 'gone.example.net' } }],
+]) {
+  test(`${name} is a dns failure`, async t => {
+    const { result } = await probeZone(t, zone);
+
+    assertFailure(result, 'dns');
+  });
+}
+
+test('an unanswered query is a dns failure at the deadline', async t => {
+  const { result } = await probeZone(
+    t,
+    { [HOST]: { isUnanswered: true } },
+    { timeoutMs: SHORT_TIMEOUT_MS },
+  );
+
+  assertFailure(result, 'dns');
+});
+
+test('assertResolverWorks resolves while DNS answers', async t => {
+  const { prober } = await startGuardedProber(t, {
+    'example.com': { addresses: [PUBLIC_IPV4] },
+  });
+
+  await assert.doesNotReject(prober.assertResolverWorks());
+});
+
+test('assertResolverWorks rejects while DNS is down', async t => {
+  const { prober } = await startGuardedProber(t, {
+    'example.com': { error: 'SERVFAIL' },
+  });
+
+  await assert.rejects(prober.assertResolverWorks(), { code: 'ESERVFAIL' });
+});

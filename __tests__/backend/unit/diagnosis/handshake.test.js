@@ -1,0 +1,161 @@
+import assert from 'node:assert/strict';
+import net from 'node:net';
+import { Duplex } from 'node:stream';
+import { test } from 'node:test';
+
+import {
+  discardInput,
+  resetConnection,
+  serveHttp,
+} from '../../../../dev/servers/connectionHandlers.js';
+import { assertFailure, assertOk } from './support/assertions.js';
+import {
+  createChain,
+  HOST,
+  intermediate,
+  leaf,
+  validChain,
+} from './support/chains.js';
+import { serveWithoutSecureRenegotiation } from './support/legacyServer.js';
+import {
+  probeChain,
+  probeServers,
+  serveChain,
+  SHORT_TIMEOUT_MS,
+  startProber,
+} from './support/probe.js';
+
+const ENDPOINT = { host: HOST, port: 443 };
+
+for (const [version, findings] of [
+  ['TLSv1', ['legacyTls']],
+  ['TLSv1.1', ['legacyTls']],
+  ['TLSv1.2', []],
+  ['TLSv1.3', []],
+]) {
+  const probeVersion = (t, options) =>
+    probeChain(t, validChain, {
+      serverOptions: { minVersion: version, maxVersion: version, ...options },
+    });
+
+  test(`a server with only ${version} is read`, async t => {
+    const result = await probeVersion(t);
+
+    assertOk(result, findings);
+    assert.equal(result.served.tlsVersion, version);
+  });
+
+  test(`a ${version} server that requires a client certificate is read`, async t => {
+    const result = await probeVersion(t, {
+      requestCert: true,
+      rejectUnauthorized: true,
+    });
+
+    assertOk(result, [...findings, 'clientCertificateRequired']);
+    assert.equal(result.served.sha256, leaf.sha256);
+  });
+
+  test(`an optional client certificate on ${version} is no finding`, async t => {
+    const result = await probeVersion(t, {
+      requestCert: true,
+      rejectUnauthorized: false,
+    });
+
+    assertOk(result, findings);
+  });
+}
+
+test('a server without secure renegotiation is read', async t => {
+  const chain = createChain([intermediate], {
+    key: { type: 'rsa', modulusLength: 2048 },
+  });
+
+  assertOk(await probeServers(t, [serveWithoutSecureRenegotiation(chain)]));
+});
+
+/** Sends its TLS 1.2 certificate, then resets on the client's answer. */
+function resetAfterCertificate(socket) {
+  const serverSide = new Duplex({
+    read() {},
+    write: (chunk, _encoding, callback) => socket.write(chunk, callback),
+  });
+  serveChain(validChain, { maxVersion: 'TLSv1.2' })(serverSide);
+  socket.once('close', () => serverSide.destroy());
+  socket.once('data', clientHello => {
+    serverSide.push(clientHello);
+    resetConnection(socket);
+  });
+}
+
+const FATAL_ALERT_RECORD = Buffer.from([21, 3, 3, 0, 2, 2, 40]);
+
+for (const [name, handler, findings] of [
+  ['plain HTTP', serveHttp, ['nonTlsResponse']],
+  [
+    'an SSH banner',
+    socket => socket.write('SSH-2.0-Test\r\n'),
+    ['nonTlsResponse'],
+  ],
+  ['a reset on accept', socket => socket.resetAndDestroy(), []],
+  ['a reset in the handshake', resetConnection, []],
+  ['a reset after the certificate', resetAfterCertificate, []],
+  ['a close without an answer', socket => socket.end(), []],
+  ['a fatal alert', socket => socket.write(FATAL_ALERT_RECORD), []],
+]) {
+  test(`${name} fails the handshake`, async t => {
+    assertFailure(await probeServers(t, [handler]), 'handshake', findings);
+  });
+}
+
+test('a closed port fails the connection', async t => {
+  assertFailure(await probeServers(t, [null]), 'connection');
+});
+
+test('a failed connection to an IPv6 address has ipv6Only', async t => {
+  const result = await probeServers(t, [null], { host: '2001:db8::1' });
+
+  assertFailure(result, 'connection', ['ipv6Only']);
+});
+
+/** Starts a 16 KB handshake record and sends it one byte at a time. */
+function sendSlowly(socket) {
+  socket.resume().write(Buffer.from([22, 3, 3, 0x40, 0]));
+  const timer = setInterval(() => socket.write('\0'), SHORT_TIMEOUT_MS / 10);
+  socket.on('close', () => clearInterval(timer));
+}
+
+for (const [name, handler] of [
+  ['a silent server', discardInput],
+  ['a server that sends one byte at a time', sendSlowly],
+]) {
+  test(`${name} times out`, async t => {
+    const result = await probeServers(t, [handler], {
+      timeoutMs: SHORT_TIMEOUT_MS,
+    });
+
+    assertFailure(result, 'timeout');
+  });
+}
+
+test('a check leaves no socket open', async t => {
+  const { prober, sockets } = await startProber(
+    t,
+    [serveChain(validChain), discardInput, sendSlowly, serveHttp],
+    { timeoutMs: SHORT_TIMEOUT_MS },
+  );
+
+  await prober.probeEndpoint(ENDPOINT, Date.now());
+
+  assert.deepEqual(
+    sockets.map(socket => socket.destroyed),
+    [true, true, true, true],
+  );
+});
+
+test('a checker without file descriptors does not blame the host', async t => {
+  const { prober, network } = await startProber(t, [null]);
+  const error = Object.assign(new Error('too many files'), { code: 'EMFILE' });
+  network.connectSocket = () => new net.Socket().destroy(error);
+
+  await assert.rejects(prober.probeEndpoint(ENDPOINT, Date.now()), error);
+});

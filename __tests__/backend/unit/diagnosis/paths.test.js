@@ -1,0 +1,171 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { assertOk, assertPath, assertUntrusted } from './support/assertions.js';
+import {
+  createAuthority,
+  createChain,
+  createHostLeaf,
+  createIntermediate,
+  getTimeInDays,
+  intermediate,
+  leaf,
+  reissueAuthority,
+  root,
+  validChain,
+} from './support/chains.js';
+import { probeChain } from './support/probe.js';
+
+const EXPIRED = { notAfter: getTimeInDays(-30) };
+const expiredRoot = createAuthority(EXPIRED);
+const unrelated = createAuthority({ issuer: createAuthority() });
+
+/** Returns issuerCount intermediates under root, the lowest first. */
+function createIssuers(issuerCount) {
+  const issuers = [];
+  while (issuers.length < issuerCount) {
+    issuers.unshift(createAuthority({ issuer: issuers[0] ?? root }));
+  }
+  return issuers;
+}
+
+for (const [name, served] of [
+  ['the root', [intermediate, root]],
+  ['the root before the intermediate', [root, intermediate]],
+  ['an unrelated certificate first', [unrelated, intermediate]],
+  ['an unrelated certificate last', [intermediate, unrelated]],
+  ['duplicates', [leaf, intermediate, intermediate, root, root]],
+  [
+    'an expired cross-sign',
+    [intermediate, reissueAuthority(root, { issuer: expiredRoot, ...EXPIRED })],
+  ],
+  [
+    'a cross-sign by an expired root',
+    [intermediate, reissueAuthority(root, { issuer: expiredRoot })],
+  ],
+  [
+    'a SHA-1 cross-sign by an unknown root',
+    [
+      intermediate,
+      reissueAuthority(root, { issuer: createAuthority(), hash: 'sha1' }),
+    ],
+  ],
+  [
+    'an expired copy of the root',
+    [intermediate, reissueAuthority(root, EXPIRED)],
+  ],
+  [
+    'an expired copy of the intermediate first',
+    [
+      reissueAuthority(intermediate, { issuer: root, ...EXPIRED }),
+      intermediate,
+    ],
+  ],
+  [
+    'an expiring copy of the intermediate first',
+    [
+      reissueAuthority(intermediate, {
+        issuer: root,
+        notAfter: getTimeInDays(5),
+      }),
+      intermediate,
+    ],
+  ],
+]) {
+  test(`a chain served with ${name} is ok and shows the verified path`, async t => {
+    const result = await probeChain(t, [leaf, ...served], {
+      roots: [root, expiredRoot],
+    });
+
+    assertOk(result);
+    assertPath(result, [leaf, intermediate, root]);
+  });
+}
+
+for (const issuerCount of [0, 2, 12]) {
+  test(`a path with ${issuerCount} intermediates is shown whole`, async t => {
+    const issuers = createIssuers(issuerCount);
+    const chain = [createHostLeaf({ issuer: issuers[0] ?? root }), ...issuers];
+
+    const result = await probeChain(t, chain);
+
+    assertOk(result);
+    assertPath(result, [...chain, root]);
+  });
+}
+
+for (const order of [
+  [0, 2, 1],
+  [1, 0, 2],
+  [1, 2, 0],
+  [2, 0, 1],
+  [2, 1, 0],
+]) {
+  test(`intermediates served in the order ${order} are put in path order`, async t => {
+    const [orderedLeaf, ...issuers] = createChain(createIssuers(3));
+
+    const result = await probeChain(t, [
+      orderedLeaf,
+      ...order.map(index => issuers[index]),
+    ]);
+
+    assertOk(result);
+    assertPath(result, [orderedLeaf, ...issuers, root]);
+  });
+}
+
+test('a cross-sign is followed when only the old root is trusted', async t => {
+  const oldRoot = createAuthority();
+  const chain = [...validChain, reissueAuthority(root, { issuer: oldRoot })];
+
+  const result = await probeChain(t, chain, { roots: [oldRoot] });
+
+  assertOk(result);
+  assertPath(result, [...chain, oldRoot]);
+});
+
+test('the valid one of two trusted copies of a root is the anchor', async t => {
+  const roots = [reissueAuthority(root, EXPIRED), root];
+
+  const result = await probeChain(t, validChain, { roots });
+
+  assertOk(result);
+  assertPath(result, [...validChain, root]);
+});
+
+test('an issuer name matches in any letter case', async t => {
+  const issuer = {
+    ...intermediate,
+    subject: { O: 'ISSUER  INC', CN: 'intermediate' },
+  };
+
+  const result = await probeChain(t, [
+    createHostLeaf({ issuer }),
+    root,
+    intermediate,
+  ]);
+
+  assertOk(result);
+});
+
+test('a served private root has the role anchor and the finding', async t => {
+  const privateRoot = createAuthority();
+  const issuer = createIntermediate({ issuer: privateRoot });
+
+  const { served } = await probeChain(t, createChain([issuer, privateRoot]));
+
+  const { role, findings } = served.chain.at(-1);
+  assert.deepEqual([role, findings], ['anchor', ['unknownRoot']]);
+});
+
+test('the search ends on authorities that cross-sign each other', async t => {
+  const [first, second] = [createAuthority(), createAuthority()];
+  const crossSigns = Array.from({ length: 12 }, () => [
+    reissueAuthority(first, { issuer: second }),
+    reissueAuthority(second, { issuer: first }),
+  ]).flat();
+
+  assertUntrusted(await probeChain(t, createChain(crossSigns)), [
+    'unknownRoot',
+  ]);
+});

@@ -1,0 +1,176 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { test } from 'node:test';
+
+import {
+  describeProblems,
+  FINDINGS,
+  getOutdatedAddresses,
+  getTroubleshootingGuide,
+} from '@certleaf/domain';
+
+const FAILURE_REASONS = [
+  'dns',
+  'timeout',
+  'connection',
+  'handshake',
+  'selfSigned',
+  'untrusted',
+  'hostnameMismatch',
+];
+const PARTLY_RENEWED = [
+  { address: '203.0.113.10', sha256: 'old', notAfter: 1 },
+  { address: '203.0.113.11', sha256: 'new', notAfter: 2 },
+  { address: '203.0.113.12', sha256: 'old', notAfter: 1 },
+  { address: '203.0.113.13', sha256: null, notAfter: null },
+];
+
+function buildRecord(fields) {
+  return {
+    host: 'shop.example.com',
+    port: 443,
+    failureReason: 'none',
+    findings: [],
+    addresses: [],
+    notAfter: Date.UTC(2027, 2, 11),
+    expiresAt: Date.UTC(2027, 0, 14),
+    expiringIntermediate: 'Issuer R1',
+    ...fields,
+  };
+}
+
+function getCodes(fields) {
+  return describeProblems(buildRecord(fields)).map(problem => problem.code);
+}
+
+for (const fields of [
+  ...FAILURE_REASONS.map(failureReason => ({ failureReason })),
+  ...FINDINGS.map(finding => ({ findings: [finding] })),
+]) {
+  test(`${JSON.stringify(fields)} has complete text`, () => {
+    const record = buildRecord(fields);
+
+    const [{ code, shortTitle, title, hint }] = describeProblems(record);
+    const { steps, command } = getTroubleshootingGuide(code, record);
+
+    for (const text of [shortTitle, title, hint, ...steps, command]) {
+      assert.doesNotMatch(
+        text,
+        /^$|undefined|\bnull\b(?<!dev\/null)|Invalid date/,
+      );
+    }
+    assert.ok(steps.length >= 3);
+  });
+}
+
+test('a healthy certificate has no problems', () => {
+  assert.deepEqual(getCodes(), []);
+});
+
+test('problems are listed worst first with their severity', () => {
+  const record = buildRecord({
+    failureReason: 'selfSigned',
+    findings: ['weakKey', 'hostnameMismatch', 'selfSigned', 'expired'],
+  });
+
+  assert.deepEqual(
+    describeProblems(record).map(({ code, severity }) => [code, severity]),
+    [
+      ['expired', 'danger'],
+      ['selfSigned', 'danger'],
+      ['hostnameMismatch', 'danger'],
+      ['weakKey', 'warning'],
+    ],
+  );
+});
+
+for (const [failureReason, finding] of [
+  ['untrusted', 'incompleteChain'],
+  ['handshake', 'nonTlsResponse'],
+  ['dns', 'privateAddress'],
+]) {
+  test(`${finding} replaces the reason ${failureReason}`, () => {
+    assert.deepEqual(getCodes({ failureReason, findings: [finding] }), [
+      finding,
+    ]);
+  });
+}
+
+test('a failure is listed before the expiry of the last known leaf', () => {
+  const codes = getCodes({ failureReason: 'timeout', findings: ['expired'] });
+
+  assert.deepEqual(codes, ['timeout', 'expired']);
+});
+
+test('a mismatch is listed once after the intermediate has expired too', () => {
+  const findings = ['intermediateExpired', 'hostnameMismatch'];
+
+  assert.deepEqual(
+    getCodes({ failureReason: 'hostnameMismatch', findings }),
+    findings,
+  );
+});
+
+for (const [name, fields, expected] of [
+  [
+    'the blocked port 25',
+    { port: 25, failureReason: 'timeout' },
+    /Port 25 is blocked/,
+  ],
+  [
+    'the intermediate and its date',
+    { findings: ['intermediateExpiresBeforeLeaf'] },
+    /Issuer R1.*Jan 14, 2027/,
+  ],
+  [
+    'each outdated address',
+    { findings: ['addressCertificateMismatch'], addresses: PARTLY_RENEWED },
+    /by 203\.0\.113\.10 and 203\.0\.113\.12,/,
+  ],
+]) {
+  test(`the hint names ${name}`, () => {
+    assert.match(describeProblems(buildRecord(fields))[0].hint, expected);
+  });
+}
+
+test('getOutdatedAddresses skips the newest and the unreachable', () => {
+  assert.deepEqual(getOutdatedAddresses({ addresses: PARTLY_RENEWED }), [
+    PARTLY_RENEWED[0],
+    PARTLY_RENEWED[2],
+  ]);
+});
+
+for (const [name, code, fields, expected] of [
+  [
+    'the outdated address',
+    'renewalStalled',
+    { addresses: PARTLY_RENEWED },
+    /-connect 203\.0\.113\.10:443 \\\n {2}-servername shop\.example\.com/,
+  ],
+  ['the host', 'renewalDue', {}, /-connect shop\.example\.com:443/],
+  ['STARTTLS on port 143', 'expired', { port: 143 }, /-starttls imap/],
+  [
+    'a quoted IPv6 address without SNI',
+    'timeout',
+    { host: '2001:db8::1' },
+    /-connect '\[2001:db8::1\]:443' \\\n {2}<\/dev\/null$/,
+  ],
+]) {
+  test(`the ${code} command uses ${name}`, () => {
+    const { command } = getTroubleshootingGuide(code, buildRecord(fields));
+
+    assert.match(command, expected);
+  });
+}
+
+test('a shell reads a host with special characters as one argument', () => {
+  const host = "a'; echo b $(echo c) `echo d`";
+  const { command } = getTroubleshootingGuide('dns', buildRecord({ host }));
+
+  const output = execFileSync('sh', [
+    '-c',
+    `dig() { printf %s "$3"; }; ${command}`,
+  ]);
+
+  assert.equal(output.toString(), host);
+});

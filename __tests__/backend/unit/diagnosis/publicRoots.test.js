@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { X509Certificate } from 'node:crypto';
+import { test } from 'node:test';
+import tls from 'node:tls';
+
+import { getAlgorithms } from '../../../../functions/adapters/tls/certificates/algorithms.js';
+import { readFields } from '../../../../functions/adapters/tls/certificates/fields.js';
+import { getTrustFindings } from '../../../../functions/adapters/tls/chain/trustFindings.js';
+import { createTrustStore } from '../../../../functions/adapters/tls/chain/trustStore.js';
+import { leaf } from './support/chains.js';
+
+function readPem(pem) {
+  return readFields(new X509Certificate(pem).toLegacyObject());
+}
+
+const roots = tls.rootCertificates.map(readPem);
+
+test('every public root passes path validation as an anchor', () => {
+  const trustStore = createTrustStore(tls.rootCertificates);
+  const leafFields = readPem(leaf.pem);
+
+  const rejected = roots.filter(
+    root => getTrustFindings([leafFields, root], 1, trustStore).length > 0,
+  );
+
+  assert.deepEqual(
+    rejected.map(root => root.name),
+    [],
+  );
+});
+
+test('every public root has named algorithms and a key length', () => {
+  for (const root of roots) {
+    const { keyAlgorithm, keyBits, signatureAlgorithm } = getAlgorithms(root);
+
+    assert.match(
+      `${keyAlgorithm} ${keyBits}, ${signatureAlgorithm}`,
+      /^(RSA|ECDSA) \d+, (RSA|ECDSA) with SHA-\d+$/,
+    );
+  }
+});

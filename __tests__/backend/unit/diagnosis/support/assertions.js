@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+
+import {
+  createCertificate,
+  DEFAULT_SETTINGS,
+  evaluateCheck,
+} from '@certleaf/domain';
+
+import { HOST } from './chains.js';
+
+/** Returns the record and events of a new certificate after probeResult. */
+export function evaluateFirstCheck(probeResult) {
+  const nowMs = Date.now();
+  return evaluateCheck({
+    certificate: createCertificate({ id: 'id', host: HOST, port: 443 }, nowMs),
+    probeResult,
+    settings: DEFAULT_SETTINGS,
+    proOwned: false,
+    nowMs,
+  });
+}
+
+/** Asserts the status, failureReason and findings that probeResult leads to. */
+export function assertVerdict(probeResult, expected) {
+  const { status, failureReason, findings } =
+    evaluateFirstCheck(probeResult).certificate;
+  assert.deepEqual(
+    { status, failureReason, findings },
+    { failureReason: 'none', findings: [], ...expected },
+  );
+}
+
+export function assertOk(probeResult, findings = []) {
+  assertVerdict(probeResult, { status: 'ok', findings });
+}
+
+export function assertUntrusted(probeResult, findings) {
+  assertVerdict(probeResult, {
+    status: 'invalid',
+    failureReason: 'untrusted',
+    findings,
+  });
+}
+
+export function assertFailure(probeResult, failureReason, findings = []) {
+  assertVerdict(probeResult, { status: 'error', failureReason, findings });
+}
+
+export function assertPath(probeResult, expectedCertificates) {
+  assert.deepEqual(
+    probeResult.served.chain.map(item => item.sha256),
+    expectedCertificates.map(certificate => certificate.sha256),
+  );
+}
