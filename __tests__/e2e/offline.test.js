@@ -1,28 +1,125 @@
 import assert from 'node:assert/strict';
 
+import { HOUR_MS } from '@certleaf/domain';
+
 import { waitUntil } from '../../dev/backend/index.js';
+import { getAuthUrl } from '../../dev/emulators.js';
 import { testApp } from './support/testApp.js';
 
+const ACCOUNTS_URL = `${getAuthUrl()}/identitytoolkit.googleapis.com/v1/accounts`;
+
+/** Returns the locator of the new certificate's row. */
+async function seedCertificate(app) {
+  await app.callFunction('addCertificate', { host: 'example.org' });
+  await app.syncNow();
+  return app.page.getByRole('button', { name: /example\.org/ });
+}
+
+/** Returns the uid in the ID token that the app would send now. */
+async function getAppUid(app) {
+  const idToken = await app.page.evaluate(() => window.certleaf.getIdToken());
+  const [, payload] = idToken.split('.');
+  return JSON.parse(Buffer.from(payload, 'base64url')).sub;
+}
+
+testApp('an offline launch shows the cached list and its age', async app => {
+  const row = await seedCertificate(app);
+  await app.quit();
+  await app.setOffline(true);
+  await app.advanceClock(2 * HOUR_MS);
+
+  await app.launch();
+
+  await app.page.getByText('Last synced 2 hours ago').waitFor();
+  await row.waitFor();
+  assert.ok(await app.page.getByLabel('Import a list').isDisabled());
+});
+
 testApp(
-  'an offline edit survives a restart and reaches the backend',
+  'an offline pause survives a restart and reaches the backend',
   async app => {
-    const expiryDaySwitch = app.page.getByRole('switch', {
-      name: 'Alert on the expiry day',
-    });
-    await app.callFunction('addCertificate', { host: 'example.org' });
-    await app.syncNow();
+    const row = await seedCertificate(app);
     await app.setOffline(true);
-    await app.openRoute('Settings');
-    await expiryDaySwitch.click();
+    await app.page.getByText('You’re offline').waitFor();
+    await app.swipeLeft(row);
+    await app.page.getByRole('button', { name: 'Pause' }).click();
+    await app.page.getByText('1 change will sync').waitFor();
 
     await app.launch();
-    await app.openRoute('Settings');
-    assert.equal(await expiryDaySwitch.isChecked(), false);
+    await app.page.getByText('1 change will sync').waitFor();
     await app.setOffline(false);
 
-    await waitUntil(async () => {
-      const { settings } = await app.callFunction('getInstallation');
-      return settings.expiryDayAlert === false;
+    const pausedCertificate = await waitUntil(async () => {
+      const { certificates } = await app.callFunction('listCertificates');
+      return certificates.find(certificate => certificate.paused);
     });
+    assert.equal(pausedCertificate.host, 'example.org');
   },
 );
+
+testApp(
+  'a delete whose response was lost is sent again without an error',
+  async app => {
+    const row = await seedCertificate(app);
+    const removeFault = await app.injectFault(
+      'deleteCertificates',
+      'lostResponse',
+    );
+    await app.swipeLeft(row);
+    await app.page.getByRole('button', { name: 'Delete' }).click();
+    await app.page
+      .getByRole('alertdialog')
+      .getByRole('button', { name: 'Delete' })
+      .click();
+    await app.page.getByText('1 change will sync').waitFor();
+
+    await removeFault();
+    await app.syncNow();
+
+    const { certificates, queuedEdits } = await app.evaluateServices(
+      ({ localStore }) => localStore.getState(),
+    );
+    assert.deepEqual(
+      { certificates, queuedEdits },
+      { certificates: [], queuedEdits: [] },
+    );
+    assert.equal(await app.page.getByText('Couldn’t delete').count(), 0);
+  },
+);
+
+testApp(
+  'a first launch without a network recovers by itself',
+  async app => {
+    const offlineBanner = app.page.getByText('You’re offline');
+    await offlineBanner.waitFor();
+
+    await app.setOffline(false);
+
+    await offlineBanner.waitFor({ state: 'hidden' });
+    assert.ok(await app.page.getByLabel('Add domain').isEnabled());
+  },
+  { isOffline: true },
+);
+
+testApp('the uid survives a 503 from the Auth service at launch', async app => {
+  const expectedUid = await getAppUid(app);
+  await app.page.route(`${ACCOUNTS_URL}:lookup*`, route =>
+    route.fulfill({ status: 503, json: { error: { message: 'UNAVAILABLE' } } }),
+  );
+
+  await app.launch();
+
+  assert.equal(await getAppUid(app), expectedUid);
+});
+
+testApp('a deleted account is replaced at launch', async app => {
+  const deletedUid = await getAppUid(app);
+  await app.quit();
+  await app.page.request.post(`${ACCOUNTS_URL}:delete?key=dev`, {
+    data: { idToken: await app.getIdToken() },
+  });
+
+  await app.launch();
+
+  assert.notEqual(await getAppUid(app), deletedUid);
+});
