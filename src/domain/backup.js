@@ -51,8 +51,8 @@ function parseJson(text) {
     // trim also removes a byte order mark.
     return JSON.parse(text.trim());
   } catch {
-    const isObject = text.trim().startsWith('{');
-    throw new FileError(isObject ? 'damagedBackup' : 'notBackup');
+    const isDamaged = text.trim().startsWith('{') || isBackupText(text);
+    throw new FileError(isDamaged ? 'damagedBackup' : 'notBackup');
   }
 }
 

@@ -7,6 +7,7 @@ const DELIMITERS = ['\t', '|', ';', ',', '；', '，', '、', COLUMN_GAP];
 const URL_DELIMITERS = [',', ';'];
 // Includes mistyped ports, which would otherwise be read as labels.
 const NUMBER_PATTERN = /^[-+:']?\p{Nd}+([.,a-z]\d+)?(\/tcp)?$/iu;
+const QUOTED_CELL_PATTERN = /^ ?['‘“](.*)['’”] ?$/;
 const SPACE_BEFORE_QUOTE_PATTERN = /(^|[\t,;|]) +"(?!")/g;
 
 /**
@@ -50,7 +51,8 @@ function getCellType(text, tokens) {
 }
 
 /** Returns {text, tokens, type}; type is empty, number, host or text. */
-export function parseCell(text) {
+export function parseCell(cellText) {
+  const text = cellText.replace(QUOTED_CELL_PATTERN, '$1');
   const tokens = text === '' ? [] : splitTokens(text);
   return { text, tokens, type: getCellType(text.trim(), tokens) };
 }

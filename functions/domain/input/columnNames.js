@@ -9,6 +9,7 @@ const LABEL_NAMES = `label name displayname friendlyname sitename nickname alias
   title client clientname customer customername company project projectname
   service site website description bezeichnung kunde nom libellé nombre etiqueta
   cliente 标签 名称 备注 客户 ラベル 名前`.split(/\s+/);
+const SUBDOMAIN_NAMES = ['subdomain', 'hostname'];
 const HOST_WORD_PATTERN = /(host|hostname|domain|url|website|endpoint)$/;
 
 /** Reduces "Domain Names (required)" and "domain_name" to "domainname". */
@@ -23,9 +24,9 @@ function getRank(names, name) {
 }
 
 /**
- * Returns how well a header cell names each field: {hostRank, portRank,
- * labelRank}, where lower is better and Infinity is no match. isHostName is
- * false for a partial match such as "Production URL".
+ * Returns how well a header cell names each field, as ranks where lower is
+ * better and Infinity is no match. isHostName is false for a partial match
+ * such as "Production URL".
  */
 export function rankColumnTitle(title) {
   const name = normalizeName(title);
@@ -35,6 +36,8 @@ export function rankColumnTitle(title) {
     !PORT_NAMES.includes(name) && /(\b|_)port(\b|_)/i.test(title);
   return {
     isHostName,
+    isDomainName: name === 'domain' || name === 'domainname',
+    subdomainRank: getRank(SUBDOMAIN_NAMES, name),
     hostRank: isPartialHostName ? HOST_NAMES.length : getRank(HOST_NAMES, name),
     portRank: isPartialPortName ? PORT_NAMES.length : getRank(PORT_NAMES, name),
     labelRank: getRank(LABEL_NAMES, name),

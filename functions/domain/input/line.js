@@ -9,7 +9,9 @@ const LIST_MARKER_PATTERN =
 const COMMENT_START_PATTERN = /\s(?:#|\/\/)\s(?!\d)/;
 // "Shop: a.example.org", "a.example.org - Shop", "a.example.org (Shop)"
 const ANNOTATION_PATTERN = /: |：(?![\d/])| (?:[-–—=→]|->) | \(|\)$| {2}/;
-const SPACED_ROW_PATTERN = /^(\S+) +(\d+) +(\S.*)$/;
+// "a.example.org 8443 shop", "a.example.org Shop", "1 a.example.org"
+const SPACED_ROW_PATTERN =
+  /^(\S+) +(\d+) +(\S.*)$|^(\S+) (\p{Lu}.*)$|^(\d+) (\S+)$/u;
 // "Booking.com", "ASP.NET"
 const PROPER_NAME_PATTERN = /^[A-Z]\w*\.\w+$/;
 const CELL_SYNTAX_PATTERN = /[\t|]|[,;]"[^"]*"([,;]|$)/;
@@ -19,12 +21,13 @@ function countValueCells(cells) {
   return cells.filter(isValueCell).length;
 }
 
+/** Returns the ways to split text whose cells have no delimiter. */
 function splitAnnotations(text) {
-  const hasMarkdownLink = text.includes('](');
-  return hasMarkdownLink
-    ? [text]
-    : (SPACED_ROW_PATTERN.exec(text)?.slice(1) ??
-        text.split(ANNOTATION_PATTERN));
+  if (text.includes('](')) {
+    return [[text]];
+  }
+  const spacedCells = SPACED_ROW_PATTERN.exec(text)?.slice(1).filter(Boolean);
+  return [text.split(ANNOTATION_PATTERN), spacedCells ?? []];
 }
 
 /** Splits text at tabs, or else so as to isolate the most hosts and ports. */
@@ -34,7 +37,7 @@ function splitLine(text) {
   }
   return [
     ...findDelimiters(text).map(delimiter => splitCells(text, delimiter)),
-    splitAnnotations(text),
+    ...splitAnnotations(text),
   ]
     .map(cells => cells.map(parseCell))
     .reduce((best, cells) =>

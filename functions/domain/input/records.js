@@ -6,8 +6,8 @@ const SLACK_LINK_PATTERN = /<(https?:[^\s<>|]+)\|[^<>\n]*>/g;
 const OPEN_CELL_PATTERN = /(^|[\t,;]) ?"[^"]*$/;
 const CLOSED_CELL_PATTERN = /^[^"]*" *([\t,;]|$)/;
 
-// "#" followed by a delimiter is the name of a row number column.
-const COMMENT_PATTERN = /^\s*"?(#(?!"? *[\t,;|])|\/\/\s)/;
+// "#" starts no comment in "#1" or as the title of a row number column.
+const COMMENT_PATTERN = /^\s*"?(#(?!\d|"? *[\t,;|])|\/\/\s)/;
 const DIRECTIVE_PATTERN = /^\s*("?sep=|```)/i;
 const CONTENT_PATTERN = /[^\s"'|,;:=+*_[\]{}-]/;
 

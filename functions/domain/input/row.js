@@ -103,7 +103,8 @@ function hasMultipleHosts(cells, hostIndex) {
     return types.includes('host');
   }
   return (
-    (types[1] === 'host' && types[2] === 'host') ||
+    (types[1] === 'host' &&
+      (types[2] === 'host' || cells[hostIndex + 2].text.includes(':'))) ||
     types.some(
       (type, index) => type === 'host' && types[index + 1] === 'number',
     )

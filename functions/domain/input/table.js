@@ -68,6 +68,9 @@ function parseHeaderCells(text, delimiter, { sampleTexts, isAtStart }) {
     delimiter,
     columnCount: titles.length,
     hostIndexes,
+    subdomainIndex: hostColumns[0].isDomainName
+      ? findColumnIndex(otherColumns, 'subdomainRank')
+      : null,
     portIndex: findColumnIndex(otherColumns, 'portRank'),
     labelIndex: findColumnIndex(otherColumns, 'labelRank'),
   };
@@ -97,15 +100,27 @@ export function isListHeader(text, sampleTexts) {
   );
 }
 
+/** Joins "www" in a subdomain column to its domain; "@" is the domain itself. */
+function readHostText(cells, { hostIndexes, subdomainIndex }) {
+  const hostText = cells
+    .filter((_, index) => hostIndexes.has(index))
+    .join(' ')
+    .trim();
+  const subdomain = cells[subdomainIndex]?.trim();
+  return hostText && subdomain && subdomain !== '@'
+    ? `${subdomain}.${hostText}`
+    : hostText;
+}
+
 /** Returns the candidates of a data row, or null if text is not a row. */
 export function readTableRow(text, table) {
-  const { delimiter, columnCount, hostIndexes, portIndex, labelIndex } = table;
+  const { delimiter, columnCount, portIndex, labelIndex } = table;
   const cells = splitCells(text, delimiter, columnCount);
-  const hostText = cells.filter((_, index) => hostIndexes.has(index)).join(' ');
   if (cells.length === 1) {
     return null;
   }
 
+  const hostText = readHostText(cells, table);
   // Surplus cells after a final label column are its unquoted delimiters.
   const labelText =
     labelIndex === columnCount - 1
@@ -114,9 +129,7 @@ export function readTableRow(text, table) {
   const candidates = readProse(hostText);
   if (candidates.length === 0) {
     candidates.push(
-      hostText.trim()
-        ? { input: hostText.trim() }
-        : { input: text.trim(), error: 'empty' },
+      hostText ? { input: hostText } : { input: text.trim(), error: 'empty' },
     );
   }
   const linkTitle = getLinkTitle(hostText);

@@ -20,6 +20,7 @@ testImportCases(
     '•\ta.test',
     '> - [x] a.test',
     '1. a.test',
+    '1 a.test',
     '12)a.test',
     '7.\ta.test',
     '(3) a.test',
@@ -111,6 +112,7 @@ testImportCases([
   ],
   ['a label before a colon', 'Client A: a.test', 'a.test:443 Client A'],
   ['a label after a dash', 'a.test - Acme, Inc.', 'a.test:443 Acme, Inc.'],
+  ['a label after a space', 'a.test Client A', 'a.test:443 Client A'],
   ['a label in parentheses', 'a.test (staging)', 'a.test:443 staging'],
   [
     'the hosts of a sentence',

@@ -24,6 +24,8 @@ testImportCases(
     ['a.test,ASP.NET portal', 'ASP.NET portal'],
     ['a.test,443,Store # 2', 'Store # 2'],
     ['a.test,443,1042', '1042'],
+    ["'a.test','443','Client A'", 'Client A'],
+    ['#1 shop,a.test', '#1 shop'],
     ['a.test,,Client A', 'Client A'],
     ['a.test,443,客户，北京 👩‍💻', '客户，北京 👩‍💻'],
     ['a.test,443,Client A,ops@a.test,2027-03-01', 'Client A'],
@@ -38,6 +40,12 @@ testImportCases(
 );
 
 testImportCases([
+  [
+    'a URL after a port',
+    'a.test,993,https://b.test',
+    'a.test:993',
+    'b.test:443',
+  ],
   ['a port after the label', 'a.test,Shop,8443', 'a.test:8443 Shop'],
   ['a port written as a decimal', 'a.test;8443,00;Shop', 'a.test:8443 Shop'],
   [
@@ -126,6 +134,12 @@ testImportCases(
 );
 
 testImportCases([
+  [
+    'a subdomain column',
+    'Subdomain,Domain\nwww,a.test\n@,a.test',
+    'www.a.test:443',
+    'a.test:443',
+  ],
   ['a header without rows as nothing', 'Host,Port,Label\n'],
   [
     'a label column that holds host names',

@@ -1,0 +1,151 @@
+import { DEFAULT_SETTINGS, LIMITS } from '@certleaf/domain';
+
+import { serializeBackup } from '../../src/domain/backup.js';
+import {
+  FLEET,
+  LONGEST_HOST,
+  LONGEST_LABEL,
+  seedFleet,
+} from './support/fleet.js';
+
+const SHORT_LIST = [
+  'https://www.example.com/pricing',
+  'expiring.example.com:8443',
+  'example.org',
+  'printer.local',
+  'blog.example.net',
+];
+
+/** 500 rows, of which 3 are invalid and every 25th never answers. */
+const LONG_TABLE = [
+  'Host,Port,Label',
+  `${LONGEST_HOST},443,"${LONGEST_LABEL}"`,
+  ...Array.from({ length: 496 }, (_, index) =>
+    index % 25 === 0
+      ? `timeout.example.com,${8000 + index},`
+      : `site-${index}.example.com,443,Client ${index}`,
+  ),
+  '*.example.org,443,',
+  'ops@example.org,443,',
+  'example.net,70000,',
+];
+
+function pressButton({ page }, name) {
+  return page.getByRole('button', { name }).click();
+}
+
+function pasteLines({ page }, lines) {
+  return page.getByLabel('Domains or URLs').fill(lines.join('\n'));
+}
+
+async function restoreText(app, text) {
+  const [fileChooser] = await Promise.all([
+    app.page.waitForEvent('filechooser'),
+    pressButton(app, 'Restore a backup'),
+  ]);
+  await fileChooser.setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(text),
+  });
+}
+
+export async function captureHealth(app, capture) {
+  await app.openRoute('Health');
+  await app.page.getByText('Nothing to report yet').waitFor();
+  await capture('health-empty');
+
+  await seedFleet(app, { entries: FLEET.slice(5, 8) });
+  await capture('health-healthy');
+
+  await seedFleet(app, { entries: FLEET.toSpliced(5, 3), productIds: [] });
+  await capture('health');
+
+  await pressButton(app, 'Share report');
+  await capture('health-share');
+  await pressButton(app, 'Close sheet');
+
+  await app.setOffline(true);
+  await capture('health-offline');
+}
+
+export async function captureHealthWithoutCache(app, capture) {
+  for (const [faultName, captureName] of [
+    ['noResponse', 'health-loading'],
+    ['serverError', 'health-error'],
+  ]) {
+    await app.quit();
+    await app.page.evaluate(() => localStorage.clear());
+    await app.injectFault('getInstallation', faultName);
+    await app.launch();
+    await app.openRoute('Health');
+    await capture(captureName);
+  }
+}
+
+export async function captureImport(app, capture) {
+  await seedFleet(app, { entries: [{ host: 'example.org' }], productIds: [] });
+  await app.openRoute('Import');
+  await capture('import-empty');
+
+  await pasteLines(app, [
+    'example.org '.repeat(LIMITS.maxImportEntryCount + 1),
+  ]);
+  await app.page.getByText('the most Certleaf reads').waitFor();
+  await capture('import-too-many');
+
+  await pasteLines(app, SHORT_LIST);
+  await capture('import-preview');
+
+  await app.setOffline(true);
+  await capture('import-offline');
+  await app.setOffline(false);
+
+  await pressButton(app, 'Import 2 domains');
+  await app.page.getByText('Import finished').waitFor();
+  await capture('import-summary');
+}
+
+export async function captureLongImport(app, capture) {
+  await seedFleet(app, { entries: [], productIds: ['slots_500'] });
+  await app.openRoute('Import');
+  await pasteLines(app, LONG_TABLE);
+  await capture('import-long');
+
+  await app.page.getByLabel('Invalid 3').click();
+  await capture('import-long-invalid');
+
+  await pressButton(app, 'Import 497 domains');
+  await app.page.getByText('Running the first checks').waitFor();
+  const removeFault = await app.injectFault('listCertificates', 'serverError');
+  await capture('import-checking');
+  await removeFault();
+
+  await app.page.getByText('Import finished').waitFor({ timeout: 120_000 });
+  await pressButton(app, 'Done');
+  await app.openRoute('Health');
+  await capture('health-large');
+}
+
+export async function captureBackupAndDeletion(app, capture) {
+  const certificates = FLEET.slice(1, 6);
+  const backupText = serializeBackup(
+    { certificates, settings: DEFAULT_SETTINGS },
+    Date.now(),
+  );
+  await app.openRoute('Settings');
+  await pressButton(app, 'Delete cloud data');
+  await capture('delete-confirmation');
+  await pressButton(app, 'Cancel');
+
+  await restoreText(app, backupText.slice(0, 200));
+  await capture('restore-damaged');
+
+  await restoreText(app, backupText);
+  await app.page.getByText('Restore finished').waitFor();
+  await app.page.getByText('cut short').waitFor({ state: 'hidden' });
+  await capture('restore-summary');
+
+  await seedFleet(app, { entries: [], productIds: ['slots_5'] });
+  await capture('restore-more-slots');
+}
