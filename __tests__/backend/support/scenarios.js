@@ -1,3 +1,5 @@
+import { DAY_MS } from '@certleaf/domain';
+
 import { createTestBackend } from './testBackend.js';
 
 export const HOST = 'example.org';
@@ -65,4 +67,37 @@ export async function listCollectionIds(backend, client) {
     .doc(`installations/${client.uid}`)
     .listCollections();
   return collections.map(collection => collection.id).sort();
+}
+
+/** Makes the three calls of the app's sync, and returns the next cursors. */
+export async function syncClient(client, cursors = {}) {
+  const [certificatePage, eventPage] = await Promise.all([
+    client.callFunction('listCertificates', {
+      syncCursor: cursors.certificates,
+    }),
+    client.callFunction('listEvents', { syncCursor: cursors.events }),
+    client.callFunction('getInstallation'),
+  ]);
+  return {
+    certificates: certificatePage.syncCursor,
+    events: eventPage.syncCursor,
+  };
+}
+
+/**
+ * Makes the client's records look written a day ago. updatedAt follows the
+ * emulator's clock, which a test cannot advance.
+ */
+export async function backdateWrites({ firestore }, client) {
+  const batch = firestore.batch();
+  for (const collectionId of ['certificates', 'events']) {
+    const { docs } = await firestore
+      .collection(`installations/${client.uid}/${collectionId}`)
+      .select()
+      .get();
+    for (const { ref } of docs) {
+      batch.update(ref, { updatedAt: new Date(Date.now() - DAY_MS) });
+    }
+  }
+  await batch.commit();
 }

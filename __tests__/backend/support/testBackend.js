@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { CallError } from '../../../dev/backend/client.js';
-import { connectFirestore } from '../../../dev/backend/firestore.js';
 import { createDevStoreVerifier } from '../../../dev/functions/purchases.js';
 import { createAdapters } from '../../../functions/adapters/index.js';
 import { createFunctions } from '../../../functions/createFunctions.js';
 import { createFakeProber } from './fakeProber.js';
+import { createObservedFirestore } from './observedFirestore.js';
 
 /** A time at which runChecks starts. */
 export const START_MS = Date.parse('2027-03-01T00:00:00Z');
@@ -46,12 +46,13 @@ function copyAsJson(value) {
  * getMailConfig); adapters(firestore) replaces finished adapters.
  */
 export function createTestBackend({
+  projectId = `demo-${randomUUID()}`,
   startMs = START_MS,
   adapters: createOverrides,
   ...parts
 } = {}) {
   const clock = createTestClock(startMs);
-  const firestore = connectFirestore({ projectId: `demo-${randomUUID()}` });
+  const { firestore, countOperations } = createObservedFirestore(projectId);
   const adapters = {
     ...createAdapters({
       firestore,
@@ -117,6 +118,8 @@ export function createTestBackend({
     functions,
     logger: adapters.logger,
     prober: adapters.prober,
+    projectId,
+    countOperations,
     createClient,
     listQueuedJobs,
     runChecks,

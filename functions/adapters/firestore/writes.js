@@ -1,4 +1,4 @@
-import { LIMITS } from '@certleaf/domain';
+import { LIMITS, RequestError } from '@certleaf/domain';
 import { FieldValue, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
 import {
@@ -12,6 +12,13 @@ const CONFLICT_CODES = [
   GrpcStatus.FAILED_PRECONDITION,
   GrpcStatus.NOT_FOUND,
 ];
+const TRANSIENT_CODES = [
+  GrpcStatus.ABORTED,
+  GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.INTERNAL,
+  GrpcStatus.RESOURCE_EXHAUSTED,
+  GrpcStatus.UNAVAILABLE,
+];
 
 /** Awaits a write with a precondition; returns false if that did not hold. */
 export async function tryWrite(pendingWrite) {
@@ -21,6 +28,9 @@ export async function tryWrite(pendingWrite) {
   } catch (error) {
     if (CONFLICT_CODES.includes(error.code)) {
       return false;
+    }
+    if (TRANSIENT_CODES.includes(error.code)) {
+      throw new RequestError('unavailable', 'serverError', error.message);
     }
     throw error;
   }

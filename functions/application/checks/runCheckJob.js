@@ -18,7 +18,16 @@ function isDue({ nextCheckAt }, nowMs) {
   return nextCheckAt !== null && nextCheckAt <= nowMs;
 }
 
-/** Known-slow endpoints come first, so their timeouts overlap the other checks. */
+/** Known-slow endpoints start first, so their timeouts overlap the other checks. */
+function getPriority({ certificate }) {
+  try {
+    return isKnownSlow(certificate) ? 1 : 0;
+  } catch {
+    // The record is unreadable; runCheck logs that without failing the job.
+    return 0;
+  }
+}
+
 async function loadDueCertificates(adapters, certificatePaths, nowMs) {
   const certificateDocuments =
     await adapters.certificates.getCertificateDocuments(certificatePaths);
@@ -42,10 +51,7 @@ async function loadDueCertificates(adapters, certificatePaths, nowMs) {
       installation: installationById.get(due.installationId),
     }))
     .filter(({ installation }) => installation)
-    .sort(
-      (left, right) =>
-        isKnownSlow(right.certificate) - isKnownSlow(left.certificate),
-    );
+    .sort((left, right) => getPriority(right) - getPriority(left));
 }
 
 /** Returns 'checked', or 'skipped' if it was paused, deleted or checked meanwhile. */
@@ -78,7 +84,7 @@ async function runCheck(adapters, loadedCertificate, startedAt) {
   try {
     return await checkDueCertificate(adapters, loadedCertificate, startedAt);
   } catch (error) {
-    if (error.reason === 'checkerUnavailable') {
+    if (error.code === 'unavailable') {
       return 'unavailable';
     }
     // The certificate stays due, so the next run tries it again.
@@ -136,7 +142,7 @@ async function checkCertificates(adapters, job) {
   });
   if (unavailableCount > 0) {
     throw new Error(
-      `The checker's own DNS resolver failed during ${unavailableCount} checks of job ${job.id}.`,
+      `Firestore or the checker's own DNS was unavailable for ${unavailableCount} checks of job ${job.id}.`,
     );
   }
 }

@@ -6,6 +6,7 @@ import {
   signInAnonymously,
   waitUntil,
 } from '../../../../dev/backend/index.js';
+import { createFunctions } from '../../../../functions/createFunctions.js';
 import { listCertificates } from '../../support/scenarios.js';
 
 // These tests go over HTTP to the Functions emulator, with real ID tokens and
@@ -53,3 +54,16 @@ for (const [description, idToken] of [
     });
   });
 }
+
+test('the dev entry exports the production functions and its own two', async () => {
+  const devFunctions = await import('../../../../dev/functions/index.js');
+
+  assert.deepEqual(
+    Object.keys(devFunctions),
+    [
+      ...Object.keys(createFunctions({})),
+      'advanceClock',
+      'runScheduledFunction',
+    ].sort(),
+  );
+});

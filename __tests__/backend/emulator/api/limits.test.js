@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { MINUTE_MS } from '@certleaf/domain';
+
+import {
+  HOST,
+  buildEntries,
+  setUpCertificate,
+  setUpClient,
+} from '../../support/scenarios.js';
+import { START_MS } from '../../support/testBackend.js';
+
+describe('a request past a limit', () => {
+  const { client } = setUpClient();
+
+  for (const [functionName, request, field, limit] of [
+    ['importBatch', { entries: buildEntries(5001) }, 'entries', 5000],
+    ['addCertificate', { host: HOST, label: 'a'.repeat(81) }, 'label', 80],
+    ['updateSettings', { reminderDays: Array(11).fill(1) }, 'reminderDays', 10],
+    ['updateSettings', { reminderDays: [366] }, 'reminderDays.0', 365],
+    ['updateSettings', { failAlertAfter: 11 }, 'failAlertAfter', 10],
+  ]) {
+    test(`is refused with the limit of ${field}`, async () => {
+      await assert.rejects(client.callFunction(functionName, request), {
+        code: 'invalid-argument',
+        details: { reason: 'limitExceeded', field, limit },
+      });
+    });
+  }
+});
+
+describe('the rate limit', () => {
+  /** Returns a client that has made callCount on-demand calls at START_MS. */
+  async function setUpCalls(callCount) {
+    const { backend, client, certificateId } = await setUpCertificate();
+    await backend.firestore
+      .doc(`rateLimits/${client.uid}`)
+      .update({ callTimes: Array(callCount).fill(START_MS) });
+    const checkNow = () => client.callFunction('checkNow', { certificateId });
+    return { backend, client, certificateId, checkNow };
+  }
+
+  test('refuses the 61st check within a minute', async () => {
+    const { backend, checkNow } = await setUpCalls(59);
+    backend.clock.advance(MINUTE_MS - 1);
+    await checkNow();
+
+    await assert.rejects(checkNow(), {
+      code: 'resource-exhausted',
+      details: { reason: 'rateLimited', limit: 60 },
+    });
+  });
+
+  test('admits exactly the remaining number of concurrent calls', async () => {
+    const { checkNow } = await setUpCalls(57);
+
+    const results = await Promise.allSettled(
+      Array.from({ length: 6 }, checkNow),
+    );
+
+    assert.deepEqual(
+      results.flatMap(result => result.reason?.reason ?? []),
+      Array(3).fill('rateLimited'),
+    );
+  });
+
+  test('admits calls again after a minute', async () => {
+    const { backend, checkNow } = await setUpCalls(60);
+    backend.clock.advance(MINUTE_MS);
+
+    const { certificate } = await checkNow();
+
+    assert.equal(certificate.lastCheckedAt, START_MS + MINUTE_MS);
+  });
+
+  test('does not apply to edits', async () => {
+    const { client, certificateId } = await setUpCalls(60);
+
+    const { certificate } = await client.callFunction('updateCertificate', {
+      certificateId,
+      label: 'Shop',
+    });
+
+    assert.equal(certificate.label, 'Shop');
+  });
+
+  test('does not apply to another installation', async () => {
+    const { backend } = await setUpCalls(60);
+
+    const { certificate } = await backend
+      .createClient()
+      .callFunction('addCertificate', { host: HOST });
+
+    assert.equal(certificate.status, 'ok');
+  });
+});

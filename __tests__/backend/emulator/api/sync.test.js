@@ -1,0 +1,233 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { describe, test } from 'node:test';
+
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@certleaf/domain';
+
+import { writeSnapshotAndEvents } from '../../../../functions/adapters/firestore/writes.js';
+import {
+  importHosts,
+  setUpCertificate,
+  setUpClient,
+} from '../../support/scenarios.js';
+import { START_MS } from '../../support/testBackend.js';
+
+const getIds = records => records.map(({ id }) => id);
+
+/** Commits count events together, so they share one updatedAt. Returns their ids. */
+async function addEvents({ backend, client }, count, fields) {
+  const events = Array.from({ length: count }, () => ({
+    id: randomUUID(),
+    certificateId: 'certificate-1',
+    createdAt: START_MS,
+    read: false,
+    ...fields,
+  }));
+  const batch = backend.firestore.batch();
+  writeSnapshotAndEvents(
+    backend.firestore,
+    batch,
+    { id: client.uid, proOwned: false },
+    { events },
+  );
+  await batch.commit();
+  return getIds(events);
+}
+
+/** Repeats listEvents with the response's cursorName until no page is left. */
+async function listAllEvents(client, request, cursorName) {
+  let page = await client.callFunction('listEvents', request);
+  const events = [...page.events];
+  while (page.pageCursor) {
+    page = await client.callFunction('listEvents', {
+      ...request,
+      [cursorName]: page[cursorName],
+    });
+    events.push(...page.events);
+  }
+  return events;
+}
+
+async function listUnreadIds(client) {
+  const events = await listAllEvents(client, {}, 'pageCursor');
+  return getIds(events.filter(event => !event.read));
+}
+
+describe('listCertificates with a syncCursor', () => {
+  test('returns only what changed', async () => {
+    const { client } = setUpClient();
+    const [{ id }] = await importHosts(client, 3);
+    const { syncCursor } = await client.callFunction('listCertificates');
+    await client.callFunction('checkNow', { certificateId: id });
+
+    const { certificates } = await client.callFunction('listCertificates', {
+      syncCursor,
+    });
+
+    assert.deepEqual(getIds(certificates), [id]);
+  });
+
+  test('returns a write that was requested before the cursor and committed after it', async () => {
+    const { backend, client, certificateId } = await setUpCertificate();
+    const { syncCursor } = await client.callFunction('listCertificates');
+    await backend.firestore
+      .doc(`installations/${client.uid}/certificates/${certificateId}`)
+      .update({ updatedAt: new Date(Date.now() - 30 * SECOND_MS) });
+
+    const { certificates } = await client.callFunction('listCertificates', {
+      syncCursor,
+    });
+
+    assert.deepEqual(getIds(certificates), [certificateId]);
+  });
+
+  test('refuses a malformed cursor', async () => {
+    const { client } = setUpClient();
+
+    await assert.rejects(
+      client.callFunction('listCertificates', { syncCursor: 'abcd' }),
+      { reason: 'invalidRequest' },
+    );
+  });
+});
+
+describe('listEvents', () => {
+  test('returns the newest first', async () => {
+    const setup = setUpClient();
+    const [newerId] = await addEvents(setup, 1, {
+      createdAt: START_MS + MINUTE_MS,
+    });
+    const [olderId] = await addEvents(setup, 1);
+
+    const { events } = await setup.client.callFunction('listEvents');
+
+    assert.deepEqual(getIds(events), [newerId, olderId]);
+  });
+
+  test('filters by certificate', async () => {
+    const setup = setUpClient();
+    await addEvents(setup, 1);
+    const expected = await addEvents(setup, 1, {
+      certificateId: 'certificate-2',
+    });
+
+    const { events } = await setup.client.callFunction('listEvents', {
+      certificateId: 'certificate-2',
+    });
+
+    assert.deepEqual(getIds(events), expected);
+  });
+
+  test('pages through events with equal times, each once', async () => {
+    const setup = setUpClient();
+    const expected = await addEvents(setup, 120);
+
+    const events = await listAllEvents(setup.client, {}, 'pageCursor');
+
+    assert.deepEqual(getIds(events).sort(), expected.sort());
+  });
+
+  for (const cursorName of ['syncCursor', 'pageCursor']) {
+    test(`syncs more new events than a page holds by following ${cursorName}`, async () => {
+      const setup = setUpClient();
+      await addEvents(setup, 1);
+      const { syncCursor } = await setup.client.callFunction('listEvents');
+      const expected = await addEvents(setup, 510);
+
+      const events = await listAllEvents(
+        setup.client,
+        { syncCursor },
+        cursorName,
+      );
+
+      assert.deepEqual(getIds(events).sort(), expected.sort());
+    });
+  }
+
+  test('syncs an event that commits after a newer one', async () => {
+    const setup = setUpClient();
+    await addEvents(setup, 1);
+    const { syncCursor } = await setup.client.callFunction('listEvents');
+    const expected = await addEvents(setup, 1, {
+      createdAt: START_MS - DAY_MS,
+    });
+
+    const { events } = await setup.client.callFunction('listEvents', {
+      syncCursor,
+    });
+
+    assert.deepEqual(getIds(events), expected);
+  });
+
+  test('syncs an event that arrives while the history is being paged', async () => {
+    const setup = setUpClient();
+    await addEvents(setup, 101);
+    const { pageCursor } = await setup.client.callFunction('listEvents');
+    const expected = await addEvents(setup, 1, {
+      createdAt: START_MS + MINUTE_MS,
+    });
+    const { syncCursor } = await setup.client.callFunction('listEvents', {
+      pageCursor,
+    });
+
+    const { events } = await setup.client.callFunction('listEvents', {
+      syncCursor,
+    });
+
+    assert.deepEqual(getIds(events), expected);
+  });
+
+  test('syncs a read mark', async () => {
+    const setup = setUpClient();
+    const [eventId] = await addEvents(setup, 2);
+    const { syncCursor } = await setup.client.callFunction('listEvents');
+    await setup.client.callFunction('markEventsRead', { eventIds: [eventId] });
+
+    const { events } = await setup.client.callFunction('listEvents', {
+      syncCursor,
+    });
+
+    assert.deepEqual(
+      events.map(({ id, read }) => [id, read]),
+      [[eventId, true]],
+    );
+  });
+});
+
+describe('markEventsRead', () => {
+  test('skips unknown ids', async () => {
+    const setup = setUpClient();
+    const [readId, unreadId] = await addEvents(setup, 2);
+
+    await setup.client.callFunction('markEventsRead', {
+      eventIds: [readId, randomUUID()],
+    });
+
+    assert.deepEqual(await listUnreadIds(setup.client), [unreadId]);
+  });
+
+  test('marks every event up to createdAtOrBefore, and no later one', async () => {
+    const setup = setUpClient();
+    await addEvents(setup, 510);
+    const expected = await addEvents(setup, 1, { createdAt: START_MS + 1 });
+
+    await setup.client.callFunction('markEventsRead', {
+      createdAtOrBefore: START_MS,
+    });
+
+    assert.deepEqual(await listUnreadIds(setup.client), expected);
+  });
+
+  test('marks only the events of the given certificate', async () => {
+    const setup = setUpClient();
+    const expected = await addEvents(setup, 1);
+    await addEvents(setup, 1, { certificateId: 'certificate-2' });
+
+    await setup.client.callFunction('markEventsRead', {
+      createdAtOrBefore: START_MS,
+      certificateId: 'certificate-2',
+    });
+
+    assert.deepEqual(await listUnreadIds(setup.client), expected);
+  });
+});

@@ -1,0 +1,261 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@certleaf/domain';
+import { GrpcStatus } from 'firebase-admin/firestore';
+
+import { waitUntil } from '../../../../dev/backend/waitUntil.js';
+import { buildFailedResult } from '../../support/fakeProber.js';
+import {
+  HOST,
+  importHosts,
+  listCertificates,
+  listCollectionIds,
+  listEventTypes,
+  setUpCertificate,
+  setUpClient,
+} from '../../support/scenarios.js';
+
+const OTHER_HOST = 'other.example.org';
+
+/** HOST is due, and its next check raises one expiryReminder. */
+async function setUpDueReminder() {
+  const setup = await setUpCertificate();
+  setup.backend.clock.advance(60 * DAY_MS);
+  return setup;
+}
+
+/** HOST and OTHER_HOST were checked once, and are both in one queued job. */
+async function setUpQueuedJob() {
+  const setup = await setUpCertificate();
+  const { backend, client } = setup;
+  await client.callFunction('addCertificate', { host: OTHER_HOST });
+  backend.clock.advance(DAY_MS);
+  await backend.functions.runChecks.run();
+  const [job] = await backend.listQueuedJobs();
+  return { ...setup, job };
+}
+
+async function getCheckCountByHost(client) {
+  const certificates = await listCertificates(client);
+  return Object.fromEntries(
+    certificates.map(({ host, recentChecks }) => [host, recentChecks?.length]),
+  );
+}
+
+describe('a job', () => {
+  test('that dies halfway and runs again checks each certificate once', async () => {
+    const { backend, client, job } = await setUpQueuedJob();
+    backend.prober.runDuringNextProbe(OTHER_HOST, () => new Promise(() => {}));
+    backend.runJob(job);
+    await waitUntil(
+      async () => (await getCheckCountByHost(client))[HOST] === 2,
+    );
+
+    await backend.runJob(job);
+
+    assert.deepEqual(await getCheckCountByHost(client), {
+      [HOST]: 2,
+      [OTHER_HOST]: 2,
+    });
+  });
+
+  test('that overlaps another run counts a failure once', async () => {
+    const { backend, client } = await setUpDueReminder();
+    backend.prober.setResult(HOST, buildFailedResult('timeout'));
+    backend.prober.runDuringNextProbe(HOST, backend.runChecks);
+
+    await backend.runChecks();
+
+    const [certificate] = await listCertificates(client);
+    assert.equal(certificate.consecutiveFailureCount, 1);
+    assert.deepEqual(await listEventTypes(client), ['expiryReminder']);
+  });
+
+  test('that nears its time limit hands the rest to a new job', async () => {
+    const { backend, client } = setUpClient();
+    await client.buyProduct('slots_500');
+    const [{ host }] = await importHosts(client, 310);
+    backend.prober.runDuringNextProbe(host, () =>
+      backend.clock.advance(500 * SECOND_MS),
+    );
+    await backend.runQueuedJobs();
+    const firstJobProbeCount = backend.prober.probedHosts.length;
+
+    await backend.runQueuedJobs();
+
+    assert.ok(firstJobProbeCount < 310);
+    assert.deepEqual(
+      Object.values(await getCheckCountByHost(client)),
+      Array(310).fill(1),
+    );
+  });
+
+  test('whose write fails is retried, and then loses nothing', async context => {
+    const { backend, client, job } = await setUpQueuedJob();
+    const failingBatch = backend.firestore.batch();
+    failingBatch.commit = () =>
+      Promise.reject(
+        Object.assign(new Error(), { code: GrpcStatus.UNAVAILABLE }),
+      );
+    context.mock.method(backend.firestore, 'batch', () => failingBatch, {
+      times: 1,
+    });
+    await assert.rejects(backend.runJob(job), /unavailable for 1 checks/);
+
+    await backend.runJob(job);
+
+    assert.deepEqual(await getCheckCountByHost(client), {
+      [HOST]: 2,
+      [OTHER_HOST]: 2,
+    });
+  });
+
+  test('logs an unreadable record and checks the others', async () => {
+    const { backend, client, certificateId, job } = await setUpQueuedJob();
+    const certificatePath = `installations/${client.uid}/certificates/${certificateId}`;
+    await backend.firestore
+      .doc(certificatePath)
+      .update({ addresses: null, checkState: null });
+
+    await backend.runJob(job);
+
+    const errors = backend.logger.entries.filter(
+      ({ severity }) => severity === 'error',
+    );
+    assert.deepEqual(
+      errors.map(error => error.certificatePath),
+      [certificatePath],
+    );
+    assert.deepEqual(await getCheckCountByHost(client), {
+      [HOST]: 1,
+      [OTHER_HOST]: 2,
+    });
+  });
+
+  test('leaves a certificate whose probe throws for the next run', async () => {
+    const { backend, client, job } = await setUpQueuedJob();
+    backend.prober.runDuringNextProbe(HOST, () =>
+      Promise.reject(new Error('unreadable certificate')),
+    );
+    await backend.runJob(job);
+
+    await backend.runChecks();
+
+    assert.deepEqual(await getCheckCountByHost(client), {
+      [HOST]: 2,
+      [OTHER_HOST]: 2,
+    });
+  });
+});
+
+describe('during its scheduled check, a certificate', () => {
+  async function runChecksDuringCall(functionName, fields) {
+    const { backend, client, certificateId } = await setUpDueReminder();
+    backend.prober.runDuringNextProbe(HOST, () =>
+      client.callFunction(functionName, { certificateId, ...fields }),
+    );
+    await backend.runChecks();
+    return { backend, client };
+  }
+
+  test('that is deleted stays deleted', async () => {
+    const { backend, client } = await runChecksDuringCall('deleteCertificate');
+
+    assert.deepEqual(await listCollectionIds(backend, client), []);
+  });
+
+  test('that is paused stays paused, with no alert', async () => {
+    const { client } = await runChecksDuringCall('updateCertificate', {
+      paused: true,
+    });
+
+    const [{ paused, nextCheckAt }] = await listCertificates(client);
+    assert.deepEqual(
+      { paused, nextCheckAt },
+      { paused: true, nextCheckAt: null },
+    );
+    assert.deepEqual(await listEventTypes(client), []);
+  });
+
+  test('that is edited keeps both the edit and the result', async () => {
+    const { client } = await runChecksDuringCall('updateCertificate', {
+      label: 'Shop',
+    });
+
+    const [{ label, status }] = await listCertificates(client);
+    assert.deepEqual({ label, status }, { label: 'Shop', status: 'expiring' });
+    assert.deepEqual(await listEventTypes(client), ['expiryReminder']);
+  });
+
+  test('that is checked on demand raises one event', async () => {
+    const { client } = await runChecksDuringCall('checkNow');
+
+    assert.deepEqual(await listEventTypes(client), ['expiryReminder']);
+  });
+});
+
+describe('checkNow', () => {
+  test('that a run overtakes raises no second event', async () => {
+    const { backend, client, certificateId } = await setUpDueReminder();
+    backend.prober.runDuringNextProbe(HOST, backend.runChecks);
+
+    await client.callFunction('checkNow', { certificateId });
+
+    assert.deepEqual(await listEventTypes(client), ['expiryReminder']);
+  });
+
+  test('that is repeated after a lost response raises no second event', async () => {
+    const { client, certificateId } = await setUpDueReminder();
+
+    await client.callFunction('checkNow', { certificateId });
+    await client.callFunction('checkNow', { certificateId });
+
+    assert.deepEqual(await listEventTypes(client), ['expiryReminder']);
+  });
+});
+
+describe("while the checker's own DNS is down", () => {
+  test('three runs blame no host', async () => {
+    const { backend, client } = await setUpCertificate();
+    backend.prober.setResolverWorking(false);
+    backend.clock.advance(DAY_MS);
+
+    for (let runIndex = 0; runIndex < 3; runIndex++) {
+      await assert.rejects(backend.runChecks(), /own DNS/);
+      backend.clock.advance(6 * HOUR_MS);
+    }
+
+    const [certificate] = await listCertificates(client);
+    assert.equal(certificate.consecutiveFailureCount, 0);
+    assert.deepEqual(await listEventTypes(client), []);
+  });
+
+  test('a job that has already started blames no host, and succeeds on its retry', async () => {
+    const { backend, client, job } = await setUpQueuedJob();
+    backend.prober.runDuringNextProbe(HOST, () =>
+      backend.prober.setResolverWorking(false),
+    );
+    await assert.rejects(backend.runJob(job));
+    backend.prober.setResolverWorking(true);
+
+    await backend.runJob(job);
+
+    const certificates = await listCertificates(client);
+    assert.deepEqual(
+      certificates.flatMap(({ recentChecks }) =>
+        recentChecks.map(({ status }) => status),
+      ),
+      ['ok', 'ok', 'ok', 'ok'],
+    );
+  });
+
+  test('checkNow refuses instead of blaming the host', async () => {
+    const { backend, client, certificateId } = await setUpCertificate();
+    backend.prober.setResolverWorking(false);
+
+    await assert.rejects(client.callFunction('checkNow', { certificateId }), {
+      reason: 'checkerUnavailable',
+    });
+  });
+});
