@@ -93,7 +93,9 @@ export async function captureFirstSync(app, capture) {
 export async function captureNotificationSettings(app, capture) {
   const testRow = app.page.getByText('Send a test notification');
   await app.openRoute('Settings');
-  await testRow.scrollIntoViewIfNeeded();
+  await app.page
+    .getByLabel('Notifications, Turn on')
+    .evaluate(row => row.scrollIntoView());
   await capture('settings-undetermined');
 
   await denyPermission(app);

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@certleaf/domain';
+import { DAY_MS, ROUTINE_RENEWAL_HINT } from '@certleaf/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
@@ -51,9 +51,9 @@ test('alerts are grouped by day, newest first', async () => {
 
   expect(texts.map(text => text.props.children)).toEqual([
     'Today',
-    'Timed out 3 times in a row · 12:00',
+    'Timed out 3 times in a row',
     'Thursday, Jan 7',
-    'Expires in 7 days · 12:00',
+    'Expires in 7 days',
   ]);
 });
 
@@ -61,6 +61,13 @@ test('a problem alert shows its hint', async () => {
   await renderAlerts();
 
   expect(screen.getByText(failure.hint)).toBeOnTheScreen();
+});
+
+test('a reminder omits the routine hint', async () => {
+  await renderAlerts({ events: [{ ...reminder, hint: ROUTINE_RENEWAL_HINT }] });
+
+  expect(screen.getByText('Expires in 7 days · 12:00')).toBeOnTheScreen();
+  expect(screen.queryByText(ROUTINE_RENEWAL_HINT)).toBeNull();
 });
 
 test('a tap opens Details and marks that alert read', async () => {

@@ -3,13 +3,16 @@ import { formatEndpoint } from '../input/index.js';
 import { formatCount, formatUtcDate, formatUtcDateTime } from '../text.js';
 import { getDaysLeft } from './thresholds.js';
 
+export const ROUTINE_RENEWAL_HINT =
+  'Renew the certificate, install it and reload the server.';
+
 export function getRenewalHint({ expiringIntermediate, autoRenewEnabled }) {
   if (expiringIntermediate !== null) {
     return 'Install your certificate authority’s current chain file and reload the server.';
   }
   return autoRenewEnabled
     ? 'Check that automatic renewal is running, and that the server reloads after it.'
-    : 'Renew the certificate, install it and reload the server.';
+    : ROUTINE_RENEWAL_HINT;
 }
 
 /** Names the servers to update when the others have a newer certificate. */
@@ -41,8 +44,13 @@ function describeExpiry(certificate, endpoint, shortTime, fullTime) {
 }
 
 function describeExpiryDay({ certificate, endpoint }) {
-  const time = `within 24 hours, on ${formatUtcDateTime(certificate.expiresAt)}`;
-  return describeExpiry(certificate, endpoint, time, time);
+  const time = formatUtcDateTime(certificate.expiresAt);
+  return describeExpiry(
+    certificate,
+    endpoint,
+    `within 24 hours (${time})`,
+    `within 24 hours, on ${time}`,
+  );
 }
 
 function describeExpiryReminder({ certificate, endpoint, daysLeft }) {
@@ -63,7 +71,7 @@ function describeExpired({ certificate, endpoint }) {
     findings: ['expired'],
   });
   return {
-    summary: `Expired on ${formatUtcDate(certificate.notAfter)}`,
+    summary: problem.title,
     message: `The ${subject} for ${endpoint} expired on ${formatUtcDateTime(certificate.notAfter)}.`,
     hint: getOutdatedAddressHint(certificate) ?? problem.hint,
   };

@@ -1,4 +1,8 @@
-export { describeAlert, getRenewalHint } from './alertText.js';
+export {
+  describeAlert,
+  getRenewalHint,
+  ROUTINE_RENEWAL_HINT,
+} from './alertText.js';
 export { applyCertificateEdit, createCertificate } from './certificate.js';
 export { getCertificateState, hasCheckFailed } from './certificateState.js';
 export { evaluateCheck } from './evaluateCheck.js';

@@ -1,4 +1,4 @@
-import { formatEndpoint } from '@certleaf/domain';
+import { formatEndpoint, ROUTINE_RENEWAL_HINT } from '@certleaf/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -21,6 +21,11 @@ const APPEARANCES_BY_TYPE = {
   renewalStalled: { icon: 'timer-sand', tone: 'warning' },
 };
 
+/** The routine advice would repeat under every reminder in the list. */
+function isHintShown({ hint }) {
+  return hint !== null && hint !== ROUTINE_RENEWAL_HINT;
+}
+
 function getAccessibilityLabel(event) {
   return [
     !event.read && 'Unread',
@@ -28,7 +33,7 @@ function getAccessibilityLabel(event) {
     event.label,
     event.summary,
     formatTime(event.createdAt),
-    event.hint,
+    isHintShown(event) && event.hint,
   ]
     .filter(Boolean)
     .join(', ');
@@ -54,17 +59,18 @@ export const AlertRow = memo(function AlertRowContent({ event, onPress }) {
       title={
         <EndpointText host={event.host} port={event.port} isDefaultPortHidden />
       }
-      subtitle={joinParts([
-        event.summary,
-        formatTime(event.createdAt),
-        event.label,
-      ])}
+      subtitle={
+        <>
+          <AppText variant="caption">{event.summary}</AppText>
+          {` · ${joinParts([formatTime(event.createdAt), event.label])}`}
+        </>
+      }
       trailing={<UnreadMark isVisible={!event.read} />}
       accessibilityLabel={getAccessibilityLabel(event)}
       onPress={() => onPress(event)}
     >
-      {event.hint ? (
-        <AppText variant="caption" style={styles.hint}>
+      {isHintShown(event) ? (
+        <AppText variant="caption" tone="muted" style={styles.hint}>
           {event.hint}
         </AppText>
       ) : null}

@@ -35,7 +35,9 @@ export function NoAlerts({ certificate, olderAlertsFooter, onClearFilter }) {
       <EmptyState
         icon="bell-outline"
         title={
-          olderAlertsFooter ? 'No recent alerts' : 'No alerts for this one'
+          olderAlertsFooter
+            ? 'No recent alerts'
+            : 'No alerts for this certificate'
         }
         message={`Reminders and problems for ${formatEndpoint(certificate)} will appear here.`}
       >
