@@ -1,0 +1,44 @@
+import { DAY_MS } from '@certleaf/domain';
+
+import { getButton, pressAndAwaitCall } from '../driver/userActions.js';
+import { setStandInHost } from '../servers/index.js';
+import { seedFleet } from './support/fleet.js';
+
+const HOST = 'shop.example.com';
+const OLD_LEAF = { daysLeft: 9, issuer: 'Harbor CA' };
+const NEW_LEAF = { daysLeft: 88, issuer: 'Evergreen Trust' };
+
+async function openRenewal(app, scenario, productIds) {
+  const entries = [{ host: HOST, scenario }];
+  const certificates = await seedFleet(app, { entries, productIds });
+  await app.openRoute('Renewal', { certificateId: certificates[HOST].id });
+}
+
+export async function captureRenewal(app, capture) {
+  const { page } = app;
+  await openRenewal(app, OLD_LEAF, ['pro']);
+  await page.getByText('First seen').waitFor();
+  await capture('watching');
+
+  setStandInHost(HOST, { addresses: [OLD_LEAF, NEW_LEAF] });
+  await pressAndAwaitCall(page, 'I renewed', 'markRenewed');
+  await app.advanceClock(4 * DAY_MS);
+  await pressAndAwaitCall(page, 'Recheck', 'recheckRenewal');
+  await capture('stalled');
+
+  setStandInHost(HOST, NEW_LEAF);
+  await pressAndAwaitCall(page, 'Recheck', 'recheckRenewal');
+  await page.getByText(/^Renewed with/).waitFor();
+  await capture('confirmed');
+}
+
+export async function captureIdleRenewal(app, capture) {
+  await openRenewal(app, NEW_LEAF, []);
+  await capture('locked');
+
+  await app.injectFault('listSnapshots', 'serverError');
+  await app.grantProduct('pro');
+  await app.syncNow();
+  await getButton(app.page, 'Try again').waitFor();
+  await capture('idle-history-error');
+}
