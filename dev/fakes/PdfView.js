@@ -10,8 +10,8 @@ const FRAME_STYLE = { flex: 1, border: 0 };
 export function FakePdfView({ uri, style }) {
   const [width, setWidth] = useState(PAGE_WIDTH_PX);
   const pageStyle = `<style>
-    html { background: #0001 }
     body {
+      contain: paint;
       zoom: ${width / PAGE_WIDTH_PX};
       min-height: ${PAGE.height}pt;
       padding: ${PAGE.margin}pt;

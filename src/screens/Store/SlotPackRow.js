@@ -16,7 +16,7 @@ export function SlotPackRow({ offer, checkout }) {
       title={`+${slotsAdded} slots`}
       subtitle={
         isOwned
-          ? `Part of your ${slotTotal}`
+          ? `Part of your ${slotTotal} slots`
           : `${slotTotal + slotsAdded} in total`
       }
       badge={!hasButton && <OfferBadge offer={offer} />}

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import { purchaseProduct } from '../../application/purchases/purchaseProduct.js';
-import { recoverPurchases } from '../../application/purchases/recoverPurchases.js';
+import { verifyTransactions } from '../../application/purchases/verifyTransactions.js';
 import { getPurchaseMessage } from '../../domain/purchaseText.js';
 import { getStoreOffers } from '../../domain/storeOffers.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
@@ -28,22 +28,32 @@ export function useStoreOffers(listings) {
     loadPaidTransactions();
   }, [loadPaidTransactions]);
 
+  async function verifyPaidProduct(productId) {
+    const grantedProductIds = await verifyTransactions(
+      services,
+      paidTransactions.filter(
+        transaction => transaction.productId === productId,
+      ),
+    );
+    return { grantedProductIds, wasAlreadyOwned: false };
+  }
+
   /** Buys the product, or only verifies it when it is paid for already. */
   async function completeOrder({ productId, state }) {
     setActiveProductId(productId);
     try {
       const result =
         state === 'paid'
-          ? { grantedProductIds: await recoverPurchases(services) }
+          ? await verifyPaidProduct(productId)
           : await purchaseProduct(services, productId);
       showMessage(getPurchaseMessage(result));
     } catch (error) {
       if (error.reason === 'purchasePending') {
         setPendingProductIds(productIds => [...productIds, productId]);
       }
-      await loadPaidTransactions();
       throw error;
     } finally {
+      await loadPaidTransactions();
       setActiveProductId(null);
     }
   }

@@ -1,0 +1,46 @@
+import { seedFleet } from './support/fleet.js';
+
+export async function captureReports(app, capture) {
+  const certificates = await seedFleet(app, {
+    productIds: ['slots_20', 'pro'],
+  });
+  async function openReport(host) {
+    await app.openRoute('Certificates');
+    await app.openRoute('Report', { certificateId: certificates[host]?.id });
+  }
+
+  await openReport();
+  await capture('all-certificates');
+
+  await openReport('api.example.org');
+  await app.page.getByLabel('Share PDF').waitFor();
+  await capture('one-certificate');
+
+  await app.setOffline(true);
+  await capture('offline');
+
+  await openReport('example.org');
+  await app.page.getByLabel('Try again').waitFor();
+  await capture('offline-not-cached');
+
+  await app.evaluateServices(({ crashReporter, printer }) => {
+    crashReporter.reportError = () => {};
+    printer.printToPdf = () => Promise.reject(new Error('ENOSPC'));
+  });
+  await openReport();
+  await capture('print-error');
+
+  await app.evaluateServices(({ printer }) => {
+    printer.printToPdf = () => new Promise(() => {});
+  });
+  await app.page.getByLabel('Try again').click();
+  await capture('printing');
+}
+
+export async function captureEmptyReport(app, capture) {
+  await app.openRoute('Report');
+  await capture('locked');
+
+  await seedFleet(app, { entries: [], productIds: ['pro'] });
+  await capture('empty');
+}

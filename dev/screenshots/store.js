@@ -1,0 +1,86 @@
+import { MAX_INSTALLATIONS_PER_PURCHASE } from '@certleaf/domain';
+
+import { signInAnonymously } from '../backend/index.js';
+import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
+
+const FULL_FREE_FLEET = { entries: FLEET.slice(0, 3), productIds: [] };
+
+function setScenario(app, scenario) {
+  return app.evaluateServices(
+    ({ billing }, name) => billing.setScenario(name),
+    scenario,
+  );
+}
+
+export async function captureReasons(app, capture) {
+  await seedFleet(app, FULL_FREE_FLEET);
+  await app.openRoute('Store', {
+    reason: 'slotLimit',
+    host: 'news.example.net',
+  });
+  await capture('slot-limit');
+
+  await app.openRoute('Store', { reason: 'slotLimit', host: LONGEST_HOST });
+  await capture('slot-limit-long-host');
+
+  await app.openRoute('Store', { reason: 'proRequired' });
+  await capture('pro-required');
+}
+
+export async function captureOrders(app, capture) {
+  const { page } = app;
+  await app.openRoute('Store');
+  await page.getByLabel('Buy 5 slots').click();
+  await page.getByLabel('Unlock PRO').click();
+  await page.getByText('PRO added').waitFor();
+  await capture('owned');
+
+  await setScenario(app, 'pending');
+  await page.getByLabel('Buy 20 slots').click();
+  await capture('pending');
+
+  await setScenario(app, 'available');
+  await app.injectFault('verifyPurchase', 'serverError');
+  await page.getByLabel('Buy 100 slots').click();
+  await capture('paid');
+
+  await app.injectFault('verifyPurchase', 'noResponse');
+  await page.getByLabel('Buy 500 slots').click();
+  await capture('buying');
+}
+
+export async function captureAvailability(app, capture) {
+  await setScenario(app, 'unavailable');
+  await app.openRoute('Store');
+  await capture('unavailable');
+
+  await app.evaluateServices(({ billing }) => {
+    billing.listProducts = () => new Promise(() => {});
+  });
+  await app.page.getByLabel('Try again').click();
+  await capture('loading');
+
+  await app.setOffline(true);
+  await app.launch();
+  await app.openRoute('Store');
+  await capture('offline');
+}
+
+export async function capturePlanOverLimit(app, capture) {
+  const pack = {
+    platform: 'ios',
+    productId: 'slots_5',
+    transactionId: 'dev-1',
+  };
+  await app.callFunction('verifyPurchase', pack);
+  await seedFleet(app, { entries: FLEET.slice(0, 5), productIds: ['pro'] });
+  await app.openRoute('Settings');
+  await capture('plan-pro');
+
+  for (let count = 0; count < MAX_INSTALLATIONS_PER_PURCHASE; count += 1) {
+    const client = await signInAnonymously();
+    await client.callFunction('verifyPurchase', pack);
+  }
+  await app.syncNow();
+  await capture('plan-over-limit');
+}
