@@ -4,8 +4,9 @@ import tls from 'node:tls';
 
 import { isPublicAddress } from '@certleaf/domain';
 
-// c-ares doubles the timeout on each try, so three tries take about 7 s.
-const RESOLVER_OPTIONS = { timeout: 1000, tries: 3 };
+// c-ares shortens its timeout after fast answers. With six tries it still keeps
+// asking for a slow name until the deadline of the check.
+const RESOLVER_OPTIONS = { timeout: 1000, tries: 6 };
 
 /**
  * Returns the DNS resolver, address guard, socket factory and trust store for

@@ -33,7 +33,7 @@ export function createProber(
 
   async function probeAddresses(check) {
     const addresses = await Promise.race([
-      resolvePublicAddresses(network, check.certificate.host).catch(() => null),
+      resolvePublicAddresses(network, check.host).catch(() => null),
       check.deadline,
     ]);
     if (addresses === null) {
@@ -51,8 +51,9 @@ export function createProber(
     return combineAddressResults(results);
   }
 
-  async function probeWithDeadline(certificate, nowMs) {
-    const check = { ...getClient(), certificate, nowMs };
+  async function probeWithDeadline(record, nowMs) {
+    const { host, port } = record;
+    const check = { ...getClient(), host, port, record, nowMs };
     let timer;
     check.deadline = new Promise(resolve => {
       timer = setTimeout(resolve, timeoutMs, null);

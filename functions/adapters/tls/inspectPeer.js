@@ -13,9 +13,7 @@ export function inspectPeer(peer, check) {
   const tlsVersion = peer.tlsSocket.getProtocol();
 
   const findings = path.items.flatMap(item => item.findings);
-  const leafFindings = coversHost(leaf, check.certificate.host)
-    ? []
-    : ['hostnameMismatch'];
+  const leafFindings = coversHost(leaf, check.host) ? [] : ['hostnameMismatch'];
   findings.push(...leafFindings);
   if (LEGACY_TLS_VERSIONS.includes(tlsVersion)) {
     findings.push('legacyTls');

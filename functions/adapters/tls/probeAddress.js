@@ -18,7 +18,7 @@ const RESOURCE_ERROR_CODES = ['EMFILE', 'ENFILE', 'ENOBUFS', 'ENOMEM'];
  * promise that resolves to null when the time is up.
  */
 export async function probeAddress(address, check) {
-  const { host, port } = check.certificate;
+  const { host, port } = check;
   const socket = check.connectSocket({ address, port, host });
   try {
     const handshake = await Promise.race([
@@ -45,7 +45,7 @@ export async function probeAddress(address, check) {
 }
 
 async function readCertificate(socket, address, check) {
-  const { host, port } = check.certificate;
+  const { host, port } = check;
   await waitForConnection(socket, address);
   const protocol = getStartTlsProtocol(port);
   if (protocol !== null) {

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { X509Certificate } from 'node:crypto';
 import { test } from 'node:test';
 
 import { assertOk, assertPath, assertUntrusted } from './support/assertions.js';
@@ -168,4 +169,22 @@ test('the search ends on authorities that cross-sign each other', async t => {
   assertUntrusted(await probeChain(t, createChain(crossSigns)), [
     'unknownRoot',
   ]);
+});
+
+/** Returns certificate with a public key that is not a point on its curve. */
+function corruptPublicKey({ pem, spki }) {
+  const der = Buffer.from(new X509Certificate(pem).raw);
+  const keyEndIndex = der.indexOf(spki) + spki.length;
+  der.fill(0, keyEndIndex - 32, keyEndIndex);
+  return { pem: new X509Certificate(der).toString() };
+}
+
+test('an intermediate with an unreadable key counts as missing', async t => {
+  const result = await probeChain(t, [leaf, corruptPublicKey(intermediate)]);
+
+  assertUntrusted(result, ['incompleteChain']);
+});
+
+test('a superfluous certificate with an unreadable key is ignored', async t => {
+  assertOk(await probeChain(t, [...validChain, corruptPublicKey(root)]));
 });

@@ -7,7 +7,7 @@ import { getAlgorithms } from '../../../../functions/adapters/tls/certificates/a
 import { readFields } from '../../../../functions/adapters/tls/certificates/fields.js';
 import { getTrustFindings } from '../../../../functions/adapters/tls/chain/trustFindings.js';
 import { createTrustStore } from '../../../../functions/adapters/tls/chain/trustStore.js';
-import { leaf } from './support/chains.js';
+import { HOST, leaf } from './support/chains.js';
 
 function readPem(pem) {
   return readFields(new X509Certificate(pem).toLegacyObject());
@@ -20,7 +20,9 @@ test('every public root passes path validation as an anchor', () => {
   const leafFields = readPem(leaf.pem);
 
   const rejected = roots.filter(
-    root => getTrustFindings([leafFields, root], 1, trustStore).length > 0,
+    root =>
+      getTrustFindings([leafFields, root], 1, { trustStore, host: HOST })
+        .length > 0,
   );
 
   assert.deepEqual(

@@ -1,6 +1,7 @@
 import * as x509 from '@peculiar/asn1-x509';
 
 import { createCachedDecoder, parseAsn1, parseCertificate } from './decode.js';
+import { createHostFilter } from './nameConstraints.js';
 
 const NETSCAPE_CERT_TYPE_OID = '2.16.840.1.113730.1.1';
 const KNOWN_CRITICAL_OIDS = [
@@ -39,9 +40,8 @@ export const getExtensions = createCachedDecoder(({ der }) => {
       x509.id_ce_extKeyUsage,
       x509.ExtendedKeyUsage,
     ),
-    nameConstraints: parseExtension(
-      x509.id_ce_nameConstraints,
-      x509.NameConstraints,
+    allowsHost: createHostFilter(
+      parseExtension(x509.id_ce_nameConstraints, x509.NameConstraints) ?? {},
     ),
     subjectKeyId: formatKeyId(
       parseExtension(

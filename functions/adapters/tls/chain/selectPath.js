@@ -1,6 +1,7 @@
 import { UNTRUSTED_FINDINGS } from '@certleaf/domain';
 
 import { attachStoredAlgorithms } from '../certificates/algorithms.js';
+import { getExtensions } from '../certificates/extensions.js';
 import { readFields } from '../certificates/fields.js';
 import { buildPaths, truncateAtAnchor } from './buildPaths.js';
 import { evaluatePath } from './evaluatePath.js';
@@ -27,10 +28,16 @@ function evaluateAcceptedChain(acceptedChain, check) {
   if (certificates === null) {
     return null;
   }
-  certificates[0] = attachStoredAlgorithms(certificates[0], check.certificate);
+  certificates[0] = attachStoredAlgorithms(certificates[0], check.record);
   const path = evaluatePath(certificates, [], check);
   const [, ...issuerItems] = path.items;
-  return issuerItems.every(item => item.findings.length === 0) ? path : null;
+  // OpenSSL does not notice an excluded host that a wildcard SAN covers.
+  const isHealthy = issuerItems.every(
+    ({ certificate, findings }) =>
+      findings.length === 0 &&
+      getExtensions(certificate).allowsHost(check.host),
+  );
+  return isHealthy ? path : null;
 }
 
 /** Validates each path through the served certificates, in any order. */
@@ -39,7 +46,7 @@ function searchPaths(tlsSocket, check) {
   const paths = buildPaths(leaf, servedIssuers, check.trustStore).map(
     certificates => {
       const trustFindings = certificates.map((_certificate, index) =>
-        getTrustFindings(certificates, index, check.trustStore),
+        getTrustFindings(certificates, index, check),
       );
       if (hasTrustError(tlsSocket) && trustFindings.flat().length === 0) {
         trustFindings[0].push('chainRejected');
@@ -57,7 +64,18 @@ function readServedCertificates(tlsSocket) {
   const distinct = new Map(served.map(x509 => [x509.fingerprint256, x509]));
   return [...distinct.values()]
     .slice(0, MAX_SEARCHED_CERTIFICATE_COUNT)
+    .filter(hasReadableKey)
     .map(x509 => readFields(x509.toLegacyObject()));
+}
+
+// On Node 24, toLegacyObject() crashes the process when the key is unreadable.
+// Such a certificate can be neither the leaf nor an issuer.
+function hasReadableKey(x509) {
+  try {
+    return Boolean(x509.publicKey);
+  } catch {
+    return false;
+  }
 }
 
 /** Follows issuerCertificate, which in a root refers to the root itself. */

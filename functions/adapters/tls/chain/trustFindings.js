@@ -2,7 +2,6 @@ import { id_kp_serverAuth } from '@peculiar/asn1-x509';
 
 import { getExtensions } from '../certificates/extensions.js';
 import { isSelfIssued, isSelfSigned, isSignedBy } from './issuers.js';
-import { satisfiesNameConstraints } from './nameConstraints.js';
 
 const TLS_KEY_USAGES = ['digitalSignature', 'keyEncipherment', 'keyAgreement'];
 
@@ -11,7 +10,7 @@ const TLS_KEY_USAGES = ['digitalSignature', 'keyEncipherment', 'keyAgreement'];
  * algorithms. OpenSSL finds these too, but reports only its last error, and
  * none when the server aborts the handshake.
  */
-export function getTrustFindings(path, index, trustStore) {
+export function getTrustFindings(path, index, { trustStore, host }) {
   const certificate = path[index];
   const issuer = path[index + 1];
   const findings = [];
@@ -24,7 +23,7 @@ export function getTrustFindings(path, index, trustStore) {
   if (issuer && !isSignedBy(certificate, issuer)) {
     findings.push('invalidSignature');
   }
-  if (index > 0 && !canIssue(certificate, path.slice(0, index))) {
+  if (index > 0 && !canIssue(certificate, path.slice(1, index), host)) {
     findings.push('unauthorizedIssuer');
   }
   if (!allowsServerUse(certificate, index === 0)) {
@@ -36,9 +35,8 @@ export function getTrustFindings(path, index, trustStore) {
   return findings;
 }
 
-function canIssue(issuer, [leaf, ...intermediates]) {
-  const { basicConstraints, keyUsages, nameConstraints } =
-    getExtensions(issuer);
+function canIssue(issuer, intermediates, host) {
+  const { basicConstraints, keyUsages, allowsHost } = getExtensions(issuer);
   // Version 1 roots have no extensions.
   const isAuthority = basicConstraints?.cA ?? isSelfSigned(issuer);
   const pathLength = intermediates.filter(item => !isSelfIssued(item)).length;
@@ -46,7 +44,7 @@ function canIssue(issuer, [leaf, ...intermediates]) {
     isAuthority &&
     pathLength <= (basicConstraints?.pathLenConstraint ?? Infinity) &&
     (!keyUsages || keyUsages.includes('keyCertSign')) &&
-    (!nameConstraints || satisfiesNameConstraints(leaf, nameConstraints))
+    allowsHost(host)
   );
 }
 
