@@ -47,3 +47,10 @@ export async function listReceivedMails(address) {
 
   return mails.filter(mail => mail.to.text === address);
 }
+
+/** Returns the code in the newest mail to address. */
+export async function readVerificationCode(address) {
+  const mails = await listReceivedMails(address);
+
+  return mails.at(-1).subject.match(/\d{6}/)[0];
+}

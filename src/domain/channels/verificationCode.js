@@ -1,11 +1,10 @@
 import { formatCount, LIMITS, MINUTE_MS, SECOND_MS } from '@certleaf/domain';
 
-/** Returns the digits of text. Digits after a full previousCode start a new code. */
+/** Returns the digits of text. Added digits that overflow it start a new code. */
 export function parseCodeInput(text, previousCode) {
   const length = LIMITS.verificationCodeLength;
   const digits = text.normalize('NFKC').replace(/\D/g, '');
-  const startIndex =
-    previousCode.length === length && digits.length > length ? length : 0;
+  const startIndex = digits.length > length ? previousCode.length : 0;
 
   return digits.slice(startIndex, startIndex + length);
 }
