@@ -42,6 +42,7 @@ async function dispatchAlerts(app) {
 
 export async function captureEmptyChannels(app, capture) {
   await unlockPro(app);
+  const removeLogFault = await app.injectFault('listDeliveries', 'serverError');
   let removeFault = await app.injectFault('listChannels', 'noResponse');
   await app.openRoute('Channels');
   await capture('loading');
@@ -55,8 +56,24 @@ export async function captureEmptyChannels(app, capture) {
   await removeFault();
 
   await pressButton(app, 'Try again');
+  await waitForText(app, 'Couldn’t load the log');
+  await capture('log-error');
+  await removeLogFault();
+
+  await pressButton(app, 'Try again');
   await waitForText(app, 'Nothing sent yet');
   await capture('empty');
+}
+
+export async function captureChannelLimit(app, capture) {
+  await unlockPro(app);
+  for (const name of ['ops', 'oncall', 'security', 'billing', 'admin']) {
+    await app.callFunction('addEmail', { address: `${name}@example.com` });
+  }
+  await addWebhook(app, 'generic', 'alerts');
+  await app.openRoute('Channels');
+  await waitForText(app, 'Remove one to add another');
+  await capture('limit');
 }
 
 export async function captureChannelList(app, capture) {

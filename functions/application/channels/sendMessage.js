@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { getChannelName, summarizeEvents } from '@certleaf/domain';
+import {
+  getChannelName,
+  maskWebhookUrl,
+  summarizeEvents,
+} from '@certleaf/domain';
 
 import { buildAlertMail, buildTestMail } from './mail/alertMail.js';
 import { PROVIDER_BY_FORMAT } from './webhooks/index.js';
@@ -58,6 +62,7 @@ export async function sendMessage(adapters, channel, message, attemptNumber) {
     id: randomUUID(),
     channelId: channel.id,
     channelName: getChannelName(channel),
+    maskedUrl: channel.kind === 'webhook' ? maskWebhookUrl(channel.url) : null,
     messageId: message.id,
     eventId: message.events[0]?.id ?? null,
     eventCount: message.events.length,

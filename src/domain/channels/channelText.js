@@ -1,7 +1,12 @@
 import { getChannelName, WEBHOOK_FORMATS } from '@certleaf/domain';
 
-function formatMaskedUrl({ url }) {
-  return url.replace('https://', '');
+import { joinParts } from '../format.js';
+
+/** The title of a generic webhook is its host, so only the URL's end is added. */
+function formatWebhookTarget({ format, url }) {
+  return format === 'generic'
+    ? joinParts([WEBHOOK_FORMATS.generic.name, url.match(/….+/)?.[0]])
+    : url.replace('https://', '');
 }
 
 function describeEmail({ enabled, verified }) {
@@ -23,16 +28,11 @@ function describeEmail({ enabled, verified }) {
 
 function describeWebhook(channel) {
   const { enabled, format } = channel;
-  // The title of a generic webhook is its host already.
-  const target =
-    format === 'generic'
-      ? WEBHOOK_FORMATS.generic.name
-      : formatMaskedUrl(channel);
 
   return {
     icon: format === 'slack' ? 'slack' : 'webhook',
     tone: enabled ? 'link' : 'neutral',
-    subtitle: enabled ? target : 'Turned off',
+    subtitle: enabled ? formatWebhookTarget(channel) : 'Turned off',
   };
 }
 

@@ -102,6 +102,7 @@ export function getDeliveryFields(delivery) {
 
   return [
     { label: 'Message', value: delivery.summary },
+    { label: 'Webhook', value: delivery.maskedUrl },
     { label: 'Time', value: `${formatDate(at)}, ${formatTime(at)}` },
     {
       label: 'Attempt',

@@ -68,7 +68,7 @@ const TEXT_BY_CAUSE = {
     hint: 'Raise the receiver’s limit on the size of a request.',
   },
   receiverError: {
-    title: 'The receiver had an error',
+    title: 'Server error',
     hint: 'Check the receiver’s own log or status page.',
   },
   unexpectedResponse: {

@@ -52,6 +52,8 @@ export function useWebhookForm(channel, onSaved) {
     const formErrors = getWebhookFormErrors(values, channel);
     if (Object.values(formErrors).some(Boolean)) {
       setErrors(formErrors);
+      // On a small screen, the field with the error can be out of view.
+      showMessage('Not saved. Check the marked field.');
     } else {
       submitForm();
     }

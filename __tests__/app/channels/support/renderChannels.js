@@ -29,6 +29,7 @@ export function buildDelivery({ id = 'delivery-1', ...fields } = {}) {
     id,
     channelId: WEBHOOK.id,
     channelName: 'DingTalk',
+    maskedUrl: WEBHOOK.url,
     messageId: `message-of-${id}`,
     eventId: 'event-1',
     eventCount: 1,
