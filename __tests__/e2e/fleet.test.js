@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { getButton } from '../../dev/driver/userActions.js';
 import { testApp } from './support/testApp.js';
 
 const SETUP_ENTRIES = [
@@ -32,10 +33,6 @@ const SETUP_ENTRIES = [
   },
 ];
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 function getVisibleText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
@@ -53,8 +50,8 @@ async function listSetupEntries(app) {
 
 async function deleteCloudData(page) {
   await page.getByRole('tab', { name: 'Settings' }).click();
-  await pressButton(page, 'Delete cloud data');
-  await pressButton(page, 'Delete everything');
+  await getButton(page, 'Delete cloud data').click();
+  await getButton(page, 'Delete all').click();
   await page.getByText('Your cloud data was deleted.').waitFor();
 }
 
@@ -72,7 +69,7 @@ testApp(
     await app.callFunction('addCertificate', { host: 'example.org' });
     await app.syncNow();
 
-    await pressButton(page, 'Import a list');
+    await getButton(page, 'Import a list').click();
     await page.getByLabel('Domains or URLs').fill(lines.join('\n'));
     await page.getByText('Preview · 5 entries').waitFor();
     const badges = page.getByText(/^(New|Duplicate|Invalid|Over limit)$/);
@@ -85,11 +82,11 @@ testApp(
       'Over limit',
     ]);
 
-    await pressButton(page, 'Import 2 domains');
+    await getButton(page, 'Import 2 domains').click();
     await page.getByText('Import finished').waitFor();
     await page.getByLabel('2 Added').waitFor();
     await page.getByLabel('3 Not added').waitFor();
-    await pressButton(page, 'Done');
+    await getButton(page, 'Done').click();
 
     await getVisibleText(page, '3/3 used').waitFor();
     assert.deepEqual(
@@ -115,12 +112,12 @@ testApp(
     await page.getByRole('tab', { name: 'Settings' }).click();
     const [download] = await Promise.all([
       page.waitForEvent('download'),
-      pressButton(page, 'Back up as JSON'),
+      getButton(page, 'Back up as JSON').click(),
     ]);
     await deleteCloudData(page);
     const [fileChooser] = await Promise.all([
       page.waitForEvent('filechooser'),
-      pressButton(page, 'Restore a backup'),
+      getButton(page, 'Restore a backup').click(),
     ]);
     await fileChooser.setFiles(await download.path());
     await page.getByText('Restore finished').waitFor();

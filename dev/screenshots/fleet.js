@@ -1,6 +1,7 @@
 import { DEFAULT_SETTINGS, LIMITS } from '@certleaf/domain';
 
 import { serializeBackup } from '../../src/domain/backup.js';
+import { getButton } from '../driver/userActions.js';
 import {
   FLEET,
   LONGEST_HOST,
@@ -30,10 +31,6 @@ const LONG_TABLE = [
   'example.net,70000,',
 ];
 
-function pressButton({ page }, name) {
-  return page.getByRole('button', { name }).click();
-}
-
 function pasteLines({ page }, lines) {
   return page.getByLabel('Domains or URLs').fill(lines.join('\n'));
 }
@@ -41,7 +38,7 @@ function pasteLines({ page }, lines) {
 async function restoreText(app, text) {
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
-    pressButton(app, 'Restore a backup'),
+    getButton(app.page, 'Restore a backup').click(),
   ]);
   await fileChooser.setFiles({
     name: 'backup.json',
@@ -61,26 +58,31 @@ export async function captureHealth(app, capture) {
   await seedFleet(app, { entries: FLEET.toSpliced(5, 3), productIds: [] });
   await capture('health');
 
-  await pressButton(app, 'Share report');
+  await getButton(app.page, 'Share report').click();
   await capture('health-share');
-  await pressButton(app, 'Close sheet');
+  await getButton(app.page, 'Close sheet').click();
 
   await app.setOffline(true);
   await capture('health-offline');
 }
 
-export async function captureHealthWithoutCache(app, capture) {
-  for (const [faultName, captureName] of [
-    ['noResponse', 'health-loading'],
-    ['serverError', 'health-error'],
-  ]) {
-    await app.quit();
-    await app.page.evaluate(() => localStorage.clear());
-    await app.injectFault('getInstallation', faultName);
-    await app.launch();
-    await app.openRoute('Health');
-    await capture(captureName);
-  }
+async function launchWithoutCache(app, faultName) {
+  await app.quit();
+  await app.page.evaluate(() => localStorage.clear());
+  await app.injectFault('getInstallation', faultName);
+  await app.launch();
+  await app.openRoute('Health');
+}
+
+export async function captureHealthLoading(app, capture) {
+  await launchWithoutCache(app, 'noResponse');
+  await capture('health-loading');
+}
+
+export async function captureHealthError(app, capture) {
+  await launchWithoutCache(app, 'serverError');
+  await app.page.getByText('Couldn’t load the report').waitFor();
+  await capture('health-error');
 }
 
 export async function captureImport(app, capture) {
@@ -101,7 +103,7 @@ export async function captureImport(app, capture) {
   await capture('import-offline');
   await app.setOffline(false);
 
-  await pressButton(app, 'Import 2 domains');
+  await getButton(app.page, 'Import 2 domains').click();
   await app.page.getByText('Import finished').waitFor();
   await capture('import-summary');
 }
@@ -115,14 +117,14 @@ export async function captureLongImport(app, capture) {
   await app.page.getByLabel('Invalid 3').click();
   await capture('import-long-invalid');
 
-  await pressButton(app, 'Import 497 domains');
+  await getButton(app.page, 'Import 497 domains').click();
   await app.page.getByText('Running the first checks').waitFor();
   const removeFault = await app.injectFault('listCertificates', 'serverError');
   await capture('import-checking');
   await removeFault();
 
   await app.page.getByText('Import finished').waitFor({ timeout: 120_000 });
-  await pressButton(app, 'Done');
+  await getButton(app.page, 'Done').click();
   await app.openRoute('Health');
   await capture('health-large');
 }
@@ -134,9 +136,9 @@ export async function captureBackupAndDeletion(app, capture) {
     Date.now(),
   );
   await app.openRoute('Settings');
-  await pressButton(app, 'Delete cloud data');
+  await getButton(app.page, 'Delete cloud data').click();
   await capture('delete-confirmation');
-  await pressButton(app, 'Cancel');
+  await getButton(app.page, 'Cancel').click();
 
   await restoreText(app, backupText.slice(0, 200));
   await capture('restore-damaged');

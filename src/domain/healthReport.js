@@ -4,8 +4,12 @@ import {
   formatExpiry,
   STATUS_APPEARANCES,
 } from './certificateText.js';
-import { formatDay, joinParts } from './format.js';
-import { needsAttention } from './listQuery.js';
+import { formatDay, formatTime, joinParts } from './format.js';
+import {
+  DEFAULT_LIST_OPTIONS,
+  needsAttention,
+  queryCertificates,
+} from './listQuery.js';
 
 const URGENT_DAYS_LEFT = 7;
 const STATUS_ORDER = Object.keys(STATUS_APPEARANCES);
@@ -53,20 +57,30 @@ function getIssueStatus({ status }) {
   return status === 'ok' ? 'expiring' : status;
 }
 
-function comparePriority(first, second) {
-  const getRank = certificate =>
-    STATUS_ORDER.indexOf(getIssueStatus(certificate));
-  const getExpiry = ({ expiresAt }) => expiresAt ?? Number.MAX_SAFE_INTEGER;
-  return (
-    getRank(first) - getRank(second) || getExpiry(first) - getExpiry(second)
-  );
+function getIssueRank(certificate) {
+  return STATUS_ORDER.indexOf(getIssueStatus(certificate));
+}
+
+/** Returns the priority certificates by status, then in the list's order. */
+function listPriorityCertificates(certificates) {
+  return queryCertificates(
+    certificates.filter(isPriority),
+    '',
+    DEFAULT_LIST_OPTIONS,
+  ).sort((first, second) => getIssueRank(first) - getIssueRank(second));
+}
+
+/** Returns "since 06:00", "since yesterday" or "since Jan 3". */
+function formatSince(timeMs, nowMs) {
+  const day = formatDay(timeMs, nowMs);
+  return `since ${day === 'today' ? formatTime(timeMs) : day}`;
 }
 
 function getIssueSummary(certificate, status, nowMs) {
   const hasExpiryText = status !== 'expired' && isExpiryUrgent(certificate);
   return joinParts([
     status !== 'expiring' && getCertificateSummary(certificate, nowMs),
-    status === 'error' && `since ${formatDay(certificate.statusSince, nowMs)}`,
+    status === 'error' && formatSince(certificate.statusSince, nowMs),
     hasExpiryText && formatExpiry(certificate.expiresAt, nowMs),
   ]);
 }
@@ -100,10 +114,9 @@ export function getHealthReport(certificates, nowMs) {
       warning: expiring,
       danger: expired + invalid + error,
     },
-    priorityIssues: certificates
-      .filter(isPriority)
-      .sort(comparePriority)
-      .map(certificate => createIssue(certificate, nowMs)),
+    priorityIssues: listPriorityCertificates(certificates).map(certificate =>
+      createIssue(certificate, nowMs),
+    ),
     distribution: getDistribution(certificates),
   };
 }

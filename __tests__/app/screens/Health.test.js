@@ -1,5 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../../src/domain/ApiError.js';
+import { pressText } from '../fleet/support/pressText.js';
+import { pressLabel } from '../support/pressLabel.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 
@@ -16,10 +18,6 @@ function renderHealth(options) {
   });
 }
 
-function pressElement(element) {
-  return act(async () => fireEvent.press(element));
-}
-
 test('shows the counts and the expiry distribution', async () => {
   await renderHealth();
 
@@ -31,7 +29,7 @@ test('shows the counts and the expiry distribution', async () => {
 test('a count opens the list filtered by its status', async () => {
   await renderHealth();
 
-  await pressElement(screen.getByLabelText('1 Expired'));
+  await pressLabel('1 Expired');
 
   expect(screen.getByText('old.test:443')).toBeVisible();
   expect(screen.queryByText('example.org:443')).toBeNull();
@@ -40,7 +38,7 @@ test('a count opens the list filtered by its status', async () => {
 test('a priority issue opens its details', async () => {
   const app = await renderHealth();
 
-  await pressElement(screen.getByText('old.test'));
+  await pressText('old.test');
 
   expect(app.getCurrentRoute()).toMatchObject({
     name: 'Details',
@@ -54,14 +52,14 @@ test('a long priority list links to the rest', async () => {
   );
   await renderHealth({ certificates });
 
-  expect(screen.getByText('See 2 more in the list')).toBeVisible();
+  expect(screen.getByText('See 5 more in the list')).toBeVisible();
 });
 
 test('the share sheet exports the status as CSV', async () => {
   const { services } = await renderHealth();
 
-  await pressElement(screen.getByLabelText('Share report'));
-  await pressElement(screen.getByText('CSV spreadsheet'));
+  await pressLabel('Share report');
+  await pressText('CSV spreadsheet');
 
   expect(services.files.sharedFiles).toEqual([
     {
@@ -78,8 +76,8 @@ test.each([
 ])('with proOwned %s, the PDF report opens %s', async (proOwned, routeName) => {
   const app = await renderHealth({ installation: { proOwned } });
 
-  await pressElement(screen.getByLabelText('Share report'));
-  await pressElement(screen.getByText('PDF report'));
+  await pressLabel('Share report');
+  await pressText('PDF report');
 
   expect(app.getCurrentRoute().name).toBe(routeName);
 });
@@ -87,7 +85,7 @@ test.each([
 test('the empty state leads to Add', async () => {
   const app = await renderHealth({ certificates: [] });
 
-  await pressElement(screen.getByText('Add domain'));
+  await pressText('Add domain');
 
   expect(app.getCurrentRoute().name).toBe('AddCertificate');
 });

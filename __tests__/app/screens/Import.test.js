@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { ApiError } from '../../../src/domain/ApiError.js';
 import { createImportHandler } from '../fleet/support/certificates.js';
+import { pressText } from '../fleet/support/pressText.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 
@@ -12,14 +13,8 @@ async function renderImport(text, options) {
     handlers: { importBatch: createImportHandler(3) },
     ...options,
   });
-  await act(async () =>
-    fireEvent.changeText(screen.getByLabelText(FIELD_LABEL), text),
-  );
+  await fireEventAsync.changeText(screen.getByLabelText(FIELD_LABEL), text);
   return app;
-}
-
-function pressText(text) {
-  return act(async () => fireEvent.press(screen.getByText(text)));
 }
 
 function createHostList(hostCount) {

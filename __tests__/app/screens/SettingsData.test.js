@@ -1,8 +1,9 @@
 import { DEFAULT_SETTINGS } from '@certleaf/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { ApiError } from '../../../src/domain/ApiError.js';
 import { parseBackup, serializeBackup } from '../../../src/domain/backup.js';
 import { createImportHandler } from '../fleet/support/certificates.js';
+import { pressText } from '../fleet/support/pressText.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 
@@ -12,10 +13,6 @@ function renderSettings(options) {
     certificates: [buildCertificate()],
     ...options,
   });
-}
-
-function pressText(text) {
-  return act(async () => fireEvent.press(screen.getByText(text)));
 }
 
 test('a CSV export without certificates says so', async () => {
@@ -75,7 +72,7 @@ test('confirming deletes the cloud data', async () => {
   const { backend } = await renderSettings();
 
   await pressText('Delete cloud data');
-  await pressText('Delete everything');
+  await pressText('Delete all');
 
   expect(backend.records.installation).toBeNull();
   expect(screen.getByText('Your cloud data was deleted.')).toBeOnTheScreen();
@@ -87,7 +84,7 @@ test('a failed deletion is shown and keeps the data', async () => {
   const { services } = await renderSettings({ handlers: { deleteCloudData } });
 
   await pressText('Delete cloud data');
-  await pressText('Delete everything');
+  await pressText('Delete all');
 
   expect(screen.getByText(/cloud had a problem/)).toBeOnTheScreen();
   expect(services.localStore.getState().certificates).toHaveLength(1);

@@ -5,7 +5,7 @@ import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
 
 // The virtualized certificate list shows the rest.
-const MAX_ROW_COUNT = 8;
+const MAX_ROW_COUNT = 5;
 
 export function PriorityCard({ issues, onShowAll }) {
   const navigation = useNavigation();

@@ -35,7 +35,7 @@ export function ImportTextCard({ form }) {
         spellCheck={false}
         readOnly={form.isImporting}
         hasError={form.error !== null}
-        inputStyle={styles.input}
+        inputStyle={[TYPOGRAPHY.monospace, styles.input]}
         onChangeText={form.setText}
       />
       {form.error && <FieldMessage>{form.error}</FieldMessage>}
@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  input: { ...TYPOGRAPHY.monospace, height: 128, verticalAlign: 'top' },
+  input: { height: 128, verticalAlign: 'top' },
 });
