@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeBilling } from '../../../dev/fakes/billing.js';
 import { createFakeStorage } from '../../../dev/fakes/storage.js';
+import { emitAppState } from '../support/emitAppState.js';
 import {
   createGrantingHandler,
   createRefusingHandler,
@@ -129,6 +130,16 @@ test('an interrupted purchase is granted on reconnect', async () => {
   await billing.addOrder('pro', 'paid');
 
   await setOnline(true);
+
+  expect(await screen.findByText('PRO added. Thank you!')).toBeOnTheScreen();
+});
+
+test('an interrupted purchase is granted on foreground', async () => {
+  await renderStore({ route: null });
+  await emitAppState('background');
+  await billing.addOrder('pro', 'paid');
+
+  await emitAppState('active');
 
   expect(await screen.findByText('PRO added. Thank you!')).toBeOnTheScreen();
 });

@@ -1,0 +1,11 @@
+import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+/** Tells every listener of the preset's AppState mock about appState. */
+export function emitAppState(appState) {
+  return act(async () => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) {
+      listener(appState);
+    }
+  });
+}
