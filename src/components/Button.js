@@ -6,6 +6,7 @@ import {
   TOUCH_TARGET_SIZE,
   TYPOGRAPHY,
 } from '../theme.js';
+import { Icon } from './Icon.js';
 import { Spinner } from './Spinner.js';
 
 // Paper keeps a label on one line, so its growth is capped to fit 320 points.
@@ -36,6 +37,7 @@ export function Button({
   onPress,
 }) {
   const { color, fill } = getVariantColors(useTheme(), variant);
+  const renderIcon = props => <Icon name={icon} color={props.color} />;
 
   function handlePress() {
     if (!isLoading) {
@@ -48,7 +50,7 @@ export function Button({
       mode={fill ? 'contained' : 'text'}
       buttonColor={fill}
       textColor={color}
-      icon={isLoading ? renderSpinner : icon}
+      icon={isLoading ? renderSpinner : icon && renderIcon}
       compact={isCompact}
       disabled={disabled}
       accessibilityLabel={accessibilityLabel}

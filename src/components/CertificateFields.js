@@ -3,6 +3,7 @@ import {
   formatFingerprint,
   formatHexBytes,
   formatPublicKey,
+  formatSerial,
 } from '../domain/format.js';
 import { CopyableField } from './CopyableField.js';
 
@@ -22,7 +23,8 @@ export function CertificateFields({ item }) {
       <CopyableField name="Signature" value={item.signatureAlgorithm} />
       <CopyableField
         name="Serial number"
-        value={formatHexBytes(item.serial)}
+        value={formatSerial(item.serial)}
+        copiedValue={formatHexBytes(item.serial)}
         isMonospace
         isStacked
       />

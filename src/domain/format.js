@@ -47,6 +47,11 @@ export function formatHexBytes(hex) {
   return hex.toUpperCase().replace(/(\w\w)(?=\w)/g, '$1:');
 }
 
+/** Returns formatHexBytes(hex) in lines of ten bytes, so that no byte wraps. */
+export function formatSerial(hex) {
+  return formatHexBytes(hex).replace(/(.{30})(?=.)/g, '$1\n');
+}
+
 /** Returns hex in groups of four for reading: "9F2C 41D8". */
 export function formatFingerprint(hex) {
   return hex.toUpperCase().replace(/(.{4})(?=.)/g, '$1 ');

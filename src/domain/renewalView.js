@@ -15,7 +15,7 @@ export const WATCH_APPEARANCES = {
   },
   watching: {
     label: 'Watching',
-    title: 'Waiting for the new certificate',
+    title: 'Awaiting renewal',
     tone: 'link',
     icon: 'eye-outline',
   },
@@ -27,7 +27,7 @@ export const WATCH_APPEARANCES = {
   },
   confirmed: {
     label: 'Confirmed',
-    title: 'New certificate served',
+    title: 'Renewal complete',
     tone: 'ok',
     icon: 'check-circle-outline',
   },

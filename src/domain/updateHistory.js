@@ -2,7 +2,7 @@ import { formatCount, getDaysLeft } from '@certleaf/domain';
 import { formatDate, joinParts } from './format.js';
 
 const getIssuerName = snapshot =>
-  snapshot.issuerOrganization ?? snapshot.issuerCN;
+  snapshot.issuerOrganization ?? snapshot.issuerCN ?? 'Unnamed issuer';
 
 function getUpdateTitle(snapshot, previous) {
   if (snapshot.notAfter <= previous.notAfter) {
@@ -14,34 +14,34 @@ function getUpdateTitle(snapshot, previous) {
     : `Renewed with ${formatCount(daysLeft, 'day')} left`;
 }
 
+function describeChanges(snapshot, previous) {
+  const issuer = getIssuerName(snapshot);
+  const previousIssuer = getIssuerName(previous);
+  const isSameKey = snapshot.publicKeySha256 === previous.publicKeySha256;
+  return joinParts([
+    issuer === previousIssuer ? issuer : `${previousIssuer} → ${issuer}`,
+    isSameKey ? 'same key' : 'new key',
+  ]);
+}
+
 function createUpdateRecord(snapshot, previous) {
   const at = snapshot.firstSeenAt;
-  const issuer = getIssuerName(snapshot);
-  const validity = `valid until ${formatDate(snapshot.notAfter)}`;
+  const dates = `${formatDate(at)} · valid until ${formatDate(snapshot.notAfter)}`;
   if (!previous) {
-    const caption = joinParts([formatDate(at), issuer, validity]);
     return {
       at,
       icon: 'flag-outline',
       tone: 'neutral',
       title: 'First seen',
-      caption,
+      caption: `${dates}\n${getIssuerName(snapshot)}`,
     };
   }
-  const previousIssuer = getIssuerName(previous);
   return {
     at,
     icon: 'autorenew',
     tone: snapshot.notAfter > previous.notAfter ? 'ok' : 'warning',
     title: getUpdateTitle(snapshot, previous),
-    caption: joinParts([
-      formatDate(at),
-      issuer === previousIssuer ? issuer : `${previousIssuer} → ${issuer}`,
-      snapshot.publicKeySha256 === previous.publicKeySha256
-        ? 'same key'
-        : 'new key',
-      validity,
-    ]),
+    caption: `${dates}\n${describeChanges(snapshot, previous)}`,
   };
 }
 

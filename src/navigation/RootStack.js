@@ -18,7 +18,7 @@ import { ReportScreen } from '../screens/Report/ReportScreen.js';
 import { StoreScreen } from '../screens/Store/StoreScreen.js';
 import { VerifyEmailScreen } from '../screens/VerifyEmail/VerifyEmailScreen.js';
 import { WebhookChannelScreen } from '../screens/WebhookChannel/WebhookChannelScreen.js';
-import { TYPOGRAPHY } from '../theme.js';
+import { SPACING, TYPOGRAPHY } from '../theme.js';
 import { Tabs } from './Tabs.js';
 
 const Stack = createNativeStackNavigator();
@@ -57,6 +57,7 @@ export function RootStack() {
         headerStyle: { backgroundColor: colors.background },
         headerTitleStyle: { fontSize, fontWeight },
         headerTintColor: tones.text.color,
+        headerRightContainerStyle: { paddingEnd: SPACING.screen },
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',
       }}

@@ -75,5 +75,5 @@ export function Tabs() {
 
 const styles = StyleSheet.create({
   label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
-  badge: { fontSize: 11, fontWeight: '700' },
+  badge: { fontSize: 11, fontWeight: '700', transform: [{ translateX: 4 }] },
 });

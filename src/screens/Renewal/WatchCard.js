@@ -5,7 +5,7 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
-import { formatShortDate, joinParts } from '../../domain/format.js';
+import { formatShortDate } from '../../domain/format.js';
 import { describeWatch, WATCH_APPEARANCES } from '../../domain/renewalView.js';
 import { useNowMs } from '../../hooks/useNowMs.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
@@ -25,12 +25,15 @@ export function WatchCard({ certificate }) {
       <ListRow
         leading={<IconTile name={icon} tone={tone} />}
         title={title}
-        subtitle={joinParts([
-          certificate.host,
-          changedAt && `since ${formatShortDate(changedAt, nowMs)}`,
-        ])}
+        subtitle={certificate.host}
         badge={<Badge label={label} tone={tone} />}
-      />
+      >
+        {changedAt && (
+          <AppText variant="caption" tone="muted">
+            Since {formatShortDate(changedAt, nowMs)}
+          </AppText>
+        )}
+      </ListRow>
       <View style={styles.body}>
         <AppText>{describeWatch(certificate, nowMs)}</AppText>
         <View style={styles.buttons}>
