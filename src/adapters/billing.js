@@ -50,8 +50,10 @@ export function createBilling() {
 
     /** Calls listener when a transaction changes outside purchase(). */
     onUpdate(listener) {
-      const subscription = storeBilling.addListener('onUpdate', listener);
-      return () => subscription.remove();
+      storeBilling.addListener('onUpdate', listener);
+      return () => {
+        storeBilling.removeListener('onUpdate', listener);
+      };
     },
   };
 }

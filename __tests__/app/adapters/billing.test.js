@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { requireNativeModule } from 'expo';
 import { createBilling } from '../../../src/adapters/billing.js';
 
@@ -43,4 +44,16 @@ test.each([
   await expect(billing[methodName]('pro')).rejects.toMatchObject({
     reason: 'billingUnavailable',
   });
+});
+
+test('onUpdate reports updates until it is unsubscribed', () => {
+  const nativeModule = new EventEmitter();
+  const listener = jest.fn();
+  const unsubscribe = createBillingOn(nativeModule).onUpdate(listener);
+
+  nativeModule.emit('onUpdate');
+  unsubscribe();
+  nativeModule.emit('onUpdate');
+
+  expect(listener).toHaveBeenCalledTimes(1);
 });
