@@ -20,7 +20,7 @@ function getNodeTestCommand(directory, concurrency) {
 }
 
 const GET_COMMAND_BY_SUITE = {
-  app: () => 'jest',
+  app: () => 'npx jest',
   native: () => getNodeTestCommand('__tests__/native', 1),
   unit: () =>
     getNodeTestCommand('__tests__/backend/unit', availableParallelism()),
@@ -54,27 +54,32 @@ async function runAppSuites() {
   await runSuite('native');
 }
 
-/** The unit tests run while the emulators start. */
-async function runBackendSuites() {
-  const unitRun = runSuite('unit');
-  if (selectedSuites.includes('emulator') || selectedSuites.includes('e2e')) {
-    const backend = await startBackend({ checkTimeoutMs: CHECK_TIMEOUT_MS });
-    try {
-      await unitRun;
-      await runSuite('emulator');
-      await runSuite('e2e');
-    } finally {
-      await backend.stop();
-    }
+/** Starts the backend at once, and its suites when unitRun has freed the CPU. */
+async function runBackendSuites(unitRun) {
+  if (!selectedSuites.includes('emulator') && !selectedSuites.includes('e2e')) {
+    return;
   }
-  await unitRun;
+  const backend = await startBackend({ checkTimeoutMs: CHECK_TIMEOUT_MS });
+  try {
+    await unitRun;
+    await runSuite('emulator');
+    await runSuite('e2e');
+  } finally {
+    await backend.stop();
+  }
+}
+
+function hasSuitePassed(suite) {
+  return resultBySuite.get(suite)?.hasPassed ?? false;
 }
 
 function printSummary() {
   console.log();
-  for (const [suite, { hasPassed, durationSeconds }] of resultBySuite) {
+  for (const suite of selectedSuites) {
+    const result = resultBySuite.get(suite);
+    const detail = result ? `${result.durationSeconds} s` : 'did not run';
     console.log(
-      `${hasPassed ? 'PASS' : 'FAIL'}  ${suite} (${durationSeconds} s)`,
+      `${hasSuitePassed(suite) ? 'PASS' : 'FAIL'}  ${suite} (${detail})`,
     );
   }
 }
@@ -87,10 +92,8 @@ if (unknownSuite) {
   process.exit(2);
 }
 
-await Promise.all([runAppSuites(), runBackendSuites()]);
+const unitRun = runSuite('unit');
+const runs = [runAppSuites(), unitRun, runBackendSuites(unitRun)];
+await Promise.all(runs.map(run => run.catch(console.error)));
 printSummary();
-process.exitCode = selectedSuites.every(
-  suite => resultBySuite.get(suite).hasPassed,
-)
-  ? 0
-  : 1;
+process.exitCode = selectedSuites.every(hasSuitePassed) ? 0 : 1;
