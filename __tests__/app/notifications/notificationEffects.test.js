@@ -1,9 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
 import { FAKE_PUSH_TOKEN } from '../../../dev/fakes/pushGateway.js';
 import { createFakeStorage } from '../../../dev/fakes/storage.js';
+import { emitAppState } from '../support/emitAppState.js';
 import { buildCertificate, buildEvent } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 
@@ -33,14 +33,6 @@ async function renderPhone(notificationOptions, appOptions) {
     pressNotification: notification =>
       act(() => notifications.pressNotification(notification)),
   };
-}
-
-function emitAppState(appState) {
-  return act(async () => {
-    for (const [, listener] of AppState.addEventListener.mock.calls) {
-      listener(appState);
-    }
-  });
 }
 
 test('the app registers with the push gateway at start', async () => {
