@@ -1,5 +1,9 @@
 import { isIP, isIPv6 } from 'node:net';
 
+import { LRUCache } from 'lru-cache';
+
+const issuerFieldsByFingerprint = new LRUCache({ max: 200 });
+
 /**
  * Returns the fields that Node has already decoded in a certificate object from
  * getPeerCertificate() or toLegacyObject().
@@ -20,10 +24,12 @@ export function readFields(peerCertificate) {
     notBefore: Date.parse(peerCertificate.valid_from),
     notAfter: Date.parse(peerCertificate.valid_to),
     subject: subjectText,
+    normalizedSubject: normalizeName(subjectText),
     subjectCN: getAttribute(subject, 'CN'),
     name:
       getDisplayName(subject) ?? dnsNames[0] ?? ipAddresses[0] ?? subjectText,
     issuer: issuerText,
+    normalizedIssuer: normalizeName(issuerText),
     issuerCN: getAttribute(issuer, 'CN'),
     issuerOrganization: getAttribute(issuer, 'O'),
     issuerName: getDisplayName(issuer) ?? issuerText,
@@ -32,8 +38,17 @@ export function readFields(peerCertificate) {
   };
 }
 
+/** Is readFields with a cache, because most endpoints share a few issuers. */
+export function readIssuerFields(peerCertificate) {
+  const { fingerprint256 } = peerCertificate;
+  if (!issuerFieldsByFingerprint.has(fingerprint256)) {
+    issuerFieldsByFingerprint.set(fingerprint256, readFields(peerCertificate));
+  }
+  return issuerFieldsByFingerprint.get(fingerprint256);
+}
+
 /** Returns the form of a distinguished name that X.509 compares. */
-export function normalizeName(distinguishedName) {
+function normalizeName(distinguishedName) {
   return distinguishedName.toLowerCase().replace(/\s+/g, '');
 }
 

@@ -2,13 +2,12 @@ import { LRUCache } from 'lru-cache';
 
 import { getCryptoObjects } from '../certificates/decode.js';
 import { getExtensions } from '../certificates/extensions.js';
-import { normalizeName } from '../certificates/fields.js';
 
 const signatureResults = new LRUCache({ max: 1000 });
 
 /** Returns whether certificate names issuer, by subject and key identifier. */
 export function namesIssuer(certificate, issuer) {
-  if (normalizeName(certificate.issuer) !== normalizeName(issuer.subject)) {
+  if (certificate.normalizedIssuer !== issuer.normalizedSubject) {
     return false;
   }
   const { authorityKeyId } = getExtensions(certificate);
@@ -25,8 +24,8 @@ export function isSignedBy(certificate, issuer) {
   return signatureResults.get(key);
 }
 
-export function isSelfIssued({ subject, issuer }) {
-  return normalizeName(subject) === normalizeName(issuer);
+export function isSelfIssued(certificate) {
+  return certificate.normalizedSubject === certificate.normalizedIssuer;
 }
 
 export function isSelfSigned(certificate) {

@@ -2,7 +2,7 @@ import { UNTRUSTED_FINDINGS } from '@certleaf/domain';
 
 import { attachStoredAlgorithms } from '../certificates/algorithms.js';
 import { getExtensions } from '../certificates/extensions.js';
-import { readFields } from '../certificates/fields.js';
+import { readFields, readIssuerFields } from '../certificates/fields.js';
 import { buildPaths, truncateAtAnchor } from './buildPaths.js';
 import { evaluatePath } from './evaluatePath.js';
 import { getTrustFindings } from './trustFindings.js';
@@ -13,9 +13,8 @@ const MAX_SEARCHED_CERTIFICATE_COUNT = 32;
 
 /** Returns the best evaluated path (see evaluatePath) that peer offers. */
 export function selectPath({ tlsSocket, acceptedChain }, check) {
-  return (
-    evaluateAcceptedChain(acceptedChain, check) ?? searchPaths(tlsSocket, check)
-  );
+  const path = acceptedChain && evaluateAcceptedChain(acceptedChain, check);
+  return path ?? searchPaths(tlsSocket, check);
 }
 
 /**
@@ -23,12 +22,15 @@ export function selectPath({ tlsSocket, acceptedChain }, check) {
  * null when other served certificates could form a better path.
  */
 function evaluateAcceptedChain(acceptedChain, check) {
-  const chain = listLinkedCertificates(acceptedChain).map(readFields);
+  const [leaf, ...issuers] = listLinkedCertificates(acceptedChain);
+  const chain = [
+    attachStoredAlgorithms(readFields(leaf), check.record),
+    ...issuers.map(readIssuerFields),
+  ];
   const certificates = truncateAtAnchor(chain, check.trustStore);
   if (certificates === null) {
     return null;
   }
-  certificates[0] = attachStoredAlgorithms(certificates[0], check.record);
   const path = evaluatePath(certificates, [], check);
   const [, ...issuerItems] = path.items;
   // OpenSSL does not notice an excluded host that a wildcard SAN covers.

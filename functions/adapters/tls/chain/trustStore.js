@@ -1,6 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 
-import { normalizeName, readFields } from '../certificates/fields.js';
+import { readFields } from '../certificates/fields.js';
 import { namesIssuer } from './issuers.js';
 
 /** Indexes trustedRoots, an array with one PEM certificate per element. */
@@ -11,7 +11,7 @@ export function createTrustStore(trustedRoots) {
   const fingerprints = new Set(roots.map(root => root.sha256));
   const rootsBySubject = new Map();
   for (const root of roots) {
-    const subject = normalizeName(root.subject);
+    const subject = root.normalizedSubject;
     rootsBySubject.set(subject, [...(rootsBySubject.get(subject) ?? []), root]);
   }
 
@@ -19,7 +19,7 @@ export function createTrustStore(trustedRoots) {
     hasCertificate: certificate => fingerprints.has(certificate.sha256),
 
     findIssuers(certificate) {
-      const candidates = rootsBySubject.get(normalizeName(certificate.issuer));
+      const candidates = rootsBySubject.get(certificate.normalizedIssuer);
       return candidates?.filter(root => namesIssuer(certificate, root)) ?? [];
     },
   };
