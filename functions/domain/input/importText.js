@@ -22,7 +22,7 @@ export function isImportTooLarge(text) {
 /** Refuses a huge line before the slower tokenizer reads it. */
 function hasTooManyFields({ text }) {
   return (
-    text.split(/[\s,;|，；、]/, MAX_FIELD_COUNT).length === MAX_FIELD_COUNT
+    text.split(/[\s,;|<(，；、]/, MAX_FIELD_COUNT).length === MAX_FIELD_COUNT
   );
 }
 

@@ -11,16 +11,17 @@ export function NoReport() {
   const navigation = useNavigation();
   const { isOnline, isSyncing, lastSyncedAt, error, syncNow } = useSyncStatus();
 
+  if (lastSyncedAt === null && error === null) {
+    return <Skeleton />;
+  }
   if (lastSyncedAt === null && isOnline) {
-    return error ? (
+    return (
       <ErrorState
         title="Couldn’t load the report"
         message={getErrorMessage(error)}
         isRetrying={isSyncing}
         onRetry={syncNow}
       />
-    ) : (
-      <Skeleton />
     );
   }
   return (
