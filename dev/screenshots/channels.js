@@ -173,4 +173,7 @@ export async function captureMail(app, capture) {
   await capture('mail-alert');
   await app.page.goto(alertMail.headers.get('list').unsubscribe.url);
   await capture('mail-unsubscribe');
+  await pressButton(app, 'Unsubscribe');
+  await waitForText(app, 'You’re unsubscribed');
+  await capture('mail-unsubscribed');
 }

@@ -1,55 +1,31 @@
-import { useLayoutEffect } from 'react';
-import { Button } from '../../components/Button.js';
+import { StackActions } from '@react-navigation/native';
 import { Card } from '../../components/Card.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Screen } from '../../components/Screen.js';
 import { TextField } from '../../components/TextField.js';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-import { ChannelStatusCard } from '../Channels/ChannelStatusCard.js';
-import { RemoveChannelCard } from '../Channels/RemoveChannelCard.js';
+import { ChannelFormLayout } from '../Channels/ChannelFormLayout.js';
 import { useChannel } from '../Channels/useChannel.js';
+import { useFormExit } from '../Channels/useFormExit.js';
 import { useEmailForm } from './useEmailForm.js';
 
-export function EmailChannelScreen({ navigation, route }) {
-  const { isOnline } = useSyncStatus();
+export function EmailChannelScreen({ route }) {
   const channel = useChannel(route.params?.channelId);
   const isNew = channel === null;
   const form = useEmailForm(channel, openVerification);
-  const { allowExit, dialogProps } = useDiscardGuard(form.hasChanges);
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ title: isNew ? 'Add email' : 'Email' });
-  }, [navigation, isNew]);
+  const formExit = useFormExit(form.hasChanges);
 
   function openVerification({ id }) {
-    if (navigation.isFocused()) {
-      allowExit();
-      navigation.replace('VerifyEmail', { channelId: id });
-    }
+    formExit.leaveScreen(
+      StackActions.replace('VerifyEmail', { channelId: id }),
+    );
   }
-
-  function closeScreen() {
-    if (navigation.isFocused()) {
-      allowExit();
-      navigation.goBack();
-    }
-  }
-
-  const saveButton = (
-    <Button
-      label="Send code"
-      isLoading={form.isSubmitting}
-      disabled={!isOnline}
-      onPress={form.saveAddress}
-    />
-  );
 
   return (
-    <Screen footer={(isNew || form.hasChanges) && saveButton}>
-      <OfflineBanner message="Connect to save changes." />
-      {channel && <ChannelStatusCard channel={channel} />}
+    <ChannelFormLayout
+      title={isNew ? 'Add email' : 'Email'}
+      saveLabel="Send code"
+      channel={channel}
+      form={form}
+      formExit={formExit}
+    >
       <Card>
         <TextField
           label="Email address"
@@ -68,13 +44,9 @@ export function EmailChannelScreen({ navigation, route }) {
           keyboardType="email-address"
           returnKeyType="send"
           onChangeText={form.setText}
-          onSubmitEditing={form.saveAddress}
+          onSubmitEditing={form.saveChanges}
         />
       </Card>
-      {channel && (
-        <RemoveChannelCard channel={channel} onRemoved={closeScreen} />
-      )}
-      <ConfirmDialog {...dialogProps} />
-    </Screen>
+    </ChannelFormLayout>
   );
 }

@@ -37,7 +37,7 @@ export function useEmailForm(channel, onSaved) {
     setErrors({});
   }
 
-  function saveAddress() {
+  function saveChanges() {
     if (error) {
       setErrors({ address: error.issues[0].message });
     } else if (address !== savedAddress) {
@@ -51,6 +51,6 @@ export function useEmailForm(channel, onSaved) {
     error: errors.address,
     hasChanges: (address ?? text) !== savedAddress,
     isSubmitting,
-    saveAddress,
+    saveChanges,
   };
 }

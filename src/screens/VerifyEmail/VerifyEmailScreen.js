@@ -10,21 +10,17 @@ import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
 import { useChannel } from '../Channels/useChannel.js';
+import { useFormExit } from '../Channels/useFormExit.js';
 import { CodeInput } from './CodeInput.js';
 import { useVerification } from './useVerification.js';
 
-export function VerifyEmailScreen({ navigation, route }) {
+export function VerifyEmailScreen({ route }) {
   const { isOnline } = useSyncStatus();
   const isNarrow = useIsNarrow();
   const channel = useChannel(route.params.channelId);
-  const verification = useVerification(channel, closeScreen);
+  const { leaveScreen } = useFormExit();
+  const verification = useVerification(channel, leaveScreen);
   const { error, resendDelaySeconds } = verification;
-
-  function closeScreen() {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
 
   const verifyButton = (
     <Button

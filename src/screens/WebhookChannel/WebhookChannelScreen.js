@@ -1,52 +1,28 @@
 import { WEBHOOK_FORMATS } from '@certleaf/domain';
-import { useLayoutEffect } from 'react';
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Screen } from '../../components/Screen.js';
 import { TextField } from '../../components/TextField.js';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-import { ChannelStatusCard } from '../Channels/ChannelStatusCard.js';
-import { RemoveChannelCard } from '../Channels/RemoveChannelCard.js';
+import { ChannelFormLayout } from '../Channels/ChannelFormLayout.js';
 import { useChannel } from '../Channels/useChannel.js';
+import { useFormExit } from '../Channels/useFormExit.js';
 import { FormatField } from './FormatField.js';
 import { SecretField } from './SecretField.js';
 import { useWebhookForm } from './useWebhookForm.js';
 
-export function WebhookChannelScreen({ navigation, route }) {
-  const { isOnline } = useSyncStatus();
+export function WebhookChannelScreen({ route }) {
   const channel = useChannel(route.params?.channelId);
   const isNew = channel === null;
-  const form = useWebhookForm(channel, closeScreen);
+  const form = useWebhookForm(channel, () => formExit.leaveScreen());
+  const formExit = useFormExit(form.hasChanges);
   const { values, errors } = form;
-  const { allowExit, dialogProps } = useDiscardGuard(form.hasChanges);
-
-  useLayoutEffect(() => {
-    navigation.setOptions({ title: isNew ? 'Add webhook' : 'Webhook' });
-  }, [navigation, isNew]);
-
-  function closeScreen() {
-    if (navigation.isFocused()) {
-      allowExit();
-      navigation.goBack();
-    }
-  }
-
-  const saveButton = (
-    <Button
-      label="Save webhook"
-      isLoading={form.isSubmitting}
-      disabled={!isOnline}
-      onPress={form.saveWebhook}
-    />
-  );
 
   return (
-    <Screen footer={(isNew || form.hasChanges) && saveButton}>
-      <OfflineBanner message="Connect to save changes." />
-      {channel && <ChannelStatusCard channel={channel} />}
+    <ChannelFormLayout
+      title={isNew ? 'Add webhook' : 'Webhook'}
+      saveLabel="Save webhook"
+      channel={channel}
+      form={form}
+      formExit={formExit}
+    >
       <Card>
         <TextField
           label="Webhook URL"
@@ -83,10 +59,6 @@ export function WebhookChannelScreen({ navigation, route }) {
           />
         </Card>
       )}
-      {channel && (
-        <RemoveChannelCard channel={channel} onRemoved={closeScreen} />
-      )}
-      <ConfirmDialog {...dialogProps} />
-    </Screen>
+    </ChannelFormLayout>
   );
 }

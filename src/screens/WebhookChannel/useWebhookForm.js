@@ -48,7 +48,7 @@ export function useWebhookForm(channel, onSaved) {
     setErrors({});
   }
 
-  function saveWebhook() {
+  function saveChanges() {
     const formErrors = getWebhookFormErrors(values, channel);
     if (Object.values(formErrors).some(Boolean)) {
       setErrors(formErrors);
@@ -70,6 +70,6 @@ export function useWebhookForm(channel, onSaved) {
     setFormat: format => changeValues({ format }),
     setSecret: secret => changeValues({ secret }),
     isSubmitting,
-    saveWebhook,
+    saveChanges,
   };
 }
