@@ -53,7 +53,7 @@ function parseHeaderCells(text, delimiter, { sampleTexts, isAtStart }) {
     sampleRows.some(cells => containsHost(cells[index])),
   );
   const hostColumns = getBestColumns(
-    populatedColumns.length > 0 || !isAtStart
+    populatedColumns.length > 0 || !isAtStart || containsHost(text)
       ? populatedColumns
       : columns.filter(column => column.isHostName),
     'hostRank',

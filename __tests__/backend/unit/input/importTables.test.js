@@ -31,6 +31,7 @@ testImportCases(
     ['a.test,443,Client A,ops@a.test,2027-03-01', 'Client A'],
     ['a.test\tClient A\tops@a.test', 'Client A'],
     ['Client A,a.test', 'Client A'],
+    ['URL,https://a.test/x', 'URL'],
     ['1,a.test,Client A', 'Client A'],
   ].map(([text, label]) => [
     `the label in ${JSON.stringify(text)}`,
