@@ -15,7 +15,12 @@ function startMetro() {
     process.execPath,
     [expoCliPath, 'start', '--offline', '--port', METRO_PORT],
     {
-      env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
+      // Headless mode neither downloads DevTools nor advertises on the network.
+      env: {
+        ...process.env,
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );

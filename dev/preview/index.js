@@ -7,7 +7,6 @@ import { v4 as createUuid } from 'uuid';
 
 import appJson from '../../app.json';
 import packageJson from '../../package.json';
-import { createConnectivity } from '../../src/adapters/connectivity.js';
 import { createServices } from '../../src/application/createServices.js';
 import { syncData } from '../../src/application/syncData.js';
 import { registerApp } from '../../src/registerApp.js';
@@ -17,6 +16,7 @@ import { createBrowserFiles } from '../fakes/files.js';
 import { createFakeNativeAdapters } from '../fakes/nativeAdapters.js';
 import { navigateToRoute } from '../navigateToRoute.js';
 import { createPreviewClock } from './clock.js';
+import { createPreviewConnectivity } from './connectivity.js';
 
 const storage = AsyncStorage;
 const { api, auth } = connectToEmulators({
@@ -30,7 +30,7 @@ const services = createServices({
   appVersion: packageJson.version,
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   clock: createPreviewClock(),
-  connectivity: createConnectivity(),
+  connectivity: createPreviewConnectivity(),
   crashReporter: createFakeCrashReporter({
     onError: error => window.reportError(error),
   }),
