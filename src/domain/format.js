@@ -1,4 +1,11 @@
-import { DAY_MS, formatCount, HOUR_MS, MINUTE_MS } from '@certleaf/domain';
+import {
+  DAY_MS,
+  DEFAULT_PORT,
+  formatCount,
+  formatEndpoint,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@certleaf/domain';
 import moment from 'moment';
 
 /** Returns "Mar 11, 2027" in the device's time zone, like every date below. */
@@ -9,7 +16,8 @@ export function formatDate(timeMs) {
 /** Returns "Mar 11", with the year when it is not the year of nowMs. */
 export function formatShortDate(timeMs, nowMs) {
   const time = moment(timeMs);
-  return time.isSame(nowMs, 'year') ? time.format('MMM D') : formatDate(timeMs);
+  const isCurrentYear = time.year() === new Date(nowMs).getFullYear();
+  return isCurrentYear ? time.format('MMM D') : formatDate(timeMs);
 }
 
 export function formatTime(timeMs) {
@@ -66,6 +74,13 @@ export function formatPublicKey({ keyAlgorithm, keyCurve, keyBits }) {
 /** Turns Node's "TLSv1" and "TLSv1.3" into "TLS 1.0" and "TLS 1.3". */
 export function formatTlsVersion(tlsVersion) {
   return tlsVersion === 'TLSv1' ? 'TLS 1.0' : tlsVersion.replace('v', ' ');
+}
+
+/** Returns "host:port", or the host alone on the default port. */
+export function formatShortEndpoint(endpoint) {
+  return endpoint.port === DEFAULT_PORT
+    ? endpoint.host
+    : formatEndpoint(endpoint);
 }
 
 /** Joins the parts that are present with middle dots. */

@@ -1,13 +1,8 @@
-import {
-  DAY_MS,
-  formatCount,
-  formatEndpoint,
-  getCertificateState,
-  getDaysLeft,
-} from '@certleaf/domain';
+import { DAY_MS, formatCount, getCertificateState } from '@certleaf/domain';
 import moment from 'moment';
-import { RISK_APPEARANCES, STATUS_APPEARANCES } from './certificateText.js';
-import { formatShortDate, formatTime } from './format.js';
+import { RISK_APPEARANCES } from './certificateText.js';
+import { formatShortDate, formatShortEndpoint, formatTime } from './format.js';
+import { getNextDecrementTime, getStatusTimeline } from './statusTimeline.js';
 
 export const CERTIFICATE_LIST_URL = 'certleaf://certificates';
 export const EXPIRY_ROW_COUNT = 3;
@@ -38,31 +33,6 @@ export function getEntryAt(entries, timeMs) {
   return entries.findLast(entry => entry.startsAt <= timeMs) ?? entries[0];
 }
 
-/** Returns the first time after timeMs at which days left decreases. */
-function getNextDecrementTime({ expiresAt }, timeMs) {
-  return expiresAt - getDaysLeft(expiresAt, timeMs) * DAY_MS + 1;
-}
-
-/** Returns {startsAt, tone} for the status at nowMs and for each later change. */
-function getToneEntries(certificate, settings, nowMs) {
-  const getTone = timeMs => {
-    const { status } = getCertificateState(certificate, settings, timeMs);
-    return STATUS_APPEARANCES[status].tone;
-  };
-  const finalTone = getTone(nowMs + TIMELINE_DURATION_MS);
-  const entries = [{ startsAt: nowMs, tone: getTone(nowMs) }];
-
-  let timeMs = nowMs;
-  while (entries.at(-1).tone !== finalTone) {
-    timeMs = getNextDecrementTime(certificate, timeMs);
-    const tone = getTone(timeMs);
-    if (tone !== entries.at(-1).tone) {
-      entries.push({ startsAt: timeMs, tone });
-    }
-  }
-  return entries;
-}
-
 /** Returns the monitored certificates with a known expiry, earliest first. */
 function sortByExpiry(certificates) {
   return certificates
@@ -70,20 +40,19 @@ function sortByExpiry(certificates) {
     .sort((first, second) => first.expiresAt - second.expiresAt);
 }
 
-function getCounts(toneTimelines, timeMs) {
-  const tones = toneTimelines.map(entries => getEntryAt(entries, timeMs).tone);
+function getCounts(statusTimeline, timeMs) {
+  const { countsByTone } = getEntryAt(statusTimeline, timeMs);
   return Object.entries(COUNT_LABELS).map(([tone, label]) => ({
     label,
     tone,
-    count: tones.filter(value => value === tone).length,
+    count: countsByTone[tone],
   }));
 }
 
 function describeExpiry(certificate, settings, timeMs) {
   const { daysLeft, risk } = getCertificateState(certificate, settings, timeMs);
   return {
-    name:
-      certificate.port === 443 ? certificate.host : formatEndpoint(certificate),
+    name: formatShortEndpoint(certificate),
     dateText: formatShortDate(certificate.expiresAt, timeMs),
     daysLeftText: daysLeft === 0 ? '< 1 day' : formatCount(daysLeft, 'day'),
     tone: RISK_APPEARANCES[risk].tone,
@@ -113,11 +82,12 @@ export function buildWidgetSummary(
   }
   const endsAt = nowMs + TIMELINE_DURATION_MS;
   const sortedCertificates = sortByExpiry(certificates);
-  const toneTimelines = certificates.map(certificate =>
-    getToneEntries(certificate, settings, nowMs),
-  );
+  const statusTimeline = getStatusTimeline(certificates, settings, {
+    startsAt: nowMs,
+    endsAt,
+  });
   const changeTimes = [
-    ...toneTimelines.flat().map(entry => entry.startsAt),
+    ...statusTimeline.map(entry => entry.startsAt),
     moment(nowMs).add(1, 'day').startOf('day').valueOf(),
     endsAt,
   ].sort((first, second) => first - second);
@@ -137,7 +107,7 @@ export function buildWidgetSummary(
       syncedText: getSyncedText(lastSyncedAt, timeMs),
       expiredText: expiredCount > 0 ? `${expiredCount} expired` : null,
       emptyText: 'No upcoming expiries',
-      counts: getCounts(toneTimelines, timeMs),
+      counts: getCounts(statusTimeline, timeMs),
       expiries: nextCertificates.map(certificate =>
         describeExpiry(certificate, settings, timeMs),
       ),

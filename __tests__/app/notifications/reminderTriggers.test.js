@@ -60,6 +60,21 @@ test('the reminders of one day share one trigger', async () => {
   ]);
 });
 
+test('a reminder does not wait for a trigger that follows its expiry', async () => {
+  const certificates = ['2027-01-20T18:30:00Z', '2027-01-21T13:00:00Z']
+    .map(Date.parse)
+    .map(expiresAt => buildCertificate({ expiresAt, notAfter: expiresAt }));
+
+  const { system } = await createPhone({
+    certificates,
+    settings: { reminderDays: [], expiryDayAlert: true },
+  });
+
+  expect(system.scheduled.map(({ triggerAt }) => triggerAt)).toEqual(
+    ['2027-01-20T01:00:00Z', '2027-01-20T19:00:00Z'].map(Date.parse),
+  );
+});
+
 test('only the earliest 50 days with reminders are scheduled', async () => {
   const certificates = Array.from({ length: 80 }, (_, index) =>
     buildCertificate({ daysLeft: 89 - index }),

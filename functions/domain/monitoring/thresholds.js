@@ -41,17 +41,22 @@ export function capThreshold(threshold, certificate) {
   return Math.min(threshold, getOverdueThreshold(certificate) ?? threshold);
 }
 
+function getUnsortedReminderDays(certificate, settings) {
+  return (
+    certificate.reminderDays ??
+    settings.reminderDays.map(day => capThreshold(day, certificate))
+  );
+}
+
 /** Returns the reminder thresholds that apply to certificate, largest first. */
 export function getReminderDays(certificate, settings) {
-  const reminderDays =
-    certificate.reminderDays ??
-    settings.reminderDays.map(day => capThreshold(day, certificate));
-  return [...new Set(reminderDays)].sort((first, second) => second - first);
+  const reminderDays = new Set(getUnsortedReminderDays(certificate, settings));
+  return [...reminderDays].sort((first, second) => second - first);
 }
 
 /** Returns the largest reminder threshold, or 0 when reminders are off. */
 export function getExpiringThreshold(certificate, settings) {
-  return getReminderDays(certificate, settings)[0] ?? 0;
+  return Math.max(0, ...getUnsortedReminderDays(certificate, settings));
 }
 
 export function shouldSuggestAutoRenew(certificate) {

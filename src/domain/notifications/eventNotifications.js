@@ -1,8 +1,8 @@
 import { sortByUrgency, summarizeEvents } from '@certleaf/domain';
 
+import { formatShortEndpoint } from '../format.js';
 import {
   formatNotificationTitle,
-  formatShortEndpoint,
   formatSummaryLines,
 } from './notificationContent.js';
 

@@ -1,14 +1,6 @@
-import { DEFAULT_PORT, formatEndpoint } from '@certleaf/domain';
-
-import { joinParts } from '../format.js';
+import { formatShortEndpoint, joinParts } from '../format.js';
 
 const MAX_SUMMARY_LINE_COUNT = 4;
-
-export function formatShortEndpoint(endpoint) {
-  return endpoint.port === DEFAULT_PORT
-    ? endpoint.host
-    : formatEndpoint(endpoint);
-}
 
 /** Returns the title of a notification about one certificate or event. */
 export function formatNotificationTitle(record) {

@@ -5,10 +5,9 @@ import {
   RUN_GRACE_PERIOD_MS,
 } from '@certleaf/domain';
 
-import { formatShortDate } from '../format.js';
+import { formatShortDate, formatShortEndpoint } from '../format.js';
 import {
   formatNotificationTitle,
-  formatShortEndpoint,
   formatSummaryLines,
 } from './notificationContent.js';
 
@@ -43,16 +42,33 @@ function listComingReminders({ certificates, events, settings }) {
     .sort((left, right) => left.alert.checkAt - right.alert.checkAt);
 }
 
-function groupByUtcDay(reminders) {
-  const remindersByDay = new Map();
+function getUtcDayIndex({ alert }) {
+  return Math.floor(alert.checkAt / DAY_MS);
+}
+
+/** A reminder waits for the day's later ones, but never past its own expiry. */
+function canJoinGroup(group, reminder) {
+  const isSameCheck = group.at(-1).alert.checkAt === reminder.alert.checkAt;
+  const triggerAt = getTriggerAt([reminder]);
+  return (
+    isSameCheck ||
+    (getUtcDayIndex(group[0]) === getUtcDayIndex(reminder) &&
+      group.every(({ certificate }) => triggerAt < certificate.expiresAt))
+  );
+}
+
+/** Splits reminders, earliest first, into those that share a trigger. */
+function groupReminders(reminders) {
+  const groups = [];
   for (const reminder of reminders) {
-    const dayIndex = Math.floor(reminder.alert.checkAt / DAY_MS);
-    if (!remindersByDay.has(dayIndex)) {
-      remindersByDay.set(dayIndex, []);
+    const group = groups.at(-1);
+    if (group && canJoinGroup(group, reminder)) {
+      group.push(reminder);
+    } else {
+      groups.push([reminder]);
     }
-    remindersByDay.get(dayIndex).push(reminder);
   }
-  return [...remindersByDay.values()];
+  return groups;
 }
 
 function getTriggerAt(reminders) {
@@ -111,7 +127,7 @@ function buildTrigger(reminders, lastSyncedAt) {
  * after the last cloud check that raises a reminder on that day.
  */
 export function planReminderTriggers(state, nowMs) {
-  return groupByUtcDay(listComingReminders(state))
+  return groupReminders(listComingReminders(state))
     .filter(reminders => getTriggerAt(reminders) > nowMs)
     .slice(0, MAX_TRIGGER_COUNT)
     .map(reminders => buildTrigger(reminders, state.lastSyncedAt));
