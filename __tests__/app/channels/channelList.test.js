@@ -73,13 +73,13 @@ test('offline, the cached list stays and its actions are disabled', async () => 
   expect(screen.getByLabelText('Add webhook')).toBeDisabled();
 });
 
-test('with five addresses, Add email is disabled and names the limit', async () => {
+test('with five addresses, the limit is named in place of Add email', async () => {
   await renderChannels({
     channels: [...'abcde'].map(id => ({ ...EMAIL, id })),
   });
 
-  expect(screen.getByLabelText('Add email')).toBeDisabled();
-  expect(screen.getByText(/You can have 5/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Add email')).toBeNull();
+  expect(screen.getByText('5 is the limit')).toBeOnTheScreen();
 });
 
 test('a failed test names its cause and appears in the log', async () => {

@@ -4,8 +4,9 @@ import { isChannelActive, MINUTE_MS } from '@certleaf/domain';
 
 const DEBOUNCE_MS = MINUTE_MS;
 const MAX_DEBOUNCE_MS = 5 * MINUTE_MS;
-// A message stores event ids only: 5,000 take 185 KB of a document's 1 MiB.
-const MAX_EVENT_COUNT = 5000;
+// A message stores event ids only: 2,000 take 74 KB of a document's 1 MiB, and
+// the commit for 15 channels stays near 2 MB. The next run takes the rest.
+const MAX_EVENT_COUNT = 2000;
 
 /** Returns the installations whose burst of pendingEvents is ready to send. */
 export function getReadyInstallationIds(pendingEvents, nowMs) {

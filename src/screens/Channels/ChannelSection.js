@@ -29,8 +29,6 @@ export function ChannelSection({ kind, channels }) {
     SECTION_BY_KIND[kind];
   const sectionChannels = channels.filter(channel => channel.kind === kind);
   const isFull = sectionChannels.length >= maxCount;
-  const limitText =
-    isFull && `You can have ${maxCount}. Remove one to add another.`;
 
   return (
     <ListCard title={title}>
@@ -43,15 +41,23 @@ export function ChannelSection({ kind, channels }) {
           }
         />
       ))}
-      <ListRow
-        icon="plus"
-        title={addLabel}
-        titleTone="link"
-        subtitle={sectionChannels.length === 0 ? emptyText : limitText}
-        accessibilityLabel={addLabel}
-        disabled={isFull || !isOnline}
-        onPress={() => navigation.navigate(routeName)}
-      />
+      {isFull ? (
+        <ListRow
+          icon="information-outline"
+          title={`${maxCount} is the limit`}
+          subtitle="Remove one to add another."
+        />
+      ) : (
+        <ListRow
+          icon="plus"
+          title={addLabel}
+          titleTone="link"
+          subtitle={sectionChannels.length === 0 && emptyText}
+          accessibilityLabel={addLabel}
+          disabled={!isOnline}
+          onPress={() => navigation.navigate(routeName)}
+        />
+      )}
     </ListCard>
   );
 }
