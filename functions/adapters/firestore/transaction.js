@@ -52,6 +52,22 @@ export function createInstallationTransaction(
       return record;
     },
 
+    /**
+     * Writes only the fields in which edited differs from stored, because a
+     * fleet's whole records can exceed the size limit of a commit.
+     */
+    updateCertificate(stored, edited) {
+      const record = incrementVersion(edited);
+      const changes = Object.entries(record).filter(
+        ([fieldName, value]) => value !== stored[fieldName],
+      );
+      transaction.update(
+        certificatesRef.doc(record.id),
+        addUpdatedAt(Object.fromEntries(changes)),
+      );
+      return record;
+    },
+
     deleteCertificate(certificateId) {
       transaction.delete(certificatesRef.doc(certificateId));
     },

@@ -15,22 +15,22 @@ export function getIdsOverSlotLimit(certificates, slotTotal) {
  */
 export function writeSlotChanges(transaction, certificates, slotTotal, nowMs) {
   const idsOverLimit = getIdsOverSlotLimit(certificates, slotTotal);
-  const changedCertificates = certificates.flatMap(certificate => {
+  const resumedCertificates = [];
+  const applyChanges = (certificate, changes) =>
+    transaction.updateCertificate(
+      certificate,
+      applyCertificateEdit(certificate, changes, nowMs),
+    );
+
+  for (const certificate of certificates) {
     const isOverLimit = idsOverLimit.has(certificate.id);
     if (isOverLimit && !certificate.paused) {
-      return applyCertificateEdit(
-        certificate,
-        { paused: true, pausedReason: 'slotLimit' },
-        nowMs,
-      );
+      applyChanges(certificate, { paused: true, pausedReason: 'slotLimit' });
+    } else if (!isOverLimit && certificate.pausedReason === 'slotLimit') {
+      resumedCertificates.push(applyChanges(certificate, { paused: false }));
     }
-    if (!isOverLimit && certificate.pausedReason === 'slotLimit') {
-      return applyCertificateEdit(certificate, { paused: false }, nowMs);
-    }
-    return [];
-  });
-  changedCertificates.forEach(transaction.setCertificate);
-  transaction.queueChecks(changedCertificates, nowMs);
+  }
+  transaction.queueChecks(resumedCertificates, nowMs);
 }
 
 /** Call after slotTotal has changed. It is idempotent. */

@@ -40,7 +40,8 @@ export function updateCertificates(
         await transaction.getCertificates(certificateIds);
       const nowMs = adapters.clock.getNowMs();
       const certificates = storedCertificates.map(certificate =>
-        transaction.setCertificate(
+        transaction.updateCertificate(
+          certificate,
           applyCertificateEdit(certificate, changes, nowMs),
         ),
       );

@@ -177,6 +177,24 @@ describe('listEvents', () => {
     assert.deepEqual(getIds(events), expected);
   });
 
+  test('syncs the events of one certificate', async () => {
+    const setup = setUpClient();
+    const filter = { certificateId: 'certificate-2' };
+    const { syncCursor } = await setup.client.callFunction(
+      'listEvents',
+      filter,
+    );
+    await addEvents(setup, 1);
+    const expected = await addEvents(setup, 1, filter);
+
+    const { events } = await setup.client.callFunction('listEvents', {
+      ...filter,
+      syncCursor,
+    });
+
+    assert.deepEqual(getIds(events), expected);
+  });
+
   test('syncs a read mark', async () => {
     const setup = setUpClient();
     const [eventId] = await addEvents(setup, 2);
