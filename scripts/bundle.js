@@ -41,6 +41,21 @@ function assertNoDevModules(sourceMapPath) {
   }
 }
 
+function compileBundle(bundlePath) {
+  if (process.platform === 'linux' && process.arch !== 'x64') {
+    console.warn(`Not compiled: hermesc has no linux-${process.arch} build.`);
+    return;
+  }
+  runCommand(HERMES_COMPILER_PATH, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    `-out=${bundlePath}.hbc`,
+    bundlePath,
+  ]);
+  console.log(`Compiled ${bundlePath}.hbc`);
+}
+
 function buildBundle(platform) {
   const outputDirectory = path.join('build', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
@@ -59,14 +74,7 @@ function buildBundle(platform) {
     ...['--assets-dest', outputDirectory],
   ]);
   assertNoDevModules(sourceMapPath);
-  runCommand(HERMES_COMPILER_PATH, [
-    '-O',
-    '-w',
-    '-emit-binary',
-    `-out=${bundlePath}.hbc`,
-    bundlePath,
-  ]);
-  console.log(`Compiled ${bundlePath}.hbc`);
+  compileBundle(bundlePath);
 }
 
 process.chdir(PROJECT_DIRECTORY);

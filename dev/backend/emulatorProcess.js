@@ -23,6 +23,8 @@ const CLI_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
   NO_UPDATE_NOTIFIER: '1',
   npm_config_offline: 'true',
+  // The origin of the CLI's message of the day; it continues without one.
+  FIREBASE_REALTIME_URL: 'http://127.0.0.1',
   // Discovers the functions through a file, which is faster than over HTTP.
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
