@@ -6,6 +6,7 @@ import { isKnownSlow } from '@certleaf/domain';
 
 import {
   ACTIVE_PERIOD_MS,
+  BATCH_SIZE,
   createPacer,
   MAX_ACTIVE_TASK_COUNT,
 } from '../../../../functions/adapters/tls/pacer.js';
@@ -29,12 +30,12 @@ function queueEndlessTasks(t, taskCount) {
   return task;
 }
 
-test('one task starts per event loop iteration', async t => {
-  const task = queueEndlessTasks(t, 10);
+test('one batch starts per event loop iteration', async t => {
+  const task = queueEndlessTasks(t, 4 * BATCH_SIZE);
 
   await waitForIterations(3);
 
-  assert.equal(task.mock.callCount(), 3);
+  assert.equal(task.mock.callCount(), 3 * BATCH_SIZE);
 });
 
 test('the number of active tasks is limited', async t => {
