@@ -27,5 +27,5 @@ module.exports = {
     `node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
   ],
   // The first render of a file transforms React Native's lazily loaded modules.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };

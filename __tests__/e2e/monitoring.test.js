@@ -84,7 +84,7 @@ testApp('a swipe pauses a certificate', async app => {
   await submitDomain(app.page, 'example.org');
   await app.swipeLeft(getCertificateRow(app.page, 'example.org:443'));
 
-  await getButton(app.page, 'Pause').tap();
+  await getButton(app.page, 'Pause').click();
   await app.page.getByText('Monitoring paused').waitFor();
   await app.syncNow();
 

@@ -110,7 +110,14 @@ export async function openApp(
         route => window.certleaf.navigateToRoute(route.name, route.params),
         { name, params },
       ),
-    setOffline: value => context.setOffline(value),
+    async setOffline(value) {
+      await context.setOffline(value);
+      // Chromium fires neither event on a machine that has only loopback.
+      await page.evaluate(
+        eventName => window.dispatchEvent(new Event(eventName)),
+        value ? 'offline' : 'online',
+      );
+    },
     injectFault: (functionName, faultName) =>
       injectFault(context, functionName, faultName),
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressLabel } from '../support/pressLabel.js';
+import { pressLabel, pressText } from '../support/pressLabel.js';
 import { renderCertificateScreen } from '../support/renderCertificateScreen.js';
 
 const renderDetails = options => renderCertificateScreen('Details', options);
@@ -37,7 +37,7 @@ test.each([
 test('a label is saved', async () => {
   const { backend } = await renderDetails();
   await pressLabel('More actions');
-  await pressLabel('Add a label');
+  await pressText('Add a label');
   fireEvent.changeText(screen.getByLabelText('Label'), 'Client A');
 
   await pressLabel('Save');
@@ -48,7 +48,7 @@ test('a label is saved', async () => {
 test('a confirmed deletion returns to an empty list', async () => {
   const { backend } = await renderDetails();
   await pressLabel('More actions');
-  await pressLabel('Delete certificate');
+  await pressText('Delete certificate');
 
   await pressLabel('Delete');
 

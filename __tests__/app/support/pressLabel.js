@@ -4,3 +4,8 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 export function pressLabel(label) {
   return fireEventAsync.press(screen.getByLabelText(label));
 }
+
+/** Like pressLabel, for a control that its text names. */
+export function pressText(text) {
+  return fireEventAsync.press(screen.getByText(text));
+}
