@@ -1,13 +1,5 @@
 import { getEndpointErrorMessage, LIMITS } from '@certleaf/domain';
 
-const ENDPOINT_REASONS = [
-  'empty',
-  'invalidHost',
-  'invalidPort',
-  'wildcard',
-  'notPublic',
-];
-
 const MESSAGES_BY_REASON = {
   offline: 'Can’t reach Certleaf. Check your connection and try again.',
   serverError: 'Certleaf’s cloud had a problem. Try again in a moment.',
@@ -31,6 +23,15 @@ const MESSAGES_BY_REASON = {
   purchasePending: 'Your payment is still waiting for approval.',
   purchaseCancelled: 'Cancelled. You weren’t charged.',
   purchaseRefunded: 'This purchase was refunded.',
+
+  emptyFile: 'This file is empty.',
+  notText:
+    'This file isn’t UTF-8 text. If it’s a spreadsheet, save it as “CSV UTF-8” first.',
+  notBackup:
+    'This file isn’t a Certleaf backup. For a list of domains, use Import.',
+  damagedBackup: 'This backup is cut short or damaged, so nothing was changed.',
+  newerBackup:
+    'This backup is from a newer version of Certleaf. Update the app to restore it.',
 };
 
 const REFUSED_EDIT_TITLES = {
@@ -45,10 +46,11 @@ export function getErrorMessage({ reason, details }) {
   if (reason === 'limitExceeded') {
     return `That’s over the limit of ${details.limit}.`;
   }
-  if (ENDPOINT_REASONS.includes(reason)) {
-    return getEndpointErrorMessage(reason);
-  }
-  return MESSAGES_BY_REASON[reason] ?? 'Something went wrong. Try again.';
+  return (
+    MESSAGES_BY_REASON[reason] ??
+    getEndpointErrorMessage(reason) ??
+    'Something went wrong. Try again.'
+  );
 }
 
 /** Returns one message for one or more edits that were rolled back. */

@@ -1,0 +1,31 @@
+import { getEntitlements, getProduct } from '@certleaf/domain';
+import { ApiError } from '../../../src/domain/ApiError.js';
+import { buildInstallation, buildPendingCertificate } from './records.js';
+
+/** Returns a verifyPurchase handler that grants each transaction once. */
+export function createGrantingHandler() {
+  const productByTransactionId = new Map();
+
+  return ({ productId, transactionId }) => {
+    productByTransactionId.set(transactionId, getProduct(productId));
+    const entitlements = getEntitlements([...productByTransactionId.values()]);
+    return { installation: buildInstallation(entitlements) };
+  };
+}
+
+export function createRefusingHandler(reason) {
+  return () => {
+    throw new ApiError(reason, `The request was refused with ${reason}.`);
+  };
+}
+
+/** Returns an importBatch handler that adds the first freeSlotCount entries. */
+export function createImportHandler(freeSlotCount) {
+  return ({ entries }) => ({
+    results: entries.map((entry, index) =>
+      index < freeSlotCount
+        ? { outcome: 'added', certificate: buildPendingCertificate(entry) }
+        : { outcome: 'slotLimit' },
+    ),
+  });
+}
