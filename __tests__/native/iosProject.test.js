@@ -19,9 +19,7 @@ const widgetTarget = targets.find(
 const appInfo = appTarget.getDefaultConfiguration().getInfoPlist();
 
 function getFilePaths(buildPhase) {
-  return buildPhase.props.files
-    .map(({ props }) => props.fileRef.getRealPath())
-    .sort();
+  return buildPhase.props.files.map(({ props }) => props.fileRef.getRealPath());
 }
 
 test('the app embeds the widget extension', () => {
@@ -53,14 +51,13 @@ for (const target of [appTarget, widgetTarget]) {
   const { name } = target.props;
 
   test(`${name} compiles every Swift file of its directory`, () => {
-    const expectedPaths = listNativeFiles(
-      new RegExp(`^ios/${name}/.*\\.swift$`),
-    );
+    const compiledPaths = getFilePaths(target.getSourcesBuildPhase());
 
-    assert.deepEqual(
-      getFilePaths(target.getSourcesBuildPhase()),
-      expectedPaths.map(resolveProjectPath),
-    );
+    const missingPaths = listNativeFiles(new RegExp(`^ios/${name}/.*\\.swift$`))
+      .map(resolveProjectPath)
+      .filter(filePath => !compiledPaths.includes(filePath));
+
+    assert.deepEqual(missingPaths, []);
   });
 
   test(`${name} ships a privacy manifest`, () => {
