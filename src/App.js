@@ -5,6 +5,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+
 import { Icon } from './components/Icon.js';
 import { SnackbarProvider } from './components/SnackbarProvider.js';
 import { ErrorBoundary } from './ErrorBoundary.js';

@@ -2,6 +2,7 @@ import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Button } from './components/Button.js';
 import { EmptyState } from './components/EmptyState.js';
 import { Screen } from './components/Screen.js';

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
+
 import { DISABLED_OPACITY, RADIUS } from '../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';

@@ -1,5 +1,6 @@
 import { Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
+
 import { TYPOGRAPHY } from '../theme.js';
 
 /** variant is a key of TYPOGRAPHY; tone is a key of theme.tones. */

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { SPACING } from '../theme.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton, useTheme } from 'react-native-paper';
+
 import {
   BUTTON_HEIGHT,
   RADIUS,

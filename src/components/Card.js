@@ -1,6 +1,7 @@
 import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
+
 import { RADIUS, SPACING } from '../theme.js';
 import { SectionTitle } from './SectionTitle.js';
 

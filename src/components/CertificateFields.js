@@ -1,4 +1,5 @@
 import { formatUtcDateTime } from '@certleaf/domain';
+
 import {
   formatFingerprint,
   formatHexBytes,

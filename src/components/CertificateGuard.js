@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { useCertificate } from '../hooks/useCertificate.js';
 import { useSyncStatus } from '../hooks/useSyncStatus.js';
 import { Button } from './Button.js';

@@ -1,4 +1,5 @@
 import { formatCount, formatEndpoint } from '@certleaf/domain';
+
 import {
   getCertificateSummary,
   STATUS_APPEARANCES,

@@ -1,5 +1,6 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+
 import { DISABLED_OPACITY, RADIUS, TOUCH_TARGET_SIZE } from '../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, useTheme } from 'react-native-paper';
+
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { Overlay } from './Overlay.js';

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+
 import { useCopyText } from '../hooks/useCopyText.js';
 import { SPACING, TOUCH_TARGET_SIZE } from '../theme.js';
 import { AppText } from './AppText.js';

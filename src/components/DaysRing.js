@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+
 import {
   getRemainingShare,
   RISK_APPEARANCES,

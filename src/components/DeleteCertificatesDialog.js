@@ -1,4 +1,5 @@
 import { formatCount, formatEndpoint } from '@certleaf/domain';
+
 import { useCertificateActions } from '../hooks/useCertificateActions.js';
 import { useSnackbar } from '../hooks/useSnackbar.js';
 import { ConfirmDialog } from './ConfirmDialog.js';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { useIsNarrow } from '../hooks/useIsNarrow.js';
 import { SPACING } from '../theme.js';
 import { AppText } from './AppText.js';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 

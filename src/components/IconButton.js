@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { IconButton as PaperIconButton, useTheme } from 'react-native-paper';
+
 import { DISABLED_OPACITY, TOUCH_TARGET_SIZE } from '../theme.js';
 import { Spinner } from './Spinner.js';
 

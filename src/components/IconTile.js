@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+
 import { RADIUS } from '../theme.js';
 import { Icon } from './Icon.js';
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+
 import { useIsNarrow } from '../hooks/useIsNarrow.js';
 import { DISABLED_OPACITY, SPACING } from '../theme.js';
 import { AppText } from './AppText.js';

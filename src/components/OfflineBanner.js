@@ -1,4 +1,5 @@
 import { formatCount } from '@certleaf/domain';
+
 import { useSyncStatus } from '../hooks/useSyncStatus.js';
 import { Banner } from './Banner.js';
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { useEntitlements } from '../hooks/useEntitlements.js';
 import { Button } from './Button.js';
 import { EmptyState } from './EmptyState.js';

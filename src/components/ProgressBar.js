@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+
 import { RADIUS } from '../theme.js';
 
 /** A bar filled by share (0 to 1); label is read by screen readers. */

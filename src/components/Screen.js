@@ -8,6 +8,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
 import { SPACING } from '../theme.js';
 

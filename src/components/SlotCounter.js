@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { Pressable, StyleSheet } from 'react-native';
+
 import { useEntitlements } from '../hooks/useEntitlements.js';
 import { DISABLED_OPACITY, TOUCH_TARGET_SIZE } from '../theme.js';
 import { Badge } from './Badge.js';

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
+
 import { SnackbarContext } from '../hooks/useSnackbar.js';
 import { RADIUS, SPACING } from '../theme.js';
 

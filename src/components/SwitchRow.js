@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch, useTheme } from 'react-native-paper';
+
 import { SPACING, TOUCH_TARGET_SIZE } from '../theme.js';
 import { AppText } from './AppText.js';
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { useIsNarrow } from '../hooks/useIsNarrow.js';
 import { SPACING, TOUCH_TARGET_SIZE } from '../theme.js';
 import { AppText } from './AppText.js';

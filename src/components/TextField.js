@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../theme.js';
 import { AppText } from './AppText.js';
 import { FieldMessage } from './FieldMessage.js';

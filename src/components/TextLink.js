@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+
 import { DISABLED_OPACITY, TOUCH_TARGET_SIZE, TYPOGRAPHY } from '../theme.js';
 import { AppText } from './AppText.js';
 

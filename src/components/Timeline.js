@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
+
 import { SPACING } from '../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';

@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { Portal, useTheme } from 'react-native-paper';
+
 import { useAutoSync } from '../hooks/useAutoSync.js';
 import { useNotificationEffects } from '../hooks/useNotificationEffects.js';
 import { usePurchaseRecovery } from '../hooks/usePurchaseRecovery.js';

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'react-native-paper';
+
 import { ProBadge } from '../components/Badge.js';
 import { IconButton } from '../components/IconButton.js';
 import { ProGuard } from '../components/ProGuard.js';

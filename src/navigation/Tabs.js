@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import { Icon } from '../components/Icon.js';
 import { useEvents } from '../hooks/useEvents.js';
 import { AlertsScreen } from '../screens/Alerts/AlertsScreen.js';

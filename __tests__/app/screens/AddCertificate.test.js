@@ -1,34 +1,22 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { ApiError } from '../../../src/domain/ApiError.js';
-import { pressLabel } from '../support/pressLabel.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-
-function typeText(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
+import { createRefusingHandler } from './support/createRefusingHandler.js';
+import { enterText, pressLabel } from './support/userActions.js';
 
 async function renderForm(input, options) {
   const app = await renderApp({
     route: { name: 'AddCertificate' },
     ...options,
   });
-  typeText('Domain or URL', input);
+  await enterText('Domain or URL', input);
   return app;
-}
-
-function createRefusingHandlers(reason) {
-  return {
-    addCertificate() {
-      throw new ApiError(reason, `addCertificate refused: ${reason}`);
-    },
-  };
 }
 
 test('a pasted URL is saved as its host and port, with the label', async () => {
   const { backend } = await renderForm('https://Shop.Example.com:8443/cart');
-  typeText('Label', ' Client A ');
+  await enterText('Label', ' Client A ');
 
   await pressLabel('Check and add');
 
@@ -71,7 +59,7 @@ test.each([
   const { backend } = await renderForm('example.net', {
     certificates: [buildCertificate()],
   });
-  typeText(label, text);
+  await enterText(label, text);
 
   await pressLabel('Check and add');
 
@@ -81,7 +69,7 @@ test.each([
 
 test('a name that the backend finds private is refused under its field', async () => {
   await renderForm('intranet.example.org', {
-    handlers: createRefusingHandlers('notPublic'),
+    handlers: { addCertificate: createRefusingHandler('notPublic') },
   });
 
   await pressLabel('Check and add');
@@ -91,7 +79,7 @@ test('a name that the backend finds private is refused under its field', async (
 
 test('a retry after a failure repeats the same id', async () => {
   const { backend } = await renderForm('example.org', {
-    handlers: createRefusingHandlers('serverError'),
+    handlers: { addCertificate: createRefusingHandler('serverError') },
   });
   await pressLabel('Check and add');
 

@@ -1,11 +1,12 @@
 import { DAY_MS, ROUTINE_RENEWAL_HINT } from '@certleaf/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
 import { ApiError } from '../../../src/domain/ApiError.js';
 import { getErrorMessage } from '../../../src/domain/errorMessages.js';
 import { buildCertificate, buildEvent } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { enterText, pressLabel } from './support/userActions.js';
 
 // Noon in the local time zone, by which the screen groups its days.
 const LOCAL_NOON_MS = new Date(2027, 0, 9, 12).getTime();
@@ -29,10 +30,6 @@ function renderAlerts({ certificateId, ...options } = {}) {
     route: { name: 'Alerts', params: { certificateId } },
     ...options,
   });
-}
-
-function pressByLabel(label) {
-  return act(async () => fireEvent.press(screen.getByLabelText(label)));
 }
 
 /** Returns a listEvents handler whose second page is getOlderEvents(). */
@@ -73,7 +70,7 @@ test('a reminder omits the routine hint', async () => {
 test('a tap opens Details and marks that alert read', async () => {
   const app = await renderAlerts();
 
-  await pressByLabel(/^Unread, shop\.example\.com/);
+  await pressLabel(/^Unread, shop\.example\.com/);
 
   expect(app.getCurrentRoute()).toMatchObject({
     name: 'Details',
@@ -87,7 +84,7 @@ test('a tap opens Details and marks that alert read', async () => {
 test('Mark all read clears every unread mark, also offline', async () => {
   await renderAlerts({ isOnline: false });
 
-  await pressByLabel('Mark all read');
+  await pressLabel('Mark all read');
 
   expect(screen.queryByLabelText(/^Unread/)).toBeNull();
   expect(screen.getByText('All read')).toBeOnTheScreen();
@@ -96,7 +93,7 @@ test('Mark all read clears every unread mark, also offline', async () => {
 test('Mark all read under a filter leaves the other alerts unread', async () => {
   await renderAlerts({ certificateId: shop.id });
 
-  await pressByLabel('Mark all read');
+  await pressLabel('Mark all read');
 
   expect(screen.getByLabelText('Alerts, 1 unread')).toBeOnTheScreen();
 });
@@ -107,9 +104,9 @@ test('the filter finds one of 628 certificates and shows only its alerts', async
   );
   await renderAlerts({ certificates: [...others, shop, mail] });
 
-  await pressByLabel('Filter by certificate: All certificates');
-  fireEvent.changeText(screen.getByLabelText('Search certificates'), 'shop');
-  await pressByLabel('shop.example.com:443');
+  await pressLabel('Filter by certificate: All certificates');
+  await enterText('Search certificates', 'shop');
+  await pressLabel('shop.example.com:443');
 
   expect(screen.getByText(/^Expires in 7 days/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Timed out/)).toBeNull();
@@ -118,8 +115,8 @@ test('the filter finds one of 628 certificates and shows only its alerts', async
 test('the filter says when no certificate matches the search', async () => {
   await renderAlerts();
 
-  await pressByLabel('Filter by certificate: All certificates');
-  fireEvent.changeText(screen.getByLabelText('Search certificates'), 'zzz');
+  await pressLabel('Filter by certificate: All certificates');
+  await enterText('Search certificates', 'zzz');
 
   expect(screen.getByText(/^No certificate matches/)).toBeOnTheScreen();
 });
@@ -127,7 +124,7 @@ test('the filter says when no certificate matches the search', async () => {
 test('a filter without alerts leads back to all alerts', async () => {
   await renderAlerts({ certificateId: shop.id, events: [failure] });
 
-  await pressByLabel('Show all alerts');
+  await pressLabel('Show all alerts');
 
   expect(screen.getByText(/^Timed out/)).toBeOnTheScreen();
 });
@@ -157,7 +154,7 @@ test('older alerts that failed to load can be requested again', async () => {
   });
   await screen.findByText(getErrorMessage(SERVER_ERROR));
 
-  await pressByLabel('Load older alerts');
+  await pressLabel('Load older alerts');
 
   expect(screen.getByText(/^Expires in 7 days/)).toBeOnTheScreen();
 });
@@ -166,7 +163,7 @@ test('with the permission denied, a banner opens the system settings', async () 
   const notifications = createFakeNotifications({ permissionStatus: 'denied' });
   await renderAlerts({ adapters: { notifications } });
 
-  await pressByLabel('Open system settings');
+  await pressLabel('Open system settings');
 
   expect(notifications.state.settingsOpenCount).toBe(1);
 });
@@ -184,7 +181,7 @@ test('with the permission denied, a new alert still appears', async () => {
 test('without certificates, the empty state leads to Add', async () => {
   const app = await renderAlerts({ certificates: [], events: [] });
 
-  await pressByLabel('Add a domain');
+  await pressLabel('Add a domain');
 
   expect(app.getCurrentRoute().name).toBe('AddCertificate');
 });
@@ -207,7 +204,7 @@ test('a failed first sync can be retried', async () => {
     pageCursor: null,
   });
 
-  await pressByLabel('Try again');
+  await pressLabel('Try again');
 
   expect(screen.getByText(/^Timed out/)).toBeOnTheScreen();
 });

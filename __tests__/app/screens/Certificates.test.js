@@ -1,9 +1,10 @@
 import { DAY_MS } from '@certleaf/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { ApiError } from '../../../src/domain/ApiError.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { createRefusingHandler } from './support/createRefusingHandler.js';
+import { pressLabel } from './support/userActions.js';
 
 test('a fresh installation invites the user to add a domain', async () => {
   await renderApp({ installation: null });
@@ -34,7 +35,7 @@ test('a row opens its Details', async () => {
   const certificate = buildCertificate();
   const { getCurrentRoute } = await renderApp({ certificates: [certificate] });
 
-  fireEvent.press(screen.getByLabelText(/^example.org:443/));
+  await pressLabel(/^example.org:443/);
 
   await screen.findByText('Trust chain');
   expect(getCurrentRoute().params).toEqual({ certificateId: certificate.id });
@@ -80,9 +81,7 @@ test('a failed sync keeps the rows and offers a retry', async () => {
   const { backend, syncNow } = await renderApp({
     certificates: [buildCertificate()],
   });
-  backend.handlers.getInstallation = () => {
-    throw new ApiError('serverError', 'getInstallation failed');
-  };
+  backend.handlers.getInstallation = createRefusingHandler('serverError');
 
   await syncNow();
 

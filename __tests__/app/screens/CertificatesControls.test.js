@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as certificateText from '../../../src/domain/certificateText.js';
-import { pressLabel } from '../support/pressLabel.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { enterText, pressLabel } from './support/userActions.js';
 
 const ROW_LABEL_PATTERN = /^(\w+)\.example\.org:443,/;
 
@@ -48,21 +48,21 @@ function waitForValues(backend, fieldName, expected) {
   );
 }
 
-function searchFor(text) {
-  fireEvent.changeText(screen.getByLabelText(/^Search domain/), text);
+function enterSearchText(text) {
+  return enterText(/^Search domain/, text);
 }
 
 test('the search narrows the rows', async () => {
   await renderList();
 
-  searchFor('client');
+  await enterSearchText('client');
 
   expect(getRowNames()).toEqual(['blog']);
 });
 
 test('a search without a match leads back to all rows', async () => {
   await renderList();
-  searchFor('missing');
+  await enterSearchText('missing');
 
   await pressLabel('Show all certificates');
 
@@ -83,7 +83,7 @@ test.each([
 
 test('the statusFilter parameter replaces the search', async () => {
   const { openRoute } = await renderList();
-  searchFor('api');
+  await enterSearchText('api');
 
   await openRoute('Certificates', { statusFilter: 'expiring' });
 
@@ -158,7 +158,7 @@ test('deleting a selection spares a selected row that the search hides', async (
   const { backend } = await renderList();
   fireEvent(getRow('api'), 'longPress');
   await pressLabel('Select all');
-  searchFor('example trust');
+  await enterSearchText('example trust');
   await pressLabel('Delete');
 
   fireEvent.press(screen.getAllByLabelText('Delete').at(-1));

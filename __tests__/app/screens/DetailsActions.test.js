@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressLabel, pressText } from '../support/pressLabel.js';
-import { renderCertificateScreen } from '../support/renderCertificateScreen.js';
+import { renderCertificateScreen } from './support/renderCertificateScreen.js';
+import { enterText, pressLabel, pressText } from './support/userActions.js';
 
 const renderDetails = options => renderCertificateScreen('Details', options);
 
@@ -38,7 +38,7 @@ test('a label is saved', async () => {
   const { backend } = await renderDetails();
   await pressLabel('More actions');
   await pressText('Add a label');
-  fireEvent.changeText(screen.getByLabelText('Label'), 'Client A');
+  await enterText('Label', 'Client A');
 
   await pressLabel('Save');
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { ApiError } from '../../../src/domain/ApiError.js';
-import { pressText } from '../fleet/support/pressText.js';
-import { pressLabel } from '../support/pressLabel.js';
+
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { createRefusingHandler } from './support/createRefusingHandler.js';
+import { pressLabel, pressText } from './support/userActions.js';
 
 const EXPIRED_CERTIFICATE = buildCertificate({
   host: 'old.test',
@@ -91,8 +91,7 @@ test('the empty state leads to Add', async () => {
 });
 
 test('a failed first sync shows an error, not an empty report', async () => {
-  const getInstallation = () =>
-    Promise.reject(new ApiError('serverError', 'HTTP 500'));
+  const getInstallation = createRefusingHandler('serverError');
   await renderHealth({ isSynced: false, handlers: { getInstallation } });
 
   expect(screen.getByText('Couldn’t load the report')).toBeVisible();

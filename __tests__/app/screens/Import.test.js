@@ -1,9 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
-import { ApiError } from '../../../src/domain/ApiError.js';
+import { screen } from '@testing-library/react-native';
+
 import { createImportHandler } from '../fleet/support/certificates.js';
-import { pressText } from '../fleet/support/pressText.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { createRefusingHandler } from './support/createRefusingHandler.js';
+import { enterText, pressText } from './support/userActions.js';
 
 const FIELD_LABEL = 'Domains or URLs';
 
@@ -13,7 +14,7 @@ async function renderImport(text, options) {
     handlers: { importBatch: createImportHandler(3) },
     ...options,
   });
-  await fireEventAsync.changeText(screen.getByLabelText(FIELD_LABEL), text);
+  await enterText(FIELD_LABEL, text);
   return app;
 }
 
@@ -85,8 +86,7 @@ test('leaving asks before it discards the text', async () => {
 });
 
 test('a failed import keeps the text', async () => {
-  const importBatch = () =>
-    Promise.reject(new ApiError('serverError', 'HTTP 500'));
+  const importBatch = createRefusingHandler('serverError');
   await renderImport('a.test', { handlers: { importBatch } });
 
   await pressText('Import 1 domain');

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildCertificate,
   buildPendingCertificate,
 } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { enterText, pressText, setSwitch } from './support/userActions.js';
 
 const OVERRIDE = { reminderDays: [5], expiryDayAlert: false };
 
@@ -14,10 +15,6 @@ async function renderReminders(certificate) {
     route: { name: 'Reminders', params: { certificateId: certificate.id } },
   });
   return { getSavedCertificate: () => backend.records.certificates[0] };
-}
-
-function pressText(text) {
-  return act(async () => fireEvent.press(screen.getByText(text)));
 }
 
 test('a certificate without an override shows the global reminders', async () => {
@@ -45,7 +42,7 @@ test('an added day is saved on the certificate', async () => {
     buildCertificate(OVERRIDE),
   );
   await pressText('+ Add');
-  fireEvent.changeText(screen.getByLabelText('Days before expiry'), '20');
+  await enterText('Days before expiry', '20');
 
   await pressText('Save reminder');
 
@@ -79,13 +76,7 @@ test('Undo restores a cleared override', async () => {
 test('automatic renewal moves the first reminder of a 90-day certificate to 22 days', async () => {
   await renderReminders(buildCertificate());
 
-  await act(async () =>
-    fireEvent(
-      screen.getByLabelText('Renews automatically'),
-      'valueChange',
-      true,
-    ),
-  );
+  await setSwitch('Renews automatically', true);
 
   expect(screen.getByText('22 days before')).toBeOnTheScreen();
   expect(screen.queryByText('30 days before')).toBeNull();

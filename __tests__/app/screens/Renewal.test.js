@@ -1,9 +1,9 @@
 import { DAY_MS } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
-import { pressLabel } from '../support/pressLabel.js';
 import { NOW_MS } from '../support/records.js';
-import { renderCertificateScreen } from '../support/renderCertificateScreen.js';
+import { renderCertificateScreen } from './support/renderCertificateScreen.js';
+import { pressLabel } from './support/userActions.js';
 
 const STALLED_CERTIFICATE = {
   daysLeft: 5,

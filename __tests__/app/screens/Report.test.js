@@ -1,11 +1,13 @@
 import { HOUR_MS } from '@certleaf/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+
 import {
   createFakePrinter,
   getPrintedHtml,
 } from '../../../dev/fakes/printer.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { pressLabel } from './support/userActions.js';
 
 const CERTIFICATE = buildCertificate({ host: 'shop.example.org' });
 const ONE_CERTIFICATE = { certificateId: CERTIFICATE.id };
@@ -19,10 +21,6 @@ function renderReport({ params, ...options } = {}) {
   });
 }
 
-function pressButton(label) {
-  return act(async () => fireEvent.press(screen.getByLabelText(label)));
-}
-
 test.each([
   ['one certificate', ONE_CERTIFICATE, 'shop.example.org', 'Trust anchor'],
   ['all certificates', undefined, 'health-report', 'api.example.org:443'],
@@ -31,7 +29,7 @@ test.each([
   async (_, params, fileSubject, expectedText) => {
     const { services } = await renderReport({ params });
 
-    await pressButton('Share PDF');
+    await pressLabel('Share PDF');
 
     const [{ uri, ...file }] = services.files.sharedFiles;
     expect(file).toEqual({
@@ -60,7 +58,7 @@ test('a failed print can be tried again', async () => {
   jest.spyOn(printer, 'printToPdf').mockRejectedValueOnce(new Error('ENOSPC'));
   await renderReport({ adapters: { printer } });
 
-  await pressButton('Try again');
+  await pressLabel('Try again');
 
   expect(screen.getByTestId('pdf-view')).toBeOnTheScreen();
 });
@@ -78,7 +76,7 @@ test('a failed share is shown', async () => {
   const { services } = await renderReport();
   jest.spyOn(services.files, 'shareFile').mockRejectedValue(new Error('EIO'));
 
-  await pressButton('Share PDF');
+  await pressLabel('Share PDF');
 
   expect(screen.getByText(/^Couldn’t share the report/)).toBeOnTheScreen();
 });

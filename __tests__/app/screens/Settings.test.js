@@ -1,19 +1,21 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { ApiError } from '../../../src/domain/ApiError.js';
 import { renderApp } from '../support/renderApp.js';
+import { createRefusingHandler } from './support/createRefusingHandler.js';
+import {
+  enterText,
+  pressLabel,
+  pressText,
+  setSwitch,
+} from './support/userActions.js';
 
 function renderSettings(options) {
   return renderApp({ route: { name: 'Settings' }, ...options });
 }
 
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
-function saveDay(text) {
-  fireEvent.changeText(screen.getByLabelText('Days before expiry'), text);
-  pressButton('Save reminder');
+async function saveDay(text) {
+  await enterText('Days before expiry', text);
+  await pressLabel('Save reminder');
 }
 
 function waitForSettings(backend, expected) {
@@ -24,28 +26,28 @@ function waitForSettings(backend, expected) {
 
 test('an added reminder day is saved in descending order', async () => {
   const { backend } = await renderSettings();
-  pressButton('Add reminder');
+  await pressLabel('Add reminder');
 
-  saveDay('10');
+  await saveDay('10');
 
   await waitForSettings(backend, { reminderDays: [30, 14, 10, 7, 3, 1] });
 });
 
 test('a changed reminder day replaces the old one', async () => {
   const { backend } = await renderSettings();
-  pressButton('Reminder 30 days before expiry');
+  await pressLabel('Reminder 30 days before expiry');
 
-  pressButton('Use 45 days');
-  pressButton('Save reminder');
+  await pressLabel('Use 45 days');
+  await pressLabel('Save reminder');
 
   await waitForSettings(backend, { reminderDays: [45, 14, 7, 3, 1] });
 });
 
 test('removing the last reminder day shows a warning', async () => {
   const { backend } = await renderSettings({ settings: { reminderDays: [7] } });
-  pressButton('Reminder 7 days before expiry');
+  await pressLabel('Reminder 7 days before expiry');
 
-  pressButton('Remove reminder');
+  await pressLabel('Remove reminder');
 
   await waitForSettings(backend, { reminderDays: [] });
   expect(screen.getByText(/you get no warning/)).toBeOnTheScreen();
@@ -53,9 +55,9 @@ test('removing the last reminder day shows a warning', async () => {
 
 test('an invalid day shows its error and saves nothing', async () => {
   const { services } = await renderSettings();
-  pressButton('Add reminder');
+  await pressLabel('Add reminder');
 
-  saveDay('366');
+  await saveDay('366');
 
   expect(
     screen.getByText('Enter a whole number from 1 to 365.'),
@@ -75,38 +77,26 @@ test('with ten days, the limit is shown in place of Add', async () => {
 test('the expiry-day switch saves expiryDayAlert', async () => {
   const { backend } = await renderSettings();
 
-  fireEvent(
-    screen.getByLabelText('Alert on the expiry day'),
-    'valueChange',
-    false,
-  );
+  await setSwitch('Alert on the expiry day', false);
 
   await waitForSettings(backend, { expiryDayAlert: false });
 });
 
 test('the failure sheet saves failAlertAfter', async () => {
   const { backend } = await renderSettings();
-  fireEvent.press(screen.getByText('After 3 failed checks in a row'));
+  await pressText('After 3 failed checks in a row');
 
-  fireEvent.press(screen.getByLabelText('After the first failed check'));
+  await pressLabel('After the first failed check');
 
   await waitForSettings(backend, { failAlertAfter: 1 });
 });
 
 test('a refused change is undone with a message', async () => {
   await renderSettings({
-    handlers: {
-      updateSettings() {
-        throw new ApiError('invalidRequest', 'expiryDayAlert is invalid');
-      },
-    },
+    handlers: { updateSettings: createRefusingHandler('invalidRequest') },
   });
 
-  fireEvent(
-    screen.getByLabelText('Alert on the expiry day'),
-    'valueChange',
-    false,
-  );
+  await setSwitch('Alert on the expiry day', false);
 
   expect(
     await screen.findByText(/Your change to Settings was undone/),

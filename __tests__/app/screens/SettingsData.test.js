@@ -1,11 +1,12 @@
 import { DEFAULT_SETTINGS } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
-import { ApiError } from '../../../src/domain/ApiError.js';
+
 import { parseBackup, serializeBackup } from '../../../src/domain/backup.js';
 import { createImportHandler } from '../fleet/support/certificates.js';
-import { pressText } from '../fleet/support/pressText.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { createRefusingHandler } from './support/createRefusingHandler.js';
+import { pressText } from './support/userActions.js';
 
 function renderSettings(options) {
   return renderApp({
@@ -79,8 +80,7 @@ test('confirming deletes the cloud data', async () => {
 });
 
 test('a failed deletion is shown and keeps the data', async () => {
-  const deleteCloudData = () =>
-    Promise.reject(new ApiError('serverError', 'HTTP 500'));
+  const deleteCloudData = createRefusingHandler('serverError');
   const { services } = await renderSettings({ handlers: { deleteCloudData } });
 
   await pressText('Delete cloud data');

@@ -1,13 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
 import { createFakeBilling } from '../../../dev/fakes/billing.js';
 import { createFakeStorage } from '../../../dev/fakes/storage.js';
 import { emitAppState } from '../support/emitAppState.js';
-import {
-  createGrantingHandler,
-  createRefusingHandler,
-} from '../support/purchases.js';
+import { createGrantingHandler } from '../support/purchases.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { createRefusingHandler } from './support/createRefusingHandler.js';
+import { pressLabel } from './support/userActions.js';
 
 const BUY_PACK = 'Buy 5 slots for $1.99';
 const BUY_PRO = 'Unlock PRO · $9.99';
@@ -30,10 +30,6 @@ function renderStore({ params, ...options } = {}) {
   });
 }
 
-function pressButton(label) {
-  return act(async () => fireEvent.press(screen.getByLabelText(label)));
-}
-
 test('a skeleton stands in until the prices arrive', async () => {
   billing.listProducts = () => new Promise(() => {});
 
@@ -45,7 +41,7 @@ test('a skeleton stands in until the prices arrive', async () => {
 test('a bought pack is marked as owned and raises the other totals', async () => {
   await renderStore();
 
-  await pressButton(BUY_PACK);
+  await pressLabel(BUY_PACK);
 
   expect(screen.getByText('Owned')).toBeOnTheScreen();
   expect(screen.getByText('28 in total')).toBeOnTheScreen();
@@ -56,7 +52,7 @@ test('no second purchase can start while one is running', async () => {
   billing.purchase = () => new Promise(() => {});
   await renderStore();
 
-  await pressButton(BUY_PACK);
+  await pressLabel(BUY_PACK);
 
   expect(screen.getByLabelText(BUY_PRO)).toBeDisabled();
 });
@@ -65,7 +61,7 @@ test('a cancelled purchase can be started again', async () => {
   billing.setScenario('cancelled');
   await renderStore();
 
-  await pressButton(BUY_PACK);
+  await pressLabel(BUY_PACK);
 
   expect(screen.getByText(/You weren’t charged/)).toBeOnTheScreen();
   expect(screen.getByLabelText(BUY_PACK)).toBeEnabled();
@@ -75,7 +71,7 @@ test('a pending purchase waits for approval', async () => {
   billing.setScenario('pending');
   const { backend } = await renderStore();
 
-  await pressButton(BUY_PACK);
+  await pressLabel(BUY_PACK);
 
   expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
   expect(backend.getRequests('verifyPurchase')).toEqual([]);
@@ -84,7 +80,7 @@ test('a pending purchase waits for approval', async () => {
 test('a pending purchase is granted when the store approves it', async () => {
   billing.setScenario('pending');
   await renderStore();
-  await pressButton(BUY_PACK);
+  await pressLabel(BUY_PACK);
 
   await act(billing.approvePendingOrders);
 
@@ -96,7 +92,7 @@ test('buying what the store account owns restores it', async () => {
   billing.setScenario('alreadyOwned');
   await renderStore();
 
-  await pressButton(BUY_PRO);
+  await pressLabel(BUY_PRO);
 
   expect(
     screen.getByText('You already own this. Restored PRO.'),
@@ -107,11 +103,11 @@ test('a paid purchase that was not verified is finished without paying again', a
   const { backend } = await renderStore({
     handlers: { verifyPurchase: createRefusingHandler('storeUnavailable') },
   });
-  await pressButton(BUY_PACK);
+  await pressLabel(BUY_PACK);
   backend.handlers.verifyPurchase = createGrantingHandler();
   jest.spyOn(billing, 'purchase');
 
-  await pressButton('Finish buying 5 slots');
+  await pressLabel('Finish buying 5 slots');
 
   expect(screen.getByText('Owned')).toBeOnTheScreen();
   expect(billing.purchase).not.toHaveBeenCalled();
@@ -149,7 +145,7 @@ test('an unavailable store can be tried again', async () => {
   await renderStore();
   billing.setScenario('available');
 
-  await pressButton('Try again');
+  await pressLabel('Try again');
 
   expect(screen.getByLabelText(BUY_PACK)).toBeOnTheScreen();
 });
@@ -169,7 +165,7 @@ test.each([
   }
   await renderStore();
 
-  await pressButton('Restore');
+  await pressLabel('Restore');
 
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -180,7 +176,7 @@ test('a pack closes the Store that the slot limit opened', async () => {
     params: { reason: 'slotLimit' },
   });
 
-  await pressButton(BUY_PACK);
+  await pressLabel(BUY_PACK);
 
   await waitFor(() => expect(getCurrentRoute().name).toBe('Certificates'));
 });
@@ -191,7 +187,7 @@ test('PRO leaves the slot limit in place', async () => {
     params: { reason: 'slotLimit', host: 'd.com' },
   });
 
-  await pressButton(BUY_PRO);
+  await pressLabel(BUY_PRO);
 
   expect(screen.getByText('Owned')).toBeOnTheScreen();
   expect(screen.getByText('Add slots to watch d.com.')).toBeOnTheScreen();
@@ -204,7 +200,7 @@ test('PRO leads on to the screen that needed it', async () => {
     params: { reason: 'proRequired', next },
   });
 
-  await pressButton(BUY_PRO);
+  await pressLabel(BUY_PRO);
 
   await waitFor(() => expect(getCurrentRoute()).toMatchObject(next));
 });

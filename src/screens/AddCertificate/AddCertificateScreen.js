@@ -1,5 +1,6 @@
 import { formatEndpoint } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';

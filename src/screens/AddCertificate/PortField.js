@@ -1,5 +1,6 @@
 import { DEFAULT_PORT } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
+
 import { Chip, ChipGroup } from '../../components/Chip.js';
 import { FieldMessage } from '../../components/FieldMessage.js';
 import { FieldLabel, InputBox } from '../../components/TextField.js';

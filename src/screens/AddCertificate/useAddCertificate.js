@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+
 import { getErrorMessage } from '../../domain/errorMessages.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useCertificateActions } from '../../hooks/useCertificateActions.js';

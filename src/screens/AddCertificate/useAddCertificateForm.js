@@ -6,6 +6,7 @@ import {
   parseEndpoint,
 } from '@certleaf/domain';
 import { useState } from 'react';
+
 import { getErrorMessage } from '../../domain/errorMessages.js';
 import { useCertificates } from '../../hooks/useCertificates.js';
 import { useServices } from '../../hooks/useServices.js';

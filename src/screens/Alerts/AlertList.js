@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
+
 import { CardSegment, ListTitle } from '../../components/Card.js';
 import { LIST_CONTENT_STYLE } from '../../components/Screen.js';
 import { createAlertListItems } from '../../domain/notifications/alertList.js';

@@ -2,6 +2,7 @@ import { formatEndpoint, ROUTINE_RENEWAL_HINT } from '@certleaf/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+
 import { AppText } from '../../components/AppText.js';
 import { EndpointText } from '../../components/EndpointText.js';
 import { IconTile } from '../../components/IconTile.js';

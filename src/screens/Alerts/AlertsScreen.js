@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { NotificationsOffBanner } from '../../components/NotificationsOffBanner.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { TabHeader } from '../../components/TabHeader.js';
@@ -13,7 +15,6 @@ import {
   CertificateFilterSheet,
 } from './CertificateFilter.js';
 import { NoAlerts } from './NoAlerts.js';
-import { NotificationsOffBanner } from './NotificationsOffBanner.js';
 import { OlderAlertsFooter } from './OlderAlertsFooter.js';
 
 function formatUnreadCount({ events, unreadCount }) {

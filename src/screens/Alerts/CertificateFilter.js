@@ -2,6 +2,7 @@ import { formatEndpoint } from '@certleaf/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { Badge } from '../../components/Badge.js';
 import { BottomSheet } from '../../components/BottomSheet.js';

@@ -1,5 +1,6 @@
 import { formatEndpoint } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';

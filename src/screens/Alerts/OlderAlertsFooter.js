@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { getErrorMessage } from '../../domain/errorMessages.js';

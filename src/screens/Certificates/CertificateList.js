@@ -2,6 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Button } from '../../components/Button.js';
 import { ListTitle } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { FAB } from 'react-native-paper';
+
 import { DeleteCertificatesDialog } from '../../components/DeleteCertificatesDialog.js';
 import { Screen } from '../../components/Screen.js';
 import { Skeleton } from '../../components/Skeleton.js';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { useRestoreBackup } from '../../hooks/useRestoreBackup.js';

@@ -1,10 +1,11 @@
 import { formatCount, isCheckOverdue } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
+
 import { Banner } from '../../components/Banner.js';
+import { NotificationsOffBanner } from '../../components/NotificationsOffBanner.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { getErrorMessage } from '../../domain/errorMessages.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-import { NotificationsOffBanner } from '../Alerts/NotificationsOffBanner.js';
 
 /** Everything that could keep an alert from reaching the user. */
 export function ListBanners({ certificates }) {

@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
+
 import { Chip } from '../../components/Chip.js';
 import { SearchField } from '../../components/SearchField.js';
 import {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { IconButton } from '../../components/IconButton.js';
 import { SlotCounter } from '../../components/SlotCounter.js';
 import { TabHeader } from '../../components/TabHeader.js';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
+
 import { Badge } from '../../components/Badge.js';
 import { Chip } from '../../components/Chip.js';
 import { OptionSheet } from '../../components/OptionSheet.js';

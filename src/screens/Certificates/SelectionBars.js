@@ -1,4 +1,5 @@
 import { formatCount } from '@certleaf/domain';
+
 import { ActionBar, ActionTile } from '../../components/ActionBar.js';
 import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';

@@ -3,6 +3,7 @@ import { useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { TouchableRipple, useTheme } from 'react-native-paper';
+
 import { AppText } from '../../components/AppText.js';
 import { Icon } from '../../components/Icon.js';
 

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { CardSegment } from '../../components/Card.js';
 import { CertificateRow } from '../../components/CertificateRow.js';
 import { SMALL_RING } from '../../components/DaysRing.js';

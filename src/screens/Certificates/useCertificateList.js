@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+
 import { queryCertificates } from '../../domain/listQuery.js';
 import { useCertificates } from '../../hooks/useCertificates.js';
 import { useSetPaused } from '../../hooks/useSetPaused.js';

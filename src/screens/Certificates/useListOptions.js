@@ -1,5 +1,6 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+
 import { DEFAULT_LIST_OPTIONS } from '../../domain/listQuery.js';
 import { useCachedValue } from '../../hooks/useCachedValue.js';
 import { useServices } from '../../hooks/useServices.js';

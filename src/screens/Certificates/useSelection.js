@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
+
 import { useServices } from '../../hooks/useServices.js';
 
 /** Tracks the selected rows. A row that a filter hides is not acted on. */

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { CertificateFields } from '../../components/CertificateFields.js';

@@ -1,9 +1,10 @@
 import { LIMITS } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
+
 import { ListCard } from '../../components/Card.js';
+import { ChannelRow } from '../../components/channels/ChannelRow.js';
 import { ListRow } from '../../components/ListRow.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-import { ChannelRow } from './ChannelRow.js';
 
 const SECTION_BY_KIND = {
   email: {

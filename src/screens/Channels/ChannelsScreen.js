@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+
 import { Banner } from '../../components/Banner.js';
 import { CardSegment, ListTitle } from '../../components/Card.js';
 import { ErrorState } from '../../components/ErrorState.js';

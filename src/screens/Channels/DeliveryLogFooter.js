@@ -1,5 +1,6 @@
 import { DAY_MS, LIMITS } from '@certleaf/domain';
 import { StyleSheet } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { ListCard } from '../../components/Card.js';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { BottomSheet } from '../../components/BottomSheet.js';

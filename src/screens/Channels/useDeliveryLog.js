@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
+
 import {
   mergeDeliveryPages,
   resolveRetryStatuses,

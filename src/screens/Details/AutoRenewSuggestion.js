@@ -3,6 +3,7 @@ import {
   getOverdueThreshold,
   shouldSuggestAutoRenew,
 } from '@certleaf/domain';
+
 import { Banner } from '../../components/Banner.js';
 import { useCertificateActions } from '../../hooks/useCertificateActions.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';

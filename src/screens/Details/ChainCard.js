@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { Card } from '../../components/Card.js';
 import { Timeline } from '../../components/Timeline.js';
 import { getChainLinks } from '../../domain/chainView.js';

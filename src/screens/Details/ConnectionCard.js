@@ -1,4 +1,5 @@
 import { getStartTlsProtocol } from '@certleaf/domain';
+
 import { Card } from '../../components/Card.js';
 import { CopyableField, FieldList } from '../../components/CopyableField.js';
 import { getAddressBadge } from '../../domain/detailsView.js';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+
 import { ActionBar, ActionTile } from '../../components/ActionBar.js';
 import { getCheckResultMessage } from '../../domain/certificateText.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';

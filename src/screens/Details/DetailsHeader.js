@@ -2,6 +2,7 @@ import { formatEndpoint } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { BottomSheet } from '../../components/BottomSheet.js';
 import { DeleteCertificatesDialog } from '../../components/DeleteCertificatesDialog.js';

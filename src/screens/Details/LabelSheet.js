@@ -1,5 +1,6 @@
 import { labelSchema } from '@certleaf/domain';
 import { useState } from 'react';
+
 import { BottomSheet } from '../../components/BottomSheet.js';
 import { Button } from '../../components/Button.js';
 import { LabelField } from '../../components/LabelField.js';

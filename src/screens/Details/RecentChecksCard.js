@@ -2,6 +2,7 @@ import { formatCount, LIMITS } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 import { TextLink } from '../../components/TextLink.js';

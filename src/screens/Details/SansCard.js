@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { BottomSheet } from '../../components/BottomSheet.js';
 import { Card } from '../../components/Card.js';

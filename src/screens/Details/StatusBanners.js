@@ -1,4 +1,5 @@
 import { describeProblems, getRenewalHint } from '@certleaf/domain';
+
 import { Banner } from '../../components/Banner.js';
 import { ProblemBanner } from '../../components/ProblemBanner.js';
 import {

@@ -1,9 +1,10 @@
 import { StackActions } from '@react-navigation/native';
+
 import { Card } from '../../components/Card.js';
+import { ChannelFormLayout } from '../../components/channels/ChannelFormLayout.js';
 import { TextField } from '../../components/TextField.js';
-import { ChannelFormLayout } from '../Channels/ChannelFormLayout.js';
-import { useChannel } from '../Channels/useChannel.js';
-import { useFormExit } from '../Channels/useFormExit.js';
+import { useChannel } from '../../hooks/useChannel.js';
+import { useFormExit } from '../../hooks/useFormExit.js';
 import { useEmailForm } from './useEmailForm.js';
 
 export function EmailChannelScreen({ route }) {

@@ -1,8 +1,9 @@
 import { emailAddressSchema } from '@certleaf/domain';
 import { useState } from 'react';
+
 import { saveChannel } from '../../application/channels/channelRequests.js';
+import { useFormAction } from '../../hooks/useFormAction.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useFormAction } from '../Channels/useFormAction.js';
 
 const FIELD_BY_REASON = {
   codeLimit: 'address',

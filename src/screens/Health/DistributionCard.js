@@ -1,6 +1,7 @@
 import { formatCount } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 

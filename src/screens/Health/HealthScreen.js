@@ -1,5 +1,6 @@
 import { formatCount } from '@certleaf/domain';
 import { useMemo } from 'react';
+
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { TabHeader } from '../../components/TabHeader.js';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { ListCard } from '../../components/Card.js';
 import { EndpointText } from '../../components/EndpointText.js';
 import { IconTile } from '../../components/IconTile.js';

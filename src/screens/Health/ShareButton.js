@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { ProBadge } from '../../components/Badge.js';
 import { BottomSheet } from '../../components/BottomSheet.js';
 import { IconButton } from '../../components/IconButton.js';

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
+import { CountLabel } from '../../components/CountLabel.js';
 import { STATUS_APPEARANCES } from '../../domain/certificateText.js';
 import { getHealthHeadline } from '../../domain/healthReport.js';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { RADIUS } from '../../theme.js';
-import { CountLabel } from './CountLabel.js';
 
 const CHECKED_STATUSES = ['ok', 'expiring', 'expired', 'invalid', 'error'];
 

@@ -1,5 +1,6 @@
 import { formatCount, formatEndpoint } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
+
 import { ListCard } from '../../components/Card.js';
 import { CertificateGuard } from '../../components/CertificateGuard.js';
 import { IconTile } from '../../components/IconTile.js';

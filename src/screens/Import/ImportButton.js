@@ -1,5 +1,6 @@
 import { formatCount } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
+
 import { Button } from '../../components/Button.js';
 import { filterByOutcome } from '../../domain/importPreview.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';

@@ -2,16 +2,17 @@ import { formatCount } from '@certleaf/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { Badge } from '../../components/Badge.js';
 import { CardSegment, ListTitle } from '../../components/Card.js';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';
+import { ImportRow } from '../../components/ImportRow.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen.js';
 import { useEntitlements } from '../../hooks/useEntitlements.js';
 import { SPACING } from '../../theme.js';
 import { ImportButton } from './ImportButton.js';
 import { ImportHints } from './ImportHints.js';
-import { ImportRow } from './ImportRow.js';
 import { ImportTextCard } from './ImportTextCard.js';
 import { OutcomeFilter } from './OutcomeFilter.js';
 import { useImportForm } from './useImportForm.js';

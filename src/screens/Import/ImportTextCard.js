@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { Card } from '../../components/Card.js';
 import { FieldMessage } from '../../components/FieldMessage.js';
 import { SectionTitle } from '../../components/SectionTitle.js';

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
+
 import { importRows } from '../../application/fleet/importRows.js';
 import { pickTextFile } from '../../application/fleet/pickTextFile.js';
 import { getFileErrorMessage } from '../../domain/FileError.js';

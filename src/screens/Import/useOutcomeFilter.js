@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import {
   filterByOutcome,
   OUTCOME_APPEARANCES,

@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
+
 import { Button } from '../../components/Button.js';
 import { CardSegment, ListTitle } from '../../components/Card.js';
 import { CertificateRow } from '../../components/CertificateRow.js';
+import { ImportRow } from '../../components/ImportRow.js';
 import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-import { ImportRow } from '../Import/ImportRow.js';
 import { SummaryHeader } from './SummaryHeader.js';
 import { useImportSummary } from './useImportSummary.js';
 

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
+import { CountLabel } from '../../components/CountLabel.js';
 import { Icon } from '../../components/Icon.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Ring } from '../../components/Ring.js';
 import { SPACING } from '../../theme.js';
-import { CountLabel } from '../Health/CountLabel.js';
 
 function getAppearance(summary, isRestore) {
   const { addedCount, skippedCount, checkCount, finishedCheckCount } = summary;

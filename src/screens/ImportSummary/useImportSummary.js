@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+
 import { importRows } from '../../application/fleet/importRows.js';
 import { getImportSummary } from '../../domain/importSummary.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';

@@ -5,13 +5,13 @@ import { CertificateGuard } from '../../components/CertificateGuard.js';
 import { EndpointText } from '../../components/EndpointText.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { OptionRow } from '../../components/OptionSheet.js';
+import { RemindersCard } from '../../components/RemindersCard.js';
 import { Screen } from '../../components/Screen.js';
 import { SwitchRow } from '../../components/SwitchRow.js';
 import {
   describeAutoRenew,
   describeReminders,
 } from '../../domain/reminders.js';
-import { RemindersCard } from '../Settings/RemindersCard.js';
 import { ScheduleCard } from './ScheduleCard.js';
 import { useReminderOverride } from './useReminderOverride.js';
 

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
+
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 import { IconButton } from '../../components/IconButton.js';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { Screen } from '../../components/Screen.js';
 import { Spinner } from '../../components/Spinner.js';

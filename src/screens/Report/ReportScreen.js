@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { Button } from '../../components/Button.js';
 import { CertificateGuard } from '../../components/CertificateGuard.js';
 import { EmptyState } from '../../components/EmptyState.js';

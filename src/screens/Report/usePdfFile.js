@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+
 import { useServices } from '../../hooks/useServices.js';
 
 const PRINTING = { uri: null, hasFailed: false };

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { deleteCloudData } from '../../application/deleteCloudData.js';
 import { ListCard } from '../../components/Card.js';
 import { ConfirmDialog } from '../../components/ConfirmDialog.js';

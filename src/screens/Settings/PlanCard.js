@@ -1,6 +1,7 @@
 import { formatCount } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';

@@ -1,4 +1,5 @@
 import { OfflineBanner } from '../../components/OfflineBanner.js';
+import { RemindersCard } from '../../components/RemindersCard.js';
 import { Screen } from '../../components/Screen.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { TabHeader } from '../../components/TabHeader.js';
@@ -10,7 +11,6 @@ import { DeleteDataCard } from './DeleteDataCard.js';
 import { FailureAlertCard } from './FailureAlertCard.js';
 import { NotificationsCard } from './NotificationsCard.js';
 import { PlanCard } from './PlanCard.js';
-import { RemindersCard } from './RemindersCard.js';
 
 function SettingsCards() {
   const { settings, updateSettings } = useSettings();

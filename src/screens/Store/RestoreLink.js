@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+
 import { Spinner } from '../../components/Spinner.js';
 import { TextLink } from '../../components/TextLink.js';
 import { usePurchaseRestore } from '../../hooks/usePurchaseRestore.js';

@@ -1,4 +1,5 @@
 import { formatCount } from '@certleaf/domain';
+
 import { Banner } from '../../components/Banner.js';
 import { formatProducts } from '../../domain/purchaseText.js';
 import { useEntitlements } from '../../hooks/useEntitlements.js';

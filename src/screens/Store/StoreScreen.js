@@ -1,4 +1,5 @@
 import { useLayoutEffect } from 'react';
+
 import { ListCard } from '../../components/Card.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';

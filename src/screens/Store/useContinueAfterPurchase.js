@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+
 import { isStoreReasonResolved } from '../../domain/storeOffers.js';
 import { useEntitlements } from '../../hooks/useEntitlements.js';
 

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+
 import { useServices } from '../../hooks/useServices.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 

@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+
 import { purchaseProduct } from '../../application/purchases/purchaseProduct.js';
 import { verifyTransactions } from '../../application/purchases/verifyTransactions.js';
 import { getPurchaseMessage } from '../../domain/purchaseText.js';

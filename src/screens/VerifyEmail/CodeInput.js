@@ -2,6 +2,7 @@ import { LIMITS } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { useTheme } from 'react-native-paper';
+
 import { AppText } from '../../components/AppText.js';
 import { RADIUS } from '../../theme.js';
 

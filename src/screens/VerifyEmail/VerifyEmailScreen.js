@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { FieldMessage } from '../../components/FieldMessage.js';
@@ -6,11 +7,11 @@ import { Icon } from '../../components/Icon.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Ring } from '../../components/Ring.js';
 import { Screen } from '../../components/Screen.js';
+import { useChannel } from '../../hooks/useChannel.js';
+import { useFormExit } from '../../hooks/useFormExit.js';
 import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
-import { useChannel } from '../Channels/useChannel.js';
-import { useFormExit } from '../Channels/useFormExit.js';
 import { CodeInput } from './CodeInput.js';
 import { useVerification } from './useVerification.js';
 

@@ -1,5 +1,6 @@
 import { LIMITS, SECOND_MS } from '@certleaf/domain';
 import { useEffect, useState } from 'react';
+
 import { saveChannel } from '../../application/channels/channelRequests.js';
 import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
 import {
@@ -7,9 +8,9 @@ import {
   parseCodeInput,
 } from '../../domain/channels/verificationCode.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useFormAction } from '../../hooks/useFormAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
-import { useFormAction } from '../Channels/useFormAction.js';
 
 const CODE_LENGTH = LIMITS.verificationCodeLength;
 const FIELD_BY_REASON = {

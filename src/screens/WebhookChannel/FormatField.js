@@ -1,5 +1,6 @@
 import { WEBHOOK_FORMATS } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { Chip, ChipGroup } from '../../components/Chip.js';
 import { FieldMessage } from '../../components/FieldMessage.js';

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+
 import { IconButton } from '../../components/IconButton.js';
 import { TextField } from '../../components/TextField.js';
 import { TextLink } from '../../components/TextLink.js';

@@ -1,14 +1,15 @@
 import { detectWebhookFormat } from '@certleaf/domain';
 import { useState } from 'react';
+
 import { saveChannel } from '../../application/channels/channelRequests.js';
 import {
   createWebhookForm,
   getWebhookChanges,
   getWebhookFormErrors,
 } from '../../domain/channels/webhookForm.js';
+import { useFormAction } from '../../hooks/useFormAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
-import { useFormAction } from '../Channels/useFormAction.js';
 
 const FIELD_BY_REASON = {
   duplicate: 'url',

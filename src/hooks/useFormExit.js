@@ -1,5 +1,6 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
+
+import { useDiscardGuard } from './useDiscardGuard.js';
 
 /**
  * Returns the props of the discard dialog, and leaveScreen(action?), which skips

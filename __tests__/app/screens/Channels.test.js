@@ -2,18 +2,15 @@ import { MINUTE_MS } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
 import {
-  mergeDeliveryPages,
-  resolveRetryStatuses,
-} from '../../../src/domain/channels/deliveryLog.js';
-import { NOW_MS } from '../support/records.js';
-import {
   buildDelivery,
-  createRefusingHandler,
+  buildDeliveryPage,
   EMAIL,
-  pressButton,
-  renderChannels,
   WEBHOOK,
-} from './support/renderChannels.js';
+} from '../support/channelRecords.js';
+import { NOW_MS } from '../support/records.js';
+import { createRefusingHandler } from './support/createRefusingHandler.js';
+import { renderChannels } from './support/renderChannels.js';
+import { pressLabel } from './support/userActions.js';
 
 const REJECTED_DELIVERY = buildDelivery({
   status: 'failed',
@@ -26,10 +23,6 @@ const RETRYING_DELIVERY = buildDelivery({
   httpCode: 503,
   nextAttemptAt: NOW_MS + 5 * MINUTE_MS,
 });
-
-function buildPage(ids, pageCursor) {
-  return { deliveries: ids.map(id => buildDelivery({ id })), pageCursor };
-}
 
 test('each row names the state of its channel', async () => {
   await renderChannels({
@@ -53,7 +46,7 @@ test('a list that failed to load can be retried', async () => {
   });
   backend.handlers.listChannels = () => ({ channels: [EMAIL] });
 
-  await pressButton('Try again');
+  await pressLabel('Try again');
 
   expect(screen.getByText('ops@example.com')).toBeOnTheScreen();
 });
@@ -88,7 +81,7 @@ test('a failed test names its cause and appears in the log', async () => {
     handlers: { sendTestWebhook: () => ({ delivery: REJECTED_DELIVERY }) },
   });
 
-  await pressButton('Send test to DingTalk');
+  await pressLabel('Send test to DingTalk');
 
   expect(
     screen.getByText(/^Test failed. Signature rejected/),
@@ -99,7 +92,7 @@ test('a failed test names its cause and appears in the log', async () => {
 test('a failed delivery opens the fix and the answer of the receiver', async () => {
   await renderChannels({ deliveries: [REJECTED_DELIVERY] });
 
-  await pressButton(/^Failed: DingTalk/);
+  await pressLabel(/^Failed: DingTalk/);
 
   expect(screen.getByText(/Copy the signing secret/)).toBeOnTheScreen();
   expect(screen.getByText('HTTP 200 · error 310000')).toBeOnTheScreen();
@@ -119,49 +112,12 @@ test('a retrying delivery names the time of its next attempt', async () => {
 test('older deliveries are appended to the log', async () => {
   const listDeliveries = ({ pageCursor }) =>
     pageCursor === 'older'
-      ? buildPage(['a'], null)
-      : buildPage(['c', 'b'], 'older');
+      ? buildDeliveryPage(['a'], null)
+      : buildDeliveryPage(['c', 'b'], 'older');
   await renderChannels({ handlers: { listDeliveries } });
 
-  await pressButton('Show older deliveries');
+  await pressLabel('Show older deliveries');
 
   expect(screen.getAllByText('Sent')).toHaveLength(3);
   expect(screen.queryByText('Show older deliveries')).toBeNull();
-});
-
-test('mergeDeliveryPages keeps a delivery that has moved off the newest page', () => {
-  const page = mergeDeliveryPages(
-    buildPage(['d', 'c'], 'after-c'),
-    buildPage(['c', 'b', 'a'], 'after-a'),
-  );
-
-  expect(page).toEqual(buildPage(['d', 'c', 'b', 'a'], 'after-a'));
-});
-
-test('mergeDeliveryPages drops loaded pages that no longer adjoin the newest', () => {
-  const newestPage = buildPage(['z', 'y'], 'after-y');
-
-  expect(mergeDeliveryPages(newestPage, buildPage(['b', 'a'], null))).toEqual(
-    newestPage,
-  );
-});
-
-test('an attempt that was followed by another is no longer retrying', () => {
-  const laterDelivery = buildDelivery({
-    id: 'later',
-    messageId: RETRYING_DELIVERY.messageId,
-  });
-
-  const deliveries = resolveRetryStatuses(
-    [laterDelivery, RETRYING_DELIVERY],
-    [WEBHOOK],
-  );
-
-  expect(deliveries.map(({ status }) => status)).toEqual(['sent', 'retried']);
-});
-
-test('an attempt for a removed channel is no longer retrying', () => {
-  expect(resolveRetryStatuses([RETRYING_DELIVERY], [])[0].status).toBe(
-    'failed',
-  );
 });

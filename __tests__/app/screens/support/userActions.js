@@ -9,3 +9,11 @@ export function pressLabel(label) {
 export function pressText(text) {
   return fireEventAsync.press(screen.getByText(text));
 }
+
+export function enterText(label, text) {
+  return fireEventAsync.changeText(screen.getByLabelText(label), text);
+}
+
+export function setSwitch(label, value) {
+  return fireEventAsync(screen.getByLabelText(label), 'valueChange', value);
+}

@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+
 import { createGrantingHandler } from '../support/purchases.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { pressLabel, pressText } from './support/userActions.js';
 
 function renderSettings(certificateCount, options) {
   const certificates = Array.from({ length: certificateCount }, (_, index) =>
@@ -20,7 +22,7 @@ test('the free plan shows its slots and what PRO adds', async () => {
 test('the plan card opens the Store', async () => {
   await renderSettings(0);
 
-  fireEvent.press(screen.getByLabelText('Slots and PRO'));
+  await pressLabel('Slots and PRO');
 
   expect(await screen.findByText('+5 slots')).toBeOnTheScreen();
 });
@@ -39,7 +41,7 @@ test('Restore purchases brings PRO back', async () => {
   });
   await services.billing.addOrder('pro', 'finished');
 
-  fireEvent.press(screen.getByText('Restore purchases'));
+  await pressText('Restore purchases');
 
   expect(await screen.findByText('Restored PRO.')).toBeOnTheScreen();
   expect(screen.getByText('Certleaf PRO')).toBeOnTheScreen();

@@ -2,11 +2,11 @@ import { formatCount, LIMITS } from '@certleaf/domain';
 import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Card } from '../../components/Card.js';
-import { Chip, ChipGroup } from '../../components/Chip.js';
-import { SwitchRow } from '../../components/SwitchRow.js';
+import { AppText } from './AppText.js';
+import { Card } from './Card.js';
+import { Chip, ChipGroup } from './Chip.js';
 import { ReminderDaySheet } from './ReminderDaySheet.js';
+import { SwitchRow } from './SwitchRow.js';
 
 /** Edits the global reminders or one certificate's. onChange gets one field. */
 export function RemindersCard({ reminderDays, expiryDayAlert, onChange }) {

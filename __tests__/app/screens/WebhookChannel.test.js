@@ -1,40 +1,31 @@
 import { getWebhookSecretError } from '@certleaf/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import {
-  createRefusingHandler,
-  enterText,
-  pressButton,
-  renderChannels,
-  WEBHOOK,
-} from './support/renderChannels.js';
+import { WEBHOOK } from '../support/channelRecords.js';
+import { createRefusingHandler } from './support/createRefusingHandler.js';
+import { renderChannels } from './support/renderChannels.js';
+import { enterText, pressLabel, setSwitch } from './support/userActions.js';
 
 const SLACK_URL = 'https://hooks.slack.com/services/T1/B2/token';
 const GENERIC_URL = 'https://hooks.example.com/alerts';
 
 async function renderNewWebhook(url, handlers) {
-  const view = await renderChannels({ handlers });
-  await pressButton('Add webhook');
+  const app = await renderChannels({ handlers });
+  await pressLabel('Add webhook');
   await enterText('Webhook URL', url);
-  return view;
+  return app;
 }
 
 async function renderSavedWebhook(handlers) {
-  const view = await renderChannels({ channels: [WEBHOOK], handlers });
-  await pressButton('DingTalk, oapi.dingtalk.com/…k9Qz');
-  return view;
-}
-
-function turnOffChannel() {
-  return act(async () =>
-    fireEvent(screen.getByLabelText('Send alerts here'), 'valueChange', false),
-  );
+  const app = await renderChannels({ channels: [WEBHOOK], handlers });
+  await pressLabel('DingTalk, oapi.dingtalk.com/…k9Qz');
+  return app;
 }
 
 test('a Slack URL selects its format and is saved', async () => {
   const { backend } = await renderNewWebhook(` ${SLACK_URL} `);
 
-  await pressButton('Save webhook');
+  await pressLabel('Save webhook');
 
   expect(backend.getRequests('addWebhook')).toEqual([
     { id: expect.any(String), url: SLACK_URL, format: 'slack' },
@@ -44,9 +35,9 @@ test('a Slack URL selects its format and is saved', async () => {
 
 test('a format that the URL does not accept is refused', async () => {
   await renderNewWebhook(SLACK_URL);
-  await pressButton('Feishu');
+  await pressLabel('Feishu');
 
-  await pressButton('Save webhook');
+  await pressLabel('Save webhook');
 
   expect(screen.getByText(/only accepts the Slack format/)).toBeOnTheScreen();
 });
@@ -54,7 +45,7 @@ test('a format that the URL does not accept is refused', async () => {
 test('an http URL is explained and not sent', async () => {
   const { backend } = await renderNewWebhook('http://hooks.example.com');
 
-  await pressButton('Save webhook');
+  await pressLabel('Save webhook');
 
   expect(
     screen.getByText('The URL must start with https://'),
@@ -67,7 +58,7 @@ test('a host that the backend finds private is explained', async () => {
     addWebhook: createRefusingHandler('notPublic'),
   });
 
-  await pressButton('Save webhook');
+  await pressLabel('Save webhook');
 
   expect(screen.getByText(/Not publicly reachable/)).toBeOnTheScreen();
 });
@@ -75,8 +66,8 @@ test('a host that the backend finds private is explained', async () => {
 test('a generated secret is a valid Standard Webhooks secret', async () => {
   const { backend } = await renderNewWebhook(GENERIC_URL);
 
-  await pressButton('Generate a secret');
-  await pressButton('Save webhook');
+  await pressLabel('Generate a secret');
+  await pressLabel('Save webhook');
 
   const [{ secret }] = backend.getRequests('addWebhook');
   expect(secret).toMatch(/^whsec_/);
@@ -95,7 +86,7 @@ test('a new secret is saved without the masked URL', async () => {
   const { backend } = await renderSavedWebhook();
 
   await enterText('Signing secret', 'SEC2 ');
-  await pressButton('Save webhook');
+  await pressLabel('Save webhook');
 
   expect(backend.getRequests('updateChannel')).toEqual([
     { channelId: WEBHOOK.id, secret: 'SEC2' },
@@ -105,8 +96,8 @@ test('a new secret is saved without the masked URL', async () => {
 test('a removed secret is saved as null', async () => {
   const { backend } = await renderSavedWebhook();
 
-  await pressButton('Remove secret');
-  await pressButton('Save webhook');
+  await pressLabel('Remove secret');
+  await pressLabel('Save webhook');
 
   expect(backend.getRequests('updateChannel')).toEqual([
     { channelId: WEBHOOK.id, secret: null },
@@ -116,7 +107,7 @@ test('a removed secret is saved as null', async () => {
 test('the switch turns the channel off at once', async () => {
   await renderSavedWebhook();
 
-  await turnOffChannel();
+  await setSwitch('Send alerts here', false);
 
   expect(screen.getByText('Turned off')).toBeOnTheScreen();
 });
@@ -126,7 +117,7 @@ test('the switch goes back and says so when saving fails', async () => {
     updateChannel: createRefusingHandler('serverError'),
   });
 
-  await turnOffChannel();
+  await setSwitch('Send alerts here', false);
 
   expect(screen.getByLabelText('Send alerts here')).toBeChecked();
   expect(screen.getByText(/cloud had a problem/)).toBeOnTheScreen();
@@ -134,10 +125,10 @@ test('the switch goes back and says so when saving fails', async () => {
 
 test('a channel is removed only after confirmation', async () => {
   const { backend, getCurrentRoute } = await renderSavedWebhook();
-  await pressButton('Remove this webhook');
+  await pressLabel('Remove this webhook');
   expect(backend.getRequests('deleteChannel')).toEqual([]);
 
-  await pressButton('Remove');
+  await pressLabel('Remove');
 
   expect(getCurrentRoute().name).toBe('Channels');
   expect(screen.queryByText('DingTalk')).toBeNull();

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { AppText } from '../../components/AppText.js';
-import { Badge } from '../../components/Badge.js';
-import { EndpointText } from '../../components/EndpointText.js';
-import { ListRow } from '../../components/ListRow.js';
+
 import {
   describeImportRow,
   OUTCOME_APPEARANCES,
-} from '../../domain/importPreview.js';
+} from '../domain/importPreview.js';
+import { AppText } from './AppText.js';
+import { Badge } from './Badge.js';
+import { EndpointText } from './EndpointText.js';
+import { ListRow } from './ListRow.js';
 
 /** An entry with its outcome. A row over the slot limit opens the Store. */
 export function ImportRow({ row }) {

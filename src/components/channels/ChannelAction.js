@@ -1,13 +1,14 @@
 import { getChannelName } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
+
 import { sendTestMessage } from '../../application/channels/channelRequests.js';
-import { Button } from '../../components/Button.js';
 import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
 import { formatTestResult } from '../../domain/channels/deliveryLog.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { Button } from '../Button.js';
 
 /** The button of an enabled channel: Verify, or once verified Send test. */
 export function ChannelAction({ channel }) {

@@ -1,13 +1,14 @@
 import { getChannelName } from '@certleaf/domain';
 import { useState } from 'react';
+
 import { deleteChannel } from '../../application/channels/channelRequests.js';
-import { ListCard } from '../../components/Card.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
-import { ListRow } from '../../components/ListRow.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { ListCard } from '../Card.js';
+import { ConfirmDialog } from '../ConfirmDialog.js';
+import { ListRow } from '../ListRow.js';
 
 export function RemoveChannelCard({ channel, onRemoved }) {
   const services = useServices();

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+
+import { getChannelErrorMessage } from '../domain/channels/channelErrors.js';
+import { useAsyncAction } from './useAsyncAction.js';
 
 /**
  * Like useAsyncAction, but a refusal whose reason is a key of fieldByReason goes

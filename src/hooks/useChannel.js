@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { useCachedQuery } from '../../hooks/useCachedQuery.js';
+
+import { useCachedQuery } from './useCachedQuery.js';
 
 /**
  * Returns a channel of the cached list, or null without a channelId. A removed

@@ -1,6 +1,6 @@
-import { IconTile } from '../../components/IconTile.js';
-import { ListRow } from '../../components/ListRow.js';
 import { describeChannel } from '../../domain/channels/channelText.js';
+import { IconTile } from '../IconTile.js';
+import { ListRow } from '../ListRow.js';
 import { ChannelAction } from './ChannelAction.js';
 
 export function ChannelRow({ channel, onPress }) {

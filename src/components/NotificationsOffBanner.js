@@ -1,5 +1,5 @@
-import { Banner } from '../../components/Banner.js';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
+import { useNotificationPermission } from '../hooks/useNotificationPermission.js';
+import { Banner } from './Banner.js';
 
 /** Renders nothing unless the notification permission is denied. */
 export function NotificationsOffBanner() {

@@ -1,13 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
 import { saveChannel } from '../../application/channels/channelRequests.js';
-import { ListCard } from '../../components/Card.js';
-import { SwitchRow } from '../../components/SwitchRow.js';
 import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
+import { ListCard } from '../Card.js';
+import { SwitchRow } from '../SwitchRow.js';
 import { ChannelRow } from './ChannelRow.js';
 
 /** A saved channel with its on/off switch, which saves at once. */

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
-import { Button } from '../../components/Button.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Screen } from '../../components/Screen.js';
+
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { Button } from '../Button.js';
+import { ConfirmDialog } from '../ConfirmDialog.js';
+import { OfflineBanner } from '../OfflineBanner.js';
+import { Screen } from '../Screen.js';
 import { ChannelStatusCard } from './ChannelStatusCard.js';
 import { RemoveChannelCard } from './RemoveChannelCard.js';
 

@@ -1,5 +1,5 @@
-import { buildCertificate, buildSnapshot } from './records.js';
-import { renderApp } from './renderApp.js';
+import { buildCertificate, buildSnapshot } from '../../support/records.js';
+import { renderApp } from '../../support/renderApp.js';
 
 /**
  * Opens the screen routeName for one certificate, built from certificate (its

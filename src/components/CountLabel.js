@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
-import { AppText } from '../../components/AppText.js';
-import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme.js';
+
+import { RADIUS, TOUCH_TARGET_SIZE } from '../theme.js';
+import { AppText } from './AppText.js';
 
 /** A large number above its label; a button when it has onPress. */
 export function CountLabel({ count, label, tone, style, onPress }) {

@@ -1,11 +1,11 @@
 import { formatCount, LIMITS } from '@certleaf/domain';
 import { useState } from 'react';
 
-import { BottomSheet } from '../../components/BottomSheet.js';
-import { Button } from '../../components/Button.js';
-import { Chip, ChipGroup } from '../../components/Chip.js';
-import { TextField } from '../../components/TextField.js';
-import { addReminderDay, getSuggestedDays } from '../../domain/reminders.js';
+import { addReminderDay, getSuggestedDays } from '../domain/reminders.js';
+import { BottomSheet } from './BottomSheet.js';
+import { Button } from './Button.js';
+import { Chip, ChipGroup } from './Chip.js';
+import { TextField } from './TextField.js';
 
 function ReminderDayForm({ reminderDays, editedDay, onSave }) {
   const [text, setText] = useState(String(editedDay ?? ''));
