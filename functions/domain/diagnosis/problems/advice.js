@@ -1,4 +1,4 @@
-import { formatUtcDate } from '../../text.js';
+import { formatUtcDateTime } from '../../text.js';
 import { COMMANDS } from '../commands.js';
 import { INSTALL_STEP, RENEW_STEP, REPLACE_CHAIN_STEPS } from './steps.js';
 
@@ -16,7 +16,7 @@ export const ADVICE_PROBLEMS = {
     shortTitle: 'Chain expires first',
     title: 'The chain expires first',
     getHint: ({ expiringIntermediate, expiresAt }) =>
-      `${expiringIntermediate} in the chain expires on ${formatUtcDate(expiresAt)}, before your certificate does, so install the issuer’s current chain by then.`,
+      `${expiringIntermediate} in the chain expires on ${formatUtcDateTime(expiresAt)}, before your certificate does, so install the issuer’s current chain by then.`,
     getSteps: () => REPLACE_CHAIN_STEPS,
     command: COMMANDS.chain,
   },

@@ -1,4 +1,3 @@
-import { formatUtcDate } from '../../text.js';
 import { COMMANDS } from '../commands.js';
 import {
   DOWNLOAD_CHAIN_STEP,
@@ -18,8 +17,8 @@ export const CERTIFICATE_PROBLEMS = {
   expired: {
     shortTitle: 'Expired',
     title: 'Certificate expired',
-    getHint: ({ notAfter }) =>
-      `It expired on ${formatUtcDate(notAfter)} and visitors see a security warning, so renew it and reload the server.`,
+    getHint: () =>
+      'Visitors see a security warning, so renew the certificate and reload the server.',
     getSteps: () => [
       RENEW_STEP,
       INSTALL_STEP,
