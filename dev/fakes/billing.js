@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
-import { BillingError } from '../../src/application/purchases/BillingError.js';
+import { BillingError } from '../../src/domain/BillingError.js';
 
-export const STORE_ACCOUNT_KEY = 'dev.storeAccount';
+const STORE_ACCOUNT_KEY = 'dev.storeAccount';
 
 const PRODUCT_LISTINGS = [
   { productId: 'slots_5', displayPrice: '$1.99' },
@@ -13,7 +13,7 @@ const PRODUCT_LISTINGS = [
 
 /**
  * A store that charges nothing. Its account is kept in storage, so owned
- * products outlast a reload. An order is pending, then paid, then finished.
+ * products persist across reloads. An order is pending, then paid, then finished.
  */
 export function createFakeBilling(storage) {
   const listeners = new Set();

@@ -1,6 +1,6 @@
 /**
- * Keeps notifications in memory. state is what the operating system would
- * hold, and a test may change it. promptResult is the user's answer to the
+ * Keeps notifications in memory. state stands for the operating system's
+ * state, and a test may change it. promptResult is the user's answer to the
  * permission prompt.
  */
 export function createFakeNotifications({

@@ -5,7 +5,7 @@ import { ApiError } from '../domain/ApiError.js';
 
 // Longer than the 60 s after which a callable function times out.
 const REQUEST_TIMEOUT_MS = 70 * SECOND_MS;
-// Every sync starts with this small call, so it reveals a dead connection.
+// Every sync starts with this small call, so it detects a stalled connection.
 const TIMEOUT_MS_BY_FUNCTION = { getInstallation: 20 * SECOND_MS };
 
 function isNetworkError(error) {

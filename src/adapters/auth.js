@@ -18,8 +18,8 @@ const DELETED_ACCOUNT_CODES = [
  * The installation's anonymous account. A new uid would orphan all of its cloud
  * data, so one is created only when the last account no longer exists.
  *
- * At start-up, the Firebase SDK forgets its user on any HTTP error from the Auth
- * service, such as a 503. A copy of the refresh token outlives that.
+ * At start-up, the Firebase SDK discards its user on any HTTP error from the Auth
+ * service, such as a 503. A stored copy of the refresh token recovers the uid.
  */
 export function createAuth({ firebaseAuth, storage, tokenUrl = TOKEN_URL }) {
   const runExclusively = pLimit(1);

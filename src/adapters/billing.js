@@ -1,6 +1,6 @@
 import { PRODUCTS } from '@certleaf/domain';
 import { requireNativeModule } from 'expo';
-import { BillingError } from '../application/purchases/BillingError.js';
+import { BillingError } from '../domain/BillingError.js';
 
 function throwUnavailable(cause) {
   throw new BillingError('billingUnavailable', { cause });

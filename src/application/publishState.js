@@ -1,7 +1,13 @@
+import { buildWidgetSummary } from '../domain/widgetSummary.js';
 import { updateNotifications } from './notifications/updateNotifications.js';
-import { updateWidgets } from './widgets/updateWidgets.js';
 
-/** Brings the notifications and widgets in line with the local store. */
+function updateWidgets({ clock, localStore, widgets }) {
+  return widgets.publishSummary(
+    buildWidgetSummary(localStore.getState(), clock.getNowMs()),
+  );
+}
+
+/** Updates the notifications and the widgets from the local store. */
 export function publishState(services) {
   return services.publishQueue.runCoalescedTask(async () => {
     for (const publish of [updateNotifications, updateWidgets]) {

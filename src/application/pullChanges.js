@@ -19,7 +19,7 @@ async function fetchCertificateChanges(api, data, expectedCount) {
       syncCursor: data.certificateCursor,
     });
     const merged = mergeCertificates(data.certificates, changes.certificates);
-    // The backend keeps no tombstones: only the count reveals a deletion.
+    // The backend keeps no tombstones: a deletion changes only the count.
     if (merged.length === expectedCount) {
       return { ...changes, deletedIds: [] };
     }

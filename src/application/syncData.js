@@ -1,6 +1,7 @@
 import { publishState } from './publishState.js';
 import { pullChanges } from './pullChanges.js';
 import { recordEditFailure, replayEdits } from './replayEdits.js';
+import { reportUnexpectedError } from './reportUnexpectedError.js';
 
 async function exchangeChanges(services) {
   const editFailure = await replayEdits(services);
@@ -13,16 +14,14 @@ async function exchangeChanges(services) {
 }
 
 async function runSync(services) {
-  const { crashReporter, localStore } = services;
+  const { localStore } = services;
   let syncError = null;
   await localStore.setFields({ isSyncing: true });
   try {
     await exchangeChanges(services);
   } catch (error) {
     syncError = error;
-    if (!error.reason) {
-      crashReporter.reportError(error);
-    }
+    reportUnexpectedError(services, error);
   }
   await localStore.setFields({
     isSyncing: false,

@@ -39,7 +39,9 @@ export function serializeBackup({ certificates, settings }, nowMs) {
     settings,
     certificates: certificates.map(createEntry),
   };
-  return `${JSON.stringify(backup, null, 2)}\n`;
+  // A picked file with a literal U+FFFD is refused as invalid UTF-8.
+  const json = JSON.stringify(backup, null, 2).replaceAll('\ufffd', '\\ufffd');
+  return `${json}\n`;
 }
 
 export function isBackupText(text) {

@@ -19,9 +19,9 @@ export const STATUS_APPEARANCES = {
 
 /** Every risk, worst first. */
 export const RISK_APPEARANCES = {
-  high: { label: 'High risk', tone: 'danger' },
-  medium: { label: 'Medium risk', tone: 'warning' },
-  low: { label: 'Low risk', tone: 'ok' },
+  high: { label: 'High risk', shortLabel: 'High', tone: 'danger' },
+  medium: { label: 'Medium risk', shortLabel: 'Medium', tone: 'warning' },
+  low: { label: 'Low risk', shortLabel: 'Low', tone: 'ok' },
 };
 
 export const CHAIN_ROLE_LABELS = {

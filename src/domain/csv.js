@@ -1,10 +1,8 @@
 import { describeProblems, FORMULA_PATTERN } from '@certleaf/domain';
 import moment from 'moment';
 import Papa from 'papaparse';
-import { STATUS_APPEARANCES } from './certificateText.js';
+import { RISK_APPEARANCES, STATUS_APPEARANCES } from './certificateText.js';
 import { formatHexBytes } from './format.js';
-
-const RISK_LABELS = { high: 'High', medium: 'Medium', low: 'Low' };
 
 /** Spreadsheets read this form as a date in every locale, unlike "…T…Z". */
 function formatTimeCell(timeMs) {
@@ -19,7 +17,9 @@ function createRow(certificate) {
     Label: certificate.label,
     Status: STATUS_APPEARANCES[certificate.status].label,
     Risk:
-      certificate.status === 'pending' ? null : RISK_LABELS[certificate.risk],
+      certificate.status === 'pending'
+        ? null
+        : RISK_APPEARANCES[certificate.risk].shortLabel,
     'Days left': certificate.daysLeft,
     'Expires (UTC)': formatTimeCell(certificate.expiresAt),
     Issuer: certificate.issuer,

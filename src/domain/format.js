@@ -16,23 +16,45 @@ export function formatDate(timeMs) {
 /** Returns "Mar 11", with the year when it is not the year of nowMs. */
 export function formatShortDate(timeMs, nowMs) {
   const time = moment(timeMs);
-  const isCurrentYear = time.year() === new Date(nowMs).getFullYear();
-  return isCurrentYear ? time.format('MMM D') : formatDate(timeMs);
+  return time.isSame(nowMs, 'year') ? time.format('MMM D') : formatDate(timeMs);
 }
 
 export function formatTime(timeMs) {
   return moment(timeMs).format('HH:mm');
 }
 
+export function isSameDay(timeMs, otherTimeMs) {
+  return moment(timeMs).isSame(otherTimeMs, 'day');
+}
+
+/** Returns "06:00" on the day of nowMs, and a short date on any other. */
+export function formatTimeOrDate(timeMs, nowMs) {
+  return isSameDay(timeMs, nowMs)
+    ? formatTime(timeMs)
+    : formatShortDate(timeMs, nowMs);
+}
+
+/** Returns the calendar days from nowMs to timeMs; yesterday is -1. */
+export function getDayOffset(timeMs, nowMs) {
+  const durationMs = moment(timeMs)
+    .startOf('day')
+    .diff(moment(nowMs).startOf('day'));
+  // A day with a daylight saving transition has 23 or 25 hours.
+  return Math.round(durationMs / DAY_MS);
+}
+
 /** Returns "yesterday", "today", "tomorrow" or a short date. */
 export function formatDay(timeMs, nowMs) {
-  const dayOffset = moment(timeMs)
-    .startOf('day')
-    .diff(moment(nowMs).startOf('day'), 'days');
-  return (
-    ['yesterday', 'today', 'tomorrow'][dayOffset + 1] ??
-    formatShortDate(timeMs, nowMs)
-  );
+  switch (getDayOffset(timeMs, nowMs)) {
+    case -1:
+      return 'yesterday';
+    case 0:
+      return 'today';
+    case 1:
+      return 'tomorrow';
+    default:
+      return formatShortDate(timeMs, nowMs);
+  }
 }
 
 /** Returns "just now", "12 min ago", "2 hours ago" or "3 days ago". */

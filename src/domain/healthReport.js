@@ -1,18 +1,13 @@
-import { formatCount } from '@certleaf/domain';
 import {
-  getCertificateSummary,
+  formatAttentionCount,
   formatExpiry,
+  getCertificateSummary,
   STATUS_APPEARANCES,
 } from './certificateText.js';
-import { formatDay, formatTime, joinParts } from './format.js';
-import {
-  DEFAULT_LIST_OPTIONS,
-  needsAttention,
-  queryCertificates,
-} from './listQuery.js';
+import { formatDay, formatTime, isSameDay, joinParts } from './format.js';
+import { needsAttention, sortByExpiry, STATUS_ORDER } from './listQuery.js';
 
 const URGENT_DAYS_LEFT = 7;
-const STATUS_ORDER = Object.keys(STATUS_APPEARANCES);
 const EXPIRY_BUCKETS = [
   { label: 'Past', severity: 'danger', maxDaysLeft: -1 },
   { label: '0–7', severity: 'danger', maxDaysLeft: URGENT_DAYS_LEFT },
@@ -47,9 +42,9 @@ function isExpiryUrgent({ daysLeft }) {
   return daysLeft !== null && daysLeft <= URGENT_DAYS_LEFT;
 }
 
-function isPriority(certificate) {
-  const isFailing = STATUS_APPEARANCES[certificate.status].tone === 'danger';
-  return !certificate.paused && (isFailing || isExpiryUrgent(certificate));
+/** High risk is expired, invalid, or 7 days left as capped by autoRenewEnabled. */
+function isPriority({ paused, risk, status }) {
+  return !paused && (risk === 'high' || status === 'error');
 }
 
 /** With reminders off, a certificate is "ok" until it expires. */
@@ -61,19 +56,19 @@ function getIssueRank(certificate) {
   return STATUS_ORDER.indexOf(getIssueStatus(certificate));
 }
 
-/** Returns the priority certificates by status, then in the list's order. */
+/** Returns the priority certificates by status, then by expiry. */
 function listPriorityCertificates(certificates) {
-  return queryCertificates(
-    certificates.filter(isPriority),
-    '',
-    DEFAULT_LIST_OPTIONS,
-  ).sort((first, second) => getIssueRank(first) - getIssueRank(second));
+  return sortByExpiry(certificates.filter(isPriority)).sort(
+    (first, second) => getIssueRank(first) - getIssueRank(second),
+  );
 }
 
 /** Returns "since 06:00", "since yesterday" or "since Jan 3". */
 function formatSince(timeMs, nowMs) {
-  const day = formatDay(timeMs, nowMs);
-  return `since ${day === 'today' ? formatTime(timeMs) : day}`;
+  const time = isSameDay(timeMs, nowMs)
+    ? formatTime(timeMs)
+    : formatDay(timeMs, nowMs);
+  return `since ${time}`;
 }
 
 function getIssueSummary(certificate, status, nowMs) {
@@ -99,7 +94,7 @@ function createIssue(certificate, nowMs) {
 /**
  * Summarizes certificates, which have getCertificateState merged in. The
  * counts and the distribution include paused certificates; attentionCount and
- * priorityIssues (expired, failing or at most 7 days left) do not.
+ * priorityIssues do not.
  */
 export function getHealthReport(certificates, nowMs) {
   const statusCounts = countStatuses(certificates);
@@ -121,12 +116,11 @@ export function getHealthReport(certificates, nowMs) {
   };
 }
 
-/** Returns the one-line verdict of a health report. */
+/** Returns the one-line summary of a health report. */
 export function getHealthHeadline(report) {
-  const { totalCount, pausedCount, statusCounts, priorityIssues } = report;
-  const issueCount = Math.max(report.attentionCount, priorityIssues.length);
-  if (issueCount > 0) {
-    return formatCount(issueCount, 'needs attention', 'need attention');
+  const { attentionCount, pausedCount, statusCounts, totalCount } = report;
+  if (attentionCount > 0) {
+    return formatAttentionCount(attentionCount);
   }
   if (pausedCount === totalCount) {
     return 'Monitoring is paused';

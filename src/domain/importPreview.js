@@ -39,8 +39,8 @@ function markEntries(entries, certificates, freeSlotCount) {
 
 /**
  * Returns {rows, error}. A row is a parsed entry with its expected outcome and,
- * if it repeats an earlier entry, that entry's firstLineNumber. error is the
- * user's words when the whole text is refused, else null.
+ * if it repeats an earlier entry, that entry's firstLineNumber. error is a
+ * user-facing message when the whole text is refused, else null.
  */
 export function getImportPreview(text, certificates, freeSlotCount) {
   if (isBackupText(text)) {

@@ -10,7 +10,7 @@ export const DEFAULT_LIST_OPTIONS = {
 };
 
 const UNKNOWN_ISSUER = 'Issuer not known yet';
-const STATUS_ORDER = Object.keys(STATUS_APPEARANCES);
+export const STATUS_ORDER = Object.keys(STATUS_APPEARANCES);
 const RISK_ORDER = Object.keys(RISK_APPEARANCES);
 
 const SORT_VALUE_GETTERS = {
@@ -21,8 +21,10 @@ const SORT_VALUE_GETTERS = {
   risk: ({ risk }) => RISK_ORDER.indexOf(risk),
 };
 
-export function needsAttention({ paused, status }) {
-  return !paused && status !== 'ok' && status !== 'pending';
+/** With reminders off, a certificate can be ok and at high risk. */
+export function needsAttention({ paused, risk, status }) {
+  const hasProblemStatus = status !== 'ok' && status !== 'pending';
+  return !paused && (hasProblemStatus || risk === 'high');
 }
 
 /** Phone keyboards type a curly apostrophe in "Let’s Encrypt". */
@@ -34,7 +36,7 @@ function normalizeText(text) {
  * Returns a predicate for the certificates whose endpoint, label and issuer
  * hold every word of searchText. A pasted URL or a Unicode domain matches its host.
  */
-export function createSearchPredicate(searchText) {
+function createSearchPredicate(searchText) {
   const terms = normalizeText(searchText).split(/\s+/);
   const searchedHost = /[^\w.:-]/.test(searchText.trim())
     ? parseEndpoint(searchText).host
@@ -85,6 +87,10 @@ function sortCertificates(certificates, sortKeys) {
     }
     return first.port - second.port;
   });
+}
+
+export function sortByExpiry(certificates) {
+  return sortCertificates(certificates, ['expiry', 'domain']);
 }
 
 /** Returns the matching certificates in display order. */

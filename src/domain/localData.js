@@ -2,8 +2,7 @@ import { DEFAULT_SETTINGS } from '@certleaf/domain';
 
 import { mergeCertificates } from './records.js';
 
-/** Everything that the app knows, before queued edits are applied. */
-export const EMPTY_LOCAL_DATA = {
+const EMPTY_CLOUD_DATA = {
   installation: null,
   settings: DEFAULT_SETTINGS,
   certificates: [],
@@ -11,10 +10,15 @@ export const EMPTY_LOCAL_DATA = {
   events: [],
   eventCursor: null,
   hasOlderEvents: false,
+  queryResults: [],
+};
+
+/** The fields of the local store, before queued edits are applied. */
+export const EMPTY_LOCAL_DATA = {
+  ...EMPTY_CLOUD_DATA,
   lastSyncedAt: null,
   queuedEdits: [],
   refusedEdits: [],
-  queryResults: [],
   cachedValues: {},
 
   // The fields below are not persisted.
@@ -23,24 +27,14 @@ export const EMPTY_LOCAL_DATA = {
   isSyncing: false,
   syncError: null,
   deletedCertificateIds: [],
-  // Counters that tell a request in flight that its response is out of date.
+  // A change of either counter marks the responses in flight as stale.
   storedResultCount: 0,
   cloudDeletionCount: 0,
 };
 
 /** Returns data without anything that came from the backend. */
 export function removeCloudData(data) {
-  return {
-    ...data,
-    installation: null,
-    settings: DEFAULT_SETTINGS,
-    certificates: [],
-    certificateCursor: null,
-    events: [],
-    eventCursor: null,
-    hasOlderEvents: false,
-    queryResults: [],
-  };
+  return { ...data, ...EMPTY_CLOUD_DATA };
 }
 
 /** Returns data without these certificates, their events and their queries. */
@@ -56,7 +50,7 @@ export function removeCertificates(data, certificateIds) {
   };
 }
 
-/** Merges records from a response that may have been overtaken by a delete. */
+/** Merges certificates, except those deleted since their request was sent. */
 export function upsertCertificates(data, certificates) {
   const deletedIds = new Set(data.deletedCertificateIds);
   return {

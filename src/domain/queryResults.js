@@ -7,7 +7,7 @@ export function getQueryId(functionName, request) {
   return `${functionName}:${JSON.stringify(request)}`;
 }
 
-/** Caches the response of a read; the oldest responses make room for it. */
+/** Caches the response of a read; the oldest responses are evicted. */
 export function upsertQueryResult(
   data,
   { functionName, request, response },

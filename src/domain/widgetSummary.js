@@ -1,7 +1,12 @@
 import { DAY_MS, formatCount, getCertificateState } from '@certleaf/domain';
 import moment from 'moment';
 import { RISK_APPEARANCES } from './certificateText.js';
-import { formatShortDate, formatShortEndpoint, formatTime } from './format.js';
+import {
+  formatShortDate,
+  formatShortEndpoint,
+  formatTimeOrDate,
+} from './format.js';
+import { sortByExpiry } from './listQuery.js';
 import { getNextDecrementTime, getStatusTimeline } from './statusTimeline.js';
 
 export const CERTIFICATE_LIST_URL = 'certleaf://certificates';
@@ -33,13 +38,6 @@ export function getEntryAt(entries, timeMs) {
   return entries.findLast(entry => entry.startsAt <= timeMs) ?? entries[0];
 }
 
-/** Returns the monitored certificates with a known expiry, earliest first. */
-function sortByExpiry(certificates) {
-  return certificates
-    .filter(({ paused, expiresAt }) => !paused && expiresAt !== null)
-    .sort((first, second) => first.expiresAt - second.expiresAt);
-}
-
 function getCounts(statusTimeline, timeMs) {
   const { countsByTone } = getEntryAt(statusTimeline, timeMs);
   return Object.entries(COUNT_LABELS).map(([tone, label]) => ({
@@ -61,12 +59,9 @@ function describeExpiry(certificate, settings, timeMs) {
 }
 
 function getSyncedText(lastSyncedAt, timeMs) {
-  if (lastSyncedAt === null) {
-    return null;
-  }
-  return moment(lastSyncedAt).isSame(timeMs, 'day')
-    ? `Synced ${formatTime(lastSyncedAt)}`
-    : `Synced ${formatShortDate(lastSyncedAt, timeMs)}`;
+  return lastSyncedAt === null
+    ? null
+    : `Synced ${formatTimeOrDate(lastSyncedAt, timeMs)}`;
 }
 
 /**
@@ -81,7 +76,11 @@ export function buildWidgetSummary(
     return EMPTY_WIDGET_SUMMARY;
   }
   const endsAt = nowMs + TIMELINE_DURATION_MS;
-  const sortedCertificates = sortByExpiry(certificates);
+  const sortedCertificates = sortByExpiry(
+    certificates.filter(
+      ({ paused, expiresAt }) => !paused && expiresAt !== null,
+    ),
+  );
   const statusTimeline = getStatusTimeline(certificates, settings, {
     startsAt: nowMs,
     endsAt,

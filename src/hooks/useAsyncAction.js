@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { reportUnexpectedError } from '../application/reportUnexpectedError.js';
 import { getErrorMessage } from '../domain/errorMessages.js';
 import { useServices } from './useServices.js';
 import { useSnackbar } from './useSnackbar.js';
@@ -8,7 +9,7 @@ import { useSnackbar } from './useSnackbar.js';
  * runAction never rejects: a failure is shown in the snackbar.
  */
 export function useAsyncAction(action, describeError = getErrorMessage) {
-  const { crashReporter } = useServices();
+  const services = useServices();
   const { showMessage } = useSnackbar();
   const [isRunning, setIsRunning] = useState(false);
 
@@ -17,10 +18,7 @@ export function useAsyncAction(action, describeError = getErrorMessage) {
     try {
       await action(...parameters);
     } catch (error) {
-      // An error without a reason is a defect, not a refusal.
-      if (!error.reason) {
-        crashReporter.reportError(error);
-      }
+      reportUnexpectedError(services, error);
       showMessage(describeError(error));
     } finally {
       setIsRunning(false);

@@ -11,12 +11,14 @@ import { useIsForeground } from './useIsForeground.js';
 import { useNotificationPermission } from './useNotificationPermission.js';
 import { useServices } from './useServices.js';
 
+/** Repeats with isForeground: the user may have turned on background refresh. */
 function usePushRegistration() {
   const { crashReporter, pushGateway } = useServices();
+  const isForeground = useIsForeground();
 
   useEffect(() => {
     pushGateway.register().catch(crashReporter.reportError);
-  }, [crashReporter, pushGateway]);
+  }, [crashReporter, pushGateway, isForeground]);
 }
 
 /** Reads the permission again whenever the user may return from system settings. */
@@ -33,7 +35,7 @@ function usePermissionRefresh() {
   }, [services, isForeground]);
 }
 
-/** Prompts once there is a certificate, when the reason to allow it is plain. */
+/** Requests the permission once the first certificate exists. */
 function usePermissionPrompt() {
   const services = useServices();
   const { permissionStatus } = useNotificationPermission();

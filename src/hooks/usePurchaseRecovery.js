@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
 import { recoverPurchases } from '../application/purchases/recoverPurchases.js';
+import { reportUnexpectedError } from '../application/reportUnexpectedError.js';
 import { getGrantedMessage } from '../domain/purchaseText.js';
 import { isOnlineAtom } from '../state/atoms.js';
 import { useIsForeground } from './useIsForeground.js';
@@ -25,10 +26,8 @@ export function usePurchaseRecovery() {
           showMessage(getGrantedMessage(productIds));
         }
       } catch (error) {
-        // A refused transaction stays unfinished, so the next run has it again.
-        if (!error.reason) {
-          services.crashReporter.reportError(error);
-        }
+        // A refused transaction stays unfinished, so the next run retries it.
+        reportUnexpectedError(services, error);
       }
     }
 

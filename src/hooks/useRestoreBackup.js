@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { pickTextFile } from '../application/fleet/pickTextFile.js';
 import { restoreBackup } from '../application/fleet/restoreBackup.js';
-import { getFileErrorMessage } from '../domain/FileError.js';
 import { useAsyncAction } from './useAsyncAction.js';
 import { useServices } from './useServices.js';
 
@@ -18,7 +17,7 @@ export function useRestoreBackup() {
         isRestore: true,
       });
     }
-  }, getFileErrorMessage);
+  });
 
   return { restoreBackup: runAction, isRestoring: isRunning };
 }

@@ -16,7 +16,7 @@ const KEEP_LAST_VALUE = { cachePolicy_UNSTABLE: { eviction: 'most-recent' } };
 
 const lastResultsByRecord = new WeakMap();
 
-/** Returns the same object for as long as the record and its state hold. */
+/** Returns the same object while the record and its state are unchanged. */
 function mergeCertificateState(record, settings, nowMs) {
   const state = getCertificateState(record, settings, nowMs);
   if (!isSameJson(lastResultsByRecord.get(record)?.state, state)) {

@@ -71,7 +71,7 @@ export function ExpiryWidget({ entry, width, theme }) {
     <WidgetFrame
       theme={theme}
       title={isCompact && expiredText ? 'Next' : 'Next to expire'}
-      spokenTexts={[expiredText, syncedText]}
+      accessibilityTexts={[expiredText, syncedText]}
       headerEnd={<HeaderNotes entry={entry} tones={theme.tones} />}
       rows={expiries.map(expiry => (
         <ExpiryRow

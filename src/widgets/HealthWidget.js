@@ -35,7 +35,7 @@ export function HealthWidget({ entry, theme }) {
     <WidgetFrame
       theme={theme}
       title="Certleaf"
-      spokenTexts={[
+      accessibilityTexts={[
         ...counts.map(({ label, count }) => `${label}: ${count}`),
         syncedText,
       ]}

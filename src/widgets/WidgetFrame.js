@@ -10,7 +10,7 @@ import { WidgetText } from './WidgetText.js';
 export function WidgetFrame({
   theme,
   title,
-  spokenTexts,
+  accessibilityTexts,
   headerEnd,
   rows,
   emptyText,
@@ -20,7 +20,7 @@ export function WidgetFrame({
   const isEmpty = rows.length === 0;
   return (
     <FlexWidget
-      accessibilityLabel={[title, isEmpty && emptyText, ...spokenTexts]
+      accessibilityLabel={[title, isEmpty && emptyText, ...accessibilityTexts]
         .filter(Boolean)
         .join(', ')}
       clickAction="OPEN_URI"

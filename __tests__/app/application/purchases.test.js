@@ -5,7 +5,7 @@ import { createTestServices } from '../support/createTestServices.js';
 import {
   createGrantingHandler,
   createRefusingHandler,
-} from '../support/purchases.js';
+} from '../support/handlers.js';
 
 function createStoreServices(verifyPurchase = createGrantingHandler()) {
   return createTestServices({
@@ -31,7 +31,7 @@ test('purchaseProduct finishes a granted transaction', async () => {
 });
 
 test.each(['offline', 'serverError', 'storeUnavailable', 'purchaseInvalid'])(
-  'a purchase whose verification met %s is recovered after a restart',
+  'a purchase whose verification failed with %s is recovered after a restart',
   async reason => {
     const { services, backend, restartServices } = await createStoreServices(
       createRefusingHandler(reason),
@@ -81,7 +81,7 @@ test.each([
   },
 );
 
-test('one failed transaction does not hold up the rest of a restore', async () => {
+test('one failed transaction does not block the rest of a restore', async () => {
   const { services } = await createStoreServices(
     jest
       .fn(createGrantingHandler())

@@ -1,37 +1,32 @@
-import {
-  DAY_MS,
-  DEFAULT_SETTINGS,
-  getCertificateState,
-} from '@certleaf/domain';
+import { DAY_MS } from '@certleaf/domain';
 import { createCertificateReport } from '../../../src/domain/report/certificateReport.js';
 import { createFleetReport } from '../../../src/domain/report/fleetReport.js';
 import { paginateRows } from '../../../src/domain/report/paginateRows.js';
 import { getReportProblems } from '../../../src/domain/report/reportProblems.js';
 import {
   buildCertificate,
+  buildCurrentCertificate,
   buildPendingCertificate,
   buildSnapshot,
+  mergeCertificateState,
   NOW_MS,
 } from '../support/records.js';
 
 const MARKUP = '<img src=x>{{{styles}}}';
 const ESCAPED_MARKUP = '&lt;img src&#x3D;x&gt;{{{styles}}}';
 
-function addState(certificate) {
-  return {
-    ...certificate,
-    ...getCertificateState(certificate, DEFAULT_SETTINGS, NOW_MS),
-  };
-}
-
 function buildReport(fields, snapshotFields) {
-  const certificate = addState(buildCertificate(fields));
+  const certificate = buildCurrentCertificate(fields);
   const snapshot = buildSnapshot(certificate, snapshotFields);
   return createCertificateReport(certificate, snapshot, NOW_MS);
 }
 
 function buildFleetHtml(certificates) {
-  return createFleetReport(certificates.map(addState), NOW_MS, NOW_MS).html;
+  return createFleetReport(
+    certificates.map(mergeCertificateState),
+    NOW_MS,
+    NOW_MS,
+  ).html;
 }
 
 describe('createCertificateReport', () => {
@@ -64,7 +59,7 @@ describe('createCertificateReport', () => {
   });
 
   test('gives no verdict on a certificate that was never checked', () => {
-    const certificate = addState(buildPendingCertificate());
+    const certificate = mergeCertificateState(buildPendingCertificate());
 
     const { html } = createCertificateReport(certificate, null, NOW_MS);
 
@@ -112,7 +107,7 @@ describe('getReportProblems', () => {
       'danger',
     ],
   ])('reports the expiry of %j as %s (%s)', (fields, code, severity) => {
-    const certificate = addState(buildCertificate(fields));
+    const certificate = buildCurrentCertificate(fields);
 
     expect(getReportProblems(certificate, NOW_MS)).toMatchObject([
       { code, severity },

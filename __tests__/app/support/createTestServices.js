@@ -5,6 +5,7 @@ import { createFakeConnectivity } from '../../../dev/fakes/connectivity.js';
 import { createFakeCrashReporter } from '../../../dev/fakes/crashReporter.js';
 import { createFakeFiles } from '../../../dev/fakes/files.js';
 import { createFakeNativeAdapters } from '../../../dev/fakes/nativeAdapters.js';
+import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
 import { createFakeStorage } from '../../../dev/fakes/storage.js';
 import { createServices } from '../../../src/application/createServices.js';
 import { syncData } from '../../../src/application/syncData.js';
@@ -20,6 +21,7 @@ export async function createTestServices({
   isOnline = true,
   isSynced = true,
   nowMs = NOW_MS,
+  permissionStatus,
   storage = createFakeStorage(),
   adapters: customAdapters = {},
   ...backendOptions
@@ -37,6 +39,7 @@ export async function createTestServices({
     crashReporter: createFakeCrashReporter(),
     createId: createTestId,
     files: createFakeFiles(),
+    notifications: createFakeNotifications({ permissionStatus }),
     storage,
     ...customAdapters,
   };

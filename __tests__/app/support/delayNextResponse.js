@@ -1,5 +1,5 @@
 /**
- * Holds back the response to the next call of functionName. The backend handles
+ * Delays the response to the next call of functionName. The backend handles
  * the call at once; the app receives the response on releaseResponse().
  */
 export function delayNextResponse(backend, functionName) {

@@ -1,7 +1,9 @@
 import {
   createCertificate,
   DAY_MS,
+  DEFAULT_SETTINGS,
   FREE_SLOT_COUNT,
+  getCertificateState,
   HOUR_MS,
 } from '@certleaf/domain';
 
@@ -71,6 +73,18 @@ export function buildCertificate({ daysLeft = 60, ...fields } = {}) {
     publicKeySha256: 'd4'.repeat(32),
     ...fields,
   };
+}
+
+/** Returns record with its state at NOW_MS, as useCertificates does. */
+export function mergeCertificateState(record) {
+  return {
+    ...record,
+    ...getCertificateState(record, DEFAULT_SETTINGS, NOW_MS),
+  };
+}
+
+export function buildCurrentCertificate(fields) {
+  return mergeCertificateState(buildCertificate(fields));
 }
 
 function buildChainItem({ name, issuerName, ...fields }) {

@@ -1,10 +1,7 @@
 import moment from 'moment';
 import { serializeBackup } from '../../domain/backup.js';
 import { serializeStatusCsv } from '../../domain/csv.js';
-import {
-  DEFAULT_LIST_OPTIONS,
-  queryCertificates,
-} from '../../domain/listQuery.js';
+import { sortByExpiry } from '../../domain/listQuery.js';
 
 function formatFileDate(nowMs) {
   return moment(nowMs).format('YYYY-MM-DD');
@@ -15,9 +12,7 @@ export function shareStatusCsv({ clock, files }, certificates) {
   return files.shareText({
     fileName: `certleaf-status-${formatFileDate(clock.getNowMs())}.csv`,
     mimeType: 'text/csv',
-    text: serializeStatusCsv(
-      queryCertificates(certificates, '', DEFAULT_LIST_OPTIONS),
-    ),
+    text: serializeStatusCsv(sortByExpiry(certificates)),
   });
 }
 

@@ -1,8 +1,10 @@
 import { createTaskQueue } from '../createTaskQueue.js';
+import { reportUnexpectedError } from '../reportUnexpectedError.js';
 import { syncData } from '../syncData.js';
 
 /** Never creates the installation: only a user's own action does that. */
-async function sendPushToken({ api, crashReporter, localStore }, pushToken) {
+async function sendPushToken(services, pushToken) {
+  const { api, localStore } = services;
   const { installation } = localStore.getState();
   if (!pushToken || !installation || installation.pushToken === pushToken) {
     return;
@@ -10,10 +12,8 @@ async function sendPushToken({ api, crashReporter, localStore }, pushToken) {
   try {
     await api.callFunction('registerPushToken', { pushToken });
   } catch (error) {
-    // A failed call has a reason, and is repeated after the next sync.
-    if (!error.reason) {
-      crashReporter.reportError(error);
-    }
+    // The call is retried after the next sync.
+    reportUnexpectedError(services, error);
   }
 }
 

@@ -2,7 +2,7 @@ import { storeInstallation } from '../storeResults.js';
 
 /**
  * Resolves true when the backend granted the transaction. The transaction is
- * finished only after a final verdict, so the store reports an interrupted
+ * finished only after a final result, so the store reports an interrupted
  * one again.
  */
 async function verifyTransaction(services, request) {
@@ -24,7 +24,7 @@ async function verifyTransaction(services, request) {
 }
 
 /**
- * Resolves the granted product ids. One failure does not hold up the other
+ * Resolves the granted product ids. One failure does not block the other
  * transactions; it is thrown after them.
  */
 export async function verifyTransactions(services, requests) {

@@ -10,7 +10,7 @@ import { describeFailureCause } from './failureCauses.js';
 
 const ATTEMPT_LIMIT_MESSAGE = 'Too many wrong tries. Send a new code.';
 
-/** Returns the user's words for an error of a channel function. */
+/** Returns the user-facing message for an error of a channel function. */
 export function getChannelErrorMessage(error) {
   const { reason, details } = error;
 

@@ -6,9 +6,8 @@ import {
 
 import {
   formatDate,
-  formatDay,
-  formatShortDate,
   formatTime,
+  formatTimeOrDate,
   joinParts,
 } from '../format.js';
 import { describeFailureCause } from './failureCauses.js';
@@ -77,12 +76,6 @@ function formatNextAttempt({ nextAttemptAt, at }, nowMs) {
   return minuteCount > 0 ? `next try in ${minuteCount} min` : 'next try is due';
 }
 
-function formatAttemptTime({ at }, nowMs) {
-  return formatDay(at, nowMs) === 'today'
-    ? formatTime(at)
-    : formatShortDate(at, nowMs);
-}
-
 export function formatDeliverySubtitle(delivery, nowMs) {
   const { failureCause, status, summary } = delivery;
 
@@ -90,7 +83,7 @@ export function formatDeliverySubtitle(delivery, nowMs) {
     failureCause ? describeFailureCause(failureCause).title : summary,
     status === 'retrying'
       ? formatNextAttempt(delivery, nowMs)
-      : formatAttemptTime(delivery, nowMs),
+      : formatTimeOrDate(delivery.at, nowMs),
   ]);
 }
 

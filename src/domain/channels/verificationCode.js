@@ -9,7 +9,7 @@ export function parseCodeInput(text, previousCode) {
   return digits.slice(startIndex, startIndex + length);
 }
 
-/** Returns the remaining lifetime of a code, and the wait for the next one. */
+/** Returns the remaining lifetime of a code, and the delay before a resend. */
 export function describeCodeAge(sentAt, nowMs) {
   const ageMs = Math.max(nowMs - sentAt, 0);
   const remainingMs = Math.max(LIMITS.verificationCodeLifetimeMs - ageMs, 0);

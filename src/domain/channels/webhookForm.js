@@ -62,7 +62,7 @@ export function getWebhookChanges({ url, format, secret }, channel) {
   return changes;
 }
 
-/** Returns the user's words, or null, for each field. */
+/** Returns the error message, or null, for each field. */
 export function getWebhookFormErrors({ url, format, secret }, channel) {
   const { error } = parseWebhookUrl(url);
   const keepsSavedUrl = error === 'empty' && channel !== null;

@@ -1,17 +1,17 @@
 import moment from 'moment';
 
-import { formatShortDate } from '../format.js';
+import { formatShortDate, getDayOffset } from '../format.js';
 
 /** Returns "Today", "Yesterday" or "Thursday, Jan 7". */
 function formatDayTitle(timeMs, nowMs) {
-  const time = moment(timeMs);
-  if (time.isSame(nowMs, 'day')) {
-    return 'Today';
+  switch (getDayOffset(timeMs, nowMs)) {
+    case 0:
+      return 'Today';
+    case -1:
+      return 'Yesterday';
+    default:
+      return `${moment(timeMs).format('dddd')}, ${formatShortDate(timeMs, nowMs)}`;
   }
-  if (time.isSame(moment(nowMs).subtract(1, 'day'), 'day')) {
-    return 'Yesterday';
-  }
-  return `${time.format('dddd')}, ${formatShortDate(timeMs, nowMs)}`;
 }
 
 /** Returns the flat items of the virtualized list: rows, and a header per local day. */

@@ -22,10 +22,16 @@ export function getReminderKey({ certificateId, expiresAt, threshold }) {
   return `${certificateId}:${expiresAt}:${threshold}`;
 }
 
-/** Returns the reminders whose events have not synced yet, earliest first. */
-function listComingReminders({ certificates, events, settings }) {
+/** Returns the reminders that have neither synced nor fired, earliest first. */
+function listPendingReminders(
+  { certificates, events, settings },
+  firedTriggers,
+) {
   // An event can sync before the certificate record of the same check.
-  const syncedKeys = new Set(events.map(getReminderKey));
+  const deliveredKeys = new Set([
+    ...events.map(getReminderKey),
+    ...firedTriggers.flatMap(trigger => trigger.reminderKeys),
+  ]);
   return certificates
     .flatMap(certificate =>
       forecastReminders(certificate, settings).map(alert => ({
@@ -38,7 +44,7 @@ function listComingReminders({ certificates, events, settings }) {
         }),
       })),
     )
-    .filter(({ key }) => !syncedKeys.has(key))
+    .filter(({ key }) => !deliveredKeys.has(key))
     .sort((left, right) => left.alert.checkAt - right.alert.checkAt);
 }
 
@@ -126,8 +132,8 @@ function buildTrigger(reminders, lastSyncedAt) {
  * never runs again, as {triggerAt, notification, reminderKeys}: one per day,
  * after the last cloud check that raises a reminder on that day.
  */
-export function planReminderTriggers(state, nowMs) {
-  return groupReminders(listComingReminders(state))
+export function planReminderTriggers(state, firedTriggers, nowMs) {
+  return groupReminders(listPendingReminders(state, firedTriggers))
     .filter(reminders => getTriggerAt(reminders) > nowMs)
     .slice(0, MAX_TRIGGER_COUNT)
     .map(reminders => buildTrigger(reminders, state.lastSyncedAt));

@@ -11,7 +11,7 @@ import {
 } from '../certificateText.js';
 import { joinParts } from '../format.js';
 import { getHealthHeadline, getHealthReport } from '../healthReport.js';
-import { DEFAULT_LIST_OPTIONS, queryCertificates } from '../listQuery.js';
+import { sortByExpiry } from '../listQuery.js';
 import { FLEET_TEMPLATE } from './fleetTemplate.js';
 import { paginateRows } from './paginateRows.js';
 import { addHeading, getReportFileName, renderReport } from './renderReport.js';
@@ -23,9 +23,7 @@ const UNKNOWN_VALUE = '–';
 /** Returns {html, fileName} for certificates that have their current state. */
 export function createFleetReport(certificates, lastSyncedAt, nowMs) {
   const health = getHealthReport(certificates, nowMs);
-  const rows = queryCertificates(certificates, '', DEFAULT_LIST_OPTIONS).map(
-    getRow,
-  );
+  const rows = sortByExpiry(certificates).map(getRow);
   const view = {
     documentTitle: 'Certificate health report',
     headline: joinParts([
@@ -73,7 +71,7 @@ function getBars(distribution) {
   }));
 }
 
-// issue.summary is not used: its "since yesterday" is wrong in a kept document.
+// issue.summary is not used: its "since yesterday" would go stale in a saved file.
 function getIssue({ certificate, severity }, nowMs) {
   const { status, statusSince, expiresAt } = certificate;
 
@@ -91,7 +89,7 @@ function getIssue({ certificate, severity }, nowMs) {
 
 function getRow(certificate) {
   const { status, risk, paused, label, expiresAt, daysLeft } = certificate;
-  const riskLabel = RISK_APPEARANCES[risk].label.replace(' risk', '');
+  const riskLabel = RISK_APPEARANCES[risk].shortLabel;
 
   return {
     endpoint: formatEndpoint(certificate),

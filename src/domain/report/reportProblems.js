@@ -5,7 +5,7 @@ import {
 } from '@certleaf/domain';
 import { formatExpiry } from '../certificateText.js';
 
-/** Returns describeProblems(certificate), with a coming expiry accounted for. */
+/** Returns describeProblems(certificate), plus a problem for a due renewal. */
 export function getReportProblems(certificate, nowMs) {
   const { status, risk, expiresAt } = certificate;
   const problems = describeProblems(certificate);

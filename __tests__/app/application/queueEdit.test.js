@@ -3,6 +3,7 @@ import { MAX_EDIT_FAILURE_COUNT } from '../../../src/application/replayEdits.js'
 import { syncData } from '../../../src/application/syncData.js';
 import { ApiError } from '../../../src/domain/ApiError.js';
 import { createTestServices } from '../support/createTestServices.js';
+import { createRefusingHandler } from '../support/handlers.js';
 import { buildCertificate, buildEvent } from '../support/records.js';
 
 const shop = buildCertificate({ host: 'shop.example.com' });
@@ -29,12 +30,6 @@ async function reconnect(services, syncCount = 1) {
   for (let index = 0; index < syncCount; index += 1) {
     await syncData(services);
   }
-}
-
-function createFailingHandler(reason) {
-  return () => {
-    throw new ApiError(reason, `Failed with ${reason}`);
-  };
 }
 
 describe.each([
@@ -102,7 +97,7 @@ test('edits replay in the order in which they were made', async () => {
 
 test('a refused edit is rolled back', async () => {
   const { services, backend } = await createOfflineServices();
-  backend.handlers.updateCertificates = createFailingHandler('slotLimit');
+  backend.handlers.updateCertificates = createRefusingHandler('slotLimit');
   await editShop(services, { label: 'Storefront' });
 
   await reconnect(services);
@@ -115,7 +110,7 @@ test('a refused edit is rolled back', async () => {
 
 test('a refused edit does not block the next one', async () => {
   const { services, backend } = await createOfflineServices();
-  backend.handlers.updateCertificates = createFailingHandler('slotLimit');
+  backend.handlers.updateCertificates = createRefusingHandler('slotLimit');
   await editShop(services, { label: 'Storefront' });
   await queueEdit(services, 'updateSettings', { failAlertAfter: 5 });
 
@@ -147,8 +142,8 @@ test('an edit whose response was lost is sent again', async () => {
 
 test('an edit stays queued through an outage of the whole backend', async () => {
   const { services, backend } = await createOfflineServices();
-  backend.handlers.updateCertificates = createFailingHandler('serverError');
-  backend.handlers.getInstallation = createFailingHandler('serverError');
+  backend.handlers.updateCertificates = createRefusingHandler('serverError');
+  backend.handlers.getInstallation = createRefusingHandler('serverError');
   await editShop(services, { paused: true });
 
   await reconnect(services, MAX_EDIT_FAILURE_COUNT + 1);
@@ -158,7 +153,7 @@ test('an edit stays queued through an outage of the whole backend', async () => 
 
 test('new events arrive while an edit keeps failing', async () => {
   const { services, backend } = await createOfflineServices();
-  backend.handlers.updateCertificates = createFailingHandler('serverError');
+  backend.handlers.updateCertificates = createRefusingHandler('serverError');
   await editShop(services, { paused: true });
   backend.records.events = [buildEvent(shop), reminder];
 
@@ -169,7 +164,7 @@ test('new events arrive while an edit keeps failing', async () => {
 
 test('an edit that alone keeps failing is rolled back', async () => {
   const { services, backend } = await createOfflineServices();
-  backend.handlers.updateCertificates = createFailingHandler('serverError');
+  backend.handlers.updateCertificates = createRefusingHandler('serverError');
   await editShop(services, { paused: true });
 
   await reconnect(services, MAX_EDIT_FAILURE_COUNT);

@@ -1,14 +1,14 @@
-import { DAY_MS, DEFAULT_SETTINGS } from '@certleaf/domain';
+import { DAY_MS } from '@certleaf/domain';
 import {
   getHealthHeadline,
   getHealthReport,
 } from '../../../src/domain/healthReport.js';
 import {
-  buildCertificate,
+  buildCurrentCertificate,
   buildPendingCertificate,
+  mergeCertificateState,
   NOW_MS,
 } from '../support/records.js';
-import { buildCurrentCertificate, mergeState } from './support/certificates.js';
 
 const TIMEOUT = { failureReason: 'timeout', statusSince: NOW_MS - DAY_MS };
 const INCOMPLETE_CHAIN = {
@@ -82,12 +82,26 @@ test('a failure does not hide an imminent expiry', () => {
 });
 
 test('an imminent expiry is an issue with reminders off', () => {
-  const settings = { ...DEFAULT_SETTINGS, reminderDays: [] };
-  const certificate = mergeState(buildCertificate({ daysLeft: 3 }), settings);
+  const report = getReport([{ daysLeft: 3, reminderDays: [] }]);
 
-  expect(getSummaries(getHealthReport([certificate], NOW_MS))).toEqual([
-    'Expires in 3 days',
+  expect(getSummaries(report)).toEqual(['Expires in 3 days']);
+});
+
+test('a new 6-day certificate that renews automatically is no issue', () => {
+  const report = getReport([
+    { daysLeft: 6, notBefore: NOW_MS, autoRenewEnabled: true },
   ]);
+
+  expect(report.priorityIssues).toEqual([]);
+});
+
+test('attentionCount includes an imminent expiry with reminders off', () => {
+  const report = getReport([
+    { daysLeft: 20 },
+    { daysLeft: 3, reminderDays: [] },
+  ]);
+
+  expect(report.attentionCount).toBe(2);
 });
 
 test.each([
@@ -110,7 +124,7 @@ test.each([
 
 test('a certificate without a known expiry falls in no bucket', () => {
   const report = getHealthReport(
-    [mergeState(buildPendingCertificate())],
+    [mergeCertificateState(buildPendingCertificate())],
     NOW_MS,
   );
 

@@ -6,9 +6,9 @@ import {
   storeInstallation,
 } from '../../../src/application/storeResults.js';
 import { syncData } from '../../../src/application/syncData.js';
-import { ApiError } from '../../../src/domain/ApiError.js';
 import { createTestServices } from '../support/createTestServices.js';
 import { delayNextResponse } from '../support/delayNextResponse.js';
+import { createRefusingHandler } from '../support/handlers.js';
 import {
   buildCertificate,
   buildEvent,
@@ -132,9 +132,7 @@ test('a failed sync keeps the data and lastSyncedAt', async () => {
   const { services, backend } = await createTestServices({
     certificates: [shop],
   });
-  backend.handlers.listEvents = () => {
-    throw new ApiError('serverError', 'INTERNAL');
-  };
+  backend.handlers.listEvents = createRefusingHandler('serverError');
   services.clock.advance(HOUR_MS);
 
   await syncData(services);

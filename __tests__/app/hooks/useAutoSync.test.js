@@ -1,11 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@certleaf/domain';
 import { act } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 
 import { ApiError } from '../../../src/domain/ApiError.js';
 import { useAutoSync } from '../../../src/hooks/useAutoSync.js';
 import { useCertificates } from '../../../src/hooks/useCertificates.js';
 import { useSyncStatus } from '../../../src/hooks/useSyncStatus.js';
+import { emitAppState } from '../support/emitAppState.js';
 import { advanceTimers } from '../support/fakeTimers.js';
 import {
   buildCertificate,
@@ -16,11 +16,6 @@ import { renderDataHook } from '../support/renderDataHook.js';
 function useSyncedData() {
   useAutoSync();
   return { ...useSyncStatus(), certificates: useCertificates() };
-}
-
-function setAppState(appState) {
-  const [, listener] = AppState.addEventListener.mock.lastCall;
-  return act(async () => listener(appState));
 }
 
 test('a first launch without a network syncs on reconnect', async () => {
@@ -78,7 +73,7 @@ test('with nothing pending, the next sync is after five minutes', async () => {
 
 test('no timer runs in the background', async () => {
   const { backend } = await renderDataHook(useSyncedData);
-  await setAppState('background');
+  await emitAppState('background');
 
   await advanceTimers(10 * MINUTE_MS);
 
@@ -87,9 +82,9 @@ test('no timer runs in the background', async () => {
 
 test('a return to the foreground syncs', async () => {
   const { backend } = await renderDataHook(useSyncedData);
-  await setAppState('background');
+  await emitAppState('background');
 
-  await setAppState('active');
+  await emitAppState('active');
 
   expect(backend.getRequests('getInstallation')).toHaveLength(2);
 });

@@ -3,10 +3,10 @@ import { pickTextFile } from '../../../src/application/fleet/pickTextFile.js';
 import { restoreBackup } from '../../../src/application/fleet/restoreBackup.js';
 import { queueEdit } from '../../../src/application/queueEdit.js';
 import { syncData } from '../../../src/application/syncData.js';
-import { serializeBackup } from '../../../src/domain/backup.js';
+import { parseBackup, serializeBackup } from '../../../src/domain/backup.js';
 import { createTestServices } from '../support/createTestServices.js';
+import { createImportHandler } from '../support/handlers.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';
-import { createImportHandler } from './support/certificates.js';
 
 const BACKUP_TEXT = serializeBackup(
   {
@@ -60,4 +60,18 @@ test.each([
   services.files.setPickedText(text);
 
   await expect(pickTextFile(services)).rejects.toMatchObject({ reason });
+});
+
+test('a backup whose label has a replacement character can be picked', async () => {
+  const label = 'B\ufffdcher';
+  const { services } = await createTestServices({
+    certificates: [buildCertificate({ label })],
+  });
+  services.files.setPickedText(
+    serializeBackup(services.localStore.getState(), NOW_MS),
+  );
+
+  const text = await pickTextFile(services);
+
+  expect(parseBackup(text).entries).toMatchObject([{ label }]);
 });

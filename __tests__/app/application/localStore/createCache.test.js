@@ -1,12 +1,12 @@
-import { createFakeStorage } from '../../../dev/fakes/storage.js';
+import { createFakeStorage } from '../../../../dev/fakes/storage.js';
 import {
   CACHE_FORMAT_VERSION,
   SYNC_KEY,
-} from '../../../src/application/localStore/cacheFormat.js';
-import { queueEdit } from '../../../src/application/queueEdit.js';
-import { syncData } from '../../../src/application/syncData.js';
-import { createTestServices } from '../support/createTestServices.js';
-import { buildCertificate, buildEvent, NOW_MS } from '../support/records.js';
+} from '../../../../src/application/localStore/cacheFormat.js';
+import { queueEdit } from '../../../../src/application/queueEdit.js';
+import { syncData } from '../../../../src/application/syncData.js';
+import { createTestServices } from '../../support/createTestServices.js';
+import { buildCertificate, buildEvent, NOW_MS } from '../../support/records.js';
 
 const certificates = Array.from({ length: 40 }, (_, index) =>
   buildCertificate({ host: `site-${index}.example.com` }),

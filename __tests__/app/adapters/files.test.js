@@ -1,3 +1,4 @@
+import { LIMITS } from '@certleaf/domain';
 import * as fileSystem from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import { createFiles } from '../../../src/adapters/files.js';
@@ -9,7 +10,14 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
     CachesDirectoryPath: '/cache',
     pickFile: jest.fn(),
     exists: async path => contentByPath.has(path),
-    readFile: async path => contentByPath.get(path),
+    stat: async path => ({ size: contentByPath.get(path).length }),
+    // On iOS, copyFile resolves a bookmark and readFile does not.
+    readFile: async path => {
+      if (path.startsWith('bookmark://')) {
+        throw new Error(`ENOENT: no such file or directory, open '${path}'`);
+      }
+      return contentByPath.get(path);
+    },
     writeFile: async (path, content) => contentByPath.set(path, content),
     unlink: async path => contentByPath.delete(path),
     copyFile: async (sourcePath, targetPath) => {
@@ -22,6 +30,11 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
 });
 
 const files = createFiles();
+
+async function setPickedFile(uri, text) {
+  await fileSystem.writeFile(uri, text);
+  fileSystem.pickFile.mockResolvedValue([uri]);
+}
 
 test('shareText shares a file from the cache directory', async () => {
   await files.shareText({ fileName: 'a.csv', mimeType: 'text/csv', text: 'ü' });
@@ -47,11 +60,22 @@ test('shareFile replaces an earlier file of the same name', async () => {
   expect(await fileSystem.readFile('/cache/report.pdf')).toBe('new');
 });
 
-test('pickText reads the URI that the picker returns', async () => {
-  await fileSystem.writeFile('content://documents/1', 'a.test');
-  fileSystem.pickFile.mockResolvedValue(['content://documents/1']);
+test.each(['content://documents/1', 'bookmark://Ym9vaw=='])(
+  'pickText reads the picked URI %s',
+  async uri => {
+    await setPickedFile(uri, 'a.test');
 
-  expect(await files.pickText()).toBe('a.test');
+    expect(await files.pickText()).toBe('a.test');
+  },
+);
+
+test('pickText refuses a file over the size limit', async () => {
+  await setPickedFile(
+    'content://documents/1',
+    'a'.repeat(LIMITS.maxImportByteCount + 1),
+  );
+
+  await expect(files.pickText()).rejects.toMatchObject({ reason: 'tooLarge' });
 });
 
 test('pickText resolves to null when the picker is cancelled', async () => {

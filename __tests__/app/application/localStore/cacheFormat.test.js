@@ -2,22 +2,21 @@ import { Buffer } from 'node:buffer';
 
 import { FREE_SLOT_COUNT, LIMITS, PRODUCTS } from '@certleaf/domain';
 
-import { MAX_CACHED_EVENT_COUNT } from '../../../src/application/localStore/cacheFormat.js';
-import { upsertQueryResult } from '../../../src/domain/queryResults.js';
-import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
-import { createTestServices } from '../support/createTestServices.js';
+import { MAX_CACHED_EVENT_COUNT } from '../../../../src/application/localStore/cacheFormat.js';
+import { upsertQueryResult } from '../../../../src/domain/queryResults.js';
+import { createTestServices } from '../../support/createTestServices.js';
 import {
   buildCertificate,
   buildEvent,
   buildSnapshot,
   NOW_MS,
-} from '../support/records.js';
+} from '../../support/records.js';
 
 // The defaults of AsyncStorage on Android.
 const MAX_DATABASE_BYTE_COUNT = 6 * 1024 * 1024;
 const MAX_ENTRY_BYTE_COUNT = 2 * 1024 * 1024;
 // The rest is left for SQLite's pages and for rewriting an entry.
-const USABLE_DATABASE_SHARE = 0.9;
+const USABLE_DATABASE_RATIO = 0.9;
 
 const MAX_SLOT_COUNT = PRODUCTS.reduce(
   (sum, product) => sum + product.slotsAdded,
@@ -82,9 +81,7 @@ beforeAll(async () => {
   const { services, restartServices } = await createTestServices({
     certificates,
     events: certificates.map(buildLargestEvent),
-    adapters: {
-      notifications: createFakeNotifications({ permissionStatus: 'granted' }),
-    },
+    permissionStatus: 'granted',
   });
   await services.localStore.updateData(data =>
     certificates.reduce(addSnapshot, data),
@@ -99,7 +96,7 @@ test('the largest possible cache fits in Android’s database', () => {
   const totalByteCount = entryByteCounts.reduce((sum, count) => sum + count);
 
   expect(totalByteCount).toBeLessThan(
-    MAX_DATABASE_BYTE_COUNT * USABLE_DATABASE_SHARE,
+    MAX_DATABASE_BYTE_COUNT * USABLE_DATABASE_RATIO,
   );
 });
 

@@ -1,30 +1,29 @@
 import { DAY_MS, MINUTE_MS } from '@certleaf/domain';
 
-import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
 import {
   loadOlderEvents,
   markEventsRead,
-} from '../../../src/application/events.js';
-import { syncData } from '../../../src/application/syncData.js';
-import { createTestServices } from '../support/createTestServices.js';
-import { buildCertificate, buildEvent, NOW_MS } from '../support/records.js';
+} from '../../../../src/application/events.js';
+import { syncData } from '../../../../src/application/syncData.js';
+import { createTestServices } from '../../support/createTestServices.js';
+import { buildCertificate, buildEvent, NOW_MS } from '../../support/records.js';
 
 const certificate = buildCertificate({ host: 'shop.example.com' });
 
-async function createPhone({ permissionStatus = 'granted', ...options } = {}) {
-  const notifications = createFakeNotifications({ permissionStatus });
-  const phone = await createTestServices({
+async function createFixture(options) {
+  const fixture = await createTestServices({
     certificates: [certificate],
-    adapters: { notifications },
+    permissionStatus: 'granted',
     ...options,
   });
+  const { services, backend } = fixture;
 
   function syncEvents(...events) {
-    phone.backend.records.events = [...phone.backend.records.events, ...events];
-    return syncData(phone.services);
+    backend.records.events = [...backend.records.events, ...events];
+    return syncData(services);
   }
 
-  return { ...phone, system: notifications.state, syncEvents };
+  return { ...fixture, systemState: services.notifications.state, syncEvents };
 }
 
 function buildFleetEvents(eventCount, fields) {
@@ -34,12 +33,12 @@ function buildFleetEvents(eventCount, fields) {
 }
 
 test('a new event is notified with sound, its summary and its hint', async () => {
-  const { system, syncEvents } = await createPhone();
+  const { systemState, syncEvents } = await createFixture();
   const event = buildEvent(certificate, { label: 'Shop', hint: 'Renew it.' });
 
   await syncEvents(event);
 
-  expect(system.displayed).toEqual([
+  expect(systemState.displayed).toEqual([
     {
       id: event.id,
       title: 'shop.example.com · Shop',
@@ -51,15 +50,15 @@ test('a new event is notified with sound, its summary and its hint', async () =>
 });
 
 test('a renewed event is notified without sound', async () => {
-  const { system, syncEvents } = await createPhone();
+  const { systemState, syncEvents } = await createFixture();
 
   await syncEvents(buildEvent(certificate, { type: 'renewed' }));
 
-  expect(system.displayed).toMatchObject([{ isSilent: true }]);
+  expect(systemState.displayed).toMatchObject([{ isSilent: true }]);
 });
 
 test('many new events become one summary, most urgent first', async () => {
-  const { system, syncEvents } = await createPhone();
+  const { systemState, syncEvents } = await createFixture();
   const expired = buildEvent(certificate, {
     type: 'expired',
     summary: 'Expired on Jan 8, 2027',
@@ -67,7 +66,7 @@ test('many new events become one summary, most urgent first', async () => {
 
   await syncEvents(expired, ...buildFleetEvents(39));
 
-  expect(system.displayed).toMatchObject([
+  expect(systemState.displayed).toMatchObject([
     {
       title: '40 alerts (1 expired, 39 expiring)',
       body: expect.stringMatching(
@@ -80,34 +79,33 @@ test('many new events become one summary, most urgent first', async () => {
 });
 
 test('a summary of renewals only is silent', async () => {
-  const { system, syncEvents } = await createPhone();
+  const { systemState, syncEvents } = await createFixture();
 
   await syncEvents(...buildFleetEvents(5, { type: 'renewed' }));
 
-  expect(system.displayed).toMatchObject([{ isSilent: true }]);
+  expect(systemState.displayed).toMatchObject([{ isSilent: true }]);
 });
 
 test('overlapping syncs notify an event once', async () => {
-  const { services, system, syncEvents } = await createPhone();
+  const { services, systemState, syncEvents } = await createFixture();
 
   await Promise.all([syncEvents(buildEvent(certificate)), syncData(services)]);
   await syncData(services);
 
-  expect(system.displayed).toHaveLength(1);
+  expect(systemState.displayed).toHaveLength(1);
 });
 
 test('an event is not notified again after a restart', async () => {
-  const { system, syncEvents, restartServices } = await createPhone();
+  const { systemState, syncEvents, restartServices } = await createFixture();
   await syncEvents(buildEvent(certificate));
 
   await syncData(await restartServices());
 
-  expect(system.displayed).toHaveLength(1);
+  expect(systemState.displayed).toHaveLength(1);
 });
 
 test('an event whose notification failed is notified by the next sync', async () => {
-  const { services, system, syncEvents } = await createPhone();
-  jest.spyOn(services.crashReporter, 'reportError').mockImplementation();
+  const { services, systemState, syncEvents } = await createFixture();
   jest
     .spyOn(services.notifications, 'displayNotification')
     .mockRejectedValueOnce(new Error('displayNotification failed'));
@@ -115,31 +113,31 @@ test('an event whose notification failed is notified by the next sync', async ()
 
   await syncData(services);
 
-  expect(system.displayed).toHaveLength(1);
+  expect(systemState.displayed).toHaveLength(1);
 });
 
 test('an event that commits after a newer one is notified too', async () => {
-  const { system, syncEvents } = await createPhone();
+  const { systemState, syncEvents } = await createFixture();
   await syncEvents(buildEvent(certificate, { createdAt: NOW_MS }));
 
   await syncEvents(
     buildEvent(certificate, { createdAt: NOW_MS - 5 * MINUTE_MS }),
   );
 
-  expect(system.displayed).toHaveLength(2);
+  expect(systemState.displayed).toHaveLength(2);
 });
 
 test('an event is notified however long the phone did not sync', async () => {
-  const { services, system, syncEvents } = await createPhone();
+  const { services, systemState, syncEvents } = await createFixture();
   services.clock.advance(30 * DAY_MS);
 
   await syncEvents(buildEvent(certificate, { createdAt: NOW_MS + DAY_MS }));
 
-  expect(system.displayed).toHaveLength(1);
+  expect(systemState.displayed).toHaveLength(1);
 });
 
 test('the first successful sync notifies none of the existing events', async () => {
-  const { services, system } = await createPhone({
+  const { services, systemState } = await createFixture({
     events: buildFleetEvents(20),
     isSynced: false,
     isOnline: false,
@@ -150,7 +148,7 @@ test('the first successful sync notifies none of the existing events', async () 
   await syncData(services);
 
   expect(services.localStore.getState().events).toHaveLength(20);
-  expect(system.displayed).toEqual([]);
+  expect(systemState.displayed).toEqual([]);
 });
 
 test('loading older alerts notifies none of them', async () => {
@@ -162,32 +160,43 @@ test('loading older alerts notifies none of them', async () => {
     syncCursor: 'event-cursor',
     pageCursor: pageCursor || syncCursor ? null : 'page-2',
   });
-  const { services, system } = await createPhone({ handlers: { listEvents } });
+  const { services, systemState } = await createFixture({
+    handlers: { listEvents },
+  });
 
   await loadOlderEvents(services, { pageCursor: 'page-2' });
   await syncData(services);
 
   expect(services.localStore.getState().events).toHaveLength(2);
-  expect(system.displayed).toEqual([]);
+  expect(systemState.displayed).toEqual([]);
 });
 
 test('events from while the permission was denied are not notified later', async () => {
-  const { services, system, syncEvents } = await createPhone({
+  const { services, systemState, syncEvents } = await createFixture({
     permissionStatus: 'denied',
   });
   await syncEvents(buildEvent(certificate));
 
-  system.permissionStatus = 'granted';
+  systemState.permissionStatus = 'granted';
   await syncData(services);
 
-  expect(system.displayed).toEqual([]);
+  expect(systemState.displayed).toEqual([]);
 });
 
 test('the app badge is the number of unread events', async () => {
   const events = buildFleetEvents(3);
-  const { services, system } = await createPhone({ events });
+  const { services, systemState } = await createFixture({ events });
 
   await markEventsRead(services, [events[0].id]);
 
-  expect(system.badgeCount).toBe(2);
+  expect(systemState.badgeCount).toBe(2);
+});
+
+test('the app badge is not set without the permission', async () => {
+  const { systemState } = await createFixture({
+    events: buildFleetEvents(3),
+    permissionStatus: 'denied',
+  });
+
+  expect(systemState.badgeCount).toBe(0);
 });

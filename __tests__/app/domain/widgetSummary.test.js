@@ -172,6 +172,7 @@ describe('without another sync', () => {
           expect({ ...entry, startsAt: timeMs }).toEqual(expectedEntry);
         },
       ),
+      { seed: 20270109 },
     );
   });
 });

@@ -1,11 +1,11 @@
 import { DEFAULT_SETTINGS } from '@certleaf/domain';
 
-import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
 import { deleteCloudData } from '../../../src/application/deleteCloudData.js';
 import { queueEdit } from '../../../src/application/queueEdit.js';
 import { storeCheckResult } from '../../../src/application/storeResults.js';
 import { syncData } from '../../../src/application/syncData.js';
 import { ApiError } from '../../../src/domain/ApiError.js';
+import { EMPTY_WIDGET_SUMMARY } from '../../../src/domain/widgetSummary.js';
 import { createTestServices } from '../support/createTestServices.js';
 import { delayNextResponse } from '../support/delayNextResponse.js';
 import {
@@ -28,9 +28,7 @@ function createServicesWithData(options) {
     certificates: [shop],
     events: [buildEvent(shop)],
     settings: { failAlertAfter: 5 },
-    adapters: {
-      notifications: createFakeNotifications({ permissionStatus: 'granted' }),
-    },
+    permissionStatus: 'granted',
     ...options,
   });
 }
@@ -57,6 +55,16 @@ test('the scheduled reminders are cancelled', async () => {
   await deleteCloudData(services);
 
   expect(services.notifications.state.scheduled).toEqual([]);
+});
+
+test('the widgets are cleared', async () => {
+  const { services } = await createServicesWithData();
+  const { getPublishedSummary } = services.widgets;
+  expect(getPublishedSummary().entries[0].expiries).toHaveLength(1);
+
+  await deleteCloudData(services);
+
+  expect(getPublishedSummary()).toEqual(EMPTY_WIDGET_SUMMARY);
 });
 
 test('offline, it rejects and removes nothing', async () => {

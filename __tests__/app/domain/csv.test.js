@@ -2,8 +2,11 @@ import { parseImportText } from '@certleaf/domain';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { serializeStatusCsv } from '../../../src/domain/csv.js';
-import { buildPendingCertificate } from '../support/records.js';
-import { buildCurrentCertificate, mergeState } from './support/certificates.js';
+import {
+  buildCurrentCertificate,
+  buildPendingCertificate,
+  mergeCertificateState,
+} from '../support/records.js';
 
 function exportRow(certificate) {
   return Papa.parse(serializeStatusCsv([certificate]), { header: true })
@@ -34,7 +37,9 @@ test('a row holds the status of its certificate', () => {
 });
 
 test('unknown values are empty cells', () => {
-  expect(exportRow(mergeState(buildPendingCertificate()))).toMatchObject({
+  expect(
+    exportRow(mergeCertificateState(buildPendingCertificate())),
+  ).toMatchObject({
     Status: 'Pending',
     Risk: '',
     'Days left': '',

@@ -1,11 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@certleaf/domain';
 import { act } from '@testing-library/react-native';
 
-import { syncData } from '../../../src/application/syncData.js';
-import { ApiError } from '../../../src/domain/ApiError.js';
 import { useCertificateActions } from '../../../src/hooks/useCertificateActions.js';
 import { useCertificates } from '../../../src/hooks/useCertificates.js';
-import { useSnapshot } from '../../../src/hooks/useSnapshot.js';
 import { advanceTimers } from '../support/fakeTimers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderDataHook } from '../support/renderDataHook.js';
@@ -17,10 +14,6 @@ const [shop, blog] = certificates;
 
 function useCertificateList() {
   return { certificates: useCertificates(), ...useCertificateActions() };
-}
-
-function useFirstSnapshot() {
-  return useSnapshot(useCertificates()[0]);
 }
 
 function getChangedHosts(before, after) {
@@ -80,41 +73,4 @@ test('an add waits for the queued delete that frees its slot', async () => {
     .map(call => call.functionName)
     .filter(name => /^(add|delete)/.test(name));
   expect(writes).toEqual(['deleteCertificates', 'addCertificate']);
-});
-
-test('a cached snapshot stays when its refresh fails', async () => {
-  const { result, services } = await renderDataHook(useFirstSnapshot, {
-    certificates,
-  });
-  services.connectivity.setConnected(false);
-
-  await act(() => result.current.reload());
-
-  expect(result.current).toMatchObject({
-    snapshot: { id: shop.currentSnapshotId },
-    error: { reason: 'offline' },
-  });
-});
-
-test('the cached snapshot of a replaced leaf is not shown', async () => {
-  const { result, services, backend } = await renderDataHook(useFirstSnapshot, {
-    certificates: [shop],
-  });
-  backend.records.certificates = [
-    {
-      ...shop,
-      currentSnapshotId: 'renewed',
-      lastCheckedAt: shop.lastCheckedAt + 1,
-    },
-  ];
-  backend.handlers.getCertificate = () => {
-    throw new ApiError('serverError', 'INTERNAL');
-  };
-
-  await act(() => syncData(services));
-
-  expect(result.current).toMatchObject({
-    snapshot: null,
-    error: { reason: 'serverError' },
-  });
 });

@@ -1,15 +1,14 @@
-import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
 import {
   createFakePushGateway,
   FAKE_PUSH_TOKEN,
-} from '../../../dev/fakes/pushGateway.js';
-import { syncData } from '../../../src/application/syncData.js';
-import { createTestServices } from '../support/createTestServices.js';
+} from '../../../../dev/fakes/pushGateway.js';
+import { syncData } from '../../../../src/application/syncData.js';
+import { createTestServices } from '../../support/createTestServices.js';
 import {
   buildCertificate,
   buildEvent,
   buildInstallation,
-} from '../support/records.js';
+} from '../../support/records.js';
 
 function flushPromises() {
   return new Promise(resolve => setImmediate(resolve));
@@ -18,21 +17,21 @@ function flushPromises() {
 test('a message syncs and notifies without any screen mounted', async () => {
   const certificate = buildCertificate();
   const event = buildEvent(certificate);
-  const notifications = createFakeNotifications({
-    permissionStatus: 'granted',
-  });
   const pushGateway = createFakePushGateway({
     scriptedMessages: [{ type: 'poll' }],
   });
-  const { backend } = await createTestServices({
+  const { services, backend } = await createTestServices({
     certificates: [certificate],
-    adapters: { notifications, pushGateway },
+    permissionStatus: 'granted',
+    adapters: { pushGateway },
   });
   backend.records.events = [event];
 
   await pushGateway.register();
 
-  expect(notifications.state.displayed).toMatchObject([{ id: event.id }]);
+  expect(services.notifications.state.displayed).toMatchObject([
+    { id: event.id },
+  ]);
 });
 
 test('the token is sent to the backend once', async () => {

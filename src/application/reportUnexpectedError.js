@@ -1,0 +1,6 @@
+/** An error with a reason is an expected refusal; any other is a defect. */
+export function reportUnexpectedError({ crashReporter }, error) {
+  if (!error.reason) {
+    crashReporter.reportError(error);
+  }
+}
