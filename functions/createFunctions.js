@@ -2,9 +2,8 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { createCallables } from './adapters/callable.js';
-import { certificateCallables } from './application/certificates/callables.js';
-import { channelCallables } from './application/channels/callables.js';
+import { createCallable } from './adapters/callable.js';
+import { CALLABLES } from './application/callables.js';
 import { dispatchAlerts } from './application/channels/dispatchAlerts.js';
 import { createUnsubscribeHandler } from './application/channels/unsubscribe.js';
 import {
@@ -12,84 +11,66 @@ import {
   runCheckJob,
 } from './application/checks/runCheckJob.js';
 import { runChecks } from './application/checks/runChecks.js';
-import { eventCallables } from './application/events/callables.js';
-import { installationCallables } from './application/installations/callables.js';
-import { purchaseCallables } from './application/purchases/callables.js';
 import { recheckPurchases } from './application/purchases/recheckPurchases.js';
-import { renewalCallables } from './application/renewals/callables.js';
 
-const OPTIONS = { region: 'us-central1', memory: '512MiB' };
-const SCHEDULE_OPTIONS = {
-  ...OPTIONS,
-  timeZone: 'Etc/UTC',
-  timeoutSeconds: 540,
-};
+/**
+ * Returns every Cloud Function by name. secretsByGroup holds the secrets of
+ * "mail" and "stores"; a function gets only those of its own secretGroup.
+ */
+export function createFunctions(adapters, secretsByGroup = {}) {
+  function getOptions({ secretGroup, timeoutSeconds = 60 } = {}) {
+    return {
+      region: 'us-central1',
+      memory: '512MiB',
+      secrets: secretsByGroup[secretGroup] ?? [],
+      timeoutSeconds,
+    };
+  }
 
-function createMonitoringFunctions(adapters) {
-  const callables = {
-    ...installationCallables,
-    ...certificateCallables,
-    ...eventCallables,
-    ...renewalCallables,
-  };
+  const callables = Object.entries(CALLABLES).map(([name, callable]) => [
+    name,
+    createCallable(adapters, callable, getOptions(callable)),
+  ]);
+
   return {
-    ...createCallables(adapters, callables, () => OPTIONS),
+    ...Object.fromEntries(callables),
     runChecks: onSchedule(
       {
-        ...SCHEDULE_OPTIONS,
+        ...getOptions({ timeoutSeconds: 1800 }),
         schedule: '0 */6 * * *',
-        timeoutSeconds: 1800,
+        timeZone: 'Etc/UTC',
         retryCount: 3,
       },
       () => runChecks(adapters),
     ),
     runCheckJob: onDocumentCreated(
       {
-        ...OPTIONS,
+        ...getOptions({ timeoutSeconds: JOB_TIMEOUT_SECONDS }),
         document: 'checkJobs/{jobId}',
         concurrency: 1,
         retry: true,
-        timeoutSeconds: JOB_TIMEOUT_SECONDS,
       },
       ({ data }) => runCheckJob(adapters, { ...data.data(), id: data.id }),
     ),
-  };
-}
-
-function createPurchaseFunctions(adapters, secrets) {
-  return {
-    ...createCallables(adapters, purchaseCallables, () => ({
-      ...OPTIONS,
-      secrets,
-    })),
-    recheckPurchases: onSchedule(
-      { ...SCHEDULE_OPTIONS, schedule: '0 3 * * *', secrets },
-      () => recheckPurchases(adapters),
-    ),
-  };
-}
-
-function createChannelFunctions(adapters, secrets) {
-  return {
-    ...createCallables(adapters, channelCallables, ({ sendsMail }) =>
-      sendsMail ? { ...OPTIONS, secrets } : OPTIONS,
-    ),
     dispatchAlerts: onSchedule(
-      { ...SCHEDULE_OPTIONS, schedule: '* * * * *', secrets },
+      {
+        ...getOptions({ secretGroup: 'mail', timeoutSeconds: 540 }),
+        schedule: '* * * * *',
+        timeZone: 'Etc/UTC',
+      },
       () => dispatchAlerts(adapters),
     ),
-    unsubscribeEmail: onRequest(OPTIONS, createUnsubscribeHandler(adapters)),
-  };
-}
-
-/** Returns every Cloud Function by name. Each gets only the secrets it uses. */
-export function createFunctions(
-  adapters,
-  { purchaseSecrets = [], mailSecrets = [] } = {},
-) {
-  return {
-    ...createMonitoringFunctions(adapters),
-    ...createPurchaseFunctions(adapters, purchaseSecrets),
-    ...createChannelFunctions(adapters, mailSecrets),
+    recheckPurchases: onSchedule(
+      {
+        ...getOptions({ secretGroup: 'stores', timeoutSeconds: 540 }),
+        schedule: '0 3 * * *',
+        timeZone: 'Etc/UTC',
+      },
+      () => recheckPurchases(adapters),
+    ),
+    unsubscribeEmail: onRequest(
+      getOptions(),
+      createUnsubscribeHandler(adapters),
+    ),
   };
 }

@@ -7,7 +7,7 @@ import { createAdapters } from './adapters/index.js';
 import { createNetwork } from './adapters/network/index.js';
 import {
   createStoreVerifier,
-  purchaseSecrets,
+  storeSecrets,
 } from './adapters/purchases/production.js';
 import { createProber } from './adapters/tls/index.js';
 import { createFunctions } from './createFunctions.js';
@@ -59,4 +59,4 @@ export const {
   updateSettings,
   verifyEmail,
   verifyPurchase,
-} = createFunctions(adapters, { mailSecrets, purchaseSecrets });
+} = createFunctions(adapters, { mail: mailSecrets, stores: storeSecrets });

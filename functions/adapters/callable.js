@@ -12,7 +12,7 @@ import {
  * Wraps a use case in a callable function. The installation id is the uid of
  * the verified ID token, and never comes from the request body.
  */
-function createCallable(
+export function createCallable(
   adapters,
   { schema, handler, requiresPro, isRateLimited },
   options,
@@ -38,17 +38,4 @@ function createCallable(
         : error;
     }
   });
-}
-
-/**
- * callables maps each function name to {schema, handler, requiresPro,
- * isRateLimited}; getOptions returns the runtime options of one of them.
- */
-export function createCallables(adapters, callables, getOptions) {
-  return Object.fromEntries(
-    Object.entries(callables).map(([functionName, callable]) => [
-      functionName,
-      createCallable(adapters, callable, getOptions(callable)),
-    ]),
-  );
 }

@@ -1,6 +1,10 @@
-import { createChannelAdapters } from './channels/index.js';
+import { SECOND_MS } from '@certleaf/domain';
+
+import { createMailer } from './channels/mailer.js';
+import { createWebhookClient } from './channels/webhookClient.js';
 import { createFirestoreAdapters } from './firestore/index.js';
-import { createPurchaseAdapters } from './purchases/index.js';
+
+const DELIVERY_TIMEOUT_MS = 15 * SECOND_MS;
 
 /** Builds the adapters of the use cases from the parts that an entry chooses. */
 export function createAdapters({
@@ -13,12 +17,12 @@ export function createAdapters({
   getMailConfig,
 }) {
   return {
+    ...createFirestoreAdapters(firestore),
     clock,
     logger,
-    network,
     prober,
-    ...createFirestoreAdapters(firestore),
-    ...createPurchaseAdapters({ firestore, storeVerifier }),
-    ...createChannelAdapters({ firestore, network, getMailConfig }),
+    storeVerifier,
+    mailer: createMailer(getMailConfig, DELIVERY_TIMEOUT_MS),
+    webhookClient: createWebhookClient(network, DELIVERY_TIMEOUT_MS),
   };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { DAY_MS } from '@certleaf/domain';
 
-export const EVENT_TIME_MS = Date.parse('2027-01-09T06:00:00Z');
+const EVENT_TIME_MS = Date.parse('2027-01-09T06:00:00Z');
 
 export function createEvent({
   host = 'shop.example.com',

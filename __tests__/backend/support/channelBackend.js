@@ -1,6 +1,5 @@
 import { MINUTE_MS } from '@certleaf/domain';
 
-import { writeSnapshotAndEvents } from '../../../functions/adapters/firestore/writes.js';
 import { createEvent } from './alertEvents.js';
 import { RECEIVER_URL, startMailbox, startReceiver } from './channelServers.js';
 import { createTestBackend } from './testBackend.js';
@@ -8,7 +7,7 @@ import { createTestBackend } from './testBackend.js';
 export const ADDRESS = 'ops@example.com';
 
 /** Returns a test backend with a PRO installation, a mailbox and a receiver. */
-export async function createChannelBackend(t, { smtpOptions, startMs } = {}) {
+export async function setUpChannelBackend(t, { smtpOptions, startMs } = {}) {
   const receiver = await startReceiver(t);
   const { mails, mailConfig } = await startMailbox(t, smtpOptions);
   const backend = createTestBackend({
@@ -17,7 +16,8 @@ export async function createChannelBackend(t, { smtpOptions, startMs } = {}) {
     getMailConfig: () => mailConfig,
   });
   const { clock, firestore, functions } = backend;
-  const { uid, callFunction, buyProduct } = backend.createClient();
+  const client = backend.createClient();
+  const { uid, callFunction, buyProduct } = client;
   await buyProduct('pro');
 
   const getLastCode = () => mails.at(-1).text.match(/\d{6}/)[0];
@@ -40,20 +40,10 @@ export async function createChannelBackend(t, { smtpOptions, startMs } = {}) {
       .id;
   }
 
-  async function storeEvents(events = [createEvent()]) {
-    const batch = firestore.batch();
-    writeSnapshotAndEvents(
-      firestore,
-      batch,
-      { id: uid, proOwned: true },
-      {
-        events: events.map(event => ({
-          ...event,
-          createdAt: clock.getNowMs(),
-        })),
-      },
+  function storeEvents(events = [createEvent()]) {
+    return client.storeEvents(
+      events.map(event => ({ ...event, createdAt: clock.getNowMs() })),
     );
-    await batch.commit();
   }
 
   function dispatchAfter(delayMs) {

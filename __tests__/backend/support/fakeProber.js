@@ -1,69 +1,16 @@
-import { createHash } from 'node:crypto';
+import { createFailureResult, DAY_MS } from '@certleaf/domain';
 
-import { DAY_MS } from '@certleaf/domain';
-
-const ADDRESS = '93.184.215.14';
-
-/** Returns the ProbeResult of a trusted 90-day leaf; notAfter identifies it. */
-export function buildServedResult(notAfter) {
-  const sha256 = createHash('sha256').update(String(notAfter)).digest('hex');
-  const leaf = {
-    subject: 'CN=example.org',
-    issuer: 'O=Example Trust, CN=Example CA',
-    notBefore: notAfter - 90 * DAY_MS,
-    notAfter,
-    serial: sha256.slice(0, 32),
-    sha256,
-    keyAlgorithm: 'ECDSA',
-    keyCurve: 'P-256',
-    keyBits: 256,
-    signatureAlgorithm: 'ECDSA with SHA-256',
-  };
-  return {
-    failureReason: 'none',
-    findings: [],
-    addresses: [{ address: ADDRESS, failureReason: 'none', sha256, notAfter }],
-    expiresAt: notAfter,
-    expiringIntermediate: null,
-    served: {
-      ...leaf,
-      issuerCN: 'Example CA',
-      issuerOrganization: 'Example Trust',
-      subjectCN: 'example.org',
-      publicKeySha256: sha256,
-      tlsVersion: 'TLSv1.3',
-      cipher: 'TLS_AES_256_GCM_SHA384',
-      sans: ['example.org', '*.example.org'],
-      chain: [
-        {
-          ...leaf,
-          role: 'leaf',
-          name: 'example.org',
-          issuerName: 'Example CA',
-          findings: [],
-        },
-      ],
-    },
-  };
-}
-
-export function buildFailedResult(failureReason, findings = []) {
-  return {
-    failureReason,
-    findings,
-    addresses: [],
-    served: null,
-    expiresAt: null,
-    expiringIntermediate: null,
-  };
-}
+import { createLeaf, createProbeResult } from './probeResults.js';
 
 /**
  * A prober for tests that control what happens during a check. By default every
  * host serves a leaf that expires 80 days after startMs.
  */
 export function createFakeProber(startMs) {
-  const defaultResult = buildServedResult(startMs + 80 * DAY_MS);
+  const defaultResult = createProbeResult(
+    [createLeaf({ notAfter: startMs + 80 * DAY_MS })],
+    startMs,
+  );
   const resultByHost = new Map();
   const callbackByHost = new Map();
   const probedHosts = [];
@@ -94,7 +41,7 @@ export function createFakeProber(startMs) {
       await callback?.();
       return isResolverWorking
         ? (resultByHost.get(host) ?? defaultResult)
-        : buildFailedResult('dns');
+        : createFailureResult('dns');
     },
   };
 }

@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { DAY_MS } from '@certleaf/domain';
 
 import { createTestBackend } from './testBackend.js';
@@ -61,12 +63,31 @@ export async function getInstallation(client) {
   return installation;
 }
 
+export async function getSlotTotal(client) {
+  return (await getInstallation(client)).slotTotal;
+}
+
+/** Makes the next call of adapter[functionName] in the test t reject. */
+export function rejectOnce(t, adapter, functionName) {
+  t.mock.method(
+    adapter,
+    functionName,
+    () => Promise.reject(new Error('injected crash')),
+    { times: 1 },
+  );
+}
+
 /** Returns the names of the non-empty collections under the installation. */
 export async function listCollectionIds(backend, client) {
   const collections = await backend.firestore
     .doc(`installations/${client.uid}`)
     .listCollections();
   return collections.map(collection => collection.id).sort();
+}
+
+export async function assertNoData(backend, client) {
+  await assert.rejects(getInstallation(client), { code: 'not-found' });
+  assert.deepEqual(await listCollectionIds(backend, client), []);
 }
 
 /** Makes the three calls of the app's sync, and returns the next cursors. */

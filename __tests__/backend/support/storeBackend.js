@@ -1,22 +1,21 @@
 import { createAppStoreVerifier } from '../../../functions/adapters/purchases/appStore.js';
 import { createGooglePlayVerifier } from '../../../functions/adapters/purchases/googlePlay.js';
+import { getSlotTotal, setUpClient } from './scenarios.js';
 import { startAppStoreServer, startGooglePlayServer } from './storeServers.js';
-import { createTestBackend } from './testBackend.js';
 
 const STORE_BY_PLATFORM = {
   ios: [startAppStoreServer, createAppStoreVerifier],
   android: [startGooglePlayServer, createGooglePlayVerifier],
 };
 
-/** Starts a test backend whose production verifier asks a loopback store. */
-export async function startStoreBackend(context, platform) {
+/** Returns a test backend whose production verifier asks a loopback store. */
+export async function setUpStoreBackend(t, platform) {
   const [startServer, createVerifier] = STORE_BY_PLATFORM[platform];
   const store = await startServer();
-  context.after(store.stop);
-  const backend = createTestBackend({
+  t.after(store.stop);
+  const { backend, client } = setUpClient({
     storeVerifier: createVerifier(store.config),
   });
-  const client = backend.createClient();
   await client.callFunction('updateSettings', { expiryDayAlert: true });
 
   return {
@@ -30,9 +29,6 @@ export async function startStoreBackend(context, platform) {
         appAccountToken,
       }),
     recheckPurchases: () => backend.functions.recheckPurchases.run(),
-    async getSlotTotal() {
-      const { installation } = await client.callFunction('getInstallation');
-      return installation.slotTotal;
-    },
+    getSlotTotal: () => getSlotTotal(client),
   };
 }

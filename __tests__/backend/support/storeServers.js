@@ -2,7 +2,9 @@ import { generateKeyPairSync, randomInt, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
+
 import { jwtVerify, SignJWT } from 'jose';
+
 import { createGooglePlayAuthClient } from '../../../functions/adapters/purchases/googlePlay.js';
 
 const APP_ID = 'com.certleaf.app';

@@ -2,13 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { CallError } from '../../../dev/backend/client.js';
 import { createDevStoreVerifier } from '../../../dev/functions/purchases.js';
+import { writeSnapshotAndEvents } from '../../../functions/adapters/firestore/writes.js';
 import { createAdapters } from '../../../functions/adapters/index.js';
 import { createFunctions } from '../../../functions/createFunctions.js';
 import { createFakeProber } from './fakeProber.js';
 import { createObservedFirestore } from './observedFirestore.js';
-
-/** A time at which runChecks starts. */
-export const START_MS = Date.parse('2027-03-01T00:00:00Z');
+import { START_MS } from './probeResults.js';
 
 function createTestClock(startMs) {
   let nowMs = startMs;
@@ -43,28 +42,23 @@ function copyAsJson(value) {
  * enough to create one per test.
  *
  * parts replaces arguments of createAdapters (network, prober, storeVerifier,
- * getMailConfig); adapters(firestore) replaces finished adapters.
+ * getMailConfig).
  */
 export function createTestBackend({
   projectId = `demo-${randomUUID()}`,
   startMs = START_MS,
-  adapters: createOverrides,
   ...parts
 } = {}) {
   const clock = createTestClock(startMs);
   const { firestore, countOperations } = createObservedFirestore(projectId);
-  const adapters = {
-    ...createAdapters({
-      firestore,
-      clock,
-      logger: createTestLogger(),
-      network: {},
-      prober: createFakeProber(startMs),
-      storeVerifier: createDevStoreVerifier(),
-      ...parts,
-    }),
-    ...createOverrides?.(firestore),
-  };
+  const adapters = createAdapters({
+    firestore,
+    clock,
+    logger: createTestLogger(),
+    prober: createFakeProber(startMs),
+    storeVerifier: createDevStoreVerifier(),
+    ...parts,
+  });
   const functions = createFunctions(adapters);
 
   function createClient(uid = randomUUID()) {
@@ -88,7 +82,19 @@ export function createTestBackend({
         transactionId: `dev-${randomUUID()}`,
       });
 
-    return { uid, callFunction, buyProduct };
+    /** Commits events together, as a check of a PRO installation would. */
+    async function storeEvents(events) {
+      const batch = firestore.batch();
+      writeSnapshotAndEvents(
+        firestore,
+        batch,
+        { id: uid, proOwned: true },
+        { events },
+      );
+      await batch.commit();
+    }
+
+    return { uid, callFunction, buyProduct, storeEvents };
   }
 
   async function listQueuedJobs() {

@@ -7,6 +7,7 @@ import {
 } from './cursors.js';
 import {
   getExistingDocuments,
+  getInstallationId,
   splitIntoChunks,
   toRecord,
 } from './documents.js';
@@ -17,6 +18,7 @@ import {
 } from './references.js';
 import {
   addUpdatedAt,
+  deleteMatches,
   incrementVersion,
   tryWrite,
   writeSnapshotAndEvents,
@@ -24,30 +26,19 @@ import {
 
 // A decoded response takes far more memory than the records in it.
 const READ_CHUNK_SIZE = 100;
-const DELETE_CHUNK_SIZE = 500;
 const MAX_IN_FILTER_SIZE = 30;
 
 /** updateTime is the precondition that commitCheckResult takes. */
 function toCertificateDocument(document) {
   return {
     path: document.ref.path,
-    installationId: document.ref.parent.parent.id,
+    installationId: getInstallationId(document),
     certificate: toRecord(document),
     updateTime: document.updateTime,
   };
 }
 
 export function createCertificateAdapter(firestore) {
-  async function deleteMatches(query) {
-    let page;
-    do {
-      page = await query.select().limit(DELETE_CHUNK_SIZE).get();
-      const batch = firestore.batch();
-      page.forEach(document => batch.delete(document.ref));
-      await batch.commit();
-    } while (page.size === DELETE_CHUNK_SIZE);
-  }
-
   return {
     async getCertificateDocument(installationId, certificateId) {
       const document = await getCertificatesRef(firestore, installationId)

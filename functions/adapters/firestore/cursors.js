@@ -1,6 +1,8 @@
-import { RequestError, SECOND_MS, idSchema } from '@certleaf/domain';
-import { Timestamp } from 'firebase-admin/firestore';
+import { idSchema, RequestError, SECOND_MS } from '@certleaf/domain';
+import { FieldPath, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
+
+import { toRecord } from './documents.js';
 
 // The deadline of a Commit call, so no write waits longer for a lock.
 const MAX_COMMIT_DELAY_MICROS = 60 * SECOND_MS * 1000;
@@ -41,7 +43,7 @@ export function decodeCursor(text) {
     throw new RequestError(
       'invalid-argument',
       'invalidRequest',
-      `cursor "${text}" is malformed`,
+      `The cursor "${text}" is malformed.`,
     );
   }
 }
@@ -65,4 +67,30 @@ export function getChangedDocuments(querySnapshot, changedSinceMicros = 0) {
   return querySnapshot.docs.filter(
     document => toMicros(document.updateTime) > changedSinceMicros,
   );
+}
+
+/**
+ * Reads the page of query that follows startAfter, by descending timeField.
+ * nextStartAfter is null on the last page.
+ */
+export async function getNewestFirstPage(
+  query,
+  { timeField, pageSize, startAfter },
+) {
+  const pageQuery = query
+    .orderBy(timeField, 'desc')
+    .orderBy(FieldPath.documentId(), 'desc')
+    .limit(pageSize + 1);
+  const { docs, readTime } = await (
+    startAfter ? pageQuery.startAfter(...startAfter) : pageQuery
+  ).get();
+
+  const records = docs.slice(0, pageSize).map(toRecord);
+  const lastRecord = records.at(-1);
+  return {
+    records,
+    readTime,
+    nextStartAfter:
+      docs.length > pageSize ? [lastRecord[timeField], lastRecord.id] : null,
+  };
 }

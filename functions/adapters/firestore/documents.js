@@ -7,6 +7,11 @@ export function toRecord(document) {
   return record;
 }
 
+/** Returns the id of the installation whose subcollection holds document. */
+export function getInstallationId(document) {
+  return document.ref.parent.parent.id;
+}
+
 /** reader is a Firestore or a Transaction; its getAll rejects an empty list. */
 export async function getExistingDocuments(reader, references) {
   const documents =

@@ -4,6 +4,7 @@ import {
   decodeCursor,
   encodeCursor,
   getChangedDocuments,
+  getNewestFirstPage,
   selectChanges,
   toMicros,
   toTimestamp,
@@ -14,32 +15,27 @@ import {
   toRecord,
 } from './documents.js';
 import { getEventsRef } from './references.js';
-import { addUpdatedAt } from './writes.js';
+import { addUpdatedAt, WRITE_CHUNK_SIZE } from './writes.js';
 
 const HISTORY_PAGE_SIZE = 100;
 const SYNC_PAGE_SIZE = 500;
-const WRITE_CHUNK_SIZE = 500;
 
 async function listHistory(eventsQuery, cursor) {
-  const query = eventsQuery
-    .orderBy('createdAt', 'desc')
-    .orderBy(FieldPath.documentId(), 'desc')
-    .limit(HISTORY_PAGE_SIZE);
-  const page = await (
-    cursor.startAfter ? query.startAfter(...cursor.startAfter) : query
-  ).get();
-
-  const firstReadMicros = cursor.firstReadMicros ?? toMicros(page.readTime);
-  const lastDocument = page.docs[HISTORY_PAGE_SIZE - 1];
+  const { records, readTime, nextStartAfter } = await getNewestFirstPage(
+    eventsQuery,
+    {
+      timeField: 'createdAt',
+      pageSize: HISTORY_PAGE_SIZE,
+      startAfter: cursor.startAfter,
+    },
+  );
+  const firstReadMicros = cursor.firstReadMicros ?? toMicros(readTime);
   return {
-    events: page.docs.map(toRecord),
+    events: records,
     syncCursor: encodeCursor({ changedSinceMicros: firstReadMicros }),
-    pageCursor: lastDocument
-      ? encodeCursor({
-          firstReadMicros,
-          startAfter: [lastDocument.get('createdAt'), lastDocument.id],
-        })
-      : null,
+    pageCursor:
+      nextStartAfter &&
+      encodeCursor({ firstReadMicros, startAfter: nextStartAfter }),
   };
 }
 

@@ -1,7 +1,7 @@
 import { getExistingDocuments, toRecord } from './documents.js';
 import { getInstallationRef } from './references.js';
 import { createInstallationTransaction } from './transaction.js';
-import { tryWrite } from './writes.js';
+import { deleteMatches, tryWrite } from './writes.js';
 
 export function createInstallationAdapter(firestore) {
   const getRef = installationId =>
@@ -25,9 +25,10 @@ export function createInstallationAdapter(firestore) {
       return tryWrite(getRef(installationId).update(fields));
     },
 
-    /** Deletes every subcollection, then the installation's own document. */
-    deleteInstallation(installationId) {
-      return firestore.recursiveDelete(getRef(installationId));
+    /** Keeps the record, which recursiveDelete would delete even on a failure. */
+    async deleteSubcollections(installationId) {
+      const collections = await getRef(installationId).listCollections();
+      await Promise.all(collections.map(deleteMatches));
     },
 
     /** callback may run more than once, and must read before it writes. */

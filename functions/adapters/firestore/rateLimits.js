@@ -1,6 +1,5 @@
-import { Timestamp } from 'firebase-admin/firestore';
-
-import { tryWrite } from './writes.js';
+import { getRateLimitsRef } from './references.js';
+import { addDeleteAt, tryWrite } from './writes.js';
 
 /**
  * The call times have a document of their own, outside the installation, so
@@ -10,8 +9,9 @@ export function createRateLimitAdapter(firestore) {
   return {
     /** Returns false if maxCallCount calls were counted in the last windowMs. */
     async tryCountCall(installationId, { maxCallCount, windowMs }, nowMs) {
-      const reference = firestore.collection('rateLimits').doc(installationId);
+      const reference = getRateLimitsRef(firestore).doc(installationId);
       let isCounted = false;
+      // Each conflict is another counted call, so maxCallCount bounds the loop.
       while (!isCounted) {
         const document = await reference.get();
         const callTimes = (document.get('callTimes') ?? []).filter(
@@ -20,10 +20,10 @@ export function createRateLimitAdapter(firestore) {
         if (callTimes.length >= maxCallCount) {
           return false;
         }
-        const fields = {
-          callTimes: [...callTimes, nowMs],
-          deleteAt: Timestamp.fromMillis(nowMs + windowMs),
-        };
+        const fields = addDeleteAt(
+          { callTimes: [...callTimes, nowMs] },
+          nowMs + windowMs,
+        );
         isCounted = await tryWrite(
           document.exists
             ? reference.update(fields, { lastUpdateTime: document.updateTime })

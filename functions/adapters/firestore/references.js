@@ -16,6 +16,32 @@ export function getEventsRef(firestore, installationId) {
   return getInstallationRef(firestore, installationId).collection('events');
 }
 
+export function getChannelsRef(firestore, installationId) {
+  return getInstallationRef(firestore, installationId).collection('channels');
+}
+
+export function getMessagesRef(firestore, installationId) {
+  return getInstallationRef(firestore, installationId).collection('messages');
+}
+
+export function getDeliveriesRef(firestore, installationId) {
+  return getInstallationRef(firestore, installationId).collection('deliveries');
+}
+
+// The collections below outlive an installation's data.
+
 export function getCheckJobsRef(firestore) {
   return firestore.collection('checkJobs');
+}
+
+export function getCodeQuotasRef(firestore) {
+  return firestore.collection('codeQuotas');
+}
+
+export function getPurchasesRef(firestore) {
+  return firestore.collection('purchases');
+}
+
+export function getRateLimitsRef(firestore) {
+  return firestore.collection('rateLimits');
 }

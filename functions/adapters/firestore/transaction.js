@@ -1,4 +1,6 @@
+import { createChannelTransaction } from './channelTransaction.js';
 import { getExistingDocuments, toRecord } from './documents.js';
+import { listHeldPurchases } from './purchases.js';
 import { getCertificatesRef, getInstallationRef } from './references.js';
 import {
   addUpdatedAt,
@@ -22,6 +24,11 @@ export function createInstallationTransaction(
   }
 
   return {
+    ...createChannelTransaction(firestore, transaction, installationId),
+
+    listPurchases: () =>
+      listHeldPurchases(firestore, transaction, installationId),
+
     async getInstallation() {
       return toRecord(await transaction.get(installationRef));
     },
@@ -43,6 +50,10 @@ export function createInstallationTransaction(
 
     setInstallation(installation) {
       transaction.set(installationRef, installation);
+    },
+
+    deleteInstallation() {
+      transaction.delete(installationRef);
     },
 
     /** Returns the record as it will be stored. */

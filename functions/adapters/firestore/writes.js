@@ -7,6 +7,8 @@ import {
   getSnapshotsRef,
 } from './references.js';
 
+export const WRITE_CHUNK_SIZE = 500;
+
 const CONFLICT_CODES = [
   GrpcStatus.ALREADY_EXISTS,
   GrpcStatus.FAILED_PRECONDITION,
@@ -41,6 +43,11 @@ export function addUpdatedAt(fields) {
   return { ...fields, updatedAt: FieldValue.serverTimestamp() };
 }
 
+/** Adds the field that the TTL policies read. */
+export function addDeleteAt(fields, deleteAtMs) {
+  return { ...fields, deleteAt: Timestamp.fromMillis(deleteAtMs) };
+}
+
 /** The app compares versions to drop a response that arrives late. */
 export function incrementVersion(certificate) {
   return { ...certificate, version: (certificate.version ?? 0) + 1 };
@@ -63,23 +70,31 @@ export function writeSnapshotAndEvents(
   for (const event of events) {
     writer.set(
       getEventsRef(firestore, installation.id).doc(event.id),
-      addUpdatedAt({
-        ...event,
-        dispatchPending: installation.proOwned,
-        deleteAt: Timestamp.fromMillis(
-          event.createdAt + LIMITS.eventRetentionMs,
-        ),
-      }),
+      addDeleteAt(
+        addUpdatedAt({ ...event, dispatchPending: installation.proOwned }),
+        event.createdAt + LIMITS.eventRetentionMs,
+      ),
     );
   }
 }
 
 /** Creating the document triggers runCheckJob. */
 export function writeCheckJob(firestore, writer, certificatePaths, nowMs) {
-  writer.create(getCheckJobsRef(firestore).doc(), {
-    certificatePaths,
-    state: 'queued',
-    createdAt: nowMs,
-    deleteAt: Timestamp.fromMillis(nowMs + LIMITS.jobRetentionMs),
-  });
+  writer.create(
+    getCheckJobsRef(firestore).doc(),
+    addDeleteAt(
+      { certificatePaths, state: 'queued', createdAt: nowMs },
+      nowMs + LIMITS.jobRetentionMs,
+    ),
+  );
+}
+
+export async function deleteMatches(query) {
+  let page;
+  do {
+    page = await query.select().limit(WRITE_CHUNK_SIZE).get();
+    const batch = query.firestore.batch();
+    page.forEach(document => batch.delete(document.ref));
+    await batch.commit();
+  } while (page.size === WRITE_CHUNK_SIZE);
 }

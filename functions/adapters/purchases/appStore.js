@@ -1,4 +1,5 @@
 import { decodeJwt, importPKCS8, SignJWT } from 'jose';
+
 import { createUnavailableError, sendStoreRequest } from './storeRequest.js';
 
 const INVALID_TRANSACTION_ID = 4000006;

@@ -1,4 +1,5 @@
 import { JWT } from 'google-auth-library';
+
 import { createUnavailableError, sendStoreRequest } from './storeRequest.js';
 
 const INVALID_TOKEN_STATUSES = [400, 404, 410];

@@ -1,4 +1,5 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
+
 import { createAppStoreVerifier } from './appStore.js';
 import {
   createGooglePlayAuthClient,
@@ -23,8 +24,16 @@ const googlePlayApiUrl = defineString('GOOGLE_PLAY_API_URL', {
 });
 const googlePlayServiceAccount = defineSecret('GOOGLE_PLAY_SERVICE_ACCOUNT');
 
-export const purchaseSecrets = [appStorePrivateKey, googlePlayServiceAccount];
+export const storeSecrets = [appStorePrivateKey, googlePlayServiceAccount];
 
+/**
+ * Both functions of the verifier take {platform, productId, transactionId}:
+ * - getTransaction resolves {productId, originalTransactionId, state:
+ *   'purchased' | 'pending' | 'refunded', environment: 'production' |
+ *   'sandbox', appAccountToken, isAcknowledged}, or null when the store has no
+ *   such non-consumable transaction for this app.
+ * - acknowledgeTransaction tells the store that the product was delivered.
+ */
 export function createStoreVerifier() {
   let verifierByPlatform = null;
 

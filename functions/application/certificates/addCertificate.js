@@ -1,16 +1,17 @@
+import { randomUUID } from 'node:crypto';
+
 import {
-  RequestError,
   createCertificate,
   formatEndpoint,
   parseEndpoint,
+  RequestError,
 } from '@certleaf/domain';
-import { v4 as createUuid } from 'uuid';
 
 import {
   evaluateProbeResult,
   probeCertificate,
 } from '../checks/checkCertificate.js';
-import { buildNewInstallation } from '../installations/ensureInstallation.js';
+import { createInstallation } from '../installations/installationRecord.js';
 import {
   createEndpointError,
   createInstallationNotFoundError,
@@ -22,12 +23,7 @@ import { buildCertificateResponse } from './readCertificates.js';
  * Refuses unless certificate can be added. savedCertificate is set when an
  * earlier attempt of the same request has added it.
  */
-async function validateAddition(
-  adapters,
-  transaction,
-  installationId,
-  certificate,
-) {
+async function validateAddition(transaction, installationId, certificate) {
   const storedInstallation = await transaction.getInstallation();
   const [[sameEndpoint], [sameId]] = await Promise.all([
     transaction.findCertificates(certificate),
@@ -47,7 +43,11 @@ async function validateAddition(
   }
   const installation =
     storedInstallation ??
-    (await buildNewInstallation(adapters, installationId));
+    createInstallation(
+      installationId,
+      certificate.createdAt,
+      await transaction.listPurchases(),
+    );
   if (installation.certificateCount >= installation.slotTotal) {
     throw createSlotLimitError(installation);
   }
@@ -63,12 +63,7 @@ function saveCheckedCertificate(
     installationId,
     async transaction => {
       const { savedCertificate, installation, storedInstallation } =
-        await validateAddition(
-          adapters,
-          transaction,
-          installationId,
-          certificate,
-        );
+        await validateAddition(transaction, installationId, certificate);
       if (savedCertificate) {
         return savedCertificate;
       }
@@ -101,7 +96,7 @@ export async function addCertificate(adapters, installationId, request) {
     throw createEndpointError(endpoint.error);
   }
   const certificate = createCertificate(
-    { id: createUuid(), ...request, ...endpoint },
+    { id: randomUUID(), ...request, ...endpoint },
     adapters.clock.getNowMs(),
   );
 
@@ -109,8 +104,7 @@ export async function addCertificate(adapters, installationId, request) {
   const { savedCertificate, storedInstallation } =
     await adapters.installations.runTransaction(
       installationId,
-      transaction =>
-        validateAddition(adapters, transaction, installationId, certificate),
+      transaction => validateAddition(transaction, installationId, certificate),
       { readOnly: true },
     );
   if (savedCertificate) {

@@ -1,11 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   createCertificate,
   formatEndpoint,
   parseEndpoint,
 } from '@certleaf/domain';
-import { v4 as createUuid } from 'uuid';
 
-import { buildNewInstallation } from '../installations/ensureInstallation.js';
+import { getOrBuildInstallation } from '../installations/installationRecord.js';
 import { toPublicCertificate } from './readCertificates.js';
 
 /** Saves the entries that are new and fit, and returns one result per entry. */
@@ -60,7 +61,7 @@ function saveEntries(
 /** Saves the new entries as pending; a job checks them in the background. */
 export function importBatch(adapters, installationId, request) {
   const entries = request.entries.map(entry => ({
-    id: createUuid(),
+    id: randomUUID(),
     ...entry,
     ...parseEndpoint(entry.host, entry.port),
   }));
@@ -68,11 +69,13 @@ export function importBatch(adapters, installationId, request) {
   return adapters.installations.runTransaction(
     installationId,
     async transaction => {
-      const installation =
-        (await transaction.getInstallation()) ??
-        (await buildNewInstallation(adapters, installationId));
-      const storedCertificates = await transaction.listCertificates();
       const nowMs = adapters.clock.getNowMs();
+      const installation = await getOrBuildInstallation(
+        transaction,
+        installationId,
+        nowMs,
+      );
+      const storedCertificates = await transaction.listCertificates();
       const { results, newCertificates } = saveEntries(transaction, {
         entries,
         storedCertificates,

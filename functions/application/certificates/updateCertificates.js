@@ -1,4 +1,4 @@
-import { applyCertificateEdit } from '@certleaf/domain';
+import { applyCertificateEdit, updateStatus } from '@certleaf/domain';
 
 import {
   createCertificateNotFoundError,
@@ -7,12 +7,8 @@ import {
 import { getIdsOverSlotLimit } from './applySlotLimit.js';
 import { toPublicCertificate } from './readCertificates.js';
 
-async function assertSlotsHeld(transaction, certificateIds) {
-  const installation = await transaction.getInstallation();
-  if (
-    !installation ||
-    installation.certificateCount <= installation.slotTotal
-  ) {
+async function assertSlotsHeld(transaction, installation, certificateIds) {
+  if (installation.certificateCount <= installation.slotTotal) {
     return;
   }
   const idsOverLimit = getIdsOverSlotLimit(
@@ -33,8 +29,12 @@ export function updateCertificates(
   return adapters.installations.runTransaction(
     installationId,
     async transaction => {
+      const installation = await transaction.getInstallation();
+      if (!installation) {
+        return { certificates: [] };
+      }
       if (changes.paused === false) {
-        await assertSlotsHeld(transaction, certificateIds);
+        await assertSlotsHeld(transaction, installation, certificateIds);
       }
       const storedCertificates =
         await transaction.getCertificates(certificateIds);
@@ -42,7 +42,11 @@ export function updateCertificates(
       const certificates = storedCertificates.map(certificate =>
         transaction.updateCertificate(
           certificate,
-          applyCertificateEdit(certificate, changes, nowMs),
+          updateStatus(
+            applyCertificateEdit(certificate, changes, nowMs),
+            installation.settings,
+            nowMs,
+          ),
         ),
       );
       const resumedCertificates = certificates.filter(

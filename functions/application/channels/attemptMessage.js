@@ -86,10 +86,12 @@ function scheduleRetry({ delivery, isRetryable }) {
 
 /** Sends dueMessage under a lease. Returns its Delivery's status, or 'skipped'. */
 export async function attemptMessage(adapters, dueMessage, events) {
-  const { channels, clock } = adapters;
+  const { clock, installations } = adapters;
   const { installationId } = dueMessage;
-  const lease = await channels.runTransaction(installationId, transaction =>
-    leaseMessage(transaction, dueMessage, events.length, clock.getNowMs()),
+  const lease = await installations.runTransaction(
+    installationId,
+    transaction =>
+      leaseMessage(transaction, dueMessage, events.length, clock.getNowMs()),
   );
   if (!lease) {
     return 'skipped';
@@ -104,7 +106,7 @@ export async function attemptMessage(adapters, dueMessage, events) {
       message.attemptCount + 1,
     ),
   );
-  await channels.runTransaction(installationId, transaction =>
+  await installations.runTransaction(installationId, transaction =>
     recordAttempt(transaction, message, delivery),
   );
   return delivery.status;

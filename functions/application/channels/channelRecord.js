@@ -32,7 +32,7 @@ export function assertChannelExists(channel, channelId, expectedKind) {
     throw new RequestError(
       'not-found',
       'channelNotFound',
-      `${expectedKind ?? 'alert'} channel ${channelId} does not exist`,
+      `No ${expectedKind ?? 'email or webhook'} channel has channelId ${channelId}.`,
     );
   }
 }
@@ -42,7 +42,7 @@ export function assertChannelEnabled(channel) {
     throw new RequestError(
       'failed-precondition',
       'channelDisabled',
-      `channel ${channel.id} is disabled`,
+      `Channel ${channel.id} is disabled.`,
     );
   }
 }
@@ -69,7 +69,7 @@ export async function assertChannelAllowed(transaction, channel) {
     throw new RequestError(
       'already-exists',
       'duplicate',
-      `another channel has the same ${targetField}`,
+      `Another channel has the same ${targetField}.`,
     );
   }
   const limit = MAX_COUNT_BY_KIND[kind];
@@ -77,7 +77,7 @@ export async function assertChannelAllowed(transaction, channel) {
     throw new RequestError(
       'resource-exhausted',
       'limitExceeded',
-      `an installation has at most ${limit} ${kind} channels`,
+      `An installation has at most ${limit} ${kind} channels.`,
       { limit },
     );
   }

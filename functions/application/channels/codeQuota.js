@@ -29,7 +29,7 @@ function assertBelowDailyLimit({ issuedCodes }) {
     throw new RequestError(
       'resource-exhausted',
       'codeLimit',
-      `an installation or address gets at most ${limit} codes a day`,
+      `An installation or address gets at most ${limit} codes a day.`,
       { limit, retryAt: issuedCodes[0].issuedAt + DAY_MS },
     );
   }
@@ -44,7 +44,7 @@ function assertIntervalElapsed({ issuedCodes }, addressHash, nowMs) {
     throw new RequestError(
       'resource-exhausted',
       'codeTooSoon',
-      `an address gets at most one code in ${intervalMs / SECOND_MS} seconds`,
+      `An address gets at most one code in ${intervalMs / SECOND_MS} seconds.`,
       { retryAt: lastCode.issuedAt + intervalMs },
     );
   }

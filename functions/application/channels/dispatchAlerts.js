@@ -5,14 +5,19 @@ import { attemptMessage } from './attemptMessage.js';
 import { getReadyInstallationIds, queueMessages } from './queueMessages.js';
 
 const QUEUE_CONCURRENCY = 20;
-const ATTEMPT_CONCURRENCY = 200;
-const MAX_ATTEMPT_COUNT = 2000;
+// All mail goes through one SMTP account, which allows few connections.
+const CONCURRENCY_BY_CHANNEL_KIND = { email: 5, webhook: 200 };
+// The next run takes what exceeds these three limits. Cloud Scheduler does not
+// start it until this run has ended.
+const MAX_PENDING_EVENT_COUNT = 20_000;
+const MAX_MESSAGE_COUNT = 2000;
+const LAST_ATTEMPT_START_MS = 40 * SECOND_MS;
 // Without it, a retry that is due just after a run starts waits a minute more.
 const SCHEDULE_TOLERANCE_MS = 5 * SECOND_MS;
 
 async function queueReadyEvents(adapters) {
   const installationIds = getReadyInstallationIds(
-    await adapters.channels.listPendingEvents(),
+    await adapters.channels.listPendingEvents(MAX_PENDING_EVENT_COUNT),
     adapters.clock.getNowMs(),
   );
 
@@ -45,31 +50,43 @@ function createEventLoader({ channels }) {
 }
 
 async function attemptDueMessages(adapters) {
+  const startedAt = adapters.clock.getNowMs();
   const messages = await adapters.channels.listDueMessages(
-    adapters.clock.getNowMs() + SCHEDULE_TOLERANCE_MS,
-    MAX_ATTEMPT_COUNT,
+    startedAt + SCHEDULE_TOLERANCE_MS,
+    MAX_MESSAGE_COUNT,
   );
   const loadEvents = createEventLoader(adapters);
-  const counts = { sent: 0, retrying: 0, failed: 0, skipped: 0, error: 0 };
 
-  await pMap(
-    messages,
-    async message => {
-      try {
-        const events = await loadEvents(message);
-        const status = await attemptMessage(adapters, message, events);
-        counts[status] += 1;
-      } catch (error) {
-        counts.error += 1;
-        adapters.logger.error('Attempting a message failed', {
-          error: error.stack,
-          installationId: message.installationId,
-          messageId: message.id,
-        });
-      }
-    },
-    { concurrency: ATTEMPT_CONCURRENCY },
+  /** Returns the outcome of one message, and never rejects. */
+  async function runAttempt(message) {
+    if (adapters.clock.getNowMs() - startedAt > LAST_ATTEMPT_START_MS) {
+      return 'skipped';
+    }
+    try {
+      return await attemptMessage(adapters, message, await loadEvents(message));
+    } catch (error) {
+      adapters.logger.error('Attempting a message failed', {
+        error: error.stack,
+        installationId: message.installationId,
+        messageId: message.id,
+      });
+      return 'error';
+    }
+  }
+
+  const outcomesByKind = await Promise.all(
+    Object.entries(CONCURRENCY_BY_CHANNEL_KIND).map(([kind, concurrency]) =>
+      pMap(
+        messages.filter(({ channelKind }) => channelKind === kind),
+        runAttempt,
+        { concurrency },
+      ),
+    ),
   );
+  const counts = { sent: 0, retrying: 0, failed: 0, skipped: 0, error: 0 };
+  for (const outcome of outcomesByKind.flat()) {
+    counts[outcome] += 1;
+  }
   return { messageCount: messages.length, counts };
 }
 

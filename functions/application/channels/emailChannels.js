@@ -26,7 +26,7 @@ async function saveWithNewCode(
   channelId,
   getNextChannel,
 ) {
-  const result = await adapters.channels.runTransaction(
+  const result = await adapters.installations.runTransaction(
     installationId,
     async transaction => {
       const storedChannel = await transaction.getChannel(channelId);

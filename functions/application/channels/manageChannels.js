@@ -24,31 +24,35 @@ export async function updateChannel(adapters, installationId, request) {
     webhookChanges.url = await validateWebhookUrl(adapters, request.url);
   }
 
-  return adapters.channels.runTransaction(installationId, async transaction => {
-    const storedChannel = await transaction.getChannel(channelId);
-    assertChannelExists(
-      storedChannel,
-      channelId,
-      hasWebhookChanges ? 'webhook' : null,
-    );
-    const channel = {
-      ...storedChannel,
-      ...webhookChanges,
-      enabled: enabled ?? storedChannel.enabled,
-    };
-    if (hasWebhookChanges) {
-      channel.secret = validateWebhookSecret(channel);
-      await assertChannelAllowed(transaction, channel);
-    }
+  return adapters.installations.runTransaction(
+    installationId,
+    async transaction => {
+      const storedChannel = await transaction.getChannel(channelId);
+      assertChannelExists(
+        storedChannel,
+        channelId,
+        hasWebhookChanges ? 'webhook' : null,
+      );
+      const channel = {
+        ...storedChannel,
+        ...webhookChanges,
+        enabled: enabled ?? storedChannel.enabled,
+      };
+      if (hasWebhookChanges) {
+        channel.secret = validateWebhookSecret(channel);
+        await assertChannelAllowed(transaction, channel);
+      }
 
-    transaction.setChannel(channel);
-    return { channel: toPublicChannel(channel) };
-  });
+      transaction.setChannel(channel);
+      return { channel: toPublicChannel(channel) };
+    },
+  );
 }
 
 export async function deleteChannel(adapters, installationId, { channelId }) {
-  await adapters.channels.runTransaction(installationId, async transaction =>
-    transaction.deleteChannel(channelId),
+  await adapters.installations.runTransaction(
+    installationId,
+    async transaction => transaction.deleteChannel(channelId),
   );
   return {};
 }

@@ -30,8 +30,8 @@ export function getReadyInstallationIds(pendingEvents, nowMs) {
 }
 
 /** Atomically turns the pending events into one message per active channel. */
-export function queueMessages({ channels, clock }, installationId) {
-  return channels.runTransaction(installationId, async transaction => {
+export function queueMessages({ clock, installations }, installationId) {
+  return installations.runTransaction(installationId, async transaction => {
     const eventIds = await transaction.listPendingEventIds(MAX_EVENT_COUNT);
     if (eventIds.length === 0) {
       return;
@@ -48,6 +48,7 @@ export function queueMessages({ channels, clock }, installationId) {
       transaction.setMessage({
         id: randomUUID(),
         channelId: channel.id,
+        channelKind: channel.kind,
         batchId,
         eventIds,
         createdAt: nowMs,

@@ -12,8 +12,8 @@ async function sendTest(
   { id = randomUUID(), channelId },
   kind,
 ) {
-  const { channels, clock } = adapters;
-  const [channel, storedDelivery] = await channels.runTransaction(
+  const { clock, installations } = adapters;
+  const [channel, storedDelivery] = await installations.runTransaction(
     installationId,
     transaction =>
       Promise.all([
@@ -30,7 +30,7 @@ async function sendTest(
     throw new RequestError(
       'failed-precondition',
       'notVerified',
-      `email channel ${channelId} is not verified`,
+      `Email channel ${channelId} is not verified.`,
     );
   }
 
@@ -38,7 +38,7 @@ async function sendTest(
   const attempt = await sendMessage(adapters, channel, message, 1);
   const delivery = { ...attempt.delivery, id };
 
-  await channels.runTransaction(installationId, async transaction => {
+  await installations.runTransaction(installationId, async transaction => {
     // The cloud data may have been deleted during the attempt.
     const installation = await transaction.getInstallation();
     if (installation?.proOwned) {

@@ -35,10 +35,10 @@ const UNKNOWN_TOKEN_PAGE = {
 };
 
 function disableChannel(
-  { channels },
+  { installations },
   { installationId, id, unsubscribeToken },
 ) {
-  return channels.runTransaction(installationId, async transaction => {
+  return installations.runTransaction(installationId, async transaction => {
     const channel = await transaction.getChannel(id);
     if (channel?.unsubscribeToken === unsubscribeToken) {
       transaction.setChannel({ ...channel, enabled: false });

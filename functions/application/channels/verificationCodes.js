@@ -89,13 +89,13 @@ export async function deliverCode(adapters, installationId, issuedCode) {
     failureCause,
     errorCode,
   });
-  await adapters.channels.runTransaction(installationId, transaction =>
+  await adapters.installations.runTransaction(installationId, transaction =>
     revertCode(transaction, installationId, issuedCode),
   );
   throw new RequestError(
     'failed-precondition',
     'codeNotSent',
-    `the verification mail failed with cause ${failureCause}`,
+    `The verification mail failed with cause ${failureCause}.`,
     { failureCause },
   );
 }
@@ -106,7 +106,7 @@ function assertCodeUsable({ verifyAttemptCount, verifyCodeSentAt }, nowMs) {
     throw new RequestError(
       'resource-exhausted',
       'attemptLimit',
-      `a code allows at most ${limit} attempts`,
+      `A code allows at most ${limit} attempts.`,
       { limit },
     );
   }
@@ -114,7 +114,7 @@ function assertCodeUsable({ verifyAttemptCount, verifyCodeSentAt }, nowMs) {
     throw new RequestError(
       'failed-precondition',
       'codeExpired',
-      'code has expired',
+      'code has expired.',
     );
   }
 }
@@ -136,7 +136,7 @@ async function applyAttempt(transaction, { channelId, code }, nowMs) {
 }
 
 export async function verifyEmail(adapters, installationId, request) {
-  const channel = await adapters.channels.runTransaction(
+  const channel = await adapters.installations.runTransaction(
     installationId,
     transaction =>
       applyAttempt(transaction, request, adapters.clock.getNowMs()),
@@ -145,7 +145,7 @@ export async function verifyEmail(adapters, installationId, request) {
     throw new RequestError(
       'invalid-argument',
       'wrongCode',
-      'code does not match',
+      'code does not match.',
       {
         remainingAttemptCount:
           LIMITS.maxVerificationAttemptCount - channel.verifyAttemptCount,

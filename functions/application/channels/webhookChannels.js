@@ -14,7 +14,7 @@ function createUrlError(reason) {
   return new RequestError(
     'invalid-argument',
     reason,
-    `url is refused: ${reason}`,
+    `url is refused: ${reason}.`,
   );
 }
 
@@ -37,7 +37,7 @@ export function validateWebhookSecret({ format, secret }) {
     throw new RequestError(
       'invalid-argument',
       'invalidSecret',
-      `secret is not valid for format ${format}`,
+      `secret is not valid for format ${format}.`,
     );
   }
   return secret && WEBHOOK_FORMATS[format].supportsSecret ? secret : null;
@@ -54,7 +54,7 @@ export async function addWebhook(adapters, installationId, request) {
     createdAt: adapters.clock.getNowMs(),
   };
 
-  const channel = await adapters.channels.runTransaction(
+  const channel = await adapters.installations.runTransaction(
     installationId,
     async transaction => {
       const storedChannel = await transaction.getChannel(newChannel.id);

@@ -1,4 +1,4 @@
-import { RequestError, evaluateCheck } from '@certleaf/domain';
+import { evaluateCheck, RequestError } from '@certleaf/domain';
 
 export async function assertCheckerAvailable(adapters) {
   try {
@@ -67,4 +67,28 @@ export async function commitEvaluation(adapters, loadedCertificate, evaluate) {
     );
   }
   return null;
+}
+
+/**
+ * Probes a certificate of loadCertificate and commits the result. Returns the
+ * committed certificate, or null if it was deleted or shouldCommit refuses its
+ * latest record.
+ */
+export async function checkCertificate(
+  adapters,
+  loadedCertificate,
+  shouldCommit = () => true,
+) {
+  const { certificate, installation } = loadedCertificate;
+  const probeResult = await probeCertificate(adapters, certificate);
+  return commitEvaluation(adapters, loadedCertificate, latestCertificate =>
+    shouldCommit(latestCertificate)
+      ? evaluateProbeResult(
+          adapters,
+          installation,
+          latestCertificate,
+          probeResult,
+        )
+      : null,
+  );
 }

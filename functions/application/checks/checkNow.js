@@ -3,32 +3,12 @@ import {
   loadCertificate,
 } from '../certificates/readCertificates.js';
 import { createCertificateNotFoundError } from '../refusals.js';
-import {
-  commitEvaluation,
-  evaluateProbeResult,
-  probeCertificate,
-} from './checkCertificate.js';
+import { checkCertificate } from './checkCertificate.js';
 
 export async function checkNow(adapters, installationId, { certificateId }) {
-  const loadedCertificate = await loadCertificate(
+  const checkedCertificate = await checkCertificate(
     adapters,
-    installationId,
-    certificateId,
-  );
-  const probeResult = await probeCertificate(
-    adapters,
-    loadedCertificate.certificate,
-  );
-  const checkedCertificate = await commitEvaluation(
-    adapters,
-    loadedCertificate,
-    certificate =>
-      evaluateProbeResult(
-        adapters,
-        loadedCertificate.installation,
-        certificate,
-        probeResult,
-      ),
+    await loadCertificate(adapters, installationId, certificateId),
   );
   if (!checkedCertificate) {
     throw createCertificateNotFoundError(certificateId);

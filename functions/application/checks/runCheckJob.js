@@ -1,11 +1,9 @@
-import { SECOND_MS, isKnownSlow } from '@certleaf/domain';
+import { isKnownSlow, SECOND_MS } from '@certleaf/domain';
 import pMap from 'p-map';
 
 import {
   assertCheckerAvailable,
-  commitEvaluation,
-  evaluateProbeResult,
-  probeCertificate,
+  checkCertificate,
 } from './checkCertificate.js';
 
 export const JOB_TIMEOUT_SECONDS = 540;
@@ -54,35 +52,19 @@ async function loadDueCertificates(adapters, certificatePaths, nowMs) {
     .sort((left, right) => getPriority(right) - getPriority(left));
 }
 
-/** Returns 'checked', or 'skipped' if it was paused, deleted or checked meanwhile. */
-async function checkDueCertificate(adapters, loadedCertificate, startedAt) {
-  const probeResult = await probeCertificate(
-    adapters,
-    loadedCertificate.certificate,
-  );
-  const checkedCertificate = await commitEvaluation(
-    adapters,
-    loadedCertificate,
-    certificate =>
-      isDue(certificate, startedAt)
-        ? evaluateProbeResult(
-            adapters,
-            loadedCertificate.installation,
-            certificate,
-            probeResult,
-          )
-        : null,
-  );
-  return checkedCertificate ? 'checked' : 'skipped';
-}
-
 /** Returns the outcome of one certificate, and never rejects. */
 async function runCheck(adapters, loadedCertificate, startedAt) {
   if (adapters.clock.getNowMs() - startedAt > LAST_CHECK_START_MS) {
     return 'deferred';
   }
   try {
-    return await checkDueCertificate(adapters, loadedCertificate, startedAt);
+    // A certificate that was paused or checked meanwhile is no longer due.
+    const checkedCertificate = await checkCertificate(
+      adapters,
+      loadedCertificate,
+      certificate => isDue(certificate, startedAt),
+    );
+    return checkedCertificate ? 'checked' : 'skipped';
   } catch (error) {
     if (error.code === 'unavailable') {
       return 'unavailable';
@@ -107,9 +89,7 @@ async function checkCertificates(adapters, job) {
   const outcomes = await pMap(
     dueCertificates,
     due => runCheck(adapters, due, startedAt),
-    {
-      concurrency: MAX_CONCURRENT_CHECK_COUNT,
-    },
+    { concurrency: MAX_CONCURRENT_CHECK_COUNT },
   );
   const getPaths = outcome =>
     dueCertificates

@@ -1,28 +1,47 @@
-/**
- * The certificates go first and at once: a running check commits only to an
- * existing certificate, so nothing new appears during the rest of the deletion.
- * The installation's record goes last, so a 404 means that nothing is left.
- */
-export async function deleteCloudData(adapters, installationId) {
-  await adapters.installations.runTransaction(
-    installationId,
-    async transaction => {
-      const installation = await transaction.getInstallation();
-      for (const certificate of await transaction.listCertificates()) {
-        transaction.deleteCertificate(certificate.id);
-      }
-      if (installation) {
-        transaction.setInstallation({
-          ...installation,
-          certificateCount: 0,
-          // Without PRO, a running delivery writes nothing more.
-          proOwned: false,
-          // A changed createdAt makes a running addCertificate give up.
-          createdAt: adapters.clock.getNowMs(),
-        });
-      }
-    },
-  );
-  await adapters.installations.deleteInstallation(installationId);
+/** Afterwards, no check, delivery or add that is already running can commit. */
+async function stopWrites(transaction, nowMs) {
+  const installation = await transaction.getInstallation();
+  // A check commits only to an existing certificate.
+  for (const certificate of await transaction.listCertificates()) {
+    transaction.deleteCertificate(certificate.id);
+  }
+  if (installation) {
+    transaction.setInstallation({
+      ...installation,
+      certificateCount: 0,
+      // A delivery is recorded only with PRO.
+      proOwned: false,
+      // addCertificate commits only while createdAt is unchanged.
+      createdAt: nowMs,
+    });
+  }
+}
+
+/** Returns false if a certificate was added after stopWrites. */
+async function tryDeleteRecord(transaction) {
+  const installation = await transaction.getInstallation();
+  if (installation?.certificateCount > 0) {
+    return false;
+  }
+  transaction.deleteInstallation();
+  return true;
+}
+
+/** The installation's record goes last, so a 404 means that nothing is left. */
+export async function deleteCloudData(
+  { clock, installations },
+  installationId,
+) {
+  let isDeleted = false;
+  while (!isDeleted) {
+    await installations.runTransaction(installationId, transaction =>
+      stopWrites(transaction, clock.getNowMs()),
+    );
+    await installations.deleteSubcollections(installationId);
+    isDeleted = await installations.runTransaction(
+      installationId,
+      tryDeleteRecord,
+    );
+  }
   return {};
 }

@@ -1,5 +1,6 @@
 import { getNextPurchaseRecheckAt } from '@certleaf/domain';
 import pMap from 'p-map';
+
 import { acknowledgePurchase } from './acknowledgePurchase.js';
 import { savePurchase } from './savePurchase.js';
 
@@ -19,9 +20,10 @@ export async function recheckPurchases(adapters) {
     purchases,
     purchase =>
       recheckPurchase(adapters, purchase, nowMs).catch(error =>
-        adapters.logger.error(
-          `Rechecking purchase ${purchase.id} failed: ${error.message}`,
-        ),
+        adapters.logger.error('Rechecking a purchase failed', {
+          purchaseId: purchase.id,
+          error: error.stack,
+        }),
       ),
     { concurrency: STORE_REQUEST_CONCURRENCY },
   );
@@ -33,18 +35,19 @@ async function recheckPurchase(adapters, purchase, nowMs) {
     getNextPurchaseRecheckAt(purchase, nowMs),
   );
 
-  const transaction = await adapters.storeVerifier.getTransaction(purchase);
+  const storeTransaction =
+    await adapters.storeVerifier.getTransaction(purchase);
   // Only a refund revokes a purchase; a failed lookup never does.
-  if (transaction === null) {
+  if (storeTransaction === null) {
     return;
   }
 
-  const isRefunded = transaction.state === 'refunded';
+  const isRefunded = storeTransaction.state === 'refunded';
   if (isRefunded !== purchase.isRefunded) {
     await savePurchase(adapters, purchase.id, storedPurchase => ({
       ...storedPurchase,
       isRefunded,
     }));
   }
-  await acknowledgePurchase(adapters, purchase, transaction);
+  await acknowledgePurchase(adapters, purchase, storeTransaction);
 }

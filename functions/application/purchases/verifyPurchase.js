@@ -1,18 +1,20 @@
 import { createPurchase, grantPurchase, RequestError } from '@certleaf/domain';
-import { ensureInstallation } from '../installations/ensureInstallation.js';
+
+import { getOrBuildInstallation } from '../installations/installationRecord.js';
+import { getInstallation } from '../installations/manageInstallation.js';
 import { acknowledgePurchase } from './acknowledgePurchase.js';
 import { savePurchase } from './savePurchase.js';
 
 export async function verifyPurchase(adapters, installationId, request) {
-  const transaction = await adapters.storeVerifier.getTransaction(request);
-  assertPaidByCaller(request, transaction);
+  const storeTransaction = await adapters.storeVerifier.getTransaction(request);
+  assertPaidByCaller(request, storeTransaction);
 
   const newPurchase = createPurchase(
     request,
-    transaction,
+    storeTransaction,
     adapters.clock.getNowMs(),
   );
-  if (transaction.state === 'refunded') {
+  if (storeTransaction.state === 'refunded') {
     await savePurchase(adapters, newPurchase.id, storedPurchase => ({
       ...(storedPurchase ?? newPurchase),
       isRefunded: true,
@@ -34,9 +36,22 @@ export async function verifyPurchase(adapters, installationId, request) {
   await savePurchase(adapters, newPurchase.id, storedPurchase =>
     grantPurchase(storedPurchase ?? newPurchase, installationId),
   );
-  await acknowledgePurchase(adapters, newPurchase, transaction);
+  await acknowledgePurchase(adapters, newPurchase, storeTransaction);
 
-  return { installation: await ensureInstallation(adapters, installationId) };
+  const { installation } = await getInstallation(adapters, installationId);
+  return { installation };
+}
+
+/** Creates the record if it is absent. */
+function ensureInstallation({ clock, installations }, installationId) {
+  return installations.runTransaction(installationId, async transaction => {
+    const installation = await getOrBuildInstallation(
+      transaction,
+      installationId,
+      clock.getNowMs(),
+    );
+    transaction.setInstallation(installation);
+  });
 }
 
 async function wasGrantedBeforeDeletion(adapters, installationId, purchaseId) {
@@ -47,8 +62,8 @@ async function wasGrantedBeforeDeletion(adapters, installationId, purchaseId) {
   );
 }
 
-function assertPaidByCaller(request, transaction) {
-  if (transaction?.productId !== request.productId) {
+function assertPaidByCaller(request, storeTransaction) {
+  if (storeTransaction?.productId !== request.productId) {
     throw new RequestError(
       'permission-denied',
       'purchaseInvalid',
@@ -57,8 +72,8 @@ function assertPaidByCaller(request, transaction) {
   }
   // An App Store transaction id is no secret; its appAccountToken is.
   if (
-    transaction.appAccountToken !== null &&
-    transaction.appAccountToken.toLowerCase() !==
+    storeTransaction.appAccountToken !== null &&
+    storeTransaction.appAccountToken.toLowerCase() !==
       request.appAccountToken?.toLowerCase()
   ) {
     throw new RequestError(
@@ -67,7 +82,7 @@ function assertPaidByCaller(request, transaction) {
       'appAccountToken does not match the transaction.',
     );
   }
-  if (transaction.state === 'pending') {
+  if (storeTransaction.state === 'pending') {
     throw new RequestError(
       'failed-precondition',
       'purchasePending',

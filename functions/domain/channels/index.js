@@ -1,6 +1,5 @@
 export * from './emailAddress.js';
 export * from './eventUrgency.js';
-export * from './requests.js';
 export * from './rules.js';
 export * from './webhookFormats.js';
 export * from './webhookUrl.js';

@@ -1,5 +1,6 @@
+import { deriveUuid } from '../ids.js';
 import { describeAlert } from './alertText.js';
-import { deriveUuid, updateCheckState } from './checkState.js';
+import { updateCheckState } from './checkState.js';
 import { getDaysLeft } from './thresholds.js';
 
 /** Returns the AlertEvent of alert, without an id. */

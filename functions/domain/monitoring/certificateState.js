@@ -92,3 +92,15 @@ export function getCertificateState(certificate, settings, nowMs) {
     findings: getFindings(certificate, nowMs),
   };
 }
+
+/** Returns certificate with the status and risk that it has at nowMs. */
+export function updateStatus(certificate, settings, nowMs) {
+  const { status, risk } = getCertificateState(certificate, settings, nowMs);
+  return {
+    ...certificate,
+    status,
+    risk,
+    statusSince:
+      status === certificate.status ? certificate.statusSince : nowMs,
+  };
+}

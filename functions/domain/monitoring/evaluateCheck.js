@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { createEvents } from './alertEvents.js';
-import { getCertificateState } from './certificateState.js';
+import { updateStatus } from './certificateState.js';
 import { evaluateExpiryAlerts } from './expiryAlerts.js';
 import { recordServedLeaf } from './leafHistory.js';
 import { evaluateRenewalWatch } from './renewalWatch.js';
@@ -42,14 +42,10 @@ function recordProbeResult(certificate, probeResult, nowMs) {
 }
 
 function recordStatus(certificate, settings, nowMs) {
-  const { status, risk } = getCertificateState(certificate, settings, nowMs);
-  const { failureReason } = certificate;
+  const updated = updateStatus(certificate, settings, nowMs);
+  const { status, failureReason } = updated;
   return {
-    ...certificate,
-    status,
-    risk,
-    statusSince:
-      status === certificate.status ? certificate.statusSince : nowMs,
+    ...updated,
     nextCheckAt: getNextCheckAt(certificate, nowMs),
     recentChecks: [
       ...certificate.recentChecks,

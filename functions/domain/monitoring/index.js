@@ -4,10 +4,10 @@ export {
   ROUTINE_RENEWAL_HINT,
 } from './alertText.js';
 export { applyCertificateEdit, createCertificate } from './certificate.js';
-export { getCertificateState, hasCheckFailed } from './certificateState.js';
+export { getCertificateState, updateStatus } from './certificateState.js';
 export { evaluateCheck } from './evaluateCheck.js';
 export { forecastReminders } from './expiryAlerts.js';
-export { RENEWAL_WATCH_TIMEOUT_MS, startRenewalWatch } from './renewalWatch.js';
+export { startRenewalWatch } from './renewalWatch.js';
 export {
   isCheckOverdue,
   RUN_GRACE_PERIOD_MS,

@@ -4,7 +4,7 @@ import { isRenewalDue } from './certificateState.js';
 import { appendHistoryEntry, updateCheckState } from './checkState.js';
 import { isLeafRenewed } from './leafHistory.js';
 
-export const RENEWAL_WATCH_TIMEOUT_MS = 72 * HOUR_MS;
+const RENEWAL_WATCH_TIMEOUT_MS = 72 * HOUR_MS;
 
 /** Watched while no check has obtained a leaf; any valid leaf succeeds it. */
 const UNKNOWN_LEAF = { sha256: null, notAfter: 0, faults: [] };

@@ -1,8 +1,5 @@
-import {
-  appendHistoryEntry,
-  deriveUuid,
-  updateCheckState,
-} from './checkState.js';
+import { deriveUuid } from '../ids.js';
+import { appendHistoryEntry, updateCheckState } from './checkState.js';
 
 /** Covers the fields of a snapshot that can change under the same leaf. */
 function getSnapshotDigest({ tlsVersion, cipher, chain }) {

@@ -1,3 +1,2 @@
 export * from './entitlements.js';
 export * from './purchaseRecord.js';
-export * from './requests.js';

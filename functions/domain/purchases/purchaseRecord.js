@@ -1,27 +1,27 @@
-import { v5 as createNameUuid } from 'uuid';
+import { deriveUuid } from '../ids.js';
 import { DAY_MS } from '../time.js';
 import { getProduct } from './entitlements.js';
 
 export const MAX_INSTALLATIONS_PER_PURCHASE = 5;
 
-const PURCHASE_ID_NAMESPACE = '0b6f1f0e-6c1d-4d53-9a55-3f8f6f2f7c41';
 const REFUND_PERIOD_MS = 120 * DAY_MS;
 const SETTLED_RECHECK_INTERVAL_MS = 30 * DAY_MS;
 
 /** Returns the record of a verified transaction, held by no installation. */
-export function createPurchase(request, transaction, nowMs) {
+export function createPurchase(request, storeTransaction, nowMs) {
   const { platform, productId, transactionId } = request;
 
   return {
     // A restore can change transactionId but not originalTransactionId.
-    id: createNameUuid(
-      `${platform}:${transaction.originalTransactionId}`,
-      PURCHASE_ID_NAMESPACE,
+    id: deriveUuid(
+      'purchase',
+      platform,
+      storeTransaction.originalTransactionId,
     ),
     ...getProduct(productId),
     platform,
     transactionId,
-    environment: transaction.environment,
+    environment: storeTransaction.environment,
     installationIds: [],
     isRefunded: false,
     createdAt: nowMs,

@@ -8,8 +8,16 @@ export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
 /** A client-generated id, which makes a repeated create request harmless. */
 export const newIdSchema = z.uuid().optional();
 
+export const cursorSchema = z.base64url().max(512).nullish();
+
+/** Half of a surrogate pair, left by a truncated emoji, is not valid UTF-8. */
+function replaceLoneSurrogates(text) {
+  return text.replace(/[\ud800-\udfff]/gu, '\ufffd');
+}
+
 export const labelSchema = z
   .string()
+  .overwrite(replaceLoneSurrogates)
   .trim()
   .max(
     LIMITS.maxLabelLength,

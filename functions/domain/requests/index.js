@@ -1,2 +1,4 @@
-export * from './callables.js';
+export * from './channels.js';
 export * from './fields.js';
+export * from './monitoring.js';
+export * from './purchases.js';

@@ -2,23 +2,19 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
-import { DAY_MS } from '@certleaf/domain';
+import { createFailureResult } from '@certleaf/domain';
 
+import { createServedResult } from '../../support/probeResults.js';
 import {
-  buildFailedResult,
-  buildServedResult,
-} from '../../support/fakeProber.js';
-import {
-  HOST,
   buildEntries,
   getInstallation,
+  HOST,
   importHosts,
   listCertificates,
   listEventTypes,
   setUpCertificate,
   setUpClient,
 } from '../../support/scenarios.js';
-import { START_MS } from '../../support/testBackend.js';
 
 describe('addCertificate', { concurrency: true }, () => {
   test('returns the checked certificate and its snapshot', async () => {
@@ -61,7 +57,7 @@ describe('addCertificate', { concurrency: true }, () => {
 
   test('saves a host whose check fails', async () => {
     const { client } = await setUpCertificate({
-      probeResult: buildFailedResult('timeout'),
+      probeResult: createFailureResult('timeout'),
     });
 
     const [certificate] = await listCertificates(client);
@@ -74,7 +70,7 @@ describe('addCertificate', { concurrency: true }, () => {
 
   test('raises the reminder that is already due', async () => {
     const { client } = await setUpCertificate({
-      probeResult: buildServedResult(START_MS + 5 * DAY_MS),
+      probeResult: createServedResult(5),
     });
 
     assert.deepEqual(await listEventTypes(client), ['expiryReminder']);
@@ -103,7 +99,7 @@ describe('addCertificate', { concurrency: true }, () => {
     const { backend, client } = setUpClient();
     backend.prober.setResult(
       HOST,
-      buildFailedResult('dns', ['privateAddress']),
+      createFailureResult('dns', ['privateAddress']),
     );
 
     await assert.rejects(
@@ -163,7 +159,7 @@ describe('addCertificate', { concurrency: true }, () => {
 
   test('answers a repeated request as before, with no second event', async () => {
     const { backend, client } = setUpClient();
-    backend.prober.setResult(HOST, buildServedResult(START_MS + 5 * DAY_MS));
+    backend.prober.setResult(HOST, createServedResult(5));
     const request = { id: randomUUID(), host: HOST };
     const expected = await client.callFunction('addCertificate', request);
 

@@ -1,40 +1,19 @@
 import assert from 'node:assert/strict';
-import { describe, test } from 'node:test';
+import { after, describe, test } from 'node:test';
 
-import { DAY_MS } from '@certleaf/domain';
+import { setUpChannelBackend } from '../../support/channelBackend.js';
+import { createServedResult } from '../../support/probeResults.js';
+import { HOST } from '../../support/scenarios.js';
 
-import { buildServedResult } from '../../support/fakeProber.js';
-import { setUpCertificate } from '../../support/scenarios.js';
-import { START_MS } from '../../support/testBackend.js';
-
-const {
-  backend,
-  client: owner,
-  certificateId,
-} = await setUpCertificate({
-  productId: 'pro',
-  probeResult: buildServedResult(START_MS + 5 * DAY_MS),
-  network: {
-    resolver: { resolve4: async () => ['203.0.113.10'] },
-    isAllowedAddress: () => true,
-  },
-  adapters: () => ({
-    mailer: {
-      getUnsubscribeUrl: () => 'https://example.org/',
-      sendMail: async () => ({ failureCause: null }),
-    },
-  }),
+const backend = await setUpChannelBackend({ after });
+backend.prober.setResult(HOST, createServedResult(5));
+const { certificate } = await backend.callFunction('addCertificate', {
+  host: HOST,
 });
-const {
-  events: [event],
-} = await owner.callFunction('listEvents');
-const { channel: email } = await owner.callFunction('addEmail', {
-  address: 'ops@example.org',
-});
-const { channel: webhook } = await owner.callFunction('addWebhook', {
-  url: 'https://hooks.example.com/alerts',
-  format: 'generic',
-});
+const certificateId = certificate.id;
+const [event] = (await backend.callFunction('listEvents')).events;
+const emailId = await backend.addEmail();
+const webhookId = await backend.addWebhook('generic');
 
 const otherClient = backend.createClient();
 await otherClient.buyProduct('pro');
@@ -59,18 +38,18 @@ const REFUSED_REQUESTS = {
   markRenewed: { certificateId },
   recheckRenewal: { certificateId },
   updateCertificate: { certificateId, paused: true },
-  changeEmailAddress: { channelId: email.id, address: 'other@example.org' },
-  sendTestEmail: { channelId: email.id },
-  sendTestWebhook: { channelId: webhook.id },
-  sendVerificationCode: { channelId: email.id },
-  updateChannel: { channelId: webhook.id, enabled: false },
-  verifyEmail: { channelId: email.id, code: '123456' },
+  changeEmailAddress: { channelId: emailId, address: 'other@example.org' },
+  sendTestEmail: { channelId: emailId },
+  sendTestWebhook: { channelId: webhookId },
+  sendVerificationCode: { channelId: emailId },
+  updateChannel: { channelId: webhookId, enabled: false },
+  verifyEmail: { channelId: emailId, code: '123456' },
 };
 
 /** These skip an unknown id, so that the app can repeat them. */
 const IGNORED_REQUESTS = {
   deleteCertificates: { certificateIds: [certificateId] },
-  deleteChannel: { channelId: webhook.id },
+  deleteChannel: { channelId: webhookId },
   listEvents: { certificateId },
   markEventsRead: { eventIds: [event.id] },
   updateCertificates: { certificateIds: [certificateId], paused: true },
@@ -93,7 +72,7 @@ const CALLABLES_WITHOUT_RECORD_ID = [
 
 /** Returns the path and commit time of every document of the owner. */
 async function listOwnerDocuments() {
-  const installationRef = backend.firestore.doc(`installations/${owner.uid}`);
+  const { installationRef } = backend;
   const collections = await installationRef.listCollections();
   const results = await Promise.all(
     collections.map(collection => collection.select().get()),
@@ -151,6 +130,33 @@ describe("with another installation's ids", () => {
   }
 });
 
+describe('without PRO', () => {
+  const freeClient = backend.createClient();
+  const channelId = emailId;
+
+  for (const [functionName, request] of Object.entries({
+    listSnapshots: { certificateId },
+    markRenewed: { certificateId },
+    recheckRenewal: { certificateId },
+    listChannels: {},
+    listDeliveries: {},
+    addEmail: { address: 'ops@example.org' },
+    changeEmailAddress: { channelId, address: 'ops@example.org' },
+    sendVerificationCode: { channelId },
+    verifyEmail: { channelId, code: '123456' },
+    sendTestEmail: { channelId },
+    addWebhook: { url: 'https://hooks.example.com/', format: 'generic' },
+    sendTestWebhook: { channelId },
+    updateChannel: { channelId, enabled: true },
+  })) {
+    test(`${functionName} is refused`, async () => {
+      await assert.rejects(freeClient.callFunction(functionName, request), {
+        reason: 'proRequired',
+      });
+    });
+  }
+});
+
 describe('a request that sets a field of the server', () => {
   for (const [functionName, request] of [
     ['getInstallation', { installationId: 'another-uid' }],
@@ -161,6 +167,7 @@ describe('a request that sets a field of the server', () => {
       { certificateId: 'certificate-1', pausedReason: null },
     ],
     ['addCertificate', { host: 'example.net', status: 'ok' }],
+    ['updateChannel', { channelId: 'channel-1', verified: true }],
   ]) {
     test(`${functionName} ${JSON.stringify(request)} is refused`, async () => {
       await assert.rejects(otherClient.callFunction(functionName, request), {
@@ -173,7 +180,7 @@ describe('a request that sets a field of the server', () => {
 test('an id that is a path is refused', async () => {
   await assert.rejects(
     otherClient.callFunction('getCertificate', {
-      certificateId: `../../${owner.uid}/certificates/${certificateId}`,
+      certificateId: `../../${backend.installationRef.id}/certificates/${certificateId}`,
     }),
     { reason: 'invalidRequest' },
   );

@@ -2,11 +2,12 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { buildFailedResult } from '../../support/fakeProber.js';
+import { createFailureResult } from '@certleaf/domain';
+
 import {
-  HOST,
   buildEntries,
   getInstallation,
+  HOST,
   importHosts,
   listCertificates,
   setUpCertificate,
@@ -56,7 +57,10 @@ test('importBatch answers before any host is probed', async () => {
 test('a job checks the imported certificates, dead hosts included', async () => {
   const { backend, client } = setUpClient();
   const [deadCertificate] = await importHosts(client, 3);
-  backend.prober.setResult(deadCertificate.host, buildFailedResult('timeout'));
+  backend.prober.setResult(
+    deadCertificate.host,
+    createFailureResult('timeout'),
+  );
 
   await backend.runQueuedJobs();
 

@@ -3,13 +3,13 @@ import { describe, test } from 'node:test';
 
 import { MINUTE_MS } from '@certleaf/domain';
 
+import { START_MS } from '../../support/probeResults.js';
 import {
-  HOST,
   buildEntries,
+  HOST,
   setUpCertificate,
   setUpClient,
 } from '../../support/scenarios.js';
-import { START_MS } from '../../support/testBackend.js';
 
 describe('a request past a limit', () => {
   const { client } = setUpClient();

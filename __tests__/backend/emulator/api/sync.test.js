@@ -5,12 +5,12 @@ import { describe, test } from 'node:test';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@certleaf/domain';
 
 import { writeSnapshotAndEvents } from '../../../../functions/adapters/firestore/writes.js';
+import { START_MS } from '../../support/probeResults.js';
 import {
   importHosts,
   setUpCertificate,
   setUpClient,
 } from '../../support/scenarios.js';
-import { START_MS } from '../../support/testBackend.js';
 
 const getIds = records => records.map(({ id }) => id);
 

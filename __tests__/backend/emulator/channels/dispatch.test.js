@@ -4,15 +4,16 @@ import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@certleaf/domain';
 
 import { findClosedPort } from '../../../../dev/servers/loopbackServer.js';
+import { queueMessages } from '../../../../functions/application/channels/queueMessages.js';
 import { createEvent } from '../../support/alertEvents.js';
-import { createChannelBackend } from '../../support/channelBackend.js';
+import { setUpChannelBackend } from '../../support/channelBackend.js';
 
 function getEventCount(request) {
   return JSON.parse(request.body).data.events.length;
 }
 
 test('only verified and enabled addresses get an alert', async t => {
-  const backend = await createChannelBackend(t);
+  const backend = await setUpChannelBackend(t);
   await backend.addVerifiedEmail('verified@example.com');
   const channelId = await backend.addVerifiedEmail('disabled@example.com');
   await backend.callFunction('updateChannel', { channelId, enabled: false });
@@ -29,7 +30,7 @@ test('only verified and enabled addresses get an alert', async t => {
 
 test('a burst is sent as one message a minute after its last event', async t => {
   const { addWebhook, dispatchAfter, receiver, storeEvents } =
-    await createChannelBackend(t);
+    await setUpChannelBackend(t);
   await addWebhook('generic');
   await storeEvents();
   await dispatchAfter(40 * SECOND_MS);
@@ -44,7 +45,7 @@ test('a burst is sent as one message a minute after its last event', async t => 
 
 test('a steady stream of events is sent once the oldest is five minutes old', async t => {
   const { addWebhook, dispatchAfter, receiver, storeEvents } =
-    await createChannelBackend(t);
+    await setUpChannelBackend(t);
   await addWebhook('generic');
 
   for (let index = 0; index < 6; index += 1) {
@@ -57,7 +58,7 @@ test('a steady stream of events is sent once the oldest is five minutes old', as
 
 test('a new channel gets no event that was dispatched before it', async t => {
   const { addWebhook, dispatchAfter, dispatchEvents, receiver } =
-    await createChannelBackend(t);
+    await setUpChannelBackend(t);
   await dispatchEvents();
   await addWebhook('generic');
 
@@ -67,7 +68,7 @@ test('a new channel gets no event that was dispatched before it', async t => {
 });
 
 test('a receiver that answers 503 gets attempts after 0, 1, 6 and 36 minutes', async t => {
-  const backend = await createChannelBackend(t);
+  const backend = await setUpChannelBackend(t);
   await backend.addWebhook('generic', { path: 'unavailable' });
   await backend.dispatchEvents();
   const startMs = backend.clock.getNowMs();
@@ -101,7 +102,7 @@ test('a receiver that recovers gets the message once, with the same webhook-id',
     dispatchEvents,
     listDeliveries,
     receiver,
-  } = await createChannelBackend(t);
+  } = await setUpChannelBackend(t);
   await addWebhook('generic', { path: 'unavailable' });
   await dispatchEvents();
   receiver.sendResponse = (request, response) => response.end();
@@ -119,7 +120,7 @@ test('a receiver that recovers gets the message once, with the same webhook-id',
 
 test('a mail is retried when the SMTP server is back', async t => {
   const { addVerifiedEmail, dispatchAfter, dispatchEvents, mailConfig, mails } =
-    await createChannelBackend(t);
+    await setUpChannelBackend(t);
   await addVerifiedEmail();
   const { port } = mailConfig;
   mailConfig.port = await findClosedPort();
@@ -131,8 +132,23 @@ test('a mail is retried when the SMTP server is back', async t => {
   assert.equal(mails.length, 1);
 });
 
+test('a burst of mail stays within the connection limit of the SMTP server', async t => {
+  const backend = await setUpChannelBackend(t, {
+    smtpOptions: { maxClients: 10 },
+  });
+  await backend.addVerifiedEmail();
+  for (let index = 0; index < 15; index += 1) {
+    await backend.storeEvents();
+    await queueMessages(backend.adapters, backend.installationRef.id);
+  }
+
+  await backend.dispatchAlerts();
+
+  assert.equal(backend.mails.length, 15);
+});
+
 test('a permanent SMTP failure is logged as failed without a retry', async t => {
-  const backend = await createChannelBackend(t);
+  const backend = await setUpChannelBackend(t);
   await backend.addVerifiedEmail();
   backend.mailConfig.auth = { user: 'certleaf', pass: 'wrong' };
 
@@ -153,7 +169,7 @@ test('a retry is not sent to a host that has become private', async t => {
     dispatchEvents,
     listDeliveries,
     receiver,
-  } = await createChannelBackend(t);
+  } = await setUpChannelBackend(t);
   await addWebhook('generic', { path: 'unavailable' });
   await dispatchEvents();
   receiver.addresses = ['10.0.0.5'];
@@ -166,7 +182,7 @@ test('a retry is not sent to a host that has become private', async t => {
 
 test('a Delivery names its channel and event', async t => {
   const { addWebhook, dispatchEvents, listDeliveries } =
-    await createChannelBackend(t);
+    await setUpChannelBackend(t);
   const channelId = await addWebhook('slack');
   const event = createEvent();
 
@@ -180,7 +196,7 @@ test('a Delivery names its channel and event', async t => {
 
 test('neither log holds the URL or the secret, even if the receiver echoes them', async t => {
   const { addWebhook, dispatchEvents, listDeliveries, logger, receiver } =
-    await createChannelBackend(t);
+    await setUpChannelBackend(t);
   await addWebhook('dingtalk', {
     path: 'send?access_token=private-token',
     secret: 'private-secret',

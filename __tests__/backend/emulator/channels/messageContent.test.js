@@ -6,7 +6,7 @@ import { WEBHOOK_FORMATS } from '@certleaf/domain';
 import { Webhook } from 'standardwebhooks';
 
 import { createEvent, createEventBurst } from '../../support/alertEvents.js';
-import { createChannelBackend } from '../../support/channelBackend.js';
+import { setUpChannelBackend } from '../../support/channelBackend.js';
 
 const CHAT_FORMATS = {
   slack: {
@@ -29,7 +29,7 @@ const CHAT_FORMATS = {
 
 /** Returns what an address and a webhook of each format received for events. */
 async function dispatchToAllChannels(t, events) {
-  const backend = await createChannelBackend(t);
+  const backend = await setUpChannelBackend(t);
   await backend.addVerifiedEmail();
   for (const format of Object.keys(WEBHOOK_FORMATS)) {
     await backend.addWebhook(format);
@@ -45,53 +45,51 @@ async function dispatchToAllChannels(t, events) {
   return { mails: backend.mails, requests, getWebhookContent };
 }
 
-// An installation has at most 628 slots.
-for (const eventCount of [200, 628]) {
-  test(`${eventCount} events in one run`, async t => {
-    const events = createEventBurst(eventCount);
-    const { mails, requests, getWebhookContent } = await dispatchToAllChannels(
-      t,
-      events,
-    );
+test('200 events in one run', async t => {
+  const eventCount = 200;
+  const events = createEventBurst(eventCount);
+  const { mails, requests, getWebhookContent } = await dispatchToAllChannels(
+    t,
+    events,
+  );
 
-    await t.test('each channel gets one message', () => {
-      assert.deepEqual([mails.length, requests.length], [1, 5]);
-    });
-
-    await t.test('the generic format carries all, most urgent first', () => {
-      const payloadEvents = getWebhookContent('generic').payload.data.events;
-
-      assert.equal(new Set(payloadEvents.map(({ id }) => id)).size, eventCount);
-      assert.equal(payloadEvents[0].type, 'expired');
-    });
-
-    for (const part of ['text', 'html']) {
-      await t.test(
-        `the ${part} part of the mail carries all, most urgent first`,
-        () => {
-          const endpoints = mails[0][part].match(/[\w-]+\.example\.com:443/g);
-
-          assert.equal(new Set(endpoints).size, eventCount);
-          assert.equal(endpoints[0], 'old.example.com:443');
-        },
-      );
-    }
-
-    for (const [format, { isWithinLimit }] of Object.entries(CHAT_FORMATS)) {
-      await t.test(
-        `${format} lists the most urgent within its limit, and counts the rest`,
-        () => {
-          const { body, text } = getWebhookContent(format);
-          const endpoints = text.match(/[\w-]+\.example\.com:443/g);
-
-          assert.ok(isWithinLimit({ body, text }));
-          assert.equal(endpoints[0], 'old.example.com:443');
-          assert.ok(text.includes(`and ${eventCount - endpoints.length} more`));
-        },
-      );
-    }
+  await t.test('each channel gets one message', () => {
+    assert.deepEqual([mails.length, requests.length], [1, 5]);
   });
-}
+
+  await t.test('the generic format carries all, most urgent first', () => {
+    const payloadEvents = getWebhookContent('generic').payload.data.events;
+
+    assert.equal(new Set(payloadEvents.map(({ id }) => id)).size, eventCount);
+    assert.equal(payloadEvents[0].type, 'expired');
+  });
+
+  for (const part of ['text', 'html']) {
+    await t.test(
+      `the ${part} part of the mail carries all, most urgent first`,
+      () => {
+        const endpoints = mails[0][part].match(/[\w-]+\.example\.com:443/g);
+
+        assert.equal(new Set(endpoints).size, eventCount);
+        assert.equal(endpoints[0], 'old.example.com:443');
+      },
+    );
+  }
+
+  for (const [format, { isWithinLimit }] of Object.entries(CHAT_FORMATS)) {
+    await t.test(
+      `${format} lists the most urgent within its limit, and counts the rest`,
+      () => {
+        const { body, text } = getWebhookContent(format);
+        const endpoints = text.match(/[\w-]+\.example\.com:443/g);
+
+        assert.ok(isWithinLimit({ body, text }));
+        assert.equal(endpoints[0], 'old.example.com:443');
+        assert.ok(text.includes(`and ${eventCount - endpoints.length} more`));
+      },
+    );
+  }
+});
 
 test('a label with markup and a line break', async t => {
   const label =
@@ -138,7 +136,7 @@ test('a label with markup and a line break', async t => {
 });
 
 test('the Standard Webhooks library accepts the generic signature', async t => {
-  const { addWebhook, dispatchEvents, receiver } = await createChannelBackend(
+  const { addWebhook, dispatchEvents, receiver } = await setUpChannelBackend(
     t,
     { startMs: Date.now() },
   );

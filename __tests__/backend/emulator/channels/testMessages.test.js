@@ -4,12 +4,12 @@ import { test } from 'node:test';
 
 import { DAY_MS, WEBHOOK_FORMATS } from '@certleaf/domain';
 
-import { ADDRESS, createChannelBackend } from '../../support/channelBackend.js';
+import { ADDRESS, setUpChannelBackend } from '../../support/channelBackend.js';
 
 for (const format of Object.keys(WEBHOOK_FORMATS)) {
   test(`a ${format} test message arrives and is logged as sent`, async t => {
     const { addWebhook, callFunction, listDeliveries, receiver } =
-      await createChannelBackend(t);
+      await setUpChannelBackend(t);
     const channelId = await addWebhook(format);
 
     const { delivery } = await callFunction('sendTestWebhook', { channelId });
@@ -22,7 +22,7 @@ for (const format of Object.keys(WEBHOOK_FORMATS)) {
 
 test('a test mail arrives and is logged as sent', async t => {
   const { addVerifiedEmail, callFunction, mails } =
-    await createChannelBackend(t);
+    await setUpChannelBackend(t);
   const channelId = await addVerifiedEmail();
 
   const { delivery } = await callFunction('sendTestEmail', { channelId });
@@ -33,7 +33,7 @@ test('a test mail arrives and is logged as sent', async t => {
 
 test('HTTP 200 with DingTalk errcode 310000 is logged as failed, with its cause', async t => {
   const { addWebhook, callFunction, listDeliveries } =
-    await createChannelBackend(t);
+    await setUpChannelBackend(t);
   const channelId = await addWebhook('dingtalk', { path: 'dingtalk-rejected' });
 
   await callFunction('sendTestWebhook', { channelId });
@@ -47,7 +47,7 @@ test('HTTP 200 with DingTalk errcode 310000 is logged as failed, with its cause'
 });
 
 test('an unverified address gets no test mail', async t => {
-  const { addEmail, callFunction } = await createChannelBackend(t);
+  const { addEmail, callFunction } = await setUpChannelBackend(t);
   const channelId = await addEmail();
 
   await assert.rejects(callFunction('sendTestEmail', { channelId }), {
@@ -55,20 +55,20 @@ test('an unverified address gets no test mail', async t => {
   });
 });
 
-test('a disabled address gets neither a test mail nor a code', async t => {
-  const { addEmail, callFunction } = await createChannelBackend(t);
-  const channelId = await addEmail();
-  await callFunction('updateChannel', { channelId, enabled: false });
+for (const functionName of ['sendTestEmail', 'sendVerificationCode']) {
+  test(`${functionName} refuses a disabled address`, async t => {
+    const { addEmail, callFunction } = await setUpChannelBackend(t);
+    const channelId = await addEmail();
+    await callFunction('updateChannel', { channelId, enabled: false });
 
-  for (const functionName of ['sendTestEmail', 'sendVerificationCode']) {
     await assert.rejects(callFunction(functionName, { channelId }), {
       reason: 'channelDisabled',
     });
-  }
-});
+  });
+}
 
 test('a repeated request sends one test message', async t => {
-  const { addWebhook, callFunction, receiver } = await createChannelBackend(t);
+  const { addWebhook, callFunction, receiver } = await setUpChannelBackend(t);
   const request = { id: randomUUID(), channelId: await addWebhook('slack') };
 
   const response = await callFunction('sendTestWebhook', request);
@@ -79,7 +79,7 @@ test('a repeated request sends one test message', async t => {
 
 test('after 60 test messages in a minute', async t => {
   const { addWebhook, callFunction, clock, listDeliveries } =
-    await createChannelBackend(t);
+    await setUpChannelBackend(t);
   const channelId = await addWebhook('slack');
   const sendTest = () => callFunction('sendTestWebhook', { channelId });
   const sentDeliveries = [];

@@ -6,7 +6,7 @@ import {
   LOOPBACK_ADDRESS,
   startLoopbackServer,
 } from '../../../../dev/servers/loopbackServer.js';
-import { createChannelBackend } from '../../support/channelBackend.js';
+import { setUpChannelBackend } from '../../support/channelBackend.js';
 
 const ONE_CLICK_REQUEST = {
   method: 'POST',
@@ -15,7 +15,7 @@ const ONE_CLICK_REQUEST = {
 
 /** Sends an alert mail, and serves the function behind its List-Unsubscribe. */
 async function receiveAlertMail(t) {
-  const backend = await createChannelBackend(t);
+  const backend = await setUpChannelBackend(t);
   const channelId = await backend.addVerifiedEmail();
   await backend.dispatchEvents();
   const mail = backend.mails.pop();

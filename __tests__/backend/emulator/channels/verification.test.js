@@ -5,11 +5,11 @@ import { DAY_MS, MINUTE_MS } from '@certleaf/domain';
 import { compare } from 'bcryptjs';
 
 import { findClosedPort } from '../../../../dev/servers/loopbackServer.js';
-import { ADDRESS, createChannelBackend } from '../../support/channelBackend.js';
+import { ADDRESS, setUpChannelBackend } from '../../support/channelBackend.js';
 import { createRejectionOptions } from '../../support/channelServers.js';
 
-async function createUnverifiedEmail(t) {
-  const backend = await createChannelBackend(t);
+async function setUpUnverifiedEmail(t) {
+  const backend = await setUpChannelBackend(t);
   const channelId = await backend.addEmail();
   const code = backend.getLastCode();
 
@@ -25,7 +25,7 @@ async function createUnverifiedEmail(t) {
 }
 
 test('the mailed code verifies the address, also when the request is repeated', async t => {
-  const { code, verifyCode } = await createUnverifiedEmail(t);
+  const { code, verifyCode } = await setUpUnverifiedEmail(t);
 
   const response = await verifyCode(code);
 
@@ -34,7 +34,7 @@ test('the mailed code verifies the address, also when the request is repeated', 
 });
 
 test('the code is stored as a bcrypt hash', async t => {
-  const { channelId, code, installationRef } = await createUnverifiedEmail(t);
+  const { channelId, code, installationRef } = await setUpUnverifiedEmail(t);
 
   const document = await installationRef
     .collection('channels')
@@ -46,7 +46,7 @@ test('the code is stored as a bcrypt hash', async t => {
 });
 
 test('after five wrong codes, even the right code is refused', async t => {
-  const { code, verifyCode, wrongCode } = await createUnverifiedEmail(t);
+  const { code, verifyCode, wrongCode } = await setUpUnverifiedEmail(t);
 
   for (const remainingAttemptCount of [4, 3, 2, 1, 0]) {
     await assert.rejects(verifyCode(wrongCode), {
@@ -58,7 +58,7 @@ test('after five wrong codes, even the right code is refused', async t => {
 });
 
 test('of concurrent guesses, only one gets the last attempt', async t => {
-  const { verifyCode, wrongCode } = await createUnverifiedEmail(t);
+  const { verifyCode, wrongCode } = await setUpUnverifiedEmail(t);
   const guessCode = () => verifyCode(wrongCode).catch(error => error.reason);
   for (let attemptCount = 0; attemptCount < 4; attemptCount += 1) {
     await guessCode();
@@ -74,7 +74,7 @@ test('of concurrent guesses, only one gets the last attempt', async t => {
 });
 
 test('a code expires after 15 minutes', async t => {
-  const { clock, code, verifyCode } = await createUnverifiedEmail(t);
+  const { clock, code, verifyCode } = await setUpUnverifiedEmail(t);
 
   clock.advance(15 * MINUTE_MS);
 
@@ -83,7 +83,7 @@ test('a code expires after 15 minutes', async t => {
 
 test('a new code works after the previous one has expired', async t => {
   const { clock, getLastCode, sendCode, verifyCode } =
-    await createUnverifiedEmail(t);
+    await setUpUnverifiedEmail(t);
   clock.advance(15 * MINUTE_MS);
 
   await sendCode();
@@ -92,7 +92,7 @@ test('a new code works after the previous one has expired', async t => {
 });
 
 test('a new code within 60 seconds is refused', async t => {
-  const { clock, mails, sendCode } = await createUnverifiedEmail(t);
+  const { clock, mails, sendCode } = await setUpUnverifiedEmail(t);
 
   clock.advance(MINUTE_MS - 1);
 
@@ -101,7 +101,7 @@ test('a new code within 60 seconds is refused', async t => {
 });
 
 test('concurrent requests for a new code send one', async t => {
-  const { clock, mails, sendCode } = await createUnverifiedEmail(t);
+  const { clock, mails, sendCode } = await setUpUnverifiedEmail(t);
   clock.advance(MINUTE_MS);
 
   await Promise.allSettled([sendCode(), sendCode(), sendCode()]);
@@ -110,7 +110,7 @@ test('concurrent requests for a new code send one', async t => {
 });
 
 test('removing and adding the address again does not skip the 60 seconds', async t => {
-  const { addEmail, callFunction, channelId } = await createUnverifiedEmail(t);
+  const { addEmail, callFunction, channelId } = await setUpUnverifiedEmail(t);
 
   await callFunction('deleteChannel', { channelId });
 
@@ -118,7 +118,7 @@ test('removing and adding the address again does not skip the 60 seconds', async
 });
 
 test('after ten codes in a day', async t => {
-  const backend = await createUnverifiedEmail(t);
+  const backend = await setUpUnverifiedEmail(t);
   for (let codeCount = 1; codeCount < 10; codeCount += 1) {
     backend.clock.advance(MINUTE_MS);
     await backend.sendCode();
@@ -156,7 +156,7 @@ test('after ten codes in a day', async t => {
 });
 
 test('an address that the mail server rejects is not saved', async t => {
-  const { addEmail, listChannels } = await createChannelBackend(t, {
+  const { addEmail, listChannels } = await setUpChannelBackend(t, {
     smtpOptions: createRejectionOptions(550),
   });
 
@@ -167,7 +167,7 @@ test('an address that the mail server rejects is not saved', async t => {
 });
 
 test('a code that could not be sent counts against no limit', async t => {
-  const { addEmail, mailConfig, mails } = await createChannelBackend(t);
+  const { addEmail, mailConfig, mails } = await setUpChannelBackend(t);
   const { port } = mailConfig;
   mailConfig.port = await findClosedPort();
   await assert.rejects(addEmail(), { reason: 'codeNotSent' });
@@ -180,7 +180,7 @@ test('a code that could not be sent counts against no limit', async t => {
 
 test('a changed address has to be verified again', async t => {
   const { addVerifiedEmail, callFunction, mails } =
-    await createChannelBackend(t);
+    await setUpChannelBackend(t);
   const channelId = await addVerifiedEmail();
 
   const { channel } = await callFunction('changeEmailAddress', {

@@ -1,11 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@certleaf/domain';
+import {
+  createFailureResult,
+  DAY_MS,
+  HOUR_MS,
+  SECOND_MS,
+} from '@certleaf/domain';
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { waitUntil } from '../../../../dev/backend/waitUntil.js';
-import { buildFailedResult } from '../../support/fakeProber.js';
 import {
   HOST,
   importHosts,
@@ -62,7 +66,7 @@ describe('a job', () => {
 
   test('that overlaps another run counts a failure once', async () => {
     const { backend, client } = await setUpDueReminder();
-    backend.prober.setResult(HOST, buildFailedResult('timeout'));
+    backend.prober.setResult(HOST, createFailureResult('timeout'));
     backend.prober.runDuringNextProbe(HOST, backend.runChecks);
 
     await backend.runChecks();
@@ -91,14 +95,14 @@ describe('a job', () => {
     );
   });
 
-  test('whose write fails is retried, and then loses nothing', async context => {
+  test('whose write fails is retried, and then loses nothing', async t => {
     const { backend, client, job } = await setUpQueuedJob();
     const failingBatch = backend.firestore.batch();
     failingBatch.commit = () =>
       Promise.reject(
         Object.assign(new Error(), { code: GrpcStatus.UNAVAILABLE }),
       );
-    context.mock.method(backend.firestore, 'batch', () => failingBatch, {
+    t.mock.method(backend.firestore, 'batch', () => failingBatch, {
       times: 1,
     });
     await assert.rejects(backend.runJob(job), /unavailable for 1 checks/);

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY_MS, HOUR_MS, SECOND_MS } from '@certleaf/domain';
+import {
+  createFailureResult,
+  DAY_MS,
+  HOUR_MS,
+  SECOND_MS,
+} from '@certleaf/domain';
 
 import { runChecks } from '../../../../functions/application/checks/runChecks.js';
-import {
-  buildFailedResult,
-  buildServedResult,
-} from '../../support/fakeProber.js';
+import { createServedResult, START_MS } from '../../support/probeResults.js';
 import {
   HOST,
   importHosts,
@@ -16,7 +18,6 @@ import {
   setUpCertificate,
   setUpClient,
 } from '../../support/scenarios.js';
-import { START_MS } from '../../support/testBackend.js';
 
 /** Runs runChecks at the next runCount run times; each check takes 5 seconds. */
 async function runSchedule(backend, runCount) {
@@ -31,13 +32,17 @@ async function runSchedule(backend, runCount) {
 }
 
 for (const [description, probeResult, expectedHours] of [
-  ['a healthy certificate', buildServedResult(START_MS + 80 * DAY_MS), [0, 24]],
+  ['a healthy certificate', createServedResult(80), [0, 24]],
   [
     'a certificate with 10 days left',
-    buildServedResult(START_MS + 10 * DAY_MS),
+    createServedResult(10),
     [0, 6, 12, 18, 24],
   ],
-  ['an unreachable host', buildFailedResult('connection'), [0, 6, 12, 18, 24]],
+  [
+    'an unreachable host',
+    createFailureResult('connection'),
+    [0, 6, 12, 18, 24],
+  ],
 ]) {
   test(`${description} is checked at hours ${expectedHours.join(', ')}`, async () => {
     const { backend, client } = await setUpCertificate({ probeResult });
@@ -65,10 +70,10 @@ test('a passed threshold raises one reminder over several runs', async () => {
 
 test('three failures and a success raise checkFailing, then recovered', async () => {
   const { backend, client } = await setUpCertificate({
-    probeResult: buildFailedResult('timeout'),
+    probeResult: createFailureResult('timeout'),
   });
   await runSchedule(backend, 2);
-  backend.prober.setResult(HOST, buildServedResult(START_MS + 80 * DAY_MS));
+  backend.prober.setResult(HOST, createServedResult(80));
 
   await runSchedule(backend, 1);
 
@@ -114,7 +119,7 @@ test('a run with nothing due queues no job', async () => {
 test('a job starts the endpoints that timed out last time first', async () => {
   const { backend, client } = await setUpCertificate();
   backend.clock.advance(2 * DAY_MS);
-  backend.prober.setResult('slow.example.org', buildFailedResult('timeout'));
+  backend.prober.setResult('slow.example.org', createFailureResult('timeout'));
   await client.callFunction('addCertificate', { host: 'slow.example.org' });
   backend.clock.advance(DAY_MS);
 

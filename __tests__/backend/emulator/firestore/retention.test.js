@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY_MS, LIMITS } from '@certleaf/domain';
+import { LIMITS } from '@certleaf/domain';
 
-import { buildServedResult } from '../../support/fakeProber.js';
+import { createServedResult, START_MS } from '../../support/probeResults.js';
 import { importHosts, setUpCertificate } from '../../support/scenarios.js';
-import { START_MS } from '../../support/testBackend.js';
 
 for (const [collectionGroup, retentionMs] of [
   ['events', LIMITS.eventRetentionMs],
@@ -13,7 +12,7 @@ for (const [collectionGroup, retentionMs] of [
 ]) {
   test(`${collectionGroup} carry the Timestamp that their TTL policy reads`, async () => {
     const { backend, client } = await setUpCertificate({
-      probeResult: buildServedResult(START_MS + 5 * DAY_MS),
+      probeResult: createServedResult(5),
     });
     await importHosts(client, 1);
 

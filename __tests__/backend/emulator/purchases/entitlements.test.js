@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { MINUTE_MS } from '@certleaf/domain';
+
+import { getSlotTotal, listCertificates } from '../../support/scenarios.js';
 import { createTestBackend } from '../../support/testBackend.js';
 
 const PACK = {
@@ -10,11 +13,6 @@ const PACK = {
 };
 const PRO = { platform: 'android', productId: 'pro', transactionId: 'dev-2' };
 const HOSTS = ['a', 'b', 'c', 'd', 'e'].map(name => `${name}.example.org`);
-
-async function getSlotTotal(client) {
-  const { installation } = await client.callFunction('getInstallation');
-  return installation.slotTotal;
-}
 
 async function verifyOnNewInstallations(backend, request, installationCount) {
   const clients = Array.from({ length: installationCount }, () =>
@@ -27,7 +25,7 @@ async function verifyOnNewInstallations(backend, request, installationCount) {
 }
 
 /** Returns a client with five certificates whose pack has moved on. */
-async function createClientOverSlotLimit(backend) {
+async function setUpClientOverSlotLimit(backend) {
   const [client] = await verifyOnNewInstallations(backend, PACK, 1);
   for (const host of HOSTS) {
     backend.clock.advance(MINUTE_MS);
@@ -38,7 +36,7 @@ async function createClientOverSlotLimit(backend) {
 }
 
 async function listPausedReasons(client) {
-  const { certificates } = await client.callFunction('listCertificates');
+  const certificates = await listCertificates(client);
   return HOSTS.map(
     host => certificates.find(item => item.host === host).pausedReason,
   );
@@ -147,7 +145,7 @@ test('a restore elsewhere does not recreate a deleted installation', async () =>
 });
 
 test('lost slots pause the newest certificates', async () => {
-  const client = await createClientOverSlotLimit(createTestBackend());
+  const client = await setUpClientOverSlotLimit(createTestBackend());
 
   assert.deepEqual(await listPausedReasons(client), [
     null,
@@ -159,7 +157,7 @@ test('lost slots pause the newest certificates', async () => {
 });
 
 test('restoring the lost slots resumes the certificates', async () => {
-  const client = await createClientOverSlotLimit(createTestBackend());
+  const client = await setUpClientOverSlotLimit(createTestBackend());
 
   await client.callFunction('verifyPurchase', PACK);
 

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY_MS } from '@certleaf/domain';
-import { startStoreBackend } from '../../support/storeBackend.js';
 
-async function startWithPurchase(context, platform, storeFields) {
-  const fixture = await startStoreBackend(context, platform);
+import { DAY_MS } from '@certleaf/domain';
+
+import { setUpStoreBackend } from '../../support/storeBackend.js';
+
+async function setUpPurchase(t, platform, storeFields) {
+  const fixture = await setUpStoreBackend(t, platform);
   const transaction = fixture.store.addTransaction(storeFields);
   await fixture.verifyPurchase(transaction);
   return { ...fixture, transaction };
@@ -14,8 +16,8 @@ for (const [platform, refundFields] of [
   ['ios', { revocationDate: 1 }],
   ['android', { purchaseState: 'CANCELLED' }],
 ]) {
-  test(`${platform}: a refunded purchase stops counting`, async context => {
-    const fixture = await startWithPurchase(context, platform);
+  test(`${platform}: a refunded purchase stops counting`, async t => {
+    const fixture = await setUpPurchase(t, platform);
     Object.assign(fixture.transaction, refundFields);
 
     await fixture.recheckPurchases();
@@ -24,8 +26,8 @@ for (const [platform, refundFields] of [
   });
 }
 
-test('a refund that verifyPurchase sees stops counting at once', async context => {
-  const fixture = await startWithPurchase(context, 'ios');
+test('a refund that verifyPurchase sees stops counting at once', async t => {
+  const fixture = await setUpPurchase(t, 'ios');
   fixture.transaction.revocationDate = 1;
 
   await assert.rejects(fixture.verifyPurchase(fixture.transaction));
@@ -33,8 +35,8 @@ test('a refund that verifyPurchase sees stops counting at once', async context =
   assert.equal(await fixture.getSlotTotal(), 3);
 });
 
-test('a reversed refund counts again', async context => {
-  const fixture = await startWithPurchase(context, 'ios');
+test('a reversed refund counts again', async t => {
+  const fixture = await setUpPurchase(t, 'ios');
   fixture.transaction.revocationDate = 1;
   await fixture.recheckPurchases();
   delete fixture.transaction.revocationDate;
@@ -45,8 +47,8 @@ test('a reversed refund counts again', async context => {
 });
 
 for (const status of [404, 503]) {
-  test(`HTTP ${status} from the store revokes nothing`, async context => {
-    const fixture = await startWithPurchase(context, 'android');
+  test(`HTTP ${status} from the store revokes nothing`, async t => {
+    const fixture = await setUpPurchase(t, 'android');
     fixture.store.setOutageStatus(status);
 
     await fixture.recheckPurchases();
@@ -55,8 +57,8 @@ for (const status of [404, 503]) {
   });
 }
 
-test('a failed acknowledgement is made up for', async context => {
-  const fixture = await startWithPurchase(context, 'android', {
+test('a failed acknowledgement is made up for', async t => {
+  const fixture = await setUpPurchase(t, 'android', {
     canAcknowledge: false,
   });
   fixture.transaction.canAcknowledge = true;
@@ -70,8 +72,8 @@ for (const [elapsedDayCount, expectedSlotTotal] of [
   [29, 8],
   [30, 3],
 ]) {
-  test(`a late refund leaves ${expectedSlotTotal} slots ${elapsedDayCount} days after the last recheck`, async context => {
-    const fixture = await startWithPurchase(context, 'ios');
+  test(`a late refund leaves ${expectedSlotTotal} slots ${elapsedDayCount} days after the last recheck`, async t => {
+    const fixture = await setUpPurchase(t, 'ios');
     fixture.backend.clock.advance(121 * DAY_MS);
     await fixture.recheckPurchases();
     fixture.transaction.revocationDate = 1;

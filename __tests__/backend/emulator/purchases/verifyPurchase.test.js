@@ -1,14 +1,12 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { startStoreBackend } from '../../support/storeBackend.js';
+
+import { setUpStoreBackend } from '../../support/storeBackend.js';
 
 for (const platform of ['ios', 'android']) {
-  test(`${platform}: the same transaction twice counts once`, async context => {
-    const { store, verifyPurchase } = await startStoreBackend(
-      context,
-      platform,
-    );
+  test(`${platform}: the same transaction twice counts once`, async t => {
+    const { store, verifyPurchase } = await setUpStoreBackend(t, platform);
     const transaction = store.addTransaction();
     await verifyPurchase(transaction);
 
@@ -17,11 +15,8 @@ for (const platform of ['ios', 'android']) {
     assert.equal(installation.slotTotal, 8);
   });
 
-  test(`${platform}: a purchase that met an outage is granted afterwards`, async context => {
-    const { store, verifyPurchase } = await startStoreBackend(
-      context,
-      platform,
-    );
+  test(`${platform}: a purchase that met an outage is granted afterwards`, async t => {
+    const { store, verifyPurchase } = await setUpStoreBackend(t, platform);
     const transaction = store.addTransaction();
     store.setOutageStatus(503);
     await assert.rejects(verifyPurchase(transaction), {
@@ -66,9 +61,9 @@ for (const [platform, description, storeFields, requestFields, reason] of [
     'purchasePending',
   ],
 ]) {
-  test(`${platform}: ${description} grants nothing`, async context => {
-    const { store, verifyPurchase, getSlotTotal } = await startStoreBackend(
-      context,
+  test(`${platform}: ${description} grants nothing`, async t => {
+    const { store, verifyPurchase, getSlotTotal } = await setUpStoreBackend(
+      t,
       platform,
     );
     const transaction = store.addTransaction(storeFields);
@@ -80,8 +75,8 @@ for (const [platform, description, storeFields, requestFields, reason] of [
   });
 }
 
-test('ios: appAccountToken matches in the upper case that StoreKit prints', async context => {
-  const { store, verifyPurchase } = await startStoreBackend(context, 'ios');
+test('ios: appAccountToken matches in the upper case that StoreKit prints', async t => {
+  const { store, verifyPurchase } = await setUpStoreBackend(t, 'ios');
 
   const { installation } = await verifyPurchase({
     ...store.addTransaction(TOKEN),
@@ -91,8 +86,8 @@ test('ios: appAccountToken matches in the upper case that StoreKit prints', asyn
   assert.equal(installation.slotTotal, 8);
 });
 
-test('ios: a restore under a new transactionId counts once', async context => {
-  const { store, verifyPurchase } = await startStoreBackend(context, 'ios');
+test('ios: a restore under a new transactionId counts once', async t => {
+  const { store, verifyPurchase } = await setUpStoreBackend(t, 'ios');
   const original = store.addTransaction();
   await verifyPurchase(original);
 
@@ -103,26 +98,21 @@ test('ios: a restore under a new transactionId counts once', async context => {
   assert.equal(installation.slotTotal, 8);
 });
 
-test('ios: a sandbox purchase is granted and recorded as such', async context => {
-  const { backend, store, verifyPurchase } = await startStoreBackend(
-    context,
-    'ios',
-  );
+test('ios: a sandbox purchase is granted and recorded as such', async t => {
+  const { backend, store, verifyPurchase } = await setUpStoreBackend(t, 'ios');
 
   const { installation } = await verifyPurchase(
     store.addTransaction({ environment: 'Sandbox' }),
   );
 
-  const [purchase] = await backend.adapters.purchases.listPurchases(
-    installation.id,
-  );
+  const { docs } = await backend.firestore.collection('purchases').get();
   assert.equal(installation.slotTotal, 8);
-  assert.equal(purchase.environment, 'sandbox');
+  assert.equal(docs[0].get('environment'), 'sandbox');
 });
 
-test('android: the same transaction concurrently counts once', async context => {
-  const { store, verifyPurchase, getSlotTotal } = await startStoreBackend(
-    context,
+test('android: the same transaction concurrently counts once', async t => {
+  const { store, verifyPurchase, getSlotTotal } = await setUpStoreBackend(
+    t,
     'android',
   );
   const transaction = store.addTransaction();
@@ -132,8 +122,8 @@ test('android: the same transaction concurrently counts once', async context => 
   assert.equal(await getSlotTotal(), 8);
 });
 
-test('android: a granted purchase is acknowledged once', async context => {
-  const { store, verifyPurchase } = await startStoreBackend(context, 'android');
+test('android: a granted purchase is acknowledged once', async t => {
+  const { store, verifyPurchase } = await setUpStoreBackend(t, 'android');
   const transaction = store.addTransaction();
 
   await verifyPurchase(transaction);
@@ -142,8 +132,8 @@ test('android: a granted purchase is acknowledged once', async context => {
   assert.equal(transaction.acknowledgementCount, 1);
 });
 
-test('android: a pending purchase is not acknowledged', async context => {
-  const { store, verifyPurchase } = await startStoreBackend(context, 'android');
+test('android: a pending purchase is not acknowledged', async t => {
+  const { store, verifyPurchase } = await setUpStoreBackend(t, 'android');
   const transaction = store.addTransaction({ purchaseState: 'PENDING' });
 
   await assert.rejects(verifyPurchase(transaction));
@@ -151,8 +141,8 @@ test('android: a pending purchase is not acknowledged', async context => {
   assert.equal(transaction.acknowledgementCount, 0);
 });
 
-test('android: a failed acknowledgement does not withhold the purchase', async context => {
-  const { store, verifyPurchase } = await startStoreBackend(context, 'android');
+test('android: a failed acknowledgement does not withhold the purchase', async t => {
+  const { store, verifyPurchase } = await setUpStoreBackend(t, 'android');
 
   const { installation } = await verifyPurchase(
     store.addTransaction({ canAcknowledge: false }),

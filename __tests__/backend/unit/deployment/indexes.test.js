@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { INDEX_CONFIG, assertQueryIsIndexed } from '../../support/indexes.js';
+import { assertQueryIsIndexed, INDEX_CONFIG } from '../../support/indexes.js';
 
 function buildQuery(source, fieldPath, sortFieldPaths = []) {
   return {

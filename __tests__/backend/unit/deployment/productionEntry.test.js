@@ -33,16 +33,11 @@ async function listUnresolvableImports(packageDirectory) {
   );
 }
 
-test('the production entry exports every function', () => {
+test('the production entry exports every function and no dev function', () => {
   assert.deepEqual(
     Object.keys(productionFunctions),
     Object.keys(createFunctions({})).sort(),
   );
-});
-
-test('the production entry exports no dev function', () => {
-  assert.equal('advanceClock' in productionFunctions, false);
-  assert.equal('runScheduledFunction' in productionFunctions, false);
 });
 
 for (const packagePath of ['.', 'domain']) {

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { describeProblems } from '@certleaf/domain';
 
+import { createLeaf } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
-import { createLeaf } from './support/probeResults.js';
 
 for (const [behavior, leafOptions, expectedMessage] of [
   [

@@ -12,8 +12,8 @@ import {
   shouldSuggestAutoRenew,
 } from '@certleaf/domain';
 
+import { createLeaf, START_MS } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
-import { createLeaf, START_MS } from './support/probeResults.js';
 
 function createCheckedCertificate(leafOptions, fields) {
   const monitor = createMonitor(fields);

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { LIMITS } from '@certleaf/domain';
 
+import { createLeaf, START_MS } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
-import { createLeaf, START_MS } from './support/probeResults.js';
 
 const LEAF = createLeaf({ daysLeft: 200 });
 const OTHER_LEAF = createLeaf({ daysLeft: 300 });

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { DAY_MS } from '@certleaf/domain';
 
+import { createLeaf } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
-import { createLeaf } from './support/probeResults.js';
 
 test('four checks of the same leaf at 13 days left raise one reminder', () => {
   const monitor = createMonitor();

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { DAY_MS, HOUR_MS, isCheckOverdue, MINUTE_MS } from '@certleaf/domain';
 
+import { createLeaf, START_MS } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
-import { createLeaf, START_MS } from './support/probeResults.js';
 
 const HEALTHY_LEAF = createLeaf({ daysLeft: 200 });
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { createLeaf } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
-import { createLeaf } from './support/probeResults.js';
 
 const LEAVES = {
   valid: createLeaf({ daysLeft: 200 }),

@@ -4,8 +4,8 @@ import { test } from 'node:test';
 import { DAY_MS, forecastReminders, HOUR_MS } from '@certleaf/domain';
 import fc from 'fast-check';
 
+import { createLeaf, START_MS } from '../../support/probeResults.js';
 import { CHECK_DURATION_MS, createMonitor } from './support/monitor.js';
-import { createLeaf, START_MS } from './support/probeResults.js';
 
 const RUN_OPTIONS = { seed: 20270101, numRuns: 200 };
 

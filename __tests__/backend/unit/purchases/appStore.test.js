@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, test } from 'node:test';
+
 import { createAppStoreVerifier } from '../../../../functions/adapters/purchases/appStore.js';
 import { startAppStoreServer } from '../../support/storeServers.js';
 
@@ -39,9 +40,9 @@ test('getTransaction asks the sandbox when production has no such transaction', 
   assert.equal(environment, 'sandbox');
 });
 
-test('getTransaction asks the sandbox when production answers 401 before the first release', async context => {
+test('getTransaction asks the sandbox when production answers 401 before the first release', async t => {
   const unreleasedServer = await startAppStoreServer({ isReleased: false });
-  context.after(unreleasedServer.stop);
+  t.after(unreleasedServer.stop);
   const { getTransaction } = createAppStoreVerifier(unreleasedServer.config);
 
   const { state } = await getTransaction(

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, test } from 'node:test';
+
 import { createGooglePlayVerifier } from '../../../../functions/adapters/purchases/googlePlay.js';
 import { startGooglePlayServer } from '../../support/storeServers.js';
 

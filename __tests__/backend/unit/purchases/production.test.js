@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { afterEach, test } from 'node:test';
+
 import { createStoreVerifier } from '../../../../functions/adapters/purchases/production.js';
 import { startAppStoreServer } from '../../support/storeServers.js';
 
@@ -24,9 +25,9 @@ for (const platform of ['ios', 'android']) {
   });
 }
 
-test('the verifier reads its settings on first use', async context => {
+test('the verifier reads its settings on first use', async t => {
   const server = await startAppStoreServer();
-  context.after(server.stop);
+  t.after(server.stop);
   const verifier = createStoreVerifier();
   process.env = {
     STORE_APP_ID: server.config.bundleId,

@@ -8,7 +8,7 @@ import {
   startRenewalWatch,
 } from '@certleaf/domain';
 
-import { createProbeResult, START_MS } from './probeResults.js';
+import { createProbeResult, START_MS } from '../../../support/probeResults.js';
 
 export const CHECK_DURATION_MS = 7 * SECOND_MS;
 

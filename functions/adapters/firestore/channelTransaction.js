@@ -1,16 +1,16 @@
 import { DAY_MS, LIMITS } from '@certleaf/domain';
-import { Timestamp } from 'firebase-admin/firestore';
 
-import { toRecord } from '../firestore/documents.js';
-import { getEventsRef, getInstallationRef } from '../firestore/references.js';
+import { toRecord } from './documents.js';
 import {
   getChannelsRef,
   getCodeQuotasRef,
   getDeliveriesRef,
+  getEventsRef,
   getMessagesRef,
 } from './references.js';
+import { addDeleteAt } from './writes.js';
 
-/** Returns the operations of a transaction, confined to one installation. */
+/** Returns the email and webhook operations of an installation's transaction. */
 export function createChannelTransaction(
   firestore,
   transaction,
@@ -27,9 +27,6 @@ export function createChannelTransaction(
   }
 
   return {
-    getInstallation: () =>
-      getRecord(getInstallationRef(firestore, installationId)),
-
     getChannel: channelId => getRecord(channelsRef.doc(channelId)),
 
     async listChannels() {
@@ -51,10 +48,10 @@ export function createChannelTransaction(
     },
 
     setIssuedCodes(quotaId, issuedCodes, nowMs) {
-      transaction.set(codeQuotasRef.doc(quotaId), {
-        issuedCodes,
-        deleteAt: Timestamp.fromMillis(nowMs + DAY_MS),
-      });
+      transaction.set(
+        codeQuotasRef.doc(quotaId),
+        addDeleteAt({ issuedCodes }, nowMs + DAY_MS),
+      );
     },
 
     async listPendingEventIds(maxCount) {
@@ -72,12 +69,10 @@ export function createChannelTransaction(
     getMessage: messageId => getRecord(messagesRef.doc(messageId)),
 
     setMessage(message) {
-      transaction.set(messagesRef.doc(message.id), {
-        ...message,
-        deleteAt: Timestamp.fromMillis(
-          message.createdAt + LIMITS.jobRetentionMs,
-        ),
-      });
+      transaction.set(
+        messagesRef.doc(message.id),
+        addDeleteAt(message, message.createdAt + LIMITS.jobRetentionMs),
+      );
     },
 
     deleteMessage(messageId) {
@@ -87,12 +82,10 @@ export function createChannelTransaction(
     getDelivery: deliveryId => getRecord(deliveriesRef.doc(deliveryId)),
 
     setDelivery(delivery) {
-      transaction.set(deliveriesRef.doc(delivery.id), {
-        ...delivery,
-        deleteAt: Timestamp.fromMillis(
-          delivery.at + LIMITS.deliveryRetentionMs,
-        ),
-      });
+      transaction.set(
+        deliveriesRef.doc(delivery.id),
+        addDeleteAt(delivery, delivery.at + LIMITS.deliveryRetentionMs),
+      );
     },
   };
 }

@@ -1,6 +1,10 @@
+import { updateStatus } from '@certleaf/domain';
+
 import { createInstallationNotFoundError } from '../refusals.js';
-import { buildNewInstallation } from './ensureInstallation.js';
-import { toPublicInstallation } from './installationRecord.js';
+import {
+  getOrBuildInstallation,
+  toPublicInstallation,
+} from './installationRecord.js';
 
 export async function getInstallation(adapters, installationId) {
   const installation =
@@ -14,14 +18,29 @@ export async function getInstallation(adapters, installationId) {
   };
 }
 
+async function updateCertificateStatuses(transaction, settings, nowMs) {
+  for (const stored of await transaction.listCertificates()) {
+    const updated = updateStatus(stored, settings, nowMs);
+    if (updated.status !== stored.status) {
+      transaction.updateCertificate(stored, updated);
+    }
+  }
+}
+
 export function updateSettings(adapters, installationId, changes) {
   return adapters.installations.runTransaction(
     installationId,
     async transaction => {
-      const installation =
-        (await transaction.getInstallation()) ??
-        (await buildNewInstallation(adapters, installationId));
+      const nowMs = adapters.clock.getNowMs();
+      const installation = await getOrBuildInstallation(
+        transaction,
+        installationId,
+        nowMs,
+      );
       const settings = { ...installation.settings, ...changes };
+      if (changes.reminderDays) {
+        await updateCertificateStatuses(transaction, settings, nowMs);
+      }
       transaction.setInstallation({ ...installation, settings });
       return { settings };
     },

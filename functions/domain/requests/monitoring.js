@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
+import { DEFAULT_PORT } from '../input/index.js';
 import { LIMITS } from '../limits.js';
 import {
+  cursorSchema,
   editableFieldsSchema,
   idSchema,
   newIdSchema,
   settingsSchema,
 } from './fields.js';
 
-const cursorSchema = z.base64url().max(512).nullish();
 const idListSchema = z.array(idSchema).max(LIMITS.maxImportEntryCount);
 
 export const emptyRequestSchema = z.strictObject({});
@@ -21,7 +22,7 @@ export const certificateRequestSchema = z.strictObject({
 export const addCertificateRequestSchema = editableFieldsSchema.extend({
   id: newIdSchema,
   host: z.string().max(2048),
-  port: z.number().default(443),
+  port: z.number().default(DEFAULT_PORT),
 });
 
 export const importBatchRequestSchema = z.strictObject({

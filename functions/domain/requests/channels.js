@@ -1,50 +1,49 @@
 import { z } from 'zod';
 
+import { emailAddressSchema } from '../channels/emailAddress.js';
+import { webhookFormatSchema } from '../channels/webhookFormats.js';
 import { LIMITS } from '../limits.js';
-import { idSchema, newIdSchema } from '../requests/fields.js';
-import { emailAddressSchema } from './emailAddress.js';
-import { webhookFormatSchema } from './webhookFormats.js';
+import { cursorSchema, idSchema, newIdSchema } from './fields.js';
 
-const channelId = idSchema;
-const id = newIdSchema;
-const secret = z.string().trim().nullable().optional();
+const secretSchema = z.string().trim().nullable().optional();
 
-export const listChannelsRequestSchema = z.strictObject({});
-
-export const channelRequestSchema = z.strictObject({ channelId });
+export const channelRequestSchema = z.strictObject({ channelId: idSchema });
 
 export const addEmailRequestSchema = z.strictObject({
-  id,
+  id: newIdSchema,
   address: emailAddressSchema,
 });
 
 export const verifyEmailRequestSchema = z.strictObject({
-  channelId,
+  channelId: idSchema,
   code: z.string().length(LIMITS.verificationCodeLength).regex(/^\d+$/),
 });
 
 export const changeEmailAddressRequestSchema = z.strictObject({
-  channelId,
+  channelId: idSchema,
   address: emailAddressSchema,
 });
 
 export const addWebhookRequestSchema = z.strictObject({
-  id,
+  id: newIdSchema,
   url: z.string(),
   format: webhookFormatSchema,
-  secret,
+  secret: secretSchema,
 });
 
 export const updateChannelRequestSchema = z.strictObject({
-  channelId,
+  channelId: idSchema,
   enabled: z.boolean().optional(),
   url: z.string().optional(),
   format: webhookFormatSchema.optional(),
-  secret,
+  secret: secretSchema,
 });
 
-export const sendTestRequestSchema = z.strictObject({ id, channelId });
+export const sendTestRequestSchema = z.strictObject({
+  id: newIdSchema,
+  channelId: idSchema,
+});
 
 export const listDeliveriesRequestSchema = z.strictObject({
-  pageCursor: z.string().max(512).nullish(),
+  pageCursor: cursorSchema,
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+
 import { PRODUCTS } from '../products.js';
 
 export const verifyPurchaseRequestSchema = z.strictObject({

@@ -1,18 +1,18 @@
-import { FieldPath } from 'firebase-admin/firestore';
-
-import { decodeCursor, encodeCursor } from '../firestore/cursors.js';
-import { getExistingDocuments, toRecord } from '../firestore/documents.js';
-import { getEventsRef } from '../firestore/references.js';
-import { createChannelTransaction } from './channelTransaction.js';
-import { getChannelsRef, getDeliveriesRef } from './references.js';
+import { decodeCursor, encodeCursor, getNewestFirstPage } from './cursors.js';
+import {
+  getExistingDocuments,
+  getInstallationId,
+  toRecord,
+} from './documents.js';
+import {
+  getChannelsRef,
+  getDeliveriesRef,
+  getEventsRef,
+} from './references.js';
 
 const DELIVERY_PAGE_SIZE = 25;
 
-function getInstallationId(document) {
-  return document.ref.parent.parent.id;
-}
-
-export function createChannelStore(firestore) {
+export function createChannelAdapter(firestore) {
   async function queryAllInstallations(query) {
     const { docs } = await query.get();
     return docs.map(document => ({
@@ -22,15 +22,6 @@ export function createChannelStore(firestore) {
   }
 
   return {
-    /** callback may run more than once, and must read before it writes. */
-    runTransaction(installationId, callback) {
-      return firestore.runTransaction(transaction =>
-        callback(
-          createChannelTransaction(firestore, transaction, installationId),
-        ),
-      );
-    },
-
     async listChannels(installationId) {
       const { docs } = await getChannelsRef(firestore, installationId)
         .orderBy('createdAt')
@@ -39,24 +30,18 @@ export function createChannelStore(firestore) {
     },
 
     async listDeliveries(installationId, { sinceMs, pageCursor }) {
-      const { startAfter } = decodeCursor(pageCursor);
-      const query = getDeliveriesRef(firestore, installationId)
-        .where('at', '>', sinceMs)
-        .orderBy('at', 'desc')
-        .orderBy(FieldPath.documentId(), 'desc')
-        .limit(DELIVERY_PAGE_SIZE + 1);
-      const { docs } = await (
-        startAfter ? query.startAfter(...startAfter) : query
-      ).get();
-
-      const deliveries = docs.slice(0, DELIVERY_PAGE_SIZE).map(toRecord);
-      const lastDelivery = deliveries.at(-1);
+      const { records, nextStartAfter } = await getNewestFirstPage(
+        getDeliveriesRef(firestore, installationId).where('at', '>', sinceMs),
+        {
+          timeField: 'at',
+          pageSize: DELIVERY_PAGE_SIZE,
+          startAfter: decodeCursor(pageCursor).startAfter,
+        },
+      );
       return {
-        deliveries,
+        deliveries: records,
         pageCursor:
-          docs.length > DELIVERY_PAGE_SIZE
-            ? encodeCursor({ startAfter: [lastDelivery.at, lastDelivery.id] })
-            : null,
+          nextStartAfter && encodeCursor({ startAfter: nextStartAfter }),
       };
     },
 
@@ -77,13 +62,14 @@ export function createChannelStore(firestore) {
       return channel ?? null;
     },
 
-    /** Returns {installationId, createdAt} of each event that awaits dispatch. */
-    listPendingEvents() {
+    /** Returns {installationId, createdAt} of events that await dispatch. */
+    listPendingEvents(maxCount) {
       return queryAllInstallations(
         firestore
           .collectionGroup('events')
           .where('dispatchPending', '==', true)
-          .select('createdAt'),
+          .select('createdAt')
+          .limit(maxCount),
       );
     },
 

@@ -8,13 +8,13 @@ import {
   HOUR_MS,
 } from '@certleaf/domain';
 
-/** The start of a run. */
+/** A time at which runChecks starts. */
 export const START_MS = Date.parse('2027-01-01T00:00:00Z');
 
 const TIMEOUT_RESULT = createFailureResult('timeout');
 
 /** Returns a time that has daysLeft whole days left at START_MS. */
-export function getExpiryTime(daysLeft) {
+function getExpiryTime(daysLeft) {
   return START_MS + daysLeft * DAY_MS + 20 * HOUR_MS;
 }
 
@@ -66,6 +66,11 @@ function createAddressResult(leaf, nowMs) {
       cipher: 'TLS_AES_256_GCM_SHA384',
       issuerCN: intermediate.name,
       issuerOrganization: 'Example CA',
+      keyAlgorithm: 'ECDSA',
+      keyCurve: 'P-256',
+      keyBits: 256,
+      publicKeySha256: sha256,
+      signatureAlgorithm: 'ECDSA with SHA-256',
       chain: [{ role: 'leaf', sha256, findings: leaf.findings }, intermediate],
     },
   };
@@ -78,5 +83,13 @@ export function createProbeResult(leaves, nowMs) {
       ...(leaf === null ? TIMEOUT_RESULT : createAddressResult(leaf, nowMs)),
       address: `203.0.113.${10 + index}`,
     })),
+  );
+}
+
+/** Returns the ProbeResult of a trusted 90-day leaf with daysLeft at START_MS. */
+export function createServedResult(daysLeft) {
+  return createProbeResult(
+    [createLeaf({ daysLeft, lifetimeMs: 90 * DAY_MS })],
+    START_MS,
   );
 }

@@ -1,0 +1,12 @@
+export function listEvents(adapters, installationId, request) {
+  return adapters.events.listEvents(installationId, request);
+}
+
+export async function markEventsRead(adapters, installationId, request) {
+  if (request.eventIds) {
+    await adapters.events.markEventsRead(installationId, request.eventIds);
+  } else {
+    await adapters.events.markAllEventsRead(installationId, request);
+  }
+  return {};
+}
