@@ -29,5 +29,6 @@ registerApp(
     api,
     billing: createBilling(),
     crashReporter,
+    privacyPolicyUrl: config.privacyPolicyUrl,
   }),
 );

@@ -24,5 +24,6 @@ registerApp(
     api,
     billing: createFakeBilling(storage),
     crashReporter: createFakeCrashReporter({ onError: console.error }),
+    privacyPolicyUrl: 'https://example.com/privacy',
   }),
 );

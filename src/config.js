@@ -7,12 +7,11 @@ function requireValue(variableName, value) {
   return value;
 }
 
-/** Returns the URL without a trailing slash. */
 function requireHttpsUrl(variableName, value) {
   if (!requireValue(variableName, value).startsWith('https://')) {
     throw new Error(`${variableName} must be an https URL, got "${value}".`);
   }
-  return value.replace(/\/$/, '');
+  return value;
 }
 
 /**
@@ -34,6 +33,10 @@ export function getConfig() {
     functionsUrl: requireHttpsUrl(
       'EXPO_PUBLIC_FUNCTIONS_URL',
       process.env.EXPO_PUBLIC_FUNCTIONS_URL,
+    ).replace(/\/$/, ''),
+    privacyPolicyUrl: requireHttpsUrl(
+      'EXPO_PUBLIC_PRIVACY_POLICY_URL',
+      process.env.EXPO_PUBLIC_PRIVACY_POLICY_URL,
     ),
     sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN || null,
   };

@@ -4,6 +4,7 @@ const REQUIRED_VALUES = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'api-key',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'project-id',
   EXPO_PUBLIC_FUNCTIONS_URL: 'https://functions.example.com',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://example.com/privacy',
 };
 
 beforeEach(() => {
@@ -14,6 +15,7 @@ test('getConfig returns the configured values', () => {
   expect(getConfig()).toEqual({
     firebase: { apiKey: 'api-key', projectId: 'project-id' },
     functionsUrl: 'https://functions.example.com',
+    privacyPolicyUrl: 'https://example.com/privacy',
     sentryDsn: null,
   });
 });

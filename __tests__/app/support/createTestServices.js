@@ -40,6 +40,7 @@ export async function createTestServices({
     createId: createTestId,
     files: createFakeFiles(),
     notifications: createFakeNotifications({ permissionStatus }),
+    privacyPolicyUrl: 'https://example.com/privacy',
     storage,
     ...customAdapters,
   };
