@@ -1,3 +1,6 @@
+// The app shows local dates; tests expect the same ones on every machine.
+process.env.TZ = 'UTC';
+
 // Packages that are published as ES modules, JSX or Flow.
 const UNTRANSPILED_PACKAGES = [
   '@dr.pogodin/.*',
