@@ -1,4 +1,5 @@
 import { filterByOutcome } from './importPreview.js';
+import { sortCertificates } from './listQuery.js';
 
 const MAX_LEADING_ADDED_COUNT = 5;
 
@@ -26,8 +27,14 @@ export function getImportSummary(rows, certificates) {
     row => certificateById.get(row.certificateId) ?? [],
   );
   const monitored = added.filter(certificate => !certificate.paused);
+  const checked = monitored.filter(({ status }) => status !== 'pending');
+  // Sorted only after the last check, so that rows do not move during progress.
+  const displayed =
+    checked.length === monitored.length
+      ? sortCertificates(added, ['status'])
+      : added;
   const sections = [
-    createSection('Added', 'certificate', added),
+    createSection('Added', 'certificate', displayed),
     createSection('Not added', 'row', skippedRows),
   ];
   // A long list of successes would hide the failures below it.
@@ -40,8 +47,7 @@ export function getImportSummary(rows, certificates) {
     skippedCount: skippedRows.length,
     overLimitCount: filterByOutcome(rows, 'slotLimit').length,
     checkCount: monitored.length,
-    finishedCheckCount: monitored.filter(({ status }) => status !== 'pending')
-      .length,
+    finishedCheckCount: checked.length,
     items: sections.flat(),
   };
 }

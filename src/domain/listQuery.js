@@ -76,7 +76,7 @@ function compareValues(first, second) {
 }
 
 /** Returns a copy of certificates ordered by each of sortKeys in turn. */
-function sortCertificates(certificates, sortKeys) {
+export function sortCertificates(certificates, sortKeys) {
   return [...certificates].sort((first, second) => {
     for (const sortKey of sortKeys) {
       const getValue = SORT_VALUE_GETTERS[sortKey];

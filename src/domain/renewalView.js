@@ -13,6 +13,12 @@ export const WATCH_APPEARANCES = {
     tone: 'neutral',
     icon: 'calendar-check-outline',
   },
+  due: {
+    label: 'Due',
+    title: 'Renewal due',
+    tone: 'warning',
+    icon: 'clock-outline',
+  },
   watching: {
     label: 'Watching',
     title: 'Awaiting renewal',
@@ -32,6 +38,33 @@ export const WATCH_APPEARANCES = {
     icon: 'check-circle-outline',
   },
 };
+
+function isWatchOpen({ state }) {
+  return state === 'watching' || state === 'stalled';
+}
+
+/** A watch starts at a check, which can be a day after the renewal is due. */
+function isDueWithoutWatch({ lastCheckedAt, renewalWatch, status }) {
+  const { state, confirmedAt } = renewalWatch;
+  // A short-lived certificate is already due when its renewal is confirmed.
+  const isJustConfirmed = state === 'confirmed' && confirmedAt >= lastCheckedAt;
+  return (
+    ['expiring', 'expired'].includes(status) &&
+    !isWatchOpen(renewalWatch) &&
+    !isJustConfirmed
+  );
+}
+
+/** Returns the {label, title, tone, icon} of the renewal watch of certificate. */
+export function getWatchAppearance(certificate) {
+  const { state, startedBy } = certificate.renewalWatch;
+  if (isDueWithoutWatch(certificate)) {
+    return WATCH_APPEARANCES.due;
+  }
+  return state === 'stalled' && startedBy === 'automatic'
+    ? { ...WATCH_APPEARANCES.stalled, title: 'Not renewed yet' }
+    : WATCH_APPEARANCES[state];
+}
 
 function describePartialRenewal(certificate, outdatedEntries, nowMs) {
   const serverCount = certificate.addresses.filter(
@@ -65,6 +98,9 @@ function describeOpenWatch(certificate, nowMs) {
 
 /** Returns what the renewal watch of certificate is waiting for, or has seen. */
 export function describeWatch(certificate, nowMs) {
+  if (isDueWithoutWatch(certificate)) {
+    return `${formatExpiry(certificate.expiresAt, nowMs)}. Certleaf starts watching for the new certificate at the next check. If you’ve renewed already, say so.`;
+  }
   switch (certificate.renewalWatch.state) {
     case 'idle':
       return 'Certleaf starts watching for the new certificate at your first reminder. If you’ve renewed early, say so and it confirms that the new one is served.';
@@ -77,8 +113,9 @@ export function describeWatch(certificate, nowMs) {
 
 /** Returns [{ code, title, steps, command }]: one guide per problem, or else one for the renewal. */
 export function getGuides(certificate) {
-  const { state, startedBy } = certificate.renewalWatch;
-  const isWatchOpen = state === 'watching' || state === 'stalled';
+  const { renewalWatch } = certificate;
+  const isMarkedRenewed =
+    isWatchOpen(renewalWatch) && renewalWatch.startedBy === 'user';
   const problems = describeProblems(certificate);
   const topics = problems.map(({ code, title }) => ({ code, title }));
   const isRenewalExplained = problems.some(
@@ -88,7 +125,7 @@ export function getGuides(certificate) {
       code === 'intermediateExpiresBeforeLeaf',
   );
 
-  if (!isRenewalExplained && isWatchOpen && startedBy === 'user') {
+  if (!isRenewalExplained && isMarkedRenewed) {
     topics.unshift({
       code: 'renewalStalled',
       title: 'Serve the new certificate',

@@ -1,3 +1,4 @@
+import { isImportInProgress } from '../../domain/notifications/eventNotifications.js';
 import {
   getFiredTriggers,
   planReminderTriggers,
@@ -23,7 +24,10 @@ export async function updateNotifications(services) {
   const nowMs = clock.getNowMs();
   const storedTriggers = localStore.getCachedValue(TRIGGERS_KEY) ?? [];
   const firedTriggers = getFiredTriggers(storedTriggers, scheduledIds, nowMs);
-  await notifyNewEvents(services, { state, isGranted, firedTriggers });
+  // The events of an import arrive over several syncs, and share one summary.
+  if (!isImportInProgress(state.certificates, nowMs)) {
+    await notifyNewEvents(services, { state, isGranted, firedTriggers });
+  }
 
   const plannedTriggers = isGranted
     ? planReminderTriggers(state, firedTriggers, nowMs)

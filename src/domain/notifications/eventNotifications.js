@@ -1,4 +1,4 @@
-import { sortByUrgency, summarizeEvents } from '@certleaf/domain';
+import { MINUTE_MS, sortByUrgency, summarizeEvents } from '@certleaf/domain';
 
 import { formatShortEndpoint } from '../format.js';
 import {
@@ -7,6 +7,15 @@ import {
 } from './notificationContent.js';
 
 const MAX_SEPARATE_NOTIFICATION_COUNT = 3;
+const MAX_IMPORT_WAIT_MS = 2 * MINUTE_MS;
+
+/** Returns whether first checks of a recent import are still pending. */
+export function isImportInProgress(certificates, nowMs) {
+  return certificates.some(
+    ({ createdAt, paused, status }) =>
+      status === 'pending' && !paused && nowMs - createdAt < MAX_IMPORT_WAIT_MS,
+  );
+}
 
 function isSilentEvent(event) {
   return event.type === 'renewed';

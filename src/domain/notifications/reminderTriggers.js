@@ -2,6 +2,7 @@ import {
   DAY_MS,
   describeAlert,
   forecastReminders,
+  getDaysLeft,
   RUN_GRACE_PERIOD_MS,
 } from '@certleaf/domain';
 
@@ -81,15 +82,21 @@ function getTriggerAt(reminders) {
   return reminders.at(-1).alert.checkAt + RUN_GRACE_PERIOD_MS;
 }
 
-function describeReminders(reminders, triggerAt) {
-  const getSummary = ({ alert, certificate }) =>
-    describeAlert(alert, certificate, triggerAt).summary;
+/** The system can show a trigger days late, so "in 7 days" gets its date. */
+function describeReminder({ alert, certificate }, triggerAt) {
+  const { summary } = describeAlert(alert, certificate, triggerAt);
+  const { expiresAt } = certificate;
+  return getDaysLeft(expiresAt, triggerAt) > 0
+    ? `${summary} (${formatShortDate(expiresAt, triggerAt)})`
+    : summary;
+}
 
+function getTriggerContent(reminders, triggerAt) {
   if (reminders.length === 1) {
     const [reminder] = reminders;
     return {
       title: formatNotificationTitle(reminder.certificate),
-      lines: [getSummary(reminder)],
+      lines: [describeReminder(reminder, triggerAt)],
       certificateId: reminder.certificate.id,
     };
   }
@@ -101,7 +108,7 @@ function describeReminders(reminders, triggerAt) {
           left.certificate.expiresAt - right.certificate.expiresAt,
       ),
       reminder =>
-        `${formatShortEndpoint(reminder.certificate)}: ${getSummary(reminder)}`,
+        `${formatShortEndpoint(reminder.certificate)}: ${describeReminder(reminder, triggerAt)}`,
     ),
     certificateId: null,
   };
@@ -109,7 +116,7 @@ function describeReminders(reminders, triggerAt) {
 
 function buildTrigger(reminders, lastSyncedAt) {
   const triggerAt = getTriggerAt(reminders);
-  const { title, lines, certificateId } = describeReminders(
+  const { title, lines, certificateId } = getTriggerContent(
     reminders,
     triggerAt,
   );

@@ -6,7 +6,12 @@ import {
 } from '../../../../src/application/events.js';
 import { syncData } from '../../../../src/application/syncData.js';
 import { createTestServices } from '../../support/createTestServices.js';
-import { buildCertificate, buildEvent, NOW_MS } from '../../support/records.js';
+import {
+  buildCertificate,
+  buildEvent,
+  buildPendingCertificate,
+  NOW_MS,
+} from '../../support/records.js';
 
 const certificate = buildCertificate({ host: 'shop.example.com' });
 
@@ -84,6 +89,34 @@ test('a summary of renewals only is silent', async () => {
   await syncEvents(...buildFleetEvents(5, { type: 'renewed' }));
 
   expect(systemState.displayed).toMatchObject([{ isSilent: true }]);
+});
+
+test('the events of an import share one summary after its last check', async () => {
+  const { backend, systemState, syncEvents } = await createFixture();
+  const pending = buildPendingCertificate();
+  backend.records.certificates = [certificate, pending];
+  await syncEvents(...buildFleetEvents(4));
+  backend.records.certificates = [
+    certificate,
+    buildCertificate({ id: pending.id }),
+  ];
+
+  await syncEvents(...buildFleetEvents(4));
+
+  expect(systemState.displayed).toMatchObject([
+    { title: expect.stringMatching(/^8 /) },
+  ]);
+});
+
+test('a pending first check delays a notification by at most two minutes', async () => {
+  const { services, backend, systemState, syncEvents } = await createFixture();
+  backend.records.certificates = [certificate, buildPendingCertificate()];
+  await syncEvents(buildEvent(certificate));
+  services.clock.advance(2 * MINUTE_MS);
+
+  await syncData(services);
+
+  expect(systemState.displayed).toHaveLength(1);
 });
 
 test('overlapping syncs notify an event once', async () => {

@@ -2,7 +2,6 @@ import { DAY_MS, HOUR_MS } from '@certleaf/domain';
 
 import { queueEdit } from '../../../../src/application/queueEdit.js';
 import { syncData } from '../../../../src/application/syncData.js';
-import { formatShortDate } from '../../../../src/domain/format.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { buildCertificate, buildEvent, NOW_MS } from '../../support/records.js';
 
@@ -40,7 +39,7 @@ test('a reminder is scheduled after its cloud check, worded as of the last sync'
     {
       triggerAt: TRIGGER_AT,
       title: 'shop.example.com',
-      body: `Expires in 7 days\nAs of ${formatShortDate(NOW_MS, NOW_MS)}. Open Certleaf for the latest.`,
+      body: 'Expires in 7 days (Jan 19)\nAs of Jan 9. Open Certleaf for the latest.',
       certificateId: certificate.id,
     },
   ]);
