@@ -5,7 +5,7 @@ import tls from 'node:tls';
 import { EndpointError } from './errors.js';
 
 export const KEY_EXCHANGE_GROUPS =
-  'X25519:P-256:P-384:P-521:X448:ffdhe2048:ffdhe3072:ffdhe4096';
+  'X25519:P-256:P-384:P-521:X448:brainpoolP256r1:brainpoolP384r1:ffdhe2048:ffdhe3072:ffdhe4096';
 export const LEGACY_TLS_VERSIONS = ['TLSv1', 'TLSv1.1'];
 
 const NON_TLS_ERROR_PATTERN = /wrong version number|packet length too long/;
