@@ -3,16 +3,24 @@ import assert from 'node:assert/strict';
 import { HOUR_MS } from '@certleaf/domain';
 
 import { waitUntil } from '../../dev/backend/index.js';
+import {
+  getButton,
+  getCertificateRow,
+  pressButton,
+} from '../../dev/driver/userActions.js';
 import { getAuthUrl } from '../../dev/emulators.js';
+import {
+  getOnlyCertificate,
+  seedCertificates,
+} from './support/certificates.js';
 import { testApp } from './support/testApp.js';
 
 const ACCOUNTS_URL = `${getAuthUrl()}/identitytoolkit.googleapis.com/v1/accounts`;
 
 /** Returns the locator of the new certificate's row. */
-async function seedCertificate(app) {
-  await app.callFunction('addCertificate', { host: 'example.org' });
-  await app.syncNow();
-  return app.page.getByRole('button', { name: /example\.org/ });
+async function seedRow(app) {
+  await seedCertificates(app, ['example.org']);
+  return getCertificateRow(app.page, 'example.org:443');
 }
 
 /** Returns the uid in the ID token that the app would send now. */
@@ -23,7 +31,7 @@ async function getAppUid(app) {
 }
 
 testApp('an offline launch shows the cached list and its age', async app => {
-  const row = await seedCertificate(app);
+  const row = await seedRow(app);
   await app.quit();
   await app.setOffline(true);
   await app.advanceClock(2 * HOUR_MS);
@@ -32,60 +40,47 @@ testApp('an offline launch shows the cached list and its age', async app => {
 
   await app.page.getByText('Last synced 2 hours ago').waitFor();
   await row.waitFor();
-  assert.ok(await app.page.getByLabel('Import a list').isDisabled());
+  assert.ok(await getButton(app.page, 'Import a list').isDisabled());
 });
 
-testApp(
-  'an offline pause survives a restart and reaches the backend',
-  async app => {
-    const row = await seedCertificate(app);
-    await app.setOffline(true);
-    await app.page.getByText('You’re offline').waitFor();
-    await app.swipeLeft(row);
-    await app.page.getByRole('button', { name: 'Pause' }).click();
-    await app.page.getByText('1 change will sync').waitFor();
+testApp('an offline pause is sent after a restart', async app => {
+  const row = await seedRow(app);
+  await app.setOffline(true);
+  await app.page.getByText('You’re offline').waitFor();
+  await app.swipeLeft(row);
+  await pressButton(app.page, 'Pause');
+  await app.page.getByText('1 change will sync').waitFor();
 
-    await app.launch();
-    await app.page.getByText('1 change will sync').waitFor();
-    await app.setOffline(false);
+  await app.launch();
+  await app.page.getByText('1 change will sync').waitFor();
+  await app.setOffline(false);
 
-    const pausedCertificate = await waitUntil(async () => {
-      const { certificates } = await app.callFunction('listCertificates');
-      return certificates.find(certificate => certificate.paused);
-    });
-    assert.equal(pausedCertificate.host, 'example.org');
-  },
-);
+  await waitUntil(async () => (await getOnlyCertificate(app)).paused);
+});
 
-testApp(
-  'a delete whose response was lost is sent again without an error',
-  async app => {
-    const row = await seedCertificate(app);
-    const removeFault = await app.injectFault(
-      'deleteCertificates',
-      'lostResponse',
-    );
-    await app.swipeLeft(row);
-    await app.page.getByRole('button', { name: 'Delete' }).click();
-    await app.page
-      .getByRole('alertdialog')
-      .getByRole('button', { name: 'Delete' })
-      .click();
-    await app.page.getByText('1 change will sync').waitFor();
+testApp('a delete whose response was lost is safely repeated', async app => {
+  const row = await seedRow(app);
+  const removeFault = await app.injectFault(
+    'deleteCertificates',
+    'lostResponse',
+  );
+  await app.swipeLeft(row);
+  await pressButton(app.page, 'Delete');
+  await pressButton(app.page.getByRole('alertdialog'), 'Delete');
+  await app.page.getByText('1 change will sync').waitFor();
 
-    await removeFault();
-    await app.syncNow();
+  await removeFault();
+  await app.syncNow();
 
-    const { certificates, queuedEdits } = await app.evaluateServices(
-      ({ localStore }) => localStore.getState(),
-    );
-    assert.deepEqual(
-      { certificates, queuedEdits },
-      { certificates: [], queuedEdits: [] },
-    );
-    assert.equal(await app.page.getByText('Couldn’t delete').count(), 0);
-  },
-);
+  const { certificates, queuedEdits } = await app.evaluateServices(
+    ({ localStore }) => localStore.getState(),
+  );
+  assert.deepEqual(
+    { certificates, queuedEdits },
+    { certificates: [], queuedEdits: [] },
+  );
+  assert.equal(await app.page.getByText('Couldn’t delete').count(), 0);
+});
 
 testApp(
   'a first launch without a network recovers by itself',
@@ -96,7 +91,7 @@ testApp(
     await app.setOffline(false);
 
     await offlineBanner.waitFor({ state: 'hidden' });
-    assert.ok(await app.page.getByLabel('Add domain').isEnabled());
+    assert.ok(await getButton(app.page, 'Add domain').isEnabled());
   },
   { isOffline: true },
 );

@@ -1,4 +1,4 @@
-/** Returns the button whose accessible name is exactly name. */
+/** Returns the button whose accessible name equals or matches name. */
 export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
@@ -10,17 +10,29 @@ export function getCertificateRow(page, endpoint) {
     .and(page.locator(`[aria-label^="${endpoint},"]`));
 }
 
+export function pressButton(page, name) {
+  return getButton(page, name).click();
+}
+
+export function fillField(page, name, text) {
+  return page.getByRole('textbox', { name }).fill(text);
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
 /** Opens Add from the list, types input and submits it. */
 export async function submitDomain(page, input) {
-  await getButton(page, /^Add (domain|certificate)$/).click();
-  await page.getByRole('textbox', { name: 'Domain or URL' }).fill(input);
-  await getButton(page, 'Check and add').click();
+  await pressButton(page, /^Add (domain|certificate)$/);
+  await fillField(page, 'Domain or URL', input);
+  await pressButton(page, 'Check and add');
 }
 
 /** Presses a button that calls functionName, and waits for the response. */
 export async function pressAndAwaitCall(page, buttonName, functionName) {
   await Promise.all([
     page.waitForResponse(`**/${functionName}`),
-    getButton(page, buttonName).click(),
+    pressButton(page, buttonName),
   ]);
 }
