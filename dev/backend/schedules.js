@@ -3,10 +3,14 @@ import { MINUTE_MS } from '@certleaf/domain';
 import { callFunction } from './client.js';
 
 // Each of them does only what is due, so running it early changes nothing.
-const FUNCTION_NAMES = ['runChecks', 'dispatchAlerts'];
+export const SCHEDULED_FUNCTION_NAMES = [
+  'runChecks',
+  'dispatchAlerts',
+  'recheckPurchases',
+];
 
 async function runScheduledFunctions() {
-  for (const functionName of FUNCTION_NAMES) {
+  for (const functionName of SCHEDULED_FUNCTION_NAMES) {
     try {
       await callFunction('runScheduledFunction', { functionName });
     } catch (error) {

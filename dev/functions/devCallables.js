@@ -3,6 +3,7 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { getCheckJobsRef } from '../../functions/adapters/firestore/references.js';
+import { SCHEDULED_FUNCTION_NAMES } from '../backend/schedules.js';
 import { waitUntil } from '../backend/waitUntil.js';
 import { devClock } from './clock.js';
 
@@ -27,7 +28,7 @@ async function haveJobsEnded(firestore) {
   return queuedJobs.empty;
 }
 
-/** The emulator never fires a schedule, so these stand in for the passing of time. */
+/** The emulator never fires a schedule, so a client has to run each one. */
 export function createDevCallables(functions, firestore) {
   return {
     advanceClock: createDevCallable(
@@ -39,13 +40,7 @@ export function createDevCallables(functions, firestore) {
     ),
 
     runScheduledFunction: createDevCallable(
-      {
-        functionName: z.enum([
-          'runChecks',
-          'dispatchAlerts',
-          'recheckPurchases',
-        ]),
-      },
+      { functionName: z.enum(SCHEDULED_FUNCTION_NAMES) },
       async ({ functionName }) => {
         await functions[functionName].run();
         await waitUntil(() => haveJobsEnded(firestore), {

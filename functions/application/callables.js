@@ -78,6 +78,7 @@ export const CALLABLES = {
     schema: registerPushTokenRequestSchema,
     handler: registerPushToken,
   },
+  // Deleting a large installation's history can exceed the default timeout.
   deleteCloudData: {
     schema: emptyRequestSchema,
     handler: deleteCloudData,

@@ -13,7 +13,7 @@ function getFailureCause({ code, command, permanent, responseCode }) {
   return 'mailUnavailable';
 }
 
-/** Leaves out error.message, which can quote the recipient's address. */
+/** Omits error.message, which can quote the recipient's address. */
 function toFailure(error) {
   return {
     failureCause: getFailureCause(error),

@@ -3,14 +3,14 @@ import https from 'node:https';
 import { isIP } from 'node:net';
 import tls from 'node:tls';
 
-import { parseWebhookUrl } from '@certleaf/domain';
+import { parseEndpoint } from '@certleaf/domain';
 
 import { resolvePublicAddresses } from '../network/index.js';
 
 const MAX_ADDRESS_COUNT = 3;
 const MAX_RESPONSE_BYTE_COUNT = 16 * 1024;
 
-/** Returns what arrives before the body ends, breaks off or reaches the cap. */
+/** Returns the first MAX_RESPONSE_BYTE_COUNT bytes, also of a truncated body. */
 function readBody(response) {
   return new Promise(resolve => {
     let body = Buffer.alloc(0);
@@ -101,7 +101,7 @@ export function createWebhookClient(network, timeoutMs) {
    * redirect.
    */
   async function postJson(request) {
-    const { host, port } = parseWebhookUrl(request.url);
+    const { host, port } = parseEndpoint(new URL(request.url).origin);
     const resolution = await resolveHost(host);
     if (resolution.failureCause) {
       return resolution;

@@ -1,7 +1,6 @@
 import {
   decodeCursor,
   encodeCursor,
-  getChangedDocuments,
   selectChanges,
   toMicros,
 } from './cursors.js';
@@ -60,16 +59,16 @@ export function createCertificateAdapter(firestore) {
     },
 
     async listCertificates(installationId, syncCursor) {
-      const { changedSinceMicros } = decodeCursor(syncCursor);
+      const { changedSinceMicros = 0 } = decodeCursor(syncCursor);
       const certificatesRef = getCertificatesRef(firestore, installationId);
       const query = changedSinceMicros
         ? selectChanges(certificatesRef, changedSinceMicros)
         : certificatesRef;
       const result = await query.get();
       return {
-        certificates: getChangedDocuments(result, changedSinceMicros).map(
-          toRecord,
-        ),
+        certificates: result.docs
+          .filter(({ updateTime }) => toMicros(updateTime) > changedSinceMicros)
+          .map(toRecord),
         syncCursor: encodeCursor({
           changedSinceMicros: toMicros(result.readTime),
         }),

@@ -61,7 +61,7 @@ export function createChannelTransaction(
       return docs.map(document => document.id);
     },
 
-    /** Leaves updatedAt alone, so that the app does not sync the event again. */
+    /** Keeps updatedAt, so that the app does not sync the event again. */
     clearDispatchPending(eventId) {
       transaction.update(eventsRef.doc(eventId), { dispatchPending: false });
     },

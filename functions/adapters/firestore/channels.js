@@ -45,7 +45,7 @@ export function createChannelAdapter(firestore) {
       };
     },
 
-    /** Leaves out the events that were deleted with their certificate. */
+    /** Omits the events that were deleted with their certificate. */
     async getEvents(installationId, eventIds) {
       const eventsRef = getEventsRef(firestore, installationId);
       const references = eventIds.map(eventId => eventsRef.doc(eventId));

@@ -50,8 +50,8 @@ export function decodeCursor(text) {
 
 /**
  * serverTimestamp() is the time of the request, which precedes the commit. The
- * query therefore starts early, and getChangedDocuments applies the exact
- * commit time to its result.
+ * query therefore starts early, and the caller filters its result by the exact
+ * commit time.
  */
 export function selectChanges(query, changedSinceMicros) {
   return query
@@ -61,12 +61,6 @@ export function selectChanges(query, changedSinceMicros) {
       toTimestamp(changedSinceMicros - MAX_COMMIT_DELAY_MICROS),
     )
     .orderBy('updatedAt');
-}
-
-export function getChangedDocuments(querySnapshot, changedSinceMicros = 0) {
-  return querySnapshot.docs.filter(
-    document => toMicros(document.updateTime) > changedSinceMicros,
-  );
 }
 
 /**

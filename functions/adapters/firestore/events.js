@@ -3,7 +3,6 @@ import { FieldPath } from 'firebase-admin/firestore';
 import {
   decodeCursor,
   encodeCursor,
-  getChangedDocuments,
   getNewestFirstPage,
   selectChanges,
   toMicros,
@@ -39,6 +38,11 @@ async function listHistory(eventsQuery, cursor) {
   };
 }
 
+/** Dispatching an event moves its updateTime, but only a read mark changes it. */
+function getChangeTime(document) {
+  return document.get('read') ? document.updateTime : document.createTime;
+}
+
 /**
  * Pages run from the oldest change to the newest. After a full page, both
  * cursors continue the listing, so a caller loses nothing by following either.
@@ -64,7 +68,10 @@ async function listChanges(eventsQuery, cursor) {
       })
     : null;
   return {
-    events: getChangedDocuments(page, changedSinceMicros)
+    events: page.docs
+      .filter(
+        document => toMicros(getChangeTime(document)) > changedSinceMicros,
+      )
       .map(toRecord)
       .sort((left, right) => right.createdAt - left.createdAt),
     syncCursor:

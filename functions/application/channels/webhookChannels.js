@@ -9,7 +9,7 @@ import {
 
 import { assertChannelAllowed, toPublicChannel } from './channelRecord.js';
 
-// The messages leave out the URL and the secret, because errors are logged.
+// The messages omit the URL and the secret, because errors are logged.
 function createUrlError(reason) {
   return new RequestError(
     'invalid-argument',

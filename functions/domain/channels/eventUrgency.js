@@ -1,5 +1,3 @@
-import { formatCount } from '../text.js';
-
 /** Most urgent first. */
 const EVENT_TYPES = [
   { type: 'expired', severity: 'danger', name: 'expired' },
@@ -29,15 +27,26 @@ export function sortByUrgency(events) {
   );
 }
 
-/** Returns "example.org expired" or "5 alerts (1 expired, 4 expiring)". */
+/**
+ * Returns "example.org expired", "4 certificates expiring" or
+ * "5 alerts (1 expired, 4 expiring)".
+ */
 export function summarizeEvents(events) {
-  if (events.length === 1) {
-    return `${events[0].host} ${EVENT_TYPES[getTypeIndex(events[0])].name}`;
+  const groups = EVENT_TYPES.map(({ type, name }) => ({
+    name,
+    eventCount: events.filter(event => event.type === type).length,
+  })).filter(({ eventCount }) => eventCount > 0);
+  if (groups.length > 1) {
+    const counts = groups.map(
+      ({ name, eventCount }) => `${eventCount} ${name}`,
+    );
+    return `${events.length} alerts (${counts.join(', ')})`;
   }
-  const typeCounts = EVENT_TYPES.flatMap(({ type, name }) => {
-    const eventCount = events.filter(event => event.type === type).length;
-    return eventCount > 0 ? [`${eventCount} ${name}`] : [];
-  });
 
-  return `${formatCount(events.length, 'alert')} (${typeCounts.join(', ')})`;
+  const certificateIds = new Set(events.map(event => event.certificateId));
+  const subject =
+    certificateIds.size === 1
+      ? events[0].host
+      : `${certificateIds.size} certificates`;
+  return `${subject} ${groups[0].name}`;
 }

@@ -41,6 +41,10 @@ export function parseWebhookUrl(input) {
   if (text === '') {
     return { error: 'empty' };
   }
+  // Refused before parsing, which takes quadratic time in a non-ASCII host.
+  if (text.length > MAX_URL_LENGTH) {
+    return { error: 'urlTooLong' };
+  }
   if (!/^https:\/\//i.test(text)) {
     return { error: 'httpsRequired' };
   }
@@ -49,9 +53,6 @@ export function parseWebhookUrl(input) {
     return { error: 'invalidUrl' };
   }
   url.hash = '';
-  if (url.href.length > MAX_URL_LENGTH) {
-    return { error: 'urlTooLong' };
-  }
   if (/^https:\/\/hooks\.slack\.com\/(triggers|workflows)\//.test(url.href)) {
     return { error: 'slackWorkflow' };
   }

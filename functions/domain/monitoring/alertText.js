@@ -89,9 +89,12 @@ function describeInvalid({ certificate, endpoint }) {
 function describeCheckFailing({ certificate, endpoint }) {
   const [problem] = describeProblems(certificate);
   const failureCount = certificate.consecutiveFailureCount;
-  const repetition = failureCount > 1 ? ` ${failureCount} times in a row` : '';
+  const isRepeated = failureCount > 1;
+  const repetition = isRepeated ? ` ${failureCount} times in a row` : '';
   return {
-    summary: `${problem.shortTitle}${repetition}`,
+    summary: isRepeated
+      ? `${problem.shortTitle} (${failureCount} checks in a row)`
+      : problem.shortTitle,
     message: `The check of ${endpoint} failed${repetition}. ${problem.title}.`,
     hint: problem.hint,
   };

@@ -29,7 +29,7 @@ describe('deleteCloudData', () => {
     await assertNoData(backend, client);
   });
 
-  test('leaves other installations alone', async () => {
+  test('keeps the data of other installations', async () => {
     const { backend, client } = await setUpCertificate();
 
     await backend.createClient().callFunction('deleteCloudData');

@@ -54,11 +54,11 @@ test('importBatch answers before any host is probed', async () => {
   assert.deepEqual(backend.prober.probedHosts, []);
 });
 
-test('a job checks the imported certificates, dead hosts included', async () => {
+test('a job checks the imported certificates, unreachable hosts included', async () => {
   const { backend, client } = setUpClient();
-  const [deadCertificate] = await importHosts(client, 3);
+  const [unreachableCertificate] = await importHosts(client, 3);
   backend.prober.setResult(
-    deadCertificate.host,
+    unreachableCertificate.host,
     createFailureResult('timeout'),
   );
 

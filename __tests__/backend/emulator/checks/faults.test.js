@@ -200,7 +200,7 @@ describe('during its scheduled check, a certificate', () => {
 });
 
 describe('checkNow', () => {
-  test('that a run overtakes raises no second event', async () => {
+  test('that races a run raises no second event', async () => {
     const { backend, client, certificateId } = await setUpDueReminder();
     backend.prober.runDuringNextProbe(HOST, backend.runChecks);
 

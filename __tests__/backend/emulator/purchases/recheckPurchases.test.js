@@ -57,7 +57,7 @@ for (const status of [404, 503]) {
   });
 }
 
-test('a failed acknowledgement is made up for', async t => {
+test('a failed acknowledgement is retried', async t => {
   const fixture = await setUpPurchase(t, 'android', {
     canAcknowledge: false,
   });

@@ -58,6 +58,7 @@ for (const [input, error] of [
   ['https://example.com:0/', 'invalidUrl'],
   ['https://user:100%@example.com/', 'invalidUrl'],
   [`https://example.com/${'a'.repeat(2048)}`, 'urlTooLong'],
+  [`https://${'%'.repeat(2048)}`, 'urlTooLong'],
   ['https://localhost/hook', 'notPublic'],
   ['https://10.0.0.1/hook', 'notPublic'],
   ['https://0x7f000001/hook', 'notPublic'],

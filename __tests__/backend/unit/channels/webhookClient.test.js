@@ -145,7 +145,7 @@ test('an oversized response is cut off at 16 KiB and keeps its status', async t 
   });
 });
 
-test('a response that breaks off keeps its status', async t => {
+test('a truncated response keeps its status', async t => {
   const receiver = await startReceiver(t);
   receiver.sendResponse = (request, response) =>
     response.write('o', () => response.socket.end());
