@@ -1,31 +1,21 @@
 import { Component } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from './components/Button.js';
-import { EmptyState } from './components/EmptyState.js';
+import { ErrorState } from './components/ErrorState.js';
 import { Screen } from './components/Screen.js';
 
 function ErrorFallback({ onRetry }) {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.fill,
-        { backgroundColor: colors.background, paddingTop: insets.top },
-      ]}
-    >
+    <View style={[styles.fill, { paddingTop: insets.top }]}>
       <Screen>
-        <EmptyState
+        <ErrorState
           icon="alert-outline"
-          tone="warning"
           title="Something went wrong"
           message="Certleaf couldn’t show this screen. Your certificates are still being checked from the cloud."
-        >
-          <Button label="Try again" icon="refresh" onPress={onRetry} />
-        </EmptyState>
+          onRetry={onRetry}
+        />
       </Screen>
     </View>
   );

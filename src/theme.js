@@ -3,7 +3,18 @@ import { Platform } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
 export const SPACING = { screen: 16, gap: 12, card: 14 };
-export const RADIUS = { card: 12, button: 10, input: 8, pill: 999 };
+export const SCREEN_PADDING = {
+  paddingHorizontal: SPACING.screen,
+  paddingTop: 4,
+  paddingBottom: SPACING.screen,
+};
+export const RADIUS = {
+  overlay: 20,
+  card: 12,
+  button: 10,
+  input: 8,
+  pill: 999,
+};
 export const TOUCH_TARGET_SIZE = 44;
 export const BUTTON_HEIGHT = 48;
 export const DISABLED_OPACITY = 0.5;
@@ -83,6 +94,8 @@ const LIGHT_PALETTE = {
 
 function createPaperColors(baseColors, palette) {
   const { surface, tones } = palette;
+  const inversePalette =
+    palette === DARK_PALETTE ? LIGHT_PALETTE : DARK_PALETTE;
   return {
     ...baseColors,
     primary: PRIMARY,
@@ -105,9 +118,9 @@ function createPaperColors(baseColors, palette) {
     onSurfaceDisabled: palette.mutedText,
     outline: palette.controlOutline,
     outlineVariant: palette.outline,
-    inverseSurface: DARK_PALETTE.tones.neutral.fill,
-    inverseOnSurface: DARK_PALETTE.text,
-    inversePrimary: DARK_PALETTE.tones.link.color,
+    inverseSurface: inversePalette.tones.neutral.fill,
+    inverseOnSurface: inversePalette.text,
+    inversePrimary: inversePalette.tones.link.color,
     backdrop: 'rgba(2, 6, 23, 0.6)',
     elevation: {
       level0: 'transparent',

@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Modal, useTheme } from 'react-native-paper';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
+import { RADIUS } from '../theme.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { Overlay } from './Overlay.js';
@@ -17,41 +18,43 @@ export function ConfirmDialog({
   onDismiss,
 }) {
   const { colors } = useTheme();
+
+  function handleDismiss() {
+    if (!isLoading) {
+      onDismiss();
+    }
+  }
+
   return (
-    <Overlay>
-      <Modal
-        visible={isVisible}
-        dismissable={!isLoading}
-        overlayAccessibilityLabel="Dismiss"
-        contentContainerStyle={[
-          styles.dialog,
-          { backgroundColor: colors.surface },
-        ]}
-        onDismiss={onDismiss}
-      >
-        <ScrollView>
-          <View role="alertdialog" aria-label={title} style={styles.content}>
-            <AppText variant="heading" accessibilityRole="header">
-              {title}
-            </AppText>
-            <AppText tone="muted">{message}</AppText>
-            <View style={styles.actions}>
-              <Button
-                label={cancelLabel}
-                variant="text"
-                disabled={isLoading}
-                onPress={onDismiss}
-              />
-              <Button
-                label={confirmLabel}
-                variant="danger"
-                isLoading={isLoading}
-                onPress={onConfirm}
-              />
+    <Overlay isVisible={isVisible} title={title} onDismiss={handleDismiss}>
+      {opacity => (
+        <Animated.View
+          style={[styles.dialog, { backgroundColor: colors.surface, opacity }]}
+        >
+          <ScrollView alwaysBounceVertical={false}>
+            <View role="alertdialog" aria-label={title} style={styles.content}>
+              <AppText variant="heading" accessibilityRole="header">
+                {title}
+              </AppText>
+              <AppText tone="muted">{message}</AppText>
+              <View style={styles.actions}>
+                <Button
+                  label={cancelLabel}
+                  variant="text"
+                  disabled={isLoading}
+                  onPress={onDismiss}
+                />
+                <Button
+                  label={confirmLabel}
+                  variant="danger"
+                  isLoading={isLoading}
+                  onPress={onConfirm}
+                />
+              </View>
             </View>
-          </View>
-        </ScrollView>
-      </Modal>
+          </ScrollView>
+        </Animated.View>
+      )}
     </Overlay>
   );
 }
@@ -62,7 +65,8 @@ const styles = StyleSheet.create({
     width: '88%',
     maxWidth: 400,
     maxHeight: '88%',
-    borderRadius: 20,
+    marginVertical: 'auto',
+    borderRadius: RADIUS.overlay,
   },
   content: { padding: 20, gap: 8 },
   actions: {

@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsNarrow } from '../hooks/useIsNarrow.js';
 import { SPACING } from '../theme.js';
 import { AppText } from './AppText.js';
-import { Icon } from './Icon.js';
-import { Ring } from './Ring.js';
+import { IconRing } from './Ring.js';
 
 /** An empty, no-match or error state. Its children are the buttons that lead on. */
 export function EmptyState({
@@ -19,14 +18,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
-        <Ring
-          share={ringShare}
-          tone={tone}
-          size={ringSize}
-          strokeWidth={ringSize / 13}
-        >
-          <Icon name={icon} size={ringSize * 0.42} tone={tone} />
-        </Ring>
+        <IconRing icon={icon} tone={tone} share={ringShare} size={ringSize} />
       </View>
       <AppText variant="heading" accessibilityRole="header" style={styles.text}>
         {title}

@@ -1,14 +1,15 @@
 import { Button } from './Button.js';
 import { EmptyState } from './EmptyState.js';
 
-export function ErrorState({ title, message, isRetrying, onRetry }) {
+export function ErrorState({
+  icon = 'cloud-alert-outline',
+  title,
+  message,
+  isRetrying,
+  onRetry,
+}) {
   return (
-    <EmptyState
-      icon="cloud-alert-outline"
-      tone="warning"
-      title={title}
-      message={message}
-    >
+    <EmptyState icon={icon} tone="warning" title={title} message={message}>
       <Button
         label="Try again"
         icon="refresh"

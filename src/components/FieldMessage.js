@@ -1,12 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
 /** The error under a field, or with isValid its confirmation. */
 export function FieldMessage({ isValid = false, children }) {
+  useAnnouncement(isValid ? null : children);
   return (
-    <View style={styles.message} accessibilityLiveRegion="polite">
+    <View style={styles.message}>
       <View style={styles.icon}>
         <Icon
           name={isValid ? 'check-circle' : 'alert-circle-outline'}

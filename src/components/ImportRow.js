@@ -10,13 +10,13 @@ import { EndpointText } from './EndpointText.js';
 import { ListRow } from './ListRow.js';
 
 /** An entry with its outcome. A row over the slot limit opens the Store. */
-export function ImportRow({ row }) {
+export function ImportRow({ row, overLimitCount }) {
   const navigation = useNavigation();
   const { host, port, input, outcome } = row;
   const isOverLimit = outcome === 'slotLimit';
 
   function openStore() {
-    navigation.navigate('Store', { reason: 'slotLimit', host });
+    navigation.navigate('Store', { reason: 'slotLimit', overLimitCount });
   }
 
   return (

@@ -1,18 +1,14 @@
-import { getErrorMessage } from '../domain/errorMessages.js';
-import { Banner } from './Banner.js';
+import { ErrorBanner } from './ErrorBanner.js';
 import { Skeleton } from './Skeleton.js';
 
 /** Takes the place of a card whose query has no data yet. subject names that data. */
 export function QueryPlaceholder({ subject, isLoading, error, reload }) {
   if (error) {
     return (
-      <Banner
-        tone="neutral"
-        icon="cloud-alert-outline"
+      <ErrorBanner
         title={`Couldn’t load ${subject}`}
-        message={getErrorMessage(error)}
-        actionLabel="Try again"
-        onAction={reload}
+        error={error}
+        onRetry={reload}
       />
     );
   }

@@ -1,6 +1,6 @@
 import { formatCount, LIMITS } from '@certleaf/domain';
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText.js';
 import { Card } from './Card.js';
@@ -22,7 +22,6 @@ export function RemindersCard({ reminderDays, expiryDayAlert, onChange }) {
   }
 
   function closeSheet() {
-    Keyboard.dismiss();
     setSheet({ ...sheet, isVisible: false });
   }
 
@@ -46,7 +45,8 @@ export function RemindersCard({ reminderDays, expiryDayAlert, onChange }) {
         ))}
         {!isFull && (
           <Chip
-            label="+ Add"
+            label="Add"
+            icon="plus"
             accessibilityLabel="Add reminder"
             onPress={() => openSheet(null)}
           />

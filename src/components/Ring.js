@@ -2,6 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import Svg, { Circle } from 'react-native-svg';
 
+import { Icon } from './Icon.js';
+
 /** A ring filled clockwise from the top by share (0 to 1), around its children. */
 export function Ring({ share, tone, size, strokeWidth, children }) {
   const { colors, tones } = useTheme();
@@ -33,6 +35,14 @@ export function Ring({ share, tone, size, strokeWidth, children }) {
       </View>
       {children}
     </View>
+  );
+}
+
+export function IconRing({ icon, tone, share, size = 76 }) {
+  return (
+    <Ring share={share} tone={tone} size={size} strokeWidth={size / 13}>
+      <Icon name={icon} size={size * 0.42} tone={tone} />
+    </Ring>
   );
 }
 

@@ -10,19 +10,12 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRefreshControl } from '../hooks/useRefreshControl.js';
-import { SPACING } from '../theme.js';
-
-/** The contentContainerStyle of a list that fills a Screen. */
-export const LIST_CONTENT_STYLE = {
-  paddingHorizontal: SPACING.screen,
-  paddingTop: 4,
-  paddingBottom: SPACING.screen,
-};
+import { SCREEN_PADDING, SPACING } from '../theme.js';
 
 /**
  * The frame of every screen: safe areas, keyboard avoidance, scrolling, a fixed
  * header (TabHeader) and a fixed footer (the main Button). A screen whose child
- * is a virtualized list sets isScrollable={false}. onRefresh returns a promise.
+ * is a ScreenList sets isScrollable={false}. onRefresh returns a promise.
  */
 export function Screen({
   header,
@@ -68,7 +61,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { ...LIST_CONTENT_STYLE, flexGrow: 1, gap: SPACING.gap },
+  content: { ...SCREEN_PADDING, flexGrow: 1, gap: SPACING.gap },
   footer: {
     gap: 8,
     paddingHorizontal: SPACING.screen,

@@ -1,15 +1,20 @@
-import { useMemo, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { createContext, useMemo, useState } from 'react';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { SnackbarContext } from '../hooks/useSnackbar.js';
 import { RADIUS, SPACING } from '../theme.js';
 
 const MIN_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 50;
 
+/** The height of the snackbar, or 0 while it is hidden. */
+export const SnackbarHeightContext = createContext(0);
+
 export function SnackbarProvider({ children }) {
   const [message, setMessage] = useState({ id: 0, text: '', isVisible: false });
+  const [height, setHeight] = useState(0);
   const snackbar = useMemo(
     () => ({
       showMessage: (text, action) =>
@@ -17,14 +22,21 @@ export function SnackbarProvider({ children }) {
     }),
     [],
   );
+  // On Android, Paper's live region speaks the text.
+  useAnnouncement(
+    Platform.OS === 'ios' && message.isVisible ? message.text : null,
+  );
 
   return (
     <SnackbarContext value={snackbar}>
-      {children}
+      <SnackbarHeightContext value={message.isVisible ? height : 0}>
+        {children}
+      </SnackbarHeightContext>
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <View style={styles.layer}>
           <Snackbar
             key={message.id}
+            testID="snackbar"
             visible={message.isVisible}
             action={message.action}
             duration={
@@ -32,6 +44,7 @@ export function SnackbarProvider({ children }) {
             }
             style={styles.snackbar}
             wrapperStyle={styles.wrapper}
+            onLayout={event => setHeight(event.nativeEvent.layout.height)}
             onDismiss={() =>
               setMessage(current => ({ ...current, isVisible: false }))
             }

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch, useTheme } from 'react-native-paper';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '../theme.js';
@@ -15,21 +15,26 @@ export function SwitchRow({
   const { colors } = useTheme();
   return (
     <View style={styles.row}>
-      <View style={styles.body}>
+      {/* A native switch is smaller than a touch target and ignores hitSlop. */}
+      <Pressable
+        accessible={false}
+        focusable={false}
+        style={styles.body}
+        onPress={disabled ? null : () => onValueChange(!value)}
+      >
         <AppText variant="rowRegular">{label}</AppText>
         {description ? (
           <AppText variant="caption" tone="muted">
             {description}
           </AppText>
         ) : null}
-      </View>
+      </Pressable>
       <Switch
         value={value}
         disabled={disabled}
         color={colors.onPrimary}
         thumbColor={colors.onPrimary}
         trackColor={{ false: colors.outline, true: colors.primary }}
-        hitSlop={SPACING.gap}
         accessibilityLabel={label}
         onValueChange={onValueChange}
       />
@@ -41,8 +46,13 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.gap,
     minHeight: TOUCH_TARGET_SIZE,
   },
-  body: { flex: 1, gap: 2 },
+  body: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    gap: 2,
+    paddingRight: SPACING.gap,
+  },
 });

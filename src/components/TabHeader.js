@@ -6,7 +6,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../theme.js';
 import { AppText } from './AppText.js';
 
 /** The large title of a tab. Its children are the actions at its end. */
-export function TabHeader({ title, subtitle, children }) {
+export function TabHeader({ title, subtitleLink, subtitle, children }) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top + 8 }]}>
@@ -21,9 +21,12 @@ export function TabHeader({ title, subtitle, children }) {
         <View style={styles.actions}>{children}</View>
       </View>
       {subtitle ? (
-        <AppText variant="caption" tone="muted" style={styles.subtitle}>
-          {subtitle}
-        </AppText>
+        <View style={styles.subtitle}>
+          {subtitleLink}
+          <AppText variant="caption" tone="muted">
+            {subtitleLink ? `· ${subtitle}` : subtitle}
+          </AppText>
+        </View>
       ) : null}
     </View>
   );
@@ -43,5 +46,11 @@ const styles = StyleSheet.create({
     gap: 2,
     minHeight: TOUCH_TARGET_SIZE,
   },
-  subtitle: { marginTop: -4, marginBottom: 4 },
+  subtitle: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 4,
+    marginTop: -4,
+    marginBottom: 4,
+  },
 });

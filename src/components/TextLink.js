@@ -3,17 +3,18 @@ import { Pressable, StyleSheet } from 'react-native';
 import { DISABLED_OPACITY, TOUCH_TARGET_SIZE, TYPOGRAPHY } from '../theme.js';
 import { AppText } from './AppText.js';
 
-const VERTICAL_PADDING = (TOUCH_TARGET_SIZE - TYPOGRAPHY.label.lineHeight) / 2;
-
 /** A text action that lays out as one line of text and has a full touch target. */
 export function TextLink({
   label,
   accessibilityLabel = label,
+  variant = 'label',
   tone = 'link',
   disabled = false,
   style,
   onPress,
 }) {
+  const paddingVertical =
+    (TOUCH_TARGET_SIZE - TYPOGRAPHY[variant].lineHeight) / 2;
   return (
     <Pressable
       accessibilityRole="button"
@@ -21,12 +22,13 @@ export function TextLink({
       disabled={disabled}
       style={({ pressed }) => [
         styles.link,
+        { paddingVertical, marginVertical: -paddingVertical },
         (pressed || disabled) && styles.dimmed,
         style,
       ]}
       onPress={onPress}
     >
-      <AppText variant="label" tone={tone}>
+      <AppText variant={variant} tone={tone}>
         {label}
       </AppText>
     </Pressable>
@@ -34,11 +36,6 @@ export function TextLink({
 }
 
 const styles = StyleSheet.create({
-  link: {
-    paddingVertical: VERTICAL_PADDING,
-    marginVertical: -VERTICAL_PADDING,
-    paddingHorizontal: 8,
-    marginHorizontal: -8,
-  },
+  link: { paddingHorizontal: 8, marginHorizontal: -8 },
   dimmed: { opacity: DISABLED_OPACITY },
 });

@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
-import { Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
+import { OverlayHost } from '../components/Overlay.js';
 import { useAutoSync } from '../hooks/useAutoSync.js';
 import { useNotificationEffects } from '../hooks/useNotificationEffects.js';
 import { usePurchaseRecovery } from '../hooks/usePurchaseRecovery.js';
@@ -30,9 +31,9 @@ export function AppNavigation() {
       onReady={() => setIsReady(true)}
     >
       {/* Sheets render here: inside every provider, and under the snackbar. */}
-      <Portal.Host>
+      <OverlayHost>
         <RootStack />
-      </Portal.Host>
+      </OverlayHost>
       {isReady && <AppEffects />}
     </NavigationContainer>
   );

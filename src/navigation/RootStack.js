@@ -11,11 +11,13 @@ import { ChannelsScreen } from '../screens/Channels/ChannelsScreen.js';
 import { DetailsScreen } from '../screens/Details/DetailsScreen.js';
 import { EmailChannelScreen } from '../screens/EmailChannel/EmailChannelScreen.js';
 import { HistoryScreen } from '../screens/History/HistoryScreen.js';
+import { FreeSlotBadge } from '../screens/Import/FreeSlotBadge.js';
 import { ImportScreen } from '../screens/Import/ImportScreen.js';
 import { ImportSummaryScreen } from '../screens/ImportSummary/ImportSummaryScreen.js';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen.js';
 import { RenewalScreen } from '../screens/Renewal/RenewalScreen.js';
 import { ReportScreen } from '../screens/Report/ReportScreen.js';
+import { RestoreLink } from '../screens/Store/RestoreLink.js';
 import { StoreScreen } from '../screens/Store/StoreScreen.js';
 import { VerifyEmailScreen } from '../screens/VerifyEmail/VerifyEmailScreen.js';
 import { WebhookChannelScreen } from '../screens/WebhookChannel/WebhookChannelScreen.js';
@@ -45,8 +47,13 @@ function createTaskOptions(title, options) {
   });
 }
 
+/** iOS would draw a glass capsule around the badge's own pill. */
+function createBadgeOptions(badge) {
+  return { headerRight: () => badge, headerRightBackgroundVisible: false };
+}
+
 function createProOptions(title) {
-  return { title, headerRight: () => <ProBadge /> };
+  return { title, ...createBadgeOptions(<ProBadge />) };
 }
 
 export function RootStack() {
@@ -71,14 +78,18 @@ export function RootStack() {
       <Stack.Screen
         name="AddCertificate"
         component={AddCertificateScreen}
-        options={createTaskOptions('Add certificate', {
-          headerRight: () => <SlotCounter />,
-        })}
+        options={createTaskOptions(
+          'Add certificate',
+          createBadgeOptions(<SlotCounter />),
+        )}
       />
       <Stack.Screen
         name="Import"
         component={ImportScreen}
-        options={createTaskOptions('Import a list')}
+        options={createTaskOptions(
+          'Import a list',
+          createBadgeOptions(<FreeSlotBadge />),
+        )}
       />
       <Stack.Screen
         name="ImportSummary"
@@ -100,7 +111,9 @@ export function RootStack() {
       <Stack.Screen
         name="Store"
         component={StoreScreen}
-        options={createTaskOptions('Store')}
+        options={createTaskOptions('Store', {
+          headerRight: () => <RestoreLink />,
+        })}
       />
       <Stack.Group
         screenLayout={({ children }) => <ProGuard>{children}</ProGuard>}

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { createRefusingHandler } from '../support/handlers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { createRefusingHandler } from './support/createRefusingHandler.js';
 import { enterText, pressLabel } from './support/userActions.js';
 
 async function renderForm(input, options) {

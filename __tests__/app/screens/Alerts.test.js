@@ -154,7 +154,7 @@ test('older alerts that failed to load can be requested again', async () => {
   });
   await screen.findByText(getErrorMessage(SERVER_ERROR));
 
-  await pressLabel('Load older alerts');
+  await pressLabel('Show older alerts');
 
   expect(screen.getByText(/^Expires in 7 days/)).toBeOnTheScreen();
 });
@@ -181,7 +181,7 @@ test('with the permission denied, a new alert still appears', async () => {
 test('without certificates, the empty state leads to Add', async () => {
   const app = await renderAlerts({ certificates: [], events: [] });
 
-  await pressLabel('Add a domain');
+  await pressLabel('Add domain');
 
   expect(app.getCurrentRoute().name).toBe('AddCertificate');
 });

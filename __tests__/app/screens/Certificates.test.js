@@ -1,9 +1,9 @@
 import { DAY_MS } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
+import { createRefusingHandler } from '../support/handlers.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { createRefusingHandler } from './support/createRefusingHandler.js';
 import { pressLabel } from './support/userActions.js';
 
 test('a fresh installation invites the user to add a domain', async () => {

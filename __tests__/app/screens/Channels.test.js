@@ -7,8 +7,8 @@ import {
   EMAIL,
   WEBHOOK,
 } from '../support/channelRecords.js';
+import { createRefusingHandler } from '../support/handlers.js';
 import { NOW_MS } from '../support/records.js';
-import { createRefusingHandler } from './support/createRefusingHandler.js';
 import { renderChannels } from './support/renderChannels.js';
 import { pressLabel } from './support/userActions.js';
 

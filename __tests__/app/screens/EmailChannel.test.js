@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { EMAIL } from '../support/channelRecords.js';
-import { createRefusingHandler } from './support/createRefusingHandler.js';
+import { createRefusingHandler } from '../support/handlers.js';
 import { renderChannels } from './support/renderChannels.js';
 import { enterText, pressLabel } from './support/userActions.js';
 

@@ -5,7 +5,12 @@ import {
   buildPendingCertificate,
 } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { enterText, pressText, setSwitch } from './support/userActions.js';
+import {
+  enterText,
+  pressLabel,
+  pressText,
+  setSwitch,
+} from './support/userActions.js';
 
 const OVERRIDE = { reminderDays: [5], expiryDayAlert: false };
 
@@ -41,7 +46,7 @@ test('an added day is saved on the certificate', async () => {
   const { getSavedCertificate } = await renderReminders(
     buildCertificate(OVERRIDE),
   );
-  await pressText('+ Add');
+  await pressLabel('Add reminder');
   await enterText('Days before expiry', '20');
 
   await pressText('Save reminder');

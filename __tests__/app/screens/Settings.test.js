@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createRefusingHandler } from '../support/handlers.js';
 import { renderApp } from '../support/renderApp.js';
-import { createRefusingHandler } from './support/createRefusingHandler.js';
 import {
   enterText,
   pressLabel,

@@ -2,10 +2,12 @@ import { DEFAULT_SETTINGS } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
 import { parseBackup, serializeBackup } from '../../../src/domain/backup.js';
-import { createImportHandler } from '../fleet/support/certificates.js';
+import {
+  createImportHandler,
+  createRefusingHandler,
+} from '../support/handlers.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { createRefusingHandler } from './support/createRefusingHandler.js';
 import { pressText } from './support/userActions.js';
 
 function renderSettings(options) {

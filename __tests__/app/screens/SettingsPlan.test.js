@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createGrantingHandler } from '../support/purchases.js';
+import { createGrantingHandler } from '../support/handlers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 import { pressLabel, pressText } from './support/userActions.js';

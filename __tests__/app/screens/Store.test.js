@@ -3,10 +3,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { createFakeBilling } from '../../../dev/fakes/billing.js';
 import { createFakeStorage } from '../../../dev/fakes/storage.js';
 import { emitAppState } from '../support/emitAppState.js';
-import { createGrantingHandler } from '../support/purchases.js';
+import {
+  createGrantingHandler,
+  createRefusingHandler,
+} from '../support/handlers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { createRefusingHandler } from './support/createRefusingHandler.js';
 import { pressLabel } from './support/userActions.js';
 
 const BUY_PACK = 'Buy 5 slots for $1.99';

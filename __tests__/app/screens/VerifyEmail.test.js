@@ -2,8 +2,8 @@ import { MINUTE_MS } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
 import { EMAIL } from '../support/channelRecords.js';
+import { createRefusingHandler } from '../support/handlers.js';
 import { NOW_MS } from '../support/records.js';
-import { createRefusingHandler } from './support/createRefusingHandler.js';
 import { renderChannels } from './support/renderChannels.js';
 import { enterText, pressLabel } from './support/userActions.js';
 

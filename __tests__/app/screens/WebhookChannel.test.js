@@ -2,7 +2,7 @@ import { getWebhookSecretError } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
 import { WEBHOOK } from '../support/channelRecords.js';
-import { createRefusingHandler } from './support/createRefusingHandler.js';
+import { createRefusingHandler } from '../support/handlers.js';
 import { renderChannels } from './support/renderChannels.js';
 import { enterText, pressLabel, setSwitch } from './support/userActions.js';
 

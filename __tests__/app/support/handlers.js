@@ -13,9 +13,13 @@ export function createGrantingHandler() {
   };
 }
 
-export function createRefusingHandler(reason) {
+export function createRefusingHandler(reason, details) {
   return () => {
-    throw new ApiError(reason, `The request was refused with ${reason}.`);
+    throw new ApiError(
+      reason,
+      `The request was refused with ${reason}.`,
+      details,
+    );
   };
 }
 

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { getErrorMessage } from '../../domain/errorMessages.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useCertificateActions } from '../../hooks/useCertificateActions.js';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useEntitlements } from '../../hooks/useEntitlements.js';
+import { useFormExit } from '../../hooks/useFormExit.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
 import { useAddCertificateForm } from './useAddCertificateForm.js';
 
@@ -21,7 +21,7 @@ export function useAddCertificate() {
   const { request } = form;
   const [refusal, setRefusal] = useState(null);
   const { runAction, isRunning } = useAsyncAction(saveCertificate);
-  const discardGuard = useDiscardGuard(form.input !== '' && !isRunning);
+  const formExit = useFormExit(form.input !== '' && !isRunning);
 
   function openStore() {
     navigation.navigate('Store', { reason: 'slotLimit', host: request.host });
@@ -31,11 +31,7 @@ export function useAddCertificate() {
     try {
       await addCertificate(request);
       showMessage(`Now watching ${request.host}`);
-      // The user may have left during the check.
-      if (navigation.isFocused()) {
-        discardGuard.allowExit();
-        navigation.goBack();
-      }
+      formExit.leaveScreen();
     } catch (error) {
       if (error.reason === 'slotLimit') {
         openStore();
@@ -67,7 +63,7 @@ export function useAddCertificate() {
     ...form,
     errors: isRefused ? { input: refusal.message } : form.errors,
     isSaving: isRunning,
-    discardDialogProps: discardGuard.dialogProps,
+    discardDialogProps: formExit.dialogProps,
     submitForm,
   };
 }

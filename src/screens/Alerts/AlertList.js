@@ -1,16 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
 
 import { CardSegment, ListTitle } from '../../components/Card.js';
-import { LIST_CONTENT_STYLE } from '../../components/Screen.js';
+import { ScreenList } from '../../components/ScreenList.js';
 import { createAlertListItems } from '../../domain/notifications/alertList.js';
 import { useNowMs } from '../../hooks/useNowMs.js';
-import { useRefreshControl } from '../../hooks/useRefreshControl.js';
 import { AlertRow } from './AlertRow.js';
-
-// By default a new alert would be inserted above the viewport, out of sight.
-const SCROLL_ANCHORING = { disabled: true };
 
 export function AlertList({
   events,
@@ -48,16 +43,14 @@ export function AlertList({
   );
 
   return (
-    <FlashList
+    <ScreenList
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      contentContainerStyle={LIST_CONTENT_STYLE}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      refreshControl={useRefreshControl(onRefresh)}
+      onRefresh={onRefresh}
       onEndReached={onEndReached}
     />
   );

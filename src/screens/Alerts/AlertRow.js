@@ -71,7 +71,12 @@ export const AlertRow = memo(function AlertRowContent({ event, onPress }) {
       onPress={() => onPress(event)}
     >
       {isHintShown(event) ? (
-        <AppText variant="caption" tone="muted" style={styles.hint}>
+        <AppText
+          variant="caption"
+          tone="muted"
+          numberOfLines={2}
+          style={styles.hint}
+        >
           {event.hint}
         </AppText>
       ) : null}

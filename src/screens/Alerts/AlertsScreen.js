@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FirstSyncGuard } from '../../components/FirstSyncGuard.js';
 import { NotificationsOffBanner } from '../../components/NotificationsOffBanner.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
@@ -9,6 +10,7 @@ import { TextLink } from '../../components/TextLink.js';
 import { useCertificate } from '../../hooks/useCertificate.js';
 import { useEvents } from '../../hooks/useEvents.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { SPACING } from '../../theme.js';
 import { AlertList } from './AlertList.js';
 import {
   CertificateFilterChip,
@@ -80,11 +82,13 @@ export function AlertsScreen({ navigation, route }) {
       ) : (
         <>
           {listHeader}
-          <NoAlerts
-            certificate={certificate}
-            olderAlertsFooter={olderAlertsFooter}
-            onClearFilter={() => selectFilter(null)}
-          />
+          <FirstSyncGuard subject="your alerts">
+            <NoAlerts
+              certificate={certificate}
+              olderAlertsFooter={olderAlertsFooter}
+              onClearFilter={() => selectFilter(null)}
+            />
+          </FirstSyncGuard>
         </>
       )}
       <CertificateFilterSheet
@@ -98,5 +102,5 @@ export function AlertsScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  listHeader: { gap: 8, paddingBottom: 6 },
+  listHeader: { gap: SPACING.gap, paddingBottom: 6 },
 });

@@ -13,7 +13,7 @@ export function OlderAlertsFooter({ isLoading, error, onLoad }) {
         </AppText>
       ) : null}
       <Button
-        label="Load older alerts"
+        label="Show older alerts"
         variant="secondary"
         isLoading={isLoading}
         onPress={onLoad}

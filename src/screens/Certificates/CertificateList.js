@@ -1,21 +1,15 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useRef } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button.js';
 import { ListTitle } from '../../components/Card.js';
 import { EmptyState } from '../../components/EmptyState.js';
-import { LIST_CONTENT_STYLE } from '../../components/Screen.js';
+import { ScreenList } from '../../components/ScreenList.js';
 import { createListItems } from '../../domain/listQuery.js';
-import { useRefreshControl } from '../../hooks/useRefreshControl.js';
 import { SPACING } from '../../theme.js';
 import { ListBanners } from './ListBanners.js';
 import { ListControls } from './ListControls.js';
 import { SwipeableCertificateRow } from './SwipeableCertificateRow.js';
-
-// By default FlashList follows the first visible row when the order changes.
-const FIXED_SCROLL_OFFSET = { disabled: true };
 
 export function CertificateList({
   certificates,
@@ -25,8 +19,6 @@ export function CertificateList({
   rowActions,
   onRefresh,
 }) {
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
   const { isGroupedByIssuer } = query.options;
   const items = useMemo(
     () => createListItems(matches, isGroupedByIssuer),
@@ -51,17 +43,13 @@ export function CertificateList({
   }
 
   return (
-    <FlashList
-      ref={listRef}
+    <ScreenList
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.key}
       getItemType={item => item.type}
-      maintainVisibleContentPosition={FIXED_SCROLL_OFFSET}
       contentContainerStyle={styles.content}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      refreshControl={useRefreshControl(onRefresh)}
+      onRefresh={onRefresh}
       ListHeaderComponent={
         <View style={styles.header}>
           <ListBanners certificates={certificates} />
@@ -77,7 +65,7 @@ export function CertificateList({
           <Button
             label="Show all certificates"
             variant="secondary"
-            onPress={query.clearFilters}
+            onPress={() => query.resetFilters(null)}
           />
         </EmptyState>
       }
@@ -87,6 +75,6 @@ export function CertificateList({
 
 const styles = StyleSheet.create({
   // The last row scrolls clear of the add button.
-  content: { ...LIST_CONTENT_STYLE, paddingBottom: 76 },
+  content: { paddingBottom: 76 },
   header: { gap: SPACING.gap, paddingBottom: 6 },
 });

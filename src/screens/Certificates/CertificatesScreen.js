@@ -1,25 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { FAB } from 'react-native-paper';
-
 import { DeleteCertificatesDialog } from '../../components/DeleteCertificatesDialog.js';
 import { Screen } from '../../components/Screen.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-import { SPACING } from '../../theme.js';
 import { CertificateList } from './CertificateList.js';
 import { FirstLaunch } from './FirstLaunch.js';
+import { FloatingAddButton } from './FloatingAddButton.js';
 import { ListBanners } from './ListBanners.js';
 import { ListHeader } from './ListHeader.js';
 import { SelectionActions, SelectionHeader } from './SelectionBars.js';
 import { useCertificateList } from './useCertificateList.js';
 
 export function CertificatesScreen() {
-  const navigation = useNavigation();
-  const { isLoaded, isOnline, syncNow } = useSyncStatus();
+  const { isLoaded, syncNow } = useSyncStatus();
   const { deleteDialogProps, ...list } = useCertificateList();
-  const { certificates, selection, rowActions } = list;
-  const header = <ListHeader certificates={certificates} />;
+  const { certificates, query, selection, rowActions } = list;
+  const header = (
+    <ListHeader
+      certificates={certificates}
+      onShowAttention={() => query.resetFilters('attention')}
+    />
+  );
 
   if (certificates.length === 0) {
     return (
@@ -47,24 +47,8 @@ export function CertificatesScreen() {
       }
     >
       <CertificateList {...list} onRefresh={syncNow} />
-      {!selection.isSelecting && (
-        <FAB
-          icon="plus"
-          accessibilityLabel="Add certificate"
-          disabled={!isOnline}
-          style={styles.addButton}
-          onPress={() => navigation.navigate('AddCertificate')}
-        />
-      )}
+      {!selection.isSelecting && <FloatingAddButton />}
       <DeleteCertificatesDialog {...deleteDialogProps} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  addButton: {
-    position: 'absolute',
-    right: SPACING.screen,
-    bottom: SPACING.screen,
-  },
-});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { AddDomainButton } from '../../components/AddDomainButton.js';
 import { Button } from '../../components/Button.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { useRestoreBackup } from '../../hooks/useRestoreBackup.js';
@@ -18,12 +19,7 @@ export function FirstLaunch() {
       title="Add your first domain"
       message="Certleaf checks its certificate from the cloud every day and warns you well before it expires."
     >
-      <Button
-        label="Add domain"
-        icon="plus"
-        disabled={!isOnline}
-        onPress={() => navigation.navigate('AddCertificate')}
-      />
+      <AddDomainButton />
       <Button
         label="Import a list"
         icon="tray-arrow-down"

@@ -2,9 +2,9 @@ import { formatCount, isCheckOverdue } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { Banner } from '../../components/Banner.js';
+import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { NotificationsOffBanner } from '../../components/NotificationsOffBanner.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { getErrorMessage } from '../../domain/errorMessages.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 
 /** Everything that could keep an alert from reaching the user. */
@@ -23,13 +23,11 @@ export function ListBanners({ certificates }) {
     <>
       <OfflineBanner />
       {isOnline && error && (
-        <Banner
-          tone="warning"
-          icon="cloud-alert-outline"
+        <ErrorBanner
           title="Couldn’t sync"
-          message={getErrorMessage(error)}
-          actionLabel={isSyncing ? 'Trying…' : 'Try again'}
-          onAction={syncNow}
+          error={error}
+          isRetrying={isSyncing}
+          onRetry={syncNow}
         />
       )}
       {overdueCount > 0 && (

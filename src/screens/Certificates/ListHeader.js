@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '../../components/IconButton.js';
 import { SlotCounter } from '../../components/SlotCounter.js';
 import { TabHeader } from '../../components/TabHeader.js';
+import { TextLink } from '../../components/TextLink.js';
 import { formatAttentionCount } from '../../domain/certificateText.js';
-import { formatTimeAgo, joinParts } from '../../domain/format.js';
+import { formatTimeAgo } from '../../domain/format.js';
 import { needsAttention } from '../../domain/listQuery.js';
 import { useNowMs } from '../../hooks/useNowMs.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
@@ -13,18 +14,17 @@ function getSubtitle(certificates, { isOnline, error, lastSyncedAt }, nowMs) {
   if (certificates.length === 0) {
     return 'No account. No ads.';
   }
-  const attentionCount = certificates.filter(needsAttention).length;
   const syncPrefix = isOnline && !error ? 'Synced' : 'Last synced';
-  return joinParts([
-    attentionCount > 0 && formatAttentionCount(attentionCount),
-    lastSyncedAt && `${syncPrefix} ${formatTimeAgo(lastSyncedAt, nowMs)}`,
-  ]);
+  return lastSyncedAt === null
+    ? 'Not synced yet'
+    : `${syncPrefix} ${formatTimeAgo(lastSyncedAt, nowMs)}`;
 }
 
-export function ListHeader({ certificates }) {
+export function ListHeader({ certificates, onShowAttention }) {
   const navigation = useNavigation();
   const syncStatus = useSyncStatus();
   const nowMs = useNowMs();
+  const attentionCount = certificates.filter(needsAttention).length;
 
   if (!syncStatus.isLoaded) {
     return <TabHeader title="Certificates" subtitle="Loading…" />;
@@ -32,6 +32,15 @@ export function ListHeader({ certificates }) {
   return (
     <TabHeader
       title="Certificates"
+      subtitleLink={
+        attentionCount > 0 && (
+          <TextLink
+            label={formatAttentionCount(attentionCount)}
+            variant="caption"
+            onPress={onShowAttention}
+          />
+        )
+      }
       subtitle={getSubtitle(certificates, syncStatus, nowMs)}
     >
       <SlotCounter />

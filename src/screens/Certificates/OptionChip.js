@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Badge } from '../../components/Badge.js';
 import { Chip } from '../../components/Chip.js';
@@ -17,17 +16,12 @@ export function OptionChip({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const selectedOption = options.find(({ value }) => value === selectedValue);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   return (
     <>
       <Chip
         label={label ?? selectedOption.label}
         accessibilityLabel={`${title}: ${selectedOption.label}`}
-        onPress={openSheet}
+        onPress={() => setIsSheetVisible(true)}
         {...chipProps}
       />
       <OptionSheet

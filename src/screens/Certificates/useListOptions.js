@@ -46,6 +46,6 @@ export function useListOptions() {
     searchText,
     setSearchText,
     updateOptions,
-    clearFilters: () => resetFilters(null),
+    resetFilters,
   };
 }

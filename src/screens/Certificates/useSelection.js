@@ -1,7 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
+import { useAndroidBack } from '../../hooks/useAndroidBack.js';
 import { useServices } from '../../hooks/useServices.js';
 
 /** Tracks the selected rows. A row that a filter hides is not acted on. */
@@ -29,18 +29,7 @@ export function useSelection(visibleCertificates) {
     [haptics],
   );
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') {
-        return undefined;
-      }
-      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        clearSelection();
-        return true;
-      });
-      return () => listener.remove();
-    }, [isSelecting, clearSelection]),
-  );
+  useAndroidBack(useIsFocused() && isSelecting, clearSelection);
 
   return {
     isSelecting,

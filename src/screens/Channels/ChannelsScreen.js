@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner.js';
 import { CardSegment, ListTitle } from '../../components/Card.js';
+import { ErrorBanner } from '../../components/ErrorBanner.js';
 import { ErrorState } from '../../components/ErrorState.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen.js';
+import { Screen } from '../../components/Screen.js';
+import { ScreenList } from '../../components/ScreenList.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { getErrorMessage } from '../../domain/errorMessages.js';
 import { useCachedQuery } from '../../hooks/useCachedQuery.js';
-import { useRefreshControl } from '../../hooks/useRefreshControl.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
 import { ChannelSection } from './ChannelSection.js';
@@ -26,13 +26,10 @@ function ChannelsHeader({ query }) {
     <View style={styles.header}>
       <OfflineBanner message="Alerts are still sent. Connect to change or test a channel." />
       {isOnline && query.error && (
-        <Banner
-          tone="warning"
-          icon="cloud-alert-outline"
+        <ErrorBanner
           title="This may be out of date"
-          message={getErrorMessage(query.error)}
-          actionLabel="Refresh"
-          onAction={query.reload}
+          error={query.error}
+          onRetry={query.reload}
         />
       )}
       <ChannelSection kind="email" channels={query.data.channels} />
@@ -51,7 +48,6 @@ export function ChannelsScreen() {
   const log = useDeliveryLog(query.data?.channels ?? []);
   const [sheet, setSheet] = useState(null);
   const reloadAll = () => Promise.all([query.reload(), log.reload()]);
-  const refreshControl = useRefreshControl(reloadAll);
 
   if (query.data === null) {
     return (
@@ -83,13 +79,13 @@ export function ChannelsScreen() {
 
   return (
     <Screen isScrollable={false}>
-      <FlatList
+      <ScreenList
         data={log.deliveries}
         renderItem={renderDelivery}
+        keyExtractor={({ id }) => id}
         ListHeaderComponent={<ChannelsHeader query={query} />}
         ListFooterComponent={<DeliveryLogFooter log={log} />}
-        contentContainerStyle={LIST_CONTENT_STYLE}
-        refreshControl={refreshControl}
+        onRefresh={reloadAll}
       />
       {sheet && (
         <DeliverySheet

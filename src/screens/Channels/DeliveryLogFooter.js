@@ -5,8 +5,7 @@ import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { ListCard } from '../../components/Card.js';
 import { ListRow } from '../../components/ListRow.js';
-import { Skeleton } from '../../components/Skeleton.js';
-import { getErrorMessage } from '../../domain/errorMessages.js';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 
 const RETENTION_TEXT = `The log keeps ${LIMITS.deliveryRetentionMs / DAY_MS} days.`;
@@ -15,26 +14,8 @@ const RETENTION_TEXT = `The log keeps ${LIMITS.deliveryRetentionMs / DAY_MS} day
 export function DeliveryLogFooter({ log }) {
   const { isOnline } = useSyncStatus();
 
-  if (log.isLoading) {
-    return <Skeleton rowCount={2} />;
-  }
-  if (log.error) {
-    return (
-      <ListCard>
-        <ListRow
-          title="Couldn’t load the log"
-          subtitle={getErrorMessage(log.error)}
-          action={
-            <Button
-              label="Try again"
-              variant="secondary"
-              isCompact
-              onPress={log.reload}
-            />
-          }
-        />
-      </ListCard>
-    );
+  if (log.isLoading || log.error) {
+    return <QueryPlaceholder subject="the log" {...log} />;
   }
   if (log.deliveries.length === 0) {
     return (
@@ -50,7 +31,7 @@ export function DeliveryLogFooter({ log }) {
   return log.hasMore ? (
     <Button
       label="Show older deliveries"
-      variant="text"
+      variant="secondary"
       isLoading={log.isLoadingMore}
       disabled={!isOnline}
       onPress={log.loadMore}

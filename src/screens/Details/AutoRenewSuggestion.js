@@ -8,6 +8,15 @@ import { Banner } from '../../components/Banner.js';
 import { useCertificateActions } from '../../hooks/useCertificateActions.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
 
+function shouldShowSuggestion(certificate) {
+  const { status, paused, reminderDays } = certificate;
+  const isWorking = !paused && (status === 'ok' || status === 'expiring');
+  // A certificate's own reminder days are never capped.
+  return (
+    isWorking && reminderDays === null && shouldSuggestAutoRenew(certificate)
+  );
+}
+
 export function AutoRenewSuggestion({ certificate }) {
   const { updateCertificates } = useCertificateActions();
   const { showMessage } = useSnackbar();
@@ -22,8 +31,7 @@ export function AutoRenewSuggestion({ certificate }) {
     });
   }
 
-  // A certificate's own reminder days are never capped.
-  if (!shouldSuggestAutoRenew(certificate) || certificate.reminderDays) {
+  if (!shouldShowSuggestion(certificate)) {
     return null;
   }
   const threshold = formatCount(getOverdueThreshold(certificate), 'day');

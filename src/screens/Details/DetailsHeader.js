@@ -53,6 +53,9 @@ export function DetailsHeader({ certificate }) {
         />
       ),
     });
+    // The screen outlives a certificate that is deleted while it is open.
+    return () =>
+      navigation.setOptions({ headerTitle: undefined, headerRight: undefined });
   }, [navigation, host, port]);
 
   return (

@@ -37,18 +37,24 @@ function CheckBars({ recentChecks }) {
 
 export function RecentChecksCard({ certificate, nowMs }) {
   const navigation = useNavigation();
-  const { id: certificateId, recentChecks, statusSince } = certificate;
+  const {
+    id: certificateId,
+    recentChecks,
+    statusSince,
+    expiresAt,
+  } = certificate;
   if (recentChecks.length === 0) {
     return null;
   }
-  const { label } = STATUS_APPEARANCES[recentChecks.at(-1).status];
+  const { status } = recentChecks.at(-1);
+  const sinceMs = status === 'expired' ? expiresAt : statusSince;
 
   return (
     <Card title="Recent checks">
       <CheckBars recentChecks={recentChecks} />
       <View style={styles.footer}>
         <AppText variant="caption" tone="muted" style={styles.caption}>
-          {label} since {formatShortDate(statusSince, nowMs)}
+          {`${STATUS_APPEARANCES[status].label} since ${formatShortDate(sinceMs, nowMs)}`}
         </AppText>
         <TextLink
           label="History"

@@ -17,13 +17,14 @@ import {
   formatTime,
   formatTimeAgo,
 } from '../../domain/format.js';
+import { useIsNarrow } from '../../hooks/useIsNarrow.js';
 import { SPACING } from '../../theme.js';
 
-function getExpiryText({ expiresAt }, nowMs) {
+function getExpiryText({ expiresAt }, nowMs, separator) {
   if (expiresAt === null) {
     return 'No certificate seen yet';
   }
-  return `${expiresAt < nowMs ? 'Expired' : 'Expires'} ${formatDate(expiresAt)}`;
+  return `${expiresAt < nowMs ? 'Expired' : 'Expires'}${separator}${formatDate(expiresAt)}`;
 }
 
 function getNextCheckText({ nextCheckAt }, nowMs) {
@@ -33,6 +34,22 @@ function getNextCheckText({ nextCheckAt }, nowMs) {
   return nextCheckAt <= nowMs
     ? 'Next check is due now'
     : `Next check ${formatDay(nextCheckAt, nowMs)}, ${formatTime(nextCheckAt)}`;
+}
+
+function CheckTimes({ certificate, nowMs }) {
+  const { lastCheckedAt } = certificate;
+  return (
+    <View>
+      {lastCheckedAt !== null && (
+        <AppText variant="caption" tone="muted">
+          Checked {formatTimeAgo(lastCheckedAt, nowMs)}
+        </AppText>
+      )}
+      <AppText variant="caption" tone="muted">
+        {getNextCheckText(certificate, nowMs)}
+      </AppText>
+    </View>
+  );
 }
 
 function ValidityBar({ certificate, nowMs }) {
@@ -57,6 +74,9 @@ function ValidityBar({ certificate, nowMs }) {
 
 export function ValidityCard({ certificate, nowMs }) {
   const { label, risk, lastCheckedAt, expiresAt } = certificate;
+  const isNarrow = useIsNarrow();
+  const checkTimes = <CheckTimes certificate={certificate} nowMs={nowMs} />;
+
   return (
     <Card>
       {label ? (
@@ -72,20 +92,16 @@ export function ValidityCard({ certificate, nowMs }) {
             {lastCheckedAt !== null && <Badge {...RISK_APPEARANCES[risk]} />}
             {certificate.autoRenewEnabled && <Badge label="Auto-renews" />}
           </View>
-          <AppText variant="row">{getExpiryText(certificate, nowMs)}</AppText>
-          {lastCheckedAt !== null && (
-            <AppText variant="caption" tone="muted">
-              Checked {formatTimeAgo(lastCheckedAt, nowMs)}
-            </AppText>
-          )}
-          <AppText variant="caption" tone="muted">
-            {getNextCheckText(certificate, nowMs)}
+          <AppText variant="row">
+            {getExpiryText(certificate, nowMs, isNarrow ? '\n' : ' ')}
           </AppText>
+          {!isNarrow && checkTimes}
         </View>
       </View>
       {expiresAt !== null && (
         <ValidityBar certificate={certificate} nowMs={nowMs} />
       )}
+      {isNarrow && checkTimes}
     </Card>
   );
 }

@@ -1,6 +1,9 @@
 import { formatCount } from '@certleaf/domain';
 import { useMemo } from 'react';
 
+import { AddDomainButton } from '../../components/AddDomainButton.js';
+import { EmptyState } from '../../components/EmptyState.js';
+import { FirstSyncGuard } from '../../components/FirstSyncGuard.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { TabHeader } from '../../components/TabHeader.js';
@@ -10,7 +13,6 @@ import { useCertificates } from '../../hooks/useCertificates.js';
 import { useNowMs } from '../../hooks/useNowMs.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { DistributionCard } from './DistributionCard.js';
-import { NoReport } from './NoReport.js';
 import { PriorityCard } from './PriorityCard.js';
 import { ShareButton } from './ShareButton.js';
 import { StatusCard } from './StatusCard.js';
@@ -55,7 +57,15 @@ export function HealthScreen({ navigation }) {
           <DistributionCard distribution={report.distribution} />
         </>
       ) : (
-        <NoReport />
+        <FirstSyncGuard subject="the report">
+          <EmptyState
+            icon="chart-box-outline"
+            title="Nothing to report yet"
+            message="Add a domain to see what’s healthy, what to fix first and what expires when."
+          >
+            <AddDomainButton />
+          </EmptyState>
+        </FirstSyncGuard>
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { formatEndpoint } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { ListCard } from '../../components/Card.js';
@@ -33,6 +34,7 @@ export function PriorityCard({ issues, onShowAll }) {
               />
             }
             subtitle={summary}
+            accessibilityLabel={`${formatEndpoint(certificate)}, ${summary}`}
             hasChevron
             onPress={() =>
               navigation.navigate('Details', { certificateId: certificate.id })

@@ -2,21 +2,22 @@ import { formatCount } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { Button } from '../../components/Button.js';
-import { filterByOutcome } from '../../domain/importPreview.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 
 /** Imports the new rows, or opens the Store when none of them has a slot. */
 export function ImportButton({ form }) {
   const navigation = useNavigation();
   const { isOnline } = useSyncStatus();
-  const newCount = filterByOutcome(form.rows, 'new').length;
+  const { newCount, overLimitCount } = form;
 
-  if (newCount === 0 && filterByOutcome(form.rows, 'slotLimit').length > 0) {
+  if (newCount === 0 && overLimitCount > 0) {
     return (
       <Button
         label="Add slots to import"
         disabled={!isOnline}
-        onPress={() => navigation.navigate('Store', { reason: 'slotLimit' })}
+        onPress={() =>
+          navigation.navigate('Store', { reason: 'slotLimit', overLimitCount })
+        }
       />
     );
   }

@@ -1,19 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 
 import { importRows } from '../../application/fleet/importRows.js';
 import { pickTextFile } from '../../application/fleet/pickTextFile.js';
-import { getFileErrorMessage } from '../../domain/FileError.js';
-import { getImportPreview } from '../../domain/importPreview.js';
+import {
+  filterByOutcome,
+  getImportPreview,
+} from '../../domain/importPreview.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useCertificates } from '../../hooks/useCertificates.js';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard.js';
 import { useEntitlements } from '../../hooks/useEntitlements.js';
+import { useFormExit } from '../../hooks/useFormExit.js';
 import { useServices } from '../../hooks/useServices.js';
 
 export function useImportForm() {
   const services = useServices();
-  const navigation = useNavigation();
   const certificates = useCertificates();
   const { freeSlotCount } = useEntitlements();
   const [text, setText] = useState('');
@@ -33,31 +34,29 @@ export function useImportForm() {
         `${typedText.trimEnd()}\n${fileText}`.replace(/^\n/, ''),
       );
     }
-  }, getFileErrorMessage);
+  });
 
   const importAction = useAsyncAction(async () => {
     const preview = getImportPreview(text, certificates, freeSlotCount);
     setSubmittedRows(preview.rows);
     const result = { rows: await importRows(services, preview.rows) };
-    if (navigation.isFocused()) {
-      discardGuard.allowExit();
-      navigation.replace('ImportSummary', { result });
-    }
+    formExit.leaveScreen(StackActions.replace('ImportSummary', { result }));
   });
-  const discardGuard = useDiscardGuard(
-    text.trim() !== '' && !importAction.isRunning,
-  );
+  const formExit = useFormExit(text.trim() !== '' && !importAction.isRunning);
+  // Once saved, the submitted rows would show as duplicates.
+  const shownRows = importAction.isRunning ? submittedRows : rows;
 
   return {
     text,
     setText,
-    // Once saved, the submitted rows would show as duplicates.
-    rows: importAction.isRunning ? submittedRows : rows,
+    rows: shownRows,
+    newCount: filterByOutcome(shownRows, 'new').length,
+    overLimitCount: filterByOutcome(shownRows, 'slotLimit').length,
     error,
     openFile: fileAction.runAction,
     isOpeningFile: fileAction.isRunning,
     startImport: importAction.runAction,
     isImporting: importAction.isRunning,
-    discardDialogProps: discardGuard.dialogProps,
+    discardDialogProps: formExit.dialogProps,
   };
 }

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
-
 import { Button } from '../../components/Button.js';
 import { CardSegment, ListTitle } from '../../components/Card.js';
 import { CertificateRow } from '../../components/CertificateRow.js';
 import { ImportRow } from '../../components/ImportRow.js';
-import { LIST_CONTENT_STYLE, Screen } from '../../components/Screen.js';
+import { Screen } from '../../components/Screen.js';
+import { ScreenList } from '../../components/ScreenList.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { SummaryHeader } from './SummaryHeader.js';
 import { useImportSummary } from './useImportSummary.js';
@@ -29,7 +28,7 @@ export function ImportSummaryScreen({ navigation, route }) {
             }
           />
         ) : (
-          <ImportRow row={value} />
+          <ImportRow row={value} overLimitCount={summary.overLimitCount} />
         )}
       </CardSegment>
     );
@@ -55,15 +54,13 @@ export function ImportSummaryScreen({ navigation, route }) {
 
   return (
     <Screen isScrollable={false} footer={footer}>
-      <FlashList
+      <ScreenList
         data={summary.items}
         renderItem={renderItem}
         getItemType={item => item.type}
         ListHeaderComponent={
           <SummaryHeader summary={summary} isRestore={isRestore} />
         }
-        contentContainerStyle={LIST_CONTENT_STYLE}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Screen>
   );

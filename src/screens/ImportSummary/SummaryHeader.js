@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
 import { CountLabel } from '../../components/CountLabel.js';
-import { Icon } from '../../components/Icon.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Ring } from '../../components/Ring.js';
+import { IconRing } from '../../components/Ring.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { SPACING } from '../../theme.js';
 
 function getAppearance(summary, isRestore) {
@@ -35,16 +35,15 @@ export function SummaryHeader({ summary, isRestore }) {
     summary,
     isRestore,
   );
+  useAnnouncement(title);
+
   return (
     <View style={styles.header}>
       <View style={styles.status}>
-        <Ring share={share} tone={tone} size={76} strokeWidth={6}>
-          <Icon name={icon} size={34} tone={tone} />
-        </Ring>
+        <IconRing icon={icon} tone={tone} share={share} />
         <AppText
           variant="heading"
           accessibilityRole="header"
-          accessibilityLiveRegion="polite"
           style={[styles.text, styles.title]}
         >
           {title}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../../components/AppText.js';
@@ -31,9 +31,11 @@ function Command({ command }) {
         { backgroundColor: background, borderColor: outlineVariant },
       ]}
     >
-      <AppText variant="monospace" selectable style={styles.commandText}>
-        {command}
-      </AppText>
+      <ScrollView horizontal>
+        <AppText variant="monospace" selectable style={styles.commandText}>
+          {command}
+        </AppText>
+      </ScrollView>
       <IconButton
         icon="content-copy"
         label="Copy command"
@@ -72,5 +74,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.input,
     borderWidth: 1,
   },
-  commandText: { flex: 1, padding: SPACING.gap, paddingRight: 0 },
+  commandText: { padding: SPACING.gap, paddingRight: 0 },
 });

@@ -25,6 +25,7 @@ export function ReportPreview({ report: { html, fileName } }) {
     return (
       <Screen>
         <ErrorState
+          icon="file-alert-outline"
           title="Couldn’t create the PDF"
           message="Check that this phone has free storage, then try again."
           onRetry={retryPrinting}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button } from '../../components/Button.js';
+import { AddDomainButton } from '../../components/AddDomainButton.js';
 import { CertificateGuard } from '../../components/CertificateGuard.js';
 import { EmptyState } from '../../components/EmptyState.js';
 import { ErrorState } from '../../components/ErrorState.js';
@@ -15,7 +15,7 @@ import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { ReportPreview } from './ReportPreview.js';
 import { ReportProgress } from './ReportProgress.js';
 
-export function ReportScreen({ navigation, route }) {
+export function ReportScreen({ route }) {
   const certificateId = route.params?.certificateId;
   const certificates = useCertificates();
 
@@ -36,11 +36,7 @@ export function ReportScreen({ navigation, route }) {
         title="Nothing to report yet"
         message="Add a domain, and its certificate will be in the report."
       >
-        <Button
-          label="Add a domain"
-          icon="plus"
-          onPress={() => navigation.replace('AddCertificate')}
-        />
+        <AddDomainButton />
       </EmptyState>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { formatProducts } from '../../domain/purchaseText.js';
 import { useEntitlements } from '../../hooks/useEntitlements.js';
 
 /** Says why the Store opened. */
-export function ReasonBanner({ reason, host }) {
+export function ReasonBanner({ reason, host, overLimitCount = 1 }) {
   const { slotTotal, freeSlotCount } = useEntitlements();
 
   if (reason === 'proRequired') {
@@ -25,7 +25,7 @@ export function ReasonBanner({ reason, host }) {
           ? `Only ${formatCount(freeSlotCount, 'slot is', 'slots are')} free`
           : `All ${slotTotal} slots are in use`
       }
-      message={`Add slots to watch ${host ?? 'more domains'}.`}
+      message={`Add slots to watch ${host ?? formatCount(overLimitCount, 'more domain')}.`}
     />
   );
 }

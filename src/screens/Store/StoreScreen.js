@@ -1,12 +1,9 @@
-import { useLayoutEffect } from 'react';
-
 import { ListCard } from '../../components/Card.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
 import { Screen } from '../../components/Screen.js';
 import { Skeleton } from '../../components/Skeleton.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { ProCard } from './ProCard.js';
-import { RestoreLink } from './RestoreLink.js';
 import { SlotPackRow } from './SlotPackRow.js';
 import {
   OrderBanners,
@@ -17,18 +14,14 @@ import { useContinueAfterPurchase } from './useContinueAfterPurchase.js';
 import { useStoreListings } from './useStoreListings.js';
 import { useStoreOffers } from './useStoreOffers.js';
 
-export function StoreScreen({ navigation, route }) {
-  const { reason, host, next } = route.params ?? {};
+export function StoreScreen({ route }) {
+  const { reason, next } = route.params ?? {};
   const { isOnline } = useSyncStatus();
   const { listings, isLoading, reload } = useStoreListings();
   const { offers, activeProductId, acceptOffer } = useStoreOffers(listings);
   useContinueAfterPurchase(reason, next);
 
-  useLayoutEffect(() => {
-    navigation.setOptions({ headerRight: () => <RestoreLink /> });
-  }, [navigation]);
-
-  const reasonBanner = reason && <ReasonBanner reason={reason} host={host} />;
+  const reasonBanner = reason && <ReasonBanner {...route.params} />;
   if (isLoading) {
     return (
       <Screen>

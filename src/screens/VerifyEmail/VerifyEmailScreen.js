@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText.js';
 import { Button } from '../../components/Button.js';
 import { FieldMessage } from '../../components/FieldMessage.js';
-import { Icon } from '../../components/Icon.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Ring } from '../../components/Ring.js';
+import { IconRing } from '../../components/Ring.js';
 import { Screen } from '../../components/Screen.js';
 import { useChannel } from '../../hooks/useChannel.js';
 import { useFormExit } from '../../hooks/useFormExit.js';
@@ -38,14 +37,11 @@ export function VerifyEmailScreen({ route }) {
       <View style={styles.content}>
         {/* On a small screen, the ring would push the code under the keyboard. */}
         {!isNarrow && (
-          <Ring
-            share={verification.remainingShare}
+          <IconRing
+            icon="email-outline"
             tone="link"
-            size={76}
-            strokeWidth={6}
-          >
-            <Icon name="email-outline" size={32} tone="link" />
-          </Ring>
+            share={verification.remainingShare}
+          />
         )}
         <View style={styles.instruction}>
           <AppText

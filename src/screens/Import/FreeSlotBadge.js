@@ -1,0 +1,14 @@
+import { formatCount } from '@certleaf/domain';
+
+import { Badge } from '../../components/Badge.js';
+import { useEntitlements } from '../../hooks/useEntitlements.js';
+
+export function FreeSlotBadge() {
+  const { freeSlotCount } = useEntitlements();
+  return (
+    <Badge
+      label={`${formatCount(freeSlotCount, 'slot')} free`}
+      tone={freeSlotCount === 0 ? 'warning' : 'neutral'}
+    />
+  );
+}
