@@ -1,23 +1,22 @@
 import { Component } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ErrorState } from './components/ErrorState.js';
-import { Screen } from './components/Screen.js';
+import { SCREEN_PADDING } from './theme.js';
 
 function ErrorFallback({ onRetry }) {
-  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.fill, { paddingTop: insets.top }]}>
-      <Screen>
+    <SafeAreaView style={styles.fill}>
+      <ScrollView contentContainerStyle={styles.content}>
         <ErrorState
           icon="alert-outline"
           title="Something went wrong"
           message="Certleaf couldn’t show this screen. Your certificates are still being checked from the cloud."
           onRetry={onRetry}
         />
-      </Screen>
-    </View>
+      </ScrollView>
+    </SafeAreaView>
   );
 }
 
@@ -43,4 +42,7 @@ export class ErrorBoundary extends Component {
   }
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { ...SCREEN_PADDING, flexGrow: 1 },
+});

@@ -36,6 +36,7 @@ const services = createServices({
   }),
   createId: () => createUuid(),
   files: createBrowserFiles(),
+  privacyPolicyUrl: 'https://example.com/privacy',
   storage,
 });
 

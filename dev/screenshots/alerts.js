@@ -1,7 +1,7 @@
 import { DAY_MS } from '@certleaf/domain';
 
 import { setStandInHost } from '../servers/index.js';
-import { LONGEST_HOST, seedFleet } from './support/fleet.js';
+import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
 
 const HEALTHY_FLEET = { entries: [{ host: 'example.org' }], productIds: [] };
 
@@ -69,6 +69,17 @@ export async function captureEmptyAlerts(app, capture) {
 
   await seedFleet(app, HEALTHY_FLEET);
   await capture('no-alerts');
+}
+
+export async function captureOlderAlerts(app, capture) {
+  await seedFleet(app, { entries: FLEET.slice(0, 2), productIds: [] });
+  await app.injectFault('listEvents', 'serverError');
+  await app.evaluateServices(({ localStore }) =>
+    localStore.setFields({ hasOlderEvents: true }),
+  );
+  await app.openRoute('Alerts');
+  await app.page.getByText('cloud had a problem').waitFor();
+  await capture('older-error');
 }
 
 export async function captureFirstSync(app, capture) {

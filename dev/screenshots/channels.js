@@ -5,6 +5,7 @@ import {
   readVerificationCode,
 } from '../servers/channelServers.js';
 import { seedFleet } from './support/fleet.js';
+import { waitForSnackbarToClose } from './support/waitForSnackbarToClose.js';
 
 const RECEIVER_URL = 'https://hooks.example.com';
 const LONG_ADDRESS =
@@ -74,6 +75,12 @@ export async function captureChannelLimit(app, capture) {
   await app.openRoute('Channels');
   await waitForText(app, 'Remove one to add another');
   await capture('limit');
+
+  await app.injectFault('listChannels', 'serverError');
+  await app.openRoute('Settings');
+  await app.openRoute('Channels');
+  await waitForText(app, 'This may be out of date');
+  await capture('refresh-error');
 }
 
 export async function captureChannelList(app, capture) {
@@ -104,8 +111,6 @@ export async function captureChannelList(app, capture) {
   await pressButton(app, /^Failed: DingTalk/);
   await capture('delivery-sheet');
   await pressButton(app, 'Close sheet');
-  await app.page.getByText('The log keeps').scrollIntoViewIfNeeded();
-  await capture('delivery-log');
 
   await pressButton(app, 'ops@example.com, Verified');
   await capture('edit-email');
@@ -114,6 +119,7 @@ export async function captureChannelList(app, capture) {
   await pressButton(app, 'Remove');
 
   await pressButton(app, 'DingTalk, Turned off');
+  await waitForSnackbarToClose(app.page);
   await capture('edit-webhook');
 
   await app.setOffline(true);

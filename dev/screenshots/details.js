@@ -2,6 +2,7 @@ import { getButton, pressAndAwaitCall } from '../driver/userActions.js';
 import { setStandInHost } from '../servers/index.js';
 import { LONGEST_HOST, LONGEST_LABEL, seedFleet } from './support/fleet.js';
 import { scrollToText } from './support/scrollToText.js';
+import { waitForSnackbarToClose } from './support/waitForSnackbarToClose.js';
 
 async function openDetails(app, entry) {
   const certificates = await seedFleet(app, {
@@ -62,6 +63,9 @@ export async function capturePartialRenewal(app, capture) {
   await scrollToText(page, 'Alternative names');
   await capture('fields');
 
+  await scrollToText(page, 'Cipher suite');
+  await capture('connection');
+
   await getButton(page, 'Show all 14').click();
   await capture('all-names');
 }
@@ -87,6 +91,8 @@ export async function captureOutage(app, capture) {
 
   setStandInHost('example.org', { failure: 'connection' });
   await pressAndAwaitCall(page, 'Check now', 'checkNow');
+  await page.getByText('Last known trust chain').waitFor();
+  await waitForSnackbarToClose(app.page);
   await capture('failure');
 
   await getButton(page, 'History').click();
@@ -104,6 +110,7 @@ export async function captureMissingData(app, capture) {
   await app.setOffline(true);
   await app.injectFault('getCertificate', 'unreachable');
   await getButton(app.page, 'Pause').click();
+  await waitForSnackbarToClose(app.page);
   await capture('offline-paused');
 
   await app.openRoute('Details', { certificateId: 'deleted' });

@@ -8,6 +8,7 @@ import {
   LONGEST_LABEL,
   seedFleet,
 } from './support/fleet.js';
+import { waitForSnackbarToClose } from './support/waitForSnackbarToClose.js';
 
 const SHORT_LIST = [
   'https://www.example.com/pricing',
@@ -17,12 +18,12 @@ const SHORT_LIST = [
   'blog.example.net',
 ];
 
-/** 500 rows, of which 3 are invalid and every 25th never answers. */
+/** 60 rows, of which 3 are invalid and every 8th never answers. */
 const LONG_TABLE = [
   'Host,Port,Label',
   `${LONGEST_HOST},443,"${LONGEST_LABEL}"`,
-  ...Array.from({ length: 496 }, (_, index) =>
-    index % 25 === 0
+  ...Array.from({ length: 56 }, (_, index) =>
+    index % 8 === 0
       ? `timeout.example.com,${8000 + index},`
       : `site-${index}.example.com,443,Client ${index}`,
   ),
@@ -117,7 +118,7 @@ export async function captureLongImport(app, capture) {
   await app.page.getByLabel('Invalid 3').click();
   await capture('import-long-invalid');
 
-  await getButton(app.page, 'Import 497 domains').click();
+  await getButton(app.page, 'Import 57 domains').click();
   await app.page.getByText('Running the first checks').waitFor();
   const removeFault = await app.injectFault('listCertificates', 'serverError');
   await capture('import-checking');
@@ -144,8 +145,8 @@ export async function captureBackupAndDeletion(app, capture) {
   await capture('restore-damaged');
 
   await restoreText(app, backupText);
-  await app.page.getByText('Restore finished').waitFor();
-  await app.page.getByText('cut short').waitFor({ state: 'hidden' });
+  await app.page.getByText('Partly restored').waitFor();
+  await waitForSnackbarToClose(app.page);
   await capture('restore-summary');
 
   await seedFleet(app, { entries: [], productIds: ['slots_5'] });

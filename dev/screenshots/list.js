@@ -11,6 +11,11 @@ export async function captureFirstLaunch(app, capture) {
   await app.setOffline(true);
   await app.page.getByText('You’re offline').waitFor();
   await capture('first-launch-offline');
+
+  await app.evaluateServices(({ localStore }) =>
+    localStore.setFields({ isLoaded: false, isOnline: true }),
+  );
+  await capture('loading');
 }
 
 export async function captureAdd(app, capture) {

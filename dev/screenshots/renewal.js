@@ -3,6 +3,7 @@ import { DAY_MS } from '@certleaf/domain';
 import { getButton, pressAndAwaitCall } from '../driver/userActions.js';
 import { setStandInHost } from '../servers/index.js';
 import { seedFleet } from './support/fleet.js';
+import { waitForSnackbarToClose } from './support/waitForSnackbarToClose.js';
 
 const HOST = 'shop.example.com';
 const OLD_LEAF = { daysLeft: 9, issuer: 'Harbor CA' };
@@ -24,11 +25,14 @@ export async function captureRenewal(app, capture) {
   await pressAndAwaitCall(page, 'I renewed', 'markRenewed');
   await app.advanceClock(4 * DAY_MS);
   await pressAndAwaitCall(page, 'Recheck', 'recheckRenewal');
+  await page.getByText('Stalled', { exact: true }).waitFor();
+  await waitForSnackbarToClose(app.page);
   await capture('stalled');
 
   setStandInHost(HOST, NEW_LEAF);
   await pressAndAwaitCall(page, 'Recheck', 'recheckRenewal');
   await page.getByText(/^Renewed with/).waitFor();
+  await waitForSnackbarToClose(app.page);
   await capture('confirmed');
 }
 

@@ -64,3 +64,16 @@ export async function captureReminders(app, capture) {
   });
   await capture('reminders-paused');
 }
+
+export async function captureRenderError(app, capture) {
+  await app.evaluateServices(services => {
+    window.reportError = () => {};
+    Object.defineProperty(services, 'appVersion', {
+      get() {
+        throw new Error('appVersion is unreadable.');
+      },
+    });
+  });
+  await app.openRoute('Settings');
+  await capture('render-error');
+}

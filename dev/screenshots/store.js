@@ -2,6 +2,7 @@ import { MAX_INSTALLATIONS_PER_PURCHASE } from '@certleaf/domain';
 
 import { signInAnonymously } from '../backend/index.js';
 import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
+import { waitForSnackbarToClose } from './support/waitForSnackbarToClose.js';
 
 const FULL_FREE_FLEET = { entries: FLEET.slice(0, 3), productIds: [] };
 
@@ -37,6 +38,7 @@ export async function captureOrders(app, capture) {
 
   await setScenario(app, 'pending');
   await page.getByLabel('Buy 20 slots').click();
+  await waitForSnackbarToClose(app.page);
   await capture('pending');
 
   await setScenario(app, 'available');
@@ -46,6 +48,7 @@ export async function captureOrders(app, capture) {
 
   await app.injectFault('verifyPurchase', 'noResponse');
   await page.getByLabel('Buy 500 slots').click();
+  await waitForSnackbarToClose(app.page);
   await capture('buying');
 }
 
@@ -83,4 +86,7 @@ export async function capturePlanOverLimit(app, capture) {
   }
   await app.syncNow();
   await capture('plan-over-limit');
+
+  await app.openRoute('Certificates');
+  await capture('list-over-limit');
 }

@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 8,
+    columnGap: 6,
     maxWidth: '100%',
   },
 });

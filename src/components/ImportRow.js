@@ -9,11 +9,14 @@ import { Badge } from './Badge.js';
 import { EndpointText } from './EndpointText.js';
 import { ListRow } from './ListRow.js';
 
-/** An entry with its outcome. A row over the slot limit opens the Store. */
+/**
+ * An entry with its outcome. A row over the slot limit opens the Store, which
+ * names overLimitCount, the number of rows that still lack a slot.
+ */
 export function ImportRow({ row, overLimitCount }) {
   const navigation = useNavigation();
   const { host, port, input, outcome } = row;
-  const isOverLimit = outcome === 'slotLimit';
+  const isOverLimit = outcome === 'slotLimit' && overLimitCount > 0;
 
   function openStore() {
     navigation.navigate('Store', { reason: 'slotLimit', overLimitCount });

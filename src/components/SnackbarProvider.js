@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
@@ -9,14 +9,12 @@ import { RADIUS, SPACING } from '../theme.js';
 const MIN_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 50;
 
-/** The height of the snackbar, or 0 while it is hidden. */
-export const SnackbarHeightContext = createContext(0);
-
 export function SnackbarProvider({ children }) {
   const [message, setMessage] = useState({ id: 0, text: '', isVisible: false });
-  const [height, setHeight] = useState(0);
+  const [bottomOffset, setBottomOffset] = useState(0);
   const snackbar = useMemo(
     () => ({
+      setBottomOffset,
       showMessage: (text, action) =>
         setMessage(({ id }) => ({ id: id + 1, text, action, isVisible: true })),
     }),
@@ -29,9 +27,7 @@ export function SnackbarProvider({ children }) {
 
   return (
     <SnackbarContext value={snackbar}>
-      <SnackbarHeightContext value={message.isVisible ? height : 0}>
-        {children}
-      </SnackbarHeightContext>
+      {children}
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
         <View style={styles.layer}>
           <Snackbar
@@ -43,8 +39,7 @@ export function SnackbarProvider({ children }) {
               MIN_DURATION_MS + message.text.length * DURATION_PER_CHARACTER_MS
             }
             style={styles.snackbar}
-            wrapperStyle={styles.wrapper}
-            onLayout={event => setHeight(event.nativeEvent.layout.height)}
+            wrapperStyle={{ bottom: bottomOffset }}
             onDismiss={() =>
               setMessage(current => ({ ...current, isVisible: false }))
             }
@@ -60,7 +55,5 @@ export function SnackbarProvider({ children }) {
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   layer: { flex: 1, pointerEvents: 'box-none' },
-  // Clears the tab bar, and the footer of a stack screen.
-  wrapper: { bottom: 64 },
   snackbar: { borderRadius: RADIUS.button, marginHorizontal: SPACING.screen },
 });

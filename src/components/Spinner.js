@@ -1,6 +1,7 @@
-import { ActivityIndicator, useTheme } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
-export function Spinner({ size = 18, color, label = 'Working' }) {
+export function Spinner({ size = 'small', color, label = 'Working' }) {
   const { tones } = useTheme();
   return (
     <ActivityIndicator

@@ -14,6 +14,7 @@ const Tab = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 56;
 const MAX_BADGE_COUNT = 99;
+const BADGE_OFFSET_PER_CHARACTER = 5;
 
 function createTabOptions(label, icon) {
   return {
@@ -28,10 +29,14 @@ function createAlertsTabOptions(unreadCount) {
   if (unreadCount === 0) {
     return createTabOptions('Alerts', 'bell');
   }
+  const badgeText =
+    unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(unreadCount);
+  // The badge is aligned at its end, so a longer one would cover the icon.
+  const translateX = BADGE_OFFSET_PER_CHARACTER * badgeText.length;
   return {
     ...createTabOptions(`Alerts, ${unreadCount} unread`, 'bell'),
-    tabBarBadge:
-      unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarBadge: badgeText,
+    tabBarBadgeStyle: [styles.badge, { transform: [{ translateX }] }],
   };
 }
 
@@ -45,7 +50,6 @@ export function Tabs() {
         headerShown: false,
         tabBarInactiveTintColor: tones.muted.color,
         tabBarLabelStyle: styles.label,
-        tabBarBadgeStyle: styles.badge,
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
@@ -76,5 +80,5 @@ export function Tabs() {
 
 const styles = StyleSheet.create({
   label: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
-  badge: { fontSize: 11, fontWeight: '700', transform: [{ translateX: 4 }] },
+  badge: { fontSize: 11, fontWeight: '700' },
 });

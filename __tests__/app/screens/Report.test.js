@@ -53,6 +53,18 @@ test.each([
   expect(services.printer.printToPdf).not.toHaveBeenCalled();
 });
 
+test('the report on a selection leaves the other certificates out', async () => {
+  const { services } = await renderReport({ route: null });
+  fireEvent(screen.getByLabelText(/^shop.example.org/), 'longPress');
+  await pressLabel('PDF report of the selection');
+
+  await pressLabel('Share PDF');
+
+  const html = getPrintedHtml(services.files.sharedFiles[0].uri);
+  expect(html).toContain('shop.example.org');
+  expect(html).not.toContain('api.example.org');
+});
+
 test('a failed print can be tried again', async () => {
   const printer = createFakePrinter();
   jest.spyOn(printer, 'printToPdf').mockRejectedValueOnce(new Error('ENOSPC'));

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createRefusingHandler } from '../support/handlers.js';
 import { renderApp } from '../support/renderApp.js';
@@ -111,4 +112,12 @@ test('About shows the version and what the app does not replace', async () => {
   expect(
     screen.getByText(/doesn’t replace a certificate authority/),
   ).toBeOnTheScreen();
+});
+
+test('About opens the privacy policy', async () => {
+  const { services } = await renderSettings();
+
+  await pressLabel('Privacy policy');
+
+  expect(Linking.openURL).toHaveBeenCalledWith(services.privacyPolicyUrl);
 });

@@ -3,12 +3,13 @@ import { screen } from '@testing-library/react-native';
 
 import { parseBackup, serializeBackup } from '../../../src/domain/backup.js';
 import {
+  createGrantingHandler,
   createImportHandler,
   createRefusingHandler,
 } from '../support/handlers.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { pressText } from './support/userActions.js';
+import { pressLabel, pressText } from './support/userActions.js';
 
 function renderSettings(options) {
   return renderApp({
@@ -51,6 +52,25 @@ test('a restore reports what it skipped and why', async () => {
   expect(screen.getByLabelText('2 Not added')).toBeVisible();
   expect(screen.getByText(/^Not publicly reachable/)).toBeOnTheScreen();
   expect(screen.getByText('Over limit')).toBeOnTheScreen();
+});
+
+test('a restore that lacks slots offers to restore purchases first', async () => {
+  const certificates = [1, 2, 3, 4].map(port => buildCertificate({ port }));
+  const { services } = await renderSettings({
+    handlers: {
+      importBatch: createImportHandler(2),
+      verifyPurchase: createGrantingHandler(),
+    },
+  });
+  await services.billing.addOrder('slots_5', 'finished');
+  services.files.setPickedText(
+    serializeBackup({ certificates, settings: DEFAULT_SETTINGS }, NOW_MS),
+  );
+  await pressText('Restore a backup');
+
+  await pressLabel('Restore purchases');
+
+  expect(screen.getByLabelText('Import 2 more')).toBeEnabled();
 });
 
 test('restoring a file that is no backup says so', async () => {

@@ -41,13 +41,15 @@ export function CertificatesScreen() {
         )
       }
       footer={
-        selection.isSelecting && (
+        selection.isSelecting ? (
           <SelectionActions selection={selection} rowActions={rowActions} />
+        ) : (
+          <FloatingAddButton />
         )
       }
+      isFooterFloating={!selection.isSelecting}
     >
       <CertificateList {...list} onRefresh={syncNow} />
-      {!selection.isSelecting && <FloatingAddButton />}
       <DeleteCertificatesDialog {...deleteDialogProps} />
     </Screen>
   );

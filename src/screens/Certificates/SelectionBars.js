@@ -5,12 +5,16 @@ import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
 import { TabHeader } from '../../components/TabHeader.js';
 import { useCertificateActions } from '../../hooks/useCertificateActions.js';
+import { useProNavigation } from '../../hooks/useProNavigation.js';
 import { useSnackbar } from '../../hooks/useSnackbar.js';
 
 export function SelectionHeader({ selection }) {
+  const openProScreen = useProNavigation();
+  const certificateIds = selection.selectedCertificates.map(({ id }) => id);
+
   return (
     <TabHeader
-      title={`${selection.selectedCertificates.length} selected`}
+      title={`${certificateIds.length} selected`}
       subtitle="Tap rows to select more"
     >
       <Button
@@ -18,6 +22,12 @@ export function SelectionHeader({ selection }) {
         variant="text"
         isCompact
         onPress={selection.selectAll}
+      />
+      <IconButton
+        icon="file-pdf-box"
+        label="PDF report of the selection"
+        disabled={certificateIds.length === 0}
+        onPress={() => openProScreen('Report', { certificateIds })}
       />
       <IconButton
         icon="close"

@@ -33,7 +33,7 @@ export function ImportScreen() {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <OfflineBanner message="You can import when you’re back online." />
+            <OfflineBanner message="Connect to import a list." />
             <ImportTextCard form={form} />
             {form.rows.length === 0 ? (
               <ImportHints />

@@ -4,6 +4,7 @@ import { CertificateRow } from '../../components/CertificateRow.js';
 import { ImportRow } from '../../components/ImportRow.js';
 import { Screen } from '../../components/Screen.js';
 import { ScreenList } from '../../components/ScreenList.js';
+import { usePurchaseRestore } from '../../hooks/usePurchaseRestore.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { SummaryHeader } from './SummaryHeader.js';
 import { useImportSummary } from './useImportSummary.js';
@@ -13,6 +14,8 @@ export function ImportSummaryScreen({ navigation, route }) {
   const { summary, importableCount, importRemaining, isImporting } =
     useImportSummary(result.rows);
   const { isOnline } = useSyncStatus();
+  const { isRestoring, startRestore } = usePurchaseRestore();
+  const overLimitCount = summary.overLimitCount - importableCount;
 
   function renderItem({ item: { type, value, isFirst, isLast } }) {
     if (type === 'title') {
@@ -28,7 +31,7 @@ export function ImportSummaryScreen({ navigation, route }) {
             }
           />
         ) : (
-          <ImportRow row={value} overLimitCount={summary.overLimitCount} />
+          <ImportRow row={value} overLimitCount={overLimitCount} />
         )}
       </CardSegment>
     );
@@ -36,10 +39,18 @@ export function ImportSummaryScreen({ navigation, route }) {
 
   const footer = (
     <>
+      {isRestore && overLimitCount > 0 && (
+        <Button
+          label="Restore purchases"
+          variant="secondary"
+          isLoading={isRestoring}
+          disabled={!isOnline}
+          onPress={startRestore}
+        />
+      )}
       {importableCount > 0 && (
         <Button
           label={`Import ${importableCount} more`}
-          variant="secondary"
           isLoading={isImporting}
           disabled={!isOnline}
           onPress={importRemaining}
@@ -47,6 +58,7 @@ export function ImportSummaryScreen({ navigation, route }) {
       )}
       <Button
         label="Done"
+        variant={importableCount > 0 ? 'secondary' : 'primary'}
         onPress={() => navigation.popTo('Tabs', { screen: 'Certificates' })}
       />
     </>

@@ -1,6 +1,8 @@
+import { formatCount } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText.js';
+import { Banner } from '../../components/Banner.js';
 import { Card } from '../../components/Card.js';
 import { CountLabel } from '../../components/CountLabel.js';
 import { OfflineBanner } from '../../components/OfflineBanner.js';
@@ -17,6 +19,15 @@ function getAppearance(summary, isRestore) {
       share: finishedCheckCount / checkCount,
       title: 'Running the first checks',
       message: `${finishedCheckCount} of ${checkCount} checked. You can leave: the checks go on in the cloud.`,
+    };
+  }
+  if (isRestore && summary.overLimitCount > 0) {
+    return {
+      tone: 'warning',
+      icon: 'exclamation',
+      share: addedCount / (addedCount + summary.overLimitCount),
+      title: 'Partly restored',
+      message: `${formatCount(summary.overLimitCount, 'domain')} had no free slot. If you bought slots before, restore your purchases, then import the rest.`,
     };
   }
   const isUnsuccessful = addedCount === 0 && skippedCount > 0;
@@ -63,6 +74,13 @@ export function SummaryHeader({ summary, isRestore }) {
           tone="warning"
         />
       </Card>
+      {isRestore && (
+        <Banner
+          icon="cellphone"
+          title="Moving to a new phone?"
+          message="A backup has no email addresses or webhooks, so add them again. On the old phone, tap Delete cloud data so that alerts don’t arrive twice."
+        />
+      )}
     </View>
   );
 }

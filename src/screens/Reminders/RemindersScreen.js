@@ -27,7 +27,7 @@ function ReminderCards({ certificate }) {
 
   return (
     <Screen>
-      <AppText variant="row" numberOfLines={2} ellipsizeMode="middle">
+      <AppText variant="row" numberOfLines={2}>
         <EndpointText host={certificate.host} port={certificate.port} />
       </AppText>
       <OfflineBanner />

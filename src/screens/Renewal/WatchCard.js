@@ -6,8 +6,8 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { IconTile } from '../../components/IconTile.js';
 import { ListRow } from '../../components/ListRow.js';
-import { formatShortDate } from '../../domain/format.js';
-import { describeWatch, WATCH_APPEARANCES } from '../../domain/renewalView.js';
+import { formatShortDate, formatShortEndpoint } from '../../domain/format.js';
+import { describeWatch, getWatchAppearance } from '../../domain/renewalView.js';
 import { useNowMs } from '../../hooks/useNowMs.js';
 import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
@@ -17,8 +17,8 @@ export function WatchCard({ certificate }) {
   const nowMs = useNowMs();
   const { isOnline } = useSyncStatus();
   const { markAction, recheckAction } = useRenewalActions(certificate.id);
-  const { state, startedAt, confirmedAt } = certificate.renewalWatch;
-  const { label, title, tone, icon } = WATCH_APPEARANCES[state];
+  const { startedAt, confirmedAt } = certificate.renewalWatch;
+  const { label, title, tone, icon } = getWatchAppearance(certificate);
   const changedAt = confirmedAt ?? startedAt;
 
   return (
@@ -26,7 +26,7 @@ export function WatchCard({ certificate }) {
       <ListRow
         leading={<IconTile name={icon} tone={tone} />}
         title={title}
-        subtitle={certificate.host}
+        subtitle={formatShortEndpoint(certificate)}
         badge={<Badge label={label} tone={tone} />}
       >
         {changedAt && (

@@ -9,7 +9,7 @@ export function ReportProgress() {
   return (
     <Screen>
       <View style={styles.progress}>
-        <Spinner size={32} label="Preparing the report" />
+        <Spinner size="large" label="Preparing the report" />
         <AppText tone="muted">Preparing the report…</AppText>
       </View>
     </Screen>

@@ -15,9 +15,12 @@ import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { ReportPreview } from './ReportPreview.js';
 import { ReportProgress } from './ReportProgress.js';
 
+/** Reports on one certificateId in full, or on certificateIds (by default all) as a table. */
 export function ReportScreen({ route }) {
-  const certificateId = route.params?.certificateId;
-  const certificates = useCertificates();
+  const { certificateId, certificateIds } = route.params ?? {};
+  const certificates = useCertificates().filter(
+    ({ id }) => !certificateIds || certificateIds.includes(id),
+  );
 
   if (certificateId) {
     return (

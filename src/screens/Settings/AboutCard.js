@@ -1,9 +1,17 @@
+import { Linking } from 'react-native';
+
 import { AppText } from '../../components/AppText.js';
 import { Card } from '../../components/Card.js';
+import { TextLink } from '../../components/TextLink.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 
 export function AboutCard() {
-  const { appVersion } = useServices();
+  const { appVersion, privacyPolicyUrl } = useServices();
+  const { runAction: openPrivacyPolicy } = useAsyncAction(() =>
+    Linking.openURL(privacyPolicyUrl),
+  );
+
   return (
     <Card title="About">
       <AppText variant="row">{`Certleaf ${appVersion}`}</AppText>
@@ -16,6 +24,7 @@ export function AboutCard() {
         Checks run from the cloud, so only publicly reachable hosts can be
         checked. There is no account, and there are no ads.
       </AppText>
+      <TextLink label="Privacy policy" onPress={openPrivacyPolicy} />
     </Card>
   );
 }

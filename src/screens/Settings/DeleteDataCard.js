@@ -35,7 +35,7 @@ export function DeleteDataCard() {
       <ConfirmDialog
         isVisible={isDialogVisible}
         title="Delete your cloud data?"
-        message="Monitoring stops. Your certificates, alerts, settings, email addresses and webhooks are removed from the cloud and from this phone. This can’t be undone. Your purchases are kept."
+        message="Monitoring stops. Your certificates, alerts, settings, email addresses and webhooks are removed from the cloud and from this phone. This can’t be undone. Your purchases are kept: Restore purchases brings them back."
         confirmLabel="Delete all"
         isLoading={isRunning}
         onConfirm={deleteData}

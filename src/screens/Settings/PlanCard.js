@@ -47,7 +47,7 @@ export function PlanCard() {
       {excessCount > 0 && (
         <AppText variant="caption" tone="warning">
           {formatCount(excessCount, 'certificate is', 'certificates are')}{' '}
-          paused because a slot pack was refunded or moved to other phones.
+          paused because a slot pack was refunded or moved to another phone.
           Restore purchases, add slots or delete some to resume.
         </AppText>
       )}
