@@ -1,7 +1,9 @@
 import { DAY_MS } from '@certleaf/domain';
 
+import { pressButton } from '../driver/userActions.js';
 import { setStandInHost } from '../servers/index.js';
 import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
+import { waitForText } from './support/page.js';
 
 const HEALTHY_FLEET = { entries: [{ host: 'example.org' }], productIds: [] };
 
@@ -53,8 +55,8 @@ export async function captureAlerts(app, capture) {
   });
   await capture('filtered-empty');
 
-  await page.getByLabel('Show all alerts').click();
-  await page.getByLabel('Mark all read').click();
+  await pressButton(page, 'Show all alerts');
+  await pressButton(page, 'Mark all read');
   await denyPermission(app);
   await capture('notifications-off');
 
@@ -78,7 +80,7 @@ export async function captureOlderAlerts(app, capture) {
     localStore.setFields({ hasOlderEvents: true }),
   );
   await app.openRoute('Alerts');
-  await app.page.getByText('cloud had a problem').waitFor();
+  await waitForText(app.page, 'cloud had a problem');
   await capture('older-error');
 }
 
@@ -90,7 +92,7 @@ export async function captureFirstSync(app, capture) {
   const removeFault = await app.injectFault('getInstallation', 'serverError');
   await app.launch();
   await app.openRoute('Alerts');
-  await app.page.getByText('Couldn’t load your alerts').waitFor();
+  await waitForText(app.page, 'Couldn’t load your alerts');
   await capture('error');
 
   await app.quit();

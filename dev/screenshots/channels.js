@@ -1,23 +1,16 @@
 import { DAY_MS, MINUTE_MS } from '@certleaf/domain';
 
+import { pressButton } from '../driver/userActions.js';
 import {
   listReceivedMails,
   readVerificationCode,
 } from '../servers/channelServers.js';
 import { seedFleet } from './support/fleet.js';
-import { waitForSnackbarToClose } from './support/waitForSnackbarToClose.js';
+import { waitForSnackbarToClose, waitForText } from './support/page.js';
 
 const RECEIVER_URL = 'https://hooks.example.com';
 const LONG_ADDRESS =
   'site-reliability-engineering-oncall@infrastructure.eu-west.example.com';
-
-function pressButton({ page }, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-function waitForText({ page }, text) {
-  return page.getByText(text).filter({ visible: true }).first().waitFor();
-}
 
 async function unlockPro(app) {
   await app.grantProduct('pro');
@@ -52,17 +45,17 @@ export async function captureEmptyChannels(app, capture) {
   removeFault = await app.injectFault('listChannels', 'serverError');
   await app.launch();
   await app.openRoute('Channels');
-  await waitForText(app, 'Couldn’t load your channels');
+  await waitForText(app.page, 'Couldn’t load your channels');
   await capture('error');
   await removeFault();
 
-  await pressButton(app, 'Try again');
-  await waitForText(app, 'Couldn’t load the log');
+  await pressButton(app.page, 'Try again');
+  await waitForText(app.page, 'Couldn’t load the log');
   await capture('log-error');
   await removeLogFault();
 
-  await pressButton(app, 'Try again');
-  await waitForText(app, 'Nothing sent yet');
+  await pressButton(app.page, 'Try again');
+  await waitForText(app.page, 'Nothing sent yet');
   await capture('empty');
 }
 
@@ -73,13 +66,13 @@ export async function captureChannelLimit(app, capture) {
   }
   await addWebhook(app, 'generic', 'alerts');
   await app.openRoute('Channels');
-  await waitForText(app, 'Remove one to add another');
+  await waitForText(app.page, 'Remove one to add another');
   await capture('limit');
 
   await app.injectFault('listChannels', 'serverError');
   await app.openRoute('Settings');
   await app.openRoute('Channels');
-  await waitForText(app, 'This may be out of date');
+  await waitForText(app.page, 'This may be out of date');
   await capture('refresh-error');
 }
 
@@ -105,27 +98,27 @@ export async function captureChannelList(app, capture) {
 
   await app.launch();
   await app.openRoute('Channels');
-  await waitForText(app, 'Retrying');
+  await waitForText(app.page, 'Retrying');
   await capture('list');
 
-  await pressButton(app, /^Failed: DingTalk/);
+  await pressButton(app.page, /^Failed: DingTalk/);
   await capture('delivery-sheet');
-  await pressButton(app, 'Close sheet');
+  await pressButton(app.page, 'Close sheet');
 
-  await pressButton(app, 'ops@example.com, Verified');
+  await pressButton(app.page, 'ops@example.com, Verified');
   await capture('edit-email');
-  await pressButton(app, 'Remove this address');
+  await pressButton(app.page, 'Remove this address');
   await capture('remove-dialog');
-  await pressButton(app, 'Remove');
+  await pressButton(app.page, 'Remove');
 
-  await pressButton(app, 'DingTalk, Turned off');
+  await pressButton(app.page, 'DingTalk, Turned off');
   await waitForSnackbarToClose(app.page);
   await capture('edit-webhook');
 
   await app.setOffline(true);
   await app.launch();
   await app.openRoute('Channels');
-  await waitForText(app, 'Alerts are still sent');
+  await waitForText(app.page, 'Alerts are still sent');
   await capture('offline');
 }
 
@@ -133,21 +126,21 @@ export async function captureAddEmail(app, capture) {
   const { page } = app;
   await unlockPro(app);
   await app.openRoute('Channels');
-  await pressButton(app, 'Add email');
+  await pressButton(page, 'Add email');
   await capture('add-email');
 
   await page.getByLabel('Email address').fill('oncall@example');
-  await pressButton(app, 'Send code');
+  await pressButton(page, 'Send code');
   await capture('add-email-invalid');
 
   await page.getByLabel('Email address').fill('oncall@example.com');
-  await pressButton(app, 'Send code');
+  await pressButton(page, 'Send code');
   await page.getByLabel('Verification code').fill('481');
   await capture('verify');
 
   await app.advanceClock(3 * MINUTE_MS);
   await page.getByLabel('Verification code').fill('481902');
-  await waitForText(app, '4 tries left');
+  await waitForText(page, '4 tries left');
   await capture('verify-wrong-code');
 }
 
@@ -158,8 +151,8 @@ export async function captureAddWebhook(app, capture) {
   await capture('add-webhook');
 
   await urlField.fill('http://hooks.example.com/alerts');
-  await pressButton(app, 'Generate a secret');
-  await pressButton(app, 'Save webhook');
+  await pressButton(app.page, 'Generate a secret');
+  await pressButton(app.page, 'Save webhook');
   await capture('add-webhook-invalid');
 }
 
@@ -179,7 +172,7 @@ export async function captureMail(app, capture) {
   await capture('mail-alert');
   await app.page.goto(alertMail.headers.get('list').unsubscribe.url);
   await capture('mail-unsubscribe');
-  await pressButton(app, 'Unsubscribe');
-  await waitForText(app, 'You’re unsubscribed');
+  await pressButton(app.page, 'Unsubscribe');
+  await waitForText(app.page, 'You’re unsubscribed');
   await capture('mail-unsubscribed');
 }

@@ -1,8 +1,11 @@
-import { getButton, pressAndAwaitCall } from '../driver/userActions.js';
+import { pressAndAwaitCall, pressButton } from '../driver/userActions.js';
 import { setStandInHost } from '../servers/index.js';
 import { LONGEST_HOST, LONGEST_LABEL, seedFleet } from './support/fleet.js';
-import { scrollToText } from './support/scrollToText.js';
-import { waitForSnackbarToClose } from './support/waitForSnackbarToClose.js';
+import {
+  scrollToText,
+  waitForSnackbarToClose,
+  waitForText,
+} from './support/page.js';
 
 async function openDetails(app, entry) {
   const certificates = await seedFleet(app, {
@@ -14,8 +17,6 @@ async function openDetails(app, entry) {
   });
 }
 
-const waitForChain = page => page.getByText('Trust chain').waitFor();
-
 export async function captureIncompleteChain(app, capture) {
   const { page } = app;
   await openDetails(app, {
@@ -23,21 +24,21 @@ export async function captureIncompleteChain(app, capture) {
     port: 8443,
     scenario: { daysLeft: 61, omitsIntermediate: true },
   });
-  await waitForChain(page);
+  await waitForText(page, 'Trust chain');
   await capture('incomplete-chain');
 
-  await getButton(page, 'More actions').click();
+  await pressButton(page, 'More actions');
   await capture('menu');
-  await getButton(page, 'Add a label').click();
+  await pressButton(page, 'Add a label');
   await capture('label');
-  await getButton(page, 'Close sheet').click();
+  await pressButton(page, 'Close sheet');
 
-  await getButton(page, 'More actions').click();
-  await getButton(page, 'Delete certificate').click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete certificate');
   await capture('delete');
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
 
-  await getButton(page, /^api.example.org, Leaf/).click();
+  await pressButton(page, /^api.example.org, Leaf/);
   await capture('chain-item');
 }
 
@@ -57,7 +58,7 @@ export async function capturePartialRenewal(app, capture) {
       addresses: [{ daysLeft: 5 }, { daysLeft: 88 }],
     },
   });
-  await waitForChain(page);
+  await waitForText(page, 'Trust chain');
   await capture('expiring');
 
   await scrollToText(page, 'Alternative names');
@@ -66,7 +67,7 @@ export async function capturePartialRenewal(app, capture) {
   await scrollToText(page, 'Cipher suite');
   await capture('connection');
 
-  await getButton(page, 'Show all 14').click();
+  await pressButton(page, 'Show all 14');
   await capture('all-names');
 }
 
@@ -76,7 +77,7 @@ export async function captureSeveralFindings(app, capture) {
     label: LONGEST_LABEL,
     scenario: { daysLeft: -3, selfSigned: true, sans: ['other.example.net'] },
   });
-  await waitForChain(app.page);
+  await waitForText(app.page, 'Trust chain');
   await capture('several-findings');
 
   await scrollToText(app.page, 'Trust chain');
@@ -86,16 +87,16 @@ export async function captureSeveralFindings(app, capture) {
 export async function captureOutage(app, capture) {
   const { page } = app;
   await openDetails(app, { host: 'example.org' });
-  await waitForChain(page);
+  await waitForText(page, 'Trust chain');
   await capture('ok');
 
   setStandInHost('example.org', { failure: 'connection' });
   await pressAndAwaitCall(page, 'Check now', 'checkNow');
-  await page.getByText('Last known trust chain').waitFor();
-  await waitForSnackbarToClose(app.page);
+  await waitForText(page, 'Last known trust chain');
+  await waitForSnackbarToClose(page);
   await capture('failure');
 
-  await getButton(page, 'History').click();
+  await pressButton(page, 'History');
   await capture('history');
 }
 
@@ -109,7 +110,7 @@ export async function captureMissingData(app, capture) {
 
   await app.setOffline(true);
   await app.injectFault('getCertificate', 'unreachable');
-  await getButton(app.page, 'Pause').click();
+  await pressButton(app.page, 'Pause');
   await waitForSnackbarToClose(app.page);
   await capture('offline-paused');
 

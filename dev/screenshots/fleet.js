@@ -1,14 +1,14 @@
 import { DEFAULT_SETTINGS, LIMITS } from '@certleaf/domain';
 
 import { serializeBackup } from '../../src/domain/backup.js';
-import { getButton } from '../driver/userActions.js';
+import { pressButton } from '../driver/userActions.js';
 import {
   FLEET,
   LONGEST_HOST,
   LONGEST_LABEL,
   seedFleet,
 } from './support/fleet.js';
-import { waitForSnackbarToClose } from './support/waitForSnackbarToClose.js';
+import { waitForSnackbarToClose, waitForText } from './support/page.js';
 
 const SHORT_LIST = [
   'https://www.example.com/pricing',
@@ -39,7 +39,7 @@ function pasteLines({ page }, lines) {
 async function restoreText(app, text) {
   const [fileChooser] = await Promise.all([
     app.page.waitForEvent('filechooser'),
-    getButton(app.page, 'Restore a backup').click(),
+    pressButton(app.page, 'Restore a backup'),
   ]);
   await fileChooser.setFiles({
     name: 'backup.json',
@@ -50,7 +50,7 @@ async function restoreText(app, text) {
 
 export async function captureHealth(app, capture) {
   await app.openRoute('Health');
-  await app.page.getByText('Nothing to report yet').waitFor();
+  await waitForText(app.page, 'Nothing to report yet');
   await capture('health-empty');
 
   await seedFleet(app, { entries: FLEET.slice(5, 8) });
@@ -59,9 +59,9 @@ export async function captureHealth(app, capture) {
   await seedFleet(app, { entries: FLEET.toSpliced(5, 3), productIds: [] });
   await capture('health');
 
-  await getButton(app.page, 'Share report').click();
+  await pressButton(app.page, 'Share report');
   await capture('health-share');
-  await getButton(app.page, 'Close sheet').click();
+  await pressButton(app.page, 'Close sheet');
 
   await app.setOffline(true);
   await capture('health-offline');
@@ -82,7 +82,7 @@ export async function captureHealthLoading(app, capture) {
 
 export async function captureHealthError(app, capture) {
   await launchWithoutCache(app, 'serverError');
-  await app.page.getByText('Couldn’t load the report').waitFor();
+  await waitForText(app.page, 'Couldn’t load the report');
   await capture('health-error');
 }
 
@@ -94,7 +94,7 @@ export async function captureImport(app, capture) {
   await pasteLines(app, [
     'example.org '.repeat(LIMITS.maxImportEntryCount + 1),
   ]);
-  await app.page.getByText('the most Certleaf reads').waitFor();
+  await waitForText(app.page, 'the most Certleaf reads');
   await capture('import-too-many');
 
   await pasteLines(app, SHORT_LIST);
@@ -104,8 +104,8 @@ export async function captureImport(app, capture) {
   await capture('import-offline');
   await app.setOffline(false);
 
-  await getButton(app.page, 'Import 2 domains').click();
-  await app.page.getByText('Import finished').waitFor();
+  await pressButton(app.page, 'Import 2 domains');
+  await waitForText(app.page, 'Import finished');
   await capture('import-summary');
 }
 
@@ -118,14 +118,14 @@ export async function captureLongImport(app, capture) {
   await app.page.getByLabel('Invalid 3').click();
   await capture('import-long-invalid');
 
-  await getButton(app.page, 'Import 57 domains').click();
-  await app.page.getByText('Running the first checks').waitFor();
+  await pressButton(app.page, 'Import 57 domains');
+  await waitForText(app.page, 'Running the first checks');
   const removeFault = await app.injectFault('listCertificates', 'serverError');
   await capture('import-checking');
   await removeFault();
 
   await app.page.getByText('Import finished').waitFor({ timeout: 120_000 });
-  await getButton(app.page, 'Done').click();
+  await pressButton(app.page, 'Done');
   await app.openRoute('Health');
   await capture('health-large');
 }
@@ -137,15 +137,15 @@ export async function captureBackupAndDeletion(app, capture) {
     Date.now(),
   );
   await app.openRoute('Settings');
-  await getButton(app.page, 'Delete cloud data').click();
+  await pressButton(app.page, 'Delete cloud data');
   await capture('delete-confirmation');
-  await getButton(app.page, 'Cancel').click();
+  await pressButton(app.page, 'Cancel');
 
   await restoreText(app, backupText.slice(0, 200));
   await capture('restore-damaged');
 
   await restoreText(app, backupText);
-  await app.page.getByText('Partly restored').waitFor();
+  await waitForText(app.page, 'Partly restored');
   await waitForSnackbarToClose(app.page);
   await capture('restore-summary');
 

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@certleaf/domain';
 
-import { getButton, getCertificateRow } from '../driver/userActions.js';
+import { getCertificateRow, pressButton } from '../driver/userActions.js';
 import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
+import { waitForText } from './support/page.js';
 
 const LONG_PRESS_MS = 900;
 
@@ -9,7 +10,7 @@ export async function captureFirstLaunch(app, capture) {
   await capture('first-launch');
 
   await app.setOffline(true);
-  await app.page.getByText('You’re offline').waitFor();
+  await waitForText(app.page, 'You’re offline');
   await capture('first-launch-offline');
 
   await app.evaluateServices(({ localStore }) =>
@@ -21,20 +22,20 @@ export async function captureFirstLaunch(app, capture) {
 export async function captureAdd(app, capture) {
   const { page } = app;
   const input = page.getByRole('textbox', { name: 'Domain or URL' });
-  await getButton(page, 'Add domain').click();
+  await pressButton(page, 'Add domain');
   await input.fill('https://Shop.example.com/cart');
   await capture('add');
 
   await input.fill('printer.local');
   await capture('add-invalid');
 
-  await getButton(page, 'Close').click();
+  await pressButton(page, 'Close');
   await capture('add-discard');
-  await getButton(page, 'Keep editing').click();
+  await pressButton(page, 'Keep editing');
 
   await input.fill(LONGEST_HOST);
   await app.injectFault('addCertificate', 'noResponse');
-  await getButton(page, 'Check and add').click();
+  await pressButton(page, 'Check and add');
   await capture('add-checking');
 }
 
@@ -44,26 +45,26 @@ export async function captureList(app, capture) {
   await seedFleet(app);
   await capture('full');
 
-  await getButton(page, /^Filter by status/).click();
+  await pressButton(page, /^Filter by status/);
   await capture('status-filter');
-  await getButton(page, 'Close sheet').click();
+  await pressButton(page, 'Close sheet');
 
-  await getButton(page, /^Filter by risk/).click();
+  await pressButton(page, /^Filter by risk/);
   await capture('risk-filter');
-  await getButton(page, 'Close sheet').click();
+  await pressButton(page, 'Close sheet');
 
-  await getButton(page, /^Sort by/).click();
+  await pressButton(page, /^Sort by/);
   await capture('sort');
-  await getButton(page, 'Close sheet').click();
+  await pressButton(page, 'Close sheet');
 
   await row.click({ delay: LONG_PRESS_MS });
   await page.getByRole('checkbox', { name: /^blog/ }).click();
   await capture('selection');
 
-  await getButton(page, 'Delete').click();
+  await pressButton(page, 'Delete');
   await capture('delete-selection');
-  await getButton(page, 'Cancel').click();
-  await getButton(page, 'Cancel selection').click();
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Cancel selection');
 
   await page.getByRole('textbox').fill('nothing like this');
   await capture('no-match');
@@ -74,11 +75,11 @@ export async function captureListWarnings(app, capture) {
   await seedFleet(app, { entries: FLEET.slice(4, 7), productIds: [] });
   await page.getByRole('switch', { name: 'Group by issuer' }).click();
   await app.setOffline(true);
-  await page.getByText('You’re offline').waitFor();
+  await waitForText(page, 'You’re offline');
   await app.swipeLeft(getCertificateRow(page, 'example.org:443'));
   await capture('offline-swiped');
 
-  await getButton(page, 'Pause').click();
+  await pressButton(page, 'Pause');
   await capture('offline-queued');
 
   await app.setOffline(false);

@@ -3,7 +3,7 @@ import { DAY_MS } from '@certleaf/domain';
 import { getButton, pressAndAwaitCall } from '../driver/userActions.js';
 import { setStandInHost } from '../servers/index.js';
 import { seedFleet } from './support/fleet.js';
-import { waitForSnackbarToClose } from './support/waitForSnackbarToClose.js';
+import { waitForSnackbarToClose, waitForText } from './support/page.js';
 
 const HOST = 'shop.example.com';
 const OLD_LEAF = { daysLeft: 9, issuer: 'Harbor CA' };
@@ -18,7 +18,7 @@ async function openRenewal(app, scenario, productIds) {
 export async function captureRenewal(app, capture) {
   const { page } = app;
   await openRenewal(app, OLD_LEAF, ['pro']);
-  await page.getByText('First seen').waitFor();
+  await waitForText(page, 'First seen');
   await capture('watching');
 
   setStandInHost(HOST, { addresses: [OLD_LEAF, NEW_LEAF] });
@@ -26,13 +26,13 @@ export async function captureRenewal(app, capture) {
   await app.advanceClock(4 * DAY_MS);
   await pressAndAwaitCall(page, 'Recheck', 'recheckRenewal');
   await page.getByText('Stalled', { exact: true }).waitFor();
-  await waitForSnackbarToClose(app.page);
+  await waitForSnackbarToClose(page);
   await capture('stalled');
 
   setStandInHost(HOST, NEW_LEAF);
   await pressAndAwaitCall(page, 'Recheck', 'recheckRenewal');
-  await page.getByText(/^Renewed with/).waitFor();
-  await waitForSnackbarToClose(app.page);
+  await waitForText(page, /^Renewed with/);
+  await waitForSnackbarToClose(page);
   await capture('confirmed');
 }
 

@@ -1,3 +1,4 @@
+import { pressButton } from '../driver/userActions.js';
 import { seedFleet } from './support/fleet.js';
 
 export async function captureReports(app, capture) {
@@ -33,7 +34,7 @@ export async function captureReports(app, capture) {
   await app.evaluateServices(({ printer }) => {
     printer.printToPdf = () => new Promise(() => {});
   });
-  await app.page.getByLabel('Try again').click();
+  await pressButton(app.page, 'Try again');
   await capture('printing');
 }
 

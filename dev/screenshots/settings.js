@@ -1,3 +1,4 @@
+import { pressButton } from '../driver/userActions.js';
 import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
 
 const FREE_FLEET = { entries: FLEET.slice(1, 3), productIds: [] };
@@ -8,19 +9,19 @@ export async function captureSettings(app, capture) {
   await app.openRoute('Settings');
   await capture('top');
 
-  await page.getByLabel('Reminder 14 days before expiry').click();
+  await pressButton(page, 'Reminder 14 days before expiry');
   await capture('edit-day');
-  await page.getByLabel('Close sheet').click();
+  await pressButton(page, 'Close sheet');
 
-  await page.getByLabel('Add reminder').click();
+  await pressButton(page, 'Add reminder');
   await page.getByRole('textbox', { name: 'Days before expiry' }).fill('400');
-  await page.getByLabel('Save reminder').click();
+  await pressButton(page, 'Save reminder');
   await capture('new-day-invalid');
-  await page.getByLabel('Close sheet').click();
+  await pressButton(page, 'Close sheet');
 
   await page.getByText('After 3 failed checks in a row').click();
   await capture('failure-alert');
-  await page.getByLabel('Close sheet').click();
+  await pressButton(page, 'Close sheet');
 
   await page.getByText('There is no account').scrollIntoViewIfNeeded();
   await capture('bottom');

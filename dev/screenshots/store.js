@@ -1,8 +1,9 @@
 import { MAX_INSTALLATIONS_PER_PURCHASE } from '@certleaf/domain';
 
 import { signInAnonymously } from '../backend/index.js';
+import { pressButton } from '../driver/userActions.js';
 import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
-import { waitForSnackbarToClose } from './support/waitForSnackbarToClose.js';
+import { waitForSnackbarToClose, waitForText } from './support/page.js';
 
 const FULL_FREE_FLEET = { entries: FLEET.slice(0, 3), productIds: [] };
 
@@ -33,12 +34,12 @@ export async function captureOrders(app, capture) {
   await app.openRoute('Store');
   await page.getByLabel('Buy 5 slots').click();
   await page.getByLabel('Unlock PRO').click();
-  await page.getByText('PRO added').waitFor();
+  await waitForText(page, 'PRO added');
   await capture('owned');
 
   await setScenario(app, 'pending');
   await page.getByLabel('Buy 20 slots').click();
-  await waitForSnackbarToClose(app.page);
+  await waitForSnackbarToClose(page);
   await capture('pending');
 
   await setScenario(app, 'available');
@@ -48,7 +49,7 @@ export async function captureOrders(app, capture) {
 
   await app.injectFault('verifyPurchase', 'noResponse');
   await page.getByLabel('Buy 500 slots').click();
-  await waitForSnackbarToClose(app.page);
+  await waitForSnackbarToClose(page);
   await capture('buying');
 }
 
@@ -60,7 +61,7 @@ export async function captureAvailability(app, capture) {
   await app.evaluateServices(({ billing }) => {
     billing.listProducts = () => new Promise(() => {});
   });
-  await app.page.getByLabel('Try again').click();
+  await pressButton(app.page, 'Try again');
   await capture('loading');
 
   await app.setOffline(true);

@@ -62,7 +62,11 @@ test.each([
 ])('"%s" shows the watch that %s returns', async (label, functionName) => {
   const { backend } = await renderRenewal();
   const [certificate] = backend.records.certificates;
-  const renewalWatch = { ...certificate.renewalWatch, state: 'confirmed' };
+  const renewalWatch = {
+    ...certificate.renewalWatch,
+    state: 'confirmed',
+    confirmedAt: NOW_MS,
+  };
   backend.handlers[functionName] = () => ({
     certificate: { ...certificate, renewalWatch, version: 2 },
   });
