@@ -14,6 +14,9 @@ import { startSchedules } from './schedules.js';
 export { callFunction, signInAnonymously } from './client.js';
 export { waitUntil } from './waitUntil.js';
 
+// Shortens the wait for a silent host, and still covers a busy machine.
+export const TEST_CHECK_TIMEOUT_MS = 3000;
+
 const EXIT_SIGNALS = ['SIGHUP', 'SIGINT', 'SIGTERM'];
 
 /** The functions run in another directory, so file paths become absolute. */

@@ -4,10 +4,7 @@ import path from 'node:path';
 
 import concurrently from 'concurrently';
 
-import { startBackend } from '../backend/index.js';
-
-// Shortens the wait for a silent host, and still covers a busy machine.
-const CHECK_TIMEOUT_MS = 3000;
+import { startBackend, TEST_CHECK_TIMEOUT_MS } from '../backend/index.js';
 
 function getNodeTestCommand(directory, concurrency) {
   const testFiles = readdirSync(directory, { recursive: true })
@@ -59,7 +56,7 @@ async function runBackendSuites(unitRun) {
   if (!selectedSuites.includes('emulator') && !selectedSuites.includes('e2e')) {
     return;
   }
-  const backend = await startBackend({ checkTimeoutMs: CHECK_TIMEOUT_MS });
+  const backend = await startBackend({ checkTimeoutMs: TEST_CHECK_TIMEOUT_MS });
   try {
     await unitRun;
     await runSuite('emulator');

@@ -92,6 +92,18 @@ test('an unreachable server is a temporary failure', async t => {
   assert.equal(result.isPermanent, false);
 });
 
+test('the subject names the first event and counts the rest', () => {
+  const { subject } = buildAlertMail(
+    createMessage(createEvents(4)),
+    UNSUBSCRIBE_URL,
+  );
+
+  assert.equal(
+    subject,
+    'Certleaf: host-0.example.com: Expires in 7 days (Production shop) (+3 more)',
+  );
+});
+
 test('hosts that share a certificate share one heading and hint', () => {
   const { html } = buildAlertMail(
     createMessage(createEvents(40)),

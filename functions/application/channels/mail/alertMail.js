@@ -4,7 +4,6 @@ import {
   formatUtcDate,
   formatUtcDateTime,
   getEventSeverity,
-  summarizeEvents,
 } from '@certleaf/domain';
 
 import {
@@ -76,15 +75,20 @@ function formatTextPart(paragraphs, unsubscribeUrl) {
   return [...paragraphs, `Unsubscribe: ${unsubscribeUrl}`].join('\n\n');
 }
 
+/** Names the most urgent event, which is the first, and counts the rest. */
+function formatSubject([{ host, label, summary }, ...otherEvents]) {
+  const line = formatEventLine({ message: `${host}: ${summary}`, label });
+  const suffix = otherEvents.length > 0 ? ` (+${otherEvents.length} more)` : '';
+  // A mail client would decode "=?…?=" in a label as an RFC 2047 word.
+  return `Certleaf: ${line.replaceAll('=?', '= ?')}${suffix}`;
+}
+
 export function buildAlertMail({ events, createdAt }, unsubscribeUrl) {
   const title = formatCount(events.length, 'certificate alert');
   const time = formatUtcDateTime(createdAt);
-  const topic =
-    events.length === 1 ? formatEventLine(events[0]) : summarizeEvents(events);
 
   return {
-    // A mail client would decode "=?…?=" in a label as an RFC 2047 word.
-    subject: `Certleaf: ${topic.replaceAll('=?', '= ?')}`,
+    subject: formatSubject(events),
     text: formatTextPart(
       [`${title}, ${time}`, ...events.map(formatTextEntry)],
       unsubscribeUrl,
