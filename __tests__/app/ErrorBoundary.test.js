@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+
 import { ErrorBoundary } from '../../src/ErrorBoundary.js';
 import { LIGHT_THEME } from '../../src/theme.js';
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
+
 import { PAGE } from '../../src/domain/report/pageLayout.js';
 import { getPrintedHtml } from './printer.js';
 

@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+
 import { BillingError } from '../../src/domain/BillingError.js';
 
 const STORE_ACCOUNT_KEY = 'dev.storeAccount';

@@ -1,5 +1,6 @@
 import { PRODUCTS } from '@certleaf/domain';
 import { requireNativeModule } from 'expo';
+
 import { BillingError } from '../domain/BillingError.js';
 
 function throwUnavailable(cause) {

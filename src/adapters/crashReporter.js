@@ -1,4 +1,5 @@
 import * as Sentry from '@sentry/react-native';
+
 import { scrubCrashReport } from '../domain/crashReport.js';
 
 /** Starts Sentry. Without sentryDsn it is never started, and reportError sends nothing. */

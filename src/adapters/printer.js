@@ -1,4 +1,5 @@
 import { printToFileAsync } from 'expo-print';
+
 import { PAGE } from '../domain/report/pageLayout.js';
 
 export function createPrinter() {

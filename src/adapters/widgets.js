@@ -3,6 +3,7 @@ import {
   registerWidgetTaskHandler,
   requestWidgetUpdate,
 } from 'react-native-android-widget';
+
 import { EMPTY_WIDGET_SUMMARY } from '../domain/widgetSummary.js';
 import { renderWidget, WIDGET_NAMES } from '../widgets/renderWidget.js';
 

@@ -7,6 +7,7 @@ import {
   settingsSchema,
 } from '@certleaf/domain';
 import { z } from 'zod';
+
 import { FileError } from './FileError.js';
 
 const FORMAT = 'certleaf-backup';

@@ -5,6 +5,7 @@ import {
   formatCount,
   getInvalidReason,
 } from '@certleaf/domain';
+
 import { formatShortDate } from './format.js';
 
 /** Every status, worst first, with its label and the tone of its badge. */

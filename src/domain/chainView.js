@@ -1,4 +1,5 @@
 import { describeProblems } from '@certleaf/domain';
+
 import { CHAIN_ROLE_LABELS, getProblemIcon } from './certificateText.js';
 import { formatDate, joinParts } from './format.js';
 

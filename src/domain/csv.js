@@ -1,6 +1,7 @@
 import { describeProblems, FORMULA_PATTERN } from '@certleaf/domain';
 import moment from 'moment';
 import Papa from 'papaparse';
+
 import { RISK_APPEARANCES, STATUS_APPEARANCES } from './certificateText.js';
 import { formatHexBytes } from './format.js';
 

@@ -3,6 +3,7 @@ import {
   getOutdatedAddresses,
   getSanMatch,
 } from '@certleaf/domain';
+
 import { STATUS_APPEARANCES } from './certificateText.js';
 
 const SAN_MATCH_ORDER = ['exact', 'wildcard', null];

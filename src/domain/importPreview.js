@@ -3,6 +3,7 @@ import {
   getEndpointErrorMessage,
   parseImportText,
 } from '@certleaf/domain';
+
 import { isBackupText } from './backup.js';
 import { joinParts } from './format.js';
 

@@ -1,4 +1,5 @@
 import { formatEndpoint, parseEndpoint } from '@certleaf/domain';
+
 import { RISK_APPEARANCES, STATUS_APPEARANCES } from './certificateText.js';
 
 export const DEFAULT_LIST_OPTIONS = {

@@ -3,10 +3,11 @@ import {
   getOutdatedAddresses,
   getTroubleshootingGuide,
 } from '@certleaf/domain';
+
 import { formatExpiry } from './certificateText.js';
 import { formatDate } from './format.js';
 
-export const WATCH_APPEARANCES = {
+const WATCH_APPEARANCES = {
   idle: {
     label: 'Idle',
     title: 'No renewal due',

@@ -1,4 +1,5 @@
 import { DAY_MS, getCertificateState, getDaysLeft } from '@certleaf/domain';
+
 import { STATUS_APPEARANCES } from './certificateText.js';
 
 /** Returns the first time after timeMs at which days left decreases. */

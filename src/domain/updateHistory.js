@@ -1,4 +1,5 @@
 import { formatCount, getDaysLeft } from '@certleaf/domain';
+
 import { formatDate, joinParts } from './format.js';
 
 const getIssuerName = snapshot =>

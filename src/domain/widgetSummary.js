@@ -1,5 +1,6 @@
 import { DAY_MS, formatCount, getCertificateState } from '@certleaf/domain';
 import moment from 'moment';
+
 import { RISK_APPEARANCES } from './certificateText.js';
 import {
   formatShortDate,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+
 import { reportUnexpectedError } from '../application/reportUnexpectedError.js';
 import { getErrorMessage } from '../domain/errorMessages.js';
 import { useServices } from './useServices.js';

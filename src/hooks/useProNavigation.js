@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { useEntitlements } from './useEntitlements.js';
 
 /** Returns openProScreen(name, params), which leads through the Store without PRO. */

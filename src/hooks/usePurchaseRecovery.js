@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
+
 import { recoverPurchases } from '../application/purchases/recoverPurchases.js';
 import { reportUnexpectedError } from '../application/reportUnexpectedError.js';
 import { getGrantedMessage } from '../domain/purchaseText.js';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+
 import { pickTextFile } from '../application/fleet/pickTextFile.js';
 import { restoreBackup } from '../application/fleet/restoreBackup.js';
 import { useAsyncAction } from './useAsyncAction.js';

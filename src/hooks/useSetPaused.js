@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+
 import { useCertificateActions } from './useCertificateActions.js';
 import { useSnackbar } from './useSnackbar.js';
 

@@ -1,4 +1,5 @@
 import { FlexWidget } from 'react-native-android-widget';
+
 import { EXPIRY_ROW_COUNT } from '../domain/widgetSummary.js';
 import { WidgetFrame } from './WidgetFrame.js';
 import { WidgetText } from './WidgetText.js';

@@ -1,4 +1,5 @@
 import { FlexWidget } from 'react-native-android-widget';
+
 import { WidgetFrame } from './WidgetFrame.js';
 import { WidgetIcon } from './WidgetIcon.js';
 import { WidgetText } from './WidgetText.js';

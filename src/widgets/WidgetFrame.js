@@ -1,4 +1,5 @@
 import { FlexWidget } from 'react-native-android-widget';
+
 import { CERTIFICATE_LIST_URL } from '../domain/widgetSummary.js';
 import { WidgetIcon } from './WidgetIcon.js';
 import { WidgetText } from './WidgetText.js';

@@ -1,4 +1,5 @@
 import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+
 import { WidgetText } from './WidgetText.js';
 
 export function WidgetIcon({ name, color }) {

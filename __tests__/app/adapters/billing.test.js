@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { requireNativeModule } from 'expo';
+
 import { createBilling } from '../../../src/adapters/billing.js';
 
 jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));

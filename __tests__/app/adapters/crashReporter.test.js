@@ -1,4 +1,5 @@
 import * as Sentry from '@sentry/react-native';
+
 import { createCrashReporter } from '../../../src/adapters/crashReporter.js';
 
 const sentryDsn = 'https://key@sentry.example.invalid/1';

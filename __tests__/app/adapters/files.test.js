@@ -1,6 +1,7 @@
 import { LIMITS } from '@certleaf/domain';
 import * as fileSystem from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
+
 import { createFiles } from '../../../src/adapters/files.js';
 
 jest.mock('react-native-share', () => ({ open: jest.fn() }));

@@ -1,5 +1,6 @@
 import { DAY_MS, DEFAULT_SETTINGS } from '@certleaf/domain';
 import { AppRegistry } from 'react-native';
+
 import {
   createWidgets,
   registerWidgetTask,

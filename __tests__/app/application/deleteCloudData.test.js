@@ -77,7 +77,7 @@ test('offline, it rejects and removes nothing', async () => {
   expect(services.localStore.getState().certificates).toEqual([shop]);
 });
 
-test('a running sync brings nothing back', async () => {
+test('a running sync restores no data', async () => {
   const { services, backend } = await createServicesWithData();
   const delay = delayNextResponse(backend, 'listCertificates');
   const sync = syncData(services);

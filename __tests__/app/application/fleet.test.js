@@ -1,4 +1,5 @@
 import { DEFAULT_SETTINGS, LIMITS } from '@certleaf/domain';
+
 import { pickTextFile } from '../../../src/application/fleet/pickTextFile.js';
 import { restoreBackup } from '../../../src/application/fleet/restoreBackup.js';
 import { queueEdit } from '../../../src/application/queueEdit.js';

@@ -192,7 +192,7 @@ describe('a response that arrives late', () => {
     expect([...shownCounts]).toEqual([1]);
   });
 
-  test('does not take back a purchase made during the sync', async () => {
+  test('does not revert a purchase made during the sync', async () => {
     const { services, backend } = await createTestServices();
     const delay = delayNextResponse(backend, 'getInstallation');
     syncData(services);
@@ -225,7 +225,7 @@ describe('a response that arrives late', () => {
     expect(services.localStore.getState().certificates).toEqual([pausedShop]);
   });
 
-  test('of a check does not bring back a deleted certificate', async () => {
+  test('of a check does not restore a deleted certificate', async () => {
     const { services } = await createTestServices({ certificates: [shop] });
     await queueEdit(services, 'deleteCertificates', {
       certificateIds: [shop.id],

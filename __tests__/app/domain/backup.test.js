@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS, LIMITS } from '@certleaf/domain';
 import fc from 'fast-check';
+
 import { parseBackup, serializeBackup } from '../../../src/domain/backup.js';
 import { FileError } from '../../../src/domain/FileError.js';
 import {

@@ -1,6 +1,7 @@
 import { parseImportText } from '@certleaf/domain';
 import fc from 'fast-check';
 import Papa from 'papaparse';
+
 import { serializeStatusCsv } from '../../../src/domain/csv.js';
 import {
   buildCurrentCertificate,

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@certleaf/domain';
+
 import {
   getHealthHeadline,
   getHealthReport,

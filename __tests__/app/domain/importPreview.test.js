@@ -1,4 +1,5 @@
 import { DEFAULT_SETTINGS, LIMITS } from '@certleaf/domain';
+
 import { serializeBackup } from '../../../src/domain/backup.js';
 import {
   describeImportRow,

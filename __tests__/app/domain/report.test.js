@@ -1,4 +1,5 @@
 import { DAY_MS } from '@certleaf/domain';
+
 import { createCertificateReport } from '../../../src/domain/report/certificateReport.js';
 import { createFleetReport } from '../../../src/domain/report/fleetReport.js';
 import { paginateRows } from '../../../src/domain/report/paginateRows.js';
@@ -58,7 +59,7 @@ describe('createCertificateReport', () => {
     expect(html).toContain('Last certificate seen');
   });
 
-  test('gives no verdict on a certificate that was never checked', () => {
+  test('gives no assessment of a certificate that was never checked', () => {
     const certificate = mergeCertificateState(buildPendingCertificate());
 
     const { html } = createCertificateReport(certificate, null, NOW_MS);

@@ -1,5 +1,6 @@
 import { DAY_MS, DEFAULT_SETTINGS, MINUTE_MS } from '@certleaf/domain';
 import fc from 'fast-check';
+
 import {
   buildWidgetSummary,
   getEntryAt,

@@ -1,4 +1,5 @@
 import { getEntitlements, getProduct } from '@certleaf/domain';
+
 import { ApiError } from '../../../src/domain/ApiError.js';
 import { buildInstallation, buildPendingCertificate } from './records.js';
 

@@ -1,4 +1,5 @@
 import moment from 'moment';
+
 import { serializeBackup } from '../../domain/backup.js';
 import { serializeStatusCsv } from '../../domain/csv.js';
 import { sortByExpiry } from '../../domain/listQuery.js';

@@ -1,4 +1,5 @@
 import { addCertificateRequestSchema } from '@certleaf/domain';
+
 import { storeCertificates } from '../storeResults.js';
 import { flushEdits } from '../syncData.js';
 

@@ -1,4 +1,5 @@
 import { isImportTooLarge } from '@certleaf/domain';
+
 import { FileError } from '../../domain/FileError.js';
 
 /**

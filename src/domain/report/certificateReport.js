@@ -6,6 +6,7 @@ import {
   getSanMatch,
   getTroubleshootingGuide,
 } from '@certleaf/domain';
+
 import {
   CHAIN_ROLE_LABELS,
   formatExpiry,

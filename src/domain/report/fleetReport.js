@@ -4,6 +4,7 @@ import {
   formatUtcDate,
   formatUtcDateTime,
 } from '@certleaf/domain';
+
 import {
   formatExpiry,
   RISK_APPEARANCES,

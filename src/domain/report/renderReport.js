@@ -1,6 +1,7 @@
 import { formatUtcDateTime } from '@certleaf/domain';
 import moment from 'moment';
 import Mustache from 'mustache';
+
 import { REPORT_STYLES } from './reportStyles.js';
 
 const MAX_FILE_SUBJECT_LENGTH = 100;

@@ -3,6 +3,7 @@ import {
   formatUtcDateTime,
   getOutdatedAddresses,
 } from '@certleaf/domain';
+
 import { formatExpiry } from '../certificateText.js';
 
 /** Returns describeProblems(certificate), plus a problem for a due renewal. */
