@@ -46,6 +46,7 @@ testApp('an offline launch shows the cached list and its age', async app => {
 testApp('an offline pause is sent after a restart', async app => {
   const row = await seedRow(app);
   await app.setOffline(true);
+  await app.syncNow();
   await app.page.getByText('You’re offline').waitFor();
   await app.swipeLeft(row);
   await pressButton(app.page, 'Pause');
@@ -60,16 +61,13 @@ testApp('an offline pause is sent after a restart', async app => {
 
 testApp('a delete whose response was lost is safely repeated', async app => {
   const row = await seedRow(app);
-  const removeFault = await app.injectFault(
-    'deleteCertificates',
-    'lostResponse',
-  );
+  const removeFault = app.injectFault('deleteCertificates', 'lostResponse');
   await app.swipeLeft(row);
   await pressButton(app.page, 'Delete');
   await pressButton(app.page.getByRole('alertdialog'), 'Delete');
   await app.page.getByText('1 change will sync').waitFor();
 
-  await removeFault();
+  removeFault();
   await app.syncNow();
 
   const { certificates, queuedEdits } = await app.evaluateServices(

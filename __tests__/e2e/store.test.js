@@ -29,14 +29,14 @@ testApp('buying a pack returns to the filled-in form', async app => {
 });
 
 testApp('an interrupted purchase arrives at the next launch', async app => {
-  const removeFault = await app.injectFault('verifyPurchase', 'noResponse');
+  const removeFault = app.injectFault('verifyPurchase', 'noResponse');
   await app.openRoute('Store');
   await Promise.all([
     app.page.waitForRequest(/verifyPurchase$/),
     pressButton(app.page, /^Unlock PRO/),
   ]);
   await app.quit();
-  await removeFault();
+  removeFault();
 
   await app.launch();
 

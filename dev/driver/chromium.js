@@ -5,6 +5,18 @@ import { chromium } from 'playwright-core';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Address bar popups, which cost a second of CPU time in every new context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Background traffic. This list replaces Playwright's, which has them too.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)
     .flatMap(directory =>
@@ -22,7 +34,10 @@ function findChromium() {
 export function launchChromium() {
   return chromium.launch({
     executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
-    // Covers the browser's own requests, which Playwright cannot intercept.
-    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+    args: [
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
+      // Covers the browser's own requests, which Playwright cannot intercept.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    ],
   });
 }

@@ -3,16 +3,16 @@ import {
   resetBackend,
   startBackend,
 } from '../backend/index.js';
-import { buildPreview } from '../preview/bundle.js';
 import { launchChromium } from './chromium.js';
 import { openApp } from './openApp.js';
+import { startPreviewServer } from './previewServer.js';
 
 const CHECK_TIMEOUT_MS = 3000;
 
-/** Builds the preview and starts Chromium, and the backend unless one runs. */
+/** Starts Chromium, the preview server, and the backend unless one runs. */
 export async function startDriver() {
-  const previewFiles = await buildPreview();
   const browser = await launchChromium();
+  const previewServer = await startPreviewServer();
   const backend = (await isBackendRunning())
     ? null
     : await startBackend({ checkTimeoutMs: CHECK_TIMEOUT_MS });
@@ -21,7 +21,10 @@ export async function startDriver() {
     /** Resets the backend, then runs script(app) on a fresh installation. */
     async runApp(script, options) {
       await resetBackend();
-      const app = await openApp({ browser, previewFiles }, options);
+      const app = await openApp(
+        { browser, previewUrl: previewServer.url },
+        options,
+      );
       try {
         await script(app);
       } finally {
@@ -31,6 +34,7 @@ export async function startDriver() {
 
     async stop() {
       await browser.close();
+      previewServer.stop();
       await backend?.stop();
     },
   };

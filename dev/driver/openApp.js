@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { callFunction } from '../backend/client.js';
 import { CLOCK_OFFSET_KEY } from '../preview/clock.js';
 import { swipeLeft } from './gestures.js';
-import { injectFault, PREVIEW_URL, routeRequests } from './network.js';
+import { interceptRequests } from './network.js';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -13,12 +13,11 @@ const CONTEXT_OPTIONS = {
   hasTouch: true,
   locale: 'en-US',
   timezoneId: 'UTC',
-  // A page that Playwright serves needs local-network-access to reach loopback.
-  permissions: ['clipboard-read', 'clipboard-write', 'local-network-access'],
+  permissions: ['clipboard-read', 'clipboard-write'],
 };
 
 // A page with the preview's localStorage on which the app does not run.
-const CLOSED_APP_URL = `${PREVIEW_URL}/index.css`;
+const CLOSED_APP_PATH = '/index.css';
 
 /** Controls the backend as the app's installation, without the app's help. */
 function createBackendControls(page) {
@@ -64,22 +63,25 @@ function createBackendControls(page) {
 
 /** Opens a fresh installation. Other options are Playwright context options. */
 export async function openApp(
-  { browser, previewFiles },
+  { browser, previewUrl },
   { isOffline = false, ...contextOptions } = {},
 ) {
   const errors = [];
   const context = await browser.newContext({
     ...CONTEXT_OPTIONS,
     ...contextOptions,
-    offline: isOffline,
+    baseURL: previewUrl,
   });
-  await routeRequests(context, previewFiles, error => errors.push(error));
+  const network = await interceptRequests(context, previewUrl, error =>
+    errors.push(error),
+  );
+  network.setOffline(isOffline);
   const page = await context.newPage();
   page.on('pageerror', error => errors.push(error));
   const backendControls = createBackendControls(page);
 
   async function launch() {
-    await page.goto(PREVIEW_URL);
+    await page.goto('/');
     assertNoErrors();
     await page.getByRole('tablist').waitFor();
   }
@@ -103,7 +105,7 @@ export async function openApp(
 
     /** Starts the app as a new process, with its storage kept. */
     launch,
-    quit: () => page.goto(CLOSED_APP_URL),
+    quit: () => page.goto(CLOSED_APP_PATH),
     syncNow: () => page.evaluate(() => window.certleaf.syncNow()),
     openRoute: (name, params) =>
       page.evaluate(
@@ -111,15 +113,13 @@ export async function openApp(
         { name, params },
       ),
     async setOffline(value) {
-      await context.setOffline(value);
-      // Chromium fires neither event on a machine that has only loopback.
+      network.setOffline(value);
       await page.evaluate(
         eventName => window.dispatchEvent(new Event(eventName)),
         value ? 'offline' : 'online',
       );
     },
-    injectFault: (functionName, faultName) =>
-      injectFault(context, functionName, faultName),
+    injectFault: network.injectFault,
 
     /** Runs callback(services, argument) in the page, to reach the fakes. */
     async evaluateServices(callback, argument) {
