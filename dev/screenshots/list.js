@@ -12,9 +12,12 @@ export async function captureFirstLaunch(app, capture) {
   await app.setOffline(true);
   await waitForText(app.page, 'You’re offline');
   await capture('first-launch-offline');
+}
 
+export async function captureLoading(app, capture) {
+  await app.syncNow();
   await app.evaluateServices(({ localStore }) =>
-    localStore.setFields({ isLoaded: false, isOnline: true }),
+    localStore.setFields({ isLoaded: false }),
   );
   await capture('loading');
 }
@@ -65,6 +68,9 @@ export async function captureList(app, capture) {
   await capture('delete-selection');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Cancel selection');
+
+  await pressButton(page, /need attention$/);
+  await capture('needs-attention');
 
   await page.getByRole('textbox').fill('nothing like this');
   await capture('no-match');

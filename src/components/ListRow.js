@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { useIsNarrow } from '../hooks/useIsNarrow.js';
@@ -20,7 +20,6 @@ export function ListRow({
   title,
   titleTone = 'text',
   subtitle,
-  subtitleTone = 'muted',
   badge,
   trailing,
   action,
@@ -32,6 +31,8 @@ export function ListRow({
   ...touchableProps
 }) {
   const isNarrow = useIsNarrow();
+  // A larger font needs more lines for the same text.
+  const { fontScale } = useWindowDimensions();
   const content = (
     <View style={[styles.content, disabled && styles.disabled]}>
       {icon && (
@@ -42,12 +43,16 @@ export function ListRow({
         <AppText
           variant={icon ? 'rowRegular' : 'row'}
           tone={titleTone}
-          numberOfLines={2}
+          numberOfLines={Math.ceil(2 * fontScale)}
         >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="caption" tone={subtitleTone} numberOfLines={3}>
+          <AppText
+            variant="caption"
+            tone="muted"
+            numberOfLines={Math.ceil(3 * fontScale)}
+          >
             {subtitle}
           </AppText>
         ) : null}

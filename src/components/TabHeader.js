@@ -23,8 +23,13 @@ export function TabHeader({ title, subtitleLink, subtitle, children }) {
       {subtitle ? (
         <View style={styles.subtitle}>
           {subtitleLink}
+          {subtitleLink && (
+            <AppText aria-hidden variant="caption" tone="muted">
+              ·
+            </AppText>
+          )}
           <AppText variant="caption" tone="muted">
-            {subtitleLink ? `· ${subtitle}` : subtitle}
+            {subtitle}
           </AppText>
         </View>
       ) : null}

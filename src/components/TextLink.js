@@ -10,7 +10,6 @@ export function TextLink({
   variant = 'label',
   tone = 'link',
   disabled = false,
-  style,
   onPress,
 }) {
   const paddingVertical =
@@ -24,7 +23,6 @@ export function TextLink({
         styles.link,
         { paddingVertical, marginVertical: -paddingVertical },
         (pressed || disabled) && styles.dimmed,
-        style,
       ]}
       onPress={onPress}
     >

@@ -17,7 +17,7 @@ import { ImportSummaryScreen } from '../screens/ImportSummary/ImportSummaryScree
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen.js';
 import { RenewalScreen } from '../screens/Renewal/RenewalScreen.js';
 import { ReportScreen } from '../screens/Report/ReportScreen.js';
-import { RestoreLink } from '../screens/Store/RestoreLink.js';
+import { RestoreButton } from '../screens/Store/RestoreButton.js';
 import { StoreScreen } from '../screens/Store/StoreScreen.js';
 import { VerifyEmailScreen } from '../screens/VerifyEmail/VerifyEmailScreen.js';
 import { WebhookChannelScreen } from '../screens/WebhookChannel/WebhookChannelScreen.js';
@@ -112,7 +112,7 @@ export function RootStack() {
         name="Store"
         component={StoreScreen}
         options={createTaskOptions('Store', {
-          headerRight: () => <RestoreLink />,
+          headerRight: () => <RestoreButton />,
         })}
       />
       <Stack.Group

@@ -60,14 +60,20 @@ test('the search narrows the rows', async () => {
   expect(getRowNames()).toEqual(['blog']);
 });
 
-test('a search without a match leads back to all rows', async () => {
-  await renderList();
-  await enterSearchText('missing');
+test.each([
+  ['missing', 'Show all certificates'],
+  ['client', '2 hidden · Show all'],
+])(
+  'after a search for "%s", "%s" shows all rows',
+  async (searchText, label) => {
+    await renderList();
+    await enterSearchText(searchText);
 
-  await pressLabel('Show all certificates');
+    await pressLabel(label);
 
-  expect(getRowNames()).toEqual(['api', 'blog', 'shop']);
-});
+    expect(getRowNames()).toEqual(['api', 'blog', 'shop']);
+  },
+);
 
 test.each([
   [/^Filter by status/, 'Expiring', ['shop']],

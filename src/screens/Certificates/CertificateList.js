@@ -25,6 +25,9 @@ export function CertificateList({
     [matches, isGroupedByIssuer],
   );
 
+  const hiddenCount = certificates.length - matches.length;
+  const showAll = () => query.resetFilters(null);
+
   function renderItem({ item }) {
     if (item.type === 'header') {
       return <ListTitle>{item.title}</ListTitle>;
@@ -56,6 +59,15 @@ export function CertificateList({
           <ListControls certificates={certificates} query={query} />
         </View>
       }
+      ListFooterComponent={
+        matches.length > 0 && hiddenCount > 0 ? (
+          <Button
+            label={`${hiddenCount} hidden · Show all`}
+            variant="text"
+            onPress={showAll}
+          />
+        ) : null
+      }
       ListEmptyComponent={
         <EmptyState
           icon="magnify"
@@ -65,7 +77,7 @@ export function CertificateList({
           <Button
             label="Show all certificates"
             variant="secondary"
-            onPress={() => query.resetFilters(null)}
+            onPress={showAll}
           />
         </EmptyState>
       }

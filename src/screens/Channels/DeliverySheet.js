@@ -1,14 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-
-import { AppText } from '../../components/AppText.js';
 import { Banner } from '../../components/Banner.js';
 import { BottomSheet } from '../../components/BottomSheet.js';
+import { CopyableField, FieldList } from '../../components/CopyableField.js';
 import {
   getDeliveryBadge,
   getDeliveryFields,
 } from '../../domain/channels/deliveryLog.js';
 import { describeFailureCause } from '../../domain/channels/failureCauses.js';
-import { SPACING } from '../../theme.js';
 
 const SENT_TEXT = { title: 'Sent', hint: 'The server accepted the message.' };
 
@@ -31,17 +28,11 @@ export function DeliverySheet({ delivery, isVisible, onDismiss }) {
         title={title}
         message={hint}
       />
-      {getDeliveryFields(delivery).map(({ label, value }) => (
-        <View key={label} style={styles.field}>
-          <AppText tone="muted">{label}</AppText>
-          <AppText style={styles.value}>{value}</AppText>
-        </View>
-      ))}
+      <FieldList>
+        {getDeliveryFields(delivery).map(({ label, value }) => (
+          <CopyableField key={label} name={label} value={value} />
+        ))}
+      </FieldList>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { flexDirection: 'row', gap: SPACING.screen },
-  value: { flex: 1, textAlign: 'right' },
-});
