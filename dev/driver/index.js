@@ -2,12 +2,11 @@ import {
   isBackendRunning,
   resetBackend,
   startBackend,
+  TEST_CHECK_TIMEOUT_MS,
 } from '../backend/index.js';
 import { launchChromium } from './chromium.js';
 import { openApp } from './openApp.js';
 import { startPreviewServer } from './previewServer.js';
-
-const CHECK_TIMEOUT_MS = 3000;
 
 /** Starts Chromium, the preview server, and the backend unless one runs. */
 export async function startDriver() {
@@ -15,7 +14,7 @@ export async function startDriver() {
   const previewServer = await startPreviewServer();
   const backend = (await isBackendRunning())
     ? null
-    : await startBackend({ checkTimeoutMs: CHECK_TIMEOUT_MS });
+    : await startBackend({ checkTimeoutMs: TEST_CHECK_TIMEOUT_MS });
 
   return {
     /** Resets the backend, then runs script(app) on a fresh installation. */
