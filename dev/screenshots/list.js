@@ -2,7 +2,7 @@ import { DAY_MS } from '@certleaf/domain';
 
 import { getCertificateRow, pressButton } from '../driver/userActions.js';
 import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
-import { waitForText } from './support/page.js';
+import { waitForSnackbarToClose, waitForText } from './support/page.js';
 
 const LONG_PRESS_MS = 900;
 
@@ -48,6 +48,10 @@ export async function captureList(app, capture) {
   await seedFleet(app);
   await capture('full');
 
+  await pressButton(page, /need attention$/);
+  await capture('needs-attention');
+  await pressButton(page, /Show all$/);
+
   await pressButton(page, /^Filter by status/);
   await capture('status-filter');
   await pressButton(page, 'Close sheet');
@@ -68,9 +72,6 @@ export async function captureList(app, capture) {
   await capture('delete-selection');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Cancel selection');
-
-  await pressButton(page, /need attention$/);
-  await capture('needs-attention');
 
   await page.getByRole('textbox').fill('nothing like this');
   await capture('no-match');
@@ -93,5 +94,6 @@ export async function captureListWarnings(app, capture) {
   await app.syncNow();
   await app.injectFault('getInstallation', 'serverError');
   await app.syncNow();
+  await waitForSnackbarToClose(page);
   await capture('overdue-and-sync-error');
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { useCertificate } from '../hooks/useCertificate.js';
 import { useSyncStatus } from '../hooks/useSyncStatus.js';
@@ -10,9 +11,15 @@ import { Skeleton } from './Skeleton.js';
 function MissingCertificate() {
   const navigation = useNavigation();
   const { isLoaded, isSyncing } = useSyncStatus();
+  // Later background syncs must not bring the skeleton back.
+  const [hasSyncSettled, setHasSyncSettled] = useState(false);
+  if (!hasSyncSettled && isLoaded && !isSyncing) {
+    setHasSyncSettled(true);
+  }
+
   return (
     <Screen>
-      {!isLoaded || isSyncing ? (
+      {!hasSyncSettled ? (
         <Skeleton />
       ) : (
         <EmptyState

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@certleaf/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { NOW_MS } from '../support/records.js';
 import { renderCertificateScreen } from './support/renderCertificateScreen.js';
@@ -96,4 +96,12 @@ test('a deleted certificate leads back to the list', async () => {
   await pressLabel('Show my certificates');
 
   expect(getCurrentRoute().name).toBe('Certificates');
+});
+
+test('a deleted certificate stays explained during a later sync', async () => {
+  const { services } = await renderDetails({ certificates: [] });
+
+  await act(() => services.localStore.setFields({ isSyncing: true }));
+
+  expect(screen.getByText('No longer in your list')).toBeOnTheScreen();
 });
