@@ -47,6 +47,9 @@ export function createFakeNotifications({
     },
     getScheduledIds: async () => state.scheduled.map(({ id }) => id),
     cancelScheduledNotification: async id => removeScheduledNotification(id),
+    async cancelDisplayedNotifications() {
+      state.displayed = [];
+    },
     async setBadgeCount(count) {
       state.badgeCount = count;
     },

@@ -134,6 +134,7 @@ export function createNotifications() {
     scheduleNotification,
     getScheduledIds: () => notifee.getTriggerNotificationIds(),
     cancelScheduledNotification: id => notifee.cancelTriggerNotification(id),
+    cancelDisplayedNotifications: () => notifee.cancelDisplayedNotifications(),
     setBadgeCount: count => notifee.setBadgeCount(count),
     onPress,
     getInitialPress,

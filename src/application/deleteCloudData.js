@@ -27,5 +27,6 @@ export function deleteCloudData(services) {
     // A publishState in progress would write its cached values back.
     await publishQueue.runTask(() => localStore.updateData(removeAllData));
     await publishState(services);
+    await services.notifications.cancelDisplayedNotifications();
   });
 }

@@ -57,6 +57,16 @@ test('the scheduled reminders are cancelled', async () => {
   expect(services.notifications.state.scheduled).toEqual([]);
 });
 
+test('the displayed notifications are removed', async () => {
+  const { services } = await createServicesWithData();
+  services.notifications.fireDueTriggers(shop.expiresAt);
+  expect(services.notifications.state.displayed).not.toEqual([]);
+
+  await deleteCloudData(services);
+
+  expect(services.notifications.state.displayed).toEqual([]);
+});
+
 test('the widgets are cleared', async () => {
   const { services } = await createServicesWithData();
   const { getPublishedSummary } = services.widgets;
