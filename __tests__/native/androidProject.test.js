@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 import configPlugins from 'expo/config-plugins.js';
+
 import {
   listNativeFiles,
   readProjectFile,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { existsSync, readdirSync } from 'node:fs';
 import { before, describe, test } from 'node:test';
+
 import {
   readProjectFile,
   resolveProjectPath,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { XcodeProject } from '@bacons/xcode';
+
 import {
   listNativeFiles,
   readProjectFile,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { parseEnv } from 'node:util';
+
 import { readProjectFile, runNode } from './support/project.js';
 
 function getCacheVersion(env) {

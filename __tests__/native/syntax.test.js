@@ -4,6 +4,7 @@ import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import configPlugins from 'expo/config-plugins.js';
+
 import { listNativeFiles, readProjectFile } from './support/project.js';
 
 // The parser marks unexpected text with an ERROR node and a missing token with an empty node.

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import {
-  getRemainingShare,
+  getRemainingRatio,
   RISK_APPEARANCES,
   STATUS_APPEARANCES,
 } from '../domain/certificateText.js';
@@ -21,7 +21,7 @@ export function DaysRing({ certificate, nowMs, isLarge = false }) {
 
   return (
     <Ring
-      share={getRemainingShare(certificate, nowMs)}
+      ratio={getRemainingRatio(certificate, nowMs)}
       tone={tone}
       {...dimensions}
     >

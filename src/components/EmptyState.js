@@ -9,7 +9,7 @@ import { IconRing } from './Ring.js';
 export function EmptyState({
   icon,
   tone = 'neutral',
-  ringShare = 0,
+  ringRatio = 0,
   title,
   message,
   children,
@@ -18,7 +18,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
-        <IconRing icon={icon} tone={tone} share={ringShare} size={ringSize} />
+        <IconRing icon={icon} tone={tone} ratio={ringRatio} size={ringSize} />
       </View>
       <AppText variant="heading" accessibilityRole="header" style={styles.text}>
         {title}

@@ -3,10 +3,10 @@ import { useTheme } from 'react-native-paper';
 
 import { RADIUS } from '../theme.js';
 
-/** A bar filled by share (0 to 1); label is read by screen readers. */
-export function ProgressBar({ share, tone = 'link', label }) {
+/** A bar filled by ratio (0 to 1); label is read by screen readers. */
+export function ProgressBar({ ratio, tone = 'link', label }) {
   const { colors, tones } = useTheme();
-  const percent = Math.round(100 * Math.min(share, 1));
+  const percent = Math.round(100 * Math.min(ratio, 1));
   return (
     <View
       accessible

@@ -4,8 +4,8 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { Icon } from './Icon.js';
 
-/** A ring filled clockwise from the top by share (0 to 1), around its children. */
-export function Ring({ share, tone, size, strokeWidth, children }) {
+/** A ring filled clockwise from the top by ratio (0 to 1), around its children. */
+export function Ring({ ratio, tone, size, strokeWidth, children }) {
   const { colors, tones } = useTheme();
   const center = size / 2;
   const radius = center - strokeWidth / 2;
@@ -23,11 +23,11 @@ export function Ring({ share, tone, size, strokeWidth, children }) {
       <View style={styles.drawing}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors.outlineVariant} />
-          {share > 0 && (
+          {ratio > 0 && (
             <Circle
               {...circle}
               stroke={tones[tone].color}
-              strokeDasharray={[share * circumference, circumference]}
+              strokeDasharray={[ratio * circumference, circumference]}
               strokeLinecap="round"
             />
           )}
@@ -38,9 +38,9 @@ export function Ring({ share, tone, size, strokeWidth, children }) {
   );
 }
 
-export function IconRing({ icon, tone, share, size = 76 }) {
+export function IconRing({ icon, tone, ratio, size = 76 }) {
   return (
-    <Ring share={share} tone={tone} size={size} strokeWidth={size / 13}>
+    <Ring ratio={ratio} tone={tone} size={size} strokeWidth={size / 13}>
       <Icon name={icon} size={size * 0.42} tone={tone} />
     </Ring>
   );

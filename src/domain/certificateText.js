@@ -56,8 +56,8 @@ export function getCertificateSummary(certificate, nowMs) {
   }
 }
 
-/** Returns the share of the lifetime that is left, from 0 to 1. */
-export function getRemainingShare({ notBefore, expiresAt }, nowMs) {
+/** Returns the fraction of the lifetime that is left, from 0 to 1. */
+export function getRemainingRatio({ notBefore, expiresAt }, nowMs) {
   if (expiresAt === null || expiresAt <= nowMs) {
     return 0;
   }

@@ -137,7 +137,7 @@ test('the pause action of a row pauses only that certificate', async () => {
 
 test('pausing one row renders only that row', async () => {
   const { backend } = await renderList();
-  const ringSpy = jest.spyOn(certificateText, 'getRemainingShare');
+  const ringSpy = jest.spyOn(certificateText, 'getRemainingRatio');
 
   runRowAction('blog', 'togglePause');
   await waitForValues(backend, 'paused', [false, true, false]);

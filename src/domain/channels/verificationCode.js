@@ -16,7 +16,7 @@ export function describeCodeAge(sentAt, nowMs) {
   const resendDelayMs = Math.max(LIMITS.verificationCodeIntervalMs - ageMs, 0);
 
   return {
-    remainingShare: remainingMs / LIMITS.verificationCodeLifetimeMs,
+    remainingRatio: remainingMs / LIMITS.verificationCodeLifetimeMs,
     expiryText:
       remainingMs > 0
         ? `It expires in ${formatCount(Math.ceil(remainingMs / MINUTE_MS), 'minute')}.`

@@ -47,7 +47,7 @@ export function NoAlerts({ certificate, olderAlertsFooter, onClearFilter }) {
     <EmptyState
       icon="bell-check-outline"
       tone="ok"
-      ringShare={1}
+      ringRatio={1}
       title="Nothing to report"
       message="You’ll get an alert before a certificate expires, when one turns invalid and when checks keep failing."
     >

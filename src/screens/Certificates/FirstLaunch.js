@@ -15,7 +15,7 @@ export function FirstLaunch() {
     <EmptyState
       icon="leaf"
       tone="ok"
-      ringShare={0.75}
+      ringRatio={0.75}
       title="Add your first domain"
       message="Certleaf checks its certificate from the cloud every day and warns you well before it expires."
     >

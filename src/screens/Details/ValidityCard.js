@@ -8,7 +8,7 @@ import { Icon } from '../../components/Icon.js';
 import { ProgressBar } from '../../components/ProgressBar.js';
 import { StatusBadge } from '../../components/StatusBadge.js';
 import {
-  getRemainingShare,
+  getRemainingRatio,
   RISK_APPEARANCES,
 } from '../../domain/certificateText.js';
 import {
@@ -56,7 +56,7 @@ function ValidityBar({ certificate, nowMs }) {
   return (
     <View style={styles.bar}>
       <ProgressBar
-        share={1 - getRemainingShare(certificate, nowMs)}
+        ratio={1 - getRemainingRatio(certificate, nowMs)}
         tone="muted"
         label="Lifetime used"
       />

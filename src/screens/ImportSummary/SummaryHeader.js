@@ -16,7 +16,7 @@ function getAppearance(summary, isRestore) {
     return {
       tone: 'link',
       icon: 'cloud-sync-outline',
-      share: finishedCheckCount / checkCount,
+      ratio: finishedCheckCount / checkCount,
       title: 'Running the first checks',
       message: `${finishedCheckCount} of ${checkCount} checked. You can leave: the checks go on in the cloud.`,
     };
@@ -25,7 +25,7 @@ function getAppearance(summary, isRestore) {
     return {
       tone: 'warning',
       icon: 'exclamation',
-      share: addedCount / (addedCount + summary.overLimitCount),
+      ratio: addedCount / (addedCount + summary.overLimitCount),
       title: 'Partly restored',
       message: `${formatCount(summary.overLimitCount, 'domain')} had no free slot. If you bought slots before, restore your purchases, then import the rest.`,
     };
@@ -35,14 +35,14 @@ function getAppearance(summary, isRestore) {
   return {
     tone: isUnsuccessful ? 'warning' : 'ok',
     icon: isUnsuccessful ? 'exclamation' : 'check',
-    share: 1,
+    ratio: 1,
     title: isUnsuccessful ? 'No domains were added' : finishedTitle,
     message: isRestore ? 'Your reminder settings were restored.' : null,
   };
 }
 
 export function SummaryHeader({ summary, isRestore }) {
-  const { tone, icon, share, title, message } = getAppearance(
+  const { tone, icon, ratio, title, message } = getAppearance(
     summary,
     isRestore,
   );
@@ -51,7 +51,7 @@ export function SummaryHeader({ summary, isRestore }) {
   return (
     <View style={styles.header}>
       <View style={styles.status}>
-        <IconRing icon={icon} tone={tone} share={share} />
+        <IconRing icon={icon} tone={tone} ratio={ratio} />
         <AppText
           variant="heading"
           accessibilityRole="header"

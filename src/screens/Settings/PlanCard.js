@@ -40,7 +40,7 @@ export function PlanCard() {
         {!isNarrow && storeButton}
       </View>
       <ProgressBar
-        share={usedSlotCount / slotTotal}
+        ratio={usedSlotCount / slotTotal}
         tone={excessCount > 0 ? 'warning' : 'link'}
         label="Slots used"
       />

@@ -40,7 +40,7 @@ export function VerifyEmailScreen({ route }) {
           <IconRing
             icon="email-outline"
             tone="link"
-            share={verification.remainingShare}
+            ratio={verification.remainingRatio}
           />
         )}
         <View style={styles.instruction}>
