@@ -97,3 +97,10 @@ export async function captureListWarnings(app, capture) {
   await waitForSnackbarToClose(page);
   await capture('overdue-and-sync-error');
 }
+
+export async function captureTypicalList(app, capture) {
+  await seedFleet(app, {
+    entries: FLEET.filter(({ host }) => host.length < 30),
+  });
+  await capture('typical');
+}
