@@ -74,7 +74,7 @@ export const AlertRow = memo(function AlertRowContent({ event, onPress }) {
         <AppText
           variant="caption"
           tone="muted"
-          numberOfLines={2}
+          numberOfLines={5}
           style={styles.hint}
         >
           {event.hint}

@@ -21,7 +21,11 @@ export function ListBanners({ certificates }) {
 
   return (
     <>
-      <OfflineBanner />
+      {certificates.length > 0 ? (
+        <OfflineBanner />
+      ) : (
+        <OfflineBanner message="Connect to add a domain." />
+      )}
       {isOnline && error && (
         <ErrorBanner
           title="Couldn’t sync"
