@@ -122,3 +122,14 @@ export async function backdateWrites({ firestore }, client) {
   }
   await batch.commit();
 }
+
+/** HOST is due, and its next check raises one expiryReminder. */
+export async function setUpDueReminder() {
+  const setup = await setUpCertificate();
+  setup.backend.clock.advance(60 * DAY_MS);
+  return setup;
+}
+
+export function getIds(records) {
+  return records.map(({ id }) => id);
+}

@@ -2,17 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@certleaf/domain';
+import { DAY_MS, MINUTE_MS } from '@certleaf/domain';
 
 import { writeSnapshotAndEvents } from '../../../../functions/adapters/firestore/writes.js';
 import { START_MS } from '../../support/probeResults.js';
-import {
-  importHosts,
-  setUpCertificate,
-  setUpClient,
-} from '../../support/scenarios.js';
-
-const getIds = records => records.map(({ id }) => id);
+import { getIds, setUpClient } from '../../support/scenarios.js';
 
 /** Commits count events together, so they share one updatedAt. Returns their ids. */
 async function addEvents({ backend, client }, count, fields) {
@@ -52,44 +46,6 @@ async function listUnreadIds(client) {
   const events = await listAllEvents(client, {}, 'pageCursor');
   return getIds(events.filter(event => !event.read));
 }
-
-describe('listCertificates with a syncCursor', () => {
-  test('returns only what changed', async () => {
-    const { client } = setUpClient();
-    const [{ id }] = await importHosts(client, 3);
-    const { syncCursor } = await client.callFunction('listCertificates');
-    await client.callFunction('checkNow', { certificateId: id });
-
-    const { certificates } = await client.callFunction('listCertificates', {
-      syncCursor,
-    });
-
-    assert.deepEqual(getIds(certificates), [id]);
-  });
-
-  test('returns a write that was requested before the cursor and committed after it', async () => {
-    const { backend, client, certificateId } = await setUpCertificate();
-    const { syncCursor } = await client.callFunction('listCertificates');
-    await backend.firestore
-      .doc(`installations/${client.uid}/certificates/${certificateId}`)
-      .update({ updatedAt: new Date(Date.now() - 30 * SECOND_MS) });
-
-    const { certificates } = await client.callFunction('listCertificates', {
-      syncCursor,
-    });
-
-    assert.deepEqual(getIds(certificates), [certificateId]);
-  });
-
-  test('refuses a malformed cursor', async () => {
-    const { client } = setUpClient();
-
-    await assert.rejects(
-      client.callFunction('listCertificates', { syncCursor: 'abcd' }),
-      { reason: 'invalidRequest' },
-    );
-  });
-});
 
 describe('listEvents', () => {
   test('returns the newest first', async () => {
