@@ -73,7 +73,7 @@ async function writeFiles(outputDirectory, contentsByPath) {
   }
 }
 
-/** Returns an opaque PNG; the App Store refuses an icon with an alpha channel. */
+/** Returns an opaque PNG; the App Store rejects an icon with an alpha channel. */
 async function renderAppIcon(browser, palette, backgroundColor) {
   const page = await browser.newPage({
     viewport: { width: 1024, height: 1024 },

@@ -11,8 +11,8 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 
-import { Icon } from './components/Icon.js';
-import { SnackbarProvider } from './components/SnackbarProvider.js';
+import { Icon } from './components/ui/Icon.js';
+import { SnackbarProvider } from './components/ui/SnackbarProvider.js';
 import { ErrorBoundary } from './ErrorBoundary.js';
 import { AppNavigation } from './navigation/AppNavigation.js';
 import { ServicesProvider } from './state/ServicesProvider.js';

@@ -2,7 +2,7 @@ import { Component } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { ErrorState } from './components/ErrorState.js';
+import { ErrorState } from './components/ui/ErrorState.js';
 import { SCREEN_PADDING } from './theme.js';
 
 function ErrorFallback({ onRetry }) {

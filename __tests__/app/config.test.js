@@ -29,7 +29,7 @@ test.each(Object.keys(REQUIRED_VALUES))(
   },
 );
 
-test('getConfig refuses a cleartext functions URL', () => {
+test('getConfig rejects a cleartext functions URL', () => {
   process.env.EXPO_PUBLIC_FUNCTIONS_URL = 'http://functions.example.com';
 
   expect(getConfig).toThrow('EXPO_PUBLIC_FUNCTIONS_URL must be an https URL');

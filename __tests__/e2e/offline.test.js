@@ -71,7 +71,7 @@ testApp('a delete whose response was lost is safely repeated', async app => {
   await app.syncNow();
 
   const { certificates, queuedEdits } = await app.evaluateServices(
-    ({ localStore }) => localStore.getState(),
+    ({ localStore }) => localStore.getOptimisticData(),
   );
   assert.deepEqual(
     { certificates, queuedEdits },

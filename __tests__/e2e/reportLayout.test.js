@@ -5,10 +5,10 @@ import { launchChromium } from '../../dev/driver/chromium.js';
 import {
   LONGEST_HOST,
   LONGEST_LABEL,
-} from '../../dev/screenshots/support/fleet.js';
+} from '../../dev/screenshots/support/certificates.js';
 import { createCertificateReport } from '../../src/domain/report/certificateReport.js';
-import { createFleetReport } from '../../src/domain/report/fleetReport.js';
 import { PAGE } from '../../src/domain/report/pageLayout.js';
+import { createSummaryReport } from '../../src/domain/report/summaryReport.js';
 import {
   buildCertificate,
   buildSnapshot,
@@ -31,7 +31,7 @@ const LONGEST_CERTIFICATE = buildCertificate({
   failureReason: 'hostnameMismatch',
   findings: ['hostnameMismatch'],
 });
-const FLEET = [
+const CERTIFICATE_VIEWS = [
   LONGEST_CERTIFICATE,
   ...Array.from({ length: 199 }, (_, index) =>
     buildCertificate({
@@ -46,7 +46,7 @@ const REPORTS = {
     buildSnapshot(LONGEST_CERTIFICATE),
     NOW_MS,
   ),
-  fleet: createFleetReport(FLEET, NOW_MS, NOW_MS),
+  summary: createSummaryReport(CERTIFICATE_VIEWS, NOW_MS, NOW_MS),
 };
 
 const browser = await launchChromium();
@@ -54,7 +54,7 @@ const page = await browser.newPage({ viewport });
 after(() => browser.close());
 
 test('each table of 200 certificates fits one page', async () => {
-  await page.setContent(REPORTS.fleet.html);
+  await page.setContent(REPORTS.summary.html);
 
   const heights = await page
     .locator('div:has(> table)')

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import { BillingError } from '../../src/domain/BillingError.js';
+import { BillingError } from '../../src/domain/errors/BillingError.js';
 
 const STORE_ACCOUNT_KEY = 'dev.storeAccount';
 

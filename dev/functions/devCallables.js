@@ -9,13 +9,13 @@ import { devClock } from './clock.js';
 
 const TIMEOUT_SECONDS = 1800;
 
-function createDevCallable(fields, handler) {
+function createDevCallable(fields, handleRequest) {
   return onCall({ timeoutSeconds: TIMEOUT_SECONDS }, ({ data }) => {
     const result = z.strictObject(fields).safeParse(data);
     if (!result.success) {
       throw new HttpsError('invalid-argument', z.prettifyError(result.error));
     }
-    return handler(result.data);
+    return handleRequest(result.data);
   });
 }
 

@@ -8,7 +8,7 @@ import { v4 as createUuid } from 'uuid';
 import appJson from '../../app.json';
 import packageJson from '../../package.json';
 import { createServices } from '../../src/application/createServices.js';
-import { syncData } from '../../src/application/syncData.js';
+import { syncData } from '../../src/application/sync/syncData.js';
 import { registerApp } from '../../src/registerApp.js';
 import { connectToEmulators } from '../connectToEmulators.js';
 import { createFakeCrashReporter } from '../fakes/crashReporter.js';

@@ -2,10 +2,14 @@ import { DAY_MS } from '@certleaf/domain';
 
 import { pressButton } from '../driver/userActions.js';
 import { setStandInHost } from '../servers/index.js';
-import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
+import {
+  SAMPLE_ENTRIES,
+  LONGEST_HOST,
+  seedSampleCertificates,
+} from './support/certificates.js';
 import { waitForText } from './support/page.js';
 
-const HEALTHY_FLEET = { entries: [{ host: 'example.org' }], productIds: [] };
+const HEALTHY_SETUP = { entries: [{ host: 'example.org' }], productIds: [] };
 
 async function denyPermission(app) {
   await app.evaluateServices(({ notifications }) => {
@@ -16,7 +20,7 @@ async function denyPermission(app) {
 
 /** Runs four days of checks that raise every type of alert. */
 async function seedAlerts(app) {
-  const certificates = await seedFleet(app, {
+  const certificates = await seedSampleCertificates(app, {
     productIds: ['slots_20', 'pro'],
   });
   await app.callFunction('markRenewed', {
@@ -69,12 +73,15 @@ export async function captureEmptyAlerts(app, capture) {
   await app.openRoute('Alerts');
   await capture('no-certificates');
 
-  await seedFleet(app, HEALTHY_FLEET);
+  await seedSampleCertificates(app, HEALTHY_SETUP);
   await capture('no-alerts');
 }
 
 export async function captureOlderAlerts(app, capture) {
-  await seedFleet(app, { entries: FLEET.slice(0, 2), productIds: [] });
+  await seedSampleCertificates(app, {
+    entries: SAMPLE_ENTRIES.slice(0, 2),
+    productIds: [],
+  });
   await app.injectFault('listEvents', 'serverError');
   await app.evaluateServices(({ localStore }) =>
     localStore.setFields({ hasOlderEvents: true }),

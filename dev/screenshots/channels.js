@@ -5,7 +5,7 @@ import {
   listReceivedMails,
   readVerificationCode,
 } from '../servers/channelServers.js';
-import { seedFleet } from './support/fleet.js';
+import { seedSampleCertificates } from './support/certificates.js';
 import { waitForSnackbarToClose, waitForText } from './support/page.js';
 
 const RECEIVER_URL = 'https://hooks.example.com';
@@ -159,7 +159,7 @@ export async function captureAddWebhook(app, capture) {
 export async function captureMail(app, capture) {
   await unlockPro(app);
   await addVerifiedEmail(app, 'ops@example.com');
-  await seedFleet(app);
+  await seedSampleCertificates(app);
   await dispatchAlerts(app);
   const [codeMail, alertMail] = (
     await listReceivedMails('ops@example.com')

@@ -1,6 +1,10 @@
 import { pressAndAwaitCall, pressButton } from '../driver/userActions.js';
 import { setStandInHost } from '../servers/index.js';
-import { LONGEST_HOST, LONGEST_LABEL, seedFleet } from './support/fleet.js';
+import {
+  LONGEST_HOST,
+  LONGEST_LABEL,
+  seedSampleCertificates,
+} from './support/certificates.js';
 import {
   scrollToText,
   waitForSnackbarToClose,
@@ -8,7 +12,7 @@ import {
 } from './support/page.js';
 
 async function openDetails(app, entry) {
-  const certificates = await seedFleet(app, {
+  const certificates = await seedSampleCertificates(app, {
     entries: [entry],
     productIds: [],
   });

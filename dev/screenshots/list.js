@@ -1,7 +1,11 @@
 import { DAY_MS } from '@certleaf/domain';
 
 import { getCertificateRow, pressButton } from '../driver/userActions.js';
-import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
+import {
+  SAMPLE_ENTRIES,
+  LONGEST_HOST,
+  seedSampleCertificates,
+} from './support/certificates.js';
 import { waitForSnackbarToClose, waitForText } from './support/page.js';
 
 const LONG_PRESS_MS = 900;
@@ -45,7 +49,7 @@ export async function captureAdd(app, capture) {
 export async function captureList(app, capture) {
   const { page } = app;
   const row = getCertificateRow(page, 'shop.example.com:443');
-  await seedFleet(app);
+  await seedSampleCertificates(app);
   await capture('full');
 
   await pressButton(page, /need attention$/);
@@ -79,7 +83,10 @@ export async function captureList(app, capture) {
 
 export async function captureListWarnings(app, capture) {
   const { page } = app;
-  await seedFleet(app, { entries: FLEET.slice(4, 7), productIds: [] });
+  await seedSampleCertificates(app, {
+    entries: SAMPLE_ENTRIES.slice(4, 7),
+    productIds: [],
+  });
   await page.getByRole('switch', { name: 'Group by issuer' }).click();
   await app.setOffline(true);
   await waitForText(page, 'You’re offline');
@@ -99,8 +106,8 @@ export async function captureListWarnings(app, capture) {
 }
 
 export async function captureTypicalList(app, capture) {
-  await seedFleet(app, {
-    entries: FLEET.filter(({ host }) => host.length < 30),
+  await seedSampleCertificates(app, {
+    entries: SAMPLE_ENTRIES.filter(({ host }) => host.length < 30),
   });
   await capture('typical');
 }

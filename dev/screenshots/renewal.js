@@ -2,7 +2,7 @@ import { DAY_MS } from '@certleaf/domain';
 
 import { getButton, pressAndAwaitCall } from '../driver/userActions.js';
 import { setStandInHost } from '../servers/index.js';
-import { seedFleet } from './support/fleet.js';
+import { seedSampleCertificates } from './support/certificates.js';
 import { waitForSnackbarToClose, waitForText } from './support/page.js';
 
 const HOST = 'shop.example.com';
@@ -11,7 +11,10 @@ const NEW_LEAF = { daysLeft: 88, issuer: 'Evergreen Trust' };
 
 async function openRenewal(app, scenario, productIds) {
   const entries = [{ host: HOST, scenario }];
-  const certificates = await seedFleet(app, { entries, productIds });
+  const certificates = await seedSampleCertificates(app, {
+    entries,
+    productIds,
+  });
   await app.openRoute('Renewal', { certificateId: certificates[HOST].id });
 }
 

@@ -1,8 +1,8 @@
 import { pressButton } from '../driver/userActions.js';
-import { seedFleet } from './support/fleet.js';
+import { seedSampleCertificates } from './support/certificates.js';
 
 export async function captureReports(app, capture) {
-  const certificates = await seedFleet(app, {
+  const certificates = await seedSampleCertificates(app, {
     productIds: ['slots_20', 'pro'],
   });
   async function openReport(host) {
@@ -42,6 +42,6 @@ export async function captureEmptyReport(app, capture) {
   await app.openRoute('Report');
   await capture('locked');
 
-  await seedFleet(app, { entries: [], productIds: ['pro'] });
+  await seedSampleCertificates(app, { entries: [], productIds: ['pro'] });
   await capture('empty');
 }

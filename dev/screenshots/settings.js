@@ -1,11 +1,15 @@
 import { pressButton } from '../driver/userActions.js';
-import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
+import {
+  SAMPLE_ENTRIES,
+  LONGEST_HOST,
+  seedSampleCertificates,
+} from './support/certificates.js';
 
-const FREE_FLEET = { entries: FLEET.slice(1, 3), productIds: [] };
+const FREE_SETUP = { entries: SAMPLE_ENTRIES.slice(1, 3), productIds: [] };
 
 export async function captureSettings(app, capture) {
   const { page } = app;
-  await seedFleet(app, FREE_FLEET);
+  await seedSampleCertificates(app, FREE_SETUP);
   await app.openRoute('Settings');
   await capture('top');
 
@@ -40,7 +44,7 @@ export async function captureOfflineSettings(app, capture) {
 
 export async function captureReminders(app, capture) {
   const { page } = app;
-  const certificates = await seedFleet(app, {
+  const certificates = await seedSampleCertificates(app, {
     entries: [
       { host: 'example.org' },
       {

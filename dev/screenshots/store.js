@@ -2,10 +2,14 @@ import { MAX_INSTALLATIONS_PER_PURCHASE } from '@certleaf/domain';
 
 import { signInAnonymously } from '../backend/index.js';
 import { pressButton } from '../driver/userActions.js';
-import { FLEET, LONGEST_HOST, seedFleet } from './support/fleet.js';
+import {
+  SAMPLE_ENTRIES,
+  LONGEST_HOST,
+  seedSampleCertificates,
+} from './support/certificates.js';
 import { waitForSnackbarToClose, waitForText } from './support/page.js';
 
-const FULL_FREE_FLEET = { entries: FLEET.slice(0, 3), productIds: [] };
+const FULL_FREE_SETUP = { entries: SAMPLE_ENTRIES.slice(0, 3), productIds: [] };
 
 function setScenario(app, scenario) {
   return app.evaluateServices(
@@ -15,7 +19,7 @@ function setScenario(app, scenario) {
 }
 
 export async function captureReasons(app, capture) {
-  await seedFleet(app, FULL_FREE_FLEET);
+  await seedSampleCertificates(app, FULL_FREE_SETUP);
   await app.openRoute('Store', {
     reason: 'slotLimit',
     host: 'news.example.net',
@@ -77,7 +81,10 @@ export async function capturePlanOverLimit(app, capture) {
     transactionId: 'dev-1',
   };
   await app.callFunction('verifyPurchase', pack);
-  await seedFleet(app, { entries: FLEET.slice(0, 5), productIds: ['pro'] });
+  await seedSampleCertificates(app, {
+    entries: SAMPLE_ENTRIES.slice(0, 5),
+    productIds: ['pro'],
+  });
   await app.openRoute('Settings');
   await capture('plan-pro');
 

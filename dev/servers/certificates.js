@@ -8,7 +8,7 @@ import {
 import { DAY_MS } from '@certleaf/domain';
 import * as rsa from '@peculiar/asn1-rsa';
 import { AsnConvert } from '@peculiar/asn1-schema';
-import * as x509 from '@peculiar/asn1-x509';
+import * as asn1X509 from '@peculiar/asn1-x509';
 
 import { buildExtensions } from './certificateExtensions.js';
 
@@ -79,17 +79,17 @@ function createCertificate({
   const signer = issuer ?? { subject, keyPair, spki };
   const { privateKey } = signer.keyPair;
   const signatureAlgorithm = getSignatureAlgorithm(privateKey, hash);
-  const tbsCertificate = new x509.TBSCertificate({
-    version: x509.Version.v3,
+  const tbsCertificate = new asn1X509.TBSCertificate({
+    version: asn1X509.Version.v3,
     serialNumber: Uint8Array.of(0x05, ...randomBytes(15)).buffer,
     signature: signatureAlgorithm,
     issuer: buildName(signer.subject),
     subject: buildName(subject),
-    validity: new x509.Validity({
+    validity: new asn1X509.Validity({
       notBefore: truncateToSecond(notBefore),
       notAfter: truncateToSecond(notAfter),
     }),
-    subjectPublicKeyInfo: AsnConvert.parse(spki, x509.SubjectPublicKeyInfo),
+    subjectPublicKeyInfo: AsnConvert.parse(spki, asn1X509.SubjectPublicKeyInfo),
     extensions: buildExtensions(spki, signer.spki, extensionOptions),
   });
   const signature = sign(
@@ -100,21 +100,21 @@ function createCertificate({
     { key: privateKey, saltLength: PSS_SALT_LENGTH },
   );
   const der = AsnConvert.serialize(
-    new x509.Certificate({
+    new asn1X509.Certificate({
       tbsCertificate,
       signatureAlgorithm,
       signatureValue: Uint8Array.from(signature).buffer,
     }),
   );
-  const certificate = new X509Certificate(Buffer.from(der));
+  const x509Certificate = new X509Certificate(Buffer.from(der));
   return {
     subject,
     keyPair,
     spki,
-    pem: certificate.toString(),
+    pem: x509Certificate.toString(),
     keyPem: keyPair.privateKey.export({ type: 'pkcs8', format: 'pem' }),
-    sha256: certificate.fingerprint256.replaceAll(':', '').toLowerCase(),
-    notAfter: Date.parse(certificate.validTo),
+    sha256: x509Certificate.fingerprint256.replaceAll(':', '').toLowerCase(),
+    notAfter: Date.parse(x509Certificate.validTo),
   };
 }
 
@@ -123,14 +123,14 @@ function truncateToSecond(timeMs) {
 }
 
 function buildName(attributes) {
-  return new x509.Name(
+  return new asn1X509.Name(
     Object.entries(attributes).flatMap(([type, values]) =>
       [values].flat().map(
         utf8String =>
-          new x509.RelativeDistinguishedName([
-            new x509.AttributeTypeAndValue({
+          new asn1X509.RelativeDistinguishedName([
+            new asn1X509.AttributeTypeAndValue({
               type: ATTRIBUTE_OIDS[type],
-              value: new x509.AttributeValue({ utf8String }),
+              value: new asn1X509.AttributeValue({ utf8String }),
             }),
           ]),
       ),
@@ -140,23 +140,23 @@ function buildName(attributes) {
 
 function getSignatureAlgorithm({ asymmetricKeyType }, hash) {
   if (asymmetricKeyType === 'ed25519') {
-    return new x509.AlgorithmIdentifier({ algorithm: ED25519_OID });
+    return new asn1X509.AlgorithmIdentifier({ algorithm: ED25519_OID });
   }
   if (asymmetricKeyType === 'rsa-pss') {
     const parameters = new rsa.RsaSaPssParams({
       hashAlgorithm: rsa.sha256,
-      maskGenAlgorithm: new x509.AlgorithmIdentifier({
+      maskGenAlgorithm: new asn1X509.AlgorithmIdentifier({
         algorithm: rsa.id_mgf1,
         parameters: AsnConvert.serialize(rsa.sha256),
       }),
       saltLength: PSS_SALT_LENGTH,
     });
-    return new x509.AlgorithmIdentifier({
+    return new asn1X509.AlgorithmIdentifier({
       algorithm: rsa.id_RSASSA_PSS,
       parameters: AsnConvert.serialize(parameters),
     });
   }
-  return new x509.AlgorithmIdentifier({
+  return new asn1X509.AlgorithmIdentifier({
     algorithm: SIGNATURE_OIDS[asymmetricKeyType][hash],
     parameters: asymmetricKeyType === 'rsa' ? null : undefined,
   });
@@ -166,7 +166,7 @@ function getSignatureAlgorithm({ asymmetricKeyType }, hash) {
 export function getServerCredentials(chain) {
   return {
     key: chain[0].keyPem,
-    cert: chain.map(certificate => certificate.pem).join(''),
+    cert: chain.map(x509Certificate => x509Certificate.pem).join(''),
     // OpenSSL otherwise refuses to serve weak keys and signatures.
     ciphers: 'DEFAULT:@SECLEVEL=0',
   };

@@ -10,21 +10,21 @@ const MAIL_PROTOCOLS = {
     upgradePattern: /^STARTTLS/i,
     getReply: () => '250-mail.example.com\r\n250 STARTTLS',
     getAcceptance: () => '220 Ready to start TLS',
-    getRefusal: () => '454 TLS not available',
+    getErrorReply: () => '454 TLS not available',
   },
   imap: {
     greeting: '* OK IMAP4rev1 ready',
     upgradePattern: /^\S+ STARTTLS/i,
     getReply: tag => `* CAPABILITY IMAP4rev1 STARTTLS\r\n${tag} OK`,
     getAcceptance: tag => `${tag} OK Begin TLS`,
-    getRefusal: tag => `${tag} BAD TLS not available`,
+    getErrorReply: tag => `${tag} BAD TLS not available`,
   },
   pop3: {
     greeting: '+OK POP3 ready',
     upgradePattern: /^STLS/i,
     getReply: () => '-ERR Unknown command',
     getAcceptance: () => '+OK Begin TLS',
-    getRefusal: () => '-ERR TLS not available',
+    getErrorReply: () => '-ERR TLS not available',
   },
 };
 
@@ -66,7 +66,7 @@ export function createTlsHandler(serverOptions, handlePlaintext = serveHttp) {
 
 /**
  * Speaks protocol until the client asks for TLS, then passes socket to
- * handleTls, or refuses when handleTls is null.
+ * handleTls, or rejects when handleTls is null.
  */
 export function serveStartTls(socket, protocol, handleTls) {
   socket.write(`${MAIL_PROTOCOLS[protocol].greeting}\r\n`);
@@ -82,7 +82,7 @@ export function answerMailCommands(socket, protocol, handleTls) {
     if (!replies.upgradePattern.test(command)) {
       socket.write(`${replies.getReply(tag)}\r\n`);
     } else if (handleTls === null) {
-      socket.write(`${replies.getRefusal(tag)}\r\n`);
+      socket.write(`${replies.getErrorReply(tag)}\r\n`);
     } else {
       socket.off('data', handleCommand).pause();
       socket.write(`${replies.getAcceptance(tag)}\r\n`, () =>

@@ -58,13 +58,13 @@ export async function startStandInServers() {
   }
 
   function serveScenario(socket, { host, port, scenario }) {
-    const handler = getHandler(host, scenario);
+    const handleConnection = getHandler(host, scenario);
     const protocol = getStartTlsProtocol(port);
     if (protocol === null) {
-      handler(socket);
+      handleConnection(socket);
     } else {
       const isRefused = scenario.failure === 'startTlsRefused';
-      serveStartTls(socket, protocol, isRefused ? null : handler);
+      serveStartTls(socket, protocol, isRefused ? null : handleConnection);
     }
   }
 

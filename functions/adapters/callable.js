@@ -14,7 +14,7 @@ import {
  */
 export function createCallable(
   adapters,
-  { schema, handler, requiresPro, isRateLimited },
+  { schema, handleRequest, requiresPro, isRateLimited },
   options,
 ) {
   return onCall(options, async ({ auth, data }) => {
@@ -28,7 +28,7 @@ export function createCallable(
       if (isRateLimited) {
         await assertWithinRateLimit(adapters, installationId);
       }
-      return await handler(adapters, installationId, request);
+      return await handleRequest(adapters, installationId, request);
     } catch (error) {
       throw error instanceof RequestError
         ? new HttpsError(error.code, error.message, {

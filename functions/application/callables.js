@@ -69,139 +69,145 @@ const MAIL_OPTIONS = {
 
 /** Every callable function. A handler takes (adapters, installationId, request). */
 export const CALLABLES = {
-  getInstallation: { schema: emptyRequestSchema, handler: getInstallation },
+  getInstallation: {
+    schema: emptyRequestSchema,
+    handleRequest: getInstallation,
+  },
   updateSettings: {
     schema: updateSettingsRequestSchema,
-    handler: updateSettings,
+    handleRequest: updateSettings,
   },
   registerPushToken: {
     schema: registerPushTokenRequestSchema,
-    handler: registerPushToken,
+    handleRequest: registerPushToken,
   },
   // Deleting a large installation's history can exceed the default timeout.
   deleteCloudData: {
     schema: emptyRequestSchema,
-    handler: deleteCloudData,
+    handleRequest: deleteCloudData,
     timeoutSeconds: 540,
   },
 
   addCertificate: {
     schema: addCertificateRequestSchema,
-    handler: addCertificate,
+    handleRequest: addCertificate,
     isRateLimited: true,
   },
   importBatch: {
     schema: importBatchRequestSchema,
-    handler: importBatch,
+    handleRequest: importBatch,
     isRateLimited: true,
   },
   checkNow: {
     schema: certificateRequestSchema,
-    handler: checkNow,
+    handleRequest: checkNow,
     isRateLimited: true,
   },
-  getCertificate: { schema: certificateRequestSchema, handler: getCertificate },
+  getCertificate: {
+    schema: certificateRequestSchema,
+    handleRequest: getCertificate,
+  },
   listCertificates: {
     schema: listCertificatesRequestSchema,
-    handler: listCertificates,
+    handleRequest: listCertificates,
   },
   updateCertificate: {
     schema: updateCertificateRequestSchema,
-    handler: updateCertificate,
+    handleRequest: updateCertificate,
   },
   updateCertificates: {
     schema: updateCertificatesRequestSchema,
-    handler: updateCertificates,
+    handleRequest: updateCertificates,
   },
   deleteCertificate: {
     schema: certificateRequestSchema,
-    handler: deleteCertificate,
+    handleRequest: deleteCertificate,
   },
   deleteCertificates: {
     schema: deleteCertificatesRequestSchema,
-    handler: deleteCertificates,
+    handleRequest: deleteCertificates,
   },
 
-  listEvents: { schema: listEventsRequestSchema, handler: listEvents },
+  listEvents: { schema: listEventsRequestSchema, handleRequest: listEvents },
   markEventsRead: {
     schema: markEventsReadRequestSchema,
-    handler: markEventsRead,
+    handleRequest: markEventsRead,
   },
 
   verifyPurchase: {
     schema: verifyPurchaseRequestSchema,
-    handler: verifyPurchase,
+    handleRequest: verifyPurchase,
     secretGroup: 'stores',
   },
 
   listSnapshots: {
     schema: certificateRequestSchema,
-    handler: listSnapshots,
+    handleRequest: listSnapshots,
     requiresPro: true,
   },
   markRenewed: {
     schema: certificateRequestSchema,
-    handler: markRenewed,
+    handleRequest: markRenewed,
     requiresPro: true,
     isRateLimited: true,
   },
   recheckRenewal: {
     schema: certificateRequestSchema,
-    handler: checkNow,
+    handleRequest: checkNow,
     requiresPro: true,
     isRateLimited: true,
   },
 
   listChannels: {
     schema: emptyRequestSchema,
-    handler: listChannels,
+    handleRequest: listChannels,
     requiresPro: true,
   },
   listDeliveries: {
     schema: listDeliveriesRequestSchema,
-    handler: listDeliveries,
+    handleRequest: listDeliveries,
     requiresPro: true,
   },
   addEmail: {
     schema: addEmailRequestSchema,
-    handler: addEmail,
+    handleRequest: addEmail,
     ...MAIL_OPTIONS,
   },
   changeEmailAddress: {
     schema: changeEmailAddressRequestSchema,
-    handler: changeEmailAddress,
+    handleRequest: changeEmailAddress,
     ...MAIL_OPTIONS,
   },
   sendVerificationCode: {
     schema: channelRequestSchema,
-    handler: sendVerificationCode,
+    handleRequest: sendVerificationCode,
     ...MAIL_OPTIONS,
   },
   verifyEmail: {
     schema: verifyEmailRequestSchema,
-    handler: verifyEmail,
+    handleRequest: verifyEmail,
     requiresPro: true,
   },
   sendTestEmail: {
     schema: sendTestRequestSchema,
-    handler: sendTestEmail,
+    handleRequest: sendTestEmail,
     ...MAIL_OPTIONS,
   },
   addWebhook: {
     schema: addWebhookRequestSchema,
-    handler: addWebhook,
+    handleRequest: addWebhook,
     requiresPro: true,
   },
   sendTestWebhook: {
     schema: sendTestRequestSchema,
-    handler: sendTestWebhook,
+    handleRequest: sendTestWebhook,
     requiresPro: true,
     isRateLimited: true,
   },
   updateChannel: {
     schema: updateChannelRequestSchema,
-    handler: updateChannel,
+    handleRequest: updateChannel,
     requiresPro: true,
   },
-  deleteChannel: { schema: channelRequestSchema, handler: deleteChannel },
+  deleteChannel: { schema: channelRequestSchema, handleRequest: deleteChannel },
 };

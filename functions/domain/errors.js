@@ -1,5 +1,5 @@
 /**
- * A refused request. code is an HttpsError code; reason and details reach the
+ * A rejected request. code is an HttpsError code; reason and details reach the
  * app, which turns them into the user's words.
  */
 export class RequestError extends Error {

@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@certleaf/domain';
 import axios from 'axios';
 
-import { ApiError } from '../domain/ApiError.js';
+import { ApiError } from '../domain/errors/ApiError.js';
 
 // Longer than the 60 s after which a callable function times out.
 const REQUEST_TIMEOUT_MS = 70 * SECOND_MS;

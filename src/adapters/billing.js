@@ -1,7 +1,7 @@
 import { PRODUCTS } from '@certleaf/domain';
 import { requireNativeModule } from 'expo';
 
-import { BillingError } from '../domain/BillingError.js';
+import { BillingError } from '../domain/errors/BillingError.js';
 
 function throwUnavailable(cause) {
   throw new BillingError('billingUnavailable', { cause });

@@ -1,6 +1,6 @@
 import * as Sentry from '@sentry/react-native';
 
-import { scrubCrashReport } from '../domain/crashReport.js';
+import { scrubCrashReport } from '../domain/errors/crashReport.js';
 
 /** Starts Sentry. Without sentryDsn it is never started, and reportError sends nothing. */
 export function createCrashReporter({ sentryDsn }) {

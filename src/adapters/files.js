@@ -11,7 +11,7 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 
-import { FileError } from '../domain/FileError.js';
+import { FileError } from '../domain/errors/FileError.js';
 
 // Android file providers report CSV and JSON files under any of these types.
 const TEXT_MIME_TYPES = [

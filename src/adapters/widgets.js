@@ -4,7 +4,7 @@ import {
   requestWidgetUpdate,
 } from 'react-native-android-widget';
 
-import { EMPTY_WIDGET_SUMMARY } from '../domain/widgetSummary.js';
+import { EMPTY_WIDGET_SUMMARY } from '../domain/widgets/widgetSummary.js';
 import { renderWidget, WIDGET_NAMES } from '../widgets/renderWidget.js';
 
 const WidgetBridge = requireNativeModule('WidgetBridge');

@@ -1,4 +1,4 @@
-import { ApiError } from '../domain/ApiError.js';
+import { ApiError } from '../domain/errors/ApiError.js';
 import { createTaskQueue } from './createTaskQueue.js';
 import { createLocalStore } from './localStore/createLocalStore.js';
 import { subscribeToPushGateway } from './notifications/subscribeToPushGateway.js';
@@ -6,9 +6,11 @@ import { subscribeToPushGateway } from './notifications/subscribeToPushGateway.j
 /** Wraps api so that no response from before Delete cloud data is delivered. */
 function rejectResponsesAfterDeletion(api, localStore) {
   async function callFunction(functionName, request = {}) {
-    const { cloudDeletionCount } = localStore.getData();
+    const { cloudDeletionCount } = localStore.getConfirmedData();
     const response = await api.callFunction(functionName, request);
-    if (localStore.getData().cloudDeletionCount !== cloudDeletionCount) {
+    if (
+      localStore.getConfirmedData().cloudDeletionCount !== cloudDeletionCount
+    ) {
       throw new ApiError(
         'dataDeleted',
         `Cloud data was deleted while ${functionName} was in flight`,

@@ -1,12 +1,12 @@
-import { removeCloudData } from '../domain/localData.js';
-import { publishState } from './publishState.js';
-import { replayEdits } from './replayEdits.js';
+import { removeCloudData } from '../domain/sync/localData.js';
+import { publishState } from './sync/publishState.js';
+import { replayEdits } from './sync/replayEdits.js';
 
 function removeAllData(data) {
   return {
     ...removeCloudData(data),
     queuedEdits: [],
-    refusedEdits: [],
+    rejectedEdits: [],
     cachedValues: {},
     cloudDeletionCount: data.cloudDeletionCount + 1,
   };
@@ -19,7 +19,7 @@ function removeAllData(data) {
 export function deleteCloudData(services) {
   const { api, localStore, publishQueue, syncQueue } = services;
   return syncQueue.runTask(async () => {
-    await localStore.load();
+    await localStore.loadCache();
     // If the response below is lost, an edit left in the queue would create
     // the installation again.
     await replayEdits(services);

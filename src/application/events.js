@@ -1,7 +1,7 @@
 import { HOUR_MS, LIMITS } from '@certleaf/domain';
 
-import { mergeEvents } from '../domain/records.js';
-import { queueEdit } from './queueEdit.js';
+import { mergeEvents } from '../domain/sync/mergeRecords.js';
+import { queueEdit } from './sync/queueEdit.js';
 
 // An upper bound on the time between an event's createdAt and its commit.
 const MAX_COMMIT_DELAY_MS = HOUR_MS;
@@ -16,7 +16,7 @@ export function filterEvents(events, certificateId) {
 export function markEventsRead(services, eventIds) {
   const requestedIds = new Set(eventIds);
   const unreadIds = services.localStore
-    .getState()
+    .getOptimisticData()
     .events.filter(event => !event.read && requestedIds.has(event.id))
     .map(event => event.id);
   const requests = [];
@@ -35,7 +35,7 @@ export function markEventsRead(services, eventIds) {
  * range up to the newest event could silence one that has not synced yet.
  */
 export async function markAllEventsRead(services, certificateId) {
-  const { events, hasOlderEvents } = services.localStore.getState();
+  const { events, hasOlderEvents } = services.localStore.getOptimisticData();
   await markEventsRead(
     services,
     filterEvents(events, certificateId).map(event => event.id),
@@ -53,7 +53,7 @@ export async function markAllEventsRead(services, certificateId) {
 
 async function loadEventPages(services, certificateId, pageCursor) {
   const { api, localStore } = services;
-  const knownCount = localStore.getData().events.length;
+  const knownCount = localStore.getConfirmedData().events.length;
   const page = await api.callFunction('listEvents', {
     ...(certificateId && { certificateId }),
     ...(pageCursor && { pageCursor }),
@@ -62,7 +62,8 @@ async function loadEventPages(services, certificateId, pageCursor) {
     ...data,
     events: mergeEvents(data.events, page.events),
   }));
-  const isPageCached = localStore.getData().events.length === knownCount;
+  const isPageCached =
+    localStore.getConfirmedData().events.length === knownCount;
   return isPageCached && page.pageCursor !== null
     ? loadEventPages(services, certificateId, page.pageCursor)
     : page.pageCursor;

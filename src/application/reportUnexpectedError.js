@@ -1,4 +1,4 @@
-/** An error with a reason is an expected refusal; any other is a defect. */
+/** An error with a reason is an expected request error; any other is a defect. */
 export function reportUnexpectedError({ crashReporter }, error) {
   if (!error.reason) {
     crashReporter.reportError(error);

@@ -2,12 +2,12 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTheme } from 'react-native-paper';
 
-import { OverlayHost } from '../components/Overlay.js';
-import { useAutoSync } from '../hooks/useAutoSync.js';
-import { useNotificationEffects } from '../hooks/useNotificationEffects.js';
-import { usePurchaseRecovery } from '../hooks/usePurchaseRecovery.js';
-import { useRefusedEditMessages } from '../hooks/useRefusedEditMessages.js';
-import { useSnackbar } from '../hooks/useSnackbar.js';
+import { OverlayHost } from '../components/ui/Overlay.js';
+import { useAutoSync } from '../hooks/effects/useAutoSync.js';
+import { useNotificationEffects } from '../hooks/effects/useNotificationEffects.js';
+import { usePurchaseRecovery } from '../hooks/effects/usePurchaseRecovery.js';
+import { useRejectedEditMessages } from '../hooks/effects/useRejectedEditMessages.js';
+import { useSnackbar } from '../hooks/ui/useSnackbar.js';
 import { LINKING } from './linking.js';
 import { navigationRef } from './navigationRef.js';
 import { RootStack } from './RootStack.js';
@@ -15,7 +15,7 @@ import { RootStack } from './RootStack.js';
 /** The work that belongs to no screen. It may navigate, so it waits for onReady. */
 function AppEffects() {
   useAutoSync();
-  useRefusedEditMessages(useSnackbar().showMessage);
+  useRejectedEditMessages(useSnackbar().showMessage);
   useNotificationEffects();
   usePurchaseRecovery();
   return null;

@@ -1,10 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'react-native-paper';
 
-import { ProBadge } from '../components/Badge.js';
-import { IconButton } from '../components/IconButton.js';
-import { ProGuard } from '../components/ProGuard.js';
-import { SlotCounter } from '../components/SlotCounter.js';
+import { ProGuard } from '../components/purchases/ProGuard.js';
+import { SlotCounter } from '../components/purchases/SlotCounter.js';
+import { ProBadge } from '../components/ui/Badge.js';
+import { IconButton } from '../components/ui/IconButton.js';
 import { AddCertificateScreen } from '../screens/AddCertificate/AddCertificateScreen.js';
 import { ChainItemScreen } from '../screens/ChainItem/ChainItemScreen.js';
 import { ChannelsScreen } from '../screens/Channels/ChannelsScreen.js';

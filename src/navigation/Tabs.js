@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon } from '../components/Icon.js';
-import { useEvents } from '../hooks/useEvents.js';
+import { Icon } from '../components/ui/Icon.js';
+import { useEvents } from '../hooks/data/useEvents.js';
 import { AlertsScreen } from '../screens/Alerts/AlertsScreen.js';
 import { CertificatesScreen } from '../screens/Certificates/CertificatesScreen.js';
 import { HealthScreen } from '../screens/Health/HealthScreen.js';

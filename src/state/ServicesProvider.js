@@ -9,7 +9,7 @@ import { ServicesContext } from './ServicesContext.js';
 const CLOCK_RESOLUTION_MS = 30 * SECOND_MS;
 
 function copyToAtoms(set, { clock, localStore }) {
-  const state = localStore.getState();
+  const state = localStore.getOptimisticData();
   for (const fieldAtom of MIRRORED_ATOMS) {
     set(fieldAtom, state[fieldAtom.key]);
   }
@@ -31,7 +31,7 @@ function LocalStoreMirror({ services }) {
     const unsubscribe = services.localStore.subscribe(updateAtoms);
     const intervalId = setInterval(updateAtoms, CLOCK_RESOLUTION_MS);
     updateAtoms();
-    services.localStore.load();
+    services.localStore.loadCache();
     return () => {
       unsubscribe();
       clearInterval(intervalId);

@@ -1,6 +1,6 @@
 import { atom } from 'recoil';
 
-import { EMPTY_LOCAL_DATA } from '../domain/localData.js';
+import { EMPTY_LOCAL_DATA } from '../domain/sync/localData.js';
 
 /** Atoms that mirror the local store's field of the same name as their key. */
 export const MIRRORED_ATOMS = [];
@@ -22,7 +22,7 @@ export const hasOlderEventsAtom = createMirroredAtom('hasOlderEvents');
 export const queryResultsAtom = createMirroredAtom('queryResults');
 export const cachedValuesAtom = createMirroredAtom('cachedValues');
 export const queuedEditsAtom = createMirroredAtom('queuedEdits');
-export const refusedEditsAtom = createMirroredAtom('refusedEdits');
+export const rejectedEditsAtom = createMirroredAtom('rejectedEdits');
 export const isLoadedAtom = createMirroredAtom('isLoaded');
 export const isOnlineAtom = createMirroredAtom('isOnline');
 export const isSyncingAtom = createMirroredAtom('isSyncing');

@@ -1,8 +1,8 @@
 import { FREE_SLOT_COUNT, getCertificateState } from '@certleaf/domain';
 import { selector, selectorFamily } from 'recoil';
 
-import { isSameJson } from '../domain/records.js';
-import { isAwaitingCheck } from '../domain/syncSchedule.js';
+import { isSameJson } from '../domain/sync/mergeRecords.js';
+import { isAwaitingCheck } from '../domain/sync/syncSchedule.js';
 import {
   certificatesAtom,
   installationAtom,
@@ -17,35 +17,35 @@ const KEEP_LAST_VALUE = { cachePolicy_UNSTABLE: { eviction: 'most-recent' } };
 const lastResultsByRecord = new WeakMap();
 
 /** Returns the same object while the record and its state are unchanged. */
-function mergeCertificateState(record, settings, nowMs) {
+function toCertificateView(record, settings, nowMs) {
   const state = getCertificateState(record, settings, nowMs);
   if (!isSameJson(lastResultsByRecord.get(record)?.state, state)) {
     lastResultsByRecord.set(record, {
       state,
-      certificate: { ...record, ...state },
+      certificateView: { ...record, ...state },
     });
   }
-  return lastResultsByRecord.get(record).certificate;
+  return lastResultsByRecord.get(record).certificateView;
 }
 
-export const currentCertificatesSelector = selector({
-  key: 'currentCertificates',
+export const certificateViewsSelector = selector({
+  key: 'certificateViews',
   get: ({ get }) => {
     const settings = get(settingsAtom);
     const nowMs = get(nowMsAtom);
     return get(certificatesAtom).map(record =>
-      mergeCertificateState(record, settings, nowMs),
+      toCertificateView(record, settings, nowMs),
     );
   },
   ...KEEP_LAST_VALUE,
 });
 
-export const certificateSelector = selectorFamily({
-  key: 'certificate',
+export const certificateViewSelector = selectorFamily({
+  key: 'certificateView',
   get:
     certificateId =>
     ({ get }) =>
-      get(currentCertificatesSelector).find(({ id }) => id === certificateId) ??
+      get(certificateViewsSelector).find(({ id }) => id === certificateId) ??
       null,
   ...KEEP_LAST_VALUE,
 });

@@ -1,6 +1,6 @@
 import { FlexWidget } from 'react-native-android-widget';
 
-import { EXPIRY_ROW_COUNT } from '../domain/widgetSummary.js';
+import { EXPIRY_ROW_COUNT } from '../domain/widgets/widgetSummary.js';
 import { WidgetFrame } from './WidgetFrame.js';
 import { WidgetText } from './WidgetText.js';
 

@@ -1,4 +1,4 @@
-import { getEntryAt } from '../domain/widgetSummary.js';
+import { getEntryAt } from '../domain/widgets/widgetSummary.js';
 import { DARK_THEME, LIGHT_THEME } from '../theme.js';
 import { ExpiryWidget } from './ExpiryWidget.js';
 import { HealthWidget } from './HealthWidget.js';

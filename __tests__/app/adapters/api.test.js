@@ -48,7 +48,7 @@ test('a call posts the request with the ID token and returns the result', async 
   });
 });
 
-test('a refusal keeps the reason and details of the backend', async () => {
+test('an error keeps the reason and details of the backend', async () => {
   const details = { reason: 'limitExceeded', limit: 5 };
   const api = await startApi(
     createResponder(429, JSON.stringify({ error: { details } })),
@@ -60,7 +60,7 @@ test('a refusal keeps the reason and details of the backend', async () => {
   });
 });
 
-// notFound would empty the cache, and a refusal would roll back an edit.
+// notFound would empty the cache, and an error would roll back an edit.
 test.each([
   ['a 404 page', 404, '<html>Page not found</html>'],
   ['a 200 page', 200, '<html>Sign in to this network</html>'],

@@ -70,7 +70,7 @@ test.each(['content://documents/1', 'bookmark://Ym9vaw=='])(
   },
 );
 
-test('pickText refuses a file over the size limit', async () => {
+test('pickText rejects a file over the size limit', async () => {
   await setPickedFile(
     'content://documents/1',
     'a'.repeat(LIMITS.maxImportByteCount + 1),

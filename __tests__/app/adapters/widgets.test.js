@@ -5,7 +5,7 @@ import {
   createWidgets,
   registerWidgetTask,
 } from '../../../src/adapters/widgets.js';
-import { buildWidgetSummary } from '../../../src/domain/widgetSummary.js';
+import { buildWidgetSummary } from '../../../src/domain/widgets/widgetSummary.js';
 import { DARK_THEME, LIGHT_THEME } from '../../../src/theme.js';
 import { buildCertificate } from '../support/records.js';
 

@@ -1,11 +1,11 @@
 import { DEFAULT_SETTINGS } from '@certleaf/domain';
 
 import { deleteCloudData } from '../../../src/application/deleteCloudData.js';
-import { queueEdit } from '../../../src/application/queueEdit.js';
-import { storeCheckResult } from '../../../src/application/storeResults.js';
-import { syncData } from '../../../src/application/syncData.js';
-import { ApiError } from '../../../src/domain/ApiError.js';
-import { EMPTY_WIDGET_SUMMARY } from '../../../src/domain/widgetSummary.js';
+import { queueEdit } from '../../../src/application/sync/queueEdit.js';
+import { storeCheckResult } from '../../../src/application/sync/storeResults.js';
+import { syncData } from '../../../src/application/sync/syncData.js';
+import { ApiError } from '../../../src/domain/errors/ApiError.js';
+import { EMPTY_WIDGET_SUMMARY } from '../../../src/domain/widgets/widgetSummary.js';
 import { createTestServices } from '../support/createTestServices.js';
 import { delayNextResponse } from '../support/delayNextResponse.js';
 import {
@@ -84,7 +84,7 @@ test('offline, it rejects and removes nothing', async () => {
     reason: 'offline',
   });
 
-  expect(services.localStore.getState().certificates).toEqual([shop]);
+  expect(services.localStore.getOptimisticData().certificates).toEqual([shop]);
 });
 
 test('a running sync restores no data', async () => {
@@ -97,7 +97,7 @@ test('a running sync restores no data', async () => {
   delay.releaseResponse();
   await Promise.all([sync, deletion]);
 
-  expect(services.localStore.getState()).toMatchObject(EMPTY_STATE);
+  expect(services.localStore.getOptimisticData()).toMatchObject(EMPTY_STATE);
 });
 
 test('the response to an earlier request is rejected', async () => {
@@ -145,5 +145,5 @@ test('after a lost response, the next sync empties the phone and sends no edit',
   await syncData(services);
 
   expect(backend.records.installation).toBeNull();
-  expect(services.localStore.getState()).toMatchObject(EMPTY_STATE);
+  expect(services.localStore.getOptimisticData()).toMatchObject(EMPTY_STATE);
 });

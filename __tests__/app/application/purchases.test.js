@@ -4,7 +4,7 @@ import { restorePurchases } from '../../../src/application/purchases/restorePurc
 import { createTestServices } from '../support/createTestServices.js';
 import {
   createGrantingHandler,
-  createRefusingHandler,
+  createErrorHandler,
 } from '../support/handlers.js';
 
 function createStoreServices(verifyPurchase = createGrantingHandler()) {
@@ -19,7 +19,9 @@ test('purchaseProduct stores the installation that the backend returns', async (
 
   await purchaseProduct(services, 'slots_5');
 
-  expect(services.localStore.getState().installation.slotTotal).toBe(8);
+  expect(services.localStore.getOptimisticData().installation.slotTotal).toBe(
+    8,
+  );
 });
 
 test('purchaseProduct finishes a granted transaction', async () => {
@@ -34,7 +36,7 @@ test.each(['offline', 'serverError', 'storeUnavailable', 'purchaseInvalid'])(
   'a purchase whose verification failed with %s is recovered after a restart',
   async reason => {
     const { services, backend, restartServices } = await createStoreServices(
-      createRefusingHandler(reason),
+      createErrorHandler(reason),
     );
     await expect(purchaseProduct(services, 'pro')).rejects.toMatchObject({
       reason,
@@ -68,12 +70,12 @@ test('recoverPurchases marks its requests as a recovery', async () => {
 });
 
 test.each([
-  ['refunded', createRefusingHandler('purchaseRefunded')],
+  ['refunded', createErrorHandler('purchaseRefunded')],
   ['granted before Delete cloud data', () => ({ installation: null })],
 ])(
   'recoverPurchases finishes a transaction that was %s',
-  async (_, handler) => {
-    const { services } = await createStoreServices(handler);
+  async (_, verifyPurchase) => {
+    const { services } = await createStoreServices(verifyPurchase);
     await services.billing.addOrder('pro', 'paid');
 
     expect(await recoverPurchases(services)).toEqual([]);
@@ -85,7 +87,7 @@ test('one failed transaction does not block the rest of a restore', async () => 
   const { services } = await createStoreServices(
     jest
       .fn(createGrantingHandler())
-      .mockImplementationOnce(createRefusingHandler('storeUnavailable')),
+      .mockImplementationOnce(createErrorHandler('storeUnavailable')),
   );
   await services.billing.addOrder('slots_5', 'finished');
   await services.billing.addOrder('pro', 'finished');
@@ -93,5 +95,7 @@ test('one failed transaction does not block the rest of a restore', async () => 
   await expect(restorePurchases(services)).rejects.toMatchObject({
     reason: 'storeUnavailable',
   });
-  expect(services.localStore.getState().installation.proOwned).toBe(true);
+  expect(services.localStore.getOptimisticData().installation.proOwned).toBe(
+    true,
+  );
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusingHandler } from '../support/handlers.js';
+import { createErrorHandler } from '../support/handlers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 import { enterText, pressLabel } from './support/userActions.js';
@@ -55,7 +55,7 @@ test.each([
   ['Domain or URL', 'EXAMPLE.org', /^You’re already watching/],
   ['Port', '65536', /^The port must be/],
   ['Label', 'x'.repeat(81), /^Use at most 80/],
-])('%s "%s" is refused with its cause', async (label, text, expected) => {
+])('%s "%s" is rejected with its cause', async (label, text, expected) => {
   const { backend } = await renderForm('example.net', {
     certificates: [buildCertificate()],
   });
@@ -67,9 +67,9 @@ test.each([
   expect(backend.getRequests('addCertificate')).toEqual([]);
 });
 
-test('a name that the backend finds private is refused under its field', async () => {
+test('a name that the backend finds private is rejected under its field', async () => {
   await renderForm('intranet.example.org', {
-    handlers: { addCertificate: createRefusingHandler('notPublic') },
+    handlers: { addCertificate: createErrorHandler('notPublic') },
   });
 
   await pressLabel('Check and add');
@@ -79,7 +79,7 @@ test('a name that the backend finds private is refused under its field', async (
 
 test('a retry after a failure repeats the same id', async () => {
   const { backend } = await renderForm('example.org', {
-    handlers: { addCertificate: createRefusingHandler('serverError') },
+    handlers: { addCertificate: createErrorHandler('serverError') },
   });
   await pressLabel('Check and add');
 

@@ -2,8 +2,8 @@ import { DAY_MS, ROUTINE_RENEWAL_HINT } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
 import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
-import { ApiError } from '../../../src/domain/ApiError.js';
-import { getErrorMessage } from '../../../src/domain/errorMessages.js';
+import { ApiError } from '../../../src/domain/errors/ApiError.js';
+import { getErrorMessage } from '../../../src/domain/errors/errorMessages.js';
 import { buildCertificate, buildEvent } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 import { enterText, pressLabel } from './support/userActions.js';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
-import { createRefusingHandler } from '../support/handlers.js';
+import { createErrorHandler } from '../support/handlers.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 import { pressLabel } from './support/userActions.js';
@@ -81,7 +81,7 @@ test('a failed sync keeps the rows and offers a retry', async () => {
   const { backend, syncNow } = await renderApp({
     certificates: [buildCertificate()],
   });
-  backend.handlers.getInstallation = createRefusingHandler('serverError');
+  backend.handlers.getInstallation = createErrorHandler('serverError');
 
   await syncNow();
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import * as certificateText from '../../../src/domain/certificateText.js';
+import * as certificateText from '../../../src/domain/certificates/certificateText.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 import { enterText, pressLabel } from './support/userActions.js';
@@ -168,7 +168,7 @@ test.each([
   await waitForValues(backend, fieldName, [true, false, true]);
 });
 
-test('deleting a selection spares a selected row that the search hides', async () => {
+test('deleting a selection keeps a selected row that the search hides', async () => {
   const { backend } = await renderList();
   fireEvent(getRow('api'), 'longPress');
   await pressLabel('Select all');

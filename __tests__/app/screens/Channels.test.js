@@ -7,7 +7,7 @@ import {
   EMAIL,
   WEBHOOK,
 } from '../support/channelRecords.js';
-import { createRefusingHandler } from '../support/handlers.js';
+import { createErrorHandler } from '../support/handlers.js';
 import { NOW_MS } from '../support/records.js';
 import { renderChannels } from './support/renderChannels.js';
 import { pressLabel } from './support/userActions.js';
@@ -42,7 +42,7 @@ test('each row names the state of its channel', async () => {
 
 test('a list that failed to load can be retried', async () => {
   const { backend } = await renderChannels({
-    handlers: { listChannels: createRefusingHandler('serverError') },
+    handlers: { listChannels: createErrorHandler('serverError') },
   });
   backend.handlers.listChannels = () => ({ channels: [EMAIL] });
 

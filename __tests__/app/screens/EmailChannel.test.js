@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { EMAIL } from '../support/channelRecords.js';
-import { createRefusingHandler } from '../support/handlers.js';
+import { createErrorHandler } from '../support/handlers.js';
 import { renderChannels } from './support/renderChannels.js';
 import { enterText, pressLabel } from './support/userActions.js';
 
@@ -28,7 +28,7 @@ test('an invalid address is explained and not sent', async () => {
 
 test('a rejected address keeps its text and names the cause', async () => {
   await submitNewAddress('opz@example.com', {
-    addEmail: createRefusingHandler('codeNotSent', {
+    addEmail: createErrorHandler('codeNotSent', {
       failureCause: 'addressRejected',
     }),
   });
@@ -39,7 +39,7 @@ test('a rejected address keeps its text and names the cause', async () => {
 
 test('a second try after a failure repeats the id', async () => {
   const { backend } = await submitNewAddress('ops@example.com', {
-    addEmail: createRefusingHandler('serverError'),
+    addEmail: createErrorHandler('serverError'),
   });
 
   await pressLabel('Send code');

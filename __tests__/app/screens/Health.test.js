@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createRefusingHandler } from '../support/handlers.js';
+import { createErrorHandler } from '../support/handlers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 import { pressLabel, pressText } from './support/userActions.js';
@@ -91,7 +91,7 @@ test('the empty state leads to Add', async () => {
 });
 
 test('a failed first sync shows an error, not an empty report', async () => {
-  const getInstallation = createRefusingHandler('serverError');
+  const getInstallation = createErrorHandler('serverError');
   await renderHealth({ isSynced: false, handlers: { getInstallation } });
 
   expect(screen.getByText('Couldn’t load the report')).toBeVisible();

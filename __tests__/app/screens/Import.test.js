@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import {
   createImportHandler,
-  createRefusingHandler,
+  createErrorHandler,
 } from '../support/handlers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
@@ -85,7 +85,7 @@ test('leaving asks before it discards the text', async () => {
 });
 
 test('a failed import keeps the text', async () => {
-  const importBatch = createRefusingHandler('serverError');
+  const importBatch = createErrorHandler('serverError');
   await renderImport('a.test', { handlers: { importBatch } });
 
   await pressText('Import 1 domain');

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { createRefusingHandler } from '../support/handlers.js';
+import { createErrorHandler } from '../support/handlers.js';
 import { renderApp } from '../support/renderApp.js';
 import {
   enterText,
@@ -63,7 +63,7 @@ test('an invalid day shows its error and saves nothing', async () => {
   expect(
     screen.getByText('Enter a whole number from 1 to 365.'),
   ).toBeOnTheScreen();
-  expect(services.localStore.getState().queuedEdits).toEqual([]);
+  expect(services.localStore.getOptimisticData().queuedEdits).toEqual([]);
 });
 
 test('with ten days, the limit is shown in place of Add', async () => {
@@ -92,9 +92,9 @@ test('the failure sheet saves failAlertAfter', async () => {
   await waitForSettings(backend, { failAlertAfter: 1 });
 });
 
-test('a refused change is undone with a message', async () => {
+test('a rejected change is undone with a message', async () => {
   await renderSettings({
-    handlers: { updateSettings: createRefusingHandler('invalidRequest') },
+    handlers: { updateSettings: createErrorHandler('invalidRequest') },
   });
 
   await setSwitch('Alert on the expiry day', false);

@@ -1,11 +1,14 @@
 import { DEFAULT_SETTINGS } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
-import { parseBackup, serializeBackup } from '../../../src/domain/backup.js';
+import {
+  parseBackup,
+  serializeBackup,
+} from '../../../src/domain/export/backup.js';
 import {
   createGrantingHandler,
   createImportHandler,
-  createRefusingHandler,
+  createErrorHandler,
 } from '../support/handlers.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
@@ -102,12 +105,12 @@ test('confirming deletes the cloud data', async () => {
 });
 
 test('a failed deletion is shown and keeps the data', async () => {
-  const deleteCloudData = createRefusingHandler('serverError');
+  const deleteCloudData = createErrorHandler('serverError');
   const { services } = await renderSettings({ handlers: { deleteCloudData } });
 
   await pressText('Delete cloud data');
   await pressText('Delete all');
 
   expect(screen.getByText(/cloud had a problem/)).toBeOnTheScreen();
-  expect(services.localStore.getState().certificates).toHaveLength(1);
+  expect(services.localStore.getOptimisticData().certificates).toHaveLength(1);
 });

@@ -5,7 +5,7 @@ import { createFakeStorage } from '../../../dev/fakes/storage.js';
 import { emitAppState } from '../support/emitAppState.js';
 import {
   createGrantingHandler,
-  createRefusingHandler,
+  createErrorHandler,
 } from '../support/handlers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
@@ -103,7 +103,7 @@ test('buying what the store account owns restores it', async () => {
 
 test('a paid purchase that was not verified is finished without paying again', async () => {
   const { backend } = await renderStore({
-    handlers: { verifyPurchase: createRefusingHandler('storeUnavailable') },
+    handlers: { verifyPurchase: createErrorHandler('storeUnavailable') },
   });
   await pressLabel(BUY_PACK);
   backend.handlers.verifyPurchase = createGrantingHandler();

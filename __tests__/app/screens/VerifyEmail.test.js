@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
 import { EMAIL } from '../support/channelRecords.js';
-import { createRefusingHandler } from '../support/handlers.js';
+import { createErrorHandler } from '../support/handlers.js';
 import { NOW_MS } from '../support/records.js';
 import { renderChannels } from './support/renderChannels.js';
 import { enterText, pressLabel } from './support/userActions.js';
@@ -38,7 +38,7 @@ test.each([
   async (reason, remainingAttemptCount, expectedText) => {
     await renderVerification({
       handlers: {
-        verifyEmail: createRefusingHandler(reason, { remainingAttemptCount }),
+        verifyEmail: createErrorHandler(reason, { remainingAttemptCount }),
       },
     });
 

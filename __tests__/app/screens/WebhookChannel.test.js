@@ -2,7 +2,7 @@ import { getWebhookSecretError } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
 import { WEBHOOK } from '../support/channelRecords.js';
-import { createRefusingHandler } from '../support/handlers.js';
+import { createErrorHandler } from '../support/handlers.js';
 import { renderChannels } from './support/renderChannels.js';
 import { enterText, pressLabel, setSwitch } from './support/userActions.js';
 
@@ -33,7 +33,7 @@ test('a Slack URL selects its format and is saved', async () => {
   expect(screen.getByLabelText('Send test to Slack')).toBeOnTheScreen();
 });
 
-test('a format that the URL does not accept is refused', async () => {
+test('a format that the URL does not accept is rejected', async () => {
   await renderNewWebhook(SLACK_URL);
   await pressLabel('Feishu');
 
@@ -55,7 +55,7 @@ test('an http URL is explained and not sent', async () => {
 
 test('a host that the backend finds private is explained', async () => {
   await renderNewWebhook(GENERIC_URL, {
-    addWebhook: createRefusingHandler('notPublic'),
+    addWebhook: createErrorHandler('notPublic'),
   });
 
   await pressLabel('Save webhook');
@@ -114,7 +114,7 @@ test('the switch turns the channel off at once', async () => {
 
 test('the switch goes back and says so when saving fails', async () => {
   await renderSavedWebhook({
-    updateChannel: createRefusingHandler('serverError'),
+    updateChannel: createErrorHandler('serverError'),
   });
 
   await setSwitch('Send alerts here', false);

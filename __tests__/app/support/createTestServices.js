@@ -8,7 +8,7 @@ import { createFakeNativeAdapters } from '../../../dev/fakes/nativeAdapters.js';
 import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
 import { createFakeStorage } from '../../../dev/fakes/storage.js';
 import { createServices } from '../../../src/application/createServices.js';
-import { syncData } from '../../../src/application/syncData.js';
+import { syncData } from '../../../src/application/sync/syncData.js';
 import { createFakeBackend } from './fakeBackend.js';
 import { createTestId, NOW_MS } from './records.js';
 
@@ -56,7 +56,7 @@ export async function createTestServices({
   /** Returns the loaded services of a new process on the same phone. */
   async function restartServices() {
     const restartedServices = createServices(adapters);
-    await restartedServices.localStore.load();
+    await restartedServices.localStore.loadCache();
     return restartedServices;
   }
 

@@ -1,9 +1,9 @@
 import { DEFAULT_SETTINGS } from '@certleaf/domain';
 
-import { ApiError } from '../../../src/domain/ApiError.js';
-import { applyEdit } from '../../../src/domain/edits.js';
-import { EMPTY_LOCAL_DATA } from '../../../src/domain/localData.js';
-import { mergeCertificates } from '../../../src/domain/records.js';
+import { ApiError } from '../../../src/domain/errors/ApiError.js';
+import { applyEdit } from '../../../src/domain/sync/edits.js';
+import { EMPTY_LOCAL_DATA } from '../../../src/domain/sync/localData.js';
+import { mergeCertificates } from '../../../src/domain/sync/mergeRecords.js';
 import {
   buildCertificate,
   buildInstallation,
@@ -116,7 +116,7 @@ function saveResponse(records, response) {
 /**
  * An in-memory API adapter. A test can change `records` and `handlers` at any
  * time. installation and settings are partial; a null installation is a fresh
- * one. A handler refuses by throwing an ApiError.
+ * one. A handler rejects by throwing an ApiError.
  */
 export function createFakeBackend({
   clock,

@@ -1,6 +1,6 @@
 import { getEntitlements, getProduct } from '@certleaf/domain';
 
-import { ApiError } from '../../../src/domain/ApiError.js';
+import { ApiError } from '../../../src/domain/errors/ApiError.js';
 import { buildInstallation, buildPendingCertificate } from './records.js';
 
 /** Returns a verifyPurchase handler that grants each transaction once. */
@@ -14,11 +14,11 @@ export function createGrantingHandler() {
   };
 }
 
-export function createRefusingHandler(reason, details) {
+export function createErrorHandler(reason, details) {
   return () => {
     throw new ApiError(
       reason,
-      `The request was refused with ${reason}.`,
+      `The request was rejected with ${reason}.`,
       details,
     );
   };

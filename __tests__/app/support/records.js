@@ -75,16 +75,16 @@ export function buildCertificate({ daysLeft = 60, ...fields } = {}) {
   };
 }
 
-/** Returns record with its state at NOW_MS, as useCertificates does. */
-export function mergeCertificateState(record) {
+/** Returns record with its state at NOW_MS, as useCertificateViews does. */
+export function toCertificateView(record) {
   return {
     ...record,
     ...getCertificateState(record, DEFAULT_SETTINGS, NOW_MS),
   };
 }
 
-export function buildCurrentCertificate(fields) {
-  return mergeCertificateState(buildCertificate(fields));
+export function buildCertificateView(fields) {
+  return toCertificateView(buildCertificate(fields));
 }
 
 function buildChainItem({ name, issuerName, ...fields }) {

@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 
 import { navigateToRoute } from '../../../dev/navigateToRoute.js';
 import { App } from '../../../src/App.js';
-import { syncData } from '../../../src/application/syncData.js';
+import { syncData } from '../../../src/application/sync/syncData.js';
 import { navigationRef } from '../../../src/navigation/navigationRef.js';
 import { createTestServices } from './createTestServices.js';
 import { installFakeTimers } from './fakeTimers.js';
@@ -14,7 +14,7 @@ import { installFakeTimers } from './fakeTimers.js';
 export async function renderApp({ route, ...options } = {}) {
   installFakeTimers();
   const { services, backend } = await createTestServices(options);
-  await services.localStore.load();
+  await services.localStore.loadCache();
   const view = render(<App services={services} />);
   // Every fake settles on the microtask queue, which act drains.
   await act(async () => {});

@@ -72,7 +72,7 @@ function hasCompositeIndex({ collectionGroup, queryScope }, fields) {
   );
 }
 
-/** The emulator runs any query; production refuses one that has no index. */
+/** The emulator runs any query; production rejects one that has no index. */
 export function assertQueryIsIndexed(structuredQuery) {
   const requiredIndex = getRequiredIndex(structuredQuery);
   const { equalityFields, sortFields } = requiredIndex;

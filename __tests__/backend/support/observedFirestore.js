@@ -2,7 +2,7 @@ import { connectFirestore } from '../../../dev/backend/firestore.js';
 import { assertQueryIsIndexed } from './indexes.js';
 
 /**
- * Returns a client of the emulator that, like production, refuses a query with
+ * Returns a client of the emulator that, like production, rejects a query with
  * no index. countOperations(run) resolves the reads and writes that Firestore
  * would bill for run().
  */

@@ -14,7 +14,7 @@ const playKeys = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 const exportPem = key => key.export({ type: 'pkcs8', format: 'pem' });
 
-/** getResponse resolves [status, body], or rejects to refuse the credentials. */
+/** getResponse resolves [status, body], or rejects to reject the credentials. */
 async function startJsonServer(getResponse) {
   let outageStatus = null;
   const server = createServer(async (request, response) => {
@@ -149,8 +149,10 @@ export async function startGooglePlayServer() {
     if (request.headers.authorization !== `Bearer ${accessToken}`) {
       return [401];
     }
-    const handler = handlerByRoute.get(`${request.method} ${request.url}`);
-    return handler ? handler() : [400, { error: { code: 400 } }];
+    const handleRequest = handlerByRoute.get(
+      `${request.method} ${request.url}`,
+    );
+    return handleRequest ? handleRequest() : [400, { error: { code: 400 } }];
   });
 
   return {

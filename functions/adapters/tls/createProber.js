@@ -8,8 +8,8 @@ import {
 import { resolvePublicAddresses } from '../network/index.js';
 import { createTrustStore } from './chain/trustStore.js';
 import { createProbeContext } from './handshake.js';
-import { createPacer } from './pacer.js';
 import { probeAddress } from './probeAddress.js';
+import { createThrottle } from './throttle.js';
 
 const RESOLVER_TEST_HOST = 'example.com';
 
@@ -18,7 +18,7 @@ export function createProber(
   network,
   { timeoutMs = LIMITS.checkTimeoutMs } = {},
 ) {
-  const runPaced = createPacer();
+  const runThrottled = createThrottle();
   let client = null;
 
   // Parsing the roots is deferred because most function instances never probe.
@@ -71,7 +71,7 @@ export function createProber(
      * timeoutMs counts from the moment that a call leaves the queue.
      */
     probeEndpoint(certificate, nowMs) {
-      return runPaced(() => probeWithDeadline(certificate, nowMs), {
+      return runThrottled(() => probeWithDeadline(certificate, nowMs), {
         hasPriority: isKnownSlow(certificate),
       });
     },

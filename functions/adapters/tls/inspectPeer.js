@@ -9,7 +9,7 @@ import { LEGACY_TLS_VERSIONS } from './handshake.js';
 /** Returns the result of one address from the state of its TLS connection. */
 export function inspectPeer(peer, check) {
   const path = selectPath(peer, check);
-  const leaf = path.items[0].certificate;
+  const leaf = path.items[0].x509Certificate;
   const tlsVersion = peer.tlsSocket.getProtocol();
 
   const findings = path.items.flatMap(item => item.findings);
@@ -47,25 +47,25 @@ function coversHost({ dnsNames, ipAddresses }, host) {
   return sans.some(san => getSanMatch(host, san) !== null);
 }
 
-function createChainItem({ certificate, role, findings }, extraFindings) {
+function createChainItem({ x509Certificate, role, findings }, extraFindings) {
   return {
-    ...getCommonFields(certificate),
+    ...getCommonFields(x509Certificate),
     role,
-    name: certificate.name,
-    issuerName: certificate.issuerName,
+    name: x509Certificate.name,
+    issuerName: x509Certificate.issuerName,
     findings: sortFindings([...findings, ...extraFindings]),
   };
 }
 
-function getCommonFields(certificate) {
-  const algorithms = getAlgorithms(certificate);
+function getCommonFields(x509Certificate) {
+  const algorithms = getAlgorithms(x509Certificate);
   return {
-    subject: certificate.subject,
-    issuer: certificate.issuer,
-    notBefore: certificate.notBefore,
-    notAfter: certificate.notAfter,
-    serial: certificate.serial,
-    sha256: certificate.sha256,
+    subject: x509Certificate.subject,
+    issuer: x509Certificate.issuer,
+    notBefore: x509Certificate.notBefore,
+    notAfter: x509Certificate.notAfter,
+    serial: x509Certificate.serial,
+    sha256: x509Certificate.sha256,
     keyAlgorithm: algorithms.keyAlgorithm,
     keyCurve: algorithms.keyCurve,
     keyBits: algorithms.keyBits,

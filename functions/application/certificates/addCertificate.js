@@ -16,11 +16,11 @@ import {
   createEndpointError,
   createInstallationNotFoundError,
   createSlotLimitError,
-} from '../refusals.js';
+} from '../requestErrors.js';
 import { buildCertificateResponse } from './readCertificates.js';
 
 /**
- * Refuses unless certificate can be added. savedCertificate is set when an
+ * Rejects unless certificate can be added. savedCertificate is set when an
  * earlier attempt of the same request has added it.
  */
 async function validateAddition(transaction, installationId, certificate) {
@@ -100,7 +100,7 @@ export async function addCertificate(adapters, installationId, request) {
     adapters.clock.getNowMs(),
   );
 
-  // Validated before the probe too, so that a refusal never waits for a host.
+  // Validated before the probe too, so that an error never waits for a host.
   const { savedCertificate, storedInstallation } =
     await adapters.installations.runTransaction(
       installationId,

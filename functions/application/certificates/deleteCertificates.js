@@ -1,4 +1,4 @@
-import { createCertificateNotFoundError } from '../refusals.js';
+import { createCertificateNotFoundError } from '../requestErrors.js';
 import { writeSlotChanges } from './applySlotLimit.js';
 
 /** Returns the number of certificates that existed. */

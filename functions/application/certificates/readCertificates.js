@@ -1,4 +1,4 @@
-import { createCertificateNotFoundError } from '../refusals.js';
+import { createCertificateNotFoundError } from '../requestErrors.js';
 
 export function toPublicCertificate(certificate) {
   const { checkState, ...publicFields } = certificate;
@@ -23,7 +23,7 @@ export async function buildCertificateResponse(
   };
 }
 
-/** Returns {installation, certificate, updateTime}, or refuses with notFound. */
+/** Returns {installation, certificate, updateTime}, or rejects with notFound. */
 export async function loadCertificate(adapters, installationId, certificateId) {
   const [installation, certificateDocument] = await Promise.all([
     adapters.installations.getInstallation(installationId),

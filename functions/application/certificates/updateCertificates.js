@@ -3,7 +3,7 @@ import { applyCertificateEdit, updateStatus } from '@certleaf/domain';
 import {
   createCertificateNotFoundError,
   createSlotLimitError,
-} from '../refusals.js';
+} from '../requestErrors.js';
 import { getIdsOverSlotLimit } from './applySlotLimit.js';
 import { toPublicCertificate } from './readCertificates.js';
 

@@ -1,6 +1,6 @@
 import { LIMITS, maskWebhookUrl, RequestError } from '@certleaf/domain';
 
-import { createInstallationNotFoundError } from '../refusals.js';
+import { createInstallationNotFoundError } from '../requestErrors.js';
 
 const MAX_COUNT_BY_KIND = {
   email: LIMITS.maxEmailCount,

@@ -14,7 +14,7 @@ function createUrlError(reason) {
   return new RequestError(
     'invalid-argument',
     reason,
-    `url is refused: ${reason}.`,
+    `url is rejected: ${reason}.`,
   );
 }
 

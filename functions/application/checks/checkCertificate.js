@@ -12,7 +12,7 @@ export async function assertCheckerAvailable(adapters) {
   }
 }
 
-/** Blames a host for a DNS failure only while the checker's own DNS works. */
+/** Returns failureReason 'dns' only while the checker's own resolver works. */
 export async function probeCertificate(adapters, certificate) {
   const probeResult = await adapters.prober.probeEndpoint(
     certificate,
@@ -71,7 +71,7 @@ export async function commitEvaluation(adapters, loadedCertificate, evaluate) {
 
 /**
  * Probes a certificate of loadCertificate and commits the result. Returns the
- * committed certificate, or null if it was deleted or shouldCommit refuses its
+ * committed certificate, or null if it was deleted or shouldCommit rejects its
  * latest record.
  */
 export async function checkCertificate(

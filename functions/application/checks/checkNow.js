@@ -2,7 +2,7 @@ import {
   buildCertificateResponse,
   loadCertificate,
 } from '../certificates/readCertificates.js';
-import { createCertificateNotFoundError } from '../refusals.js';
+import { createCertificateNotFoundError } from '../requestErrors.js';
 import { checkCertificate } from './checkCertificate.js';
 
 export async function checkNow(adapters, installationId, { certificateId }) {

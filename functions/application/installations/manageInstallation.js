@@ -1,6 +1,6 @@
 import { updateStatus } from '@certleaf/domain';
 
-import { createInstallationNotFoundError } from '../refusals.js';
+import { createInstallationNotFoundError } from '../requestErrors.js';
 import {
   getOrBuildInstallation,
   toPublicInstallation,

@@ -41,7 +41,7 @@ export function parseWebhookUrl(input) {
   if (text === '') {
     return { error: 'empty' };
   }
-  // Refused before parsing, which takes quadratic time in a non-ASCII host.
+  // Rejected before parsing, which takes quadratic time in a non-ASCII host.
   if (text.length > MAX_URL_LENGTH) {
     return { error: 'urlTooLong' };
   }

@@ -21,7 +21,7 @@ const MESSAGE_BY_ERROR = {
 
 /**
  * Returns the user's words for an error of parseEndpoint or parseImportText.
- * With the refused input, the message can name a more specific cause.
+ * With the rejected input, the message can name a more specific cause.
  */
 export function getEndpointErrorMessage(error, input = '') {
   if (error === 'invalidHost' && isEmailAddress(input.trim())) {

@@ -19,14 +19,14 @@ export function isImportTooLarge(text) {
   );
 }
 
-/** Refuses a huge line before the slower tokenizer reads it. */
+/** Rejects a huge line before the slower tokenizer reads it. */
 function hasTooManyFields({ text }) {
   return (
     text.split(/[\s,;|<(，；、]/, MAX_FIELD_COUNT).length === MAX_FIELD_COUNT
   );
 }
 
-function createRefusal(error) {
+function createErrorResult(error) {
   return [{ lineNumber: 1, input: '', error }];
 }
 
@@ -83,10 +83,12 @@ function readRecords(records) {
     }
 
     const tableRow = table && readTableRow(text, table);
-    const found = tableRow ?? readLine(record);
-    found.forEach(candidate => candidates.push({ lineNumber, ...candidate }));
+    const lineCandidates = tableRow ?? readLine(record);
+    lineCandidates.forEach(candidate =>
+      candidates.push({ lineNumber, ...candidate }),
+    );
     isAtStart &&= !tableRow && isTitle(text);
-    if (found.length === 0) {
+    if (lineCandidates.length === 0) {
       candidates.push({ lineNumber, input: text.trim(), error: 'invalidHost' });
     } else if (!isAtStart) {
       titleStartIndex = candidates.length;
@@ -105,15 +107,15 @@ function readRecords(records) {
  */
 export function parseImportText(text) {
   if (isImportTooLarge(text)) {
-    return createRefusal('tooLarge');
+    return createErrorResult('tooLarge');
   }
   const records = splitRecords(text);
   if (records.some(hasTooManyFields)) {
-    return createRefusal('tooManyEntries');
+    return createErrorResult('tooManyEntries');
   }
   const candidates = readRecords(records);
   if (candidates.length > LIMITS.maxImportEntryCount) {
-    return createRefusal('tooManyEntries');
+    return createErrorResult('tooManyEntries');
   }
   return candidates.map(candidate => ({
     lineNumber: candidate.lineNumber,

@@ -11,7 +11,7 @@ import { evaluateStatusAlerts } from './statusAlerts.js';
 /** A failed check keeps the fields of the last known leaf. */
 function recordProbeResult(certificate, probeResult, nowMs) {
   const { failureReason, findings, addresses, served } = probeResult;
-  const checked = {
+  const checkedCertificate = {
     ...certificate,
     failureReason,
     findings,
@@ -21,11 +21,11 @@ function recordProbeResult(certificate, probeResult, nowMs) {
       served === null ? certificate.consecutiveFailureCount + 1 : 0,
   };
   if (served === null) {
-    return { certificate: checked, snapshot: null };
+    return { certificate: checkedCertificate, snapshot: null };
   }
 
   const withLeaf = {
-    ...checked,
+    ...checkedCertificate,
     sha256: served.sha256,
     issuer: served.issuerOrganization ?? served.issuerCN,
     notBefore: served.notBefore,
@@ -82,15 +82,15 @@ export function evaluateCheck({
   proOwned,
   nowMs,
 }) {
-  const recorded = recordProbeResult(certificate, probeResult, nowMs);
-  const evaluated = evaluateAlerts({
-    certificate: recordStatus(recorded.certificate, settings, nowMs),
+  const probeUpdate = recordProbeResult(certificate, probeResult, nowMs);
+  const alertResult = evaluateAlerts({
+    certificate: recordStatus(probeUpdate.certificate, settings, nowMs),
     settings,
     proOwned,
     nowMs,
   });
   return {
-    ...createEvents(evaluated.certificate, evaluated.alerts, nowMs),
-    snapshot: recorded.snapshot,
+    ...createEvents(alertResult.certificate, alertResult.alerts, nowMs),
+    snapshot: probeUpdate.snapshot,
   };
 }

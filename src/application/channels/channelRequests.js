@@ -1,4 +1,7 @@
-import { getQueryId, upsertQueryResult } from '../../domain/queryResults.js';
+import {
+  getQueryId,
+  upsertQueryResult,
+} from '../../domain/sync/queryResults.js';
 
 /** Replaces the cached response of functionName with getNextResponse(it). */
 function updateCachedResponse(

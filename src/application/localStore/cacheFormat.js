@@ -1,5 +1,8 @@
-import { MAX_QUERY_CACHE_LENGTH } from '../../domain/queryResults.js';
-import { mergeCertificates, mergeEvents } from '../../domain/records.js';
+import {
+  mergeCertificates,
+  mergeEvents,
+} from '../../domain/sync/mergeRecords.js';
+import { MAX_QUERY_CACHE_LENGTH } from '../../domain/sync/queryResults.js';
 
 export const CACHE_FORMAT_VERSION = 1;
 export const MAX_CACHED_EVENT_COUNT = 500;
@@ -58,7 +61,7 @@ export function toCacheEntries(data) {
     [VALUES_KEY]: data.cachedValues,
     [EDITS_KEY]: {
       queuedEdits: data.queuedEdits,
-      refusedEdits: data.refusedEdits,
+      rejectedEdits: data.rejectedEdits,
     },
     [SYNC_KEY]: {
       installation: data.installation,

@@ -1,5 +1,5 @@
-import { EMPTY_LOCAL_DATA } from '../../domain/localData.js';
-import { hasSameItems } from '../../domain/records.js';
+import { EMPTY_LOCAL_DATA } from '../../domain/sync/localData.js';
+import { hasSameItems } from '../../domain/sync/mergeRecords.js';
 import {
   CHUNK_KEYS,
   EDITS_KEY,

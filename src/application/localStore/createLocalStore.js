@@ -1,25 +1,31 @@
-import { applyEdit } from '../../domain/edits.js';
-import { EMPTY_LOCAL_DATA } from '../../domain/localData.js';
-import { isSameJson, reuseEqualRecords } from '../../domain/records.js';
+import { applyEdit } from '../../domain/sync/edits.js';
+import { EMPTY_LOCAL_DATA } from '../../domain/sync/localData.js';
+import {
+  isSameJson,
+  reuseEqualRecords,
+} from '../../domain/sync/mergeRecords.js';
 import { createTaskQueue } from '../createTaskQueue.js';
 import { createCache } from './createCache.js';
 
 /** Applies the queued edits. What is unchanged keeps its object identity. */
-function deriveState(data, previousState) {
-  const state = data.queuedEdits.reduce(applyEdit, data);
+function applyQueuedEdits(confirmedData, previousData) {
+  const optimisticData = confirmedData.queuedEdits.reduce(
+    applyEdit,
+    confirmedData,
+  );
   const reuseEqualValue = name =>
-    isSameJson(previousState[name], state[name])
-      ? previousState[name]
-      : state[name];
+    isSameJson(previousData[name], optimisticData[name])
+      ? previousData[name]
+      : optimisticData[name];
   return {
-    ...state,
+    ...optimisticData,
     installation: reuseEqualValue('installation'),
     settings: reuseEqualValue('settings'),
     certificates: reuseEqualRecords(
-      previousState.certificates,
-      state.certificates,
+      previousData.certificates,
+      optimisticData.certificates,
     ),
-    events: reuseEqualRecords(previousState.events, state.events),
+    events: reuseEqualRecords(previousData.events, optimisticData.events),
   };
 }
 
@@ -31,17 +37,17 @@ export function createLocalStore({ storage, crashReporter }) {
   const cache = createCache({ storage, crashReporter });
   const writeQueue = createTaskQueue();
   const listeners = new Set();
-  let data = EMPTY_LOCAL_DATA;
-  let state = EMPTY_LOCAL_DATA;
+  let confirmedData = EMPTY_LOCAL_DATA;
+  let optimisticData = EMPTY_LOCAL_DATA;
   let loadPromise = null;
 
   // The app keeps working from memory when storage fails.
   const reportStorageError = error => crashReporter.reportError(error);
 
-  function setData(nextData) {
-    data = nextData;
-    state = deriveState(data, state);
-    listeners.forEach(listener => listener(state));
+  function setConfirmedData(nextData) {
+    confirmedData = nextData;
+    optimisticData = applyQueuedEdits(confirmedData, optimisticData);
+    listeners.forEach(listener => listener(optimisticData));
   }
 
   async function readCache() {
@@ -51,22 +57,22 @@ export function createLocalStore({ storage, crashReporter }) {
     } catch (error) {
       reportStorageError(error);
     }
-    setData({ ...data, ...cachedData, isLoaded: true });
+    setConfirmedData({ ...confirmedData, ...cachedData, isLoaded: true });
   }
 
-  function load() {
+  function loadCache() {
     loadPromise ??= readCache();
     return loadPromise;
   }
 
   /** Replaces the data with getNextData(data). Resolves once it is saved. */
   async function updateData(getNextData) {
-    if (!data.isLoaded) {
-      await load();
+    if (!confirmedData.isLoaded) {
+      await loadCache();
     }
-    setData(getNextData(data));
+    setConfirmedData(getNextData(confirmedData));
     await writeQueue.runCoalescedTask(() =>
-      cache.writeData(data).catch(reportStorageError),
+      cache.writeData(confirmedData).catch(reportStorageError),
     );
   }
 
@@ -78,13 +84,13 @@ export function createLocalStore({ storage, crashReporter }) {
   }
 
   return {
-    load,
+    loadCache,
     subscribe,
     updateData,
     setFields: fields => updateData(current => ({ ...current, ...fields })),
-    getData: () => data,
-    getState: () => state,
-    getCachedValue: key => data.cachedValues[key] ?? null,
+    getConfirmedData: () => confirmedData,
+    getOptimisticData: () => optimisticData,
+    getCachedValue: key => confirmedData.cachedValues[key] ?? null,
     setCachedValue: (key, value) =>
       updateData(current => ({
         ...current,

@@ -1,4 +1,4 @@
-import { isSameJson } from '../../domain/records.js';
+import { isSameJson } from '../../domain/sync/mergeRecords.js';
 
 export const PERMISSION_STATUS_KEY = 'notifications/permissionStatus';
 export const PRESSED_IDS_KEY = 'notifications/pressedIds';

@@ -1,5 +1,5 @@
 import { markEventsRead } from '../events.js';
-import { publishState } from '../publishState.js';
+import { publishState } from '../sync/publishState.js';
 import { PRESSED_IDS_KEY } from './cachedValues.js';
 import { refreshPermissionStatus } from './permission.js';
 
@@ -37,7 +37,7 @@ export async function sendTestNotification(services) {
 export async function handleNotificationPress(services, press, openTarget) {
   const { localStore } = services;
   const { notificationId, certificateId } = press;
-  await localStore.load();
+  await localStore.loadCache();
   const pressedIds = localStore.getCachedValue(PRESSED_IDS_KEY) ?? [];
   if (pressedIds.includes(notificationId)) {
     return;
@@ -47,7 +47,7 @@ export async function handleNotificationPress(services, press, openTarget) {
     [...pressedIds, notificationId].slice(-MAX_PRESSED_ID_COUNT),
   );
 
-  const { certificates } = localStore.getState();
+  const { certificates } = localStore.getOptimisticData();
   const isMonitored = certificates.some(({ id }) => id === certificateId);
   openTarget(isMonitored ? certificateId : null);
   // The notification of a single event has that event's id.

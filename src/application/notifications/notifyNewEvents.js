@@ -22,14 +22,14 @@ function selectEventsToNotify(events, seenEvents, firedTriggers) {
 /** Displays each unread event once, unless one of firedTriggers covered it. */
 export async function notifyNewEvents(
   { localStore, notifications },
-  { state, isGranted, firedTriggers },
+  { optimisticData, isGranted, firedTriggers },
 ) {
   const seenEvents = localStore.getCachedValue(SEEN_EVENTS_KEY);
   const isFirstSync = seenEvents === null;
 
   if (isGranted && !isFirstSync) {
     const events = selectEventsToNotify(
-      state.events,
+      optimisticData.events,
       seenEvents,
       firedTriggers,
     );
@@ -41,6 +41,6 @@ export async function notifyNewEvents(
   await saveChangedValue(
     localStore,
     SEEN_EVENTS_KEY,
-    addSeenEvents(seenEvents ?? NO_SEEN_EVENTS, state),
+    addSeenEvents(seenEvents ?? NO_SEEN_EVENTS, optimisticData),
   );
 }

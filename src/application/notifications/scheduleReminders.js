@@ -1,4 +1,4 @@
-import { isSameJson } from '../../domain/records.js';
+import { isSameJson } from '../../domain/sync/mergeRecords.js';
 
 /**
  * Makes the system's triggers (scheduledIds) equal to plannedTriggers.

@@ -1,11 +1,11 @@
 import { createTaskQueue } from '../createTaskQueue.js';
 import { reportUnexpectedError } from '../reportUnexpectedError.js';
-import { syncData } from '../syncData.js';
+import { syncData } from '../sync/syncData.js';
 
 /** Never creates the installation: only a user's own action does that. */
 async function sendPushToken(services, pushToken) {
   const { api, localStore } = services;
-  const { installation } = localStore.getState();
+  const { installation } = localStore.getOptimisticData();
   if (!pushToken || !installation || installation.pushToken === pushToken) {
     return;
   }

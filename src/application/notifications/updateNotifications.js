@@ -17,20 +17,24 @@ export async function updateNotifications(services) {
   const { clock, localStore, notifications } = services;
   const isGranted = (await refreshPermissionStatus(services)) === 'granted';
   const scheduledIds = await notifications.getScheduledIds();
-  const state = localStore.getState();
-  if (state.lastSyncedAt === null) {
+  const optimisticData = localStore.getOptimisticData();
+  if (optimisticData.lastSyncedAt === null) {
     return;
   }
   const nowMs = clock.getNowMs();
   const storedTriggers = localStore.getCachedValue(TRIGGERS_KEY) ?? [];
   const firedTriggers = getFiredTriggers(storedTriggers, scheduledIds, nowMs);
   // The events of an import arrive over several syncs, and share one summary.
-  if (!isImportInProgress(state.certificates, nowMs)) {
-    await notifyNewEvents(services, { state, isGranted, firedTriggers });
+  if (!isImportInProgress(optimisticData.certificates, nowMs)) {
+    await notifyNewEvents(services, {
+      optimisticData,
+      isGranted,
+      firedTriggers,
+    });
   }
 
   const plannedTriggers = isGranted
-    ? planReminderTriggers(state, firedTriggers, nowMs)
+    ? planReminderTriggers(optimisticData, firedTriggers, nowMs)
     : [];
   await scheduleReminders(services, {
     plannedTriggers,
@@ -38,14 +42,14 @@ export async function updateNotifications(services) {
     scheduledIds,
   });
   await saveChangedValue(localStore, TRIGGERS_KEY, [
-    ...pruneFiredTriggers(firedTriggers, state.lastSyncedAt),
+    ...pruneFiredTriggers(firedTriggers, optimisticData.lastSyncedAt),
     ...plannedTriggers,
   ]);
 
   // On iOS, the badge needs the permission, and setBadgeCount can reject.
   if (isGranted) {
     await notifications.setBadgeCount(
-      state.events.filter(event => !event.read).length,
+      optimisticData.events.filter(event => !event.read).length,
     );
   }
 }

@@ -6,10 +6,10 @@ import { verifyTransactions } from './verifyTransactions.js';
  */
 export async function recoverPurchases(services) {
   const { billing, localStore } = services;
-  await localStore.load();
+  await localStore.loadCache();
   const transactions = await billing.listUnfinishedTransactions();
   const ownedProductIds =
-    localStore.getState().installation?.ownedProductIds ?? [];
+    localStore.getOptimisticData().installation?.ownedProductIds ?? [];
 
   const grantedProductIds = await verifyTransactions(
     services,

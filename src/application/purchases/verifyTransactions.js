@@ -1,4 +1,4 @@
-import { storeInstallation } from '../storeResults.js';
+import { storeInstallation } from '../sync/storeResults.js';
 
 /**
  * Resolves true when the backend granted the transaction. The transaction is

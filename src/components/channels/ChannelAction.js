@@ -4,11 +4,11 @@ import { useNavigation } from '@react-navigation/native';
 import { sendTestMessage } from '../../application/channels/channelRequests.js';
 import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
 import { formatTestResult } from '../../domain/channels/deliveryLog.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-import { Button } from '../Button.js';
+import { Button } from '../ui/Button.js';
 
 /** The button of an enabled channel: Verify, or once verified Send test. */
 export function ChannelAction({ channel }) {

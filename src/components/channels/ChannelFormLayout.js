@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-import { Button } from '../Button.js';
-import { ConfirmDialog } from '../ConfirmDialog.js';
-import { OfflineBanner } from '../OfflineBanner.js';
-import { Screen } from '../Screen.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import { OfflineBanner } from '../sync/OfflineBanner.js';
+import { Button } from '../ui/Button.js';
+import { ConfirmDialog } from '../ui/ConfirmDialog.js';
+import { Screen } from '../ui/Screen.js';
 import { ChannelStatusCard } from './ChannelStatusCard.js';
 import { RemoveChannelCard } from './RemoveChannelCard.js';
 

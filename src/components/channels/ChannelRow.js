@@ -1,6 +1,6 @@
 import { describeChannel } from '../../domain/channels/channelText.js';
-import { IconTile } from '../IconTile.js';
-import { ListRow } from '../ListRow.js';
+import { IconTile } from '../ui/IconTile.js';
+import { ListRow } from '../ui/ListRow.js';
 import { ChannelAction } from './ChannelAction.js';
 
 export function ChannelRow({ channel, onPress }) {

@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { saveChannel } from '../../application/channels/channelRequests.js';
 import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
-import { ListCard } from '../Card.js';
-import { SwitchRow } from '../SwitchRow.js';
+import { ListCard } from '../ui/Card.js';
+import { SwitchRow } from '../ui/SwitchRow.js';
 import { ChannelRow } from './ChannelRow.js';
 
 /** A saved channel with its on/off switch, which saves at once. */

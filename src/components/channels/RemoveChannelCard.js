@@ -2,13 +2,13 @@ import { getChannelName } from '@certleaf/domain';
 import { useState } from 'react';
 
 import { deleteChannel } from '../../application/channels/channelRequests.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
-import { ListCard } from '../Card.js';
-import { ConfirmDialog } from '../ConfirmDialog.js';
-import { ListRow } from '../ListRow.js';
+import { ListCard } from '../ui/Card.js';
+import { ConfirmDialog } from '../ui/ConfirmDialog.js';
+import { ListRow } from '../ui/ListRow.js';
 
 export function RemoveChannelCard({ channel, onRemoved }) {
   const services = useServices();

@@ -4,7 +4,7 @@ import {
   LIMITS,
 } from '@certleaf/domain';
 
-import { getErrorMessage } from '../errorMessages.js';
+import { getErrorMessage } from '../errors/errorMessages.js';
 import { formatDate, formatTime } from '../format.js';
 import { describeFailureCause } from './failureCauses.js';
 

@@ -12,7 +12,7 @@ import {
   formatExpiry,
   RISK_APPEARANCES,
   STATUS_APPEARANCES,
-} from '../certificateText.js';
+} from '../certificates/certificateText.js';
 import {
   formatFingerprint,
   formatHexBytes,
@@ -27,16 +27,16 @@ import { getReportProblems } from './reportProblems.js';
 const SAN_MATCH_LABELS = { exact: 'Exact match', wildcard: 'Wildcard match' };
 
 /** Returns {html, fileName}. snapshot is null when no check obtained one. */
-export function createCertificateReport(certificate, snapshot, nowMs) {
-  const { host, port } = certificate;
+export function createCertificateReport(certificateView, snapshot, nowMs) {
+  const { host, port } = certificateView;
   const view = {
     documentTitle: 'TLS certificate report',
-    headline: formatEndpoint(certificate),
-    label: certificate.label,
-    subtitle: getCheckSummary(certificate),
-    tiles: getTiles(certificate, nowMs),
-    findings: addHeading('Findings', getFindings(certificate, nowMs)),
-    snapshot: snapshot && getSnapshotView(certificate, snapshot),
+    headline: formatEndpoint(certificateView),
+    label: certificateView.label,
+    subtitle: getCheckSummary(certificateView),
+    tiles: getTiles(certificateView, nowMs),
+    findings: addHeading('Findings', getFindings(certificateView, nowMs)),
+    snapshot: snapshot && getSnapshotView(certificateView, snapshot),
   };
 
   return {
@@ -77,9 +77,9 @@ function getTiles({ status, risk, expiresAt }, nowMs) {
   return tiles;
 }
 
-function getFindings(certificate, nowMs) {
-  const problems = getReportProblems(certificate, nowMs);
-  if (problems.length === 0 && certificate.status === 'ok') {
+function getFindings(certificateView, nowMs) {
+  const problems = getReportProblems(certificateView, nowMs);
+  if (problems.length === 0 && certificateView.status === 'ok') {
     return [
       {
         title: 'No problems found',
@@ -90,20 +90,22 @@ function getFindings(certificate, nowMs) {
 
   return problems.map(problem => ({
     ...problem,
-    ...getTroubleshootingGuide(problem.code, certificate),
+    ...getTroubleshootingGuide(problem.code, certificateView),
     urgency: problem.severity === 'danger' ? 'Fix now' : 'Recommended',
   }));
 }
 
-function getSnapshotView(certificate, snapshot) {
+function getSnapshotView(certificateView, snapshot) {
   return {
     heading:
-      certificate.status === 'error' ? 'Last certificate seen' : 'Certificate',
+      certificateView.status === 'error'
+        ? 'Last certificate seen'
+        : 'Certificate',
     fields: getFields(snapshot),
     chain: snapshot.chain.map(getChainItemView),
     sans: snapshot.sans.map(name => ({
       name,
-      match: SAN_MATCH_LABELS[getSanMatch(certificate.host, name)],
+      match: SAN_MATCH_LABELS[getSanMatch(certificateView.host, name)],
     })),
   };
 }

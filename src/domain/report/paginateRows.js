@@ -1,5 +1,5 @@
 // CSS pixels, for iOS: it lays a page out at 1.25 px a point, Android at 1.33.
-// The widths are those of the columns in fleetTemplate.js.
+// The widths are those of the columns in summaryTemplate.js.
 const MAX_TABLE_BODY_HEIGHT = 860;
 const LINE_HEIGHT = 16;
 const ROW_PADDING = 9;

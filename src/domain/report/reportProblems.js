@@ -4,12 +4,12 @@ import {
   getOutdatedAddresses,
 } from '@certleaf/domain';
 
-import { formatExpiry } from '../certificateText.js';
+import { formatExpiry } from '../certificates/certificateText.js';
 
 /** Returns describeProblems(certificate), plus a problem for a due renewal. */
-export function getReportProblems(certificate, nowMs) {
-  const { status, risk, expiresAt } = certificate;
-  const problems = describeProblems(certificate);
+export function getReportProblems(certificateView, nowMs) {
+  const { status, risk, expiresAt } = certificateView;
+  const problems = describeProblems(certificateView);
   // With reminders off, the status stays ok while the risk rises.
   const isExpiring =
     status === 'expiring' || (status === 'ok' && risk === 'high');
@@ -18,7 +18,7 @@ export function getReportProblems(certificate, nowMs) {
   }
 
   const severity = risk === 'high' ? 'danger' : 'warning';
-  const causeCode = getExpiryCause(certificate);
+  const causeCode = getExpiryCause(certificateView);
   if (problems.some(({ code }) => code === causeCode)) {
     return problems.map(problem =>
       problem.code === causeCode ? { ...problem, severity } : problem,
@@ -36,11 +36,11 @@ export function getReportProblems(certificate, nowMs) {
 }
 
 /** Returns the finding behind an expiry that renewing would not fix. */
-function getExpiryCause(certificate) {
-  if (certificate.expiringIntermediate) {
+function getExpiryCause(certificateView) {
+  if (certificateView.expiringIntermediate) {
     return 'intermediateExpiresBeforeLeaf';
   }
-  return getOutdatedAddresses(certificate).length > 0
+  return getOutdatedAddresses(certificateView).length > 0
     ? 'addressCertificateMismatch'
     : null;
 }

@@ -1,17 +1,17 @@
 import { formatEndpoint } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
-import { FieldMessage } from '../../components/FieldMessage.js';
-import { Icon } from '../../components/Icon.js';
-import { LabelField } from '../../components/LabelField.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Screen } from '../../components/Screen.js';
-import { TextField } from '../../components/TextField.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { LabelField } from '../../components/certificates/LabelField.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
+import { Card } from '../../components/ui/Card.js';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog.js';
+import { FieldMessage } from '../../components/ui/FieldMessage.js';
+import { Icon } from '../../components/ui/Icon.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { TextField } from '../../components/ui/TextField.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { PortField } from './PortField.js';
 import { useAddCertificate } from './useAddCertificate.js';
 

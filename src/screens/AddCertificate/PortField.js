@@ -1,9 +1,9 @@
 import { DEFAULT_PORT } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipGroup } from '../../components/Chip.js';
-import { FieldMessage } from '../../components/FieldMessage.js';
-import { FieldLabel, InputBox } from '../../components/TextField.js';
+import { Chip, ChipGroup } from '../../components/ui/Chip.js';
+import { FieldMessage } from '../../components/ui/FieldMessage.js';
+import { FieldLabel, InputBox } from '../../components/ui/TextField.js';
 
 const COMMON_PORTS = ['443', '8443', '993', '465'];
 

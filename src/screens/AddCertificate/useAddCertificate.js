@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { getErrorMessage } from '../../domain/errorMessages.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useCertificateActions } from '../../hooks/useCertificateActions.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
-import { useFormExit } from '../../hooks/useFormExit.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { getErrorMessage } from '../../domain/errors/errorMessages.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
+import { useFormExit } from '../../hooks/ui/useFormExit.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useAddCertificateForm } from './useAddCertificateForm.js';
 
-/** Refusals that concern the domain, and so appear under its field. */
+/** Errors that concern the domain, and so appear under its field. */
 const FIELD_REASONS = ['duplicate', 'notPublic'];
 
 export function useAddCertificate() {
@@ -19,7 +19,7 @@ export function useAddCertificate() {
   const { showMessage } = useSnackbar();
   const form = useAddCertificateForm();
   const { request } = form;
-  const [refusal, setRefusal] = useState(null);
+  const [fieldError, setFieldError] = useState(null);
   const { runAction, isRunning } = useAsyncAction(saveCertificate);
   const formExit = useFormExit(form.input !== '' && !isRunning);
 
@@ -39,7 +39,7 @@ export function useAddCertificate() {
         FIELD_REASONS.includes(error.reason) &&
         navigation.isFocused()
       ) {
-        setRefusal({ id: request.id, message: getErrorMessage(error) });
+        setFieldError({ id: request.id, message: getErrorMessage(error) });
       } else {
         throw error;
       }
@@ -58,10 +58,10 @@ export function useAddCertificate() {
     }
   }
 
-  const isRefused = refusal !== null && refusal.id === request?.id;
+  const hasFieldError = fieldError !== null && fieldError.id === request?.id;
   return {
     ...form,
-    errors: isRefused ? { input: refusal.message } : form.errors,
+    errors: hasFieldError ? { input: fieldError.message } : form.errors,
     isSaving: isRunning,
     discardDialogProps: formExit.dialogProps,
     submitForm,

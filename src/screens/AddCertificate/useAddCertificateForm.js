@@ -1,13 +1,13 @@
 import { DEFAULT_PORT, parseEndpoint } from '@certleaf/domain';
 import { useState } from 'react';
 
-import { parseCertificateForm } from '../../domain/certificateForm.js';
-import { useCertificates } from '../../hooks/useCertificates.js';
+import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
 import { useServices } from '../../hooks/useServices.js';
+import { parseCertificateForm } from './certificateForm.js';
 
 export function useAddCertificateForm() {
   const { createId } = useServices();
-  const certificates = useCertificates();
+  const certificateViews = useCertificateViews();
   const [fields, setFields] = useState({
     id: null,
     input: '',
@@ -27,7 +27,7 @@ export function useAddCertificateForm() {
     input,
     label,
     portText: String(explicitEndpoint.port ?? portText),
-    ...parseCertificateForm(fields, certificates),
+    ...parseCertificateForm(fields, certificateViews),
     setInput: value => updateFields({ input: value }),
     setLabel: value => updateFields({ label: value }),
     setPortText: value =>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 
-import { CardSegment, ListTitle } from '../../components/Card.js';
-import { ScreenList } from '../../components/ScreenList.js';
-import { createAlertListItems } from '../../domain/notifications/alertList.js';
-import { useNowMs } from '../../hooks/useNowMs.js';
+import { CardSegment, ListTitle } from '../../components/ui/Card.js';
+import { ScreenList } from '../../components/ui/ScreenList.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
+import { createAlertListItems } from './alertList.js';
 import { AlertRow } from './AlertRow.js';
 
 export function AlertList({

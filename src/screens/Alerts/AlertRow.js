@@ -3,11 +3,11 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { AppText } from '../../components/AppText.js';
-import { EndpointText } from '../../components/EndpointText.js';
-import { IconTile } from '../../components/IconTile.js';
-import { ListRow } from '../../components/ListRow.js';
-import { STATUS_APPEARANCES } from '../../domain/certificateText.js';
+import { EndpointText } from '../../components/certificates/EndpointText.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { IconTile } from '../../components/ui/IconTile.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
 import { formatTime, joinParts } from '../../domain/format.js';
 import { RADIUS } from '../../theme.js';
 

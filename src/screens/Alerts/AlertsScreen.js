@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FirstSyncGuard } from '../../components/FirstSyncGuard.js';
-import { NotificationsOffBanner } from '../../components/NotificationsOffBanner.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Screen } from '../../components/Screen.js';
-import { TabHeader } from '../../components/TabHeader.js';
-import { TextLink } from '../../components/TextLink.js';
-import { useCertificate } from '../../hooks/useCertificate.js';
-import { useEvents } from '../../hooks/useEvents.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { NotificationsOffBanner } from '../../components/notifications/NotificationsOffBanner.js';
+import { FirstSyncGuard } from '../../components/sync/FirstSyncGuard.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { TabHeader } from '../../components/ui/TabHeader.js';
+import { TextLink } from '../../components/ui/TextLink.js';
+import { useCertificateView } from '../../hooks/data/useCertificateView.js';
+import { useEvents } from '../../hooks/data/useEvents.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
 import { AlertList } from './AlertList.js';
 import {
@@ -28,8 +28,10 @@ function formatUnreadCount({ events, unreadCount }) {
 
 export function AlertsScreen({ navigation, route }) {
   // Null without a filter, and once the filter's certificate is deleted.
-  const certificate = useCertificate(route.params?.certificateId ?? null);
-  const certificateId = certificate?.id ?? null;
+  const certificateView = useCertificateView(
+    route.params?.certificateId ?? null,
+  );
+  const certificateId = certificateView?.id ?? null;
   const alerts = useEvents(certificateId);
   const { syncNow } = useSyncStatus();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -51,9 +53,9 @@ export function AlertsScreen({ navigation, route }) {
     <>
       <OfflineBanner message="New alerts will arrive when you reconnect." />
       <NotificationsOffBanner />
-      {(hasEvents || certificate !== null) && (
+      {(hasEvents || certificateView !== null) && (
         <CertificateFilterChip
-          certificate={certificate}
+          certificateView={certificateView}
           onPress={() => setIsFilterOpen(true)}
         />
       )}
@@ -84,7 +86,7 @@ export function AlertsScreen({ navigation, route }) {
           {listHeader}
           <FirstSyncGuard subject="your alerts">
             <NoAlerts
-              certificate={certificate}
+              certificateView={certificateView}
               olderAlertsFooter={olderAlertsFooter}
               onClearFilter={() => selectFilter(null)}
             />

@@ -3,27 +3,27 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Badge } from '../../components/Badge.js';
-import { BottomSheet } from '../../components/BottomSheet.js';
-import { Chip, ChipGroup } from '../../components/Chip.js';
-import { OptionRow } from '../../components/OptionSheet.js';
-import { SearchField } from '../../components/SearchField.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Badge } from '../../components/ui/Badge.js';
+import { BottomSheet } from '../../components/ui/BottomSheet.js';
+import { Chip, ChipGroup } from '../../components/ui/Chip.js';
+import { OptionRow } from '../../components/ui/OptionSheet.js';
+import { SearchField } from '../../components/ui/SearchField.js';
 import {
   DEFAULT_LIST_OPTIONS,
   queryCertificates,
-} from '../../domain/listQuery.js';
-import { useCertificates } from '../../hooks/useCertificates.js';
-import { useEvents } from '../../hooks/useEvents.js';
+} from '../../domain/certificates/listQuery.js';
+import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
+import { useEvents } from '../../hooks/data/useEvents.js';
 import { SPACING } from '../../theme.js';
 
 const ALL_CERTIFICATES_LABEL = 'All certificates';
 const LIST_OPTIONS = { ...DEFAULT_LIST_OPTIONS, sortKey: 'domain' };
 
 /** certificate is null when the alerts are not filtered. */
-export function CertificateFilterChip({ certificate, onPress }) {
-  const label = certificate
-    ? formatEndpoint(certificate)
+export function CertificateFilterChip({ certificateView, onPress }) {
+  const label = certificateView
+    ? formatEndpoint(certificateView)
     : ALL_CERTIFICATES_LABEL;
   return (
     <ChipGroup>
@@ -31,34 +31,34 @@ export function CertificateFilterChip({ certificate, onPress }) {
         label={label}
         accessibilityLabel={`Filter by certificate: ${label}`}
         trailingIcon="chevron-down"
-        isSelected={certificate !== null}
+        isSelected={certificateView !== null}
         onPress={onPress}
       />
     </ChipGroup>
   );
 }
 
-function CertificateOption({ certificate, isSelected, onSelect }) {
-  const { unreadCount } = useEvents(certificate.id);
+function CertificateOption({ certificateView, isSelected, onSelect }) {
+  const { unreadCount } = useEvents(certificateView.id);
   return (
     <OptionRow
-      label={formatEndpoint(certificate)}
-      description={certificate.label}
+      label={formatEndpoint(certificateView)}
+      description={certificateView.label}
       badge={
         unreadCount > 0 && <Badge label={`${unreadCount} unread`} tone="link" />
       }
       isSelected={isSelected}
-      onPress={() => onSelect(certificate.id)}
+      onPress={() => onSelect(certificateView.id)}
     />
   );
 }
 
 function CertificateOptions({ selectedId, onSelect }) {
-  const certificates = useCertificates();
+  const certificateViews = useCertificateViews();
   const [searchText, setSearchText] = useState('');
   const matches = useMemo(
-    () => queryCertificates(certificates, searchText, LIST_OPTIONS),
-    [certificates, searchText],
+    () => queryCertificates(certificateViews, searchText, LIST_OPTIONS),
+    [certificateViews, searchText],
   );
 
   return (
@@ -78,7 +78,7 @@ function CertificateOptions({ selectedId, onSelect }) {
         keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (
           <CertificateOption
-            certificate={item}
+            certificateView={item}
             isSelected={item.id === selectedId}
             onSelect={onSelect}
           />

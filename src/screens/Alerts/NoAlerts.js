@@ -1,18 +1,22 @@
 import { formatEndpoint } from '@certleaf/domain';
 
-import { AddDomainButton } from '../../components/AddDomainButton.js';
-import { Button } from '../../components/Button.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
+import { AddDomainButton } from '../../components/certificates/AddDomainButton.js';
+import { Button } from '../../components/ui/Button.js';
+import { EmptyState } from '../../components/ui/EmptyState.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
 
 /**
  * The empty states of the screen. certificate is the filter, and
  * olderAlertsFooter is null once there is nothing older to load.
  */
-export function NoAlerts({ certificate, olderAlertsFooter, onClearFilter }) {
+export function NoAlerts({
+  certificateView,
+  olderAlertsFooter,
+  onClearFilter,
+}) {
   const { usedSlotCount } = useEntitlements();
 
-  if (certificate !== null) {
+  if (certificateView !== null) {
     return (
       <EmptyState
         icon="bell-outline"
@@ -21,7 +25,7 @@ export function NoAlerts({ certificate, olderAlertsFooter, onClearFilter }) {
             ? 'No recent alerts'
             : 'No alerts for this certificate'
         }
-        message={`Reminders and problems for ${formatEndpoint(certificate)} will appear here.`}
+        message={`Reminders and problems for ${formatEndpoint(certificateView)} will appear here.`}
       >
         {olderAlertsFooter}
         <Button

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
-import { getErrorMessage } from '../../domain/errorMessages.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
+import { getErrorMessage } from '../../domain/errors/errorMessages.js';
 
 export function OlderAlertsFooter({ isLoading, error, onLoad }) {
   return (

@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button.js';
-import { ListTitle } from '../../components/Card.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { ScreenList } from '../../components/ScreenList.js';
-import { createListItems } from '../../domain/listQuery.js';
+import { Button } from '../../components/ui/Button.js';
+import { ListTitle } from '../../components/ui/Card.js';
+import { EmptyState } from '../../components/ui/EmptyState.js';
+import { ScreenList } from '../../components/ui/ScreenList.js';
+import { createListItems } from '../../domain/certificates/listQuery.js';
 import { SPACING } from '../../theme.js';
 import { ListBanners } from './ListBanners.js';
 import { ListControls } from './ListControls.js';
 import { SwipeableCertificateRow } from './SwipeableCertificateRow.js';
 
 export function CertificateList({
-  certificates,
+  certificateViews,
   matches,
   query,
   selection,
@@ -25,7 +25,7 @@ export function CertificateList({
     [matches, isGroupedByIssuer],
   );
 
-  const hiddenCount = certificates.length - matches.length;
+  const hiddenCount = certificateViews.length - matches.length;
   const showAll = () => query.resetFilters(null);
 
   function renderItem({ item }) {
@@ -34,12 +34,12 @@ export function CertificateList({
     }
     return (
       <SwipeableCertificateRow
-        certificate={item.certificate}
+        certificateView={item.certificateView}
         isFirst={item.isFirst}
         isLast={item.isLast}
         isIssuerHidden={isGroupedByIssuer}
         isSelecting={selection.isSelecting}
-        isSelected={selection.selectedIds.has(item.certificate.id)}
+        isSelected={selection.selectedIds.has(item.certificateView.id)}
         rowActions={rowActions}
       />
     );
@@ -55,8 +55,8 @@ export function CertificateList({
       onRefresh={onRefresh}
       ListHeaderComponent={
         <View style={styles.header}>
-          <ListBanners certificates={certificates} />
-          <ListControls certificates={certificates} query={query} />
+          <ListBanners certificateViews={certificateViews} />
+          <ListControls certificateViews={certificateViews} query={query} />
         </View>
       }
       ListFooterComponent={

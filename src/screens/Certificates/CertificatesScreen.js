@@ -1,7 +1,7 @@
-import { DeleteCertificatesDialog } from '../../components/DeleteCertificatesDialog.js';
-import { Screen } from '../../components/Screen.js';
-import { Skeleton } from '../../components/Skeleton.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { DeleteCertificatesDialog } from '../../components/certificates/DeleteCertificatesDialog.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { Skeleton } from '../../components/ui/Skeleton.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { CertificateList } from './CertificateList.js';
 import { FirstLaunch } from './FirstLaunch.js';
 import { FloatingAddButton } from './FloatingAddButton.js';
@@ -13,18 +13,18 @@ import { useCertificateList } from './useCertificateList.js';
 export function CertificatesScreen() {
   const { isLoaded, syncNow } = useSyncStatus();
   const { deleteDialogProps, ...list } = useCertificateList();
-  const { certificates, query, selection, rowActions } = list;
+  const { certificateViews, query, selection, rowActions } = list;
   const header = (
     <ListHeader
-      certificates={certificates}
+      certificateViews={certificateViews}
       onShowAttention={() => query.resetFilters('attention')}
     />
   );
 
-  if (certificates.length === 0) {
+  if (certificateViews.length === 0) {
     return (
       <Screen header={header} onRefresh={syncNow}>
-        <ListBanners certificates={certificates} />
+        <ListBanners certificateViews={certificateViews} />
         {isLoaded ? <FirstLaunch /> : <Skeleton />}
       </Screen>
     );

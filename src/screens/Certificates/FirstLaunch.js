@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { AddDomainButton } from '../../components/AddDomainButton.js';
-import { Button } from '../../components/Button.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { useRestoreBackup } from '../../hooks/useRestoreBackup.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { AddDomainButton } from '../../components/certificates/AddDomainButton.js';
+import { Button } from '../../components/ui/Button.js';
+import { EmptyState } from '../../components/ui/EmptyState.js';
+import { useRestoreBackup } from '../../hooks/actions/useRestoreBackup.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
 export function FirstLaunch() {
   const navigation = useNavigation();

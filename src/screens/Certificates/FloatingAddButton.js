@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FAB } from 'react-native-paper';
 
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
 export function FloatingAddButton() {
   const navigation = useNavigation();

@@ -1,27 +1,27 @@
 import { formatCount, isCheckOverdue } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { Banner } from '../../components/Banner.js';
-import { ErrorBanner } from '../../components/ErrorBanner.js';
-import { NotificationsOffBanner } from '../../components/NotificationsOffBanner.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { NotificationsOffBanner } from '../../components/notifications/NotificationsOffBanner.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { Banner } from '../../components/ui/Banner.js';
+import { ErrorBanner } from '../../components/ui/ErrorBanner.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
 /** Everything that could keep an alert from reaching the user. */
-export function ListBanners({ certificates }) {
+export function ListBanners({ certificateViews }) {
   const navigation = useNavigation();
   const { isOnline, isSyncing, error, lastSyncedAt, syncNow } = useSyncStatus();
-  // Judged as of the last sync, so that a stale cache is not blamed on the cloud.
-  const overdueCount = certificates.filter(certificate =>
-    isCheckOverdue(certificate, lastSyncedAt),
+  // Compared with lastSyncedAt: in a stale cache, every nextCheckAt is before nowMs.
+  const overdueCount = certificateViews.filter(certificateView =>
+    isCheckOverdue(certificateView, lastSyncedAt),
   ).length;
-  const overLimitCount = certificates.filter(
+  const overLimitCount = certificateViews.filter(
     ({ pausedReason }) => pausedReason === 'slotLimit',
   ).length;
 
   return (
     <>
-      {certificates.length > 0 ? (
+      {certificateViews.length > 0 ? (
         <OfflineBanner />
       ) : (
         <OfflineBanner message="Connect to add a domain." />
@@ -52,7 +52,7 @@ export function ListBanners({ certificates }) {
           onAction={() => navigation.navigate('Store')}
         />
       )}
-      {certificates.length > 0 && <NotificationsOffBanner />}
+      {certificateViews.length > 0 && <NotificationsOffBanner />}
     </>
   );
 }

@@ -1,15 +1,15 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Chip } from '../../components/Chip.js';
-import { SearchField } from '../../components/SearchField.js';
+import { Chip } from '../../components/ui/Chip.js';
+import { SearchField } from '../../components/ui/SearchField.js';
 import {
   RISK_APPEARANCES,
   STATUS_APPEARANCES,
-} from '../../domain/certificateText.js';
+} from '../../domain/certificates/certificateText.js';
 import {
   matchesRiskFilter,
   matchesStatusFilter,
-} from '../../domain/listQuery.js';
+} from '../../domain/certificates/listQuery.js';
 import { SPACING } from '../../theme.js';
 import { FilterChip, OptionChip } from './OptionChip.js';
 
@@ -34,7 +34,7 @@ const SORT_OPTIONS = [
   { value: 'risk', label: 'Risk', description: 'Highest first' },
 ];
 
-export function ListControls({ certificates, query }) {
+export function ListControls({ certificateViews, query }) {
   const { options, searchText, setSearchText, updateOptions } = query;
   const { isGroupedByIssuer } = options;
 
@@ -55,7 +55,7 @@ export function ListControls({ certificates, query }) {
         <FilterChip
           name="Status"
           options={STATUS_OPTIONS}
-          certificates={certificates}
+          certificateViews={certificateViews}
           matchesFilter={matchesStatusFilter}
           selectedValue={options.statusFilter}
           onSelect={statusFilter => updateOptions({ statusFilter })}
@@ -63,7 +63,7 @@ export function ListControls({ certificates, query }) {
         <FilterChip
           name="Risk"
           options={RISK_OPTIONS}
-          certificates={certificates}
+          certificateViews={certificateViews}
           matchesFilter={matchesRiskFilter}
           selectedValue={options.riskFilter}
           onSelect={riskFilter => updateOptions({ riskFilter })}

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { IconButton } from '../../components/IconButton.js';
-import { SlotCounter } from '../../components/SlotCounter.js';
-import { TabHeader } from '../../components/TabHeader.js';
-import { TextLink } from '../../components/TextLink.js';
-import { formatAttentionCount } from '../../domain/certificateText.js';
+import { SlotCounter } from '../../components/purchases/SlotCounter.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+import { TabHeader } from '../../components/ui/TabHeader.js';
+import { TextLink } from '../../components/ui/TextLink.js';
+import { formatAttentionCount } from '../../domain/certificates/certificateText.js';
+import { needsAttention } from '../../domain/certificates/listQuery.js';
 import { formatTimeAgo } from '../../domain/format.js';
-import { needsAttention } from '../../domain/listQuery.js';
-import { useNowMs } from '../../hooks/useNowMs.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
-function getSubtitle(certificates, { isOnline, error, lastSyncedAt }, nowMs) {
-  if (certificates.length === 0) {
+function getSubtitle(
+  certificateViews,
+  { isOnline, error, lastSyncedAt },
+  nowMs,
+) {
+  if (certificateViews.length === 0) {
     return 'No account. No ads.';
   }
   const syncPrefix = isOnline && !error ? 'Synced' : 'Last synced';
@@ -20,11 +24,11 @@ function getSubtitle(certificates, { isOnline, error, lastSyncedAt }, nowMs) {
     : `${syncPrefix} ${formatTimeAgo(lastSyncedAt, nowMs)}`;
 }
 
-export function ListHeader({ certificates, onShowAttention }) {
+export function ListHeader({ certificateViews, onShowAttention }) {
   const navigation = useNavigation();
   const syncStatus = useSyncStatus();
   const nowMs = useNowMs();
-  const attentionCount = certificates.filter(needsAttention).length;
+  const attentionCount = certificateViews.filter(needsAttention).length;
 
   if (!syncStatus.isLoaded) {
     return <TabHeader title="Certificates" subtitle="Loading…" />;
@@ -41,10 +45,10 @@ export function ListHeader({ certificates, onShowAttention }) {
           />
         )
       }
-      subtitle={getSubtitle(certificates, syncStatus, nowMs)}
+      subtitle={getSubtitle(certificateViews, syncStatus, nowMs)}
     >
       <SlotCounter />
-      {certificates.length > 0 && (
+      {certificateViews.length > 0 && (
         <IconButton
           icon="tray-arrow-down"
           label="Import a list"

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { Badge } from '../../components/Badge.js';
-import { Chip } from '../../components/Chip.js';
-import { OptionSheet } from '../../components/OptionSheet.js';
+import { Badge } from '../../components/ui/Badge.js';
+import { Chip } from '../../components/ui/Chip.js';
+import { OptionSheet } from '../../components/ui/OptionSheet.js';
 
 /** A chip that shows the selected option, or label, and opens a sheet of options. */
 export function OptionChip({
@@ -36,9 +36,9 @@ export function OptionChip({
   );
 }
 
-function MatchCount({ certificates, matchesFilter, value }) {
-  const matches = certificates.filter(certificate =>
-    matchesFilter(certificate, value),
+function MatchCount({ certificateViews, matchesFilter, value }) {
+  const matches = certificateViews.filter(certificateView =>
+    matchesFilter(certificateView, value),
   );
   return <Badge label={matches.length} />;
 }
@@ -47,7 +47,7 @@ function MatchCount({ certificates, matchesFilter, value }) {
 export function FilterChip({
   name,
   options,
-  certificates,
+  certificateViews,
   matchesFilter,
   ...props
 }) {
@@ -62,7 +62,7 @@ export function FilterChip({
         ...option,
         badge: (
           <MatchCount
-            certificates={certificates}
+            certificateViews={certificateViews}
             matchesFilter={matchesFilter}
             value={option.value}
           />

@@ -1,12 +1,12 @@
 import { formatCount } from '@certleaf/domain';
 
-import { ActionBar, ActionTile } from '../../components/ActionBar.js';
-import { Button } from '../../components/Button.js';
-import { IconButton } from '../../components/IconButton.js';
-import { TabHeader } from '../../components/TabHeader.js';
-import { useCertificateActions } from '../../hooks/useCertificateActions.js';
-import { useProNavigation } from '../../hooks/useProNavigation.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { ActionBar, ActionTile } from '../../components/ui/ActionBar.js';
+import { Button } from '../../components/ui/Button.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+import { TabHeader } from '../../components/ui/TabHeader.js';
+import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
+import { useProNavigation } from '../../hooks/ui/useProNavigation.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 
 export function SelectionHeader({ selection }) {
   const openProScreen = useProNavigation();
@@ -54,8 +54,8 @@ export function SelectionActions({ selection, rowActions }) {
     ({ autoRenewEnabled }) => !autoRenewEnabled,
   );
 
-  function setPaused(certificates, paused) {
-    rowActions.setPaused(certificates, paused);
+  function setPaused(certificateViews, paused) {
+    rowActions.setPaused(certificateViews, paused);
     clearSelection();
   }
 

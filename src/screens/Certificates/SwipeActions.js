@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 
-import { AppText } from '../../components/AppText.js';
-import { Icon } from '../../components/Icon.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Icon } from '../../components/ui/Icon.js';
 
 const ACTION_WIDTH = 76;
 

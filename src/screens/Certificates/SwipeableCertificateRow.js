@@ -1,27 +1,27 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CardSegment } from '../../components/Card.js';
-import { CertificateRow } from '../../components/CertificateRow.js';
-import { SMALL_RING } from '../../components/DaysRing.js';
-import { Icon } from '../../components/Icon.js';
+import { CertificateRow } from '../../components/certificates/CertificateRow.js';
+import { SMALL_RING } from '../../components/certificates/DaysRing.js';
+import { CardSegment } from '../../components/ui/Card.js';
+import { Icon } from '../../components/ui/Icon.js';
 import { SwipeActions } from './SwipeActions.js';
 
-function createSwipeActions(certificate, rowActions) {
-  const { paused } = certificate;
+function createSwipeActions(certificateView, rowActions) {
+  const { paused } = certificateView;
   return [
     {
       name: 'togglePause',
       label: paused ? 'Resume' : 'Pause',
       icon: paused ? 'play' : 'pause',
-      onPress: () => rowActions.setPaused([certificate], !paused),
+      onPress: () => rowActions.setPaused([certificateView], !paused),
     },
     {
       name: 'delete',
       label: 'Delete',
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress: () => rowActions.requestDeletion([certificate]),
+      onPress: () => rowActions.requestDeletion([certificateView]),
     },
   ];
 }
@@ -48,7 +48,7 @@ function SelectionMark({ isSelected }) {
 }
 
 function InteractiveRow({
-  certificate,
+  certificateView,
   isFirst,
   isLast,
   isIssuerHidden,
@@ -56,8 +56,8 @@ function InteractiveRow({
   isSelected,
   rowActions,
 }) {
-  const swipeActions = createSwipeActions(certificate, rowActions);
-  const toggleSelection = () => rowActions.toggleSelection(certificate.id);
+  const swipeActions = createSwipeActions(certificateView, rowActions);
+  const toggleSelection = () => rowActions.toggleSelection(certificateView.id);
   const rowProps = isSelecting
     ? {
         leading: <SelectionMark isSelected={isSelected} />,
@@ -70,18 +70,18 @@ function InteractiveRow({
           ...swipeActions,
           { name: 'select', label: 'Select', onPress: toggleSelection },
         ]),
-        onPress: () => rowActions.openDetails(certificate.id),
+        onPress: () => rowActions.openDetails(certificateView.id),
       };
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <SwipeActions
-        rowId={certificate.id}
+        rowId={certificateView.id}
         actions={swipeActions}
         isEnabled={!isSelecting}
       >
         <CertificateRow
-          certificate={certificate}
+          certificateView={certificateView}
           isIssuerHidden={isIssuerHidden}
           onLongPress={toggleSelection}
           {...rowProps}

@@ -1,27 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
-import { queryCertificates } from '../../domain/listQuery.js';
-import { useCertificates } from '../../hooks/useCertificates.js';
-import { useSetPaused } from '../../hooks/useSetPaused.js';
+import { queryCertificates } from '../../domain/certificates/listQuery.js';
+import { useSetPaused } from '../../hooks/actions/useSetPaused.js';
+import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
 import { useListOptions } from './useListOptions.js';
 import { useSelection } from './useSelection.js';
 
 export function useCertificateList() {
   const navigation = useNavigation();
-  const certificates = useCertificates();
+  const certificateViews = useCertificateViews();
   const query = useListOptions();
   const { searchText, options } = query;
   const matches = useMemo(
-    () => queryCertificates(certificates, searchText, options),
-    [certificates, searchText, options],
+    () => queryCertificates(certificateViews, searchText, options),
+    [certificateViews, searchText, options],
   );
   const selection = useSelection(matches);
   const { toggleSelection } = selection;
   const setPaused = useSetPaused();
   const [deletion, setDeletion] = useState({
     isVisible: false,
-    certificates: [],
+    certificateViews: [],
   });
 
   // Stable, so that a change to one row renders no other row.
@@ -30,7 +30,7 @@ export function useCertificateList() {
       openDetails: certificateId =>
         navigation.navigate('Details', { certificateId }),
       requestDeletion: targets =>
-        setDeletion({ isVisible: true, certificates: targets }),
+        setDeletion({ isVisible: true, certificateViews: targets }),
       setPaused,
       toggleSelection,
     }),
@@ -38,7 +38,7 @@ export function useCertificateList() {
   );
 
   return {
-    certificates,
+    certificateViews,
     matches,
     query,
     selection,

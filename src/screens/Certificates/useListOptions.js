@@ -1,8 +1,8 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
-import { DEFAULT_LIST_OPTIONS } from '../../domain/listQuery.js';
-import { useCachedValue } from '../../hooks/useCachedValue.js';
+import { DEFAULT_LIST_OPTIONS } from '../../domain/certificates/listQuery.js';
+import { useCachedValue } from '../../hooks/data/useCachedValue.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const CACHE_KEY = 'listOptions';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useAndroidBack } from '../../hooks/useAndroidBack.js';
+import { useAndroidBack } from '../../hooks/ui/useAndroidBack.js';
 import { useServices } from '../../hooks/useServices.js';
 
 /** Tracks the selected rows. A row that a filter hides is not acted on. */

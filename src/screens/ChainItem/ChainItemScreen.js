@@ -1,25 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
-import { CertificateFields } from '../../components/CertificateFields.js';
-import { CertificateGuard } from '../../components/CertificateGuard.js';
-import { CopyableField, FieldList } from '../../components/CopyableField.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { ProblemBanner } from '../../components/ProblemBanner.js';
-import { Screen } from '../../components/Screen.js';
-import { Timeline } from '../../components/Timeline.js';
+import { CertificateFields } from '../../components/certificates/CertificateFields.js';
+import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
+import { ProblemBanner } from '../../components/certificates/ProblemBanner.js';
+import { Button } from '../../components/ui/Button.js';
+import { Card } from '../../components/ui/Card.js';
+import { CopyableField, FieldList } from '../../components/ui/CopyableField.js';
+import { EmptyState } from '../../components/ui/EmptyState.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { Timeline } from '../../components/ui/Timeline.js';
 import {
   createChainLink,
   getChainItemProblems,
-} from '../../domain/chainView.js';
-import { useNowMs } from '../../hooks/useNowMs.js';
-import { useSnapshot } from '../../hooks/useSnapshot.js';
+} from '../../domain/certificates/chainView.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
+import { useSnapshot } from '../../hooks/data/useSnapshot.js';
 
-function ChainItemDetails({ certificate, sha256 }) {
+function ChainItemDetails({ certificateView, sha256 }) {
   const navigation = useNavigation();
   const nowMs = useNowMs();
-  const { snapshot } = useSnapshot(certificate);
+  const { snapshot } = useSnapshot(certificateView);
   const chainItem = snapshot?.chain.find(item => item.sha256 === sha256);
 
   if (!chainItem) {
@@ -43,9 +43,11 @@ function ChainItemDetails({ certificate, sha256 }) {
   return (
     <Screen>
       <Card>
-        <Timeline items={[createChainLink(chainItem, certificate, nowMs)]} />
+        <Timeline
+          items={[createChainLink(chainItem, certificateView, nowMs)]}
+        />
       </Card>
-      {getChainItemProblems(chainItem, certificate, nowMs).map(problem => (
+      {getChainItemProblems(chainItem, certificateView, nowMs).map(problem => (
         <ProblemBanner key={problem.code} problem={problem} />
       ))}
       <Card title="Certificate">
@@ -70,8 +72,11 @@ function ChainItemDetails({ certificate, sha256 }) {
 export function ChainItemScreen({ route: { params } }) {
   return (
     <CertificateGuard certificateId={params.certificateId}>
-      {certificate => (
-        <ChainItemDetails certificate={certificate} sha256={params.sha256} />
+      {certificateView => (
+        <ChainItemDetails
+          certificateView={certificateView}
+          sha256={params.sha256}
+        />
       )}
     </CertificateGuard>
   );

@@ -1,10 +1,10 @@
 import { LIMITS } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { ListCard } from '../../components/Card.js';
 import { ChannelRow } from '../../components/channels/ChannelRow.js';
-import { ListRow } from '../../components/ListRow.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { ListCard } from '../../components/ui/Card.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
 const SECTION_BY_KIND = {
   email: {

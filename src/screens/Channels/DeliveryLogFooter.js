@@ -1,12 +1,12 @@
 import { DAY_MS, LIMITS } from '@certleaf/domain';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
-import { ListCard } from '../../components/Card.js';
-import { ListRow } from '../../components/ListRow.js';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { QueryPlaceholder } from '../../components/sync/QueryPlaceholder.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
+import { ListCard } from '../../components/ui/Card.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
 const RETENTION_TEXT = `The log keeps ${LIMITS.deliveryRetentionMs / DAY_MS} days.`;
 

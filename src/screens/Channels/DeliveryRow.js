@@ -1,10 +1,10 @@
-import { Badge } from '../../components/Badge.js';
-import { ListRow } from '../../components/ListRow.js';
+import { Badge } from '../../components/ui/Badge.js';
+import { ListRow } from '../../components/ui/ListRow.js';
 import {
   formatDeliverySubtitle,
   getDeliveryBadge,
 } from '../../domain/channels/deliveryLog.js';
-import { useNowMs } from '../../hooks/useNowMs.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
 
 export function DeliveryRow({ delivery, onPress }) {
   const subtitle = formatDeliverySubtitle(delivery, useNowMs());

@@ -1,6 +1,6 @@
-import { Banner } from '../../components/Banner.js';
-import { BottomSheet } from '../../components/BottomSheet.js';
-import { CopyableField, FieldList } from '../../components/CopyableField.js';
+import { Banner } from '../../components/ui/Banner.js';
+import { BottomSheet } from '../../components/ui/BottomSheet.js';
+import { CopyableField, FieldList } from '../../components/ui/CopyableField.js';
 import {
   getDeliveryBadge,
   getDeliveryFields,

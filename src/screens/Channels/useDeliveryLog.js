@@ -5,9 +5,9 @@ import {
   mergeDeliveryPages,
   resolveRetryStatuses,
 } from '../../domain/channels/deliveryLog.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useCachedQuery } from '../../hooks/useCachedQuery.js';
-import { useNowMs } from '../../hooks/useNowMs.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useCachedQuery } from '../../hooks/data/useCachedQuery.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const EMPTY_PAGE = { deliveries: [], pageCursor: null };

@@ -4,24 +4,26 @@ import {
   shouldSuggestAutoRenew,
 } from '@certleaf/domain';
 
-import { Banner } from '../../components/Banner.js';
-import { useCertificateActions } from '../../hooks/useCertificateActions.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { Banner } from '../../components/ui/Banner.js';
+import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 
-function shouldShowSuggestion(certificate) {
-  const { status, paused, reminderDays } = certificate;
+function shouldShowSuggestion(certificateView) {
+  const { status, paused, reminderDays } = certificateView;
   const isWorking = !paused && (status === 'ok' || status === 'expiring');
   // A certificate's own reminder days are never capped.
   return (
-    isWorking && reminderDays === null && shouldSuggestAutoRenew(certificate)
+    isWorking &&
+    reminderDays === null &&
+    shouldSuggestAutoRenew(certificateView)
   );
 }
 
-export function AutoRenewSuggestion({ certificate }) {
+export function AutoRenewSuggestion({ certificateView }) {
   const { updateCertificates } = useCertificateActions();
   const { showMessage } = useSnackbar();
   const setAutoRenewEnabled = autoRenewEnabled =>
-    updateCertificates([certificate.id], { autoRenewEnabled });
+    updateCertificates([certificateView.id], { autoRenewEnabled });
 
   function acceptSuggestion() {
     setAutoRenewEnabled(true);
@@ -31,10 +33,10 @@ export function AutoRenewSuggestion({ certificate }) {
     });
   }
 
-  if (!shouldShowSuggestion(certificate)) {
+  if (!shouldShowSuggestion(certificateView)) {
     return null;
   }
-  const threshold = formatCount(getOverdueThreshold(certificate), 'day');
+  const threshold = formatCount(getOverdueThreshold(certificateView), 'day');
   return (
     <Banner
       icon="autorenew"

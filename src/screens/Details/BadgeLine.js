@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Badge } from '../../components/Badge.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Badge } from '../../components/ui/Badge.js';
 
 /** A selectable name or address, with an optional badge: { label, tone }. */
 export function BadgeLine({ text, tone, badge }) {

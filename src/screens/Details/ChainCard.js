@@ -1,18 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Card } from '../../components/Card.js';
-import { Timeline } from '../../components/Timeline.js';
-import { getChainLinks } from '../../domain/chainView.js';
+import { Card } from '../../components/ui/Card.js';
+import { Timeline } from '../../components/ui/Timeline.js';
+import { getChainLinks } from '../../domain/certificates/chainView.js';
 
-export function ChainCard({ certificate, snapshot, nowMs }) {
+export function ChainCard({ certificateView, snapshot, nowMs }) {
   const navigation = useNavigation();
   const openChainItem = sha256 =>
-    navigation.navigate('ChainItem', { certificateId: certificate.id, sha256 });
-  const items = getChainLinks(snapshot.chain, certificate, nowMs).map(link => ({
-    ...link,
-    onPress: link.sha256 ? () => openChainItem(link.sha256) : null,
-  }));
-  const isStale = certificate.status === 'error';
+    navigation.navigate('ChainItem', {
+      certificateId: certificateView.id,
+      sha256,
+    });
+  const items = getChainLinks(snapshot.chain, certificateView, nowMs).map(
+    link => ({
+      ...link,
+      onPress: link.sha256 ? () => openChainItem(link.sha256) : null,
+    }),
+  );
+  const isStale = certificateView.status === 'error';
 
   return (
     <Card title={isStale ? 'Last known trust chain' : 'Trust chain'}>

@@ -1,13 +1,13 @@
 import { getStartTlsProtocol } from '@certleaf/domain';
 
-import { Card } from '../../components/Card.js';
-import { CopyableField, FieldList } from '../../components/CopyableField.js';
-import { getAddressBadge } from '../../domain/detailsView.js';
+import { Card } from '../../components/ui/Card.js';
+import { CopyableField, FieldList } from '../../components/ui/CopyableField.js';
+import { getAddressBadge } from '../../domain/certificates/detailsView.js';
 import { formatTlsVersion, joinParts } from '../../domain/format.js';
 import { BadgeLine } from './BadgeLine.js';
 
-export function ConnectionCard({ certificate, snapshot }) {
-  if (!snapshot && certificate.addresses.length === 0) {
+export function ConnectionCard({ certificateView, snapshot }) {
+  if (!snapshot && certificateView.addresses.length === 0) {
     return null;
   }
   return (
@@ -18,7 +18,7 @@ export function ConnectionCard({ certificate, snapshot }) {
             name="Protocol"
             value={joinParts([
               formatTlsVersion(snapshot.tlsVersion),
-              getStartTlsProtocol(certificate.port) && 'STARTTLS',
+              getStartTlsProtocol(certificateView.port) && 'STARTTLS',
             ])}
           />
           <CopyableField
@@ -28,11 +28,11 @@ export function ConnectionCard({ certificate, snapshot }) {
           />
         </FieldList>
       )}
-      {certificate.addresses.map(entry => (
+      {certificateView.addresses.map(entry => (
         <BadgeLine
           key={entry.address}
           text={entry.address}
-          badge={getAddressBadge(entry, certificate)}
+          badge={getAddressBadge(entry, certificateView)}
         />
       ))}
     </Card>

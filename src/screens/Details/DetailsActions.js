@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
-import { ActionBar, ActionTile } from '../../components/ActionBar.js';
-import { getCheckResultMessage } from '../../domain/certificateText.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useCertificateActions } from '../../hooks/useCertificateActions.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
-import { useIsNarrow } from '../../hooks/useIsNarrow.js';
-import { useProNavigation } from '../../hooks/useProNavigation.js';
-import { useSetPaused } from '../../hooks/useSetPaused.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { ActionBar, ActionTile } from '../../components/ui/ActionBar.js';
+import { getCheckResultMessage } from '../../domain/certificates/certificateText.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
+import { useSetPaused } from '../../hooks/actions/useSetPaused.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
+import { useProNavigation } from '../../hooks/ui/useProNavigation.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 
-export function DetailsActions({ certificate }) {
+export function DetailsActions({ certificateView }) {
   const navigation = useNavigation();
   const openProScreen = useProNavigation();
   const setPaused = useSetPaused();
@@ -21,7 +21,7 @@ export function DetailsActions({ certificate }) {
   const { isOnline } = useSyncStatus();
   const { showMessage } = useSnackbar();
   const style = useIsNarrow() && styles.wrappedTile;
-  const { id: certificateId, paused } = certificate;
+  const { id: certificateId, paused } = certificateView;
 
   const check = useAsyncAction(async () => {
     const result = await checkNow(certificateId);
@@ -42,7 +42,7 @@ export function DetailsActions({ certificate }) {
         label={paused ? 'Resume' : 'Pause'}
         icon={paused ? 'play' : 'pause'}
         style={style}
-        onPress={() => setPaused([certificate], !paused)}
+        onPress={() => setPaused([certificateView], !paused)}
       />
       <ActionTile
         label="Reminders"

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { BottomSheet } from '../../components/BottomSheet.js';
-import { DeleteCertificatesDialog } from '../../components/DeleteCertificatesDialog.js';
-import { EndpointText } from '../../components/EndpointText.js';
-import { IconButton } from '../../components/IconButton.js';
-import { ListRow } from '../../components/ListRow.js';
-import { useCopyText } from '../../hooks/useCopyText.js';
+import { DeleteCertificatesDialog } from '../../components/certificates/DeleteCertificatesDialog.js';
+import { EndpointText } from '../../components/certificates/EndpointText.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { BottomSheet } from '../../components/ui/BottomSheet.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { useCopyText } from '../../hooks/actions/useCopyText.js';
 import { LabelSheet } from './LabelSheet.js';
 
 /** The width of the back and menu buttons with their margins. */
@@ -33,13 +33,13 @@ function HeaderTitle({ host, port }) {
 }
 
 /** Sets the native header, and renders the menu that it opens. */
-export function DetailsHeader({ certificate }) {
+export function DetailsHeader({ certificateView }) {
   const navigation = useNavigation();
   const copyText = useCopyText();
   const [overlayName, setOverlayName] = useState(null);
   const closeOverlay = () => setOverlayName(null);
-  const { host, port, label } = certificate;
-  const endpoint = formatEndpoint(certificate);
+  const { host, port, label } = certificateView;
+  const endpoint = formatEndpoint(certificateView);
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -87,12 +87,12 @@ export function DetailsHeader({ certificate }) {
       </BottomSheet>
       <LabelSheet
         isVisible={overlayName === 'label'}
-        certificate={certificate}
+        certificateView={certificateView}
         onDismiss={closeOverlay}
       />
       <DeleteCertificatesDialog
         isVisible={overlayName === 'delete'}
-        certificates={[certificate]}
+        certificateViews={[certificateView]}
         onDeleted={() => navigation.goBack()}
         onDismiss={closeOverlay}
       />

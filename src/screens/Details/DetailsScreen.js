@@ -1,10 +1,10 @@
-import { CertificateGuard } from '../../components/CertificateGuard.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
-import { Screen } from '../../components/Screen.js';
-import { useNowMs } from '../../hooks/useNowMs.js';
-import { useSnapshot } from '../../hooks/useSnapshot.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { QueryPlaceholder } from '../../components/sync/QueryPlaceholder.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
+import { useSnapshot } from '../../hooks/data/useSnapshot.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { AutoRenewSuggestion } from './AutoRenewSuggestion.js';
 import { ChainCard } from './ChainCard.js';
 import { ConnectionCard } from './ConnectionCard.js';
@@ -16,26 +16,26 @@ import { SansCard } from './SansCard.js';
 import { StatusBanners } from './StatusBanners.js';
 import { ValidityCard } from './ValidityCard.js';
 
-function CertificateDetails({ certificate }) {
+function CertificateDetails({ certificateView }) {
   const nowMs = useNowMs();
   const { syncNow } = useSyncStatus();
-  const { snapshot, ...snapshotQuery } = useSnapshot(certificate);
-  const cardProps = { certificate, snapshot, nowMs };
+  const { snapshot, ...snapshotQuery } = useSnapshot(certificateView);
+  const cardProps = { certificateView, snapshot, nowMs };
 
   return (
     <Screen onRefresh={syncNow}>
-      <DetailsHeader certificate={certificate} />
+      <DetailsHeader certificateView={certificateView} />
       <OfflineBanner />
       <StatusBanners {...cardProps} />
       <ValidityCard {...cardProps} />
-      <DetailsActions certificate={certificate} />
+      <DetailsActions certificateView={certificateView} />
       {snapshot ? (
         <ChainCard {...cardProps} />
       ) : (
         <QueryPlaceholder subject="the chain and fields" {...snapshotQuery} />
       )}
       <RecentChecksCard {...cardProps} />
-      <AutoRenewSuggestion certificate={certificate} />
+      <AutoRenewSuggestion certificateView={certificateView} />
       {snapshot && <SansCard {...cardProps} />}
       {snapshot && <FieldsCard snapshot={snapshot} />}
       <ConnectionCard {...cardProps} />
@@ -46,8 +46,11 @@ function CertificateDetails({ certificate }) {
 export function DetailsScreen({ route }) {
   return (
     <CertificateGuard certificateId={route.params.certificateId}>
-      {certificate => (
-        <CertificateDetails key={certificate.id} certificate={certificate} />
+      {certificateView => (
+        <CertificateDetails
+          key={certificateView.id}
+          certificateView={certificateView}
+        />
       )}
     </CertificateGuard>
   );

@@ -1,7 +1,7 @@
-import { Card } from '../../components/Card.js';
-import { CertificateFields } from '../../components/CertificateFields.js';
-import { CopyableField, FieldList } from '../../components/CopyableField.js';
-import { formatIssuer } from '../../domain/certificateText.js';
+import { CertificateFields } from '../../components/certificates/CertificateFields.js';
+import { Card } from '../../components/ui/Card.js';
+import { CopyableField, FieldList } from '../../components/ui/CopyableField.js';
+import { formatIssuer } from '../../domain/certificates/certificateText.js';
 
 export function FieldsCard({ snapshot }) {
   const { subject, subjectCN } = snapshot;

@@ -1,25 +1,25 @@
 import { labelSchema } from '@certleaf/domain';
 import { useState } from 'react';
 
-import { BottomSheet } from '../../components/BottomSheet.js';
-import { Button } from '../../components/Button.js';
-import { LabelField } from '../../components/LabelField.js';
-import { useCertificateActions } from '../../hooks/useCertificateActions.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { LabelField } from '../../components/certificates/LabelField.js';
+import { BottomSheet } from '../../components/ui/BottomSheet.js';
+import { Button } from '../../components/ui/Button.js';
+import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 
-export function LabelSheet({ isVisible, certificate, onDismiss }) {
+export function LabelSheet({ isVisible, certificateView, onDismiss }) {
   const { updateCertificates } = useCertificateActions();
   const { showMessage } = useSnackbar();
   // The draft outlives an accidental dismissal.
   const [draft, setDraft] = useState(null);
-  const text = draft ?? certificate.label ?? '';
+  const text = draft ?? certificateView.label ?? '';
   const { data: label, error } = labelSchema.safeParse(text);
 
   function saveLabel() {
     if (error) {
       return;
     }
-    updateCertificates([certificate.id], { label: label || null });
+    updateCertificates([certificateView.id], { label: label || null });
     showMessage(label ? 'Label saved' : 'Label removed');
     setDraft(null);
     onDismiss();

@@ -3,10 +3,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { AppText } from '../../components/AppText.js';
-import { Card } from '../../components/Card.js';
-import { TextLink } from '../../components/TextLink.js';
-import { STATUS_APPEARANCES } from '../../domain/certificateText.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Card } from '../../components/ui/Card.js';
+import { TextLink } from '../../components/ui/TextLink.js';
+import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
 import { formatShortDate } from '../../domain/format.js';
 
 function CheckBars({ recentChecks }) {
@@ -35,14 +35,14 @@ function CheckBars({ recentChecks }) {
   );
 }
 
-export function RecentChecksCard({ certificate, nowMs }) {
+export function RecentChecksCard({ certificateView, nowMs }) {
   const navigation = useNavigation();
   const {
     id: certificateId,
     recentChecks,
     statusSince,
     expiresAt,
-  } = certificate;
+  } = certificateView;
   if (recentChecks.length === 0) {
     return null;
   }

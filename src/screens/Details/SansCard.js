@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { BottomSheet } from '../../components/BottomSheet.js';
-import { Card } from '../../components/Card.js';
-import { TextLink } from '../../components/TextLink.js';
-import { sortSansByMatch } from '../../domain/detailsView.js';
-import { useCopyText } from '../../hooks/useCopyText.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { BottomSheet } from '../../components/ui/BottomSheet.js';
+import { Card } from '../../components/ui/Card.js';
+import { TextLink } from '../../components/ui/TextLink.js';
+import { sortSansByMatch } from '../../domain/certificates/detailsView.js';
+import { useCopyText } from '../../hooks/actions/useCopyText.js';
 import { SPACING } from '../../theme.js';
 import { BadgeLine } from './BadgeLine.js';
 
@@ -28,7 +28,7 @@ const renderSheetItem = ({ item }) => (
   </View>
 );
 
-export function SansCard({ certificate: { host }, snapshot: { sans } }) {
+export function SansCard({ certificateView: { host }, snapshot: { sans } }) {
   const copyText = useCopyText();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const entries = useMemo(() => sortSansByMatch(host, sans), [host, sans]);

@@ -1,11 +1,11 @@
 import { describeProblems, getRenewalHint } from '@certleaf/domain';
 
-import { Banner } from '../../components/Banner.js';
-import { ProblemBanner } from '../../components/ProblemBanner.js';
+import { ProblemBanner } from '../../components/certificates/ProblemBanner.js';
+import { Banner } from '../../components/ui/Banner.js';
 import {
   formatExpiry,
   STATUS_APPEARANCES,
-} from '../../domain/certificateText.js';
+} from '../../domain/certificates/certificateText.js';
 
 function PausedBanner({ pausedReason }) {
   return (
@@ -23,12 +23,12 @@ function PausedBanner({ pausedReason }) {
 }
 
 /** Returns the banner text of a status that has no problem to speak for it. */
-function getStatusText(certificate, problems, nowMs) {
-  const { status, paused, expiresAt } = certificate;
+function getStatusText(certificateView, problems, nowMs) {
+  const { status, paused, expiresAt } = certificateView;
   if (status === 'expiring') {
     return {
       title: formatExpiry(expiresAt, nowMs),
-      message: problems.length === 0 && getRenewalHint(certificate),
+      message: problems.length === 0 && getRenewalHint(certificateView),
     };
   }
   if (status === 'pending' && !paused) {
@@ -44,15 +44,15 @@ function getStatusText(certificate, problems, nowMs) {
 }
 
 /** Everything that is wrong with the certificate, worst first. */
-export function StatusBanners({ certificate, nowMs }) {
-  const problems = describeProblems(certificate);
-  const statusText = getStatusText(certificate, problems, nowMs);
-  const { tone, icon } = STATUS_APPEARANCES[certificate.status];
+export function StatusBanners({ certificateView, nowMs }) {
+  const problems = describeProblems(certificateView);
+  const statusText = getStatusText(certificateView, problems, nowMs);
+  const { tone, icon } = STATUS_APPEARANCES[certificateView.status];
 
   return (
     <>
-      {certificate.paused && (
-        <PausedBanner pausedReason={certificate.pausedReason} />
+      {certificateView.paused && (
+        <PausedBanner pausedReason={certificateView.pausedReason} />
       )}
       {statusText && <Banner tone={tone} icon={icon} {...statusText} />}
       {problems.map(problem => (

@@ -1,23 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Badge } from '../../components/Badge.js';
-import { Card } from '../../components/Card.js';
-import { DaysRing } from '../../components/DaysRing.js';
-import { Icon } from '../../components/Icon.js';
-import { ProgressBar } from '../../components/ProgressBar.js';
-import { StatusBadge } from '../../components/StatusBadge.js';
+import { DaysRing } from '../../components/certificates/DaysRing.js';
+import { StatusBadge } from '../../components/certificates/StatusBadge.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Badge } from '../../components/ui/Badge.js';
+import { Card } from '../../components/ui/Card.js';
+import { Icon } from '../../components/ui/Icon.js';
+import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import {
   getRemainingRatio,
   RISK_APPEARANCES,
-} from '../../domain/certificateText.js';
+} from '../../domain/certificates/certificateText.js';
 import {
   formatDate,
   formatDay,
   formatTime,
   formatTimeAgo,
 } from '../../domain/format.js';
-import { useIsNarrow } from '../../hooks/useIsNarrow.js';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
 import { SPACING } from '../../theme.js';
 
 function getExpiryText({ expiresAt }, nowMs, separator) {
@@ -36,8 +36,8 @@ function getNextCheckText({ nextCheckAt }, nowMs) {
     : `Next check ${formatDay(nextCheckAt, nowMs)}, ${formatTime(nextCheckAt)}`;
 }
 
-function CheckTimes({ certificate, nowMs }) {
-  const { lastCheckedAt } = certificate;
+function CheckTimes({ certificateView, nowMs }) {
+  const { lastCheckedAt } = certificateView;
   return (
     <View>
       {lastCheckedAt !== null && (
@@ -46,36 +46,38 @@ function CheckTimes({ certificate, nowMs }) {
         </AppText>
       )}
       <AppText variant="caption" tone="muted">
-        {getNextCheckText(certificate, nowMs)}
+        {getNextCheckText(certificateView, nowMs)}
       </AppText>
     </View>
   );
 }
 
-function ValidityBar({ certificate, nowMs }) {
+function ValidityBar({ certificateView, nowMs }) {
   return (
     <View style={styles.bar}>
       <ProgressBar
-        ratio={1 - getRemainingRatio(certificate, nowMs)}
+        ratio={1 - getRemainingRatio(certificateView, nowMs)}
         tone="muted"
         label="Lifetime used"
       />
       <View style={styles.dates}>
         <AppText variant="caption" tone="muted">
-          {formatDate(certificate.notBefore)}
+          {formatDate(certificateView.notBefore)}
         </AppText>
         <AppText variant="caption" tone="muted">
-          {formatDate(certificate.expiresAt)}
+          {formatDate(certificateView.expiresAt)}
         </AppText>
       </View>
     </View>
   );
 }
 
-export function ValidityCard({ certificate, nowMs }) {
-  const { label, risk, lastCheckedAt, expiresAt } = certificate;
+export function ValidityCard({ certificateView, nowMs }) {
+  const { label, risk, lastCheckedAt, expiresAt } = certificateView;
   const isNarrow = useIsNarrow();
-  const checkTimes = <CheckTimes certificate={certificate} nowMs={nowMs} />;
+  const checkTimes = (
+    <CheckTimes certificateView={certificateView} nowMs={nowMs} />
+  );
 
   return (
     <Card>
@@ -85,21 +87,21 @@ export function ValidityCard({ certificate, nowMs }) {
         </AppText>
       ) : null}
       <View style={styles.summary}>
-        <DaysRing certificate={certificate} nowMs={nowMs} isLarge />
+        <DaysRing certificateView={certificateView} nowMs={nowMs} isLarge />
         <View style={styles.facts}>
           <View style={styles.badges}>
-            <StatusBadge certificate={certificate} />
+            <StatusBadge certificateView={certificateView} />
             {lastCheckedAt !== null && <Badge {...RISK_APPEARANCES[risk]} />}
-            {certificate.autoRenewEnabled && <Badge label="Auto-renews" />}
+            {certificateView.autoRenewEnabled && <Badge label="Auto-renews" />}
           </View>
           <AppText variant="row">
-            {getExpiryText(certificate, nowMs, isNarrow ? '\n' : ' ')}
+            {getExpiryText(certificateView, nowMs, isNarrow ? '\n' : ' ')}
           </AppText>
           {!isNarrow && checkTimes}
         </View>
       </View>
       {expiresAt !== null && (
-        <ValidityBar certificate={certificate} nowMs={nowMs} />
+        <ValidityBar certificateView={certificateView} nowMs={nowMs} />
       )}
       {isNarrow && checkTimes}
     </Card>

@@ -2,7 +2,7 @@ import { emailAddressSchema } from '@certleaf/domain';
 import { useState } from 'react';
 
 import { saveChannel } from '../../application/channels/channelRequests.js';
-import { useFormAction } from '../../hooks/useFormAction.js';
+import { useFormAction } from '../../hooks/actions/useFormAction.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const FIELD_BY_REASON = {

@@ -2,8 +2,8 @@ import { formatCount } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { AppText } from '../../components/AppText.js';
-import { Card } from '../../components/Card.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Card } from '../../components/ui/Card.js';
 
 const MAX_BAR_HEIGHT = 78;
 const MIN_BAR_HEIGHT = 2;

@@ -1,29 +1,29 @@
 import { formatCount } from '@certleaf/domain';
 import { useMemo } from 'react';
 
-import { AddDomainButton } from '../../components/AddDomainButton.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { FirstSyncGuard } from '../../components/FirstSyncGuard.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Screen } from '../../components/Screen.js';
-import { TabHeader } from '../../components/TabHeader.js';
+import { AddDomainButton } from '../../components/certificates/AddDomainButton.js';
+import { FirstSyncGuard } from '../../components/sync/FirstSyncGuard.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { EmptyState } from '../../components/ui/EmptyState.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { TabHeader } from '../../components/ui/TabHeader.js';
+import { getHealthReport } from '../../domain/certificates/healthReport.js';
 import { formatTimeAgo, joinParts } from '../../domain/format.js';
-import { getHealthReport } from '../../domain/healthReport.js';
-import { useCertificates } from '../../hooks/useCertificates.js';
-import { useNowMs } from '../../hooks/useNowMs.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { DistributionCard } from './DistributionCard.js';
 import { PriorityCard } from './PriorityCard.js';
 import { ShareButton } from './ShareButton.js';
 import { StatusCard } from './StatusCard.js';
 
 export function HealthScreen({ navigation }) {
-  const certificates = useCertificates();
+  const certificateViews = useCertificateViews();
   const nowMs = useNowMs();
   const { isOnline, error, lastSyncedAt, syncNow } = useSyncStatus();
   const report = useMemo(
-    () => getHealthReport(certificates, nowMs),
-    [certificates, nowMs],
+    () => getHealthReport(certificateViews, nowMs),
+    [certificateViews, nowMs],
   );
   const hasCertificates = report.totalCount > 0;
   const isStale = (!isOnline || error !== null) && lastSyncedAt !== null;

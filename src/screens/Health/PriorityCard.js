@@ -1,10 +1,10 @@
 import { formatEndpoint } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { ListCard } from '../../components/Card.js';
-import { EndpointText } from '../../components/EndpointText.js';
-import { IconTile } from '../../components/IconTile.js';
-import { ListRow } from '../../components/ListRow.js';
+import { EndpointText } from '../../components/certificates/EndpointText.js';
+import { ListCard } from '../../components/ui/Card.js';
+import { IconTile } from '../../components/ui/IconTile.js';
+import { ListRow } from '../../components/ui/ListRow.js';
 
 // The virtualized certificate list shows the rest.
 const MAX_ROW_COUNT = 5;
@@ -22,22 +22,24 @@ export function PriorityCard({ issues, onShowAll }) {
       )}
       {issues
         .slice(0, MAX_ROW_COUNT)
-        .map(({ certificate, severity, icon, summary }) => (
+        .map(({ certificateView, severity, icon, summary }) => (
           <ListRow
-            key={certificate.id}
+            key={certificateView.id}
             leading={<IconTile name={icon} tone={severity} />}
             title={
               <EndpointText
-                host={certificate.host}
-                port={certificate.port}
+                host={certificateView.host}
+                port={certificateView.port}
                 isDefaultPortHidden
               />
             }
             subtitle={summary}
-            accessibilityLabel={`${formatEndpoint(certificate)}, ${summary}`}
+            accessibilityLabel={`${formatEndpoint(certificateView)}, ${summary}`}
             hasChevron
             onPress={() =>
-              navigation.navigate('Details', { certificateId: certificate.id })
+              navigation.navigate('Details', {
+                certificateId: certificateView.id,
+              })
             }
           />
         ))}

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { ProBadge } from '../../components/Badge.js';
-import { BottomSheet } from '../../components/BottomSheet.js';
-import { IconButton } from '../../components/IconButton.js';
-import { ListRow } from '../../components/ListRow.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
-import { useExportCsv } from '../../hooks/useExportCsv.js';
-import { useProNavigation } from '../../hooks/useProNavigation.js';
+import { ProBadge } from '../../components/ui/Badge.js';
+import { BottomSheet } from '../../components/ui/BottomSheet.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { useExportCsv } from '../../hooks/actions/useExportCsv.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
+import { useProNavigation } from '../../hooks/ui/useProNavigation.js';
 
 export function ShareButton() {
   const [isSheetVisible, setIsSheetVisible] = useState(false);

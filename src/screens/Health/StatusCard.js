@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { AppText } from '../../components/AppText.js';
-import { Card } from '../../components/Card.js';
-import { CountLabel } from '../../components/CountLabel.js';
-import { STATUS_APPEARANCES } from '../../domain/certificateText.js';
-import { getHealthHeadline } from '../../domain/healthReport.js';
-import { useIsNarrow } from '../../hooks/useIsNarrow.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Card } from '../../components/ui/Card.js';
+import { CountLabel } from '../../components/ui/CountLabel.js';
+import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
+import { getHealthHeadline } from '../../domain/certificates/healthReport.js';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
 import { RADIUS } from '../../theme.js';
 
 const CHECKED_STATUSES = ['ok', 'expiring', 'expired', 'invalid', 'error'];

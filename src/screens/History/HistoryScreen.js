@@ -1,29 +1,29 @@
 import { formatCount, formatEndpoint } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { ListCard } from '../../components/Card.js';
-import { CertificateGuard } from '../../components/CertificateGuard.js';
-import { IconTile } from '../../components/IconTile.js';
-import { ListRow } from '../../components/ListRow.js';
-import { Screen } from '../../components/Screen.js';
-import { STATUS_APPEARANCES } from '../../domain/certificateText.js';
-import { getCheckTitle } from '../../domain/detailsView.js';
+import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
+import { ListCard } from '../../components/ui/Card.js';
+import { IconTile } from '../../components/ui/IconTile.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
+import { getCheckTitle } from '../../domain/certificates/detailsView.js';
 import { formatDate, formatTime } from '../../domain/format.js';
 
-function CheckRow({ check, certificate }) {
+function CheckRow({ check, certificateView }) {
   const { icon, tone } = STATUS_APPEARANCES[check.status];
   return (
     <ListRow
       leading={<IconTile name={icon} tone={tone} />}
-      title={getCheckTitle(check, certificate)}
+      title={getCheckTitle(check, certificateView)}
       subtitle={`${formatDate(check.checkedAt)}, ${formatTime(check.checkedAt)}`}
     />
   );
 }
 
-function CheckHistory({ certificate }) {
+function CheckHistory({ certificateView }) {
   const navigation = useNavigation();
-  const { id: certificateId, recentChecks } = certificate;
+  const { id: certificateId, recentChecks } = certificateView;
 
   function openAlerts() {
     navigation.popTo('Tabs', { screen: 'Alerts', params: { certificateId } });
@@ -35,14 +35,18 @@ function CheckHistory({ certificate }) {
         <ListRow
           leading={<IconTile name="bell-outline" tone="link" />}
           title="Alert history"
-          subtitle={formatEndpoint(certificate)}
+          subtitle={formatEndpoint(certificateView)}
           hasChevron
           onPress={openAlerts}
         />
       </ListCard>
       <ListCard title={formatCount(recentChecks.length, 'recent check')}>
         {[...recentChecks].reverse().map((check, index) => (
-          <CheckRow key={index} check={check} certificate={certificate} />
+          <CheckRow
+            key={index}
+            check={check}
+            certificateView={certificateView}
+          />
         ))}
       </ListCard>
     </Screen>
@@ -52,7 +56,7 @@ function CheckHistory({ certificate }) {
 export function HistoryScreen({ route }) {
   return (
     <CertificateGuard certificateId={route.params.certificateId}>
-      {certificate => <CheckHistory certificate={certificate} />}
+      {certificateView => <CheckHistory certificateView={certificateView} />}
     </CertificateGuard>
   );
 }

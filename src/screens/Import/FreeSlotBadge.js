@@ -1,7 +1,7 @@
 import { formatCount } from '@certleaf/domain';
 
-import { Badge } from '../../components/Badge.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
+import { Badge } from '../../components/ui/Badge.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
 
 export function FreeSlotBadge() {
   const { freeSlotCount } = useEntitlements();

@@ -1,8 +1,8 @@
 import { formatCount } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { Button } from '../../components/Button.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { Button } from '../../components/ui/Button.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
 /** Imports the new rows, or opens the Store when none of them has a slot. */
 export function ImportButton({ form }) {

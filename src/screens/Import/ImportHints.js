@@ -1,5 +1,5 @@
-import { ListCard } from '../../components/Card.js';
-import { ListRow } from '../../components/ListRow.js';
+import { ListCard } from '../../components/ui/Card.js';
+import { ListRow } from '../../components/ui/ListRow.js';
 
 export function ImportHints() {
   return (

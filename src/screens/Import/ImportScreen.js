@@ -1,12 +1,12 @@
 import { formatCount } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { CardSegment, ListTitle } from '../../components/Card.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
-import { ImportRow } from '../../components/ImportRow.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Screen } from '../../components/Screen.js';
-import { ScreenList } from '../../components/ScreenList.js';
+import { ImportRow } from '../../components/import/ImportRow.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { CardSegment, ListTitle } from '../../components/ui/Card.js';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { ScreenList } from '../../components/ui/ScreenList.js';
 import { SPACING } from '../../theme.js';
 import { ImportButton } from './ImportButton.js';
 import { ImportHints } from './ImportHints.js';

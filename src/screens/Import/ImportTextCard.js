@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card.js';
-import { FieldMessage } from '../../components/FieldMessage.js';
-import { SectionTitle } from '../../components/SectionTitle.js';
-import { InputBox } from '../../components/TextField.js';
-import { TextLink } from '../../components/TextLink.js';
+import { Card } from '../../components/ui/Card.js';
+import { FieldMessage } from '../../components/ui/FieldMessage.js';
+import { SectionTitle } from '../../components/ui/SectionTitle.js';
+import { InputBox } from '../../components/ui/TextField.js';
+import { TextLink } from '../../components/ui/TextLink.js';
 import { TYPOGRAPHY } from '../../theme.js';
 
 const LABEL = 'Domains or URLs';

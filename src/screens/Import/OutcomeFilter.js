@@ -1,5 +1,5 @@
-import { Chip, ChipGroup } from '../../components/Chip.js';
-import { OUTCOME_APPEARANCES } from '../../domain/importPreview.js';
+import { Chip, ChipGroup } from '../../components/ui/Chip.js';
+import { OUTCOME_APPEARANCES } from '../../domain/import/importPreview.js';
 
 /** One toggle per item of counts: [{outcome, count}]. */
 export function OutcomeFilter({ counts, selectedOutcome, onSelect }) {

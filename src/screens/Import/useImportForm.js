@@ -1,21 +1,21 @@
 import { StackActions } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useState } from 'react';
 
-import { importRows } from '../../application/fleet/importRows.js';
-import { pickTextFile } from '../../application/fleet/pickTextFile.js';
+import { importRows } from '../../application/import/importRows.js';
+import { pickTextFile } from '../../application/import/pickTextFile.js';
 import {
   filterByOutcome,
   getImportPreview,
-} from '../../domain/importPreview.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useCertificates } from '../../hooks/useCertificates.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
-import { useFormExit } from '../../hooks/useFormExit.js';
+} from '../../domain/import/importPreview.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
+import { useFormExit } from '../../hooks/ui/useFormExit.js';
 import { useServices } from '../../hooks/useServices.js';
 
 export function useImportForm() {
   const services = useServices();
-  const certificates = useCertificates();
+  const certificateViews = useCertificateViews();
   const { freeSlotCount } = useEntitlements();
   const [text, setText] = useState('');
   const [submittedRows, setSubmittedRows] = useState([]);
@@ -23,8 +23,8 @@ export function useImportForm() {
   // The preview of a long list must not delay the keystroke.
   const previewText = useDeferredValue(text);
   const { rows, error } = useMemo(
-    () => getImportPreview(previewText, certificates, freeSlotCount),
-    [previewText, certificates, freeSlotCount],
+    () => getImportPreview(previewText, certificateViews, freeSlotCount),
+    [previewText, certificateViews, freeSlotCount],
   );
 
   const fileAction = useAsyncAction(async () => {
@@ -37,7 +37,7 @@ export function useImportForm() {
   });
 
   const importAction = useAsyncAction(async () => {
-    const preview = getImportPreview(text, certificates, freeSlotCount);
+    const preview = getImportPreview(text, certificateViews, freeSlotCount);
     setSubmittedRows(preview.rows);
     const result = { rows: await importRows(services, preview.rows) };
     formExit.leaveScreen(StackActions.replace('ImportSummary', { result }));

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import {
   filterByOutcome,
   OUTCOME_APPEARANCES,
-} from '../../domain/importPreview.js';
+} from '../../domain/import/importPreview.js';
 
 const MIN_FILTERABLE_ROW_COUNT = 8;
 

@@ -1,11 +1,11 @@
-import { Button } from '../../components/Button.js';
-import { CardSegment, ListTitle } from '../../components/Card.js';
-import { CertificateRow } from '../../components/CertificateRow.js';
-import { ImportRow } from '../../components/ImportRow.js';
-import { Screen } from '../../components/Screen.js';
-import { ScreenList } from '../../components/ScreenList.js';
-import { usePurchaseRestore } from '../../hooks/usePurchaseRestore.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { CertificateRow } from '../../components/certificates/CertificateRow.js';
+import { ImportRow } from '../../components/import/ImportRow.js';
+import { Button } from '../../components/ui/Button.js';
+import { CardSegment, ListTitle } from '../../components/ui/Card.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { ScreenList } from '../../components/ui/ScreenList.js';
+import { usePurchaseRestore } from '../../hooks/actions/usePurchaseRestore.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { SummaryHeader } from './SummaryHeader.js';
 import { useImportSummary } from './useImportSummary.js';
 
@@ -25,7 +25,7 @@ export function ImportSummaryScreen({ navigation, route }) {
       <CardSegment isFirst={isFirst} isLast={isLast}>
         {type === 'certificate' ? (
           <CertificateRow
-            certificate={value}
+            certificateView={value}
             onPress={() =>
               navigation.navigate('Details', { certificateId: value.id })
             }

@@ -1,13 +1,13 @@
 import { formatCount } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Banner } from '../../components/Banner.js';
-import { Card } from '../../components/Card.js';
-import { CountLabel } from '../../components/CountLabel.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { IconRing } from '../../components/Ring.js';
-import { useAnnouncement } from '../../hooks/useAnnouncement.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Banner } from '../../components/ui/Banner.js';
+import { Card } from '../../components/ui/Card.js';
+import { CountLabel } from '../../components/ui/CountLabel.js';
+import { IconRing } from '../../components/ui/Ring.js';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { SPACING } from '../../theme.js';
 
 function getAppearance(summary, isRestore) {

@@ -1,21 +1,21 @@
-import { AppText } from '../../components/AppText.js';
-import { Banner } from '../../components/Banner.js';
-import { Card, ListCard } from '../../components/Card.js';
-import { CertificateGuard } from '../../components/CertificateGuard.js';
-import { EndpointText } from '../../components/EndpointText.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { OptionRow } from '../../components/OptionSheet.js';
-import { RemindersCard } from '../../components/RemindersCard.js';
-import { Screen } from '../../components/Screen.js';
-import { SwitchRow } from '../../components/SwitchRow.js';
+import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
+import { EndpointText } from '../../components/certificates/EndpointText.js';
+import { RemindersCard } from '../../components/reminders/RemindersCard.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Banner } from '../../components/ui/Banner.js';
+import { Card, ListCard } from '../../components/ui/Card.js';
+import { OptionRow } from '../../components/ui/OptionSheet.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { SwitchRow } from '../../components/ui/SwitchRow.js';
 import {
   describeAutoRenew,
   describeReminders,
-} from '../../domain/reminders.js';
+} from '../../domain/certificates/reminders.js';
 import { ScheduleCard } from './ScheduleCard.js';
 import { useReminderOverride } from './useReminderOverride.js';
 
-function ReminderCards({ certificate }) {
+function ReminderCards({ certificateView }) {
   const {
     settings,
     isCustom,
@@ -23,15 +23,15 @@ function ReminderCards({ certificate }) {
     saveChanges,
     selectCustom,
     selectGlobal,
-  } = useReminderOverride(certificate);
+  } = useReminderOverride(certificateView);
 
   return (
     <Screen>
       <AppText variant="row" numberOfLines={2}>
-        <EndpointText host={certificate.host} port={certificate.port} />
+        <EndpointText host={certificateView.host} port={certificateView.port} />
       </AppText>
       <OfflineBanner />
-      {certificate.paused && (
+      {certificateView.paused && (
         <Banner
           tone="neutral"
           icon="pause-circle-outline"
@@ -56,12 +56,12 @@ function ReminderCards({ certificate }) {
       <Card>
         <SwitchRow
           label="Renews automatically"
-          description={describeAutoRenew(certificate)}
-          value={certificate.autoRenewEnabled}
+          description={describeAutoRenew(certificateView)}
+          value={certificateView.autoRenewEnabled}
           onValueChange={value => saveChanges({ autoRenewEnabled: value })}
         />
       </Card>
-      <ScheduleCard certificate={certificate} settings={settings} />
+      <ScheduleCard certificateView={certificateView} settings={settings} />
     </Screen>
   );
 }
@@ -69,7 +69,7 @@ function ReminderCards({ certificate }) {
 export function RemindersScreen({ route }) {
   return (
     <CertificateGuard certificateId={route.params.certificateId}>
-      {certificate => <ReminderCards certificate={certificate} />}
+      {certificateView => <ReminderCards certificateView={certificateView} />}
     </CertificateGuard>
   );
 }

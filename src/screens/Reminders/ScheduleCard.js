@@ -1,11 +1,11 @@
 import { formatCount } from '@certleaf/domain';
 
-import { AppText } from '../../components/AppText.js';
-import { ListCard } from '../../components/Card.js';
-import { ListRow } from '../../components/ListRow.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { ListCard } from '../../components/ui/Card.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { getReminderSchedule } from '../../domain/certificates/reminders.js';
 import { formatDay } from '../../domain/format.js';
-import { getReminderSchedule } from '../../domain/reminders.js';
-import { useNowMs } from '../../hooks/useNowMs.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
 
 function ScheduleRow({ day, dueAt, isPassed }) {
   const nowMs = useNowMs();
@@ -28,8 +28,8 @@ function ScheduleRow({ day, dueAt, isPassed }) {
 }
 
 /** The reminders in effect, after the override and automatic renewal. */
-export function ScheduleCard({ certificate, settings }) {
-  const schedule = getReminderSchedule(certificate, settings);
+export function ScheduleCard({ certificateView, settings }) {
+  const schedule = getReminderSchedule(certificateView, settings);
   return (
     <ListCard title="When you’ll be reminded">
       {schedule.map(reminder => (

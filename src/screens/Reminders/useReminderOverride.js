@@ -1,16 +1,16 @@
-import { getEditableDays } from '../../domain/reminders.js';
-import { useCertificateActions } from '../../hooks/useCertificateActions.js';
-import { useSettings } from '../../hooks/useSettings.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { getEditableDays } from '../../domain/certificates/reminders.js';
+import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
+import { useSettings } from '../../hooks/data/useSettings.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 
-export function useReminderOverride(certificate) {
-  const { id, reminderDays, expiryDayAlert } = certificate;
+export function useReminderOverride(certificateView) {
+  const { id, reminderDays, expiryDayAlert } = certificateView;
   const { settings } = useSettings();
   const { updateCertificates } = useCertificateActions();
   const { showMessage } = useSnackbar();
   const isCustom = reminderDays !== null || expiryDayAlert !== null;
   const reminders = {
-    reminderDays: getEditableDays(certificate, settings),
+    reminderDays: getEditableDays(certificateView, settings),
     expiryDayAlert: expiryDayAlert ?? settings.expiryDayAlert,
   };
   const saveChanges = changes => updateCertificates([id], changes);

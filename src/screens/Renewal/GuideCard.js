@@ -1,10 +1,10 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { AppText } from '../../components/AppText.js';
-import { Card } from '../../components/Card.js';
-import { IconButton } from '../../components/IconButton.js';
-import { useCopyText } from '../../hooks/useCopyText.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Card } from '../../components/ui/Card.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+import { useCopyText } from '../../hooks/actions/useCopyText.js';
 import { RADIUS, SPACING } from '../../theme.js';
 
 function Step({ number, text }) {

@@ -1,9 +1,9 @@
-import { CertificateGuard } from '../../components/CertificateGuard.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Screen } from '../../components/Screen.js';
-import { getGuides } from '../../domain/renewalView.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { GuideCard } from './GuideCard.js';
+import { getGuides } from './renewalView.js';
 import { UpdateHistoryCard } from './UpdateHistoryCard.js';
 import { WatchCard } from './WatchCard.js';
 
@@ -11,14 +11,14 @@ export function RenewalScreen({ route }) {
   const { syncNow } = useSyncStatus();
   return (
     <CertificateGuard certificateId={route.params.certificateId}>
-      {certificate => (
+      {certificateView => (
         <Screen onRefresh={syncNow}>
           <OfflineBanner />
-          <WatchCard certificate={certificate} />
-          {getGuides(certificate).map(guide => (
+          <WatchCard certificateView={certificateView} />
+          {getGuides(certificateView).map(guide => (
             <GuideCard key={guide.code} guide={guide} />
           ))}
-          <UpdateHistoryCard certificate={certificate} />
+          <UpdateHistoryCard certificateView={certificateView} />
         </Screen>
       )}
     </CertificateGuard>

@@ -1,20 +1,23 @@
-import { AppText } from '../../components/AppText.js';
-import { Card } from '../../components/Card.js';
-import { QueryPlaceholder } from '../../components/QueryPlaceholder.js';
-import { Timeline } from '../../components/Timeline.js';
-import { getUpdateRecords } from '../../domain/updateHistory.js';
-import { useCachedQuery } from '../../hooks/useCachedQuery.js';
+import { QueryPlaceholder } from '../../components/sync/QueryPlaceholder.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Card } from '../../components/ui/Card.js';
+import { Timeline } from '../../components/ui/Timeline.js';
+import { useCachedQuery } from '../../hooks/data/useCachedQuery.js';
+import { getUpdateRecords } from './updateHistory.js';
 
-export function UpdateHistoryCard({ certificate }) {
+export function UpdateHistoryCard({ certificateView }) {
   const { data, ...query } = useCachedQuery(
     'listSnapshots',
-    { certificateId: certificate.id },
-    { refreshKey: certificate.currentSnapshotId },
+    { certificateId: certificateView.id },
+    { refreshKey: certificateView.currentSnapshotId },
   );
   if (!data) {
     return <QueryPlaceholder subject="the update history" {...query} />;
   }
-  const records = getUpdateRecords(data.snapshots, certificate.renewalWatch);
+  const records = getUpdateRecords(
+    data.snapshots,
+    certificateView.renewalWatch,
+  );
 
   return (
     <Card title="Update history">

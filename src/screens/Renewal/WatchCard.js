@@ -1,24 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Badge } from '../../components/Badge.js';
-import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
-import { IconTile } from '../../components/IconTile.js';
-import { ListRow } from '../../components/ListRow.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Badge } from '../../components/ui/Badge.js';
+import { Button } from '../../components/ui/Button.js';
+import { Card } from '../../components/ui/Card.js';
+import { IconTile } from '../../components/ui/IconTile.js';
+import { ListRow } from '../../components/ui/ListRow.js';
 import { formatShortDate, formatShortEndpoint } from '../../domain/format.js';
-import { describeWatch, getWatchAppearance } from '../../domain/renewalView.js';
-import { useNowMs } from '../../hooks/useNowMs.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
+import { describeWatch, getWatchAppearance } from './renewalView.js';
 import { useRenewalActions } from './useRenewalActions.js';
 
-export function WatchCard({ certificate }) {
+export function WatchCard({ certificateView }) {
   const nowMs = useNowMs();
   const { isOnline } = useSyncStatus();
-  const { markAction, recheckAction } = useRenewalActions(certificate.id);
-  const { startedAt, confirmedAt } = certificate.renewalWatch;
-  const { label, title, tone, icon } = getWatchAppearance(certificate);
+  const { markAction, recheckAction } = useRenewalActions(certificateView.id);
+  const { startedAt, confirmedAt } = certificateView.renewalWatch;
+  const { label, title, tone, icon } = getWatchAppearance(certificateView);
   const changedAt = confirmedAt ?? startedAt;
 
   return (
@@ -26,7 +26,7 @@ export function WatchCard({ certificate }) {
       <ListRow
         leading={<IconTile name={icon} tone={tone} />}
         title={title}
-        subtitle={formatShortEndpoint(certificate)}
+        subtitle={formatShortEndpoint(certificateView)}
         badge={<Badge label={label} tone={tone} />}
       >
         {changedAt && (
@@ -36,7 +36,7 @@ export function WatchCard({ certificate }) {
         )}
       </ListRow>
       <View style={styles.body}>
-        <AppText>{describeWatch(certificate, nowMs)}</AppText>
+        <AppText>{describeWatch(certificateView, nowMs)}</AppText>
         <View style={styles.buttons}>
           <Button
             label="Recheck"

@@ -1,7 +1,7 @@
-import { getCheckResultMessage } from '../../domain/certificateText.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useCertificateActions } from '../../hooks/useCertificateActions.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { getCheckResultMessage } from '../../domain/certificates/certificateText.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 
 function getResultMessage(certificate) {
   const { status, renewalWatch } = certificate;

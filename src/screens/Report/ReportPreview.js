@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { ErrorState } from '../../components/ErrorState.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Screen } from '../../components/Screen.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { Button } from '../../components/ui/Button.js';
+import { EmptyState } from '../../components/ui/EmptyState.js';
+import { ErrorState } from '../../components/ui/ErrorState.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme.js';
 import { ReportProgress } from './ReportProgress.js';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Screen } from '../../components/Screen.js';
-import { Spinner } from '../../components/Spinner.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { Spinner } from '../../components/ui/Spinner.js';
 import { SPACING } from '../../theme.js';
 
 export function ReportProgress() {

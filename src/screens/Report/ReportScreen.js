@@ -1,36 +1,38 @@
 import { useState } from 'react';
 
-import { AddDomainButton } from '../../components/AddDomainButton.js';
-import { CertificateGuard } from '../../components/CertificateGuard.js';
-import { EmptyState } from '../../components/EmptyState.js';
-import { ErrorState } from '../../components/ErrorState.js';
-import { Screen } from '../../components/Screen.js';
-import { getErrorMessage } from '../../domain/errorMessages.js';
+import { AddDomainButton } from '../../components/certificates/AddDomainButton.js';
+import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
+import { EmptyState } from '../../components/ui/EmptyState.js';
+import { ErrorState } from '../../components/ui/ErrorState.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { getErrorMessage } from '../../domain/errors/errorMessages.js';
 import { createCertificateReport } from '../../domain/report/certificateReport.js';
-import { createFleetReport } from '../../domain/report/fleetReport.js';
-import { useCertificates } from '../../hooks/useCertificates.js';
-import { useNowMs } from '../../hooks/useNowMs.js';
-import { useSnapshot } from '../../hooks/useSnapshot.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { createSummaryReport } from '../../domain/report/summaryReport.js';
+import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
+import { useSnapshot } from '../../hooks/data/useSnapshot.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { ReportPreview } from './ReportPreview.js';
 import { ReportProgress } from './ReportProgress.js';
 
 /** Reports on one certificateId in full, or on certificateIds (by default all) as a table. */
 export function ReportScreen({ route }) {
   const { certificateId, certificateIds } = route.params ?? {};
-  const certificates = useCertificates().filter(
+  const certificateViews = useCertificateViews().filter(
     ({ id }) => !certificateIds || certificateIds.includes(id),
   );
 
   if (certificateId) {
     return (
       <CertificateGuard certificateId={certificateId}>
-        {certificate => <CertificateReport certificate={certificate} />}
+        {certificateView => (
+          <CertificateReport certificateView={certificateView} />
+        )}
       </CertificateGuard>
     );
   }
-  if (certificates.length > 0) {
-    return <FleetReport certificates={certificates} />;
+  if (certificateViews.length > 0) {
+    return <SummaryReport certificateViews={certificateViews} />;
   }
   return (
     <Screen>
@@ -45,10 +47,10 @@ export function ReportScreen({ route }) {
   );
 }
 
-function CertificateReport({ certificate }) {
+function CertificateReport({ certificateView }) {
   // The time is fixed, or every clock tick would print the report again.
   const [createdAt] = useState(useNowMs());
-  const { snapshot, isLoading, error, reload } = useSnapshot(certificate);
+  const { snapshot, isLoading, error, reload } = useSnapshot(certificateView);
 
   if (isLoading) {
     return <ReportProgress />;
@@ -66,17 +68,17 @@ function CertificateReport({ certificate }) {
   }
   return (
     <ReportPreview
-      report={createCertificateReport(certificate, snapshot, createdAt)}
+      report={createCertificateReport(certificateView, snapshot, createdAt)}
     />
   );
 }
 
-function FleetReport({ certificates }) {
+function SummaryReport({ certificateViews }) {
   const nowMs = useNowMs();
   const { lastSyncedAt } = useSyncStatus();
   // Built once, or every sync would reset the preview to its first page.
   const [report] = useState(() =>
-    createFleetReport(certificates, lastSyncedAt, nowMs),
+    createSummaryReport(certificateViews, lastSyncedAt, nowMs),
   );
 
   return <ReportPreview report={report} />;

@@ -1,9 +1,9 @@
 import { Linking } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Card } from '../../components/Card.js';
-import { TextLink } from '../../components/TextLink.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Card } from '../../components/ui/Card.js';
+import { TextLink } from '../../components/ui/TextLink.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useServices } from '../../hooks/useServices.js';
 
 export function AboutCard() {

@@ -1,11 +1,11 @@
-import { shareBackup } from '../../application/fleet/exportFiles.js';
-import { ListCard } from '../../components/Card.js';
-import { ListRow } from '../../components/ListRow.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useExportCsv } from '../../hooks/useExportCsv.js';
-import { useRestoreBackup } from '../../hooks/useRestoreBackup.js';
+import { shareBackup } from '../../application/export/exportFiles.js';
+import { ListCard } from '../../components/ui/Card.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useExportCsv } from '../../hooks/actions/useExportCsv.js';
+import { useRestoreBackup } from '../../hooks/actions/useRestoreBackup.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 import { RestorePurchasesRow } from './RestorePurchasesRow.js';
 
 export function DataCard() {

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { deleteCloudData } from '../../application/deleteCloudData.js';
-import { ListCard } from '../../components/Card.js';
-import { ConfirmDialog } from '../../components/ConfirmDialog.js';
-import { ListRow } from '../../components/ListRow.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { ListCard } from '../../components/ui/Card.js';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 
 export function DeleteDataCard() {
   const services = useServices();

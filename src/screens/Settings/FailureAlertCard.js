@@ -1,10 +1,10 @@
 import { HOUR_MS, LIMITS, RUN_INTERVAL_MS } from '@certleaf/domain';
 import { useState } from 'react';
 
-import { ListCard } from '../../components/Card.js';
-import { ListRow } from '../../components/ListRow.js';
-import { OptionSheet } from '../../components/OptionSheet.js';
-import { describeFailAlertAfter } from '../../domain/reminders.js';
+import { ListCard } from '../../components/ui/Card.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { OptionSheet } from '../../components/ui/OptionSheet.js';
+import { describeFailAlertAfter } from '../../domain/certificates/reminders.js';
 
 const TITLE = 'Alert when a server is unreachable';
 

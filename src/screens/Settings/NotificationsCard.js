@@ -1,13 +1,13 @@
 import { sendTestNotification } from '../../application/notifications/notificationActions.js';
-import { Badge, ProBadge } from '../../components/Badge.js';
-import { ListCard } from '../../components/Card.js';
-import { ListRow } from '../../components/ListRow.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission.js';
-import { useProNavigation } from '../../hooks/useProNavigation.js';
+import { Badge, ProBadge } from '../../components/ui/Badge.js';
+import { ListCard } from '../../components/ui/Card.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
+import { useNotificationPermission } from '../../hooks/data/useNotificationPermission.js';
+import { useProNavigation } from '../../hooks/ui/useProNavigation.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
 
 const PERMISSION_BADGES = {
   granted: { label: 'Allowed', tone: 'ok' },

@@ -2,13 +2,13 @@ import { formatCount } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
-import { Card } from '../../components/Card.js';
-import { IconTile } from '../../components/IconTile.js';
-import { ProgressBar } from '../../components/ProgressBar.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
-import { useIsNarrow } from '../../hooks/useIsNarrow.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
+import { Card } from '../../components/ui/Card.js';
+import { IconTile } from '../../components/ui/IconTile.js';
+import { ProgressBar } from '../../components/ui/ProgressBar.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
 import { SPACING } from '../../theme.js';
 
 export function PlanCard() {

@@ -1,5 +1,5 @@
-import { ListRow } from '../../components/ListRow.js';
-import { usePurchaseRestore } from '../../hooks/usePurchaseRestore.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { usePurchaseRestore } from '../../hooks/actions/usePurchaseRestore.js';
 
 export function RestorePurchasesRow() {
   const { isRestoring, startRestore } = usePurchaseRestore();

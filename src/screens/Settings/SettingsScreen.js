@@ -1,10 +1,10 @@
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { RemindersCard } from '../../components/RemindersCard.js';
-import { Screen } from '../../components/Screen.js';
-import { Skeleton } from '../../components/Skeleton.js';
-import { TabHeader } from '../../components/TabHeader.js';
-import { useSettings } from '../../hooks/useSettings.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { RemindersCard } from '../../components/reminders/RemindersCard.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { Skeleton } from '../../components/ui/Skeleton.js';
+import { TabHeader } from '../../components/ui/TabHeader.js';
+import { useSettings } from '../../hooks/data/useSettings.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { AboutCard } from './AboutCard.js';
 import { DataCard } from './DataCard.js';
 import { DeleteDataCard } from './DeleteDataCard.js';

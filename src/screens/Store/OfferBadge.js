@@ -1,4 +1,4 @@
-import { Badge } from '../../components/Badge.js';
+import { Badge } from '../../components/ui/Badge.js';
 
 const BADGE_BY_STATE = {
   owned: { label: 'Owned', tone: 'ok', icon: 'check' },

@@ -1,5 +1,5 @@
-import { Button } from '../../components/Button.js';
-import { formatProducts } from '../../domain/purchaseText.js';
+import { Button } from '../../components/ui/Button.js';
+import { formatProducts } from '../../domain/purchases/purchaseText.js';
 
 export function hasOfferButton({ state }) {
   return state === 'available' || state === 'paid';

@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { AppText } from '../../components/AppText.js';
-import { Card } from '../../components/Card.js';
-import { Icon } from '../../components/Icon.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Card } from '../../components/ui/Card.js';
+import { Icon } from '../../components/ui/Icon.js';
 import { OfferBadge } from './OfferBadge.js';
 import { hasOfferButton, OfferButton } from './OfferButton.js';
 

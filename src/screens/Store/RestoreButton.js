@@ -1,5 +1,5 @@
-import { Button } from '../../components/Button.js';
-import { usePurchaseRestore } from '../../hooks/usePurchaseRestore.js';
+import { Button } from '../../components/ui/Button.js';
+import { usePurchaseRestore } from '../../hooks/actions/usePurchaseRestore.js';
 
 export function RestoreButton() {
   const { isRestoring, startRestore } = usePurchaseRestore();

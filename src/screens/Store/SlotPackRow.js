@@ -1,6 +1,6 @@
-import { IconTile } from '../../components/IconTile.js';
-import { ListRow } from '../../components/ListRow.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
+import { IconTile } from '../../components/ui/IconTile.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
 import { OfferBadge } from './OfferBadge.js';
 import { hasOfferButton, OfferButton } from './OfferButton.js';
 

@@ -1,8 +1,8 @@
 import { formatCount } from '@certleaf/domain';
 
-import { Banner } from '../../components/Banner.js';
-import { formatProducts } from '../../domain/purchaseText.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
+import { Banner } from '../../components/ui/Banner.js';
+import { formatProducts } from '../../domain/purchases/purchaseText.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
 
 /** Says why the Store opened. */
 export function ReasonBanner({ reason, host, overLimitCount = 1 }) {

@@ -1,8 +1,8 @@
-import { ListCard } from '../../components/Card.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { Screen } from '../../components/Screen.js';
-import { Skeleton } from '../../components/Skeleton.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { ListCard } from '../../components/ui/Card.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { Skeleton } from '../../components/ui/Skeleton.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { ProCard } from './ProCard.js';
 import { SlotPackRow } from './SlotPackRow.js';
 import {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { isStoreReasonResolved } from '../../domain/storeOffers.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
+import { isStoreReasonResolved } from './storeOffers.js';
 
 /** Leaves the Store once a purchase, restore or approval resolves reason. */
 export function useContinueAfterPurchase(reason, next) {

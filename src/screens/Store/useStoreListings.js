@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
 
 /** Loads the store's prices. listings is empty when the store is unavailable. */
 export function useStoreListings() {

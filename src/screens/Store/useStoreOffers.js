@@ -2,12 +2,12 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { purchaseProduct } from '../../application/purchases/purchaseProduct.js';
 import { verifyTransactions } from '../../application/purchases/verifyTransactions.js';
-import { getPurchaseMessage } from '../../domain/purchaseText.js';
-import { getStoreOffers } from '../../domain/storeOffers.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useEntitlements } from '../../hooks/useEntitlements.js';
+import { getPurchaseMessage } from '../../domain/purchases/purchaseText.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { getStoreOffers } from './storeOffers.js';
 
 export function useStoreOffers(listings) {
   const services = useServices();

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { useTheme } from 'react-native-paper';
 
-import { AppText } from '../../components/AppText.js';
+import { AppText } from '../../components/ui/AppText.js';
 import { RADIUS } from '../../theme.js';
 
 // Leaves room for the spaces and words around a pasted code.

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Button } from '../../components/Button.js';
-import { FieldMessage } from '../../components/FieldMessage.js';
-import { OfflineBanner } from '../../components/OfflineBanner.js';
-import { IconRing } from '../../components/Ring.js';
-import { Screen } from '../../components/Screen.js';
-import { useChannel } from '../../hooks/useChannel.js';
-import { useFormExit } from '../../hooks/useFormExit.js';
-import { useIsNarrow } from '../../hooks/useIsNarrow.js';
-import { useSyncStatus } from '../../hooks/useSyncStatus.js';
+import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Button } from '../../components/ui/Button.js';
+import { FieldMessage } from '../../components/ui/FieldMessage.js';
+import { IconRing } from '../../components/ui/Ring.js';
+import { Screen } from '../../components/ui/Screen.js';
+import { useChannel } from '../../hooks/data/useChannel.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import { useFormExit } from '../../hooks/ui/useFormExit.js';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
 import { SPACING } from '../../theme.js';
 import { CodeInput } from './CodeInput.js';
 import { useVerification } from './useVerification.js';

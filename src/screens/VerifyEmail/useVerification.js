@@ -3,14 +3,11 @@ import { useEffect, useState } from 'react';
 
 import { saveChannel } from '../../application/channels/channelRequests.js';
 import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
-import {
-  describeCodeAge,
-  parseCodeInput,
-} from '../../domain/channels/verificationCode.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useFormAction } from '../../hooks/useFormAction.js';
+import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
+import { useFormAction } from '../../hooks/actions/useFormAction.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
+import { describeCodeAge, parseCodeInput } from './verificationCode.js';
 
 const CODE_LENGTH = LIMITS.verificationCodeLength;
 const FIELD_BY_REASON = {

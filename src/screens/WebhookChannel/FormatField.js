@@ -1,11 +1,11 @@
 import { WEBHOOK_FORMATS } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText.js';
-import { Chip, ChipGroup } from '../../components/Chip.js';
-import { FieldMessage } from '../../components/FieldMessage.js';
-import { FieldLabel } from '../../components/TextField.js';
-import { SETUP_TEXT_BY_FORMAT } from '../../domain/channels/webhookForm.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Chip, ChipGroup } from '../../components/ui/Chip.js';
+import { FieldMessage } from '../../components/ui/FieldMessage.js';
+import { FieldLabel } from '../../components/ui/TextField.js';
+import { SETUP_TEXT_BY_FORMAT } from './webhookForm.js';
 
 export function FormatField({ value, error, onChange }) {
   return (

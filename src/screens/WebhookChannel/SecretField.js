@@ -1,14 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '../../components/IconButton.js';
-import { TextField } from '../../components/TextField.js';
-import { TextLink } from '../../components/TextLink.js';
-import {
-  generateWebhookSecret,
-  SETUP_TEXT_BY_FORMAT,
-} from '../../domain/channels/webhookForm.js';
-import { useCopyText } from '../../hooks/useCopyText.js';
+import { IconButton } from '../../components/ui/IconButton.js';
+import { TextField } from '../../components/ui/TextField.js';
+import { TextLink } from '../../components/ui/TextLink.js';
+import { useCopyText } from '../../hooks/actions/useCopyText.js';
 import { useServices } from '../../hooks/useServices.js';
+import { generateWebhookSecret, SETUP_TEXT_BY_FORMAT } from './webhookForm.js';
 
 function getHint(value, format, hasSavedSecret) {
   if (value === null) {

@@ -1,10 +1,10 @@
 import { WEBHOOK_FORMATS } from '@certleaf/domain';
 
-import { Card } from '../../components/Card.js';
 import { ChannelFormLayout } from '../../components/channels/ChannelFormLayout.js';
-import { TextField } from '../../components/TextField.js';
-import { useChannel } from '../../hooks/useChannel.js';
-import { useFormExit } from '../../hooks/useFormExit.js';
+import { Card } from '../../components/ui/Card.js';
+import { TextField } from '../../components/ui/TextField.js';
+import { useChannel } from '../../hooks/data/useChannel.js';
+import { useFormExit } from '../../hooks/ui/useFormExit.js';
 import { FormatField } from './FormatField.js';
 import { SecretField } from './SecretField.js';
 import { useWebhookForm } from './useWebhookForm.js';

@@ -2,14 +2,14 @@ import { detectWebhookFormat } from '@certleaf/domain';
 import { useState } from 'react';
 
 import { saveChannel } from '../../application/channels/channelRequests.js';
+import { useFormAction } from '../../hooks/actions/useFormAction.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
+import { useServices } from '../../hooks/useServices.js';
 import {
   createWebhookForm,
   getWebhookChanges,
   getWebhookFormErrors,
-} from '../../domain/channels/webhookForm.js';
-import { useFormAction } from '../../hooks/useFormAction.js';
-import { useServices } from '../../hooks/useServices.js';
-import { useSnackbar } from '../../hooks/useSnackbar.js';
+} from './webhookForm.js';
 
 const FIELD_BY_REASON = {
   duplicate: 'url',

@@ -3,7 +3,7 @@ import { Buffer } from 'node:buffer';
 import { FREE_SLOT_COUNT, LIMITS, PRODUCTS } from '@certleaf/domain';
 
 import { MAX_CACHED_EVENT_COUNT } from '../../../../src/application/localStore/cacheFormat.js';
-import { upsertQueryResult } from '../../../../src/domain/queryResults.js';
+import { upsertQueryResult } from '../../../../src/domain/sync/queryResults.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import {
   buildCertificate,
@@ -89,7 +89,7 @@ beforeAll(async () => {
   entryByteCounts = [...services.storage.entries.values()].map(text =>
     Buffer.byteLength(text),
   );
-  restartedState = (await restartServices()).localStore.getState();
+  restartedState = (await restartServices()).localStore.getOptimisticData();
 });
 
 test('the largest possible cache fits in Android’s database', () => {

@@ -3,8 +3,8 @@ import {
   CACHE_FORMAT_VERSION,
   SYNC_KEY,
 } from '../../../../src/application/localStore/cacheFormat.js';
-import { queueEdit } from '../../../../src/application/queueEdit.js';
-import { syncData } from '../../../../src/application/syncData.js';
+import { queueEdit } from '../../../../src/application/sync/queueEdit.js';
+import { syncData } from '../../../../src/application/sync/syncData.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { buildCertificate, buildEvent, NOW_MS } from '../../support/records.js';
 
@@ -43,7 +43,7 @@ test('a restart shows the cached data without a network call', async () => {
   const { localStore } = await restartServices();
 
   expect(backend.calls).toEqual([]);
-  expect(localStore.getState()).toMatchObject({
+  expect(localStore.getOptimisticData()).toMatchObject({
     certificates,
     events,
     installation: { proOwned: true },
@@ -93,7 +93,9 @@ test.each([0, 1, 2, 3, 4])(
     const restartedServices = await restartServices();
     await syncData(restartedServices);
 
-    expect(restartedServices.localStore.getState().events).toHaveLength(3);
+    expect(
+      restartedServices.localStore.getOptimisticData().events,
+    ).toHaveLength(3);
   },
 );
 
@@ -109,7 +111,7 @@ test('a failed write is repeated with the next change', async () => {
   await services.localStore.setCachedValue('example', true);
 
   const { localStore } = await restartServices();
-  expect(localStore.getState().certificates).toEqual(certificates);
+  expect(localStore.getOptimisticData().certificates).toEqual(certificates);
 });
 
 describe.each([
@@ -127,7 +129,7 @@ describe.each([
     await queueEdit(services, 'updateSettings', { failAlertAfter: 5 });
     const { entries } = services.storage;
     entries.set([...entries.keys()].find(isCertificateKey), text);
-    return (await restartServices()).localStore.getState();
+    return (await restartServices()).localStore.getOptimisticData();
   }
 
   test('the cursors are reset', async () => {
@@ -148,5 +150,7 @@ test('the app works from memory when storage cannot be read', async () => {
 
   const { services } = await createTestServices({ certificates, storage });
 
-  expect(services.localStore.getState().certificates).toEqual(certificates);
+  expect(services.localStore.getOptimisticData().certificates).toEqual(
+    certificates,
+  );
 });

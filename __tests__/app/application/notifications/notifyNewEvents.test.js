@@ -4,7 +4,7 @@ import {
   loadOlderEvents,
   markEventsRead,
 } from '../../../../src/application/events.js';
-import { syncData } from '../../../../src/application/syncData.js';
+import { syncData } from '../../../../src/application/sync/syncData.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import {
   buildCertificate,
@@ -31,7 +31,7 @@ async function createFixture(options) {
   return { ...fixture, systemState: services.notifications.state, syncEvents };
 }
 
-function buildFleetEvents(eventCount, fields) {
+function buildEventsForHosts(eventCount, fields) {
   return Array.from({ length: eventCount }, (_, index) =>
     buildEvent(buildCertificate({ host: `site${index}.example.com` }), fields),
   );
@@ -69,7 +69,7 @@ test('many new events become one summary, most urgent first', async () => {
     summary: 'Expired on Jan 8, 2027',
   });
 
-  await syncEvents(expired, ...buildFleetEvents(39));
+  await syncEvents(expired, ...buildEventsForHosts(39));
 
   expect(systemState.displayed).toMatchObject([
     {
@@ -86,7 +86,7 @@ test('many new events become one summary, most urgent first', async () => {
 test('a summary of renewals only is silent', async () => {
   const { systemState, syncEvents } = await createFixture();
 
-  await syncEvents(...buildFleetEvents(5, { type: 'renewed' }));
+  await syncEvents(...buildEventsForHosts(5, { type: 'renewed' }));
 
   expect(systemState.displayed).toMatchObject([{ isSilent: true }]);
 });
@@ -95,13 +95,13 @@ test('the events of an import share one summary after its last check', async () 
   const { backend, systemState, syncEvents } = await createFixture();
   const pending = buildPendingCertificate();
   backend.records.certificates = [certificate, pending];
-  await syncEvents(...buildFleetEvents(4));
+  await syncEvents(...buildEventsForHosts(4));
   backend.records.certificates = [
     certificate,
     buildCertificate({ id: pending.id }),
   ];
 
-  await syncEvents(...buildFleetEvents(4));
+  await syncEvents(...buildEventsForHosts(4));
 
   expect(systemState.displayed).toMatchObject([
     { title: expect.stringMatching(/^8 /) },
@@ -171,7 +171,7 @@ test('an event is notified however long the phone did not sync', async () => {
 
 test('the first successful sync notifies none of the existing events', async () => {
   const { services, systemState } = await createFixture({
-    events: buildFleetEvents(20),
+    events: buildEventsForHosts(20),
     isSynced: false,
     isOnline: false,
   });
@@ -180,7 +180,7 @@ test('the first successful sync notifies none of the existing events', async () 
   services.connectivity.setConnected(true);
   await syncData(services);
 
-  expect(services.localStore.getState().events).toHaveLength(20);
+  expect(services.localStore.getOptimisticData().events).toHaveLength(20);
   expect(systemState.displayed).toEqual([]);
 });
 
@@ -200,7 +200,7 @@ test('loading older alerts notifies none of them', async () => {
   await loadOlderEvents(services, { pageCursor: 'page-2' });
   await syncData(services);
 
-  expect(services.localStore.getState().events).toHaveLength(2);
+  expect(services.localStore.getOptimisticData().events).toHaveLength(2);
   expect(systemState.displayed).toEqual([]);
 });
 
@@ -217,7 +217,7 @@ test('events from while the permission was denied are not notified later', async
 });
 
 test('the app badge is the number of unread events', async () => {
-  const events = buildFleetEvents(3);
+  const events = buildEventsForHosts(3);
   const { services, systemState } = await createFixture({ events });
 
   await markEventsRead(services, [events[0].id]);
@@ -227,7 +227,7 @@ test('the app badge is the number of unread events', async () => {
 
 test('the app badge is not set without the permission', async () => {
   const { systemState } = await createFixture({
-    events: buildFleetEvents(3),
+    events: buildEventsForHosts(3),
     permissionStatus: 'denied',
   });
 

@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@certleaf/domain';
 
-import { queueEdit } from '../../../../src/application/queueEdit.js';
-import { syncData } from '../../../../src/application/syncData.js';
+import { queueEdit } from '../../../../src/application/sync/queueEdit.js';
+import { syncData } from '../../../../src/application/sync/syncData.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { buildCertificate, buildEvent, NOW_MS } from '../../support/records.js';
 

@@ -2,7 +2,7 @@ import {
   createFakePushGateway,
   FAKE_PUSH_TOKEN,
 } from '../../../../dev/fakes/pushGateway.js';
-import { syncData } from '../../../../src/application/syncData.js';
+import { syncData } from '../../../../src/application/sync/syncData.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import {
   buildCertificate,

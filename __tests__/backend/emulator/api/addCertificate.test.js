@@ -84,7 +84,7 @@ describe('addCertificate', { concurrency: true }, () => {
     [{ host: HOST, port: 0 }, 'invalidPort'],
     [{ host: HOST, port: 65536 }, 'invalidPort'],
   ]) {
-    test(`refuses ${JSON.stringify(request)} as ${reason} without a probe`, async () => {
+    test(`rejects ${JSON.stringify(request)} as ${reason} without a probe`, async () => {
       const { backend, client } = setUpClient();
 
       await assert.rejects(client.callFunction('addCertificate', request), {
@@ -110,7 +110,7 @@ describe('addCertificate', { concurrency: true }, () => {
     await assert.rejects(getInstallation(client), { code: 'not-found' });
   });
 
-  test('refuses a duplicate and names the existing certificate', async () => {
+  test('rejects a duplicate and names the existing certificate', async () => {
     const { client, certificateId } = await setUpCertificate();
 
     await assert.rejects(
@@ -129,7 +129,7 @@ describe('addCertificate', { concurrency: true }, () => {
     assert.equal((await getInstallation(client)).certificateCount, 2);
   });
 
-  test('refuses a fourth certificate without a probe', async () => {
+  test('rejects a fourth certificate without a probe', async () => {
     const { backend, client } = setUpClient();
     await importHosts(client, 3);
 
@@ -212,7 +212,7 @@ describe('addCertificate', { concurrency: true }, () => {
   });
 });
 
-/** Returns "added" or the refusal's reason for each request, sorted. */
+/** Returns "added" or the error's reason for each request, sorted. */
 async function addConcurrently(client, requests) {
   const outcomes = await Promise.all(
     requests.map(request =>

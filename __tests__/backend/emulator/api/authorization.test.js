@@ -30,7 +30,7 @@ const CALLABLE_NAMES = Object.keys(backend.functions).filter(
 );
 
 /** Requests for one record of the owner. */
-const REFUSED_REQUESTS = {
+const REJECTED_REQUESTS = {
   checkNow: { certificateId },
   deleteCertificate: { certificateId },
   getCertificate: { certificateId },
@@ -88,7 +88,7 @@ const ownerDocuments = await listOwnerDocuments();
 test('the tables of this file cover every callable', () => {
   assert.deepEqual(
     [
-      ...Object.keys(REFUSED_REQUESTS),
+      ...Object.keys(REJECTED_REQUESTS),
       ...Object.keys(IGNORED_REQUESTS),
       ...CALLABLES_WITHOUT_RECORD_ID,
     ].sort(),
@@ -98,7 +98,7 @@ test('the tables of this file cover every callable', () => {
 
 describe('without a token', () => {
   for (const functionName of CALLABLE_NAMES) {
-    test(`${functionName} is refused`, async () => {
+    test(`${functionName} is rejected`, async () => {
       await assert.rejects(backend.functions[functionName].run({ data: {} }), {
         code: 'unauthenticated',
       });
@@ -107,8 +107,8 @@ describe('without a token', () => {
 });
 
 describe("with another installation's ids", () => {
-  for (const [functionName, request] of Object.entries(REFUSED_REQUESTS)) {
-    test(`${functionName} is refused and changes nothing`, async () => {
+  for (const [functionName, request] of Object.entries(REJECTED_REQUESTS)) {
+    test(`${functionName} is rejected and changes nothing`, async () => {
       await assert.rejects(otherClient.callFunction(functionName, request), {
         code: 'not-found',
       });
@@ -149,7 +149,7 @@ describe('without PRO', () => {
     sendTestWebhook: { channelId },
     updateChannel: { channelId, enabled: true },
   })) {
-    test(`${functionName} is refused`, async () => {
+    test(`${functionName} is rejected`, async () => {
       await assert.rejects(freeClient.callFunction(functionName, request), {
         reason: 'proRequired',
       });
@@ -169,7 +169,7 @@ describe('a request that sets a field of the server', () => {
     ['addCertificate', { host: 'example.net', status: 'ok' }],
     ['updateChannel', { channelId: 'channel-1', verified: true }],
   ]) {
-    test(`${functionName} ${JSON.stringify(request)} is refused`, async () => {
+    test(`${functionName} ${JSON.stringify(request)} is rejected`, async () => {
       await assert.rejects(otherClient.callFunction(functionName, request), {
         reason: 'invalidRequest',
       });
@@ -177,7 +177,7 @@ describe('a request that sets a field of the server', () => {
   }
 });
 
-test('an id that is a path is refused', async () => {
+test('an id that is a path is rejected', async () => {
   await assert.rejects(
     otherClient.callFunction('getCertificate', {
       certificateId: `../../${backend.installationRef.id}/certificates/${certificateId}`,

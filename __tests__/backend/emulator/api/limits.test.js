@@ -21,7 +21,7 @@ describe('a request past a limit', () => {
     ['updateSettings', { reminderDays: [366] }, 'reminderDays.0', 365],
     ['updateSettings', { failAlertAfter: 11 }, 'failAlertAfter', 10],
   ]) {
-    test(`is refused with the limit of ${field}`, async () => {
+    test(`is rejected with the limit of ${field}`, async () => {
       await assert.rejects(client.callFunction(functionName, request), {
         code: 'invalid-argument',
         details: { reason: 'limitExceeded', field, limit },
@@ -41,7 +41,7 @@ describe('the rate limit', () => {
     return { backend, client, certificateId, checkNow };
   }
 
-  test('refuses the 61st check within a minute', async () => {
+  test('rejects the 61st check within a minute', async () => {
     const { backend, checkNow } = await setUpCalls(59);
     backend.clock.advance(MINUTE_MS - 1);
     await checkNow();

@@ -38,7 +38,7 @@ describe('listCertificates with a syncCursor', () => {
     assert.deepEqual(getIds(certificates), [certificateId]);
   });
 
-  test('refuses a malformed cursor', async () => {
+  test('rejects a malformed cursor', async () => {
     const { client } = setUpClient();
 
     await assert.rejects(

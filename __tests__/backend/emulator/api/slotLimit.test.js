@@ -91,7 +91,7 @@ describe('with fewer slots than certificates', () => {
     assert.deepEqual(await getPauseStates(), ['active', 'slotLimit']);
   });
 
-  test('resuming past the limit is refused, also after a manual pause', async () => {
+  test('resuming past the limit is rejected, also after a manual pause', async () => {
     const { client, ids, setSlotTotal } = await setUpThreeCertificates();
     await setSlotTotal(2);
     await client.callFunction('updateCertificate', {

@@ -46,7 +46,7 @@ for (const [fields, reason] of [
   [{ secret: 'password' }, 'invalidSecret'],
   [{ format: 'teams' }, 'invalidRequest'],
 ]) {
-  test(`addWebhook refuses ${JSON.stringify(fields)} as ${reason}`, async t => {
+  test(`addWebhook rejects ${JSON.stringify(fields)} as ${reason}`, async t => {
     const { callFunction } = await setUpChannelBackend(t);
     const request = { url: RECEIVER_URL, format: 'generic', ...fields };
 
@@ -54,14 +54,14 @@ for (const [fields, reason] of [
   });
 }
 
-test('addWebhook refuses a name with only private addresses', async t => {
+test('addWebhook rejects a name with only private addresses', async t => {
   const { addWebhook, receiver } = await setUpChannelBackend(t);
   receiver.addresses = ['10.0.0.5'];
 
   await assert.rejects(addWebhook('generic'), { reason: 'notPublic' });
 });
 
-test('updateChannel refuses a name with only private addresses', async t => {
+test('updateChannel rejects a name with only private addresses', async t => {
   const { addWebhook, callFunction, receiver } = await setUpChannelBackend(t);
   const channelId = await addWebhook('slack');
   receiver.addresses = ['10.0.0.5'];
@@ -124,7 +124,7 @@ test('a repeated addWebhook returns the same channel', async t => {
   assert.deepEqual(await callFunction('addWebhook', request), response);
 });
 
-test('the sixth address is refused', async t => {
+test('the sixth address is rejected', async t => {
   const { addEmail } = await setUpChannelBackend(t);
   for (let index = 0; index < 5; index += 1) {
     await addEmail(`ops-${index}@example.com`);
@@ -135,7 +135,7 @@ test('the sixth address is refused', async t => {
   });
 });
 
-test('the eleventh webhook is refused, also in a concurrent request', async t => {
+test('the eleventh webhook is rejected, also in a concurrent request', async t => {
   const { addWebhook } = await setUpChannelBackend(t);
   for (let index = 0; index < 9; index += 1) {
     await addWebhook('generic', { path: index });

@@ -56,7 +56,7 @@ test('an unverified address gets no test mail', async t => {
 });
 
 for (const functionName of ['sendTestEmail', 'sendVerificationCode']) {
-  test(`${functionName} refuses a disabled address`, async t => {
+  test(`${functionName} rejects a disabled address`, async t => {
     const { addEmail, callFunction } = await setUpChannelBackend(t);
     const channelId = await addEmail();
     await callFunction('updateChannel', { channelId, enabled: false });
@@ -89,7 +89,7 @@ test('after 60 test messages in a minute', async t => {
     sentDeliveries.push((await sendTest()).delivery);
   }
 
-  await t.test('the next one is refused', async () => {
+  await t.test('the next one is rejected', async () => {
     await assert.rejects(sendTest(), { reason: 'rateLimited' });
   });
 

@@ -45,7 +45,7 @@ test('the code is stored as a bcrypt hash', async t => {
   assert.ok(!Object.values(document.data()).includes(code));
 });
 
-test('after five wrong codes, even the right code is refused', async t => {
+test('after five wrong codes, even the right code is rejected', async t => {
   const { code, verifyCode, wrongCode } = await setUpUnverifiedEmail(t);
 
   for (const remainingAttemptCount of [4, 3, 2, 1, 0]) {
@@ -91,7 +91,7 @@ test('a new code works after the previous one has expired', async t => {
   assert.equal((await verifyCode(getLastCode())).channel.verified, true);
 });
 
-test('a new code within 60 seconds is refused', async t => {
+test('a new code within 60 seconds is rejected', async t => {
   const { clock, mails, sendCode } = await setUpUnverifiedEmail(t);
 
   clock.advance(MINUTE_MS - 1);
@@ -124,10 +124,10 @@ test('after ten codes in a day', async t => {
     await backend.sendCode();
   }
   backend.clock.advance(MINUTE_MS);
-  const refusal = { reason: 'codeLimit' };
+  const expectedError = { reason: 'codeLimit' };
 
   await t.test('the installation gets none for another address', async () => {
-    await assert.rejects(backend.addEmail('other@example.com'), refusal);
+    await assert.rejects(backend.addEmail('other@example.com'), expectedError);
   });
 
   await t.test('the mailbox gets none from another installation', async () => {
@@ -135,7 +135,10 @@ test('after ten codes in a day', async t => {
     await buyProduct('pro');
 
     for (const address of [ADDRESS, 'ops+tag@example.com']) {
-      await assert.rejects(callFunction('addEmail', { address }), refusal);
+      await assert.rejects(
+        callFunction('addEmail', { address }),
+        expectedError,
+      );
     }
   });
 
@@ -143,7 +146,7 @@ test('after ten codes in a day', async t => {
     await backend.callFunction('deleteCloudData');
     await backend.buyProduct('pro');
 
-    await assert.rejects(backend.addEmail('other@example.com'), refusal);
+    await assert.rejects(backend.addEmail('other@example.com'), expectedError);
   });
 
   await t.test('a code is sent again a day later', async () => {

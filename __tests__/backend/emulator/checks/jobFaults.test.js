@@ -147,7 +147,7 @@ describe('a job', () => {
 });
 
 describe("while the checker's own DNS is down", () => {
-  test('three runs blame no host', async () => {
+  test('three runs record no failure', async () => {
     const { backend, client } = await setUpCertificate();
     backend.prober.setResolverWorking(false);
     backend.clock.advance(DAY_MS);
@@ -162,7 +162,7 @@ describe("while the checker's own DNS is down", () => {
     assert.deepEqual(await listEventTypes(client), []);
   });
 
-  test('a job that has already started blames no host, and succeeds on its retry', async () => {
+  test('a job that has already started records no failure, and succeeds on its retry', async () => {
     const { backend, client, job } = await setUpQueuedJob();
     backend.prober.runDuringNextProbe(HOST, () =>
       backend.prober.setResolverWorking(false),
@@ -181,7 +181,7 @@ describe("while the checker's own DNS is down", () => {
     );
   });
 
-  test('checkNow refuses instead of blaming the host', async () => {
+  test('checkNow rejects and records no failure', async () => {
     const { backend, client, certificateId } = await setUpCertificate();
     backend.prober.setResolverWorking(false);
 

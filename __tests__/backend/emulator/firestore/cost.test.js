@@ -45,7 +45,7 @@ test('a sync with nothing new costs 3 reads', async () => {
   assert.deepEqual(counts, { readCount: 3, writeCount: 0 });
 });
 
-test('calls for one certificate cost the same whatever the fleet size', async () => {
+test('calls for one certificate cost the same at any certificateCount', async () => {
   async function countOperations(certificateCount) {
     const { backend, client, certificateId } =
       await setUpCheckedCertificates(certificateCount);

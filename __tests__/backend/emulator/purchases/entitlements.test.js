@@ -121,7 +121,7 @@ test('a sixth installation takes the purchase from the oldest', async () => {
   );
 });
 
-test('an installation that lost PRO is refused PRO functions', async () => {
+test('an installation that lost PRO is rejected PRO functions', async () => {
   const [client] = await verifyOnNewInstallations(createTestBackend(), PRO, 6);
   const { certificate } = await client.callFunction('addCertificate', {
     host: 'example.org',
@@ -170,7 +170,7 @@ for (const [description, changes, reason] of [
   ['a slot count from the client', { slotsAdded: 9000 }, 'invalidRequest'],
   ['a path in transactionId', { transactionId: 'dev-/../1' }, 'invalidRequest'],
 ]) {
-  test(`verifyPurchase refuses ${description} and stores nothing`, async () => {
+  test(`verifyPurchase rejects ${description} and stores nothing`, async () => {
     const backend = createTestBackend();
 
     await assert.rejects(

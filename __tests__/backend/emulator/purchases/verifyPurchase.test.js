@@ -15,7 +15,7 @@ for (const platform of ['ios', 'android']) {
     assert.equal(installation.slotTotal, 8);
   });
 
-  test(`${platform}: a purchase that was refused during an outage is granted on a retry`, async t => {
+  test(`${platform}: a purchase that was rejected during an outage is granted on a retry`, async t => {
     const { store, verifyPurchase } = await setUpStoreBackend(t, platform);
     const transaction = store.addTransaction();
     store.setOutageStatus(503);

@@ -31,7 +31,7 @@ for (const [input, expectedMessage] of [
   ['a@example.com\r\nBcc: b@example.com', /one address at a time/],
   [`${'a'.repeat(250)}@example.com`, /at most 254/],
 ]) {
-  test(`emailAddressSchema refuses ${JSON.stringify(input.slice(-40))}`, () => {
+  test(`emailAddressSchema rejects ${JSON.stringify(input.slice(-40))}`, () => {
     const { error } = emailAddressSchema.safeParse(input);
 
     assert.match(error.issues[0].message, expectedMessage);
@@ -110,7 +110,7 @@ for (const secret of [
   'whsec_c2hvcnQ=',
   `whsec_${'!'.repeat(32)}`,
 ]) {
-  test(`the generic secret ${secret} is refused with the expected form`, () => {
+  test(`the generic secret ${secret} is rejected with the expected form`, () => {
     assert.match(getWebhookSecretError('generic', secret), /whsec_/);
   });
 }

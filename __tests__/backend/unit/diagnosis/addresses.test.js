@@ -29,12 +29,12 @@ const serveNew = serveChain(validChain);
 const serveOld = serveChain(oldChain);
 const serveLeafOnly = serveChain([leaf]);
 
-for (const [position, handlers] of [
+for (const [position, connectionHandlers] of [
   ['first', [serveOld, serveNew]],
   ['second', [serveNew, serveOld]],
 ]) {
   test(`the old certificate on the ${position} address decides`, async t => {
-    const result = await probeServers(t, handlers);
+    const result = await probeServers(t, connectionHandlers);
 
     assertVerdict(result, {
       status: 'expiring',
@@ -106,13 +106,13 @@ test('at most 8 addresses are checked', async t => {
   assert.equal(addresses.length, 8);
 });
 
-for (const [name, handler] of [
+for (const [name, handleConnection] of [
   ['serves an older certificate', serveOld],
   ['serves a broken chain', serveLeafOnly],
   ['does not answer', null],
 ]) {
   test(`the hint names only the address that ${name}`, async t => {
-    const result = await probeServers(t, [serveNew, handler]);
+    const result = await probeServers(t, [serveNew, handleConnection]);
 
     const [{ hint }] = describeProblems(evaluateFirstCheck(result).certificate);
 

@@ -143,8 +143,10 @@ test('a leaf with 1,000 SANs is ok and lists them all', async t => {
 
 /** Checks firstChain, then secondChain with the record of the first check. */
 async function probeTwice(t, firstChain, secondChain) {
-  const handlers = [serveChain(firstChain), serveChain(secondChain)];
-  const { prober } = await startProber(t, [socket => handlers.shift()(socket)]);
+  const connectionHandlers = [serveChain(firstChain), serveChain(secondChain)];
+  const { prober } = await startProber(t, [
+    socket => connectionHandlers.shift()(socket),
+  ]);
   const first = await prober.probeEndpoint(
     { host: HOST, port: 443 },
     Date.now(),

@@ -89,7 +89,7 @@ function resetAfterCertificate(socket) {
 
 const FATAL_ALERT_RECORD = Buffer.from([21, 3, 3, 0, 2, 2, 40]);
 
-for (const [name, handler, findings] of [
+for (const [name, handleConnection, findings] of [
   ['plain HTTP', serveHttp, ['nonTlsResponse']],
   [
     'an SSH banner',
@@ -103,7 +103,11 @@ for (const [name, handler, findings] of [
   ['a fatal alert', socket => socket.write(FATAL_ALERT_RECORD), []],
 ]) {
   test(`${name} fails the handshake`, async t => {
-    assertFailure(await probeServers(t, [handler]), 'handshake', findings);
+    assertFailure(
+      await probeServers(t, [handleConnection]),
+      'handshake',
+      findings,
+    );
   });
 }
 
@@ -124,12 +128,12 @@ function sendSlowly(socket) {
   socket.on('close', () => clearInterval(timer));
 }
 
-for (const [name, handler] of [
+for (const [name, handleConnection] of [
   ['a silent server', discardInput],
   ['a server that sends one byte at a time', sendSlowly],
 ]) {
   test(`${name} times out`, async t => {
-    const result = await probeServers(t, [handler], {
+    const result = await probeServers(t, [handleConnection], {
       timeoutMs: SHORT_TIMEOUT_MS,
     });
 
@@ -152,7 +156,7 @@ test('a check leaves no socket open', async t => {
   );
 });
 
-test('a checker without file descriptors does not blame the host', async t => {
+test('a checker without file descriptors reports no endpoint failure', async t => {
   const { prober, network } = await startProber(t, [null]);
   const error = Object.assign(new Error('too many files'), { code: 'EMFILE' });
   network.connectSocket = () => new net.Socket().destroy(error);

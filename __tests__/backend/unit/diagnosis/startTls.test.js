@@ -32,13 +32,14 @@ for (const [protocol, port, greetingParts] of [
   ['pop3', 110, ['+', 'OK rea', 'dy\n']],
 ]) {
   test(`port ${port} is read through ${protocol} STARTTLS`, async t => {
-    const handler = socket => serveStartTls(socket, protocol, handleTls);
+    const handleConnection = socket =>
+      serveStartTls(socket, protocol, handleTls);
 
-    assertOk(await probeServers(t, [handler], { port }));
+    assertOk(await probeServers(t, [handleConnection], { port }));
   });
 
   test(`a split ${protocol} greeting is reassembled`, async t => {
-    async function handler(socket) {
+    async function handleConnection(socket) {
       for (const part of greetingParts) {
         socket.write(part);
         await sleep(5);
@@ -46,26 +47,28 @@ for (const [protocol, port, greetingParts] of [
       answerMailCommands(socket, protocol, handleTls);
     }
 
-    assertOk(await probeServers(t, [handler], { port }));
+    assertOk(await probeServers(t, [handleConnection], { port }));
   });
 
   test(`refused ${protocol} STARTTLS fails with startTlsRefused`, async t => {
-    const handler = socket => serveStartTls(socket, protocol, null);
+    const handleConnection = socket => serveStartTls(socket, protocol, null);
 
-    assertFailure(await probeServers(t, [handler], { port }), 'handshake', [
-      'startTlsRefused',
-    ]);
+    assertFailure(
+      await probeServers(t, [handleConnection], { port }),
+      'handshake',
+      ['startTlsRefused'],
+    );
   });
 }
 
 test('an IMAP line that is split around the command is reassembled', async t => {
-  function handler(socket) {
+  function handleConnection(socket) {
     socket.write('* OK ready\r\n* OK [ALE');
     socket.once('data', () => socket.write('RT] notice\r\n'));
     answerMailCommands(socket, 'imap', handleTls);
   }
 
-  assertOk(await probeServers(t, [handler], { port: 143 }));
+  assertOk(await probeServers(t, [handleConnection], { port: 143 }));
 });
 
 test('a complete SMTP server is read through STARTTLS', async t => {
@@ -78,12 +81,13 @@ test('a complete SMTP server is read through STARTTLS', async t => {
   const listener = smtpServer.listen(0, '127.0.0.1');
   await once(listener, 'listening');
   t.after(() => listener.close());
-  const handler = socket => forwardConnection(socket, listener.address().port);
+  const handleConnection = socket =>
+    forwardConnection(socket, listener.address().port);
 
-  assertOk(await probeServers(t, [handler], { port: 587 }));
+  assertOk(await probeServers(t, [handleConnection], { port: 587 }));
 });
 
-for (const [name, handler, findings] of [
+for (const [name, handleConnection, findings] of [
   [
     'a rejecting greeting',
     socket => socket.end('554 No service\r\n'),
@@ -104,7 +108,7 @@ for (const [name, handler, findings] of [
   ['an endless greeting line', socket => socket.write('2'.repeat(200_000)), []],
 ]) {
   test(`${name} fails the handshake`, async t => {
-    const result = await probeServers(t, [handler], { port: 587 });
+    const result = await probeServers(t, [handleConnection], { port: 587 });
 
     assertFailure(result, 'handshake', findings);
   });

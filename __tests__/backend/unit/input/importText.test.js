@@ -59,7 +59,7 @@ test('text at the entry limit is read', () => {
 });
 
 for (const separator of ['\n', ' ']) {
-  test(`too many entries separated by ${JSON.stringify(separator)} are refused`, () => {
+  test(`too many entries separated by ${JSON.stringify(separator)} are rejected`, () => {
     const text = createHostList(LIMITS.maxImportEntryCount + 1, separator);
 
     assert.deepEqual(

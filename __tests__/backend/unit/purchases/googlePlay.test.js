@@ -78,7 +78,7 @@ for (const status of [401, 403, 429, 503]) {
   });
 }
 
-test('getTransaction treats a refused service account as an outage', async () => {
+test('getTransaction treats a rejected service account as an outage', async () => {
   server.setOutageStatus(400);
 
   await assert.rejects(verifier.getTransaction(server.addTransaction()), {

@@ -11,7 +11,7 @@ afterEach(() => {
 });
 
 for (const platform of ['ios', 'android']) {
-  test(`the ${platform} verifier refuses without credentials`, async () => {
+  test(`the ${platform} verifier rejects without credentials`, async () => {
     process.env = {
       APP_STORE_PRIVATE_KEY: '',
       GOOGLE_PLAY_SERVICE_ACCOUNT: '',

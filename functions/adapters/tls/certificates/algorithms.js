@@ -53,11 +53,11 @@ const HASH_NAMES_BY_OID = {
   '2.16.840.1.101.3.4.2.3': 'SHA-512',
 };
 
-const decodeAlgorithms = createCachedDecoder(certificate => {
-  const { x509, publicKey } = getCryptoObjects(certificate);
+const decodeAlgorithms = createCachedDecoder(x509Certificate => {
+  const { nodeCertificate, publicKey } = getCryptoObjects(x509Certificate);
   const { asymmetricKeyType = 'unknown', asymmetricKeyDetails } = publicKey;
   const keyType = KEY_TYPES[asymmetricKeyType];
-  const { bits, nistCurve, asn1Curve } = x509.toLegacyObject();
+  const { bits, nistCurve, asn1Curve } = nodeCertificate.toLegacyObject();
   return {
     keyAlgorithm: keyType?.name ?? asymmetricKeyType.toUpperCase(),
     keyCurve: nistCurve ?? asn1Curve ?? null,
@@ -67,7 +67,7 @@ const decodeAlgorithms = createCachedDecoder(certificate => {
       .update(publicKey.export({ type: 'spki', format: 'der' }))
       .digest('hex'),
     signatureAlgorithm: formatSignatureAlgorithm(
-      parseCertificate(certificate.der).signatureAlgorithm,
+      parseCertificate(x509Certificate.der).signatureAlgorithm,
     ),
   };
 });
@@ -84,8 +84,8 @@ function formatSignatureAlgorithm({ algorithm, parameters }) {
  * Returns {keyAlgorithm, keyCurve, keyBits, publicKeySha256,
  * signatureAlgorithm} of certificate.
  */
-export function getAlgorithms(certificate) {
-  return certificate.storedAlgorithms ?? decodeAlgorithms(certificate);
+export function getAlgorithms(x509Certificate) {
+  return x509Certificate.storedAlgorithms ?? decodeAlgorithms(x509Certificate);
 }
 
 /**
@@ -97,11 +97,13 @@ export function attachStoredAlgorithms(leaf, record) {
   return isStored ? { ...leaf, storedAlgorithms: record } : leaf;
 }
 
-export function hasWeakKey(certificate) {
-  const { keyAlgorithm, keyBits } = getAlgorithms(certificate);
+export function hasWeakKey(x509Certificate) {
+  const { keyAlgorithm, keyBits } = getAlgorithms(x509Certificate);
   return keyBits < (MIN_KEY_BITS[keyAlgorithm] ?? 0);
 }
 
-export function hasWeakSignature(certificate) {
-  return / (MD\d|SHA-1)$/.test(getAlgorithms(certificate).signatureAlgorithm);
+export function hasWeakSignature(x509Certificate) {
+  return / (MD\d|SHA-1)$/.test(
+    getAlgorithms(x509Certificate).signatureAlgorithm,
+  );
 }

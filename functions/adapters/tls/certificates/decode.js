@@ -26,15 +26,15 @@ export function parseCertificate(der) {
  */
 export function createCachedDecoder(decode) {
   const cache = new LRUCache({ max: MAX_CACHED_CERTIFICATE_COUNT });
-  return certificate => {
-    if (!cache.has(certificate.sha256)) {
+  return x509Certificate => {
+    if (!cache.has(x509Certificate.sha256)) {
       try {
-        cache.set(certificate.sha256, decode(certificate));
+        cache.set(x509Certificate.sha256, decode(x509Certificate));
       } catch (cause) {
         throw createMalformedError(cause);
       }
     }
-    return cache.get(certificate.sha256);
+    return cache.get(x509Certificate.sha256);
   };
 }
 
@@ -46,6 +46,6 @@ export function createMalformedError(cause) {
 }
 
 export const getCryptoObjects = createCachedDecoder(({ der }) => {
-  const x509 = new X509Certificate(der);
-  return { x509, publicKey: x509.publicKey };
+  const nodeCertificate = new X509Certificate(der);
+  return { nodeCertificate, publicKey: nodeCertificate.publicKey };
 });

@@ -1,20 +1,20 @@
-import * as x509 from '@peculiar/asn1-x509';
+import * as asn1X509 from '@peculiar/asn1-x509';
 
 import { createCachedDecoder, parseAsn1, parseCertificate } from './decode.js';
 import { createHostFilter } from './nameConstraints.js';
 
 const NETSCAPE_CERT_TYPE_OID = '2.16.840.1.113730.1.1';
 const KNOWN_CRITICAL_OIDS = [
-  x509.id_ce_basicConstraints,
-  x509.id_ce_certificatePolicies,
-  x509.id_ce_cRLDistributionPoints,
-  x509.id_ce_extKeyUsage,
-  x509.id_ce_inhibitAnyPolicy,
-  x509.id_ce_keyUsage,
-  x509.id_ce_nameConstraints,
-  x509.id_ce_policyConstraints,
-  x509.id_ce_policyMappings,
-  x509.id_ce_subjectAltName,
+  asn1X509.id_ce_basicConstraints,
+  asn1X509.id_ce_certificatePolicies,
+  asn1X509.id_ce_cRLDistributionPoints,
+  asn1X509.id_ce_extKeyUsage,
+  asn1X509.id_ce_inhibitAnyPolicy,
+  asn1X509.id_ce_keyUsage,
+  asn1X509.id_ce_nameConstraints,
+  asn1X509.id_ce_policyConstraints,
+  asn1X509.id_ce_policyMappings,
+  asn1X509.id_ce_subjectAltName,
   NETSCAPE_CERT_TYPE_OID,
 ];
 
@@ -31,28 +31,32 @@ export const getExtensions = createCachedDecoder(({ der }) => {
 
   return {
     basicConstraints: parseExtension(
-      x509.id_ce_basicConstraints,
-      x509.BasicConstraints,
+      asn1X509.id_ce_basicConstraints,
+      asn1X509.BasicConstraints,
     ),
     keyUsages:
-      parseExtension(x509.id_ce_keyUsage, x509.KeyUsage)?.toJSON() ?? null,
+      parseExtension(asn1X509.id_ce_keyUsage, asn1X509.KeyUsage)?.toJSON() ??
+      null,
     extendedKeyUsages: parseExtension(
-      x509.id_ce_extKeyUsage,
-      x509.ExtendedKeyUsage,
+      asn1X509.id_ce_extKeyUsage,
+      asn1X509.ExtendedKeyUsage,
     ),
     allowsHost: createHostFilter(
-      parseExtension(x509.id_ce_nameConstraints, x509.NameConstraints) ?? {},
+      parseExtension(
+        asn1X509.id_ce_nameConstraints,
+        asn1X509.NameConstraints,
+      ) ?? {},
     ),
     subjectKeyId: formatKeyId(
       parseExtension(
-        x509.id_ce_subjectKeyIdentifier,
-        x509.SubjectKeyIdentifier,
+        asn1X509.id_ce_subjectKeyIdentifier,
+        asn1X509.SubjectKeyIdentifier,
       ),
     ),
     authorityKeyId: formatKeyId(
       parseExtension(
-        x509.id_ce_authorityKeyIdentifier,
-        x509.AuthorityKeyIdentifier,
+        asn1X509.id_ce_authorityKeyIdentifier,
+        asn1X509.AuthorityKeyIdentifier,
       )?.keyIdentifier,
     ),
     hasUnknownCriticalExtension: extensions.some(

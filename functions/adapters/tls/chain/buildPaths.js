@@ -47,11 +47,11 @@ export function buildPaths(leaf, servedIssuers, trustStore) {
  * cross-signs after it, or null when it has no trusted issuer.
  */
 export function truncateAtAnchor(chain, trustStore) {
-  for (const [index, certificate] of chain.entries()) {
+  for (const [index, x509Certificate] of chain.entries()) {
     const anchor = trustStore
-      .findIssuers(certificate)
-      .find(root => isSignedBy(certificate, root));
-    if (anchor && !trustStore.hasCertificate(certificate)) {
+      .findIssuers(x509Certificate)
+      .find(root => isSignedBy(x509Certificate, root));
+    if (anchor && !trustStore.hasCertificate(x509Certificate)) {
       return [...chain.slice(0, index + 1), anchor];
     }
   }

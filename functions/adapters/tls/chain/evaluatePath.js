@@ -3,46 +3,46 @@ import { createMalformedError } from '../certificates/decode.js';
 import { isSelfSigned } from './issuers.js';
 
 /**
- * Returns {items, firstToExpire} for certificates, leaf first. Each item is
- * {certificate, role, findings}, with the date and algorithm findings at nowMs
+ * Returns {items, firstToExpire} for x509Certificates, leaf first. Each item is
+ * {x509Certificate, role, findings}, with the date and algorithm findings at nowMs
  * added to trustFindings[index].
  */
-export function evaluatePath(certificates, trustFindings, check) {
+export function evaluatePath(x509Certificates, trustFindings, check) {
   const { trustStore, nowMs } = check;
-  const firstToExpire = certificates.reduce((earliest, certificate) =>
-    certificate.notAfter < earliest.notAfter ? certificate : earliest,
+  const firstToExpire = x509Certificates.reduce((earliest, x509Certificate) =>
+    x509Certificate.notAfter < earliest.notAfter ? x509Certificate : earliest,
   );
 
-  const items = certificates.map((certificate, index) => {
+  const items = x509Certificates.map((x509Certificate, index) => {
     const isLeaf = index === 0;
-    const isTrusted = trustStore.hasCertificate(certificate);
-    const isAnchor = !isLeaf && (isTrusted || isSelfSigned(certificate));
+    const isTrusted = trustStore.hasCertificate(x509Certificate);
+    const isAnchor = !isLeaf && (isTrusted || isSelfSigned(x509Certificate));
     const findings = [
       ...(trustFindings[index] ?? []),
-      ...getDateFindings(certificate, { isLeaf, firstToExpire, nowMs }),
+      ...getDateFindings(x509Certificate, { isLeaf, firstToExpire, nowMs }),
     ];
     // No client verifies the signature on a root.
-    if (!isTrusted && !isAnchor && hasWeakSignature(certificate)) {
+    if (!isTrusted && !isAnchor && hasWeakSignature(x509Certificate)) {
       findings.push('weakSignature');
     }
-    if (hasWeakKey(certificate)) {
+    if (hasWeakKey(x509Certificate)) {
       findings.push('weakKey');
     }
     const issuerRole = isAnchor ? 'anchor' : 'intermediate';
-    return { certificate, role: isLeaf ? 'leaf' : issuerRole, findings };
+    return { x509Certificate, role: isLeaf ? 'leaf' : issuerRole, findings };
   });
   return { items, firstToExpire };
 }
 
-function getDateFindings(certificate, { isLeaf, firstToExpire, nowMs }) {
-  const { notBefore, notAfter } = certificate;
+function getDateFindings(x509Certificate, { isLeaf, firstToExpire, nowMs }) {
+  const { notBefore, notAfter } = x509Certificate;
   if (Number.isNaN(notBefore) || Number.isNaN(notAfter)) {
     throw createMalformedError(new Error('notBefore or notAfter is no date'));
   }
   const findings = notBefore > nowMs ? ['notYetValid'] : [];
   if (notAfter < nowMs) {
     findings.push(isLeaf ? 'expired' : 'intermediateExpired');
-  } else if (!isLeaf && certificate === firstToExpire) {
+  } else if (!isLeaf && x509Certificate === firstToExpire) {
     findings.push('intermediateExpiresBeforeLeaf');
   }
   return findings;

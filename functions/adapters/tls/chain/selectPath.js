@@ -27,17 +27,17 @@ function evaluateAcceptedChain(acceptedChain, check) {
     attachStoredAlgorithms(readFields(leaf), check.record),
     ...issuers.map(readIssuerFields),
   ];
-  const certificates = truncateAtAnchor(chain, check.trustStore);
-  if (certificates === null) {
+  const x509Certificates = truncateAtAnchor(chain, check.trustStore);
+  if (x509Certificates === null) {
     return null;
   }
-  const path = evaluatePath(certificates, [], check);
+  const path = evaluatePath(x509Certificates, [], check);
   const [, ...issuerItems] = path.items;
   // OpenSSL does not notice an excluded host that a wildcard SAN covers.
   const isHealthy = issuerItems.every(
-    ({ certificate, findings }) =>
+    ({ x509Certificate, findings }) =>
       findings.length === 0 &&
-      getExtensions(certificate).allowsHost(check.host),
+      getExtensions(x509Certificate).allowsHost(check.host),
   );
   return isHealthy ? path : null;
 }
@@ -46,14 +46,14 @@ function evaluateAcceptedChain(acceptedChain, check) {
 function searchPaths(tlsSocket, check) {
   const [leaf, ...servedIssuers] = readServedCertificates(tlsSocket);
   const paths = buildPaths(leaf, servedIssuers, check.trustStore).map(
-    certificates => {
-      const trustFindings = certificates.map((_certificate, index) =>
-        getTrustFindings(certificates, index, check),
+    x509Certificates => {
+      const trustFindings = x509Certificates.map((_certificate, index) =>
+        getTrustFindings(x509Certificates, index, check),
       );
       if (hasTrustError(tlsSocket) && trustFindings.flat().length === 0) {
         trustFindings[0].push('chainRejected');
       }
-      return evaluatePath(certificates, trustFindings, check);
+      return evaluatePath(x509Certificates, trustFindings, check);
     },
   );
   return paths.sort(comparePaths)[0];
@@ -63,18 +63,23 @@ function searchPaths(tlsSocket, check) {
 // but it leaks memory and works once per socket, so healthy chains avoid it.
 function readServedCertificates(tlsSocket) {
   const served = listLinkedCertificates(tlsSocket.getPeerX509Certificate());
-  const distinct = new Map(served.map(x509 => [x509.fingerprint256, x509]));
+  const distinct = new Map(
+    served.map(nodeCertificate => [
+      nodeCertificate.fingerprint256,
+      nodeCertificate,
+    ]),
+  );
   return [...distinct.values()]
     .slice(0, MAX_SEARCHED_CERTIFICATE_COUNT)
     .filter(hasReadableKey)
-    .map(x509 => readFields(x509.toLegacyObject()));
+    .map(nodeCertificate => readFields(nodeCertificate.toLegacyObject()));
 }
 
 // On Node 24, toLegacyObject() crashes the process when the key is unreadable.
 // Such a certificate can be neither the leaf nor an issuer.
-function hasReadableKey(x509) {
+function hasReadableKey(nodeCertificate) {
   try {
-    return Boolean(x509.publicKey);
+    return Boolean(nodeCertificate.publicKey);
   } catch {
     return false;
   }
@@ -82,13 +87,13 @@ function hasReadableKey(x509) {
 
 /** Follows issuerCertificate, which in a root refers to the root itself. */
 function listLinkedCertificates(first) {
-  const certificates = [];
+  const x509Certificates = [];
   let current = first;
-  while (current && !certificates.includes(current)) {
-    certificates.push(current);
+  while (current && !x509Certificates.includes(current)) {
+    x509Certificates.push(current);
     current = current.issuerCertificate;
   }
-  return certificates;
+  return x509Certificates;
 }
 
 function hasTrustError({ authorizationError }) {

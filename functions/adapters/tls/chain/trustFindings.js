@@ -11,25 +11,25 @@ const TLS_KEY_USAGES = ['digitalSignature', 'keyEncipherment', 'keyAgreement'];
  * none when the server aborts the handshake.
  */
 export function getTrustFindings(path, index, { trustStore, host }) {
-  const certificate = path[index];
+  const x509Certificate = path[index];
   const issuer = path[index + 1];
   const findings = [];
-  if (!issuer && !trustStore.hasCertificate(certificate)) {
-    if (index === 0 && isSelfSigned(certificate)) {
+  if (!issuer && !trustStore.hasCertificate(x509Certificate)) {
+    if (index === 0 && isSelfSigned(x509Certificate)) {
       return ['selfSigned'];
     }
     findings.push(index === 0 ? 'incompleteChain' : 'unknownRoot');
   }
-  if (issuer && !isSignedBy(certificate, issuer)) {
+  if (issuer && !isSignedBy(x509Certificate, issuer)) {
     findings.push('invalidSignature');
   }
-  if (index > 0 && !canIssue(certificate, path.slice(1, index), host)) {
+  if (index > 0 && !canIssue(x509Certificate, path.slice(1, index), host)) {
     findings.push('unauthorizedIssuer');
   }
-  if (!allowsServerUse(certificate, index === 0)) {
+  if (!allowsServerUse(x509Certificate, index === 0)) {
     findings.push('wrongKeyUsage');
   }
-  if (getExtensions(certificate).hasUnknownCriticalExtension) {
+  if (getExtensions(x509Certificate).hasUnknownCriticalExtension) {
     findings.push('unknownCriticalExtension');
   }
   return findings;
@@ -48,8 +48,8 @@ function canIssue(issuer, intermediates, host) {
   );
 }
 
-function allowsServerUse(certificate, isLeaf) {
-  const { keyUsages, extendedKeyUsages } = getExtensions(certificate);
+function allowsServerUse(x509Certificate, isLeaf) {
+  const { keyUsages, extendedKeyUsages } = getExtensions(x509Certificate);
   if (extendedKeyUsages && !extendedKeyUsages.includes(id_kp_serverAuth)) {
     return false;
   }

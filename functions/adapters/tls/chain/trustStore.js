@@ -16,11 +16,13 @@ export function createTrustStore(trustedRoots) {
   }
 
   return {
-    hasCertificate: certificate => fingerprints.has(certificate.sha256),
+    hasCertificate: x509Certificate => fingerprints.has(x509Certificate.sha256),
 
-    findIssuers(certificate) {
-      const candidates = rootsBySubject.get(certificate.normalizedIssuer);
-      return candidates?.filter(root => namesIssuer(certificate, root)) ?? [];
+    findIssuers(x509Certificate) {
+      const candidates = rootsBySubject.get(x509Certificate.normalizedIssuer);
+      return (
+        candidates?.filter(root => namesIssuer(x509Certificate, root)) ?? []
+      );
     },
   };
 }

@@ -22,11 +22,12 @@ export function serveChain(chain, serverOptions) {
  * Every name resolves to 203.0.113.1, .2 and so on, which lead to those servers.
  * Returns the prober and the sockets that it has opened.
  */
-export async function startProber(t, handlers, options = {}) {
+export async function startProber(t, connectionHandlers, options = {}) {
   const { roots = [root], timeoutMs } = options;
   const portsByAddress = new Map();
-  for (const [index, handler] of handlers.entries()) {
-    const server = handler && (await startLoopbackServer(handler));
+  for (const [index, handleConnection] of connectionHandlers.entries()) {
+    const server =
+      handleConnection && (await startLoopbackServer(handleConnection));
     t.after(() => server?.stop());
     portsByAddress.set(`203.0.113.${index + 1}`, server?.port);
   }
@@ -49,9 +50,9 @@ export async function startProber(t, handlers, options = {}) {
 }
 
 /** Returns the result of one check of a host with one address per handler. */
-export async function probeServers(t, handlers, options = {}) {
+export async function probeServers(t, connectionHandlers, options = {}) {
   const { host = HOST, port = 443, nowMs = Date.now() } = options;
-  const { prober } = await startProber(t, handlers, options);
+  const { prober } = await startProber(t, connectionHandlers, options);
   return prober.probeEndpoint({ host, port }, nowMs);
 }
 

@@ -1,0 +1,179 @@
+import { queueEdit } from '../../../../src/application/sync/queueEdit.js';
+import { MAX_EDIT_FAILURE_COUNT } from '../../../../src/application/sync/replayEdits.js';
+import { syncData } from '../../../../src/application/sync/syncData.js';
+import { ApiError } from '../../../../src/domain/errors/ApiError.js';
+import { createTestServices } from '../../support/createTestServices.js';
+import { createErrorHandler } from '../../support/handlers.js';
+import { buildCertificate, buildEvent } from '../../support/records.js';
+
+const shop = buildCertificate({ host: 'shop.example.com' });
+const reminder = buildEvent(shop);
+
+function createOfflineServices() {
+  return createTestServices({
+    certificates: [shop],
+    events: [reminder],
+    isOnline: false,
+  });
+}
+
+async function editShop(services, changes) {
+  await queueEdit(services, 'updateCertificates', {
+    certificateIds: [shop.id],
+    ...changes,
+  });
+  await syncData(services);
+}
+
+async function reconnect(services, syncCount = 1) {
+  services.connectivity.setConnected(true);
+  for (let index = 0; index < syncCount; index += 1) {
+    await syncData(services);
+  }
+}
+
+describe.each([
+  [
+    'updateCertificates',
+    { certificateIds: [shop.id], paused: true },
+    { certificates: [{ paused: true }] },
+  ],
+  [
+    'deleteCertificates',
+    { certificateIds: [shop.id] },
+    { certificates: [], events: [] },
+  ],
+  [
+    'updateSettings',
+    { failAlertAfter: 5 },
+    { settings: { failAlertAfter: 5 } },
+  ],
+  ['markEventsRead', { eventIds: [reminder.id] }, { events: [{ read: true }] }],
+])('an offline %s', (functionName, request, expected) => {
+  test('applies at once', async () => {
+    const { services } = await createOfflineServices();
+
+    queueEdit(services, functionName, request);
+
+    expect(services.localStore.getOptimisticData()).toMatchObject(expected);
+  });
+
+  test('is still applied after a restart', async () => {
+    const { services, restartServices } = await createOfflineServices();
+    await queueEdit(services, functionName, request);
+
+    const { localStore } = await restartServices();
+
+    expect(localStore.getOptimisticData()).toMatchObject(expected);
+  });
+
+  test('reaches the backend after a reconnect', async () => {
+    const { services, backend } = await createOfflineServices();
+    await queueEdit(services, functionName, request);
+
+    await reconnect(services);
+
+    expect(backend.getRequests(functionName)).toEqual([request]);
+    expect(services.localStore.getOptimisticData()).toMatchObject({
+      ...expected,
+      queuedEdits: [],
+    });
+  });
+});
+
+test('edits replay in the order in which they were made', async () => {
+  const { services, backend } = await createOfflineServices();
+  const labels = ['First', 'Second', 'Third'];
+  for (const label of labels) {
+    await editShop(services, { label });
+  }
+
+  await reconnect(services);
+
+  expect(
+    backend.getRequests('updateCertificates').map(({ label }) => label),
+  ).toEqual(labels);
+});
+
+test('a rejected edit is rolled back', async () => {
+  const { services, backend } = await createOfflineServices();
+  backend.handlers.updateCertificates = createErrorHandler('slotLimit');
+  await editShop(services, { label: 'Storefront' });
+
+  await reconnect(services);
+
+  expect(services.localStore.getOptimisticData()).toMatchObject({
+    certificates: [shop],
+    rejectedEdits: [
+      { functionName: 'updateCertificates', reason: 'slotLimit' },
+    ],
+  });
+});
+
+test('a rejected edit does not block the next one', async () => {
+  const { services, backend } = await createOfflineServices();
+  backend.handlers.updateCertificates = createErrorHandler('slotLimit');
+  await editShop(services, { label: 'Storefront' });
+  await queueEdit(services, 'updateSettings', { failAlertAfter: 5 });
+
+  await reconnect(services);
+
+  expect(backend.records.settings.failAlertAfter).toBe(5);
+});
+
+test('an edit whose response was lost is sent again', async () => {
+  const { services, backend } = await createOfflineServices();
+  const { updateCertificates } = backend.handlers;
+  backend.handlers.updateCertificates = jest
+    .fn(updateCertificates)
+    .mockImplementationOnce(request => {
+      updateCertificates(request);
+      throw new ApiError('offline', 'The connection was reset');
+    });
+  await editShop(services, { paused: true });
+
+  await reconnect(services, 2);
+
+  expect(backend.getRequests('updateCertificates')).toHaveLength(2);
+  expect(services.localStore.getOptimisticData()).toMatchObject({
+    certificates: [{ paused: true }],
+    queuedEdits: [],
+    rejectedEdits: [],
+  });
+});
+
+test('an edit stays queued through an outage of the whole backend', async () => {
+  const { services, backend } = await createOfflineServices();
+  backend.handlers.updateCertificates = createErrorHandler('serverError');
+  backend.handlers.getInstallation = createErrorHandler('serverError');
+  await editShop(services, { paused: true });
+
+  await reconnect(services, MAX_EDIT_FAILURE_COUNT + 1);
+
+  expect(services.localStore.getOptimisticData().queuedEdits).toHaveLength(1);
+});
+
+test('new events arrive while an edit keeps failing', async () => {
+  const { services, backend } = await createOfflineServices();
+  backend.handlers.updateCertificates = createErrorHandler('serverError');
+  await editShop(services, { paused: true });
+  backend.records.events = [buildEvent(shop), reminder];
+
+  await reconnect(services);
+
+  expect(services.localStore.getOptimisticData().events).toHaveLength(2);
+});
+
+test('an edit that alone keeps failing is rolled back', async () => {
+  const { services, backend } = await createOfflineServices();
+  backend.handlers.updateCertificates = createErrorHandler('serverError');
+  await editShop(services, { paused: true });
+
+  await reconnect(services, MAX_EDIT_FAILURE_COUNT);
+
+  expect(services.localStore.getOptimisticData()).toMatchObject({
+    certificates: [{ paused: false }],
+    queuedEdits: [],
+    rejectedEdits: [{ reason: 'serverError' }],
+  });
+});

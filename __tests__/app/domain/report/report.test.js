@@ -1,0 +1,166 @@
+import { DAY_MS } from '@certleaf/domain';
+
+import { createCertificateReport } from '../../../../src/domain/report/certificateReport.js';
+import { paginateRows } from '../../../../src/domain/report/paginateRows.js';
+import { getReportProblems } from '../../../../src/domain/report/reportProblems.js';
+import { createSummaryReport } from '../../../../src/domain/report/summaryReport.js';
+import {
+  buildCertificate,
+  buildCertificateView,
+  buildPendingCertificate,
+  buildSnapshot,
+  toCertificateView,
+  NOW_MS,
+} from '../../support/records.js';
+
+const MARKUP = '<img src=x>{{{styles}}}';
+const ESCAPED_MARKUP = '&lt;img src&#x3D;x&gt;{{{styles}}}';
+
+function buildReport(fields, snapshotFields) {
+  const certificate = buildCertificateView(fields);
+  const snapshot = buildSnapshot(certificate, snapshotFields);
+  return createCertificateReport(certificate, snapshot, NOW_MS);
+}
+
+function buildSummaryHtml(certificates) {
+  return createSummaryReport(
+    certificates.map(toCertificateView),
+    NOW_MS,
+    NOW_MS,
+  ).html;
+}
+
+describe('createCertificateReport', () => {
+  test.each([
+    'No problems found',
+    'Mar 10, 2027, 14:00 UTC',
+    'ECDSA P-256',
+    'A1A1 A1A1',
+    'TLS 1.3 · TLS_AES_256_GCM_SHA384',
+    'Exact match',
+    'Example Root',
+  ])('shows "%s" for a healthy certificate', expectedText => {
+    expect(buildReport().html).toContain(expectedText);
+  });
+
+  test('gives a finding with the command that verifies its fix', () => {
+    const { html } = buildReport({
+      failureReason: 'untrusted',
+      findings: ['incompleteChain'],
+    });
+
+    expect(html).toMatch(/Fix now.*-showcerts/s);
+    expect(html).not.toContain('No problems found');
+  });
+
+  test('does not present the snapshot of a failing host as current', () => {
+    const { html } = buildReport({ status: 'error', failureReason: 'timeout' });
+
+    expect(html).toContain('Last certificate seen');
+  });
+
+  test('gives no assessment of a certificate that was never checked', () => {
+    const certificate = toCertificateView(buildPendingCertificate());
+
+    const { html } = createCertificateReport(certificate, null, NOW_MS);
+
+    expect(html).toContain('Not checked yet');
+    expect(html).not.toMatch(/No problems found|Low risk/);
+  });
+
+  test.each([
+    ['label', { label: MARKUP }, {}],
+    ['subject', {}, { subject: MARKUP }],
+    ['issuer', {}, { issuer: MARKUP }],
+    ['SAN', {}, { sans: [MARKUP] }],
+  ])('escapes the %s', (_, fields, snapshotFields) => {
+    const { html } = buildReport(fields, snapshotFields);
+
+    expect(html).toContain(ESCAPED_MARKUP);
+    expect(html).not.toContain('<img');
+  });
+
+  test('makes a file name of an IPv6 address and a port', () => {
+    const { fileName } = buildReport({ host: '2606:4700::1', port: 8443 });
+
+    expect(fileName).toBe('certleaf-2606-4700-1-8443-2027-01-09.pdf');
+  });
+
+  test('keeps the file name of the longest host within 255 bytes', () => {
+    const { fileName } = buildReport({ host: 'a'.repeat(253) });
+
+    expect(fileName.length).toBeLessThanOrEqual(255);
+  });
+});
+
+describe('getReportProblems', () => {
+  test.each([
+    [{ daysLeft: 20 }, 'renewalDue', 'warning'],
+    [{ daysLeft: 3 }, 'renewalDue', 'danger'],
+    [{ daysLeft: 3, reminderDays: [] }, 'renewalDue', 'danger'],
+    [
+      {
+        expiresAt: NOW_MS + 3 * DAY_MS,
+        expiringIntermediate: 'Example CA 1',
+        findings: ['intermediateExpiresBeforeLeaf'],
+      },
+      'intermediateExpiresBeforeLeaf',
+      'danger',
+    ],
+  ])('reports the expiry of %j as %s (%s)', (fields, code, severity) => {
+    const certificate = buildCertificateView(fields);
+
+    expect(getReportProblems(certificate, NOW_MS)).toMatchObject([
+      { code, severity },
+    ]);
+  });
+});
+
+describe('createFleetReport', () => {
+  test('lists every certificate by expiry, the unchecked last', () => {
+    const html = buildSummaryHtml([
+      buildPendingCertificate({ host: 'a.com' }),
+      buildCertificate({ host: 'b.com', daysLeft: 80, paused: true }),
+      buildCertificate({ host: 'c.com', daysLeft: 40 }),
+    ]);
+
+    expect(html.match(/(?<=<td>)\w\.com/g)).toEqual([
+      'c.com',
+      'b.com',
+      'a.com',
+    ]);
+  });
+
+  test('dates a failure instead of calling it recent', () => {
+    const html = buildSummaryHtml([
+      buildCertificate({
+        status: 'error',
+        failureReason: 'timeout',
+        statusSince: NOW_MS - DAY_MS,
+      }),
+    ]);
+
+    expect(html).toContain('Failing since Jan 8, 2027');
+  });
+
+  test.each(['label', 'issuer'])('escapes the %s', fieldName => {
+    const html = buildSummaryHtml([buildCertificate({ [fieldName]: MARKUP })]);
+
+    expect(html).toContain(ESCAPED_MARKUP);
+    expect(html).not.toContain('<img');
+  });
+});
+
+describe('paginateRows', () => {
+  test.each([
+    ['no label', '', [34, 6]],
+    ['a short label', 'Shop', [20, 20]],
+    ['a label of wide characters', '证'.repeat(20), [15, 15, 10]],
+  ])('fits rows with %s to the page', (_, note, expectedRowCounts) => {
+    const rows = Array(40).fill({ endpoint: 'a.com:443', note, issuer: 'CA' });
+
+    expect(paginateRows(rows).map(page => page.length)).toEqual(
+      expectedRowCounts,
+    );
+  });
+});

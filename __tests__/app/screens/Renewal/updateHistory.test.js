@@ -1,0 +1,51 @@
+import { DAY_MS } from '@certleaf/domain';
+
+import { getUpdateRecords } from '../../../../src/screens/Renewal/updateHistory.js';
+import {
+  buildCertificate,
+  buildSnapshot,
+  NOW_MS,
+} from '../../support/records.js';
+
+const certificate = buildCertificate({ daysLeft: 29 });
+const oldSnapshot = buildSnapshot(certificate);
+
+function getNewestRecord(fields) {
+  const newSnapshot = {
+    ...oldSnapshot,
+    firstSeenAt: NOW_MS,
+    notAfter: NOW_MS + 90 * DAY_MS,
+    ...fields,
+  };
+  return getUpdateRecords(
+    [newSnapshot, oldSnapshot],
+    certificate.renewalWatch,
+  )[0];
+}
+
+test.each([
+  ['Renewed with 29 days left', {}],
+  ['Renewed after it expired', { firstSeenAt: NOW_MS + 31 * DAY_MS }],
+  ['Replaced, not extended', { notAfter: NOW_MS + DAY_MS }],
+])('an update record is titled "%s"', (expected, fields) => {
+  expect(getNewestRecord(fields).title).toBe(expected);
+});
+
+test.each([
+  ['Example Trust → Sectigo', { issuerOrganization: 'Sectigo' }],
+  ['new key', { publicKeySha256: 'ff'.repeat(32) }],
+  ['same key', {}],
+])('an update record notes "%s"', (expected, fields) => {
+  expect(getNewestRecord(fields).caption).toContain(expected);
+});
+
+test('the start of a watch is ordered among the snapshots by time', () => {
+  const watch = { startedAt: NOW_MS, startedBy: 'user' };
+
+  const records = getUpdateRecords([oldSnapshot], watch);
+
+  expect(records.map(({ title }) => title)).toEqual([
+    'You marked it renewed',
+    'First seen',
+  ]);
+});

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+
+import {
+  describeImportRow,
+  OUTCOME_APPEARANCES,
+} from '../../domain/import/importPreview.js';
+import { EndpointText } from '../certificates/EndpointText.js';
+import { AppText } from '../ui/AppText.js';
+import { Badge } from '../ui/Badge.js';
+import { ListRow } from '../ui/ListRow.js';
+
+/**
+ * An entry with its outcome. A row over the slot limit opens the Store, which
+ * names overLimitCount, the number of rows that still lack a slot.
+ */
+export function ImportRow({ row, overLimitCount }) {
+  const navigation = useNavigation();
+  const { host, port, input, outcome } = row;
+  const isOverLimit = outcome === 'slotLimit' && overLimitCount > 0;
+
+  function openStore() {
+    navigation.navigate('Store', { reason: 'slotLimit', overLimitCount });
+  }
+
+  return (
+    <ListRow
+      title={host ? <EndpointText host={host} port={port} /> : input}
+      subtitle={describeImportRow(row)}
+      badge={<Badge {...OUTCOME_APPEARANCES[outcome]} />}
+      onPress={isOverLimit ? openStore : undefined}
+    >
+      {isOverLimit && (
+        <AppText variant="label" tone="link">
+          Get more slots
+        </AppText>
+      )}
+    </ListRow>
+  );
+}

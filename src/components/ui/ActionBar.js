@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple, useTheme } from 'react-native-paper';
+
+import { DISABLED_OPACITY, RADIUS } from '../../theme.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { Spinner } from './Spinner.js';
+
+/** A line of ActionTiles, which wraps when they do not fit. */
+export function ActionBar({ children }) {
+  return <View style={styles.bar}>{children}</View>;
+}
+
+export function ActionTile({
+  label,
+  icon,
+  tone = 'link',
+  isLocked = false,
+  isLoading = false,
+  disabled = false,
+  style,
+  onPress,
+}) {
+  const { colors } = useTheme();
+  return (
+    <TouchableRipple
+      borderless
+      accessibilityRole="button"
+      accessibilityLabel={isLocked ? `${label}, needs PRO` : label}
+      disabled={disabled || isLoading}
+      style={[
+        styles.tile,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        disabled && styles.disabled,
+        style,
+      ]}
+      onPress={() => onPress()}
+    >
+      <>
+        <View style={styles.icon}>
+          {isLoading ? <Spinner /> : <Icon name={icon} size={22} tone={tone} />}
+        </View>
+        <AppText variant="badge" style={styles.label}>
+          {label}
+        </AppText>
+        {isLocked && (
+          <View style={styles.lock}>
+            <Icon name="lock" size={12} tone="pro" />
+          </View>
+        )}
+      </>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 3,
+    minWidth: 52,
+    paddingHorizontal: 4,
+    paddingVertical: 9,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+  icon: { height: 24, justifyContent: 'center' },
+  label: { fontWeight: '600' },
+  lock: { position: 'absolute', top: 5, right: 5 },
+  disabled: { opacity: DISABLED_OPACITY },
+});

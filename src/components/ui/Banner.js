@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { RADIUS, SPACING } from '../../theme.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { TextLink } from './TextLink.js';
+
+export function Banner({
+  tone = 'link',
+  icon = 'information-outline',
+  title,
+  message,
+  actionLabel,
+  onAction,
+}) {
+  const { fill } = useTheme().tones[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: fill }]}>
+      <Icon name={icon} tone={tone} />
+      <View style={styles.body}>
+        <AppText variant="row" tone={tone}>
+          {title}
+        </AppText>
+        {message ? <AppText variant="caption">{message}</AppText> : null}
+        {actionLabel ? (
+          <View style={styles.action}>
+            <TextLink label={actionLabel} tone={tone} onPress={onAction} />
+          </View>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.gap,
+    borderRadius: RADIUS.card,
+  },
+  body: { flex: 1, gap: 2 },
+  action: { marginTop: 6 },
+});

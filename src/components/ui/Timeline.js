@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple, useTheme } from 'react-native-paper';
+
+import { SPACING } from '../../theme.js';
+import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
+import { IconTile } from './IconTile.js';
+
+function Connector({ isVisible, style }) {
+  const backgroundColor = useTheme().colors.outlineVariant;
+  return (
+    <View style={[styles.connector, isVisible && { backgroundColor }, style]} />
+  );
+}
+
+function TimelineItem({ item, isFirst, isLast }) {
+  const { icon, tone, title, caption, onPress } = item;
+  const content = (
+    <View style={styles.item}>
+      <View style={styles.marker}>
+        <Connector isVisible={!isFirst} />
+        <IconTile name={icon} tone={tone} />
+        <Connector isVisible={!isLast} style={styles.lowerConnector} />
+      </View>
+      <View style={styles.body}>
+        <AppText variant="row" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption" tone={tone === 'danger' ? tone : 'muted'}>
+          {caption}
+        </AppText>
+      </View>
+      {onPress && <Icon name="chevron-right" />}
+    </View>
+  );
+  if (!onPress) {
+    return content;
+  }
+  return (
+    <TouchableRipple
+      accessibilityRole="button"
+      accessibilityLabel={`${title}, ${caption}`}
+      onPress={onPress}
+    >
+      {content}
+    </TouchableRipple>
+  );
+}
+
+/** Connected items for the inside of a Card: [{ icon, tone, title, caption, onPress? }]. */
+export function Timeline({ items }) {
+  return (
+    <View style={styles.timeline}>
+      {items.map((item, index) => (
+        <TimelineItem
+          key={index}
+          item={item}
+          isFirst={index === 0}
+          isLast={index === items.length - 1}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  timeline: { marginHorizontal: -SPACING.screen, marginVertical: -6 },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.screen,
+  },
+  marker: { alignSelf: 'stretch', alignItems: 'center' },
+  connector: { width: 2, minHeight: 7 },
+  lowerConnector: { flexGrow: 1 },
+  body: { flex: 1, paddingVertical: 7 },
+});

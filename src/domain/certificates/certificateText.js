@@ -1,0 +1,98 @@
+import {
+  ADVICE_FINDINGS,
+  DAY_MS,
+  describeProblems,
+  formatCount,
+  getInvalidReason,
+} from '@certleaf/domain';
+
+import { formatShortDate } from '../format.js';
+
+/** Every status, worst first, with its label and the tone of its badge. */
+export const STATUS_APPEARANCES = {
+  expired: { label: 'Expired', tone: 'danger', icon: 'clock-alert-outline' },
+  invalid: { label: 'Invalid', tone: 'danger', icon: 'link-variant-off' },
+  error: { label: 'Error', tone: 'danger', icon: 'lan-disconnect' },
+  expiring: { label: 'Expiring', tone: 'warning', icon: 'clock-outline' },
+  pending: { label: 'Pending', tone: 'neutral', icon: 'timer-sand' },
+  ok: { label: 'OK', tone: 'ok', icon: 'check-circle-outline' },
+};
+
+/** Every risk, worst first. */
+export const RISK_APPEARANCES = {
+  high: { label: 'High risk', shortLabel: 'High', tone: 'danger' },
+  medium: { label: 'Medium risk', shortLabel: 'Medium', tone: 'warning' },
+  low: { label: 'Low risk', shortLabel: 'Low', tone: 'ok' },
+};
+
+export const CHAIN_ROLE_LABELS = {
+  leaf: 'Leaf',
+  intermediate: 'Intermediate',
+  anchor: 'Trust anchor',
+};
+
+/** Returns "Expires in 5 days" or "Expired 2 days ago" for a known expiresAt. */
+export function formatExpiry(expiresAt, nowMs) {
+  const dayCount = Math.floor(Math.abs(expiresAt - nowMs) / DAY_MS);
+  const days = formatCount(dayCount, 'day');
+  if (expiresAt < nowMs) {
+    return dayCount === 0 ? 'Just expired' : `Expired ${days} ago`;
+  }
+  return dayCount === 0 ? 'Expires within 24 hours' : `Expires in ${days}`;
+}
+
+/** Returns the first fact of a list row: the problem, or else the expiry date. */
+export function getCertificateSummary(certificate, nowMs) {
+  switch (certificate.status) {
+    case 'pending':
+      return 'Not checked yet';
+    case 'error':
+    case 'invalid':
+      return describeProblems(certificate)[0].shortTitle;
+    case 'expired':
+      return formatExpiry(certificate.notAfter, nowMs);
+    default:
+      return formatShortDate(certificate.expiresAt, nowMs);
+  }
+}
+
+/** Returns the fraction of the lifetime that is left, from 0 to 1. */
+export function getRemainingRatio({ notBefore, expiresAt }, nowMs) {
+  if (expiresAt === null || expiresAt <= nowMs) {
+    return 0;
+  }
+  return (expiresAt - nowMs) / (expiresAt - Math.min(notBefore, nowMs));
+}
+
+export function formatAttentionCount(count) {
+  return formatCount(count, 'needs attention', 'need attention');
+}
+
+/** Returns the icon of a failure reason or finding. */
+export function getProblemIcon(code) {
+  if (ADVICE_FINDINGS.includes(code)) {
+    return 'alert-outline';
+  }
+  if (code === 'expired') {
+    return STATUS_APPEARANCES.expired.icon;
+  }
+  const status = getInvalidReason([code]) === 'none' ? 'error' : 'invalid';
+  return STATUS_APPEARANCES[status].icon;
+}
+
+/** Returns "Let's Encrypt (R11)" for a Snapshot. */
+export function formatIssuer({ issuer, issuerCN, issuerOrganization }) {
+  if (issuerOrganization && issuerCN && issuerOrganization !== issuerCN) {
+    return `${issuerOrganization} (${issuerCN})`;
+  }
+  return issuerOrganization || issuerCN || issuer || 'None';
+}
+
+/** Returns the snackbar text for the record that an on-demand check returned. */
+export function getCheckResultMessage(certificate) {
+  const [problem] = describeProblems(certificate);
+  const result =
+    problem?.title ??
+    formatExpiry(certificate.expiresAt, certificate.lastCheckedAt);
+  return `Checked. ${result}.`;
+}

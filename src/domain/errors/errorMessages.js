@@ -1,0 +1,64 @@
+import { getEndpointErrorMessage, LIMITS } from '@certleaf/domain';
+
+const MESSAGES_BY_REASON = {
+  offline: 'Can’t reach Certleaf. Check your connection and try again.',
+  serverError: 'Certleaf’s cloud had a problem. Try again in a moment.',
+  unauthenticated: 'Certleaf couldn’t identify this phone. Try again later.',
+  invalidRequest: 'Certleaf couldn’t accept that. Check it and try again.',
+  notFound: 'That no longer exists.',
+  dataDeleted: 'Your cloud data was deleted.',
+  slotLimit: 'All your slots are in use.',
+  duplicate: 'You’re already watching this domain and port.',
+  proRequired: 'This needs Certleaf PRO.',
+  rateLimited: `That’s more than ${LIMITS.maxOnDemandCallsPerMinute} checks or tests in a minute. Wait a moment and try again.`,
+  checkerUnavailable:
+    'Certleaf can’t run checks right now. Try again in a few minutes.',
+
+  billingUnavailable:
+    'The store isn’t available right now. Check that you’re signed in to it, then try again.',
+  storeUnavailable:
+    'The store couldn’t confirm your purchase just now. Try again in a few minutes.',
+  purchaseInvalid:
+    'The store doesn’t recognize this purchase yet. Try Restore purchases in a few minutes.',
+  purchasePending: 'Your payment is still waiting for approval.',
+  purchaseCancelled: 'Cancelled. You weren’t charged.',
+  purchaseRefunded: 'This purchase was refunded.',
+
+  emptyFile: 'This file is empty.',
+  notText:
+    'This file isn’t UTF-8 text. If it’s a spreadsheet, save it as “CSV UTF-8” first.',
+  notBackup:
+    'This file isn’t a Certleaf backup. For a list of domains, use Import.',
+  damagedBackup: 'This backup is cut short or damaged, so nothing was changed.',
+  newerBackup:
+    'This backup is from a newer version of Certleaf. Update the app to restore it.',
+};
+
+const REJECTED_EDIT_TITLES = {
+  updateCertificates: 'Your change was undone.',
+  deleteCertificates: 'Couldn’t delete that.',
+  updateSettings: 'Your change to Settings was undone.',
+  markEventsRead: 'Couldn’t mark the alerts as read.',
+};
+
+/** Returns the text that the user sees for any error. */
+export function getErrorMessage({ reason, details }) {
+  if (reason === 'limitExceeded') {
+    return `That’s over the limit of ${details.limit}.`;
+  }
+  return (
+    MESSAGES_BY_REASON[reason] ??
+    getEndpointErrorMessage(reason) ??
+    'Something went wrong. Try again.'
+  );
+}
+
+/** Returns one message for one or more edits that were rolled back. */
+export function getRejectedEditsMessage(rejectedEdits) {
+  const [firstEdit] = rejectedEdits;
+  const title =
+    rejectedEdits.length === 1
+      ? REJECTED_EDIT_TITLES[firstEdit.functionName]
+      : `${rejectedEdits.length} changes were undone.`;
+  return `${title} ${getErrorMessage(firstEdit)}`;
+}

@@ -1,0 +1,101 @@
+import {
+  DEFAULT_PORT,
+  editableFieldsSchema,
+  formatEndpoint,
+  LIMITS,
+  parseEndpoint,
+  settingsSchema,
+} from '@certleaf/domain';
+import { z } from 'zod';
+
+import { FileError } from '../errors/FileError.js';
+
+const FORMAT = 'certleaf-backup';
+const SCHEMA_VERSION = 1;
+
+// z.object drops unknown keys, so only these fields are written or restored.
+const entrySchema = z.object({
+  host: z.string(),
+  port: z.union([z.number(), z.string()]).default(DEFAULT_PORT),
+  ...editableFieldsSchema.shape,
+});
+const backupSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  settings: z.object(settingsSchema.shape),
+  certificates: z.array(z.unknown()),
+});
+
+function createEntry(certificate) {
+  // A pause for lack of slots is not the user's choice.
+  const paused = certificate.paused && certificate.pausedReason === null;
+  return entrySchema.parse({ ...certificate, paused });
+}
+
+/** Returns the JSON text of a backup. */
+export function serializeBackup({ certificates, settings }, nowMs) {
+  const backup = {
+    format: FORMAT,
+    schemaVersion: SCHEMA_VERSION,
+    exportedAt: new Date(nowMs).toISOString(),
+    settings,
+    certificates: certificates.map(createEntry),
+  };
+  // A picked file with a literal U+FFFD is rejected as invalid UTF-8.
+  const json = JSON.stringify(backup, null, 2).replaceAll('\ufffd', '\\ufffd');
+  return `${json}\n`;
+}
+
+export function isBackupText(text) {
+  return text.includes(`"${FORMAT}"`) && text.includes('"schemaVersion"');
+}
+
+function parseJson(text) {
+  try {
+    // trim also removes a byte order mark.
+    return JSON.parse(text.trim());
+  } catch {
+    const isDamaged = text.trim().startsWith('{') || isBackupText(text);
+    throw new FileError(isDamaged ? 'damagedBackup' : 'notBackup');
+  }
+}
+
+function parseEntry(value, index) {
+  const { success, data } = entrySchema.safeParse(value);
+  if (!success) {
+    const input =
+      (typeof value?.host === 'string' && value.host) || `Entry ${index + 1}`;
+    return { input, error: 'damagedEntry' };
+  }
+  const endpoint = parseEndpoint(data.host, data.port);
+  return endpoint.error
+    ? { input: formatEndpoint(data), error: endpoint.error }
+    : { ...data, ...endpoint };
+}
+
+/**
+ * Returns {settings, entries}, where an entry is {host, port, ...editable
+ * fields} or {input, error}. Throws a FileError if text is not a usable backup.
+ */
+export function parseBackup(text) {
+  const json = parseJson(text);
+  if (json?.format !== FORMAT) {
+    throw new FileError('notBackup');
+  }
+  if (
+    Number.isFinite(json.schemaVersion) &&
+    json.schemaVersion > SCHEMA_VERSION
+  ) {
+    throw new FileError('newerBackup');
+  }
+  const { success, data } = backupSchema.safeParse(json);
+  if (!success) {
+    throw new FileError('damagedBackup');
+  }
+  if (data.certificates.length > LIMITS.maxImportEntryCount) {
+    throw new FileError('tooManyEntries');
+  }
+  return {
+    settings: data.settings,
+    entries: data.certificates.map(parseEntry),
+  };
+}

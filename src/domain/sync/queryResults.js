@@ -1,0 +1,42 @@
+import { isSameJson } from './mergeRecords.js';
+
+/** The JSON length of all cached responses together. */
+export const MAX_QUERY_CACHE_LENGTH = 400_000;
+
+export function getQueryId(functionName, request) {
+  return `${functionName}:${JSON.stringify(request)}`;
+}
+
+/** Caches the response of a read; the oldest responses are evicted. */
+export function upsertQueryResult(
+  data,
+  { functionName, request, response },
+  nowMs,
+) {
+  const id = getQueryId(functionName, request);
+  const certificateId = request.certificateId ?? null;
+  const knownResult = data.queryResults.find(result => result.id === id);
+  const isCertificateDeleted =
+    certificateId !== null &&
+    !data.certificates.some(certificate => certificate.id === certificateId);
+  if (isCertificateDeleted || isSameJson(knownResult?.response, response)) {
+    return data;
+  }
+
+  const jsonLength = JSON.stringify(response).length;
+  const queryResults = [
+    { id, certificateId, response, jsonLength, storedAt: nowMs },
+  ];
+  const otherResults = data.queryResults
+    .filter(result => result !== knownResult)
+    .sort((left, right) => right.storedAt - left.storedAt);
+  let totalLength = jsonLength;
+  for (const result of otherResults) {
+    totalLength += result.jsonLength;
+    if (totalLength > MAX_QUERY_CACHE_LENGTH) {
+      break;
+    }
+    queryResults.push(result);
+  }
+  return { ...data, queryResults };
+}

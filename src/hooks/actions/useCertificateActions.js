@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+
+import { queueEdit } from '../../application/sync/queueEdit.js';
+import { storeCheckResult } from '../../application/sync/storeResults.js';
+import { flushEdits } from '../../application/sync/syncData.js';
+import { useServices } from '../useServices.js';
+
+export function useCertificateActions() {
+  const services = useServices();
+  return useMemo(() => {
+    async function runCheck(functionName, request) {
+      await flushEdits(services);
+      const result = await services.api.callFunction(functionName, request);
+      await storeCheckResult(services, result);
+      return result;
+    }
+
+    return {
+      addCertificate: request => runCheck('addCertificate', request),
+      checkNow: certificateId => runCheck('checkNow', { certificateId }),
+      markRenewed: certificateId => runCheck('markRenewed', { certificateId }),
+      recheckRenewal: certificateId =>
+        runCheck('recheckRenewal', { certificateId }),
+      updateCertificates: (certificateIds, changes) =>
+        queueEdit(services, 'updateCertificates', {
+          certificateIds,
+          ...changes,
+        }),
+      deleteCertificates: certificateIds =>
+        queueEdit(services, 'deleteCertificates', { certificateIds }),
+    };
+  }, [services]);
+}

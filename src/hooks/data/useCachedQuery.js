@@ -1,0 +1,67 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useRecoilValue } from 'recoil';
+
+import {
+  getQueryId,
+  upsertQueryResult,
+} from '../../domain/sync/queryResults.js';
+import { isLoadedAtom, isOnlineAtom } from '../../state/atoms.js';
+import { queryResponseSelector } from '../../state/selectors.js';
+import { useServices } from '../useServices.js';
+
+/**
+ * Returns the cached response of a backend read. While isEnabled, it requests
+ * a new one on mount, on reconnect and when refreshKey changes.
+ *
+ * isLoading is true only while there is nothing to show. data and error are
+ * both set when a refresh failed. reload never rejects.
+ */
+export function useCachedQuery(
+  functionName,
+  request = {},
+  { isEnabled = true, refreshKey = null } = {},
+) {
+  const { api, clock, localStore } = useServices();
+  const isLoaded = useRecoilValue(isLoadedAtom);
+  const isOnline = useRecoilValue(isOnlineAtom);
+  const data = useRecoilValue(
+    queryResponseSelector(getQueryId(functionName, request)),
+  );
+  const [error, setError] = useState(null);
+  const lastRequestNumber = useRef(0);
+  // Callers pass a new request object on every render.
+  const requestJson = JSON.stringify(request);
+
+  const reload = useCallback(async () => {
+    lastRequestNumber.current += 1;
+    const requestNumber = lastRequestNumber.current;
+    const isLatest = () => requestNumber === lastRequestNumber.current;
+    const query = { functionName, request: JSON.parse(requestJson) };
+    setError(null);
+    try {
+      const response = await api.callFunction(functionName, query.request);
+      if (isLatest()) {
+        await localStore.updateData(current =>
+          upsertQueryResult(current, { ...query, response }, clock.getNowMs()),
+        );
+      }
+    } catch (requestError) {
+      if (isLatest()) {
+        setError(requestError);
+      }
+    }
+  }, [api, clock, localStore, functionName, requestJson]);
+
+  useEffect(() => {
+    if (isEnabled && isLoaded) {
+      reload();
+    }
+  }, [reload, isEnabled, isLoaded, isOnline, refreshKey]);
+
+  return {
+    data,
+    isLoading: isEnabled && data === null && error === null,
+    error: isEnabled ? error : null,
+    reload,
+  };
+}

@@ -1,0 +1,8 @@
+import { useRecoilValue } from 'recoil';
+
+import { certificateViewSelector } from '../../state/selectors.js';
+
+/** Returns one item of useCertificates, or null when there is none. */
+export function useCertificateView(certificateId) {
+  return useRecoilValue(certificateViewSelector(certificateId));
+}

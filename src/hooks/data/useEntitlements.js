@@ -1,0 +1,7 @@
+import { useRecoilValue } from 'recoil';
+
+import { entitlementsSelector } from '../../state/selectors.js';
+
+export function useEntitlements() {
+  return useRecoilValue(entitlementsSelector);
+}

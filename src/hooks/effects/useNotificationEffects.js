@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import {
+  handleNotificationPress,
+  requestNotificationPermission,
+} from '../../application/notifications/notificationActions.js';
+import { refreshPermissionStatus } from '../../application/notifications/permission.js';
+import { useEntitlements } from '../data/useEntitlements.js';
+import { useNotificationPermission } from '../data/useNotificationPermission.js';
+import { useIsForeground } from '../ui/useIsForeground.js';
+import { useServices } from '../useServices.js';
+
+/** Repeats with isForeground: the user may have turned on background refresh. */
+function usePushRegistration() {
+  const { crashReporter, pushGateway } = useServices();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    pushGateway.register().catch(crashReporter.reportError);
+  }, [crashReporter, pushGateway, isForeground]);
+}
+
+/** Reads the permission again whenever the user may return from system settings. */
+function usePermissionRefresh() {
+  const services = useServices();
+  const isForeground = useIsForeground();
+
+  useEffect(() => {
+    if (isForeground) {
+      refreshPermissionStatus(services).catch(
+        services.crashReporter.reportError,
+      );
+    }
+  }, [services, isForeground]);
+}
+
+/** Requests the permission once the first certificate exists. */
+function usePermissionPrompt() {
+  const services = useServices();
+  const { permissionStatus } = useNotificationPermission();
+  const { usedSlotCount } = useEntitlements();
+  const shouldPrompt = permissionStatus === 'undetermined' && usedSlotCount > 0;
+
+  useEffect(() => {
+    if (shouldPrompt) {
+      requestNotificationPermission(services).catch(
+        services.crashReporter.reportError,
+      );
+    }
+  }, [services, shouldPrompt]);
+}
+
+function usePressNavigation() {
+  const services = useServices();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    const { crashReporter, notifications } = services;
+
+    function openTarget(certificateId) {
+      if (certificateId === null) {
+        const alertsTab = { screen: 'Alerts', params: { certificateId: null } };
+        navigation.navigate('Tabs', alertsTab, { pop: true });
+      } else {
+        navigation.navigate('Details', { certificateId });
+      }
+    }
+
+    function handlePress(press) {
+      return handleNotificationPress(services, press, openTarget).catch(
+        crashReporter.reportError,
+      );
+    }
+
+    notifications
+      .getInitialPress()
+      .then(press => press && handlePress(press))
+      .catch(crashReporter.reportError);
+    return notifications.onPress(handlePress);
+  }, [services, navigation]);
+}
+
+/** Mount it once, inside the NavigationContainer. */
+export function useNotificationEffects() {
+  usePushRegistration();
+  usePermissionRefresh();
+  usePermissionPrompt();
+  usePressNavigation();
+}

@@ -1,0 +1,35 @@
+import moment from 'moment';
+
+import { formatShortDate, getDayOffset } from '../../domain/format.js';
+
+/** Returns "Today", "Yesterday" or "Thursday, Jan 7". */
+function formatDayTitle(timeMs, nowMs) {
+  switch (getDayOffset(timeMs, nowMs)) {
+    case 0:
+      return 'Today';
+    case -1:
+      return 'Yesterday';
+    default:
+      return `${moment(timeMs).format('dddd')}, ${formatShortDate(timeMs, nowMs)}`;
+  }
+}
+
+/** Returns the flat items of the virtualized list: rows, and a header per local day. */
+export function createAlertListItems(events, nowMs) {
+  const days = events.map(event => new Date(event.createdAt).toDateString());
+  return events.flatMap((event, index) => {
+    const day = days[index];
+    const row = {
+      type: 'row',
+      key: event.id,
+      event,
+      isFirst: day !== days[index - 1],
+      isLast: day !== days[index + 1],
+    };
+    if (!row.isFirst) {
+      return [row];
+    }
+    const title = formatDayTitle(event.createdAt, nowMs);
+    return [{ type: 'header', key: day, title }, row];
+  });
+}

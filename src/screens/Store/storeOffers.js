@@ -1,0 +1,47 @@
+import { PRODUCTS } from '@certleaf/domain';
+
+/**
+ * Returns each product with its displayPrice and state: owned, paid (and not
+ * yet granted), pending (approval or payment), available or unavailable.
+ */
+export function getStoreOffers({
+  listings,
+  ownedProductIds,
+  paidProductIds,
+  pendingProductIds,
+}) {
+  function getOfferState(productId, listing) {
+    if (ownedProductIds.includes(productId)) {
+      return 'owned';
+    }
+    if (paidProductIds.includes(productId)) {
+      return 'paid';
+    }
+    if (pendingProductIds.includes(productId)) {
+      return 'pending';
+    }
+    return listing ? 'available' : 'unavailable';
+  }
+
+  return PRODUCTS.map(product => {
+    const listing = listings.find(
+      ({ productId }) => productId === product.productId,
+    );
+    return {
+      ...product,
+      displayPrice: listing?.displayPrice ?? null,
+      state: getOfferState(product.productId, listing),
+    };
+  });
+}
+
+/** Returns true once the reason for opening the Store no longer applies. */
+export function isStoreReasonResolved(reason, initialSlotTotal, entitlements) {
+  if (reason === 'slotLimit') {
+    return (
+      entitlements.slotTotal > initialSlotTotal &&
+      entitlements.freeSlotCount > 0
+    );
+  }
+  return reason === 'proRequired' && entitlements.proOwned;
+}
