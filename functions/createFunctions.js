@@ -1,3 +1,4 @@
+import { REQUEST_SCHEMA_BY_FUNCTION } from '@certleaf/domain';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -29,7 +30,11 @@ export function createFunctions(adapters, secretsByGroup = {}) {
 
   const callables = Object.entries(CALLABLES).map(([name, callable]) => [
     name,
-    createCallable(adapters, callable, getOptions(callable)),
+    createCallable(
+      adapters,
+      { ...callable, schema: REQUEST_SCHEMA_BY_FUNCTION[name] },
+      getOptions(callable),
+    ),
   ]);
 
   return {

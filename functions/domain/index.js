@@ -6,6 +6,7 @@ export * from './limits.js';
 export * from './monitoring/index.js';
 export * from './products.js';
 export * from './purchases/index.js';
+export * from './records/index.js';
 export * from './requests/index.js';
 export * from './text.js';
 export * from './time.js';

@@ -14,12 +14,12 @@ function isNetworkError(error) {
     : ['auth/network-request-failed', 'auth/timeout'].includes(error.code);
 }
 
-function toApiError(functionName, error) {
+function toApiError(error) {
   const { message = error.message, details } =
     error.response?.data?.error ?? {};
   const reason =
     details?.reason ?? (isNetworkError(error) ? 'offline' : 'serverError');
-  return new ApiError(reason, `${functionName} failed: ${message}`, details);
+  return new ApiError(reason, message, details);
 }
 
 /** A client for Firebase's callable protocol. It rejects only with ApiError. */
@@ -40,7 +40,7 @@ export function createApi({ auth, functionsUrl }) {
       }
       return data.result;
     } catch (error) {
-      throw toApiError(functionName, error);
+      throw toApiError(error);
     }
   }
 

@@ -111,9 +111,9 @@ test('a retrying delivery names the time of its next attempt', async () => {
 
 test('older deliveries are appended to the log', async () => {
   const listDeliveries = ({ pageCursor }) =>
-    pageCursor === 'older'
+    pageCursor === 'page-2'
       ? buildDeliveryPage(['a'], null)
-      : buildDeliveryPage(['c', 'b'], 'older');
+      : buildDeliveryPage(['c', 'b'], 'page-2');
   await renderChannels({ handlers: { listDeliveries } });
 
   await pressLabel('Show older deliveries');

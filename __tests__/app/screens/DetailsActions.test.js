@@ -9,7 +9,12 @@ test('Check now shows the new result', async () => {
   const { backend } = await renderDetails();
   const [certificate] = backend.records.certificates;
   backend.records.certificates = [
-    { ...certificate, failureReason: 'timeout', version: 2 },
+    {
+      ...certificate,
+      failureReason: 'timeout',
+      consecutiveFailureCount: 1,
+      version: 2,
+    },
   ];
 
   await pressLabel('Check now');

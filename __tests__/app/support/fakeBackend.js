@@ -9,6 +9,7 @@ import {
   buildInstallation,
   buildSnapshot,
 } from './records.js';
+import { assertValidRequest } from './requestValidation.js';
 
 /** Copies value as a network transfer would. */
 function copyJson(value) {
@@ -149,6 +150,7 @@ export function createFakeBackend({
     if (!handlers[functionName]) {
       throw new Error(`The test has no handler for ${functionName}`);
     }
+    assertValidRequest(functionName, copyJson(request));
     const response = (await handlers[functionName](copyJson(request))) ?? {};
     saveResponse(records, response);
     return copyJson(response);

@@ -2,9 +2,12 @@ import {
   createCertificate,
   DAY_MS,
   DEFAULT_SETTINGS,
-  FREE_SLOT_COUNT,
   getCertificateState,
   HOUR_MS,
+  readEvent,
+  readInstallation,
+  readSnapshot,
+  toPublicInstallation,
 } from '@certleaf/domain';
 
 /** The time at which every test's clock starts. */
@@ -12,6 +15,7 @@ export const NOW_MS = Date.parse('2027-01-09T12:00:00Z');
 
 const LEAF_SHA256 = 'a1'.repeat(32);
 const LEAF_LIFETIME_MS = 90 * DAY_MS;
+const CHECK_FAILURE_REASONS = ['dns', 'timeout', 'connection', 'handshake'];
 const KEY_FIELDS = {
   keyAlgorithm: 'ECDSA',
   keyCurve: 'P-256',
@@ -28,16 +32,14 @@ export function createTestId() {
 }
 
 export function buildInstallation(fields = {}) {
-  return {
-    id: 'test-installation',
-    pushToken: null,
-    createdAt: NOW_MS - 30 * DAY_MS,
-    proOwned: false,
-    slotTotal: FREE_SLOT_COUNT,
-    ownedProductIds: fields.proOwned ? ['pro'] : [],
-    certificateCount: 0,
-    ...fields,
-  };
+  return toPublicInstallation(
+    readInstallation({
+      id: 'test-installation',
+      createdAt: NOW_MS - 30 * DAY_MS,
+      ownedProductIds: fields.proOwned ? ['pro'] : [],
+      ...fields,
+    }),
+  );
 }
 
 /** Returns a certificate that has not been checked yet. */
@@ -63,8 +65,15 @@ export function buildCertificate({ daysLeft = 60, ...fields } = {}) {
     status: 'ok',
     statusSince: NOW_MS - 30 * DAY_MS,
     lastCheckedAt: checkedAt,
+    consecutiveFailureCount: CHECK_FAILURE_REASONS.includes(
+      fields.failureReason,
+    )
+      ? 1
+      : 0,
     nextCheckAt: fields.paused ? null : NOW_MS + 18 * HOUR_MS,
-    addresses: [{ address: '203.0.113.10', failureReason: 'none', ...leaf }],
+    addresses: [
+      { address: '203.0.113.10', failureReason: 'none', findings: [], ...leaf },
+    ],
     recentChecks: [{ checkedAt, status: 'ok', failureReason: 'none' }],
     currentSnapshotId: `snapshot-${pendingCertificate.id}`,
     issuer: 'Example Trust',
@@ -128,7 +137,7 @@ export function buildSnapshot(certificate, fields = {}) {
     },
   ].map(buildChainItem);
   const { role, name, issuerName, findings, ...leafFields } = chain[0];
-  return {
+  return readSnapshot({
     ...leafFields,
     id: certificate.currentSnapshotId,
     certificateId: certificate.id,
@@ -143,13 +152,13 @@ export function buildSnapshot(certificate, fields = {}) {
     sans: [host],
     chain,
     ...fields,
-  };
+  });
 }
 
 /** Returns an unread 7-day reminder for certificate. */
 export function buildEvent(certificate, fields = {}) {
   const { host, port, label, sha256, expiresAt } = certificate;
-  return {
+  return readEvent({
     id: createTestId(),
     certificateId: certificate.id,
     type: 'expiryReminder',
@@ -165,7 +174,6 @@ export function buildEvent(certificate, fields = {}) {
     threshold: 7,
     daysLeft: 7,
     createdAt: NOW_MS - HOUR_MS,
-    read: false,
     ...fields,
-  };
+  });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { CallError } from '../../../dev/backend/client.js';
 import { createDevStoreVerifier } from '../../../dev/functions/purchases.js';
-import { writeSnapshotAndEvents } from '../../../functions/adapters/firestore/writes.js';
+import { writeSnapshotAndEvents } from '../../../functions/adapters/firestore/checkResults.js';
 import { createAdapters } from '../../../functions/adapters/index.js';
 import { createFunctions } from '../../../functions/createFunctions.js';
 import { createFakeProber } from './fakeProber.js';

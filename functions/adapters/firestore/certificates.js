@@ -1,3 +1,4 @@
+import { writeSnapshotAndEvents } from './checkResults.js';
 import {
   decodeCursor,
   encodeCursor,
@@ -7,6 +8,7 @@ import {
 import {
   getExistingDocuments,
   getInstallationId,
+  readEachDocument,
   splitIntoChunks,
   toRecord,
 } from './documents.js';
@@ -20,7 +22,6 @@ import {
   deleteMatches,
   incrementVersion,
   tryWrite,
-  writeSnapshotAndEvents,
 } from './writes.js';
 
 // A decoded response takes far more memory than the records in it.
@@ -46,14 +47,16 @@ export function createCertificateAdapter(firestore) {
       return document.exists ? toCertificateDocument(document) : null;
     },
 
-    async getCertificateDocuments(certificatePaths) {
+    async getCertificateDocuments(certificatePaths, onReadError) {
       const certificateDocuments = [];
       for (const paths of splitIntoChunks(certificatePaths, READ_CHUNK_SIZE)) {
         const documents = await getExistingDocuments(
           firestore,
           paths.map(path => firestore.doc(path)),
         );
-        certificateDocuments.push(...documents.map(toCertificateDocument));
+        certificateDocuments.push(
+          ...readEachDocument(documents, toCertificateDocument, onReadError),
+        );
       }
       return certificateDocuments;
     },

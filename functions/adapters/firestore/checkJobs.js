@@ -1,5 +1,18 @@
+import { LIMITS } from '@certleaf/domain';
+
 import { getCheckJobsRef } from './references.js';
-import { writeCheckJob } from './writes.js';
+import { addDeleteAt } from './writes.js';
+
+/** Creating the document triggers runCheckJob. */
+export function writeCheckJob(firestore, writer, certificatePaths, nowMs) {
+  writer.create(
+    getCheckJobsRef(firestore).doc(),
+    addDeleteAt(
+      { certificatePaths, state: 'queued', createdAt: nowMs },
+      nowMs + LIMITS.jobRetentionMs,
+    ),
+  );
+}
 
 export function createCheckJobAdapter(firestore) {
   return {

@@ -1,10 +1,54 @@
-/** Returns a document's data without the fields that only queries use. */
+import {
+  readCertificate,
+  readChannel,
+  readEvent,
+  readInstallation,
+  readPurchase,
+  readSnapshot,
+  SCHEMA_VERSION,
+} from '@certleaf/domain';
+
+const READER_BY_COLLECTION_ID = {
+  certificates: readCertificate,
+  channels: readChannel,
+  events: readEvent,
+  installations: readInstallation,
+  purchases: readPurchase,
+  snapshots: readSnapshot,
+};
+
+/**
+ * Returns a document's record in the current shape, without the fields that
+ * only queries use. Throws for a later schemaVersion, which a write from this
+ * release could corrupt.
+ */
 export function toRecord(document) {
   if (!document.exists) {
     return null;
   }
-  const { updatedAt, deleteAt, dispatchPending, ...record } = document.data();
-  return record;
+  const { updatedAt, deleteAt, dispatchPending, ...fields } = document.data();
+  if (fields.schemaVersion > SCHEMA_VERSION) {
+    throw new Error(
+      `${document.ref.path} has schemaVersion ${fields.schemaVersion}; this release reads up to ${SCHEMA_VERSION}.`,
+    );
+  }
+  const readFields = READER_BY_COLLECTION_ID[document.ref.parent.id];
+  return readFields ? readFields(fields) : fields;
+}
+
+/**
+ * Returns readDocument(document) for each of documents. One that throws is
+ * omitted and passed to onReadError(path, error), so it blocks no other.
+ */
+export function readEachDocument(documents, readDocument, onReadError) {
+  return documents.flatMap(document => {
+    try {
+      return [readDocument(document)];
+    } catch (error) {
+      onReadError(document.ref.path, error);
+      return [];
+    }
+  });
 }
 
 /** Returns the id of the installation whose subcollection holds document. */

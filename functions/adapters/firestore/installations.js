@@ -1,4 +1,8 @@
-import { getExistingDocuments, toRecord } from './documents.js';
+import {
+  getExistingDocuments,
+  readEachDocument,
+  toRecord,
+} from './documents.js';
 import { getInstallationRef } from './references.js';
 import { createInstallationTransaction } from './transaction.js';
 import { deleteMatches, tryWrite } from './writes.js';
@@ -12,12 +16,12 @@ export function createInstallationAdapter(firestore) {
       return toRecord(await getRef(installationId).get());
     },
 
-    async getInstallations(installationIds) {
+    async getInstallations(installationIds, onReadError) {
       const documents = await getExistingDocuments(
         firestore,
         installationIds.map(getRef),
       );
-      return documents.map(toRecord);
+      return readEachDocument(documents, toRecord, onReadError);
     },
 
     /** Returns false, and writes nothing, if the installation does not exist. */

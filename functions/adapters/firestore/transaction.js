@@ -1,13 +1,12 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { createChannelTransaction } from './channelTransaction.js';
+import { writeCheckJob } from './checkJobs.js';
+import { writeSnapshotAndEvents } from './checkResults.js';
 import { getExistingDocuments, toRecord } from './documents.js';
 import { listHeldPurchases } from './purchases.js';
 import { getCertificatesRef, getInstallationRef } from './references.js';
-import {
-  addUpdatedAt,
-  incrementVersion,
-  writeCheckJob,
-  writeSnapshotAndEvents,
-} from './writes.js';
+import { addUpdatedAt, incrementVersion } from './writes.js';
 
 /** Returns the operations of a transaction, confined to one installation. */
 export function createInstallationTransaction(
@@ -18,9 +17,16 @@ export function createInstallationTransaction(
   const installationRef = getInstallationRef(firestore, installationId);
   const certificatesRef = getCertificatesRef(firestore, installationId);
 
+  const certificateDocumentById = new Map();
+
+  function toCertificate(document) {
+    certificateDocumentById.set(document.id, document);
+    return toRecord(document);
+  }
+
   async function queryCertificates(query) {
     const { docs } = await transaction.get(query);
-    return docs.map(toRecord);
+    return docs.map(toCertificate);
   }
 
   return {
@@ -38,7 +44,7 @@ export function createInstallationTransaction(
         certificatesRef.doc(id),
       );
       const documents = await getExistingDocuments(transaction, references);
-      return documents.map(toRecord);
+      return documents.map(toCertificate);
     },
 
     listCertificates: () => queryCertificates(certificatesRef),
@@ -64,13 +70,16 @@ export function createInstallationTransaction(
     },
 
     /**
-     * Writes only the fields in which edited differs from stored, because a
-     * fleet's whole records can exceed the size limit of a commit.
+     * Writes the fields in which certificate differs from the document that
+     * this transaction read. Hundreds of whole records can exceed the size
+     * limit of a commit.
      */
-    updateCertificate(stored, edited) {
-      const record = incrementVersion(edited);
+    updateCertificate(certificate) {
+      const record = incrementVersion(certificate);
+      const storedFields = certificateDocumentById.get(record.id).data();
       const changes = Object.entries(record).filter(
-        ([fieldName, value]) => value !== stored[fieldName],
+        ([fieldName, value]) =>
+          !isDeepStrictEqual(value, storedFields[fieldName]),
       );
       transaction.update(
         certificatesRef.doc(record.id),

@@ -1,11 +1,5 @@
-import { LIMITS, RequestError } from '@certleaf/domain';
+import { RequestError } from '@certleaf/domain';
 import { FieldValue, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
-
-import {
-  getCheckJobsRef,
-  getEventsRef,
-  getSnapshotsRef,
-} from './references.js';
 
 export const WRITE_CHUNK_SIZE = 500;
 
@@ -50,43 +44,7 @@ export function addDeleteAt(fields, deleteAtMs) {
 
 /** The app compares versions to drop a response that arrives late. */
 export function incrementVersion(certificate) {
-  return { ...certificate, version: (certificate.version ?? 0) + 1 };
-}
-
-/** writer is a WriteBatch or a Transaction. */
-export function writeSnapshotAndEvents(
-  firestore,
-  writer,
-  installation,
-  { snapshot, events },
-) {
-  if (snapshot) {
-    writer.set(
-      getSnapshotsRef(firestore, installation.id).doc(snapshot.id),
-      snapshot,
-      { merge: true },
-    );
-  }
-  for (const event of events) {
-    writer.set(
-      getEventsRef(firestore, installation.id).doc(event.id),
-      addDeleteAt(
-        addUpdatedAt({ ...event, dispatchPending: installation.proOwned }),
-        event.createdAt + LIMITS.eventRetentionMs,
-      ),
-    );
-  }
-}
-
-/** Creating the document triggers runCheckJob. */
-export function writeCheckJob(firestore, writer, certificatePaths, nowMs) {
-  writer.create(
-    getCheckJobsRef(firestore).doc(),
-    addDeleteAt(
-      { certificatePaths, state: 'queued', createdAt: nowMs },
-      nowMs + LIMITS.jobRetentionMs,
-    ),
-  );
+  return { ...certificate, version: certificate.version + 1 };
 }
 
 export async function deleteMatches(query) {

@@ -18,7 +18,6 @@ export function writeSlotChanges(transaction, certificates, slotTotal, nowMs) {
   const resumedCertificates = [];
   const applyChanges = (certificate, changes) =>
     transaction.updateCertificate(
-      certificate,
       applyCertificateEdit(certificate, changes, nowMs),
     );
 

@@ -1,8 +1,16 @@
+import { describeProblems } from '@certleaf/domain';
+
 import { createCertificateNotFoundError } from '../requestErrors.js';
 
 export function toPublicCertificate(certificate) {
   const { checkState, ...publicFields } = certificate;
-  return publicFields;
+  const problemTexts = describeProblems(certificate).map(
+    ({ code, shortTitle, title, hint }) => [code, { shortTitle, title, hint }],
+  );
+  return {
+    ...publicFields,
+    problemTextByCode: Object.fromEntries(problemTexts),
+  };
 }
 
 /** Returns the API's {certificate, snapshot} for a stored certificate. */

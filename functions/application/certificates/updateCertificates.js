@@ -41,7 +41,6 @@ export function updateCertificates(
       const nowMs = adapters.clock.getNowMs();
       const certificates = storedCertificates.map(certificate =>
         transaction.updateCertificate(
-          certificate,
           updateStatus(
             applyCertificateEdit(certificate, changes, nowMs),
             installation.settings,

@@ -1,5 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { createRecord, EMAIL_CHANNEL_DEFAULTS } from '@certleaf/domain';
+
 import {
   assertChannelAllowed,
   assertChannelEnabled,
@@ -55,12 +57,11 @@ export function addEmail(
   installationId,
   { id = randomUUID(), address },
 ) {
-  const channel = {
+  const channel = createRecord(EMAIL_CHANNEL_DEFAULTS, {
     id,
-    kind: 'email',
     createdAt: adapters.clock.getNowMs(),
     ...createAddressFields(address),
-  };
+  });
 
   return saveWithNewCode(adapters, installationId, id, storedChannel =>
     storedChannel ? null : channel,

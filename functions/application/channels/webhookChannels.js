@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  createRecord,
   getWebhookSecretError,
   parseWebhookUrl,
   RequestError,
+  WEBHOOK_CHANNEL_DEFAULTS,
   WEBHOOK_FORMATS,
 } from '@certleaf/domain';
 
@@ -44,15 +46,13 @@ export function validateWebhookSecret({ format, secret }) {
 }
 
 export async function addWebhook(adapters, installationId, request) {
-  const newChannel = {
+  const newChannel = createRecord(WEBHOOK_CHANNEL_DEFAULTS, {
     id: request.id ?? randomUUID(),
-    kind: 'webhook',
     url: await validateWebhookUrl(adapters, request.url),
     format: request.format,
     secret: validateWebhookSecret(request),
-    enabled: true,
     createdAt: adapters.clock.getNowMs(),
-  };
+  });
 
   const channel = await adapters.installations.runTransaction(
     installationId,

@@ -18,17 +18,20 @@ function isDue({ nextCheckAt }, nowMs) {
 
 /** Known-slow endpoints start first, so their timeouts overlap the other checks. */
 function getPriority({ certificate }) {
-  try {
-    return isKnownSlow(certificate) ? 1 : 0;
-  } catch {
-    // The record is unreadable; runCheck logs that without failing the job.
-    return 0;
-  }
+  return isKnownSlow(certificate) ? 1 : 0;
 }
 
 async function loadDueCertificates(adapters, certificatePaths, nowMs) {
+  const logReadError = (path, error) =>
+    adapters.logger.error('Reading a record failed', {
+      path,
+      error: error.stack,
+    });
   const certificateDocuments =
-    await adapters.certificates.getCertificateDocuments(certificatePaths);
+    await adapters.certificates.getCertificateDocuments(
+      certificatePaths,
+      logReadError,
+    );
   const dueCertificates = certificateDocuments.filter(({ certificate }) =>
     isDue(certificate, nowMs),
   );
@@ -36,9 +39,10 @@ async function loadDueCertificates(adapters, certificatePaths, nowMs) {
   const installationIds = new Set(
     dueCertificates.map(({ installationId }) => installationId),
   );
-  const installations = await adapters.installations.getInstallations([
-    ...installationIds,
-  ]);
+  const installations = await adapters.installations.getInstallations(
+    [...installationIds],
+    logReadError,
+  );
   const installationById = new Map(
     installations.map(installation => [installation.id, installation]),
   );

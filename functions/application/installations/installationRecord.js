@@ -1,17 +1,15 @@
-import { DEFAULT_SETTINGS, getEntitlements } from '@certleaf/domain';
-
-const SCHEMA_VERSION = 1;
+import {
+  createRecord,
+  getEntitlements,
+  INSTALLATION_DEFAULTS,
+} from '@certleaf/domain';
 
 export function createInstallation(id, nowMs, purchases = []) {
-  return {
+  return createRecord(INSTALLATION_DEFAULTS, {
     id,
-    pushToken: null,
     createdAt: nowMs,
     ...getEntitlements(purchases),
-    certificateCount: 0,
-    settings: DEFAULT_SETTINGS,
-    schemaVersion: SCHEMA_VERSION,
-  };
+  });
 }
 
 /**
@@ -23,9 +21,4 @@ export async function getOrBuildInstallation(transaction, id, nowMs) {
     (await transaction.getInstallation()) ??
     createInstallation(id, nowMs, await transaction.listPurchases())
   );
-}
-
-export function toPublicInstallation(installation) {
-  const { settings, schemaVersion, ...publicFields } = installation;
-  return publicFields;
 }

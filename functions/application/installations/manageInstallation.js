@@ -1,10 +1,7 @@
-import { updateStatus } from '@certleaf/domain';
+import { toPublicInstallation, updateStatus } from '@certleaf/domain';
 
 import { createInstallationNotFoundError } from '../requestErrors.js';
-import {
-  getOrBuildInstallation,
-  toPublicInstallation,
-} from './installationRecord.js';
+import { getOrBuildInstallation } from './installationRecord.js';
 
 export async function getInstallation(adapters, installationId) {
   const installation =
@@ -22,7 +19,7 @@ async function updateCertificateStatuses(transaction, settings, nowMs) {
   for (const stored of await transaction.listCertificates()) {
     const updated = updateStatus(stored, settings, nowMs);
     if (updated.status !== stored.status) {
-      transaction.updateCertificate(stored, updated);
+      transaction.updateCertificate(updated);
     }
   }
 }

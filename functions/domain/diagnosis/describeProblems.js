@@ -17,6 +17,21 @@ const PROBLEMS = {
   ...RENEWAL_GUIDES,
 };
 
+const UNKNOWN_PROBLEM_TEXT = {
+  shortTitle: 'Other finding',
+  title: 'Certleaf found something else',
+  hint: 'Update the app to see what it is.',
+};
+
+/** Returns false for a code that the backend added after this app's release. */
+export function isKnownProblem(code) {
+  return code in PROBLEMS;
+}
+
+function getUnknownProblemText(code, { problemTextByCode }) {
+  return problemTextByCode[code] ?? UNKNOWN_PROBLEM_TEXT;
+}
+
 /**
  * Returns {code, severity, shortTitle, title, hint} for each problem of a
  * Certificate record, worst first. A finding that explains failureReason
@@ -24,6 +39,13 @@ const PROBLEMS = {
  */
 export function describeProblems(certificate) {
   return getProblemCodes(certificate).map(code => {
+    if (!isKnownProblem(code)) {
+      return {
+        code,
+        severity: 'neutral',
+        ...getUnknownProblemText(code, certificate),
+      };
+    }
     const problem = getProblem(code, certificate.port);
     return {
       code,
@@ -37,9 +59,16 @@ export function describeProblems(certificate) {
 
 /**
  * Returns {steps, command} for a failure reason, a finding, 'renewalDue' or
- * 'renewalStalled'. The last step introduces the command.
+ * 'renewalStalled'. The last step introduces the command, which is null for
+ * an unknown code.
  */
 export function getTroubleshootingGuide(code, certificate) {
+  if (!isKnownProblem(code)) {
+    return {
+      steps: [getUnknownProblemText(code, certificate).hint],
+      command: null,
+    };
+  }
   const { getSteps, command } = getProblem(code, certificate.port);
   const context = createContext(code, certificate);
   return {

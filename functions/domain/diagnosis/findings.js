@@ -41,9 +41,10 @@ export const FINDINGS = [
   ...ADVICE_FINDINGS,
 ];
 
-/** Returns the distinct findings, worst first. */
+/** Returns the distinct findings, worst first and unknown ones last. */
 export function sortFindings(findings) {
-  return FINDINGS.filter(finding => findings.includes(finding));
+  const knownFindings = FINDINGS.filter(finding => findings.includes(finding));
+  return [...new Set([...knownFindings, ...findings])];
 }
 
 /** Returns the failureReason of a served certificate with these findings. */

@@ -1,12 +1,13 @@
 import { deriveUuid } from '../ids.js';
-import { describeAlert } from './alertText.js';
+import { createRecord, EVENT_DEFAULTS } from '../records/index.js';
+import { describeAlert } from './alertTypes.js';
 import { updateCheckState } from './checkState.js';
 import { getDaysLeft } from './thresholds.js';
 
 /** Returns the AlertEvent of alert, without an id. */
 function buildEventFields(alert, certificate, nowMs) {
   const { host, port, label, failureReason, sha256, expiresAt } = certificate;
-  return {
+  return createRecord(EVENT_DEFAULTS, {
     certificateId: certificate.id,
     type: alert.type,
     ...describeAlert(alert, certificate, nowMs),
@@ -19,8 +20,7 @@ function buildEventFields(alert, certificate, nowMs) {
     threshold: alert.type === 'expired' ? null : (alert.threshold ?? null),
     daysLeft: getDaysLeft(expiresAt, nowMs),
     createdAt: nowMs,
-    read: false,
-  };
+  });
 }
 
 /**
@@ -35,8 +35,8 @@ export function createEvents(certificate, alerts, nowMs) {
       eventCount: eventCount + alerts.length,
     }),
     events: alerts.map((alert, index) => ({
-      id: deriveUuid('event', id, createdAt, eventCount + index),
       ...buildEventFields(alert, certificate, nowMs),
+      id: deriveUuid('event', id, createdAt, eventCount + index),
     })),
   };
 }

@@ -1,7 +1,5 @@
 import { describeProblems, getOutdatedAddresses } from '../diagnosis/index.js';
-import { formatEndpoint } from '../input/index.js';
 import { formatCount, formatUtcDate, formatUtcDateTime } from '../text.js';
-import { getDaysLeft } from './thresholds.js';
 
 export const ROUTINE_RENEWAL_HINT =
   'Renew the certificate, install it and reload the server.';
@@ -43,7 +41,7 @@ function describeExpiry(certificate, endpoint, shortTime, fullTime) {
   };
 }
 
-function describeExpiryDay({ certificate, endpoint }) {
+export function describeExpiryDay({ certificate, endpoint }) {
   const time = formatUtcDateTime(certificate.expiresAt);
   return describeExpiry(
     certificate,
@@ -53,7 +51,7 @@ function describeExpiryDay({ certificate, endpoint }) {
   );
 }
 
-function describeExpiryReminder({ certificate, endpoint, daysLeft }) {
+export function describeExpiryReminder({ certificate, endpoint, daysLeft }) {
   if (daysLeft < 1) {
     return describeExpiryDay({ certificate, endpoint });
   }
@@ -62,7 +60,7 @@ function describeExpiryReminder({ certificate, endpoint, daysLeft }) {
   return describeExpiry(certificate, endpoint, time, `${time}, on ${date}`);
 }
 
-function describeExpired({ certificate, endpoint }) {
+export function describeExpired({ certificate, endpoint }) {
   const subject =
     certificate.status === 'error' ? 'last known certificate' : 'certificate';
   const [problem] = describeProblems({
@@ -77,7 +75,7 @@ function describeExpired({ certificate, endpoint }) {
   };
 }
 
-function describeInvalid({ certificate, endpoint }) {
+export function describeInvalid({ certificate, endpoint }) {
   const [problem] = describeProblems(certificate);
   return {
     summary: problem.title,
@@ -86,7 +84,7 @@ function describeInvalid({ certificate, endpoint }) {
   };
 }
 
-function describeCheckFailing({ certificate, endpoint }) {
+export function describeCheckFailing({ certificate, endpoint }) {
   const [problem] = describeProblems(certificate);
   const failureCount = certificate.consecutiveFailureCount;
   const isRepeated = failureCount > 1;
@@ -100,7 +98,7 @@ function describeCheckFailing({ certificate, endpoint }) {
   };
 }
 
-function describeRecovered({ alert, endpoint }) {
+export function describeRecovered({ alert, endpoint }) {
   return alert.isValidAgain
     ? {
         summary: 'Valid again',
@@ -114,7 +112,7 @@ function describeRecovered({ alert, endpoint }) {
       };
 }
 
-function describeRenewed({ certificate, endpoint }) {
+export function describeRenewed({ certificate, endpoint }) {
   const date = formatUtcDate(certificate.notAfter);
   return {
     summary: `Renewed until ${date}`,
@@ -123,7 +121,7 @@ function describeRenewed({ certificate, endpoint }) {
   };
 }
 
-function describeRenewalStalled({ certificate, endpoint }) {
+export function describeRenewalStalled({ certificate, endpoint }) {
   const hasProblem = ['error', 'invalid'].includes(certificate.status);
   const hint = hasProblem
     ? describeProblems(certificate)[0].hint
@@ -135,23 +133,4 @@ function describeRenewalStalled({ certificate, endpoint }) {
       hint ??
       'Check that the server points at the renewed file, and reload it.',
   };
-}
-
-const DESCRIBERS_BY_TYPE = {
-  expiryReminder: describeExpiryReminder,
-  expiryDay: describeExpiryDay,
-  expired: describeExpired,
-  invalid: describeInvalid,
-  checkFailing: describeCheckFailing,
-  recovered: describeRecovered,
-  renewed: describeRenewed,
-  renewalStalled: describeRenewalStalled,
-};
-
-/** Returns the {message, summary, hint} that the user reads for alert. */
-export function describeAlert(alert, certificate, nowMs) {
-  const daysLeft = getDaysLeft(certificate.expiresAt, nowMs);
-  const endpoint = formatEndpoint(certificate);
-  const describe = DESCRIBERS_BY_TYPE[alert.type];
-  return describe({ alert, certificate, endpoint, daysLeft });
 }

@@ -4,13 +4,12 @@ import {
   getExpiringThreshold,
 } from './thresholds.js';
 
-const HIGH_RISK_DAYS = 7;
-const MEDIUM_RISK_DAYS = 30;
-const CHECK_FAILURE_REASONS = ['dns', 'timeout', 'connection', 'handshake'];
+export const HIGH_RISK_DAYS = 7;
+export const MEDIUM_RISK_DAYS = 30;
 
 /** Returns whether the last check of certificate obtained no certificate. */
 export function hasCheckFailed(certificate) {
-  return CHECK_FAILURE_REASONS.includes(certificate.failureReason);
+  return certificate.consecutiveFailureCount > 0;
 }
 
 export function isLeafExpired(certificate, nowMs) {

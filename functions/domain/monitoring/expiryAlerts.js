@@ -2,7 +2,11 @@ import { DAY_MS } from '../time.js';
 import { isLeafExpired } from './certificateState.js';
 import { appendHistoryEntry, updateCheckState } from './checkState.js';
 import { getFirstCheckAfter } from './schedule.js';
-import { getDaysLeft, getReminderDays } from './thresholds.js';
+import {
+  getDaysLeft,
+  getReminderDays,
+  isExpiryDayAlertEnabled,
+} from './thresholds.js';
 
 // Both continue the descending reminder thresholds, so the lowest threshold
 // that was sent tells which alerts a leaf has had.
@@ -22,8 +26,7 @@ function getExpiryAlert(certificate, settings, nowMs) {
   if (daysLeft === null || daysLeft < 0) {
     return null;
   }
-  const expiryDayAlert = certificate.expiryDayAlert ?? settings.expiryDayAlert;
-  if (daysLeft === 0 && expiryDayAlert) {
+  if (daysLeft === 0 && isExpiryDayAlertEnabled(certificate, settings)) {
     return { type: 'expiryDay', threshold: EXPIRY_DAY_THRESHOLD };
   }
   const threshold = getReminderDays(certificate, settings).findLast(

@@ -1,10 +1,12 @@
-export {
-  describeAlert,
-  getRenewalHint,
-  ROUTINE_RENEWAL_HINT,
-} from './alertText.js';
+export { getRenewalHint, ROUTINE_RENEWAL_HINT } from './alertText.js';
+export { describeAlert, getAlertType, getUrgencyRank } from './alertTypes.js';
 export { applyCertificateEdit, createCertificate } from './certificate.js';
-export { getCertificateState, updateStatus } from './certificateState.js';
+export {
+  getCertificateState,
+  HIGH_RISK_DAYS,
+  MEDIUM_RISK_DAYS,
+  updateStatus,
+} from './certificateState.js';
 export { evaluateCheck } from './evaluateCheck.js';
 export { forecastReminders } from './expiryAlerts.js';
 export { startRenewalWatch } from './renewalWatch.js';
@@ -14,9 +16,9 @@ export {
   RUN_INTERVAL_MS,
 } from './schedule.js';
 export {
-  DEFAULT_SETTINGS,
   getDaysLeft,
   getOverdueThreshold,
   getReminderDays,
+  isExpiryDayAlertEnabled,
   shouldSuggestAutoRenew,
 } from './thresholds.js';

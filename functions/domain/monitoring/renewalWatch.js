@@ -1,3 +1,4 @@
+import { RENEWAL_WATCH_DEFAULTS } from '../records/index.js';
 import { HOUR_MS } from '../time.js';
 import { createEvents } from './alertEvents.js';
 import { isRenewalDue } from './certificateState.js';
@@ -10,15 +11,7 @@ const RENEWAL_WATCH_TIMEOUT_MS = 72 * HOUR_MS;
 const UNKNOWN_LEAF = { sha256: null, notAfter: 0, faults: [] };
 
 export function createIdleWatch(certificateId) {
-  return {
-    certificateId,
-    state: 'idle',
-    startedAt: null,
-    startedBy: null,
-    oldSha256: null,
-    newSha256: null,
-    confirmedAt: null,
-  };
+  return { ...RENEWAL_WATCH_DEFAULTS, certificateId };
 }
 
 function updateWatch(certificate, changes) {

@@ -1,4 +1,5 @@
 import { deriveUuid } from '../ids.js';
+import { createRecord, SNAPSHOT_DEFAULTS } from '../records/index.js';
 import { appendHistoryEntry, updateCheckState } from './checkState.js';
 
 /** Covers the fields of a snapshot that can change under the same leaf. */
@@ -30,12 +31,12 @@ export function recordSnapshot(certificate, served, nowMs) {
         { id, digest, firstSeenAt },
       ),
     }),
-    snapshot: {
+    snapshot: createRecord(SNAPSHOT_DEFAULTS, {
       ...served,
       id,
       certificateId: certificate.id,
       checkedAt: nowMs,
       firstSeenAt,
-    },
+    }),
   };
 }

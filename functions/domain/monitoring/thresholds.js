@@ -1,11 +1,5 @@
 import { DAY_MS } from '../time.js';
 
-export const DEFAULT_SETTINGS = {
-  reminderDays: [30, 14, 7, 3, 1],
-  expiryDayAlert: true,
-  failAlertAfter: 3,
-};
-
 const OVERDUE_LIFETIME_FRACTION = 1 / 4;
 const MAX_AUTO_RENEW_SUGGESTION_DAYS = 100;
 
@@ -52,6 +46,10 @@ function getUnsortedReminderDays(certificate, settings) {
 export function getReminderDays(certificate, settings) {
   const reminderDays = new Set(getUnsortedReminderDays(certificate, settings));
   return [...reminderDays].sort((first, second) => second - first);
+}
+
+export function isExpiryDayAlertEnabled(certificate, settings) {
+  return certificate.expiryDayAlert ?? settings.expiryDayAlert;
 }
 
 /** Returns the largest reminder threshold, or 0 when reminders are off. */

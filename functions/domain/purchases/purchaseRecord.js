@@ -1,4 +1,5 @@
 import { deriveUuid } from '../ids.js';
+import { createRecord, PURCHASE_DEFAULTS } from '../records/index.js';
 import { DAY_MS } from '../time.js';
 import { getProduct } from './entitlements.js';
 
@@ -11,7 +12,7 @@ const SETTLED_RECHECK_INTERVAL_MS = 30 * DAY_MS;
 export function createPurchase(request, storeTransaction, nowMs) {
   const { platform, productId, transactionId } = request;
 
-  return {
+  return createRecord(PURCHASE_DEFAULTS, {
     // A restore can change transactionId but not originalTransactionId.
     id: deriveUuid(
       'purchase',
@@ -22,11 +23,9 @@ export function createPurchase(request, storeTransaction, nowMs) {
     platform,
     transactionId,
     environment: storeTransaction.environment,
-    installationIds: [],
-    isRefunded: false,
     createdAt: nowMs,
     nextRecheckAt: nowMs,
-  };
+  });
 }
 
 /**

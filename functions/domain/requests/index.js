@@ -1,4 +1,3 @@
-export * from './channels.js';
 export * from './fields.js';
-export * from './monitoring.js';
-export * from './purchases.js';
+export * from './functions.js';
+export { addCertificateRequestSchema } from './monitoring.js';

@@ -29,7 +29,7 @@ function omitRecord(records, recordId) {
 }
 
 /** Calls a function that returns {channel}; caches and returns the channel. */
-export async function saveChannel(services, functionName, request) {
+async function saveChannel(services, functionName, request) {
   const { channel } = await services.api.callFunction(functionName, request);
   await updateCachedResponse(services, 'listChannels', ({ channels = [] }) => ({
     channels: [...omitRecord(channels, channel.id), channel].sort(
@@ -37,6 +37,34 @@ export async function saveChannel(services, functionName, request) {
     ),
   }));
   return channel;
+}
+
+export function addEmail(services, request) {
+  return saveChannel(services, 'addEmail', request);
+}
+
+export function changeEmailAddress(services, request) {
+  return saveChannel(services, 'changeEmailAddress', request);
+}
+
+export function sendVerificationCode(services, request) {
+  return saveChannel(services, 'sendVerificationCode', request);
+}
+
+export function verifyEmail(services, request) {
+  return saveChannel(services, 'verifyEmail', request);
+}
+
+export function addWebhook(services, request) {
+  return saveChannel(services, 'addWebhook', request);
+}
+
+export function updateChannel(services, request) {
+  return saveChannel(services, 'updateChannel', request);
+}
+
+export function fetchDeliveryPage({ api }, pageCursor) {
+  return api.callFunction('listDeliveries', { pageCursor });
 }
 
 export async function deleteChannel(services, channelId) {

@@ -1,10 +1,18 @@
+import { readEvent } from '@certleaf/domain';
+
 import {
   mergeCertificates,
   mergeEvents,
 } from '../../domain/sync/mergeRecords.js';
 import { MAX_QUERY_CACHE_LENGTH } from '../../domain/sync/queryResults.js';
+import {
+  packCertificate,
+  readQueryResult,
+  readRecordFields,
+  unpackCertificate,
+} from './cachedRecords.js';
 
-export const CACHE_FORMAT_VERSION = 1;
+export const CACHE_FORMAT_VERSION = 2;
 export const MAX_CACHED_EVENT_COUNT = 500;
 
 export const SYNC_KEY = 'certleaf/sync';
@@ -88,29 +96,6 @@ export function fromCacheEntries(entries) {
   };
 }
 
-/** The field names in recentChecks would be a fifth of a stored certificate. */
-function packCertificate(certificate) {
-  const recentChecks = certificate.recentChecks.map(
-    ({ checkedAt, status, failureReason }) => [
-      checkedAt,
-      status,
-      failureReason,
-    ],
-  );
-  return { ...certificate, recentChecks };
-}
-
-function unpackCertificate(certificate) {
-  const recentChecks = certificate.recentChecks.map(
-    ([checkedAt, status, failureReason]) => ({
-      checkedAt,
-      status,
-      failureReason,
-    }),
-  );
-  return { ...certificate, recentChecks };
-}
-
 export function serializeEntry(key, value) {
   return JSON.stringify({
     formatVersion: CACHE_FORMAT_VERSION,
@@ -118,13 +103,38 @@ export function serializeEntry(key, value) {
   });
 }
 
-/** Throws when text is corrupt or has another format version. */
+/** Version 1 stored rejectedEdits under the name refusedEdits. */
+function migrateVersion1(key, value) {
+  return key === EDITS_KEY
+    ? { queuedEdits: value.queuedEdits, rejectedEdits: value.refusedEdits }
+    : value;
+}
+
+/** Returns the value of key with each record in it in the current shape. */
+function readRecords(key, value) {
+  if (CERTIFICATE_KEYS.includes(key)) {
+    return value.map(unpackCertificate);
+  }
+  if (EVENT_KEYS.includes(key)) {
+    return value.map(readEvent);
+  }
+  if (QUERY_KEYS.includes(key)) {
+    return value.map(readQueryResult);
+  }
+  return key === SYNC_KEY ? readRecordFields(value) : value;
+}
+
+/** Throws when text is corrupt or has an unknown formatVersion. */
 export function parseEntry(key, text) {
   const { formatVersion, value } = JSON.parse(text);
-  if (formatVersion !== CACHE_FORMAT_VERSION) {
-    throw new Error(
-      `Cache formatVersion is ${formatVersion}; expected ${CACHE_FORMAT_VERSION}`,
-    );
+  switch (formatVersion) {
+    case 1:
+      return readRecords(key, migrateVersion1(key, value));
+    case CACHE_FORMAT_VERSION:
+      return readRecords(key, value);
+    default:
+      throw new Error(
+        `Cache formatVersion is ${formatVersion}; expected 1 to ${CACHE_FORMAT_VERSION}`,
+      );
   }
-  return CERTIFICATE_KEYS.includes(key) ? value.map(unpackCertificate) : value;
 }

@@ -30,8 +30,8 @@ function applyQueuedEdits(confirmedData, previousData) {
 }
 
 /**
- * The app's data, shared by the screens and the headless tasks. "Data" is what
- * the backend has confirmed; "state" is that with the queued edits applied.
+ * The app's data, shared by the screens and the headless tasks. confirmedData
+ * is what the backend has confirmed; optimisticData has the queued edits applied.
  */
 export function createLocalStore({ storage, crashReporter }) {
   const cache = createCache({ storage, crashReporter });

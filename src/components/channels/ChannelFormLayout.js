@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
-import { OfflineBanner } from '../sync/OfflineBanner.js';
+import { SyncBanner } from '../sync/SyncBanner.js';
 import { Button } from '../ui/Button.js';
 import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 import { Screen } from '../ui/Screen.js';
@@ -36,7 +36,7 @@ export function ChannelFormLayout({
 
   return (
     <Screen footer={(!channel || form.hasChanges) && saveButton}>
-      <OfflineBanner message="Connect to save changes." />
+      <SyncBanner message="Connect to save changes." />
       {channel && <ChannelStatusCard channel={channel} />}
       {children}
       {channel && (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { saveChannel } from '../../application/channels/channelRequests.js';
+import { updateChannel } from '../../application/channels/channelRequests.js';
 import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
@@ -18,7 +18,7 @@ export function ChannelStatusCard({ channel }) {
   const [requestedValue, setRequestedValue] = useState(channel.enabled);
   const { runAction, isRunning } = useAsyncAction(enabled => {
     setRequestedValue(enabled);
-    return saveChannel(services, 'updateChannel', {
+    return updateChannel(services, {
       channelId: channel.id,
       enabled,
     });

@@ -4,6 +4,7 @@ import {
   describeProblems,
   formatCount,
   getInvalidReason,
+  isKnownProblem,
 } from '@certleaf/domain';
 
 import { formatShortDate } from '../format.js';
@@ -70,6 +71,9 @@ export function formatAttentionCount(count) {
 
 /** Returns the icon of a failure reason or finding. */
 export function getProblemIcon(code) {
+  if (!isKnownProblem(code)) {
+    return 'information-outline';
+  }
   if (ADVICE_FINDINGS.includes(code)) {
     return 'alert-outline';
   }

@@ -1,3 +1,5 @@
+import { HIGH_RISK_DAYS, MEDIUM_RISK_DAYS } from '@certleaf/domain';
+
 import { formatDay, formatTime, isSameDay, joinParts } from '../format.js';
 import {
   formatAttentionCount,
@@ -7,11 +9,10 @@ import {
 } from './certificateText.js';
 import { needsAttention, sortByExpiry, STATUS_ORDER } from './listQuery.js';
 
-const URGENT_DAYS_LEFT = 7;
 const EXPIRY_BUCKETS = [
   { label: 'Past', severity: 'danger', maxDaysLeft: -1 },
-  { label: '0–7', severity: 'danger', maxDaysLeft: URGENT_DAYS_LEFT },
-  { label: '8–30', severity: 'warning', maxDaysLeft: 30 },
+  { label: '0–7', severity: 'danger', maxDaysLeft: HIGH_RISK_DAYS },
+  { label: '8–30', severity: 'warning', maxDaysLeft: MEDIUM_RISK_DAYS },
   { label: '31–60', severity: 'ok', maxDaysLeft: 60 },
   { label: '61–90', severity: 'ok', maxDaysLeft: 90 },
   { label: '90+', severity: 'ok', maxDaysLeft: Infinity },
@@ -39,10 +40,10 @@ function getDistribution(certificateViews) {
 }
 
 function isExpiryUrgent({ daysLeft }) {
-  return daysLeft !== null && daysLeft <= URGENT_DAYS_LEFT;
+  return daysLeft !== null && daysLeft <= HIGH_RISK_DAYS;
 }
 
-/** High risk is expired, invalid, or 7 days left as capped by autoRenewEnabled. */
+/** High risk is expired, invalid, or HIGH_RISK_DAYS as capped by autoRenewEnabled. */
 function isPriority({ paused, risk, status }) {
   return !paused && (risk === 'high' || status === 'error');
 }

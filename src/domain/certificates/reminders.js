@@ -3,6 +3,7 @@ import {
   formatCount,
   getOverdueThreshold,
   getReminderDays,
+  isExpiryDayAlertEnabled,
   reminderDaysSchema,
 } from '@certleaf/domain';
 
@@ -67,8 +68,7 @@ export function describeAutoRenew(certificateView) {
 export function getReminderSchedule(certificateView, settings) {
   const { daysLeft, expiresAt } = certificateView;
   const reminderDays = getReminderDays(certificateView, settings);
-  const expiryDayAlert =
-    certificateView.expiryDayAlert ?? settings.expiryDayAlert;
+  const expiryDayAlert = isExpiryDayAlertEnabled(certificateView, settings);
   const days = new Set(expiryDayAlert ? [...reminderDays, 0] : reminderDays);
   return [...days].map(day => ({
     day,

@@ -41,15 +41,18 @@ const REJECTED_EDIT_TITLES = {
   markEventsRead: 'Couldn’t mark the alerts as read.',
 };
 
-/** Returns the text that the user sees for any error. */
-export function getErrorMessage({ reason, details }) {
+/**
+ * Returns the text that the user sees for any error. A reason that the backend
+ * added after this app's release gets the backend's message.
+ */
+export function getErrorMessage({ reason, details, message }) {
   if (reason === 'limitExceeded') {
     return `That’s over the limit of ${details.limit}.`;
   }
   return (
     MESSAGES_BY_REASON[reason] ??
     getEndpointErrorMessage(reason) ??
-    'Something went wrong. Try again.'
+    (reason && message ? message : 'Something went wrong. Try again.')
   );
 }
 

@@ -4,6 +4,7 @@ import {
   formatEndpoint,
   LIMITS,
   parseEndpoint,
+  readSettings,
   settingsSchema,
 } from '@certleaf/domain';
 import { z } from 'zod';
@@ -21,7 +22,7 @@ const entrySchema = z.object({
 });
 const backupSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
-  settings: z.object(settingsSchema.shape),
+  settings: z.object(settingsSchema.shape).partial(),
   certificates: z.array(z.unknown()),
 });
 
@@ -95,7 +96,7 @@ export function parseBackup(text) {
     throw new FileError('tooManyEntries');
   }
   return {
-    settings: data.settings,
+    settings: readSettings(data.settings),
     entries: data.certificates.map(parseEntry),
   };
 }

@@ -1,4 +1,9 @@
-import { MINUTE_MS, sortByUrgency, summarizeEvents } from '@certleaf/domain';
+import {
+  getAlertType,
+  MINUTE_MS,
+  sortByUrgency,
+  summarizeEvents,
+} from '@certleaf/domain';
 
 import { formatShortEndpoint } from '../format.js';
 import {
@@ -18,7 +23,7 @@ export function isImportInProgress(certificates, nowMs) {
 }
 
 function isSilentEvent(event) {
-  return event.type === 'renewed';
+  return getAlertType(event).isSilent === true;
 }
 
 function buildEventNotification(event) {

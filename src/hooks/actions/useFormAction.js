@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
-import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
 import { useAsyncAction } from './useAsyncAction.js';
 
 /**
  * Like useAsyncAction, but an error whose reason is a key of fieldByReason goes
  * into errors, a message by field name, and not into the snackbar.
  */
-export function useFormAction(action, fieldByReason) {
+export function useFormAction(action, { fieldByReason, describeError }) {
   const [errors, setErrors] = useState({});
   const { runAction, isRunning } = useAsyncAction(async (...parameters) => {
     setErrors({});
@@ -18,9 +17,9 @@ export function useFormAction(action, fieldByReason) {
       if (!field) {
         throw error;
       }
-      setErrors({ [field]: getChannelErrorMessage(error) });
+      setErrors({ [field]: describeError(error) });
     }
-  }, getChannelErrorMessage);
+  }, describeError);
 
   // The keyboard's return key still works while the button shows progress.
   function submitForm(...parameters) {

@@ -2,7 +2,7 @@ import { formatEndpoint } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { LabelField } from '../../components/certificates/LabelField.js';
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { Card } from '../../components/ui/Card.js';
@@ -31,7 +31,7 @@ export function AddCertificateScreen() {
         />
       }
     >
-      <OfflineBanner message="Connect to add a certificate." />
+      <SyncBanner message="Connect to add a certificate." />
       <Card title="Endpoint">
         <TextField
           label="Domain or URL"

@@ -4,7 +4,7 @@ import { useCallback, useMemo } from 'react';
 import { CardSegment, ListTitle } from '../../components/ui/Card.js';
 import { ScreenList } from '../../components/ui/ScreenList.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
-import { createAlertListItems } from './alertList.js';
+import { createAlertListItems } from './alertListItems.js';
 import { AlertRow } from './AlertRow.js';
 
 export function AlertList({

@@ -1,4 +1,8 @@
-import { formatEndpoint, ROUTINE_RENEWAL_HINT } from '@certleaf/domain';
+import {
+  formatEndpoint,
+  getAlertType,
+  ROUTINE_RENEWAL_HINT,
+} from '@certleaf/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -7,20 +11,8 @@ import { EndpointText } from '../../components/certificates/EndpointText.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { IconTile } from '../../components/ui/IconTile.js';
 import { ListRow } from '../../components/ui/ListRow.js';
-import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
 import { formatTime, joinParts } from '../../domain/format.js';
 import { RADIUS } from '../../theme.js';
-
-const APPEARANCES_BY_TYPE = {
-  expiryReminder: STATUS_APPEARANCES.expiring,
-  expiryDay: { icon: 'alarm', tone: 'danger' },
-  expired: STATUS_APPEARANCES.expired,
-  invalid: STATUS_APPEARANCES.invalid,
-  checkFailing: STATUS_APPEARANCES.error,
-  recovered: STATUS_APPEARANCES.ok,
-  renewed: { icon: 'autorenew', tone: 'ok' },
-  renewalStalled: { icon: 'timer-sand', tone: 'warning' },
-};
 
 /** The routine advice would repeat under every reminder in the list. */
 function isHintShown({ hint }) {
@@ -49,12 +41,12 @@ function UnreadMark({ isVisible }) {
 }
 
 export const AlertRow = memo(function AlertRowContent({ event, onPress }) {
-  const { icon, tone } = APPEARANCES_BY_TYPE[event.type];
+  const { icon, severity } = getAlertType(event);
   return (
     <ListRow
       leading={
         <View style={styles.icon}>
-          <IconTile name={icon} tone={tone} />
+          <IconTile name={icon} tone={severity} />
         </View>
       }
       title={

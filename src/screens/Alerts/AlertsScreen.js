@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NotificationsOffBanner } from '../../components/notifications/NotificationsOffBanner.js';
 import { FirstSyncGuard } from '../../components/sync/FirstSyncGuard.js';
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { TabHeader } from '../../components/ui/TabHeader.js';
 import { TextLink } from '../../components/ui/TextLink.js';
@@ -51,7 +51,7 @@ export function AlertsScreen({ navigation, route }) {
   );
   const listHeader = (
     <>
-      <OfflineBanner message="New alerts will arrive when you reconnect." />
+      <SyncBanner message="New alerts will arrive when you reconnect." />
       <NotificationsOffBanner />
       {(hasEvents || certificateView !== null) && (
         <CertificateFilterChip

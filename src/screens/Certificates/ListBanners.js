@@ -2,7 +2,7 @@ import { formatCount, isCheckOverdue } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { NotificationsOffBanner } from '../../components/notifications/NotificationsOffBanner.js';
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Banner } from '../../components/ui/Banner.js';
 import { ErrorBanner } from '../../components/ui/ErrorBanner.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
@@ -22,9 +22,9 @@ export function ListBanners({ certificateViews }) {
   return (
     <>
       {certificateViews.length > 0 ? (
-        <OfflineBanner />
+        <SyncBanner />
       ) : (
-        <OfflineBanner message="Connect to add a domain." />
+        <SyncBanner message="Connect to add a domain." />
       )}
       {isOnline && error && (
         <ErrorBanner

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { CardSegment, ListTitle } from '../../components/ui/Card.js';
 import { ErrorBanner } from '../../components/ui/ErrorBanner.js';
 import { ErrorState } from '../../components/ui/ErrorState.js';
@@ -10,7 +10,7 @@ import { Screen } from '../../components/ui/Screen.js';
 import { ScreenList } from '../../components/ui/ScreenList.js';
 import { Skeleton } from '../../components/ui/Skeleton.js';
 import { getErrorMessage } from '../../domain/errors/errorMessages.js';
-import { useCachedQuery } from '../../hooks/data/useCachedQuery.js';
+import { useChannelsQuery } from '../../hooks/data/useQueries.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
 import { ChannelSection } from './ChannelSection.js';
@@ -24,7 +24,7 @@ function ChannelsHeader({ query }) {
 
   return (
     <View style={styles.header}>
-      <OfflineBanner message="Alerts are still sent. Connect to change or test a channel." />
+      <SyncBanner message="Alerts are still sent. Connect to change or test a channel." />
       {isOnline && query.error && (
         <ErrorBanner
           title="This may be out of date"
@@ -40,11 +40,7 @@ function ChannelsHeader({ query }) {
 }
 
 export function ChannelsScreen() {
-  const query = useCachedQuery(
-    'listChannels',
-    {},
-    { isEnabled: useIsFocused() },
-  );
+  const query = useChannelsQuery({ isEnabled: useIsFocused() });
   const log = useDeliveryLog(query.data?.channels ?? []);
   const [sheet, setSheet] = useState(null);
   const reloadAll = () => Promise.all([query.reload(), log.reload()]);

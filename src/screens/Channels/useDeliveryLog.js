@@ -1,25 +1,25 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { fetchDeliveryPage } from '../../application/channels/channelRequests.js';
 import {
   mergeDeliveryPages,
   resolveRetryStatuses,
 } from '../../domain/channels/deliveryLog.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
-import { useCachedQuery } from '../../hooks/data/useCachedQuery.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
+import { useDeliveriesQuery } from '../../hooks/data/useQueries.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const EMPTY_PAGE = { deliveries: [], pageCursor: null };
 
 /** The newest page is cached, and refreshed every minute while it is shown. */
 export function useDeliveryLog(channels) {
-  const { api } = useServices();
-  const { data, isLoading, error, reload } = useCachedQuery(
-    'listDeliveries',
-    {},
-    { isEnabled: useIsFocused(), refreshKey: useNowMs() },
-  );
+  const services = useServices();
+  const { data, isLoading, error, reload } = useDeliveriesQuery({
+    isEnabled: useIsFocused(),
+    refreshKey: useNowMs(),
+  });
   const [loadedPages, setLoadedPages] = useState(EMPTY_PAGE);
   const { deliveries, pageCursor } = mergeDeliveryPages(
     data ?? EMPTY_PAGE,
@@ -27,7 +27,7 @@ export function useDeliveryLog(channels) {
   );
 
   const loadAction = useAsyncAction(async () => {
-    const page = await api.callFunction('listDeliveries', { pageCursor });
+    const page = await fetchDeliveryPage(services, pageCursor);
     setLoadedPages({
       ...page,
       deliveries: [...deliveries, ...page.deliveries],

@@ -1,6 +1,6 @@
 import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
 import { QueryPlaceholder } from '../../components/sync/QueryPlaceholder.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useSnapshot } from '../../hooks/data/useSnapshot.js';
@@ -25,7 +25,7 @@ function CertificateDetails({ certificateView }) {
   return (
     <Screen onRefresh={syncNow}>
       <DetailsHeader certificateView={certificateView} />
-      <OfflineBanner />
+      <SyncBanner />
       <StatusBanners {...cardProps} />
       <ValidityCard {...cardProps} />
       <DetailsActions certificateView={certificateView} />

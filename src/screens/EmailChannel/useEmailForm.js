@@ -1,7 +1,11 @@
 import { emailAddressSchema } from '@certleaf/domain';
 import { useState } from 'react';
 
-import { saveChannel } from '../../application/channels/channelRequests.js';
+import {
+  addEmail,
+  changeEmailAddress,
+} from '../../application/channels/channelRequests.js';
+import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
 import { useFormAction } from '../../hooks/actions/useFormAction.js';
 import { useServices } from '../../hooks/useServices.js';
 
@@ -22,14 +26,14 @@ export function useEmailForm(channel, onSaved) {
   const { submitForm, isSubmitting, errors, setErrors } = useFormAction(
     async nextAddress => {
       const savedChannel = channel
-        ? await saveChannel(services, 'changeEmailAddress', {
+        ? await changeEmailAddress(services, {
             channelId: channel.id,
             address: nextAddress,
           })
-        : await saveChannel(services, 'addEmail', { id, address: nextAddress });
+        : await addEmail(services, { id, address: nextAddress });
       onSaved(savedChannel);
     },
-    FIELD_BY_REASON,
+    { fieldByReason: FIELD_BY_REASON, describeError: getChannelErrorMessage },
   );
   const { data: address, error } = emailAddressSchema.safeParse(text);
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { AddDomainButton } from '../../components/certificates/AddDomainButton.js';
 import { FirstSyncGuard } from '../../components/sync/FirstSyncGuard.js';
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { EmptyState } from '../../components/ui/EmptyState.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { TabHeader } from '../../components/ui/TabHeader.js';
@@ -46,7 +46,7 @@ export function HealthScreen({ navigation }) {
       }
       onRefresh={syncNow}
     >
-      <OfflineBanner />
+      <SyncBanner />
       {hasCertificates ? (
         <>
           <StatusCard report={report} onSelectStatus={openList} />

@@ -2,7 +2,7 @@ import { formatCount } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { ImportRow } from '../../components/import/ImportRow.js';
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { CardSegment, ListTitle } from '../../components/ui/Card.js';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog.js';
 import { Screen } from '../../components/ui/Screen.js';
@@ -33,7 +33,7 @@ export function ImportScreen() {
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <OfflineBanner message="Connect to import a list." />
+            <SyncBanner message="Connect to import a list." />
             <ImportTextCard form={form} />
             {form.rows.length === 0 ? (
               <ImportHints />

@@ -1,7 +1,7 @@
 import { formatCount } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Banner } from '../../components/ui/Banner.js';
 import { Card } from '../../components/ui/Card.js';
@@ -65,7 +65,7 @@ export function SummaryHeader({ summary, isRestore }) {
           </AppText>
         )}
       </View>
-      <OfflineBanner />
+      <SyncBanner />
       <Card style={styles.counts}>
         <CountLabel count={summary.addedCount} label="Added" tone="ok" />
         <CountLabel

@@ -1,7 +1,7 @@
 import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
 import { EndpointText } from '../../components/certificates/EndpointText.js';
 import { RemindersCard } from '../../components/reminders/RemindersCard.js';
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Banner } from '../../components/ui/Banner.js';
 import { Card, ListCard } from '../../components/ui/Card.js';
@@ -30,7 +30,7 @@ function ReminderCards({ certificateView }) {
       <AppText variant="row" numberOfLines={2}>
         <EndpointText host={certificateView.host} port={certificateView.port} />
       </AppText>
-      <OfflineBanner />
+      <SyncBanner />
       {certificateView.paused && (
         <Banner
           tone="neutral"

@@ -1,3 +1,5 @@
+import { isExpiryDayAlertEnabled } from '@certleaf/domain';
+
 import { getEditableDays } from '../../domain/certificates/reminders.js';
 import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
 import { useSettings } from '../../hooks/data/useSettings.js';
@@ -11,7 +13,7 @@ export function useReminderOverride(certificateView) {
   const isCustom = reminderDays !== null || expiryDayAlert !== null;
   const reminders = {
     reminderDays: getEditableDays(certificateView, settings),
-    expiryDayAlert: expiryDayAlert ?? settings.expiryDayAlert,
+    expiryDayAlert: isExpiryDayAlertEnabled(certificateView, settings),
   };
   const saveChanges = changes => updateCertificates([id], changes);
 

@@ -53,7 +53,7 @@ export function GuideCard({ guide: { title, steps, command } }) {
       {steps.map((text, index) => (
         <Step key={text} number={index + 1} text={text} />
       ))}
-      <Command command={command} />
+      {command && <Command command={command} />}
     </Card>
   );
 }

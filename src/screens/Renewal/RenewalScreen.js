@@ -1,5 +1,5 @@
 import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { GuideCard } from './GuideCard.js';
@@ -13,7 +13,7 @@ export function RenewalScreen({ route }) {
     <CertificateGuard certificateId={route.params.certificateId}>
       {certificateView => (
         <Screen onRefresh={syncNow}>
-          <OfflineBanner />
+          <SyncBanner />
           <WatchCard certificateView={certificateView} />
           {getGuides(certificateView).map(guide => (
             <GuideCard key={guide.code} guide={guide} />

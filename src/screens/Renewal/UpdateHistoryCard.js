@@ -2,15 +2,13 @@ import { QueryPlaceholder } from '../../components/sync/QueryPlaceholder.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Card } from '../../components/ui/Card.js';
 import { Timeline } from '../../components/ui/Timeline.js';
-import { useCachedQuery } from '../../hooks/data/useCachedQuery.js';
+import { useSnapshotsQuery } from '../../hooks/data/useQueries.js';
 import { getUpdateRecords } from './updateHistory.js';
 
 export function UpdateHistoryCard({ certificateView }) {
-  const { data, ...query } = useCachedQuery(
-    'listSnapshots',
-    { certificateId: certificateView.id },
-    { refreshKey: certificateView.currentSnapshotId },
-  );
+  const { data, ...query } = useSnapshotsQuery(certificateView.id, {
+    refreshKey: certificateView.currentSnapshotId,
+  });
   if (!data) {
     return <QueryPlaceholder subject="the update history" {...query} />;
   }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Button } from '../../components/ui/Button.js';
 import { EmptyState } from '../../components/ui/EmptyState.js';
 import { ErrorState } from '../../components/ui/ErrorState.js';
@@ -39,7 +39,7 @@ export function ReportPreview({ report: { html, fileName } }) {
 
   const footer = (
     <>
-      <OfflineBanner message="This report shows the last synced results." />
+      <SyncBanner message="This report shows the last synced results." />
       <Button
         label="Share PDF"
         icon="share-variant"

@@ -1,5 +1,5 @@
 import { RemindersCard } from '../../components/reminders/RemindersCard.js';
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { Skeleton } from '../../components/ui/Skeleton.js';
 import { TabHeader } from '../../components/ui/TabHeader.js';
@@ -16,7 +16,7 @@ function SettingsCards() {
   const { settings, updateSettings } = useSettings();
   return (
     <>
-      <OfflineBanner />
+      <SyncBanner />
       <PlanCard />
       <RemindersCard
         reminderDays={settings.reminderDays}

@@ -1,4 +1,4 @@
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { ListCard } from '../../components/ui/Card.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { Skeleton } from '../../components/ui/Skeleton.js';
@@ -43,7 +43,7 @@ export function StoreScreen({ route }) {
   return (
     <Screen>
       {reasonBanner}
-      <OfflineBanner message="Connect to buy or restore. What you own keeps working." />
+      <SyncBanner message="Connect to buy or restore. What you own keeps working." />
       {isOnline && listings.length === 0 && (
         <UnavailableBanner onRetry={reload} />
       )}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { OfflineBanner } from '../../components/sync/OfflineBanner.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Button } from '../../components/ui/Button.js';
 import { FieldMessage } from '../../components/ui/FieldMessage.js';
@@ -33,7 +33,7 @@ export function VerifyEmailScreen({ route }) {
 
   return (
     <Screen footer={verifyButton}>
-      <OfflineBanner message="Connect to verify this address." />
+      <SyncBanner message="Connect to verify this address." />
       <View style={styles.content}>
         {/* On a small screen, the ring would push the code under the keyboard. */}
         {!isNarrow && (

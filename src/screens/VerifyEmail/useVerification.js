@@ -1,7 +1,10 @@
 import { LIMITS, SECOND_MS } from '@certleaf/domain';
 import { useEffect, useState } from 'react';
 
-import { saveChannel } from '../../application/channels/channelRequests.js';
+import {
+  sendVerificationCode,
+  verifyEmail,
+} from '../../application/channels/channelRequests.js';
 import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useFormAction } from '../../hooks/actions/useFormAction.js';
@@ -36,18 +39,18 @@ export function useVerification(channel, onVerified) {
 
   const { submitForm, isSubmitting, errors, setErrors } = useFormAction(
     async enteredCode => {
-      await saveChannel(services, 'verifyEmail', {
+      await verifyEmail(services, {
         channelId,
         code: enteredCode,
       });
       showMessage(`${channel.address} is verified`);
       onVerified();
     },
-    FIELD_BY_REASON,
+    { fieldByReason: FIELD_BY_REASON, describeError: getChannelErrorMessage },
   );
 
   const resendAction = useAsyncAction(async () => {
-    await saveChannel(services, 'sendVerificationCode', { channelId });
+    await sendVerificationCode(services, { channelId });
     changeCode('');
     showMessage('A new code is on its way');
   }, getChannelErrorMessage);

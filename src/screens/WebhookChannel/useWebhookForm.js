@@ -1,7 +1,11 @@
 import { detectWebhookFormat } from '@certleaf/domain';
 import { useState } from 'react';
 
-import { saveChannel } from '../../application/channels/channelRequests.js';
+import {
+  addWebhook,
+  updateChannel,
+} from '../../application/channels/channelRequests.js';
+import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
 import { useFormAction } from '../../hooks/actions/useFormAction.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -27,12 +31,12 @@ export function useWebhookForm(channel, onSaved) {
   const { submitForm, isSubmitting, errors, setErrors } = useFormAction(
     async () => {
       if (channel) {
-        await saveChannel(services, 'updateChannel', {
+        await updateChannel(services, {
           channelId: channel.id,
           ...changes,
         });
       } else {
-        await saveChannel(services, 'addWebhook', {
+        await addWebhook(services, {
           id: values.id,
           ...changes,
         });
@@ -40,7 +44,7 @@ export function useWebhookForm(channel, onSaved) {
       showMessage('Webhook saved. Send a test to check it.');
       onSaved();
     },
-    FIELD_BY_REASON,
+    { fieldByReason: FIELD_BY_REASON, describeError: getChannelErrorMessage },
   );
 
   function changeValues(fields) {

@@ -4,7 +4,7 @@ import { describe, test } from 'node:test';
 
 import { DAY_MS, MINUTE_MS } from '@certleaf/domain';
 
-import { writeSnapshotAndEvents } from '../../../../functions/adapters/firestore/writes.js';
+import { writeSnapshotAndEvents } from '../../../../functions/adapters/firestore/checkResults.js';
 import { START_MS } from '../../support/probeResults.js';
 import { getIds, setUpClient } from '../../support/scenarios.js';
 

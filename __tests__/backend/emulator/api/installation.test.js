@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { DAY_MS, DEFAULT_SETTINGS } from '@certleaf/domain';
+import { DAY_MS, DEFAULT_SETTINGS, SCHEMA_VERSION } from '@certleaf/domain';
 
 import { START_MS } from '../../support/probeResults.js';
 import {
@@ -56,6 +56,7 @@ describe('the installation record', () => {
       slotTotal: 3,
       ownedProductIds: [],
       certificateCount: 1,
+      schemaVersion: SCHEMA_VERSION,
     });
   });
 

@@ -3,7 +3,7 @@ import {
   formatEndpoint,
   formatUtcDate,
   formatUtcDateTime,
-  getEventSeverity,
+  getAlertType,
 } from '@certleaf/domain';
 
 import {
@@ -51,7 +51,7 @@ function groupEvents(events) {
     const key = JSON.stringify([heading, hint]);
     if (!groupByKey.has(key)) {
       groupByKey.set(key, {
-        ...COLORS_BY_SEVERITY[getEventSeverity(event)],
+        ...COLORS_BY_SEVERITY[getAlertType(event).severity],
         heading,
         hint,
         rows: [],

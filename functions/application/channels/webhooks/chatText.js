@@ -1,6 +1,6 @@
 import {
   formatUtcDateTime,
-  getEventSeverity,
+  getAlertType,
   summarizeEvents,
 } from '@certleaf/domain';
 
@@ -30,7 +30,7 @@ export function replaceMarkupCharacters(text) {
 
 /** Consecutive events with the same hint share it, below the last of them. */
 function formatEntry(event, nextEvent) {
-  const line = `${ICON_BY_SEVERITY[getEventSeverity(event)]} ${formatEventLine(event)}`;
+  const line = `${ICON_BY_SEVERITY[getAlertType(event).severity]} ${formatEventLine(event)}`;
 
   return event.hint && event.hint !== nextEvent?.hint
     ? `${line}\n→ ${toSingleLine(event.hint)}`

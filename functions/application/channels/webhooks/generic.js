@@ -1,4 +1,4 @@
-import { getEventSeverity } from '@certleaf/domain';
+import { getAlertType } from '@certleaf/domain';
 import { Webhook } from 'standardwebhooks';
 
 import { getHttpFailureCause } from './responses.js';
@@ -11,7 +11,7 @@ function toPayloadEvent(event) {
   return {
     id: event.id,
     type: event.type,
-    severity: getEventSeverity(event),
+    severity: getAlertType(event).severity,
     certificateId: event.certificateId,
     host: event.host,
     port: event.port,

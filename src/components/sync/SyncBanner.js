@@ -4,7 +4,7 @@ import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { Banner } from '../ui/Banner.js';
 
 /** Renders only while offline. message says what that means on this screen. */
-export function OfflineBanner({ message = 'Cloud checks keep running.' }) {
+export function SyncBanner({ message = 'Cloud checks keep running.' }) {
   const { isOnline, queuedEditCount } = useSyncStatus();
   if (isOnline) {
     return null;

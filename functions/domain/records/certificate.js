@@ -1,0 +1,155 @@
+import { readRecord } from './record.js';
+
+/** An entry of addresses: the result of one address in the last check. */
+const ADDRESS_DEFAULTS = {
+  // The IP address.
+  address: null,
+  // As the certificate's field, for this address alone.
+  failureReason: 'none',
+  // The findings that this address causes.
+  findings: [],
+  // The SHA-256 of its leaf; null when it served none.
+  sha256: null,
+  // The notAfter of its leaf.
+  notAfter: null,
+};
+
+export const RENEWAL_WATCH_DEFAULTS = {
+  // The id of the certificate record.
+  certificateId: null,
+  // idle, watching, confirmed or stalled.
+  state: 'idle',
+  // When state last became watching.
+  startedAt: null,
+  // user or automatic.
+  startedBy: null,
+  // The SHA-256 of the leaf that is to be replaced.
+  oldSha256: null,
+  // The SHA-256 of the leaf that confirmed the watch.
+  newSha256: null,
+  // When state became confirmed.
+  confirmedAt: null,
+};
+
+/** What the rules remember between checks. The API never returns it. */
+const CHECK_STATE_DEFAULTS = {
+  // The number of events raised; the next event's id derives from it.
+  eventCount: 0,
+  // {sha256, expiresAt, lowestThreshold} of each recent leaf with a reminder.
+  sentExpiryAlerts: [],
+  // Whether the last certificate obtained was invalid.
+  wasInvalid: false,
+  // Whether checkFailing was raised and recovered has not followed.
+  isFailureAlertOpen: false,
+  // Whether expired or invalid was raised and recovered has not followed.
+  isValidityAlertOpen: false,
+  // {id, digest, firstSeenAt} of each recently written snapshot.
+  storedSnapshots: [],
+  // {sha256, notAfter, faults} of the last leaf obtained.
+  servedLeaf: null,
+  // The previous servedLeaf, with replacedAt.
+  replacedLeaf: null,
+  // The servedLeaf at the start of the renewal watch.
+  watchedLeaf: null,
+  // The SHA-256 of each recent leaf for which renewed was raised.
+  renewedSha256s: [],
+};
+
+/** A monitored endpoint. Times are epoch milliseconds. */
+export const CERTIFICATE_DEFAULTS = {
+  // A uuid, which the app may choose.
+  id: null,
+  // A lowercase ASCII name or an IP address.
+  host: null,
+  // 1 to 65535.
+  port: 443,
+  // When it was added. The oldest records hold the slots.
+  createdAt: null,
+  // Incremented by every write, so that the app can drop a late response.
+  version: 0,
+
+  // The user's name for it.
+  label: null,
+  // Whether scheduled checks skip it.
+  paused: false,
+  // slotLimit when the backend paused it; null when the user did.
+  pausedReason: null,
+  // Replaces settings.reminderDays unless null.
+  reminderDays: null,
+  // Replaces settings.expiryDayAlert unless null.
+  expiryDayAlert: null,
+  // Whether a quarter of the lifetime caps the global reminder days.
+  autoRenewEnabled: false,
+
+  // pending, ok, expiring, expired, error or invalid, at the last write.
+  status: 'pending',
+  // When status last changed.
+  statusSince: null,
+  // low, medium or high, at the last write.
+  risk: 'low',
+  // Why the last check failed or found the certificate invalid, or none.
+  failureReason: 'none',
+  // The findings of the last check, worst first.
+  findings: [],
+  // One ADDRESS_DEFAULTS entry per checked address.
+  addresses: [],
+  // When the last check ended.
+  lastCheckedAt: null,
+  // When the next scheduled check is due; null while paused.
+  nextCheckAt: null,
+  // The number of checks since the last one that obtained a certificate.
+  consecutiveFailureCount: 0,
+  // {checkedAt, status, failureReason} of the last checks, oldest first.
+  recentChecks: [],
+  // The backend's {shortTitle, title, hint} by problem code. Only API responses
+  // fill it, for an app that is older than a code.
+  problemTextByCode: {},
+
+  // The id of the last known leaf's snapshot. A failed check keeps this field
+  // and the other fields of that leaf below.
+  currentSnapshotId: null,
+  // The leaf's SHA-256 fingerprint in lowercase hex.
+  sha256: null,
+  // The organization of the leaf's issuer, or else its common name.
+  issuer: null,
+  // The start of the leaf's validity period.
+  notBefore: null,
+  // The end of the leaf's validity period.
+  notAfter: null,
+  // The earliest notAfter on the path. Days left and reminders count to it.
+  expiresAt: null,
+  // The name of the issuer that sets expiresAt; null when the leaf sets it.
+  expiringIntermediate: null,
+  // The algorithm of the leaf's key, such as RSA or ECDSA.
+  keyAlgorithm: null,
+  // The curve of an ECDSA key.
+  keyCurve: null,
+  // The key's length in bits.
+  keyBits: null,
+  // The SHA-256 of the leaf's SubjectPublicKeyInfo.
+  publicKeySha256: null,
+  // The algorithm of the issuer's signature on the leaf.
+  signatureAlgorithm: null,
+
+  // The renewal watch (PRO).
+  renewalWatch: RENEWAL_WATCH_DEFAULTS,
+  // Backend only.
+  checkState: CHECK_STATE_DEFAULTS,
+};
+
+export function readCertificate(storedCertificate) {
+  const certificate = readRecord(CERTIFICATE_DEFAULTS, storedCertificate);
+  return {
+    ...certificate,
+    addresses: certificate.addresses.map(entry => ({
+      ...ADDRESS_DEFAULTS,
+      ...entry,
+    })),
+    renewalWatch: {
+      ...RENEWAL_WATCH_DEFAULTS,
+      ...certificate.renewalWatch,
+      certificateId: certificate.id,
+    },
+    checkState: { ...CHECK_STATE_DEFAULTS, ...certificate.checkState },
+  };
+}
