@@ -96,11 +96,11 @@ export function createInstallationTransaction(
       writeSnapshotAndEvents(firestore, transaction, installation, checkResult);
     },
 
-    /** Queues a background check of those certificates that are not paused. */
+    /** Queues a background check of certificates. */
     queueChecks(certificates, nowMs) {
-      const certificatePaths = certificates
-        .filter(certificate => !certificate.paused)
-        .map(certificate => certificatesRef.doc(certificate.id).path);
+      const certificatePaths = certificates.map(
+        certificate => certificatesRef.doc(certificate.id).path,
+      );
       if (certificatePaths.length > 0) {
         writeCheckJob(firestore, transaction, certificatePaths, nowMs);
       }
