@@ -7,6 +7,7 @@ import {
 } from '@certleaf/domain';
 
 import { getOrBuildInstallation } from '../installations/installationRecord.js';
+import { writeStatusChanges } from '../installations/manageInstallation.js';
 import { toPublicCertificate } from './readCertificates.js';
 
 /** Saves the entries that are new and fit, and returns one result per entry. */
@@ -58,7 +59,10 @@ function saveEntries(
   return { results, newCertificates };
 }
 
-/** Saves the new entries as pending; a job checks them in the background. */
+/**
+ * Saves the new entries as pending; a job checks them in the background.
+ * request.settings commit with them, so a restore is all or nothing.
+ */
 export function importBatch(adapters, installationId, request) {
   const entries = request.entries.map(entry => ({
     id: randomUUID(),
@@ -83,9 +87,14 @@ export function importBatch(adapters, installationId, request) {
         nowMs,
       });
 
-      if (newCertificates.length > 0) {
+      const settings = { ...installation.settings, ...request.settings };
+      if (request.settings) {
+        writeStatusChanges(transaction, storedCertificates, settings, nowMs);
+      }
+      if (newCertificates.length > 0 || request.settings) {
         transaction.setInstallation({
           ...installation,
+          settings,
           certificateCount: storedCertificates.length + newCertificates.length,
         });
         transaction.queueChecks(newCertificates, nowMs);

@@ -15,11 +15,12 @@ export async function getInstallation(adapters, installationId) {
   };
 }
 
-async function updateCertificateStatuses(transaction, settings, nowMs) {
-  for (const stored of await transaction.listCertificates()) {
-    const updated = updateStatus(stored, settings, nowMs);
-    if (updated.status !== stored.status) {
-      transaction.updateCertificate(updated);
+/** Writes those of certificates that have another status under settings. */
+export function writeStatusChanges(transaction, certificates, settings, nowMs) {
+  for (const certificate of certificates) {
+    const updatedCertificate = updateStatus(certificate, settings, nowMs);
+    if (updatedCertificate.status !== certificate.status) {
+      transaction.updateCertificate(updatedCertificate);
     }
   }
 }
@@ -36,7 +37,8 @@ export function updateSettings(adapters, installationId, changes) {
       );
       const settings = { ...installation.settings, ...changes };
       if (changes.reminderDays) {
-        await updateCertificateStatuses(transaction, settings, nowMs);
+        const certificates = await transaction.listCertificates();
+        writeStatusChanges(transaction, certificates, settings, nowMs);
       }
       transaction.setInstallation({ ...installation, settings });
       return { settings };

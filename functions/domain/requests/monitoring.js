@@ -25,8 +25,11 @@ export const addCertificateRequestSchema = editableFieldsSchema.extend({
   port: z.number().default(DEFAULT_PORT),
 });
 
+export const updateSettingsRequestSchema = settingsSchema.partial();
+
 export const importBatchRequestSchema = z.strictObject({
   entries: z.array(addCertificateRequestSchema).max(LIMITS.maxImportEntryCount),
+  settings: updateSettingsRequestSchema.optional(),
 });
 
 export const updateCertificateRequestSchema = editableFieldsSchema.extend({
@@ -58,8 +61,6 @@ export const markEventsReadRequestSchema = z.union([
     certificateId: idSchema.nullish(),
   }),
 ]);
-
-export const updateSettingsRequestSchema = settingsSchema.partial();
 
 export const registerPushTokenRequestSchema = z.strictObject({
   pushToken: z.string().min(1).max(4096).nullable(),

@@ -4,12 +4,14 @@ import { test } from 'node:test';
 
 import { createFailureResult } from '@certleaf/domain';
 
+import { createServedResult } from '../../support/probeResults.js';
 import {
   buildEntries,
   getInstallation,
   HOST,
   importHosts,
   listCertificates,
+  listEventTypes,
   setUpCertificate,
   setUpClient,
 } from '../../support/scenarios.js';
@@ -92,6 +94,35 @@ test('importBatch keeps the label, the paused state and the overrides', async ()
     ...entry,
     nextCheckAt: null,
   });
+});
+
+test('the first checks use the settings of the same request', async () => {
+  const { backend, client } = setUpClient();
+  backend.prober.setResult(HOST, createServedResult(40));
+  await client.callFunction('importBatch', {
+    entries: [{ host: HOST }],
+    settings: { reminderDays: [45] },
+  });
+
+  await backend.runQueuedJobs();
+
+  assert.deepEqual(await listEventTypes(client), ['expiryReminder']);
+});
+
+test('settings apply to the saved certificates when no entry is new', async () => {
+  const { client } = await setUpCertificate({
+    probeResult: createServedResult(40),
+  });
+
+  await client.callFunction('importBatch', {
+    entries: [{ host: HOST }],
+    settings: { reminderDays: [45] },
+  });
+
+  const { settings } = await client.callFunction('getInstallation');
+  const [certificate] = await listCertificates(client);
+  assert.deepEqual(settings.reminderDays, [45]);
+  assert.equal(certificate.status, 'expiring');
 });
 
 test('a repeated importBatch with ids answers as before and queues no second job', async () => {
