@@ -1,6 +1,8 @@
 /* eslint-env jest */
 import { configure } from '@testing-library/react-native';
 
+import { assertNoInvalidRequests } from './requestValidation.js';
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
@@ -24,3 +26,6 @@ configure({ asyncUtilTimeout: 10_000 });
 beforeEach(() => {
   jest.useRealTimers();
 });
+
+// The app catches the error of an invalid request, so the test is failed here.
+afterEach(assertNoInvalidRequests);
