@@ -7,6 +7,7 @@ const UNTRANSPILED_PACKAGES = [
   '@?firebase.*',
   '@?react-native.*',
   '@react-navigation/.*',
+  '@sentry/react-native',
   '@shopify/flash-list',
   'expo.*',
   'p-limit',

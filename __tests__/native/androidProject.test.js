@@ -3,6 +3,7 @@ import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 import configPlugins from 'expo/config-plugins.js';
 
+import { LINKING } from '../../src/navigation/linking.js';
 import {
   listNativeFiles,
   readProjectFile,
@@ -95,4 +96,12 @@ test('MainActivity starts the component that app.json names', () => {
       `getMainComponentName(): String = "${name}"`,
     ),
   );
+});
+
+test('the app registers the scheme that the navigation handles', () => {
+  const prefixes = application.activity[0]['intent-filter']
+    .flatMap(intentFilter => intentFilter.data ?? [])
+    .map(element => `${element.$['android:scheme']}://`);
+
+  assert.deepEqual(prefixes, LINKING.prefixes);
 });

@@ -1,42 +1,46 @@
+// These tests run Sentry's own JavaScript, which without its native module
+// sends each report with fetch.
 import * as Sentry from '@sentry/react-native';
 
 import { createCrashReporter } from '../../../src/adapters/crashReporter.js';
 
 const sentryDsn = 'https://key@sentry.example.invalid/1';
 
-jest.mock('@sentry/react-native', () => ({
-  init: jest.fn(),
-  captureException: jest.fn(),
-}));
+// Sentry.close leaves intervals running, which would keep Jest from exiting.
+global.setInterval = jest.fn();
+global.fetch = jest.fn(async () => ({ status: 200, headers: new Map() }));
 
-beforeEach(() => jest.clearAllMocks());
-
-test('Sentry is not started without a DSN', () => {
-  createCrashReporter({ sentryDsn: null });
-
-  expect(Sentry.init).not.toHaveBeenCalled();
+afterEach(async () => {
+  await Sentry.close();
+  fetch.mockClear();
 });
 
-test('an event is scrubbed before it is sent', () => {
-  createCrashReporter({ sentryDsn });
-  const [{ beforeSend }] = Sentry.init.mock.lastCall;
+async function getSentText() {
+  await Sentry.flush();
+  return fetch.mock.calls.map(([, { body }]) => body).join();
+}
 
-  expect(beforeSend({ message: 'example.com' }).message).toBe('[redacted]');
+test('nothing is sent without a DSN', async () => {
+  createCrashReporter({ sentryDsn: null }).reportError(new Error('Failed'));
+
+  expect(await getSentText()).toBe('');
 });
 
-test('the sources that bypass scrubbing are turned off', () => {
-  createCrashReporter({ sentryDsn });
+test('a host in the message of an error is redacted', async () => {
+  const crashReporter = createCrashReporter({ sentryDsn });
 
-  expect(Sentry.init.mock.lastCall[0]).toMatchObject({
-    enableNativeCrashHandling: false,
-    maxBreadcrumbs: 0,
-  });
+  crashReporter.reportError(new Error('Cannot check shop.example.com'));
+
+  expect(await getSentText()).toContain('"Cannot check [redacted]"');
 });
 
-test('reportError passes the error to Sentry', () => {
-  const error = new Error('Failed');
+test('a report contains no breadcrumb', async () => {
+  const crashReporter = createCrashReporter({ sentryDsn });
+  Sentry.addBreadcrumb({ message: 'Opened shop.example.com' });
 
-  createCrashReporter({ sentryDsn }).reportError(error);
+  crashReporter.reportError(new Error('Rendering failed'));
 
-  expect(Sentry.captureException).toHaveBeenCalledWith(error);
+  const sentText = await getSentText();
+  expect(sentText).toContain('Rendering failed');
+  expect(sentText).not.toContain('shop.example.com');
 });

@@ -5,7 +5,7 @@ import { refreshPermissionStatus } from './permission.js';
 
 const MAX_PRESSED_ID_COUNT = 20;
 
-/** Shows the system's prompt, then schedules what the answer allows. */
+/** Requests the notification permission and, if granted, schedules the triggers. */
 export async function requestNotificationPermission(services) {
   await services.notifications.requestPermission();
   await publishState(services);
