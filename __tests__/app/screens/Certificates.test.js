@@ -1,6 +1,9 @@
 import { DAY_MS } from '@certleaf/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
+import { CERTIFICATE_LIST_URL } from '../../../src/domain/widgets/widgetSummary.js';
+import { navigationRef } from '../../../src/navigation/navigationRef.js';
 import { createErrorHandler } from '../support/handlers.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
@@ -87,4 +90,50 @@ test('a failed sync keeps the rows and offers a retry', async () => {
 
   expect(screen.getByLabelText('Try again')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^example.org:443/)).toBeOnTheScreen();
+});
+
+describe('a widget link', () => {
+  const certificate = buildCertificate();
+
+  function openUrl(url) {
+    const [, listener] = Linking.addEventListener.mock.lastCall;
+    return act(async () => listener({ url }));
+  }
+
+  test('of a row opens its Details', async () => {
+    const app = await renderApp({ certificates: [certificate] });
+    const [{ expiries }] = app.services.widgets.getPublishedSummary().entries;
+
+    await openUrl(expiries[0].url);
+
+    expect(app.getCurrentRoute()).toMatchObject({
+      name: 'Details',
+      params: { certificateId: certificate.id },
+    });
+  });
+
+  test('to the list closes the screens above it', async () => {
+    const app = await renderApp({
+      certificates: [certificate],
+      route: { name: 'Details', params: { certificateId: certificate.id } },
+    });
+
+    await openUrl(CERTIFICATE_LIST_URL);
+
+    expect(app.getCurrentRoute().name).toBe('Certificates');
+    expect(navigationRef.canGoBack()).toBe(false);
+  });
+
+  test('that launches the app has the list behind Details', async () => {
+    Linking.getInitialURL.mockResolvedValueOnce(
+      `${CERTIFICATE_LIST_URL}/${certificate.id}`,
+    );
+
+    await renderApp({ certificates: [certificate] });
+
+    expect(navigationRef.getRootState().routes).toMatchObject([
+      { name: 'Tabs' },
+      { name: 'Details', params: { certificateId: certificate.id } },
+    ]);
+  });
 });
