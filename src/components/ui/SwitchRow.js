@@ -3,9 +3,11 @@ import { Switch, useTheme } from 'react-native-paper';
 
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme.js';
 import { AppText } from './AppText.js';
+import { Icon } from './Icon.js';
 
-/** A labelled switch for the inside of a Card. */
+/** A labelled switch: with an icon a row of a ListCard, else part of a Card. */
 export function SwitchRow({
+  icon,
   label,
   description,
   value,
@@ -14,7 +16,8 @@ export function SwitchRow({
 }) {
   const { colors } = useTheme();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, icon && styles.listRow]}>
+      {icon && <Icon name={icon} />}
       {/* A native switch is smaller than a touch target and ignores hitSlop. */}
       <Pressable
         accessible={false}
@@ -47,6 +50,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: TOUCH_TARGET_SIZE,
+  },
+  listRow: {
+    gap: SPACING.gap,
+    minHeight: 52,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: 8,
   },
   body: {
     flex: 1,

@@ -1,4 +1,4 @@
-import { getEndpointErrorMessage, LIMITS } from '@certleaf/domain';
+import { getEndpointErrorMessage } from '@certleaf/domain';
 
 const MESSAGES_BY_REASON = {
   offline: 'Can’t reach Certleaf. Check your connection and try again.',
@@ -10,7 +10,8 @@ const MESSAGES_BY_REASON = {
   slotLimit: 'All your slots are in use.',
   duplicate: 'You’re already watching this domain and port.',
   proRequired: 'This needs Certleaf PRO.',
-  rateLimited: `That’s more than ${LIMITS.maxOnDemandCallsPerMinute} checks or tests in a minute. Wait a moment and try again.`,
+  rateLimited:
+    'That’s too many requests in a minute. Wait a moment and try again.',
   checkerUnavailable:
     'Certleaf can’t run checks right now. Try again in a few minutes.',
 
@@ -27,8 +28,9 @@ const MESSAGES_BY_REASON = {
   emptyFile: 'This file is empty.',
   notText:
     'This file isn’t UTF-8 text. If it’s a spreadsheet, save it as “CSV UTF-8” first.',
-  notBackup:
-    'This file isn’t a Certleaf backup. For a list of domains, use Import.',
+  notBackup: 'Not a Certleaf backup. For a list of domains, use Import.',
+  unreadableBackup:
+    'Not a Certleaf backup. A backup is a small JSON file of UTF-8 text.',
   damagedBackup: 'This backup is cut short or damaged, so nothing was changed.',
   newerBackup:
     'This backup is from a newer version of Certleaf. Update the app to restore it.',
