@@ -6,8 +6,12 @@ import { createCrashReporter } from '../../../src/adapters/crashReporter.js';
 
 const sentryDsn = 'https://key@sentry.example.invalid/1';
 
-// Sentry.close leaves intervals running, which would keep Jest from exiting.
-global.setInterval = jest.fn();
+jest.mock('@sentry/react-native', () => {
+  // The package leaves intervals running, which would keep Jest from exiting.
+  global.setInterval = jest.fn();
+  return jest.requireActual('@sentry/react-native');
+});
+
 global.fetch = jest.fn(async () => ({ status: 200, headers: new Map() }));
 
 afterEach(async () => {
