@@ -1,5 +1,5 @@
 import { DAY_MS, ROUTINE_RENEWAL_HINT } from '@certleaf/domain';
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
 import { ApiError } from '../../../src/domain/errors/ApiError.js';
@@ -39,6 +39,10 @@ function createPagedHandler(getOlderEvents) {
     syncCursor: 'event-cursor',
     pageCursor: pageCursor || syncCursor ? null : 'page-2',
   });
+}
+
+function scrollToEnd() {
+  return fireEventAsync(screen.getByText('Today'), 'endReached');
 }
 
 test('alerts are grouped by day, newest first', async () => {
@@ -137,10 +141,11 @@ test('the filter of a deleted certificate is dropped', async () => {
 
 test('older alerts load at the end of the list', async () => {
   const listEvents = createPagedHandler(() => [reminder]);
-
   await renderAlerts({ handlers: { listEvents } });
 
-  expect(await screen.findByText(/^Expires in 7 days/)).toBeOnTheScreen();
+  await scrollToEnd();
+
+  expect(screen.getByText(/^Expires in 7 days/)).toBeOnTheScreen();
 });
 
 test('older alerts that failed to load can be requested again', async () => {
@@ -152,7 +157,8 @@ test('older alerts that failed to load can be requested again', async () => {
   await renderAlerts({
     handlers: { listEvents: createPagedHandler(getOlderEvents) },
   });
-  await screen.findByText(getErrorMessage(SERVER_ERROR));
+  await scrollToEnd();
+  expect(screen.getByText(getErrorMessage(SERVER_ERROR))).toBeOnTheScreen();
 
   await pressLabel('Show older alerts');
 

@@ -1,4 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import * as certificateText from '../../../src/domain/certificates/certificateText.js';
 import { buildCertificate } from '../support/records.js';
@@ -51,6 +57,26 @@ function waitForValues(backend, fieldName, expected) {
 function enterSearchText(text) {
   return enterText(/^Search domain/, text);
 }
+
+test('a row that the search removed may still report its layout', async () => {
+  await renderList();
+  const layoutListeners = screen.UNSAFE_root.findAll(
+    ({ props, type }) => type === 'View' && props.onLayout,
+  )
+    .filter(
+      view => within(view).queryAllByLabelText(ROW_LABEL_PATTERN).length === 1,
+    )
+    .map(view => view.props.onLayout);
+  await enterSearchText('client');
+
+  const layout = { x: 0, y: 0, width: 390, height: 64 };
+  await act(async () => {
+    layoutListeners.forEach(listener => listener({ nativeEvent: { layout } }));
+  });
+
+  expect(layoutListeners).not.toEqual([]);
+  expect(getRowNames()).toEqual(['blog']);
+});
 
 test('the search narrows the rows', async () => {
   await renderList();

@@ -1,26 +1,21 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useRef } from 'react';
 
 import { useRefreshControl } from '../../hooks/ui/useRefreshControl.js';
 import { SCREEN_PADDING } from '../../theme.js';
+import { VirtualList } from './VirtualList.js';
 
-// By default FlashList follows the first visible row, which hides new rows above it.
-const SCROLL_ANCHORING = { disabled: true };
-
-/** A virtualized list that fills a Screen. Remaining props go to FlashList. */
+/** A VirtualList that fills a Screen. */
 export function ScreenList({ contentContainerStyle, onRefresh, ...listProps }) {
   const listRef = useRef(null);
   const refreshControl = useRefreshControl(onRefresh);
   useScrollToTop(listRef);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       contentContainerStyle={[SCREEN_PADDING, contentContainerStyle]}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       refreshControl={onRefresh && refreshControl}
       {...listProps}
     />

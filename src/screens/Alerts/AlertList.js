@@ -47,7 +47,6 @@ export function AlertList({
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.key}
-      getItemType={item => item.type}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onRefresh={onRefresh}

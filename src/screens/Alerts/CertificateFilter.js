@@ -1,5 +1,4 @@
 import { formatEndpoint } from '@certleaf/domain';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,6 +8,7 @@ import { BottomSheet } from '../../components/ui/BottomSheet.js';
 import { Chip, ChipGroup } from '../../components/ui/Chip.js';
 import { OptionRow } from '../../components/ui/OptionSheet.js';
 import { SearchField } from '../../components/ui/SearchField.js';
+import { VirtualList } from '../../components/ui/VirtualList.js';
 import {
   DEFAULT_LIST_OPTIONS,
   queryCertificates,
@@ -70,12 +70,11 @@ function CertificateOptions({ selectedId, onSelect }) {
           onChangeText={setSearchText}
         />
       </View>
-      <FlashList
+      <VirtualList
         // A new search starts at the top of its results.
         key={searchText}
         data={matches}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
         renderItem={({ item }) => (
           <CertificateOption
             certificateView={item}

@@ -50,7 +50,6 @@ export function CertificateList({
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.key}
-      getItemType={item => item.type}
       contentContainerStyle={styles.content}
       onRefresh={onRefresh}
       ListHeaderComponent={

@@ -1,5 +1,4 @@
-import { useRecyclingState } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { TouchableRipple, useTheme } from 'react-native-paper';
@@ -35,19 +34,17 @@ function ActionButton({ label, icon, isDestructive, onPress }) {
   );
 }
 
-/** Reveals actions when its child is swiped left. It closes when recycled for another rowId. */
-export function SwipeActions({ rowId, actions, isEnabled, children }) {
+/** Reveals actions when its child is swiped left. It closes when isEnabled turns false. */
+export function SwipeActions({ actions, isEnabled, children }) {
   const { colors } = useTheme();
   const swipeableRef = useRef(null);
-  const [isRevealed, setIsRevealed] = useRecyclingState(false, [
-    rowId,
-    isEnabled,
-  ]);
+  const [isRevealed, setIsRevealed] = useState(false);
 
-  useLayoutEffect(() => {
-    const swipeable = swipeableRef.current;
-    return isRevealed ? () => swipeable.reset() : undefined;
-  }, [isRevealed]);
+  useEffect(() => {
+    if (isRevealed && !isEnabled) {
+      swipeableRef.current.close();
+    }
+  }, [isRevealed, isEnabled]);
 
   // Closed rows mount no buttons, which a screen reader would otherwise find.
   const renderActions = () => (

@@ -75,11 +75,7 @@ function InteractiveRow({
 
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
-      <SwipeActions
-        rowId={certificateView.id}
-        actions={swipeActions}
-        isEnabled={!isSelecting}
-      >
+      <SwipeActions actions={swipeActions} isEnabled={!isSelecting}>
         <CertificateRow
           certificateView={certificateView}
           isIssuerHidden={isIssuerHidden}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 
 import { queryCertificates } from '../../domain/certificates/listQuery.js';
 import { useSetPaused } from '../../hooks/actions/useSetPaused.js';
@@ -11,7 +11,9 @@ export function useCertificateList() {
   const navigation = useNavigation();
   const certificateViews = useCertificateViews();
   const query = useListOptions();
-  const { searchText, options } = query;
+  const { options } = query;
+  // The field shows a keystroke before the rows that it matches are mounted.
+  const searchText = useDeferredValue(query.searchText);
   const matches = useMemo(
     () => queryCertificates(certificateViews, searchText, options),
     [certificateViews, searchText, options],
