@@ -1,6 +1,6 @@
 import { createTaskQueue } from '../createTaskQueue.js';
 import { reportUnexpectedError } from '../reportUnexpectedError.js';
-import { syncData } from '../sync/syncData.js';
+import { subscribeToSuccessfulSyncs, syncData } from '../sync/syncData.js';
 
 /** Never creates the installation: only a user's own action does that. */
 async function sendPushToken(services, pushToken) {
@@ -17,22 +17,12 @@ async function sendPushToken(services, pushToken) {
   }
 }
 
-function subscribeToSuccessfulSyncs(localStore, listener) {
-  let wasSyncing = false;
-  localStore.subscribe(({ isSyncing, syncError }) => {
-    if (wasSyncing && !isSyncing && syncError === null) {
-      listener();
-    }
-    wasSyncing = isSyncing;
-  });
-}
-
 /**
  * Syncs on every message, and keeps the backend's pushToken current. Call it
  * once per JavaScript runtime, outside React, so that headless tasks sync too.
  */
 export function subscribeToPushGateway(services) {
-  const { localStore, pushGateway } = services;
+  const { pushGateway } = services;
   const tokenQueue = createTaskQueue();
   let pushToken = null;
 
@@ -45,5 +35,5 @@ export function subscribeToPushGateway(services) {
     pushToken = token;
     queueTokenUpdate();
   });
-  subscribeToSuccessfulSyncs(localStore, queueTokenUpdate);
+  subscribeToSuccessfulSyncs(services, queueTokenUpdate);
 }

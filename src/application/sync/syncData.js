@@ -49,3 +49,15 @@ export async function flushEdits(services) {
     await syncData(services);
   }
 }
+
+/** Calls listener after each sync that had no error; returns unsubscribe. */
+export function subscribeToSuccessfulSyncs({ localStore }, listener) {
+  let wasSyncing = localStore.getConfirmedData().isSyncing;
+  return localStore.subscribe(({ isSyncing, syncError }) => {
+    const hasEnded = wasSyncing && !isSyncing;
+    wasSyncing = isSyncing;
+    if (hasEnded && syncError === null) {
+      listener();
+    }
+  });
+}

@@ -7,6 +7,7 @@ import {
 } from '../../domain/sync/queryResults.js';
 import { isLoadedAtom, isOnlineAtom } from '../../state/atoms.js';
 import { queryResponseSelector } from '../../state/selectors.js';
+import { useRetryAfterSync } from '../effects/useRetryAfterSync.js';
 import { useServices } from '../useServices.js';
 
 /**
@@ -41,8 +42,12 @@ export function useCachedQuery(
     try {
       const response = await api.callFunction(functionName, query.request);
       if (isLatest()) {
-        await localStore.updateData(current =>
-          upsertQueryResult(current, { ...query, response }, clock.getNowMs()),
+        await localStore.updateData(localData =>
+          upsertQueryResult(
+            localData,
+            { ...query, response },
+            clock.getNowMs(),
+          ),
         );
       }
     } catch (requestError) {
@@ -57,6 +62,8 @@ export function useCachedQuery(
       reload();
     }
   }, [reload, isEnabled, isLoaded, isOnline, refreshKey]);
+
+  useRetryAfterSync(isEnabled ? error : null, reload);
 
   return {
     data,

@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { NotificationsOffBanner } from '../../components/notifications/NotificationsOffBanner.js';
 import { FirstSyncGuard } from '../../components/sync/FirstSyncGuard.js';
+import { PagingFooter } from '../../components/sync/PagingFooter.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { TabHeader } from '../../components/ui/TabHeader.js';
 import { TextLink } from '../../components/ui/TextLink.js';
 import { useCertificateView } from '../../hooks/data/useCertificateView.js';
+import { useEventPaging } from '../../hooks/data/useEventPaging.js';
 import { useEvents } from '../../hooks/data/useEvents.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
@@ -17,7 +19,6 @@ import {
   CertificateFilterSheet,
 } from './CertificateFilter.js';
 import { NoAlerts } from './NoAlerts.js';
-import { OlderAlertsFooter } from './OlderAlertsFooter.js';
 
 function formatUnreadCount({ events, unreadCount }) {
   if (events.length === 0) {
@@ -33,6 +34,7 @@ export function AlertsScreen({ navigation, route }) {
   );
   const certificateId = certificateView?.id ?? null;
   const alerts = useEvents(certificateId);
+  const paging = useEventPaging(certificateId);
   const { syncNow } = useSyncStatus();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const hasEvents = alerts.events.length > 0;
@@ -61,12 +63,8 @@ export function AlertsScreen({ navigation, route }) {
       )}
     </>
   );
-  const olderAlertsFooter = alerts.hasMore ? (
-    <OlderAlertsFooter
-      isLoading={alerts.isLoadingMore}
-      error={alerts.loadMoreError}
-      onLoad={alerts.loadMore}
-    />
+  const olderAlertsFooter = paging.hasMore ? (
+    <PagingFooter label="Show older alerts" paging={paging} />
   ) : null;
 
   return (
@@ -78,7 +76,7 @@ export function AlertsScreen({ navigation, route }) {
           header={<View style={styles.listHeader}>{listHeader}</View>}
           footer={olderAlertsFooter}
           onMarkRead={alerts.markRead}
-          onEndReached={alerts.loadMoreError ? null : alerts.loadMore}
+          onEndReached={paging.error ? null : paging.loadMore}
           onRefresh={syncNow}
         />
       ) : (

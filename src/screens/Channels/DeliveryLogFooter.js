@@ -1,19 +1,16 @@
 import { DAY_MS, LIMITS } from '@certleaf/domain';
 import { StyleSheet } from 'react-native';
 
+import { PagingFooter } from '../../components/sync/PagingFooter.js';
 import { QueryPlaceholder } from '../../components/sync/QueryPlaceholder.js';
 import { AppText } from '../../components/ui/AppText.js';
-import { Button } from '../../components/ui/Button.js';
 import { ListCard } from '../../components/ui/Card.js';
 import { ListRow } from '../../components/ui/ListRow.js';
-import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
 const RETENTION_TEXT = `The log keeps ${LIMITS.deliveryRetentionMs / DAY_MS} days.`;
 
 /** The end of the delivery log, or its loading, error or empty state. */
 export function DeliveryLogFooter({ log }) {
-  const { isOnline } = useSyncStatus();
-
   if (log.isLoading || log.error) {
     return <QueryPlaceholder subject="the log" {...log} />;
   }
@@ -28,14 +25,8 @@ export function DeliveryLogFooter({ log }) {
       </ListCard>
     );
   }
-  return log.hasMore ? (
-    <Button
-      label="Show older deliveries"
-      variant="secondary"
-      isLoading={log.isLoadingMore}
-      disabled={!isOnline}
-      onPress={log.loadMore}
-    />
+  return log.paging.hasMore ? (
+    <PagingFooter label="Show older deliveries" paging={log.paging} />
   ) : (
     <AppText variant="caption" tone="muted" style={styles.note}>
       {RETENTION_TEXT}

@@ -6,8 +6,8 @@ import {
   mergeDeliveryPages,
   resolveRetryStatuses,
 } from '../../domain/channels/deliveryLog.js';
-import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
+import { usePaging } from '../../hooks/data/usePaging.js';
 import { useDeliveriesQuery } from '../../hooks/data/useQueries.js';
 import { useServices } from '../../hooks/useServices.js';
 
@@ -26,7 +26,7 @@ export function useDeliveryLog(channels) {
     loadedPages,
   );
 
-  const loadAction = useAsyncAction(async () => {
+  const paging = usePaging(pageCursor !== null, async () => {
     const page = await fetchDeliveryPage(services, pageCursor);
     setLoadedPages({
       ...page,
@@ -39,8 +39,6 @@ export function useDeliveryLog(channels) {
     isLoading,
     error: data === null ? error : null,
     reload,
-    hasMore: pageCursor !== null,
-    isLoadingMore: loadAction.isRunning,
-    loadMore: loadAction.runAction,
+    paging,
   };
 }

@@ -1,6 +1,8 @@
 import { DAY_MS } from '@certleaf/domain';
 import { act } from '@testing-library/react-native';
 
+import { syncData } from '../../../../src/application/sync/syncData.js';
+import { useEventPaging } from '../../../../src/hooks/data/useEventPaging.js';
 import { useEvents } from '../../../../src/hooks/data/useEvents.js';
 import { buildCertificate, buildEvent, NOW_MS } from '../../support/records.js';
 import { renderDataHook } from '../../support/renderDataHook.js';
@@ -20,10 +22,13 @@ function listTwoPages({ syncCursor, pageCursor }) {
 }
 
 function renderEvents(options, certificateId) {
-  return renderDataHook(() => useEvents(certificateId), {
-    certificates: [shop, blog],
-    ...options,
-  });
+  return renderDataHook(
+    () => ({ ...useEvents(certificateId), ...useEventPaging(certificateId) }),
+    {
+      certificates: [shop, blog],
+      ...options,
+    },
+  );
 }
 
 test('loadMore skips the cached page and appends the next one', async () => {
@@ -39,18 +44,19 @@ test('loadMore skips the cached page and appends the next one', async () => {
   });
 });
 
-test('a failed loadMore can be repeated', async () => {
-  const { result } = await renderEvents({
+test('a page that failed offline loads after the next sync', async () => {
+  const { result, services } = await renderEvents({
     handlers: { listEvents: listTwoPages },
     isOnline: false,
   });
-
   await act(() => result.current.loadMore());
+  services.connectivity.setConnected(true);
+
+  await act(() => syncData(services));
 
   expect(result.current).toMatchObject({
-    hasMore: true,
-    isLoadingMore: false,
-    loadMoreError: { reason: 'offline' },
+    events: [newEvent, oldEvent],
+    error: null,
   });
 });
 

@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/ui/AppText.js';
-import { Button } from '../../components/ui/Button.js';
+import { AppText } from '../ui/AppText.js';
+import { Button } from '../ui/Button.js';
 import { getErrorMessage } from '../../domain/errors/errorMessages.js';
 
-export function OlderAlertsFooter({ isLoading, error, onLoad }) {
+/** The end of a list with more pages. paging is the value of usePaging. */
+export function PagingFooter({ label, paging }) {
+  const { isLoading, error, loadMore } = paging;
   return (
     <View style={styles.footer}>
       {error ? (
@@ -13,10 +15,10 @@ export function OlderAlertsFooter({ isLoading, error, onLoad }) {
         </AppText>
       ) : null}
       <Button
-        label="Show older alerts"
+        label={label}
         variant="secondary"
         isLoading={isLoading}
-        onPress={onLoad}
+        onPress={loadMore}
       />
     </View>
   );
