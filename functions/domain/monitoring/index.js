@@ -19,6 +19,8 @@ export {
   getDaysLeft,
   getOverdueThreshold,
   getReminderDays,
+  isAutoRenewEnabled,
   isExpiryDayAlertEnabled,
+  isShortLived,
   shouldSuggestAutoRenew,
 } from './thresholds.js';

@@ -1,7 +1,7 @@
 import { DAY_MS } from '../time.js';
 
 const OVERDUE_LIFETIME_FRACTION = 1 / 4;
-const MAX_AUTO_RENEW_SUGGESTION_DAYS = 100;
+const MAX_SHORT_LIFETIME_DAYS = 100;
 
 /** Returns the whole days from nowMs to expiresAt; negative after expiry. */
 export function getDaysLeft(expiresAt, nowMs) {
@@ -27,9 +27,14 @@ export function getOverdueThreshold(certificate) {
   return Math.floor(getLifetimeDays(certificate) * OVERDUE_LIFETIME_FRACTION);
 }
 
+/** Returns whether the user expects certificate to renew by itself. */
+export function isAutoRenewEnabled(certificate) {
+  return certificate.autoRenewEnabled;
+}
+
 /** Caps threshold at the overdue threshold when autoRenewEnabled is set. */
 export function capThreshold(threshold, certificate) {
-  if (!certificate.autoRenewEnabled) {
+  if (!isAutoRenewEnabled(certificate)) {
     return threshold;
   }
   return Math.min(threshold, getOverdueThreshold(certificate) ?? threshold);
@@ -57,10 +62,13 @@ export function getExpiringThreshold(certificate, settings) {
   return Math.max(0, ...getUnsortedReminderDays(certificate, settings));
 }
 
-export function shouldSuggestAutoRenew(certificate) {
+export function isShortLived(certificate) {
   return (
-    !certificate.autoRenewEnabled &&
     certificate.notAfter !== null &&
-    getLifetimeDays(certificate) <= MAX_AUTO_RENEW_SUGGESTION_DAYS
+    getLifetimeDays(certificate) <= MAX_SHORT_LIFETIME_DAYS
   );
+}
+
+export function shouldSuggestAutoRenew(certificate) {
+  return !isAutoRenewEnabled(certificate) && isShortLived(certificate);
 }

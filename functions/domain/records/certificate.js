@@ -95,7 +95,7 @@ export const CERTIFICATE_DEFAULTS = {
   addresses: [],
   // When the last check ended.
   lastCheckedAt: null,
-  // When the next scheduled check is due; null while paused.
+  // When the next check is due; null while paused, except before the first one.
   nextCheckAt: null,
   // The number of checks since the last one that obtained a certificate.
   consecutiveFailureCount: 0,
