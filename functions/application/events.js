@@ -4,9 +4,22 @@ export function listEvents(adapters, installationId, request) {
 
 export async function markEventsRead(adapters, installationId, request) {
   if (request.eventIds) {
-    await adapters.events.markEventsRead(installationId, request.eventIds);
+    await adapters.events.setEventFlag(
+      installationId,
+      request.eventIds,
+      'read',
+    );
   } else {
     await adapters.events.markAllEventsRead(installationId, request);
   }
+  return {};
+}
+
+export async function markEventsNotified(adapters, installationId, request) {
+  await adapters.events.setEventFlag(
+    installationId,
+    request.eventIds,
+    'notified',
+  );
   return {};
 }

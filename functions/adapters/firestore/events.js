@@ -38,9 +38,11 @@ async function listHistory(eventsQuery, cursor) {
   };
 }
 
-/** Dispatching an event moves its updateTime, but only a read mark changes it. */
+/** Dispatching an event moves its updateTime, but only a flag changes it. */
 function getChangeTime(document) {
-  return document.get('read') ? document.updateTime : document.createTime;
+  return document.get('read') || document.get('notified')
+    ? document.updateTime
+    : document.createTime;
 }
 
 /**
@@ -80,10 +82,19 @@ async function listChanges(eventsQuery, cursor) {
   };
 }
 
-function markDocumentsRead(transaction, documents) {
+function selectUnread(eventsQuery) {
+  return eventsQuery.where('read', '==', false).orderBy('createdAt');
+}
+
+async function countUnread(eventsQuery) {
+  const aggregate = await selectUnread(eventsQuery).count().get();
+  return aggregate.data().count;
+}
+
+function setDocumentFlag(transaction, documents, flagName) {
   for (const document of documents) {
-    if (!document.get('read')) {
-      transaction.update(document.ref, addUpdatedAt({ read: true }));
+    if (!document.get(flagName)) {
+      transaction.update(document.ref, addUpdatedAt({ [flagName]: true }));
     }
   }
 }
@@ -97,43 +108,57 @@ export function createEventAdapter(firestore) {
   }
 
   return {
-    listEvents(installationId, { certificateId, syncCursor, pageCursor }) {
+    async listEvents(
+      installationId,
+      { certificateId, syncCursor, pageCursor },
+    ) {
       const cursor = decodeCursor(pageCursor ?? syncCursor);
       const query = selectEvents(installationId, certificateId);
-      return cursor.changedSinceMicros
-        ? listChanges(query, cursor)
-        : listHistory(query, cursor);
+      const isSync = cursor.changedSinceMicros !== undefined;
+      const page = isSync
+        ? await listChanges(query, cursor)
+        : await listHistory(query, cursor);
+      // The count costs a read, and is unchanged after a sync with no events.
+      const isIdleSync = isSync && page.events.length === 0;
+      return {
+        ...page,
+        unreadCount: isIdleSync ? null : await countUnread(query),
+      };
     },
 
-    async markEventsRead(installationId, eventIds) {
+    /** Sets flagName, 'read' or 'notified', on those of eventIds that exist. */
+    async setEventFlag(installationId, eventIds, flagName) {
       const eventsRef = getEventsRef(firestore, installationId);
       const references = [...new Set(eventIds)].map(id => eventsRef.doc(id));
       for (const chunk of splitIntoChunks(references, WRITE_CHUNK_SIZE)) {
         await firestore.runTransaction(async transaction => {
-          markDocumentsRead(
-            transaction,
-            await getExistingDocuments(transaction, chunk),
-          );
+          const documents = await getExistingDocuments(transaction, chunk);
+          setDocumentFlag(transaction, documents, flagName);
         });
       }
     },
 
+    /** Marks the events up to createdAtOrBefore, or committed up to syncCursor. */
     async markAllEventsRead(
       installationId,
-      { createdAtOrBefore, certificateId },
+      { createdAtOrBefore = Infinity, syncCursor, certificateId },
     ) {
-      const query = selectEvents(installationId, certificateId)
-        .where('read', '==', false)
+      const { changedSinceMicros } = decodeCursor(syncCursor);
+      const isWithinCursor = document =>
+        !syncCursor || toMicros(document.createTime) <= changedSinceMicros;
+      const query = selectUnread(selectEvents(installationId, certificateId))
         .where('createdAt', '<=', createdAtOrBefore)
         .limit(WRITE_CHUNK_SIZE);
-      let markedCount;
+
+      let lastDocument = null;
       do {
-        markedCount = await firestore.runTransaction(async transaction => {
-          const { docs } = await transaction.get(query);
-          markDocumentsRead(transaction, docs);
-          return docs.length;
+        const pageQuery = lastDocument ? query.startAfter(lastDocument) : query;
+        lastDocument = await firestore.runTransaction(async transaction => {
+          const { docs } = await transaction.get(pageQuery);
+          setDocumentFlag(transaction, docs.filter(isWithinCursor), 'read');
+          return docs[WRITE_CHUNK_SIZE - 1];
         });
-      } while (markedCount === WRITE_CHUNK_SIZE);
+      } while (lastDocument);
     },
   };
 }

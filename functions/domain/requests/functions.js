@@ -9,14 +9,17 @@ import {
   verifyEmailRequestSchema,
 } from './channels.js';
 import {
+  eventIdsRequestSchema,
+  listEventsRequestSchema,
+  markEventsReadRequestSchema,
+} from './events.js';
+import {
   addCertificateRequestSchema,
   certificateRequestSchema,
   deleteCertificatesRequestSchema,
   emptyRequestSchema,
   importBatchRequestSchema,
   listCertificatesRequestSchema,
-  listEventsRequestSchema,
-  markEventsReadRequestSchema,
   registerPushTokenRequestSchema,
   updateCertificateRequestSchema,
   updateCertificatesRequestSchema,
@@ -43,6 +46,7 @@ export const REQUEST_SCHEMA_BY_FUNCTION = {
   listDeliveries: listDeliveriesRequestSchema,
   listEvents: listEventsRequestSchema,
   listSnapshots: certificateRequestSchema,
+  markEventsNotified: eventIdsRequestSchema,
   markEventsRead: markEventsReadRequestSchema,
   markRenewed: certificateRequestSchema,
   recheckRenewal: certificateRequestSchema,
