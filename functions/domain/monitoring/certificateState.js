@@ -1,3 +1,4 @@
+import { updateExpiryFindings } from '../diagnosis/index.js';
 import {
   capThreshold,
   getDaysLeft,
@@ -64,20 +65,19 @@ function getRisk(certificate, status, daysLeft) {
 
 /** Adds the findings of dates that have passed since the last check. */
 function getFindings(certificate, nowMs) {
-  let { findings } = certificate;
-  if (
-    isIntermediateExpired(certificate, nowMs) &&
-    !findings.includes('intermediateExpired')
-  ) {
-    findings = [
-      'intermediateExpired',
-      ...findings.filter(code => code !== 'intermediateExpiresBeforeLeaf'),
-    ];
+  const { findings, notAfter, expiresAt, expiringIntermediate } = certificate;
+  if (expiresAt === null) {
+    return findings;
   }
-  if (isLeafExpired(certificate, nowMs) && !findings.includes('expired')) {
-    findings = ['expired', ...findings];
-  }
-  return findings;
+  const firstToExpire = {
+    notAfter: expiresAt,
+    isLeaf: expiringIntermediate === null,
+  };
+  return updateExpiryFindings(
+    updateExpiryFindings(findings, firstToExpire, nowMs),
+    { notAfter, isLeaf: true },
+    nowMs,
+  );
 }
 
 /** Returns the fields of certificate that depend on the current time. */

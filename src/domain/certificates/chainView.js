@@ -1,4 +1,4 @@
-import { describeProblems } from '@certleaf/domain';
+import { describeProblems, updateExpiryFindings } from '@certleaf/domain';
 
 import { formatDate, joinParts } from '../format.js';
 import { CHAIN_ROLE_LABELS, getProblemIcon } from './certificateText.js';
@@ -11,15 +11,15 @@ const ICONS_BY_ROLE = {
 
 /** Returns the problems of certificate that chainItem causes, worst first. */
 export function getChainItemProblems(chainItem, certificateView, nowMs) {
-  const codes = [...chainItem.findings];
-  // The snapshot predates an expiry that came after the last check.
-  if (chainItem.notAfter < nowMs) {
-    codes.push(chainItem.role === 'leaf' ? 'expired' : 'intermediateExpired');
-  }
+  const { findings, notAfter, role } = chainItem;
   return describeProblems({
     ...certificateView,
     failureReason: 'none',
-    findings: codes,
+    findings: updateExpiryFindings(
+      findings,
+      { notAfter, isLeaf: role === 'leaf' },
+      nowMs,
+    ),
   });
 }
 

@@ -1,3 +1,5 @@
+import { getExpiryFindings } from '@certleaf/domain';
+
 import { hasWeakKey, hasWeakSignature } from '../certificates/algorithms.js';
 import { createMalformedError } from '../certificates/decode.js';
 import { isSelfSigned } from './issuers.js';
@@ -39,11 +41,9 @@ function getDateFindings(x509Certificate, { isLeaf, firstToExpire, nowMs }) {
   if (Number.isNaN(notBefore) || Number.isNaN(notAfter)) {
     throw createMalformedError(new Error('notBefore or notAfter is no date'));
   }
-  const findings = notBefore > nowMs ? ['notYetValid'] : [];
-  if (notAfter < nowMs) {
-    findings.push(isLeaf ? 'expired' : 'intermediateExpired');
-  } else if (!isLeaf && x509Certificate === firstToExpire) {
-    findings.push('intermediateExpiresBeforeLeaf');
-  }
-  return findings;
+  const isFirstToExpire = x509Certificate === firstToExpire;
+  return [
+    ...(notBefore > nowMs ? ['notYetValid'] : []),
+    ...getExpiryFindings({ notAfter, isLeaf, isFirstToExpire }, nowMs),
+  ];
 }
