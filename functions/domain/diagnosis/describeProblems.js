@@ -1,10 +1,5 @@
 import { getAffectedAddresses } from './addresses.js';
-import {
-  ADVICE_FINDINGS,
-  FAILURE_REASONS_BY_FINDING,
-  getInvalidReason,
-  sortFindings,
-} from './findings.js';
+import { getFindingEffect, isAdviceFinding, sortFindings } from './findings.js';
 import { BLOCKED_SMTP_PORT } from './ports.js';
 import { ADVICE_PROBLEMS, RENEWAL_GUIDES } from './problems/advice.js';
 import { CERTIFICATE_PROBLEMS } from './problems/certificates.js';
@@ -49,7 +44,7 @@ export function describeProblems(certificate) {
     const problem = getProblem(code, certificate.port);
     return {
       code,
-      severity: ADVICE_FINDINGS.includes(code) ? 'warning' : 'danger',
+      severity: isAdviceFinding(code) ? 'warning' : 'danger',
       shortTitle: problem.shortTitle,
       title: problem.title,
       hint: buildHint(problem, createContext(code, certificate)),
@@ -80,9 +75,9 @@ export function getTroubleshootingGuide(code, certificate) {
 function getProblemCodes({ failureReason, findings }) {
   const isExplained =
     failureReason === 'none' ||
-    findings.includes(failureReason) ||
-    failureReason === getInvalidReason(findings) ||
-    findings.some(code => FAILURE_REASONS_BY_FINDING[code] === failureReason);
+    findings.some(
+      code => getFindingEffect(code)?.failureReason === failureReason,
+    );
   const codes = sortFindings(findings);
   return isExplained ? codes : [failureReason, ...codes];
 }

@@ -1,45 +1,52 @@
-/** Findings that make a certificate invalid with the reason 'untrusted'. */
-export const UNTRUSTED_FINDINGS = [
-  'incompleteChain',
-  'unknownRoot',
-  'invalidSignature',
-  'unauthorizedIssuer',
-  'intermediateExpired',
-  'notYetValid',
-  'weakSignature',
-  'wrongKeyUsage',
-  'unknownCriticalExtension',
-  'chainRejected',
-];
+const UNTRUSTED = { status: 'invalid', failureReason: 'untrusted' };
+const ADVICE = { status: null, failureReason: 'none' };
 
-/** Findings that leave the status unchanged. */
-export const ADVICE_FINDINGS = [
-  'intermediateExpiresBeforeLeaf',
-  'addressCertificateMismatch',
-  'addressUnreachable',
-  'weakKey',
-  'legacyTls',
-  'clientCertificateRequired',
-];
-
-/** The failure reason that each of these findings explains. */
-export const FAILURE_REASONS_BY_FINDING = {
-  privateAddress: 'dns',
-  ipv6Only: 'connection',
-  nonTlsResponse: 'handshake',
-  startTlsRefused: 'handshake',
-  malformedCertificate: 'handshake',
+/**
+ * Every finding, worst first, with the status and the failureReason that it
+ * leads to. Advice leaves the status unchanged.
+ */
+const EFFECT_BY_FINDING = {
+  privateAddress: { status: 'error', failureReason: 'dns' },
+  ipv6Only: { status: 'error', failureReason: 'connection' },
+  nonTlsResponse: { status: 'error', failureReason: 'handshake' },
+  startTlsRefused: { status: 'error', failureReason: 'handshake' },
+  malformedCertificate: { status: 'error', failureReason: 'handshake' },
+  expired: { status: 'expired', failureReason: 'none' },
+  selfSigned: { status: 'invalid', failureReason: 'selfSigned' },
+  incompleteChain: UNTRUSTED,
+  unknownRoot: UNTRUSTED,
+  invalidSignature: UNTRUSTED,
+  unauthorizedIssuer: UNTRUSTED,
+  intermediateExpired: UNTRUSTED,
+  notYetValid: UNTRUSTED,
+  weakSignature: UNTRUSTED,
+  wrongKeyUsage: UNTRUSTED,
+  unknownCriticalExtension: UNTRUSTED,
+  chainRejected: UNTRUSTED,
+  hostnameMismatch: { status: 'invalid', failureReason: 'hostnameMismatch' },
+  intermediateExpiresBeforeLeaf: ADVICE,
+  addressCertificateMismatch: ADVICE,
+  addressUnreachable: ADVICE,
+  weakKey: ADVICE,
+  legacyTls: ADVICE,
+  clientCertificateRequired: ADVICE,
 };
 
-/** Every finding, worst first. */
-export const FINDINGS = [
-  ...Object.keys(FAILURE_REASONS_BY_FINDING),
-  'expired',
-  'selfSigned',
-  ...UNTRUSTED_FINDINGS,
-  'hostnameMismatch',
-  ...ADVICE_FINDINGS,
-];
+export const FINDINGS = Object.keys(EFFECT_BY_FINDING);
+
+/** Returns {status, failureReason}, or undefined when code is no finding. */
+export function getFindingEffect(code) {
+  return EFFECT_BY_FINDING[code];
+}
+
+export function isAdviceFinding(code) {
+  return EFFECT_BY_FINDING[code] === ADVICE;
+}
+
+/** Returns whether code makes a certificate invalid. */
+export function isInvalidFinding(code) {
+  return EFFECT_BY_FINDING[code]?.status === 'invalid';
+}
 
 /** Returns the distinct findings, worst first and unknown ones last. */
 export function sortFindings(findings) {
@@ -49,11 +56,6 @@ export function sortFindings(findings) {
 
 /** Returns the failureReason of a served certificate with these findings. */
 export function getInvalidReason(findings) {
-  if (findings.includes('selfSigned')) {
-    return 'selfSigned';
-  }
-  if (findings.some(finding => UNTRUSTED_FINDINGS.includes(finding))) {
-    return 'untrusted';
-  }
-  return findings.includes('hostnameMismatch') ? 'hostnameMismatch' : 'none';
+  const [worstFinding] = sortFindings(findings.filter(isInvalidFinding));
+  return getFindingEffect(worstFinding)?.failureReason ?? 'none';
 }

@@ -2,7 +2,6 @@ import { getInvalidReason, sortFindings } from './findings.js';
 
 // The attempt that progressed furthest says the most about the server.
 const FAILURE_PRECEDENCE = ['handshake', 'timeout', 'connection'];
-const SERVER_FINDINGS = ['weakKey', 'legacyTls', 'clientCertificateRequired'];
 
 /** Returns the result of a check, or of one address, with no certificate. */
 export function createFailureResult(failureReason, findings = []) {
@@ -35,12 +34,7 @@ export function combineAddressResults(results) {
   }
 
   const [worst] = reachable.sort(compareCertificates);
-  const findings = [
-    ...worst.findings,
-    ...reachable
-      .flatMap(result => result.findings)
-      .filter(finding => SERVER_FINDINGS.includes(finding)),
-  ];
+  const findings = reachable.flatMap(result => result.findings);
   if (reachable.some(({ served }) => served.sha256 !== worst.served.sha256)) {
     findings.push('addressCertificateMismatch');
   }

@@ -1,17 +1,11 @@
-import { UNTRUSTED_FINDINGS } from '../diagnosis/index.js';
+import { isInvalidFinding } from '../diagnosis/index.js';
 import { updateCheckState } from './checkState.js';
-
-const TRUST_AND_NAME_FAULTS = [
-  'selfSigned',
-  'hostnameMismatch',
-  ...UNTRUSTED_FINDINGS,
-];
 
 /** Remembers the leaf that a check obtained, and the leaf that it replaced. */
 export function recordServedLeaf(certificate, nowMs) {
   const { sha256, notAfter, findings } = certificate;
   const { servedLeaf, replacedLeaf } = certificate.checkState;
-  const faults = findings.filter(code => TRUST_AND_NAME_FAULTS.includes(code));
+  const faults = findings.filter(isInvalidFinding);
   const isReplaced = servedLeaf !== null && servedLeaf.sha256 !== sha256;
   return updateCheckState(certificate, {
     servedLeaf: { sha256, notAfter, faults },

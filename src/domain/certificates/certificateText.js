@@ -1,9 +1,9 @@
 import {
-  ADVICE_FINDINGS,
   DAY_MS,
   describeProblems,
   formatCount,
-  getInvalidReason,
+  getFindingEffect,
+  isAdviceFinding,
   isKnownProblem,
 } from '@certleaf/domain';
 
@@ -74,13 +74,10 @@ export function getProblemIcon(code) {
   if (!isKnownProblem(code)) {
     return 'information-outline';
   }
-  if (ADVICE_FINDINGS.includes(code)) {
+  if (isAdviceFinding(code)) {
     return 'alert-outline';
   }
-  if (code === 'expired') {
-    return STATUS_APPEARANCES.expired.icon;
-  }
-  const status = getInvalidReason([code]) === 'none' ? 'error' : 'invalid';
+  const status = getFindingEffect(code)?.status ?? 'error';
   return STATUS_APPEARANCES[status].icon;
 }
 

@@ -16,6 +16,7 @@ import {
 } from './support/assertions.js';
 import {
   createChain,
+  createLeaf,
   getTimeInDays,
   HOST,
   intermediate,
@@ -65,6 +66,14 @@ test('advice on an address that does not decide is kept', async t => {
   const { findings } = await probeServers(t, [serveOld, serveLegacy]);
 
   assert.deepEqual(findings, ['addressCertificateMismatch', 'legacyTls']);
+});
+
+test('the faults of two addresses are both listed', async t => {
+  const serveSelfSigned = serveChain([createLeaf({ sans: [HOST] })]);
+
+  const { findings } = await probeServers(t, [serveLeafOnly, serveSelfSigned]);
+
+  assert.deepEqual(findings.slice(0, 2), ['selfSigned', 'incompleteChain']);
 });
 
 test('a dead address beside a live one is ok with addressUnreachable', async t => {

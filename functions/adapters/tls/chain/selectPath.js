@@ -1,4 +1,4 @@
-import { UNTRUSTED_FINDINGS } from '@certleaf/domain';
+import { FINDINGS, isInvalidFinding } from '@certleaf/domain';
 
 import { attachStoredAlgorithms } from '../certificates/algorithms.js';
 import { getExtensions } from '../certificates/extensions.js';
@@ -109,7 +109,7 @@ function comparePaths(left, right) {
   return (
     compareCounts(['invalidSignature']) ||
     compareCounts(['unknownRoot']) ||
-    compareCounts(UNTRUSTED_FINDINGS) ||
+    compareCounts(FINDINGS.filter(isInvalidFinding)) ||
     right.firstToExpire.notAfter - left.firstToExpire.notAfter ||
     left.items.length - right.items.length
   );
