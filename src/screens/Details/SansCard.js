@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { AppText } from '../../components/ui/AppText.js';
 import { BottomSheet } from '../../components/ui/BottomSheet.js';
 import { Card } from '../../components/ui/Card.js';
 import { TextLink } from '../../components/ui/TextLink.js';
+import { VirtualList } from '../../components/ui/VirtualList.js';
 import { sortSansByMatch } from '../../domain/certificates/detailsView.js';
 import { useCopyText } from '../../hooks/actions/useCopyText.js';
 import { SPACING } from '../../theme.js';
@@ -62,7 +62,7 @@ export function SansCard({ certificateView: { host }, snapshot: { sans } }) {
         isScrollable={false}
         onDismiss={() => setIsSheetVisible(false)}
       >
-        <FlashList data={entries} renderItem={renderSheetItem} tabIndex={0} />
+        <VirtualList data={entries} renderItem={renderSheetItem} tabIndex={0} />
       </BottomSheet>
     </Card>
   );
