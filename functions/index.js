@@ -42,6 +42,7 @@ export const {
   listDeliveries,
   listEvents,
   listSnapshots,
+  markEventsNotified,
   markEventsRead,
   markRenewed,
   recheckPurchases,

@@ -48,6 +48,7 @@ export const {
   listDeliveries,
   listEvents,
   listSnapshots,
+  markEventsNotified,
   markEventsRead,
   markRenewed,
   recheckPurchases,

@@ -28,7 +28,7 @@ import { sendTestEmail, sendTestWebhook } from './channels/sendTest.js';
 import { verifyEmail } from './channels/verificationCodes.js';
 import { addWebhook } from './channels/webhookChannels.js';
 import { checkNow } from './checks/checkNow.js';
-import { listEvents, markEventsRead } from './events.js';
+import { listEvents, markEventsNotified, markEventsRead } from './events.js';
 import { deleteCloudData } from './installations/deleteCloudData.js';
 import {
   getInstallation,
@@ -92,6 +92,7 @@ export const CALLABLES = {
   },
 
   listEvents: { handleRequest: listEvents },
+  markEventsNotified: { handleRequest: markEventsNotified },
   markEventsRead: {
     handleRequest: markEventsRead,
   },

@@ -51,6 +51,7 @@ const IGNORED_REQUESTS = {
   deleteCertificates: { certificateIds: [certificateId] },
   deleteChannel: { channelId: webhookId },
   listEvents: { certificateId },
+  markEventsNotified: { eventIds: [event.id] },
   markEventsRead: { eventIds: [event.id] },
   updateCertificates: { certificateIds: [certificateId], paused: true },
 };
