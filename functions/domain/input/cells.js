@@ -1,28 +1,19 @@
 import Papa from 'papaparse';
 
-import { isEndpointLike, splitOutsideUrls, splitTokens } from './tokens.js';
+/** The delimiter of a table whose columns are aligned with spaces. */
+export const COLUMN_GAP = '  ';
 
-const COLUMN_GAP = '  ';
 const DELIMITERS = ['\t', '|', ';', ',', '；', '，', '、', COLUMN_GAP];
-const URL_DELIMITERS = [',', ';'];
-// Includes mistyped ports, which would otherwise be read as labels.
-const NUMBER_PATTERN = /^[-+:']?\p{Nd}+([.,a-z]\d+)?(\/tcp)?$/iu;
-const QUOTED_CELL_PATTERN = /^ ?['‘“](.*)['’”] ?$/;
+const SINGLE_QUOTED_PATTERN = /^['‘“](.*)['’”]$/;
 const SPACE_BEFORE_QUOTE_PATTERN = /(^|[\t,;|]) +"(?!")/g;
-
-/**
- * Matches text that a spreadsheet would evaluate as a formula. The CSV export
- * prefixes it with an apostrophe, and the import removes that prefix.
- */
-export const FORMULA_PATTERN = /^'*[=+\-@＝＋－＠\t\r\n]/;
 
 /** Returns the delimiters that occur in text, in order of precedence. */
 export function findDelimiters(text) {
   return DELIMITERS.filter(delimiter => text.includes(delimiter));
 }
 
-/** Splits a record into untrimmed cells; columnCount comes from its header. */
-export function splitCells(text, delimiter, columnCount = 0) {
+/** Splits a record into trimmed cells, without their quotes. */
+export function splitCells(text, delimiter) {
   if (delimiter === COLUMN_GAP) {
     return text.trim().split(/ {2,}/);
   }
@@ -32,31 +23,10 @@ export function splitCells(text, delimiter, columnCount = 0) {
       { delimiter, newline: '\n' },
     );
     if (errors.length === 0) {
-      return data[0];
+      return data[0].map(cell => cell.trim());
     }
   }
-  return URL_DELIMITERS.includes(delimiter)
-    ? splitOutsideUrls(text, delimiter, columnCount)
-    : text.split(delimiter);
-}
-
-function getCellType(text, tokens) {
-  if (text === '') {
-    return 'empty';
-  }
-  if (NUMBER_PATTERN.test(text)) {
-    return 'number';
-  }
-  return tokens.length > 0 && tokens.every(isEndpointLike) ? 'host' : 'text';
-}
-
-/** Returns {text, tokens, type}; type is empty, number, host or text. */
-export function parseCell(cellText) {
-  const text = cellText.replace(QUOTED_CELL_PATTERN, '$1');
-  const tokens = text === '' ? [] : splitTokens(text);
-  return { text, tokens, type: getCellType(text.trim(), tokens) };
-}
-
-export function isValueCell({ type }) {
-  return type === 'host' || type === 'number';
+  return text
+    .split(delimiter)
+    .map(cell => cell.trim().replace(SINGLE_QUOTED_PATTERN, '$1'));
 }

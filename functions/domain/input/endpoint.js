@@ -1,31 +1,27 @@
 import { URL } from 'whatwg-url-minimum';
 
 import { isIpAddress, isIpv6Address, isPublicAddress } from './addresses.js';
+import { getServicePort } from './services.js';
 
 export const DEFAULT_PORT = 443;
 
 const MAX_PORT = 65535;
 const MAX_HOST_LENGTH = 253;
-const PORT_BY_SCHEME = new Map([
-  ['amqps', 5671],
-  ['ftps', 990],
-  ['imaps', 993],
-  ['ldaps', 636],
-  ['mqtts', 8883],
-  ['pop3s', 995],
-  ['smtps', 465],
-]);
+// Web servers listen on any port, so these schemes leave defaultPort in effect.
+const WEB_SCHEMES = ['http', 'https', 'ws', 'wss'];
 
 // The second alternative accepts a mistyped "https:/" or "https//".
 const SCHEME_PATTERN =
   /^(?:([a-z][a-z\d+-]*):)?\/\/|^https?(?::\/|\/\/|:(?!\d))/i;
+// A URL pasted after a typed "https://".
+const REPEATED_SCHEME_PATTERN = /^(https?:\/\/)+(?=\w+:?\/\/)/i;
 const AUTHORITY_PATTERN = /^(\[[^\]]*\]|[^:]*)(?::([^:]*))?$/;
 const IPV6_ZONE_PATTERN = /^(\[?fe80:[\da-f:]+)%\w+/i;
 const DNS_LABEL_PATTERN = /^(?!-)[a-z\d_-]{0,62}[a-z\d_]$/;
 const PRIVATE_NAME_PATTERN =
   /(^|\.)(localhost|localdomain|local|internal|lan|home\.arpa)$/;
 const EMAIL_ADDRESS_PATTERN = /^(mailto:)?[^\s:/?#@]+@/i;
-const SECOND_URL_PATTERN = /[\s,;]https?:\/\//i;
+const SECOND_URL_PATTERN = /[\s,;]https?:\/\/|^[^/?#]*:\//i;
 const FORMAT_CHARACTER_PATTERN =
   /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 const JOINER_PATTERN = /\u200c|\u200d/g;
@@ -39,22 +35,31 @@ export function isEmailAddress(input) {
   return EMAIL_ADDRESS_PATTERN.test(input);
 }
 
-/** Returns the host and port texts of a URL, "host" or "host:port", or null. */
-function splitInput(text) {
+/** Returns whether host is a single DNS label, such as "nas". */
+export function isDotlessName(host) {
+  return !/[.:]/.test(host);
+}
+
+/** Returns the parts of a URL, "host" or "host:port", or null if malformed. */
+function splitUrl(url) {
+  const text = url.replace(REPEATED_SCHEME_PATTERN, '');
   const [schemePrefix = '', scheme = ''] = SCHEME_PATTERN.exec(text) ?? [];
-  const [authority] = text.slice(schemePrefix.length).split(/[/\\?#]/, 1);
+  const textAfterScheme = text.slice(schemePrefix.length);
+  const [authority] = textAfterScheme.split(/[/\\?#]/, 1);
   const hostAndPort = authority
     .slice(authority.lastIndexOf('@') + 1)
     .replace(IPV6_ZONE_PATTERN, '$1');
   const match = AUTHORITY_PATTERN.exec(
     isIpv6Address(hostAndPort) ? `[${hostAndPort}]` : hostAndPort,
   );
-  return (
-    match && {
-      hostText: match[1],
-      portText: match[2] || PORT_BY_SCHEME.get(scheme.toLowerCase()),
-    }
-  );
+  if (!match || SECOND_URL_PATTERN.test(textAfterScheme)) {
+    return null;
+  }
+  return {
+    hostText: match[1],
+    portText: match[2] ?? '',
+    serviceName: WEB_SCHEMES.includes(scheme.toLowerCase()) ? '' : scheme,
+  };
 }
 
 function parseHost(hostText) {
@@ -88,11 +93,10 @@ function parseHost(hostText) {
 }
 
 /**
- * Reduces a host name, IP address or URL to {host, port}, or returns {error}:
- * empty, invalidHost, invalidPort, wildcard or notPublic. A port in input
- * overrides defaultPort, which is a number or a string of digits.
+ * Returns {host, portText, serviceName}, or {error} if the host is invalid.
+ * portText and serviceName are unvalidated, and empty if input has none.
  */
-export function parseEndpoint(input, defaultPort = DEFAULT_PORT) {
+export function splitEndpoint(input) {
   const text = removeFormatCharacters(input)
     .replace(JOINER_PATTERN, '')
     .normalize('NFKC')
@@ -100,21 +104,47 @@ export function parseEndpoint(input, defaultPort = DEFAULT_PORT) {
   if (text === '') {
     return { error: 'empty' };
   }
-  const parts = splitInput(text);
-  if (!parts || isEmailAddress(text) || SECOND_URL_PATTERN.test(text)) {
+  const urlParts = splitUrl(text);
+  if (!urlParts || isEmailAddress(text)) {
     return { error: 'invalidHost' };
   }
+  const { hostText, portText, serviceName } = urlParts;
+  const { host, error } = parseHost(hostText);
+  return error ? { error } : { host, portText, serviceName };
+}
 
-  const { host, error } = parseHost(parts.hostText);
+/** Turns a result of splitEndpoint into {host, port} or {error}. */
+export function completeEndpoint(parts, defaultPort = DEFAULT_PORT) {
+  const { host, portText, serviceName, error } = parts;
   if (error) {
     return { error };
   }
-  const portText = String(parts.portText ?? defaultPort).trim();
-  const port = Number(portText);
-  if (!/^\d+$/.test(portText) || port < 1 || port > MAX_PORT) {
-    return { error: 'invalidPort' };
+  const text = String(portText || serviceName || defaultPort).trim();
+  const port = /^\d+$/.test(text) ? Number(text) : getServicePort(text);
+  if (port >= 1 && port <= MAX_PORT) {
+    return { host, port };
   }
-  return { host, port };
+  return { error: serviceName && !portText ? 'unknownService' : 'invalidPort' };
+}
+
+/**
+ * Reduces a host name, IP address or URL to {host, port}, or returns {error}:
+ * empty, invalidHost, invalidPort, unknownService, wildcard or notPublic. A
+ * port or scheme in input overrides defaultPort, a number or its text.
+ */
+export function parseEndpoint(input, defaultPort = DEFAULT_PORT) {
+  return completeEndpoint(splitEndpoint(input), defaultPort);
+}
+
+/**
+ * Returns the error of an endpoint that only a DNS lookup shows to be unusable,
+ * or null. The second parameter is a probe result or a checked certificate.
+ */
+export function getLookupError(host, { failureReason, findings }) {
+  if (findings.includes('privateAddress')) {
+    return 'notPublic';
+  }
+  return failureReason === 'dns' && isDotlessName(host) ? 'invalidHost' : null;
 }
 
 /** Returns "host:port", with an IPv6 host in brackets. Equal for duplicates. */

@@ -12,9 +12,12 @@ const MESSAGE_BY_ERROR = {
     'A wildcard can’t be checked. Use a real host name, like www.example.com.',
   notPublic:
     'Not publicly reachable. LAN, VPN and private hosts can’t be checked.',
+  unknownService:
+    'Certleaf doesn’t know this service’s port. Write it like example.com:8443.',
   ambiguousPort:
-    'Is the number before the domain its port? Add a header row that names the columns.',
-  labelTooLong: `The label is longer than ${LIMITS.maxLabelLength} characters.`,
+    'The port is unclear. Write it like example.com:443, or add a header row.',
+  heading: 'A header, title or formatting',
+  continuedCell: 'Part of a quoted cell above',
   tooLarge: `That’s more than ${MAX_MEGABYTE_COUNT} MB, the most Certleaf reads at once.`,
   tooManyEntries: `That’s more than ${MAX_ENTRY_COUNT_TEXT} entries, the most Certleaf reads at once.`,
 };
@@ -26,6 +29,9 @@ const MESSAGE_BY_ERROR = {
 export function getEndpointErrorMessage(error, input = '') {
   if (error === 'invalidHost' && isEmailAddress(input.trim())) {
     return 'This is an email address. Use only the domain.';
+  }
+  if (error === 'invalidHost' && /\S\s+\S/.test(input)) {
+    return 'Not a valid domain. Write it like example.com, without spaces or other words.';
   }
   if (error === 'empty' && input.trim()) {
     return 'This row has no domain.';

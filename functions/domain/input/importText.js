@@ -1,15 +1,25 @@
 import { LIMITS } from '../limits.js';
-import { FORMULA_PATTERN } from './cells.js';
-import { DEFAULT_PORT, parseEndpoint } from './endpoint.js';
-import { isTitle, readLine } from './line.js';
+import { isKnownTitle } from './columns.js';
+import {
+  completeEndpoint,
+  DEFAULT_PORT,
+  isDotlessName,
+  splitEndpoint,
+} from './endpoint.js';
+import { containsHost } from './hostTokens.js';
+import { parseLabel } from './label.js';
+import { readLine } from './line.js';
 import { splitRecords } from './records.js';
-import { isListHeader, parseHeader, readTableRow } from './table.js';
-import { isEndpointLike } from './tokens.js';
+import { parseHeader, readTableRow } from './table.js';
 
 const SAMPLE_ROW_COUNT = 20;
-const MAX_FIELD_COUNT = 4 * LIMITS.maxImportEntryCount;
-// Spreadsheets and scanners write port 443 as "'443", "443.0" or "443/tcp".
-const PORT_DECORATION_PATTERN = /^[:']|([.,]0{1,2}|\/tcp)$/gi;
+// Text with this many lines, or words on one line, is rejected unread.
+const MAX_PART_COUNT = 4 * LIMITS.maxImportEntryCount;
+// A table rule, a bracket, a code fence, Excel's "sep=" or a YAML or JSON key.
+const MARKUP_PATTERN = /^[^\p{L}\p{N}?]*$|^\s*(```|"?sep=)|: ?[[{]?\s*$/u;
+const CAPITALIZED_PATTERN = /^\P{L}*[\p{Lu}\p{Lo}][^@]*$/u;
+const PORT_KEY_PATTERN = /^\W*ports?"?:/i;
+const KEY_PATTERN = /":|:( |$)/;
 
 /** Returns whether text exceeds LIMITS.maxImportByteCount as UTF-8. */
 export function isImportTooLarge(text) {
@@ -19,107 +29,88 @@ export function isImportTooLarge(text) {
   );
 }
 
-/** Rejects a huge line before the slower tokenizer reads it. */
-function hasTooManyFields({ text }) {
+function hasTooManyWords({ text }) {
   return (
-    text.split(/[\s,;|<(，；、]/, MAX_FIELD_COUNT).length === MAX_FIELD_COUNT
+    text.length >= MAX_PART_COUNT &&
+    text.split(/[\s,;|<(，；、]/, MAX_PART_COUNT).length === MAX_PART_COUNT
   );
 }
 
-function createErrorResult(error) {
-  return [{ lineNumber: 1, input: '', error }];
+/** Lowercase words, such as "examplecom", are a mistyped host and no title. */
+function isHeading(text, isAboveFirstHost) {
+  const isTitle =
+    isAboveFirstHost &&
+    (CAPITALIZED_PATTERN.test(text) || isKnownTitle(text.split(' ', 1)[0]));
+  return (isTitle || MARKUP_PATTERN.test(text)) && !containsHost(text);
 }
 
-function parseLabel(labelText) {
-  const label = labelText.replaceAll('\t', ' ').trim();
-  const isEscaped = label.startsWith("'") && FORMULA_PATTERN.test(label);
-  return (isEscaped ? label.slice(1) : label) || null;
+/** Validates a candidate: the cells of one entry, of which input is the host's. */
+function parseCandidate({ input, portText, labelText, unreadPortText, error }) {
+  const parts = error ? { error } : splitEndpoint(input);
+  const applyPortCell = cell =>
+    completeEndpoint({ ...parts, portText: parts.portText || cell });
+  const { host, port, error: endpointError } = applyPortCell(portText);
+  if (endpointError || (isDotlessName(host) && port === DEFAULT_PORT)) {
+    return { input, error: endpointError ?? 'invalidHost' };
+  }
+  const entry = { input, host, port, label: parseLabel(labelText) };
+  const unreadPort = unreadPortText && applyPortCell(unreadPortText).port;
+  return unreadPort && unreadPort !== port ? { ...entry, unreadPort } : entry;
 }
 
-function parseCandidate({ input, portText, labelText, error }) {
-  if (error) {
-    return { error };
-  }
-  const port =
-    portText?.normalize('NFKC').trim().replace(PORT_DECORATION_PATTERN, '') ||
-    DEFAULT_PORT;
-  const isBareWord = !input.includes('.') && !isEndpointLike(input);
-  if (isBareWord && Number(port) === DEFAULT_PORT) {
-    return { error: 'invalidHost' };
-  }
-  const endpoint = parseEndpoint(input, port);
-  if (endpoint.error) {
-    return endpoint;
-  }
-  const label = parseLabel(labelText ?? '');
-  return label?.length > LIMITS.maxLabelLength
-    ? { error: 'labelTooLong' }
-    : { ...endpoint, label };
-}
-
-/**
- * Returns the candidates of all records, stopping once they exceed the limit.
- * A record without a host is an invalid candidate, but a header discards the
- * titles above it.
- */
+/** Returns the entries of records, or null once they exceed the limit. */
 function readRecords(records) {
   const texts = records.map(record => record.text);
-  const candidates = [];
+  const firstHostIndex = texts.findIndex(containsHost);
+  // In multi-line YAML or JSON objects, a host's port is on another line.
+  const hasPortKeys = texts.some(text => PORT_KEY_PATTERN.test(text));
+  const entries = [];
+  let candidateCount = 0;
   let table = null;
-  let isAtStart = true;
-  let titleStartIndex = 0;
 
   for (const [index, record] of records.entries()) {
-    const { lineNumber, text } = record;
-    const sampleTexts = texts.slice(index + 1, index + 1 + SAMPLE_ROW_COUNT);
-    const header = parseHeader(text, {
-      sampleTexts,
-      isAtStart: isAtStart && !table,
-    });
-    if (header || (isAtStart && isListHeader(text, sampleTexts))) {
-      table = header;
-      candidates.length = titleStartIndex;
+    const { lineNumber, text, isContinuation } = record;
+    const skipLine = error =>
+      entries.push({ lineNumber, input: text.trim(), error, isSkipped: true });
+    if (isContinuation) {
+      skipLine('continuedCell');
       continue;
     }
-
-    const tableRow = table && readTableRow(text, table);
-    const lineCandidates = tableRow ?? readLine(record);
-    lineCandidates.forEach(candidate =>
-      candidates.push({ lineNumber, ...candidate }),
-    );
-    isAtStart &&= !tableRow && isTitle(text);
-    if (lineCandidates.length === 0) {
-      candidates.push({ lineNumber, input: text.trim(), error: 'invalidHost' });
-    } else if (!isAtStart) {
-      titleStartIndex = candidates.length;
+    const sampleTexts = texts.slice(index + 1, index + 1 + SAMPLE_ROW_COUNT);
+    const newTable = parseHeader(text, sampleTexts, table);
+    if (newTable || isHeading(text, index < firstHostIndex && !table)) {
+      table = newTable ?? table;
+      skipLine('heading');
+      continue;
     }
-    if (candidates.length > LIMITS.maxImportEntryCount) {
-      break;
+    const candidates =
+      (table && readTableRow(text, table)) ??
+      readLine(text, hasPortKeys && KEY_PATTERN.test(text));
+    candidateCount += candidates.length;
+    if (candidateCount > LIMITS.maxImportEntryCount) {
+      return null;
+    }
+    for (const candidate of candidates) {
+      entries.push({ lineNumber, ...parseCandidate(candidate) });
     }
   }
-  return candidates;
+  return entries;
 }
 
 /**
- * Reads pasted lists, tables and prose. Returns one {lineNumber, input, host,
- * port, label} or {lineNumber, input, error} per entry. Text over a limit
- * yields a single entry with the error tooLarge or tooManyEntries.
+ * Reads pasted lists and tables. Every line that is not blank or a comment
+ * yields at least one entry: {lineNumber, input, host, port, label} or
+ * {lineNumber, input, error}. isSkipped marks an error that is no fault, as of
+ * a header. unreadPort is a likely port in a cell that is not read as one. Text
+ * over a limit yields only an entry with the error tooLarge or tooManyEntries.
  */
 export function parseImportText(text) {
   if (isImportTooLarge(text)) {
-    return createErrorResult('tooLarge');
+    return [{ lineNumber: 1, input: '', error: 'tooLarge' }];
   }
-  const records = splitRecords(text);
-  if (records.some(hasTooManyFields)) {
-    return createErrorResult('tooManyEntries');
-  }
-  const candidates = readRecords(records);
-  if (candidates.length > LIMITS.maxImportEntryCount) {
-    return createErrorResult('tooManyEntries');
-  }
-  return candidates.map(candidate => ({
-    lineNumber: candidate.lineNumber,
-    input: candidate.input,
-    ...parseCandidate(candidate),
-  }));
+  const records = splitRecords(text, MAX_PART_COUNT);
+  const isReadable =
+    records.length < MAX_PART_COUNT && !records.some(hasTooManyWords);
+  const entries = isReadable ? readRecords(records) : null;
+  return entries ?? [{ lineNumber: 1, input: '', error: 'tooManyEntries' }];
 }

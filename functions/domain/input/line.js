@@ -1,100 +1,109 @@
-import { findDelimiters, isValueCell, parseCell, splitCells } from './cells.js';
-import { isEmailAddress } from './endpoint.js';
-import { isHostList, readProse } from './prose.js';
-import { readRow } from './row.js';
-import { isEndpointLike } from './tokens.js';
+import { findDelimiters, splitCells } from './cells.js';
+import { splitEndpoint } from './endpoint.js';
+import { containsHost, readHostList } from './hostTokens.js';
+import { isWellKnownPort } from './services.js';
 
 const LIST_MARKER_PATTERN =
-  /^(?:(?:[-*+–—]\s|[>•·▪◦‣●]|\d+\.\s|\(?\d+[)、]|\[[ x]\])\s*){1,3}/i;
-const COMMENT_START_PATTERN = /\s(?:#|\/\/)\s(?!\d)/;
+  /^(?:(?:[-*+–—]\s|[>•·▪◦‣●]|\d+\.\s|\(?\w{1,4}\)|\[[ x]\])\s*){1,3}/i;
+// A trailing comment, and the keys and braces of JSON objects.
+const SYNTAX_PATTERN = /\s(#|\/\/)\s[^\d"][^"]*$|"\w+": ?\[?|\[?\{|\}\]?/g;
 // "Shop: a.example.org", "a.example.org - Shop", "a.example.org (Shop)"
-const ANNOTATION_PATTERN = /: |：(?![\d/])| (?:[-–—=→]|->) | \(|\)$| {2}/;
-// "a.example.org 8443 shop", "a.example.org Shop", "1 a.example.org"
-const SPACED_ROW_PATTERN =
-  /^(\S+) +(\d+) +(\S.*)$|^(\S+) (\p{Lu}.*)$|^(\d+) (\S+)$/u;
-// "Booking.com", "ASP.NET"
-const PROPER_NAME_PATTERN = /^[A-Z]\w*\.\w+$/;
-const CELL_SYNTAX_PATTERN = /[\t|]|[,;]"[^"]*"([,;]|$)/;
-const PORT_PHRASE_PATTERN = /\bports?\W{1,3}\d/i;
+const LABEL_SEPARATOR_PATTERN = /: +|：(?![\d/])| (?:[-–—=]|->) | \(|\)$/;
+// Includes dates and mistyped ports such as "84a3", but not the label "3M".
+const NUMBER_PATTERN = /^[-+:']?\p{Nd}+([^\p{L}\p{Nd}]|\p{L}\d|$)/u;
+const PORT_PHRASE_PATTERN = /(^|[\s"({,;])ports?[\s":=]+\d/i;
 
-function countValueCells(cells) {
-  return cells.filter(isValueCell).length;
+function isPortLike(text = '') {
+  return NUMBER_PATTERN.test(text) || isWellKnownPort(text);
 }
 
-/** Returns the ways to split text whose cells have no delimiter. */
-function splitAnnotations(text) {
-  if (text.includes('](')) {
-    return [[text]];
-  }
-  const spacedCells = SPACED_ROW_PATTERN.exec(text)?.slice(1).filter(Boolean);
-  return [text.split(ANNOTATION_PATTERN), spacedCells ?? []];
+/** Splits "host port Label words". A sentence yields no cells. */
+function splitWords(text) {
+  const words = text.split(/[,;]?\s+/);
+  const isLabelWord = word => !containsHost(word) && !isPortLike(word);
+  const labelIndex = words.findIndex(isLabelWord);
+  const label = labelIndex === -1 ? '' : words.splice(labelIndex).join(' ');
+  const isSentence = /^\p{Ll}/u.test(label) && !isPortLike(words.at(-1));
+  return isSentence ? [] : [...words, label];
 }
 
-/** Splits text at tabs, or else so as to isolate the most hosts and ports. */
+/** Splits text in the first way that gives its first host a cell of its own. */
 function splitLine(text) {
-  if (text.includes('\t')) {
-    return splitCells(text, '\t').map(parseCell);
-  }
   return [
     ...findDelimiters(text).map(delimiter => splitCells(text, delimiter)),
-    ...splitAnnotations(text),
-  ]
-    .map(cells => cells.map(parseCell))
-    .reduce((best, cells) =>
-      countValueCells(cells) > countValueCells(best) ? cells : best,
-    );
-}
-
-function mentionsHost({ type, text, tokens }) {
-  return (
-    type === 'text' &&
-    (tokens.some(
-      token => isEndpointLike(token) && !PROPER_NAME_PATTERN.test(token),
-    ) ||
-      isHostList(text))
-  );
-}
-
-function isRow(text, cells) {
-  const hostIndex = cells.findIndex(cell => cell.type === 'host');
-  if (hostIndex === -1) {
-    return false;
-  }
-  const isFromSpreadsheet =
-    CELL_SYNTAX_PATTERN.test(text) ||
-    (cells[hostIndex + 1]?.type === 'number' && /[,;，；]/.test(text));
-  return (
-    isFromSpreadsheet ||
-    !(cells.some(mentionsHost) || PORT_PHRASE_PATTERN.test(text))
-  );
-}
-
-function removeMarkup(line) {
-  const text = line.includes('"')
-    ? line
-    : line.split(COMMENT_START_PATTERN, 1)[0];
-  return text.trim().replace(LIST_MARKER_PATTERN, '');
-}
-
-/** Returns whether line is a sentence or heading, not a row or a host list. */
-export function isTitle(line) {
-  const text = removeMarkup(line);
-  return (
-    !isHostList(text) &&
-    splitLine(text).every(
-      cell => cell.type !== 'host' || isEmailAddress(cell.tokens[0]),
-    )
-  );
+    text.split(LABEL_SEPARATOR_PATTERN),
+    splitWords(text),
+  ].find(cells => readHostList(cells.find(containsHost) ?? ''));
 }
 
 /**
- * Returns the candidates {input, portText?, labelText?, error?} of a record
- * that no header describes; none if it names no host.
+ * Returns one {hosts, texts} per host cell; texts are the cells up to the next
+ * one. The first group has no hosts, and the cells before the first host.
  */
-export function readLine(record) {
-  const text = removeMarkup(record.text);
-  const cells = splitLine(text);
-  return isRow(text, cells)
-    ? readRow({ ...record, text }, cells)
-    : readProse(text);
+function groupCells(cells) {
+  const groups = [{ hosts: null, texts: [] }];
+  for (const cell of cells.filter(Boolean)) {
+    const group = groups.at(-1);
+    // "a.example.org,443,Booking.com" has one host and a label.
+    const isAfterPort = group.hosts && isPortLike(group.texts.at(-1));
+    const hosts = readHostList(cell);
+    if (!hosts || (isAfterPort && /^[A-Z][a-z]+\.\w+$/.test(cell))) {
+      group.texts.push(cell);
+    } else {
+      groups.push({ hosts, texts: [] });
+    }
+  }
+  return groups;
+}
+
+function hasAmbiguousPort({ hosts, texts }, isPortRequired) {
+  const [firstText, secondText] = texts;
+  // In "IMAP,993", the service name and the number may disagree.
+  const isAmbiguous = isWellKnownPort(firstText)
+    ? !NUMBER_PATTERN.test(firstText) && isPortLike(secondText)
+    : isPortLike(firstText) || isPortRequired;
+  const lacksPort = ({ input }) => splitEndpoint(input).portText === '';
+  return isAmbiguous && hosts.some(lacksPort);
+}
+
+/** isEntry(text) returns whether a cell is another entry rather than a label. */
+function readGroup({ hosts, texts }, leadingLabel, isEntry) {
+  const laterTexts = texts.slice(isPortLike(texts[0]) ? 1 : 0);
+  const fields = {
+    portText: isWellKnownPort(texts[0]) ? texts[0] : '',
+    labelText: leadingLabel ?? laterTexts.find(text => !isEntry(text)),
+    unreadPortText: laterTexts.find(isWellKnownPort),
+  };
+  return [
+    ...hosts.map(host => ({ ...fields, ...host })),
+    ...laterTexts.filter(isEntry).flatMap(text => readLine(text)),
+  ];
+}
+
+/**
+ * Returns at least one candidate for a line that no header governs. With
+ * hasPortElsewhere, a host without a port is an error.
+ */
+export function readLine(line, hasPortElsewhere = false) {
+  const input = line.trim().replace(LIST_MARKER_PATTERN, '') || line;
+  const text = input.replace(SYNTAX_PATTERN, '');
+  const cells = readHostList(text) ? [text] : splitLine(text);
+  if (!cells) {
+    // A name without a dot is a host only with a port: "host:8443".
+    return [{ input, error: /^\S+:\d+$/.test(input) ? null : 'invalidHost' }];
+  }
+  const [{ texts: leadingTexts }, ...groups] = groupCells(cells);
+  const isPortRequired =
+    hasPortElsewhere ||
+    leadingTexts.some(isPortLike) ||
+    PORT_PHRASE_PATTERN.test(input);
+  if (groups.some(group => hasAmbiguousPort(group, isPortRequired))) {
+    return [{ input, error: 'ambiguousPort' }];
+  }
+  const leadingLabel = leadingTexts.find(cell => !isPortLike(cell));
+  const isSpreadsheetRow = /[\t"]/.test(text) || cells.some(isPortLike);
+  const isEntry = cell =>
+    /^[a-z]/.test(cell) &&
+    (groups.length > 1 || (!isSpreadsheetRow && containsHost(cell)));
+  return groups.flatMap(group => readGroup(group, leadingLabel, isEntry));
 }

@@ -1,141 +1,82 @@
-import { findDelimiters, isValueCell, parseCell, splitCells } from './cells.js';
-import { rankColumnTitle } from './columnNames.js';
-import { isEmailAddress } from './endpoint.js';
-import { readProse } from './prose.js';
-import { getLinkTitle, isEndpointLike, splitTokens } from './tokens.js';
+import { COLUMN_GAP, findDelimiters, splitCells } from './cells.js';
+import { findColumnIndexes, findColumns, isKnownTitle } from './columns.js';
+import { containsHost } from './hostTokens.js';
+import { readLine } from './line.js';
+import { isWellKnownPort } from './services.js';
 
-function isNamedColumn({ hostRank, portRank, labelRank }) {
-  return Number.isFinite(Math.min(hostRank, portRank, labelRank));
-}
+// Spreadsheets and scanners write port 443 as "'443", "443.0" or "443/tcp".
+const PORT_DECORATION_PATTERN = /^[:']|([.,]0{1,2}|\/tcp)$/gi;
+const REMARK_PATTERN = / \([^()]*\)/g;
 
-function containsHost(cell = '') {
-  return splitTokens(cell).some(
-    token => isEndpointLike(token) && !isEmailAddress(token),
+/** A title is not enough, since a "Host" column may name hosting companies. */
+function findHostIndexes(titles, sampleRows) {
+  const hasHosts = titles.map((_, index) =>
+    sampleRows.some(cells => containsHost(cells[index] ?? '')),
   );
-}
-
-/** Returns the columns that share the lowest value of rankKey. */
-function getBestColumns(columns, rankKey) {
-  const bestRank = columns.reduce(
-    (rank, column) => Math.min(rank, column[rankKey]),
-    Infinity,
+  const hostTitles = titles.map((title, index) =>
+    hasHosts[index] ? title : '',
   );
-  return columns.filter(column => column[rankKey] === bestRank);
+  const hostIndexes = findColumnIndexes(hostTitles, 'host');
+  // In "Machine,Port", the hosts are under a title that no list has.
+  return hostIndexes.length === 0 && titles.some(title => /^port$/i.test(title))
+    ? [Math.max(0, hasHosts.indexOf(true))]
+    : hostIndexes;
 }
 
-function findColumnIndex(columns, rankKey) {
-  const [column] = getBestColumns(columns, rankKey);
-  return Number.isFinite(column?.[rankKey]) ? column.index : null;
-}
-
-function parseHeaderCells(text, delimiter, { sampleTexts, isAtStart }) {
+/** Returns the table of which text is the header, or null. */
+export function parseHeader(text, sampleTexts, previousTable) {
+  const [delimiter] = findDelimiters(text);
+  if (!delimiter || containsHost(text.replace(REMARK_PATTERN, ''))) {
+    return null;
+  }
   const titles = splitCells(text, delimiter);
-  if (titles.some(title => isValueCell(parseCell(title)))) {
+  if (
+    titles.filter(Boolean).length < 2 ||
+    titles.some(title => /^\d+$/.test(title)) ||
+    // "No domain,Acme" is a row of previousTable.
+    (previousTable && !titles.some(isKnownTitle))
+  ) {
     return null;
   }
-  const columns = titles.map((title, index) => ({
-    index,
-    ...rankColumnTitle(title),
-  }));
-  // Below other entries, a weak match is more likely a mistyped data row.
-  const isHeader = isAtStart
-    ? columns.some(isNamedColumn)
-    : columns.some(column => column.isHostName);
-  if (!isHeader) {
-    return null;
-  }
-
-  // A title alone is ambiguous: "Host" may name the hosting company.
-  const sampleRows = sampleTexts.map(sampleText =>
-    splitCells(sampleText, delimiter, titles.length),
-  );
-  const populatedColumns = columns.filter(({ index }) =>
-    sampleRows.some(cells => containsHost(cells[index])),
-  );
-  const hostColumns = getBestColumns(
-    populatedColumns.length > 0 || !isAtStart || containsHost(text)
-      ? populatedColumns
-      : columns.filter(column => column.isHostName),
-    'hostRank',
-  );
-  if (hostColumns.length === 0 || !(isAtStart || hostColumns[0].isHostName)) {
-    return null;
-  }
-
-  const hostIndexes = new Set(hostColumns.map(column => column.index));
-  const otherColumns = columns.filter(({ index }) => !hostIndexes.has(index));
-  return {
-    delimiter,
-    columnCount: titles.length,
-    hostIndexes,
-    subdomainIndex: hostColumns[0].isDomainName
-      ? findColumnIndex(otherColumns, 'subdomainRank')
-      : null,
-    portIndex: findColumnIndex(otherColumns, 'portRank'),
-    labelIndex: findColumnIndex(otherColumns, 'labelRank'),
-  };
+  const sampleRows = sampleTexts.map(row => splitCells(row, delimiter));
+  const hostIndexes = findHostIndexes(titles, sampleRows);
+  const columns = findColumns(titles, hostIndexes);
+  const table = { delimiter, titles, hostIndexes, columns };
+  return hostIndexes.length > 0 ? table : null;
 }
 
-/**
- * Returns the table layout that text declares as a header row, or null.
- * context.sampleTexts are the records that follow; context.isAtStart is
- * whether no host precedes text.
- */
-export function parseHeader(text, context) {
-  return (
-    findDelimiters(text)
-      .map(delimiter => parseHeaderCells(text, delimiter, context))
-      .find(Boolean) ?? null
-  );
+/** subdomain is "www", a full name, or "@" or empty for the domain itself. */
+function joinSubdomain(subdomain, domain) {
+  const prefix = /^@?$/.test(subdomain) ? '' : `${subdomain}.`;
+  return subdomain.endsWith(domain) ? subdomain : prefix + domain;
 }
 
-/** Returns whether text is an undelimited header: "Domains", "HOST  PORT". */
-export function isListHeader(text, sampleTexts) {
-  return (
-    sampleTexts.some(containsHost) &&
-    !containsHost(text) &&
-    !/\d/.test(text) &&
-    (rankColumnTitle(text).isHostName ||
-      text.trim().split(/\s+/).map(rankColumnTitle).every(isNamedColumn))
-  );
-}
-
-/** Joins "www" in a subdomain column to its domain; "@" is the domain itself. */
-function readHostText(cells, { hostIndexes, subdomainIndex }) {
-  const hostText = cells
-    .filter((_, index) => hostIndexes.has(index))
-    .join(' ')
-    .trim();
-  const subdomain = cells[subdomainIndex]?.trim();
-  return hostText && subdomain && subdomain !== '@'
-    ? `${subdomain}.${hostText}`
-    : hostText;
-}
-
-/** Returns the candidates of a data row, or null if text is not a row. */
+/** Returns the candidates of text, or null if table does not govern it. */
 export function readTableRow(text, table) {
-  const { delimiter, columnCount, portIndex, labelIndex } = table;
-  const cells = splitCells(text, delimiter, columnCount);
-  if (cells.length === 1) {
+  const { delimiter, titles, hostIndexes, columns } = table;
+  const cells = splitCells(text, delimiter);
+  // In an aligned table, an empty cell would shift the cells after it.
+  const minCellCount = delimiter === COLUMN_GAP ? titles.length : 2;
+  if (cells.length < minCellCount || cells.slice(titles.length).some(Boolean)) {
     return null;
   }
-
-  const hostText = readHostText(cells, table);
-  // Surplus cells after a final label column are its unquoted delimiters.
-  const labelText =
-    labelIndex === columnCount - 1
-      ? cells.slice(labelIndex).filter(Boolean).join(delimiter)
-      : cells[labelIndex];
-  const candidates = readProse(hostText);
-  if (candidates.length === 0) {
-    candidates.push(
-      hostText ? { input: hostText } : { input: text.trim(), error: 'empty' },
-    );
-  }
-  const linkTitle = getLinkTitle(hostText);
-  return candidates.map(candidate => ({
-    ...candidate,
-    portText: candidate.portText ?? cells[portIndex],
-    labelText: labelText?.trim() || linkTitle,
-  }));
+  const row = Object.fromEntries(
+    columns.map(({ name, index }) => [name, cells[index] ?? '']),
+  );
+  const portText =
+    row.port.normalize('NFKC').replace(PORT_DECORATION_PATTERN, '') ||
+    (isWellKnownPort(row.service) ? row.service : '');
+  const candidates = hostIndexes
+    .filter(index => cells[index])
+    .flatMap(index => {
+      const subdomain = /^domain/i.test(titles[index]) ? row.subdomain : '';
+      return readLine(joinSubdomain(subdomain, cells[index]));
+    })
+    .map(candidate => ({
+      ...candidate,
+      portText: candidate.portText || portText,
+      labelText: row.label || candidate.labelText,
+      unreadPortText: portText ? '' : cells.find(isWellKnownPort),
+    }));
+  return candidates.length > 0 ? candidates : [{ input: text, error: 'empty' }];
 }

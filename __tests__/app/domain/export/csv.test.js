@@ -75,7 +75,10 @@ test('importing the CSV yields the same hosts, ports and labels', () => {
     fc.property(fc.array(entryArbitrary, { minLength: 1 }), entries => {
       const csv = serializeStatusCsv(entries.map(buildCertificateView));
 
-      expect(parseImportText(csv)).toMatchObject(entries);
+      expect(parseImportText(csv)).toMatchObject([
+        { isSkipped: true },
+        ...entries,
+      ]);
     }),
     { seed: 20270109, numRuns: 200 },
   );

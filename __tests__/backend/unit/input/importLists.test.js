@@ -12,15 +12,12 @@ testImportCases(
     '# see b.test\na.test',
     '// see b.test\na.test',
     'a.test # was b.test',
-    '```text\na.test\n```',
-    'Domains:\na.test',
     '- a.test',
     '* a.test',
     '•a.test',
     '•\ta.test',
     '> - [x] a.test',
     '1. a.test',
-    '1 a.test',
     '12)a.test',
     '7.\ta.test',
     '(3) a.test',
@@ -31,13 +28,10 @@ testImportCases(
     '`a.test`',
     '**a.test**',
     '<https://a.test>',
-    '<http://a.test|a.test>',
     '[a.test](https://a.test)',
     '(a.test).',
+    'https://a.test/wiki/TLS_(protocol)',
     'https://a.test/?ids=1,2',
-    'https://a.test/#!/map/1,2',
-    'https://a.test/map/@51.5,-0.12,14z',
-    'https://a.test/login;jsessionid=12',
   ].map(text => [`the host in ${JSON.stringify(text)}`, text, 'a.test:443']),
 );
 
@@ -82,13 +76,24 @@ testImportCases([
   ['mixed separators', 'a.test, b.test;c.test', ...THREE_HOSTS],
   ['a JSON array', '["a.test","b.test"]', ...TWO_HOSTS],
   ['a Python list', "['a.test', 'b.test']", ...TWO_HOSTS],
+  ['a JSON array under a key', '{"hosts": ["a.test", "b.test"]}', ...TWO_HOSTS],
   [
-    'a JSON object on one line',
-    '{"host": "a.test", "port": 8443},',
-    'a.test:8443',
+    'a JSON array on several lines',
+    '[\n  "a.test",\n  "b.test"\n]',
+    'heading',
+    ...TWO_HOSTS,
+    'heading',
   ],
+  [
+    'YAML lists',
+    'live:\n  - a.test\nstaging:\n  - b.test',
+    'heading',
+    'a.test:443',
+    'heading',
+    'b.test:443',
+  ],
+  ['a code block', '```text\na.test\n```', 'heading', 'a.test:443', 'heading'],
   ['a SAN list', 'DNS:a.test, DNS:b.test', ...TWO_HOSTS],
-  ['an nginx directive', 'server_name a.test b.test;', ...TWO_HOSTS],
   ['an internationalized name', 'bücher.example', 'xn--bcher-kva.example:443'],
   [
     'an IPv6 address with a port',
@@ -97,8 +102,6 @@ testImportCases([
   ],
   ['a name that starts with a number', '1.a.test', '1.a.test:443'],
   ['a bare word with a port', 'host:8443', 'host:8443'],
-  ['ports after spaces', 'a.test 8443 b.test 993', 'a.test:8443', 'b.test:993'],
-  ['a port after a spaced colon', 'a.test : 8443', 'a.test:8443'],
   ['a repeated host', 'a.test\nA.test', 'a.test:443', 'a.test:443'],
   [
     'the lines after a stray quote',
@@ -115,34 +118,12 @@ testImportCases([
   ['a label after a space', 'a.test Client A', 'a.test:443 Client A'],
   ['a label in parentheses', 'a.test (staging)', 'a.test:443 staging'],
   [
-    'the hosts of a sentence',
-    'Hi Bo, could you watch a.test, b.test, and (e.g. by 9.1.2027) c.test? Thanks!',
-    ...THREE_HOSTS,
+    'a host with a remark in a list',
+    'a.test, b.test (staging)',
+    'a.test:443',
+    'b.test:443 staging',
   ],
-  ['a host with a remark in a list', 'a.test, b.test (staging)', ...TWO_HOSTS],
   ['a capitalized host in a list', 'A.test, B.test and C.test', ...THREE_HOSTS],
-  [
-    'a port named in a sentence',
-    'Watch a.test on port 8443 and b.test too',
-    'a.test:8443',
-    'b.test:443',
-  ],
-  [
-    'a port named before its hosts',
-    'Port 993: a.test, b.test',
-    'a.test:993',
-    'b.test:993',
-  ],
-  [
-    'no port from other numbers in a sentence',
-    'a.test expires in 30 days',
-    'a.test:443',
-  ],
-  [
-    'no host from a file name',
-    'The list in hosts.xlsx lacks a.test.',
-    'a.test:443',
-  ],
   [
     'a bare word between commas as invalid',
     'a.test, intranet, b.test',
@@ -151,19 +132,51 @@ testImportCases([
     'b.test:443',
   ],
   [
-    'a bare word between spaces as invalid',
-    'a.test intranet b.test',
+    'a mistyped host in a list as invalid',
+    'a.test, exa mple.org',
+    'a.test:443',
+    'invalidHost',
+  ],
+  [
+    'a title below the first entry as invalid',
+    'a.test\nOther sites\nb.test',
     'a.test:443',
     'invalidHost',
     'b.test:443',
   ],
+]);
+
+testImportCases(
+  ['Our sites', '**Sites 2027**', 'domain', 'to do:', '---', '域名'].map(
+    title => [
+      `${title} above the first entry as a title`,
+      `${title}\na.test`,
+      'heading',
+      'a.test:443',
+    ],
+  ),
+);
+
+testImportCases(
   [
-    'a line without a host as one invalid entry',
-    'not a host\na.test',
+    'examplecom',
+    'not a host',
+    'exa mple.org',
+    'example.co m',
+    'https://my shop.example.com/',
+    'See README.md',
+    'hosts.xlsx',
+    'Contact: admin@example.com',
+    'Please watch b.test, c.test and d.test.',
+    'b.test expires in 30 days',
+    'server_name b.test c.test;',
+  ].map(line => [
+    `${line} as invalid, even above the first entry`,
+    `${line}\na.test`,
     'invalidHost',
     'a.test:443',
-  ],
-]);
+  ]),
+);
 
 testImportCases(
   [

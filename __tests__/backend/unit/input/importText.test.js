@@ -16,6 +16,11 @@ const FRAGMENTS = [
   ...['Host', 'Port', 'Label', '443', '0', 'sep=', '](', 'xn--', '\ud800'],
   ...'\n\r\t ,;|:"\'.*#?@/%-[]()，',
 ];
+const SAMPLE_LINES = [
+  ...['Our sites', 'Host,Port', 'Label;URL', '|---|---|', '```', '- ', '{}'],
+  ...['a.test', 'exa mple.org', 'a.test,993', 'Shop;a.test', ',Shop'],
+  ...['a.test,"open', 'closed",993'],
+];
 const textArbitrary = fc.oneof(
   fc.string({ unit: 'binary' }),
   fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength: 6 }),
@@ -43,19 +48,47 @@ test('each entry has its line number and its input', () => {
   ]);
 });
 
-test('line numbers count the line breaks inside a quoted cell', () => {
-  const entries = parseImportText('a.test,443,"two\nlines"\nb.test');
+test('a header is a skipped entry', () => {
+  const [entry] = parseImportText('Host,Port\na.test,443');
 
-  assert.deepEqual(
-    entries.map(entry => entry.lineNumber),
-    [1, 3],
+  assert.deepEqual(entry, {
+    lineNumber: 1,
+    input: 'Host,Port',
+    error: 'heading',
+    isSkipped: true,
+  });
+});
+
+test('no line that is neither blank nor a comment is missing', () => {
+  const isBlankOrComment = line => /^([\s",;]*$|\s*(#|\/\/))/.test(line);
+  const lineArbitrary = fc.oneof(
+    fc.constantFrom(...SAMPLE_LINES),
+    fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength: 8 }),
+  );
+
+  fc.assert(
+    fc.property(fc.array(lineArbitrary), lineTexts => {
+      const lines = lineTexts.flatMap(text => text.split(/[\n\r]/));
+
+      const entries = parseImportText(lines.join('\n'));
+
+      const lineNumbers = entries.map(entry => entry.lineNumber);
+      const missingLines = lines.filter(
+        (line, index) =>
+          !isBlankOrComment(line) && !lineNumbers.includes(index + 1),
+      );
+      assert.deepEqual(missingLines, []);
+    }),
+    PROPERTY_OPTIONS,
   );
 });
 
-test('text at the entry limit is read', () => {
-  const text = createHostList(LIMITS.maxImportEntryCount, '\n');
+test('text at the entry limit is read, not counting its title', () => {
+  const text = `Domains\n${createHostList(LIMITS.maxImportEntryCount, '\n')}`;
 
-  assert.equal(parseImportText(text).length, LIMITS.maxImportEntryCount);
+  const validEntries = parseImportText(text).filter(entry => !entry.error);
+
+  assert.equal(validEntries.length, LIMITS.maxImportEntryCount);
 });
 
 for (const separator of ['\n', ' ']) {

@@ -12,7 +12,7 @@ function formatEntry(entry) {
 
 /**
  * Defines one test per [description, text, ...expectedEntries], where an
- * expected entry is "host:port", "host:port label" or an error.
+ * expected entry is "host:port", "host:port label" or an error such as "heading".
  */
 export function testImportCases(cases) {
   for (const [description, text, ...expectedEntries] of cases) {
