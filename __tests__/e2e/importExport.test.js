@@ -123,6 +123,7 @@ testApp('acceptance 11: a backup restores the same setup', async app => {
     pressButton(page, 'Restore a backup'),
   ]);
   await fileChooser.setFiles(await download.path());
+  await pressButton(page, 'Restore 3 certificates');
   await page.getByText('Restore finished').waitFor();
 
   assert.deepEqual(await listSetupEntries(app), SETUP_ENTRIES);

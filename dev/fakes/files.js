@@ -24,11 +24,14 @@ export function createBrowserFiles() {
       document.body.append(frame);
     },
 
-    pickText() {
+    pickTextFile() {
       return new Promise(resolve => {
         const input = document.createElement('input');
         input.type = 'file';
-        input.onchange = () => resolve(input.files[0].text());
+        input.onchange = async () => {
+          const [file] = input.files;
+          resolve({ fileName: file.name, text: await file.text() });
+        };
         input.oncancel = () => resolve(null);
         input.click();
       });
@@ -38,11 +41,11 @@ export function createBrowserFiles() {
 
 /**
  * In-memory files. sharedFiles records each share; setPickedText sets the
- * result of pickText, where null is a cancelled picker.
+ * result of pickTextFile, which until then is that of a cancelled picker.
  */
 export function createFakeFiles() {
   const sharedFiles = [];
-  let pickedText = null;
+  let pickedFile = null;
 
   async function recordShare(file) {
     sharedFiles.push(file);
@@ -52,9 +55,9 @@ export function createFakeFiles() {
     sharedFiles,
     shareText: recordShare,
     shareFile: recordShare,
-    pickText: async () => pickedText,
-    setPickedText(text) {
-      pickedText = text;
+    pickTextFile: async () => pickedFile,
+    setPickedText(text, fileName = 'picked.txt') {
+      pickedFile = { fileName, text };
     },
   };
 }

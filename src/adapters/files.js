@@ -3,25 +3,23 @@ import {
   CachesDirectoryPath,
   copyFile,
   exists,
-  pickFile,
   readFile,
-  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { getDocumentAsync } from 'expo-document-picker';
 import Share from 'react-native-share';
 
 import { FileError } from '../domain/errors/FileError.js';
 
-// Android file providers report CSV and JSON files under any of these types.
+// Android file providers report CSV, JSON and YAML under any of these types.
 const TEXT_MIME_TYPES = [
+  'application/csv',
   'application/json',
   'application/octet-stream',
-  'text/comma-separated-values',
-  'text/csv',
-  'text/markdown',
-  'text/plain',
-  'text/tab-separated-values',
+  'application/vnd.ms-excel',
+  'application/yaml',
+  'text/*',
 ];
 
 // The FileProvider of react-native-share exposes only the cache directory.
@@ -48,17 +46,21 @@ async function openShareSheet(path, mimeType) {
   });
 }
 
-async function readPickedText(uri) {
-  // On iOS, uri is a bookmark, which copyFile resolves and readFile does not.
-  const path = await copyToCache(uri, 'picked-file');
+async function readPickedFile({ uri, name, size }) {
+  // uri is a content URI on Android. On iOS it is the percent-encoded URL of a
+  // temporary copy, and the file functions decode no URLs.
+  const isTemporaryCopy = uri.startsWith('file://');
+  const path = isTemporaryCopy ? decodeURIComponent(uri) : uri;
   try {
     // readFile would load a file of any size into memory.
-    if ((await stat(path)).size > LIMITS.maxImportByteCount) {
+    if (size > LIMITS.maxImportByteCount) {
       throw new FileError('tooLarge');
     }
-    return await readFile(path, 'utf8');
+    return { fileName: name, text: await readFile(path, 'utf8') };
   } finally {
-    await unlink(path);
+    if (isTemporaryCopy) {
+      await unlink(path);
+    }
   }
 }
 
@@ -75,10 +77,14 @@ export function createFiles() {
       await openShareSheet(await copyToCache(uri, fileName), mimeType);
     },
 
-    /** Resolves to the UTF-8 content of the chosen file, or null on cancel. */
-    async pickText() {
-      const [uri] = await pickFile({ mimeTypes: TEXT_MIME_TYPES });
-      return uri ? readPickedText(uri) : null;
+    /** Resolves to {fileName, text} of the chosen file, or null on cancel. */
+    async pickTextFile() {
+      const { canceled, assets } = await getDocumentAsync({
+        type: TEXT_MIME_TYPES,
+        // Android would copy a file of any size on its main thread.
+        copyToCacheDirectory: false,
+      });
+      return canceled ? null : readPickedFile(assets[0]);
     },
   };
 }

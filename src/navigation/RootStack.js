@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'react-native-paper';
 
+import { FreeSlotBadge } from '../components/import/FreeSlotBadge.js';
 import { ProGuard } from '../components/purchases/ProGuard.js';
 import { SlotCounter } from '../components/purchases/SlotCounter.js';
 import { ProBadge } from '../components/ui/Badge.js';
@@ -11,12 +12,12 @@ import { ChannelsScreen } from '../screens/Channels/ChannelsScreen.js';
 import { DetailsScreen } from '../screens/Details/DetailsScreen.js';
 import { EmailChannelScreen } from '../screens/EmailChannel/EmailChannelScreen.js';
 import { HistoryScreen } from '../screens/History/HistoryScreen.js';
-import { FreeSlotBadge } from '../screens/Import/FreeSlotBadge.js';
 import { ImportScreen } from '../screens/Import/ImportScreen.js';
 import { ImportSummaryScreen } from '../screens/ImportSummary/ImportSummaryScreen.js';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen.js';
 import { RenewalScreen } from '../screens/Renewal/RenewalScreen.js';
 import { ReportScreen } from '../screens/Report/ReportScreen.js';
+import { RestoreScreen } from '../screens/Restore/RestoreScreen.js';
 import { RestoreButton } from '../screens/Store/RestoreButton.js';
 import { StoreScreen } from '../screens/Store/StoreScreen.js';
 import { VerifyEmailScreen } from '../screens/VerifyEmail/VerifyEmailScreen.js';
@@ -88,6 +89,14 @@ export function RootStack() {
         component={ImportScreen}
         options={createTaskOptions(
           'Import a list',
+          createBadgeOptions(<FreeSlotBadge />),
+        )}
+      />
+      <Stack.Screen
+        name="Restore"
+        component={RestoreScreen}
+        options={createTaskOptions(
+          'Restore a backup',
           createBadgeOptions(<FreeSlotBadge />),
         )}
       />

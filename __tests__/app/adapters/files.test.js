@@ -1,24 +1,18 @@
 import { LIMITS } from '@certleaf/domain';
 import * as fileSystem from '@dr.pogodin/react-native-fs';
+import { getDocumentAsync } from 'expo-document-picker';
 import Share from 'react-native-share';
 
 import { createFiles } from '../../../src/adapters/files.js';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('@dr.pogodin/react-native-fs', () => {
   const contentByPath = new Map();
   return {
     CachesDirectoryPath: '/cache',
-    pickFile: jest.fn(),
     exists: async path => contentByPath.has(path),
-    stat: async path => ({ size: contentByPath.get(path).length }),
-    // On iOS, copyFile resolves a bookmark and readFile does not.
-    readFile: async path => {
-      if (path.startsWith('bookmark://')) {
-        throw new Error(`ENOENT: no such file or directory, open '${path}'`);
-      }
-      return contentByPath.get(path);
-    },
+    readFile: async path => contentByPath.get(path),
     writeFile: async (path, content) => contentByPath.set(path, content),
     unlink: async path => contentByPath.delete(path),
     copyFile: async (sourcePath, targetPath) => {
@@ -32,9 +26,13 @@ jest.mock('@dr.pogodin/react-native-fs', () => {
 
 const files = createFiles();
 
-async function setPickedFile(uri, text) {
-  await fileSystem.writeFile(uri, text);
-  fileSystem.pickFile.mockResolvedValue([uri]);
+/** Makes the picker return asset, whose content "a.test" is stored at path. */
+async function setPickedFile(path, asset) {
+  await fileSystem.writeFile(path, 'a.test');
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: path, name: 'My hosts.csv', size: 6, ...asset }],
+  });
 }
 
 test('shareText shares a file from the cache directory', async () => {
@@ -61,26 +59,41 @@ test('shareFile replaces an earlier file of the same name', async () => {
   expect(await fileSystem.readFile('/cache/report.pdf')).toBe('new');
 });
 
-test.each(['content://documents/1', 'bookmark://Ym9vaw=='])(
-  'pickText reads the picked URI %s',
-  async uri => {
-    await setPickedFile(uri, 'a.test');
+test.each([
+  ['Android', 'content://files/raw%3A1', 'content://files/raw%3A1'],
+  ['iOS', 'file:///tmp/My%20hosts.csv', 'file:///tmp/My hosts.csv'],
+])('pickTextFile reads the URI that %s returns', async (_, uri, path) => {
+  await setPickedFile(path, { uri });
 
-    expect(await files.pickText()).toBe('a.test');
-  },
-);
-
-test('pickText rejects a file over the size limit', async () => {
-  await setPickedFile(
-    'content://documents/1',
-    'a'.repeat(LIMITS.maxImportByteCount + 1),
-  );
-
-  await expect(files.pickText()).rejects.toMatchObject({ reason: 'tooLarge' });
+  expect(await files.pickTextFile()).toEqual({
+    fileName: 'My hosts.csv',
+    text: 'a.test',
+  });
 });
 
-test('pickText resolves to null when the picker is cancelled', async () => {
-  fileSystem.pickFile.mockResolvedValue([]);
+test.each([
+  ['keeps the original file', 'content://files/1', true],
+  ['deletes the temporary copy', 'file:///tmp/hosts.csv', false],
+])('pickTextFile %s', async (_, uri, expected) => {
+  await setPickedFile(uri);
 
-  expect(await files.pickText()).toBeNull();
+  await files.pickTextFile();
+
+  expect(await fileSystem.exists(uri)).toBe(expected);
+});
+
+test('pickTextFile rejects a file over the size limit', async () => {
+  await setPickedFile('content://files/1', {
+    size: LIMITS.maxImportByteCount + 1,
+  });
+
+  await expect(files.pickTextFile()).rejects.toMatchObject({
+    reason: 'tooLarge',
+  });
+});
+
+test('pickTextFile resolves to null when the picker is cancelled', async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await files.pickTextFile()).toBeNull();
 });

@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
+import { advanceTimers } from '../support/fakeTimers.js';
 import { createErrorHandler } from '../support/handlers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { enterText, pressLabel } from './support/userActions.js';
+import { loseNextResponse } from './support/loseNextResponse.js';
+import { enterText, pressLabel, pressText } from './support/userActions.js';
 
 async function renderForm(input, options) {
   const app = await renderApp({
@@ -12,6 +14,18 @@ async function renderForm(input, options) {
   });
   await enterText('Domain or URL', input);
   return app;
+}
+
+function addExpiredCertificate(request) {
+  return {
+    certificate: buildCertificate({
+      ...request,
+      daysLeft: -3,
+      status: 'expired',
+      findings: ['expired'],
+    }),
+    snapshot: null,
+  };
 }
 
 test('a pasted URL is saved as its host and port, with the label', async () => {
@@ -33,18 +47,58 @@ test('saving returns to the list', async () => {
   expect(getCurrentRoute().name).toBe('Certificates');
 });
 
-test('a port in the input fills the port field', async () => {
-  await renderForm('example.org:8443');
+test('a certificate with a problem is reported as such', async () => {
+  await renderForm('example.org', {
+    handlers: { addCertificate: addExpiredCertificate },
+  });
 
-  expect(screen.getByLabelText('Port')).toHaveDisplayValue('8443');
+  await pressLabel('Check and add');
+
+  expect(
+    screen.getByText('Added example.org, but it has a problem: Expired.'),
+  ).toBeOnTheScreen();
 });
 
-test('a port chip overrides the port in the input', async () => {
-  await renderForm('example.org:8443');
+test('the report of a problem leads to its details', async () => {
+  const app = await renderForm('example.org', {
+    handlers: { addCertificate: addExpiredCertificate },
+  });
+  await pressLabel('Check and add');
 
-  await pressLabel('Use 993');
+  await pressText('View');
 
-  expect(screen.getByText('Will watch example.org:993')).toBeOnTheScreen();
+  expect(app.getCurrentRoute().name).toBe('Details');
+});
+
+test.each([
+  ['example.org:8443', '8443'],
+  ['smtp://example.org', '587'],
+])('%s fills the port field with %s', async (input, expected) => {
+  await renderForm(input);
+
+  expect(screen.getByLabelText('Port')).toHaveDisplayValue(expected);
+});
+
+test.each([
+  'example.org:993',
+  'example.org:70000',
+  'imaps://example.org',
+  'redis://example.org',
+])('a port chip replaces the port of %s', async input => {
+  await renderForm(input);
+
+  await pressLabel('Use 8443');
+
+  expect(screen.getByText('Will watch example.org:8443')).toBeOnTheScreen();
+});
+
+test('an error waits for a pause in the typing', async () => {
+  await renderForm('www.lan');
+  expect(screen.queryByText(/^Not publicly reachable/)).toBeNull();
+
+  await advanceTimers(1000);
+
+  expect(screen.getByText(/^Not publicly reachable/)).toBeOnTheScreen();
 });
 
 test.each([
@@ -67,14 +121,34 @@ test.each([
   expect(backend.getRequests('addCertificate')).toEqual([]);
 });
 
-test('a name that the backend finds private is rejected under its field', async () => {
-  await renderForm('intranet.example.org', {
-    handlers: { addCertificate: createErrorHandler('notPublic') },
+test.each([
+  ['intranet.example.org', 'notPublic', /^Not publicly reachable/],
+  ['examplecom', 'invalidHost', /^Not a valid domain/],
+])(
+  '%s, which the backend finds %s, has its error under the field',
+  async (input, reason, expected) => {
+    await renderForm(input, {
+      handlers: { addCertificate: createErrorHandler(reason) },
+    });
+
+    await pressLabel('Check and add');
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Will watch/)).toBeNull();
+  },
+);
+
+test('a retry after a lost response succeeds in the last slot', async () => {
+  const { backend, syncNow } = await renderForm('example.net', {
+    certificates: [1, 2].map(port => buildCertificate({ port })),
   });
+  loseNextResponse(backend, 'addCertificate');
+  await pressLabel('Check and add');
+  await syncNow();
 
   await pressLabel('Check and add');
 
-  expect(screen.getByText(/^Not publicly reachable/)).toBeOnTheScreen();
+  expect(screen.getByText('Now watching example.net')).toBeOnTheScreen();
 });
 
 test('a retry after a failure repeats the same id', async () => {

@@ -1,11 +1,13 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { delayNextResponse } from '../support/delayNextResponse.js';
 import {
   createImportHandler,
   createErrorHandler,
 } from '../support/handlers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { loseNextResponse } from './support/loseNextResponse.js';
 import { enterText, pressText } from './support/userActions.js';
 
 const FIELD_LABEL = 'Domains or URLs';
@@ -26,11 +28,29 @@ function createHostList(hostCount) {
   );
 }
 
-test('the preview marks each entry', async () => {
-  await renderImport('a.test\na.test\nnas.lan\nb.test\nc.test\nd.test');
+/** Replaces the pending records with checked ones that have fields. */
+function finishChecks({ backend, syncNow }, fields) {
+  backend.records.certificates = backend.records.certificates.map(
+    ({ id, host }) => buildCertificate({ id, host, version: 2, ...fields }),
+  );
+  return syncNow();
+}
 
-  const badges = screen.getAllByText(/^(New|Duplicate|Invalid|Over limit)$/);
+async function closeDuringImport({ backend, goBack }) {
+  const { releaseResponse } = delayNextResponse(backend, 'importBatch');
+  await pressText(/^Import \d/);
+  await goBack();
+  await act(async () => releaseResponse());
+}
+
+test('the preview marks each entry', async () => {
+  await renderImport('Sites\na.test\na.test\nnas.lan\nb.test\nc.test\nd.test');
+
+  const badges = screen.getAllByText(
+    /^(Skipped|New|Duplicate|Invalid|Over limit)$/,
+  );
   expect(badges.map(badge => badge.props.children)).toEqual([
+    'Skipped',
     'New',
     'Duplicate',
     'Invalid',
@@ -94,6 +114,40 @@ test('a failed import keeps the text', async () => {
   expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue('a.test');
 });
 
+test('a retry after a lost response sends the same ids', async () => {
+  const { backend, syncNow } = await renderImport(createHostList(3));
+  loseNextResponse(backend, 'importBatch');
+  await pressText('Import 3 domains');
+  await syncNow();
+
+  await pressText('Import 3 domains');
+
+  const [firstRequest, secondRequest] = backend.getRequests('importBatch');
+  expect(secondRequest).toEqual(firstRequest);
+  expect(screen.getByLabelText('3 Added')).toBeVisible();
+});
+
+test('an import that ends after closing reports its result', async () => {
+  await closeDuringImport(await renderImport('a.test\nnas.lan'));
+  expect(screen.getByText(/1 added, 1 not added/)).toBeOnTheScreen();
+
+  await pressText('View');
+
+  expect(screen.getByLabelText('1 Not added')).toBeVisible();
+});
+
+test.each([
+  ['keeps the text if it failed', createErrorHandler('serverError'), 'a.test'],
+  ['drops the text if it succeeded', createImportHandler(3), ''],
+])('an import that ends after closing %s', async (_, importBatch, expected) => {
+  const app = await renderImport('a.test', { handlers: { importBatch } });
+  await closeDuringImport(app);
+
+  await app.openRoute('Import');
+
+  expect(screen.getByLabelText(FIELD_LABEL)).toHaveDisplayValue(expected);
+});
+
 test('import sends each valid endpoint once, with its label', async () => {
   const { backend } = await renderImport(
     'a.test,8443,Shop\nnas.lan\na.test:8443',
@@ -111,16 +165,28 @@ test('import sends each valid endpoint once, with its label', async () => {
 });
 
 test('the summary shows progress until the first checks finish', async () => {
-  const { backend, syncNow } = await renderImport('a.test\nb.test');
+  const app = await renderImport('a.test\nb.test');
   await pressText('Import 2 domains');
   expect(screen.getByText(/^0 of 2 checked/)).toBeVisible();
 
-  backend.records.certificates = backend.records.certificates.map(
-    ({ id, host }) => buildCertificate({ id, host, version: 2 }),
-  );
-  await syncNow();
+  await finishChecks(app);
 
   expect(screen.getByText('Import finished')).toBeVisible();
+});
+
+test('the summary removes a name with only private addresses', async () => {
+  const app = await renderImport('vpn.test');
+  await pressText('Import 1 domain');
+  await finishChecks(app, {
+    failureReason: 'dns',
+    findings: ['privateAddress'],
+  });
+
+  await pressText('Remove it');
+  await pressText('Delete');
+
+  expect(app.backend.records.certificates).toEqual([]);
+  expect(screen.getByText('Removed')).toBeVisible();
 });
 
 test('the summary imports the rest once there are more slots', async () => {

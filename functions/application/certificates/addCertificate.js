@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   createCertificate,
   formatEndpoint,
+  getLookupError,
   parseEndpoint,
   RequestError,
 } from '@certleaf/domain';
@@ -101,7 +102,7 @@ export async function addCertificate(adapters, installationId, request) {
   );
 
   // Validated before the probe too, so that an error never waits for a host.
-  const { savedCertificate, storedInstallation } =
+  const { savedCertificate, installation, storedInstallation } =
     await adapters.installations.runTransaction(
       installationId,
       transaction => validateAddition(transaction, installationId, certificate),
@@ -111,9 +112,13 @@ export async function addCertificate(adapters, installationId, request) {
     return buildCertificateResponse(adapters, installationId, savedCertificate);
   }
 
-  const probeResult = await probeCertificate(adapters, certificate);
-  if (probeResult.findings.includes('privateAddress')) {
-    throw createEndpointError('notPublic');
+  const probeResult = await probeCertificate(adapters, certificate, {
+    trigger: 'add',
+    settings: installation.settings,
+  });
+  const lookupError = getLookupError(certificate.host, probeResult);
+  if (lookupError) {
+    throw createEndpointError(lookupError);
   }
   const checkedCertificate = await saveCheckedCertificate(
     adapters,

@@ -2,15 +2,15 @@ import { CERTIFICATE_DEFAULTS, createRecord } from '../records/index.js';
 import { createIdleWatch } from './renewalWatch.js';
 
 /**
- * Returns a pending certificate record that is due at nowMs. fields are id,
- * host, port and any editable field.
+ * Returns a pending certificate record. It is due at nowMs even when paused, so
+ * that it gets its dates. fields are id, host, port and any editable field.
  */
 export function createCertificate(fields, nowMs) {
   return createRecord(CERTIFICATE_DEFAULTS, {
     ...fields,
     createdAt: nowMs,
     statusSince: nowMs,
-    nextCheckAt: fields.paused ? null : nowMs,
+    nextCheckAt: nowMs,
     renewalWatch: createIdleWatch(fields.id),
   });
 }
@@ -20,13 +20,13 @@ export function createCertificate(fields, nowMs) {
  * resuming makes the certificate due at nowMs.
  */
 export function applyCertificateEdit(certificate, changes, nowMs) {
-  const edited = { ...certificate, ...changes };
+  const editedCertificate = { ...certificate, ...changes };
   if (changes.paused === true) {
     const pausedReason = changes.pausedReason ?? null;
-    return { ...edited, pausedReason, nextCheckAt: null };
+    return { ...editedCertificate, pausedReason, nextCheckAt: null };
   }
   if (changes.paused === false && certificate.paused) {
-    return { ...edited, pausedReason: null, nextCheckAt: nowMs };
+    return { ...editedCertificate, pausedReason: null, nextCheckAt: nowMs };
   }
-  return edited;
+  return editedCertificate;
 }

@@ -48,20 +48,6 @@ export const listCertificatesRequestSchema = z.strictObject({
   syncCursor: cursorSchema,
 });
 
-export const listEventsRequestSchema = z.strictObject({
-  certificateId: idSchema.nullish(),
-  syncCursor: cursorSchema,
-  pageCursor: cursorSchema,
-});
-
-export const markEventsReadRequestSchema = z.union([
-  z.strictObject({ eventIds: idListSchema }),
-  z.strictObject({
-    createdAtOrBefore: z.int(),
-    certificateId: idSchema.nullish(),
-  }),
-]);
-
 export const registerPushTokenRequestSchema = z.strictObject({
   pushToken: z.string().min(1).max(4096).nullable(),
 });

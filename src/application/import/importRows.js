@@ -7,36 +7,39 @@ const requestEntrySchema = addCertificateRequestSchema.strip();
 
 // The cache may be stale, so the backend decides about slots and about
 // duplicates of saved certificates.
-function isSendable({ outcome, error, firstLineNumber }) {
-  return outcome !== 'added' && !error && !firstLineNumber;
+function isSendable({ outcome, error, isRepeated }) {
+  return outcome !== 'added' && !error && !isRepeated;
 }
 
-function applyResult(row, { outcome, error, certificate }) {
-  return { ...row, outcome, error, certificateId: certificate?.id };
+/** Gives an id to each row that importRows will send and that has none yet. */
+export function assignRowIds({ createId }, rows) {
+  return rows.map(row =>
+    isSendable(row) ? { ...row, id: row.id ?? createId() } : row,
+  );
 }
 
 /**
- * Imports the valid rows that are not added yet, in one transaction. Resolves
- * to rows with their final outcome and, where added, a certificateId.
+ * Saves the valid rows that are not added yet, and optional settings, in one
+ * transaction. rows come from assignRowIds, so a second call adds nothing twice.
+ * Resolves to the rows with their final outcomes.
  */
-export async function importRows(services, rows) {
+export async function importRows(services, rows, settings) {
   const sentRows = rows.filter(isSendable);
-  const entries = sentRows.map(row =>
-    requestEntrySchema.parse({ ...row, id: services.createId() }),
-  );
   await flushEdits(services);
   const { results } = await services.api.callFunction('importBatch', {
-    entries,
+    entries: sentRows.map(row => requestEntrySchema.parse(row)),
+    settings,
   });
   await storeCertificates(
     services,
-    results.flatMap(result => result.certificate ?? []),
+    results.flatMap(({ certificate }) => certificate ?? []),
   );
 
   const resultByRow = new Map(
     sentRows.map((row, index) => [row, results[index]]),
   );
-  return rows.map(row =>
-    resultByRow.has(row) ? applyResult(row, resultByRow.get(row)) : row,
-  );
+  return rows.map(row => {
+    const { outcome, error } = resultByRow.get(row) ?? row;
+    return { ...row, outcome, error };
+  });
 }

@@ -9,13 +9,16 @@ import { AppText } from '../ui/AppText.js';
 import { Badge } from '../ui/Badge.js';
 import { ListRow } from '../ui/ListRow.js';
 
+// A rejected line can be megabytes long, and a row shows two lines of it.
+const MAX_INPUT_LENGTH = 300;
+
 /**
  * An entry with its outcome. A row over the slot limit opens the Store, which
  * names overLimitCount, the number of rows that still lack a slot.
  */
 export function ImportRow({ row, overLimitCount }) {
   const navigation = useNavigation();
-  const { host, port, input, outcome } = row;
+  const { host, port, input, outcome, unreadPort } = row;
   const isOverLimit = outcome === 'slotLimit' && overLimitCount > 0;
 
   function openStore() {
@@ -24,11 +27,22 @@ export function ImportRow({ row, overLimitCount }) {
 
   return (
     <ListRow
-      title={host ? <EndpointText host={host} port={port} /> : input}
+      title={
+        host ? (
+          <EndpointText host={host} port={port} />
+        ) : (
+          input.slice(0, MAX_INPUT_LENGTH)
+        )
+      }
       subtitle={describeImportRow(row)}
       badge={<Badge {...OUTCOME_APPEARANCES[outcome]} />}
       onPress={isOverLimit ? openStore : undefined}
     >
+      {unreadPort && (
+        <AppText variant="caption" tone="warning">
+          Meant port {unreadPort}? Add :{unreadPort} to the domain.
+        </AppText>
+      )}
       {isOverLimit && (
         <AppText variant="label" tone="link">
           Get more slots

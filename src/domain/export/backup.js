@@ -22,6 +22,10 @@ const entrySchema = z.object({
 });
 const backupSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
+  exportedAt: z.iso
+    .datetime({ offset: true })
+    .transform(Date.parse)
+    .catch(null),
   settings: z.object(settingsSchema.shape).partial(),
   certificates: z.array(z.unknown()),
 });
@@ -74,8 +78,9 @@ function parseEntry(value, index) {
 }
 
 /**
- * Returns {settings, entries}, where an entry is {host, port, ...editable
- * fields} or {input, error}. Throws a FileError if text is not a usable backup.
+ * Returns {exportedAt, settings, entries}, where exportedAt may be null and an
+ * entry is {host, port, ...editable fields} or {input, error}. Throws a
+ * FileError if text is not a usable backup.
  */
 export function parseBackup(text) {
   const json = parseJson(text);
@@ -96,6 +101,7 @@ export function parseBackup(text) {
     throw new FileError('tooManyEntries');
   }
   return {
+    exportedAt: data.exportedAt,
     settings: readSettings(data.settings),
     entries: data.certificates.map(parseEntry),
   };

@@ -14,54 +14,75 @@ export const OUTCOME_APPEARANCES = {
   duplicate: { label: 'Duplicate', tone: 'neutral' },
   invalid: { label: 'Invalid', tone: 'danger' },
   slotLimit: { label: 'Over limit', tone: 'warning' },
+  skipped: { label: 'Skipped', tone: 'neutral' },
+  removed: { label: 'Removed', tone: 'neutral' },
 };
 
-function markEntries(entries, certificates, freeSlotCount) {
-  const savedEndpoints = new Set(certificates.map(formatEndpoint));
-  const lineNumberByEndpoint = new Map();
-
-  return entries.map(entry => {
-    if (entry.error) {
-      return { ...entry, outcome: 'invalid' };
-    }
-    const endpoint = formatEndpoint(entry);
-    if (savedEndpoints.has(endpoint)) {
-      return { ...entry, outcome: 'duplicate' };
-    }
-    if (lineNumberByEndpoint.has(endpoint)) {
-      const firstLineNumber = lineNumberByEndpoint.get(endpoint);
-      return { ...entry, outcome: 'duplicate', firstLineNumber };
-    }
-    lineNumberByEndpoint.set(endpoint, entry.lineNumber);
-    const hasSlot = lineNumberByEndpoint.size <= freeSlotCount;
-    return { ...entry, outcome: hasSlot ? 'new' : 'slotLimit' };
-  });
-}
-
-/**
- * Returns {rows, error}. A row is a parsed entry with its expected outcome and,
- * if it repeats an earlier entry, that entry's firstLineNumber. error is a
- * user-facing message when the whole text is rejected, else null.
- */
-export function getImportPreview(text, certificates, freeSlotCount) {
+/** Returns {entries, error}; error is the message if all of text is rejected. */
+export function readImportText(text) {
   if (isBackupText(text)) {
     return {
-      rows: [],
+      entries: [],
       error: 'This is a Certleaf backup. Use “Restore a backup” in Settings.',
     };
   }
   const entries = parseImportText(text);
-  if (LIMIT_ERRORS.includes(entries[0]?.error)) {
-    return { rows: [], error: getEndpointErrorMessage(entries[0].error) };
+  return LIMIT_ERRORS.includes(entries[0]?.error)
+    ? { entries: [], error: getEndpointErrorMessage(entries[0].error) }
+    : { entries, error: null };
+}
+
+/**
+ * Returns a row per entry: the entry with a list key and its expected outcome.
+ * sentIdByEndpoint has the ids of earlier attempts. A certificate with such an
+ * id was added by an attempt whose response was lost, so its row stays new.
+ */
+export function getPreviewRows(
+  entries,
+  { certificates, freeSlotCount, sentIdByEndpoint = new Map() },
+) {
+  const certificateByEndpoint = new Map(
+    certificates.map(certificate => [formatEndpoint(certificate), certificate]),
+  );
+  const lineNumberByEndpoint = new Map();
+  let neededSlotCount = 0;
+
+  function getOutcomeFields(entry) {
+    if (entry.error) {
+      return { outcome: entry.isSkipped ? 'skipped' : 'invalid' };
+    }
+    const endpoint = formatEndpoint(entry);
+    if (lineNumberByEndpoint.has(endpoint)) {
+      const firstLineNumber = lineNumberByEndpoint.get(endpoint);
+      return { outcome: 'duplicate', isRepeated: true, firstLineNumber };
+    }
+    lineNumberByEndpoint.set(endpoint, entry.lineNumber);
+    const id = sentIdByEndpoint.get(endpoint);
+    const certificate = certificateByEndpoint.get(endpoint);
+    if (certificate) {
+      return { id, outcome: certificate.id === id ? 'new' : 'duplicate' };
+    }
+    neededSlotCount += 1;
+    return {
+      id,
+      outcome: neededSlotCount > freeSlotCount ? 'slotLimit' : 'new',
+    };
   }
-  return {
-    rows: markEntries(entries, certificates, freeSlotCount),
-    error: null,
-  };
+
+  return entries.map((entry, index) => ({
+    ...entry,
+    ...getOutcomeFields(entry),
+    key: String(index),
+  }));
 }
 
 export function filterByOutcome(rows, outcome) {
   return rows.filter(row => row.outcome === outcome);
+}
+
+/** Returns the number of rows that are not a header, title or formatting. */
+export function countEntries(rows) {
+  return rows.length - filterByOutcome(rows, 'skipped').length;
 }
 
 /** Returns why a row is not added, or else its label. */
@@ -70,16 +91,16 @@ export function describeImportRow(row) {
   if (error === 'damagedEntry') {
     return 'This entry of the backup is damaged.';
   }
-  if (outcome === 'invalid') {
+  if (error) {
     return joinParts([
       lineNumber && `Line ${lineNumber}`,
       getEndpointErrorMessage(error, input),
     ]);
   }
-  if (outcome === 'duplicate') {
+  if (row.isRepeated) {
     return firstLineNumber
       ? `Already on line ${firstLineNumber}`
-      : 'Already in your list';
+      : 'Repeated in this backup';
   }
-  return label;
+  return outcome === 'duplicate' ? 'Already in your list' : label;
 }

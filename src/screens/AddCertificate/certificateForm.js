@@ -4,12 +4,10 @@ import {
   getEndpointErrorMessage,
   labelSchema,
   parseEndpoint,
+  splitEndpoint,
 } from '@certleaf/domain';
 
 import { getErrorMessage } from '../../domain/errors/errorMessages.js';
-
-/** A half-typed domain has these errors, so they wait for the submit. */
-const DEFERRED_ERRORS = ['empty', 'invalidHost'];
 
 function getFieldErrors({ input, label, isSubmitted }, endpoint, isDuplicate) {
   const errors = {
@@ -18,33 +16,41 @@ function getFieldErrors({ input, label, isSubmitted }, endpoint, isDuplicate) {
   const { error } = endpoint;
   if (isDuplicate) {
     errors.input = getErrorMessage({ reason: 'duplicate' });
-  } else if (error && (isSubmitted || !DEFERRED_ERRORS.includes(error))) {
+  } else if (error && (isSubmitted || error !== 'empty')) {
     const fieldName = parseEndpoint(input).error ? 'input' : 'port';
     errors[fieldName] = getEndpointErrorMessage(error, input);
   }
   return errors;
 }
 
+/** Reduces input to its host if its port or scheme would override the port field. */
+export function removePortFromInput(input) {
+  const { host, portText, serviceName } = splitEndpoint(input);
+  return portText || serviceName ? host : input;
+}
+
 /**
  * Validates the fields of the Add form against the saved certificates. request
- * is null until all of them are valid.
+ * is null until all of them are valid. isSaved is whether an attempt whose
+ * response was lost has added the certificate.
  */
 export function parseCertificateForm(fields, certificates) {
   const { id, input, portText, label } = fields;
   const endpoint = parseEndpoint(input, portText || DEFAULT_PORT);
-  const isDuplicate =
-    !endpoint.error &&
-    certificates.some(
-      certificate =>
-        certificate.id !== id &&
-        formatEndpoint(certificate) === formatEndpoint(endpoint),
-    );
+  const savedCertificate = endpoint.error
+    ? null
+    : certificates.find(
+        certificate => formatEndpoint(certificate) === formatEndpoint(endpoint),
+      );
+  const isSaved = savedCertificate?.id === id;
+  const isDuplicate = Boolean(savedCertificate) && !isSaved;
   const errors = getFieldErrors(fields, endpoint, isDuplicate);
   const isValid = !endpoint.error && !isDuplicate && !errors.label;
 
   return {
-    endpoint: endpoint.error ? null : endpoint,
+    endpoint: endpoint.error || isDuplicate ? null : endpoint,
     errors,
+    isSaved,
     request: isValid ? { id, ...endpoint, label: label.trim() || null } : null,
   };
 }

@@ -1,7 +1,9 @@
+import { describeProblems } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../domain/errors/errorMessages.js';
+import { hasProblem } from '../../domain/import/firstCheck.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
 import { useEntitlements } from '../../hooks/data/useEntitlements.js';
@@ -10,7 +12,7 @@ import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useAddCertificateForm } from './useAddCertificateForm.js';
 
 /** Errors that concern the domain, and so appear under its field. */
-const FIELD_REASONS = ['duplicate', 'notPublic'];
+const FIELD_REASONS = ['duplicate', 'invalidHost', 'notPublic'];
 
 export function useAddCertificate() {
   const navigation = useNavigation();
@@ -27,10 +29,26 @@ export function useAddCertificate() {
     navigation.navigate('Store', { reason: 'slotLimit', host: request.host });
   }
 
+  function showResult(certificate) {
+    if (!hasProblem(certificate)) {
+      showMessage(`Now watching ${certificate.host}`);
+      return;
+    }
+    const [problem] = describeProblems(certificate);
+    showMessage(
+      `Added ${certificate.host}, but it has a problem: ${problem.shortTitle}.`,
+      {
+        label: 'View',
+        onPress: () =>
+          navigation.navigate('Details', { certificateId: certificate.id }),
+      },
+    );
+  }
+
   async function saveCertificate() {
     try {
-      await addCertificate(request);
-      showMessage(`Now watching ${request.host}`);
+      const { certificate } = await addCertificate(request);
+      showResult(certificate);
       formExit.leaveScreen();
     } catch (error) {
       if (error.reason === 'slotLimit') {
@@ -51,7 +69,7 @@ export function useAddCertificate() {
     if (request === null || isRunning) {
       return;
     }
-    if (freeSlotCount === 0) {
+    if (freeSlotCount === 0 && !form.isSaved) {
       openStore();
     } else {
       runAction();

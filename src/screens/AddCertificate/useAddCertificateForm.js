@@ -2,8 +2,15 @@ import { DEFAULT_PORT, parseEndpoint } from '@certleaf/domain';
 import { useState } from 'react';
 
 import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
+import { useDebouncedValue } from '../../hooks/ui/useDebouncedValue.js';
 import { useServices } from '../../hooks/useServices.js';
-import { parseCertificateForm } from './certificateForm.js';
+import {
+  parseCertificateForm,
+  removePortFromInput,
+} from './certificateForm.js';
+
+// A prefix of a valid name can have an error: "www.lan" of "www.landrover.com".
+const ERROR_DELAY_MS = 1000;
 
 export function useAddCertificateForm() {
   const { createId } = useServices();
@@ -16,22 +23,29 @@ export function useAddCertificateForm() {
     isSubmitted: false,
   });
   const { input, portText, label } = fields;
+  const debouncedInput = useDebouncedValue(input, ERROR_DELAY_MS);
+  const isTyping = debouncedInput !== input && !fields.isSubmitted;
+  const { errors, ...parsedForm } = parseCertificateForm(
+    fields,
+    certificateViews,
+  );
   // With no default port, only an input that names its own port parses.
   const explicitEndpoint = parseEndpoint(input, '');
 
   // A retry of the same values keeps its id, so it cannot add a second record.
   const updateFields = changes =>
-    setFields({ ...fields, ...changes, id: createId() });
+    setFields({ ...fields, ...changes, id: createId(), isSubmitted: false });
 
   return {
     input,
     label,
     portText: String(explicitEndpoint.port ?? portText),
-    ...parseCertificateForm(fields, certificateViews),
+    ...parsedForm,
+    errors: isTyping ? { ...errors, input: undefined } : errors,
     setInput: value => updateFields({ input: value }),
     setLabel: value => updateFields({ label: value }),
     setPortText: value =>
-      updateFields({ portText: value, input: explicitEndpoint.host ?? input }),
+      updateFields({ portText: value, input: removePortFromInput(input) }),
     markSubmitted: () => setFields({ ...fields, isSubmitted: true }),
   };
 }

@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { AddDomainButton } from '../../components/certificates/AddDomainButton.js';
 import { Button } from '../../components/ui/Button.js';
 import { EmptyState } from '../../components/ui/EmptyState.js';
-import { useRestoreBackup } from '../../hooks/actions/useRestoreBackup.js';
+import { usePickBackup } from '../../hooks/actions/usePickBackup.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
 export function FirstLaunch() {
   const navigation = useNavigation();
   const { isOnline } = useSyncStatus();
-  const { restoreBackup, isRestoring } = useRestoreBackup();
+  const { openBackup, isOpeningBackup } = usePickBackup();
 
   return (
     <EmptyState
@@ -30,9 +30,9 @@ export function FirstLaunch() {
       <Button
         label="Restore from a backup"
         variant="text"
-        isLoading={isRestoring}
+        isLoading={isOpeningBackup}
         disabled={!isOnline}
-        onPress={restoreBackup}
+        onPress={openBackup}
       />
     </EmptyState>
   );

@@ -15,9 +15,9 @@ export function ImportHints() {
         subtitle="Host, port and label, with or without a header"
       />
       <ListRow
-        icon="message-text-outline"
-        title="A message"
-        subtitle="Certleaf picks out the domains in it"
+        icon="ethernet"
+        title="Other ports"
+        subtitle="example.com:8443 or imaps://example.com"
       />
     </ListCard>
   );

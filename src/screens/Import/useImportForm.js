@@ -1,62 +1,80 @@
-import { StackActions } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { atom, useRecoilState } from 'recoil';
 
-import { importRows } from '../../application/import/importRows.js';
-import { pickTextFile } from '../../application/import/pickTextFile.js';
-import {
-  filterByOutcome,
-  getImportPreview,
-} from '../../domain/import/importPreview.js';
+import { pickTextFile } from '../../application/import/pickFiles.js';
+import { readImportText } from '../../domain/import/importPreview.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
-import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
-import { useEntitlements } from '../../hooks/data/useEntitlements.js';
-import { useFormExit } from '../../hooks/ui/useFormExit.js';
+import { useImportRequest } from '../../hooks/actions/useImportRequest.js';
 import { useServices } from '../../hooks/useServices.js';
+
+/**
+ * {text, sentIdByEndpoint} of an import whose screen was closed during its
+ * request, until that request succeeds; otherwise null.
+ */
+const importDraftAtom = atom({ key: 'importDraft', default: null });
 
 export function useImportForm() {
   const services = useServices();
-  const certificateViews = useCertificateViews();
-  const { freeSlotCount } = useEntitlements();
-  const [text, setText] = useState('');
-  const [submittedRows, setSubmittedRows] = useState([]);
+  const navigation = useNavigation();
+  const [draft, setDraft] = useRecoilState(importDraftAtom);
+  const [text, setText] = useState(draft?.text ?? '');
+  const {
+    previewEntries,
+    sendEntries,
+    isSending,
+    sentIdByEndpoint,
+    discardDialogProps,
+  } = useImportRequest({
+    failureText: 'The import didn’t finish. Your list is still in Import.',
+    hasUnsavedInput: text.trim() !== '',
+    initialIdByEndpoint: draft?.sentIdByEndpoint,
+    onSuccess: () =>
+      setDraft(latestDraft =>
+        latestDraft?.text === text ? null : latestDraft,
+      ),
+  });
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () =>
+        setDraft(isSending ? { text, sentIdByEndpoint } : null),
+      ),
+    [navigation, isSending, text, sentIdByEndpoint, setDraft],
+  );
 
   // The preview of a long list must not delay the keystroke.
   const previewText = useDeferredValue(text);
-  const { rows, error } = useMemo(
-    () => getImportPreview(previewText, certificateViews, freeSlotCount),
-    [previewText, certificateViews, freeSlotCount],
+  const { entries, error } = useMemo(
+    () => readImportText(previewText),
+    [previewText],
+  );
+  const rows = useMemo(
+    () => previewEntries(entries),
+    [previewEntries, entries],
   );
 
   const fileAction = useAsyncAction(async () => {
-    const fileText = await pickTextFile(services);
-    if (fileText !== null) {
+    const file = await pickTextFile(services);
+    if (file !== null) {
       setText(typedText =>
-        `${typedText.trimEnd()}\n${fileText}`.replace(/^\n/, ''),
+        `${typedText.trimEnd()}\n${file.text}`.replace(/^\n/, ''),
       );
     }
   });
 
-  const importAction = useAsyncAction(async () => {
-    const preview = getImportPreview(text, certificateViews, freeSlotCount);
-    setSubmittedRows(preview.rows);
-    const result = { rows: await importRows(services, preview.rows) };
-    formExit.leaveScreen(StackActions.replace('ImportSummary', { result }));
-  });
-  const formExit = useFormExit(text.trim() !== '' && !importAction.isRunning);
-  // Once saved, the submitted rows would show as duplicates.
-  const shownRows = importAction.isRunning ? submittedRows : rows;
-
   return {
     text,
     setText,
-    rows: shownRows,
-    newCount: filterByOutcome(shownRows, 'new').length,
-    overLimitCount: filterByOutcome(shownRows, 'slotLimit').length,
+    rows,
     error,
     openFile: fileAction.runAction,
     isOpeningFile: fileAction.isRunning,
-    startImport: importAction.runAction,
-    isImporting: importAction.isRunning,
-    discardDialogProps: formExit.dialogProps,
+    startImport: () =>
+      sendEntries(
+        previewText === text ? entries : readImportText(text).entries,
+      ),
+    isImporting: isSending,
+    discardDialogProps,
   };
 }

@@ -10,9 +10,9 @@ import { SummaryHeader } from './SummaryHeader.js';
 import { useImportSummary } from './useImportSummary.js';
 
 export function ImportSummaryScreen({ navigation, route }) {
-  const { result, isRestore = false } = route.params;
+  const { rows, isRestore, hasSettings } = route.params;
   const { summary, importableCount, importRemaining, isImporting } =
-    useImportSummary(result.rows);
+    useImportSummary(rows);
   const { isOnline } = useSyncStatus();
   const { isRestoring, startRestore } = usePurchaseRestore();
   const overLimitCount = summary.overLimitCount - importableCount;
@@ -69,9 +69,12 @@ export function ImportSummaryScreen({ navigation, route }) {
       <ScreenList
         data={summary.items}
         renderItem={renderItem}
-        getItemType={item => item.type}
         ListHeaderComponent={
-          <SummaryHeader summary={summary} isRestore={isRestore} />
+          <SummaryHeader
+            summary={summary}
+            isRestore={isRestore}
+            hasSettings={hasSettings}
+          />
         }
       />
     </Screen>

@@ -1,4 +1,3 @@
-import { formatCount } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
@@ -9,43 +8,14 @@ import { CountLabel } from '../../components/ui/CountLabel.js';
 import { IconRing } from '../../components/ui/Ring.js';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { SPACING } from '../../theme.js';
+import { NonPublicBanner } from './NonPublicBanner.js';
+import { getSummaryHeadline } from './summaryHeadline.js';
 
-function getAppearance(summary, isRestore) {
-  const { addedCount, skippedCount, checkCount, finishedCheckCount } = summary;
-  if (finishedCheckCount < checkCount) {
-    return {
-      tone: 'link',
-      icon: 'cloud-sync-outline',
-      ratio: finishedCheckCount / checkCount,
-      title: 'Running the first checks',
-      message: `${finishedCheckCount} of ${checkCount} checked. You can leave: the checks go on in the cloud.`,
-    };
-  }
-  if (isRestore && summary.overLimitCount > 0) {
-    return {
-      tone: 'warning',
-      icon: 'exclamation',
-      ratio: addedCount / (addedCount + summary.overLimitCount),
-      title: 'Partly restored',
-      message: `${formatCount(summary.overLimitCount, 'domain')} had no free slot. If you bought slots before, restore your purchases, then import the rest.`,
-    };
-  }
-  const isUnsuccessful = addedCount === 0 && skippedCount > 0;
-  const finishedTitle = isRestore ? 'Restore finished' : 'Import finished';
-  return {
-    tone: isUnsuccessful ? 'warning' : 'ok',
-    icon: isUnsuccessful ? 'exclamation' : 'check',
-    ratio: 1,
-    title: isUnsuccessful ? 'No domains were added' : finishedTitle,
-    message: isRestore ? 'Your reminder settings were restored.' : null,
-  };
-}
-
-export function SummaryHeader({ summary, isRestore }) {
-  const { tone, icon, ratio, title, message } = getAppearance(
-    summary,
+export function SummaryHeader({ summary, isRestore, hasSettings }) {
+  const { tone, icon, ratio, title, message } = getSummaryHeadline(summary, {
     isRestore,
-  );
+    hasSettings,
+  });
   useAnnouncement(title);
 
   return (
@@ -68,12 +38,22 @@ export function SummaryHeader({ summary, isRestore }) {
       <SyncBanner />
       <Card style={styles.counts}>
         <CountLabel count={summary.addedCount} label="Added" tone="ok" />
+        {summary.problemCount > 0 && (
+          <CountLabel
+            count={summary.problemCount}
+            label="With a problem"
+            tone="danger"
+          />
+        )}
         <CountLabel
-          count={summary.skippedCount}
+          count={summary.notAddedCount}
           label="Not added"
           tone="warning"
         />
       </Card>
+      {summary.nonPublicViews.length > 0 && (
+        <NonPublicBanner certificateViews={summary.nonPublicViews} />
+      )}
       {isRestore && (
         <Banner
           icon="cellphone"

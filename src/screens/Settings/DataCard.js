@@ -3,8 +3,10 @@ import { ListCard } from '../../components/ui/Card.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useExportCsv } from '../../hooks/actions/useExportCsv.js';
-import { useRestoreBackup } from '../../hooks/actions/useRestoreBackup.js';
+import { usePickBackup } from '../../hooks/actions/usePickBackup.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
 import { RestorePurchasesRow } from './RestorePurchasesRow.js';
 
@@ -12,8 +14,14 @@ export function DataCard() {
   const services = useServices();
   const { isOnline } = useSyncStatus();
   const { exportCsv, isExporting } = useExportCsv();
-  const backup = useAsyncAction(() => shareBackup(services));
-  const { restoreBackup, isRestoring } = useRestoreBackup();
+  const { usedSlotCount } = useEntitlements();
+  const { showMessage } = useSnackbar();
+  const backupAction = useAsyncAction(() =>
+    usedSlotCount > 0
+      ? shareBackup(services)
+      : showMessage('Nothing to back up yet. Add a domain first.'),
+  );
+  const { openBackup, isOpeningBackup } = usePickBackup();
 
   return (
     <ListCard>
@@ -28,17 +36,17 @@ export function DataCard() {
         icon="cloud-download-outline"
         title="Back up as JSON"
         hasChevron
-        isLoading={backup.isRunning}
-        onPress={backup.runAction}
+        isLoading={backupAction.isRunning}
+        onPress={backupAction.runAction}
       />
       <ListRow
         icon="backup-restore"
         title="Restore a backup"
         subtitle={isOnline ? null : 'Needs a connection'}
         hasChevron
-        isLoading={isRestoring}
+        isLoading={isOpeningBackup}
         disabled={!isOnline}
-        onPress={restoreBackup}
+        onPress={openBackup}
       />
       <RestorePurchasesRow />
     </ListCard>

@@ -56,7 +56,7 @@ test('a round trip is lossless', () => {
         setup.settings,
       );
 
-      expect(parseBackup(text)).toEqual(setup);
+      expect(parseBackup(text)).toEqual({ exportedAt: NOW_MS, ...setup });
     }),
     PROPERTY_OPTIONS,
   );
@@ -103,6 +103,15 @@ test('a backup saved with a byte order mark and CRLF is read', () => {
     parseBackup(text),
   );
 });
+
+test.each([undefined, 'yesterday'])(
+  'exportedAt %j is read as null',
+  exportedAt => {
+    const text = createEditedBackupText({ exportedAt });
+
+    expect(parseBackup(text).exportedAt).toBeNull();
+  },
+);
 
 test('a backup truncated at any offset is rejected as damaged', () => {
   const text = createBackupText([buildCertificate()]).trim();

@@ -3,15 +3,21 @@ import { DEFAULT_SETTINGS, LIMITS } from '@certleaf/domain';
 import { serializeBackup } from '../../../../src/domain/export/backup.js';
 import {
   describeImportRow,
-  getImportPreview,
+  getPreviewRows,
+  readImportText,
 } from '../../../../src/domain/import/importPreview.js';
 
-const SAVED_CERTIFICATES = [{ host: 'saved.test', port: 443 }];
+const SAVED_CERTIFICATES = [{ id: 'saved', host: 'saved.test', port: 443 }];
+
+function getRows(text, freeSlotCount) {
+  return getPreviewRows(readImportText(text).entries, {
+    certificates: SAVED_CERTIFICATES,
+    freeSlotCount,
+  });
+}
 
 function getOutcomes(text, freeSlotCount) {
-  return getImportPreview(text, SAVED_CERTIFICATES, freeSlotCount).rows.map(
-    row => row.outcome,
-  );
+  return getRows(text, freeSlotCount).map(row => row.outcome);
 }
 
 test('a duplicate has the same host and port', () => {
@@ -33,10 +39,11 @@ test.each([
   ['a.test\nops@a.test', 'Line 2 · This is an email address.'],
   ['*.a.test', 'Use a real host name'],
   ['a.test:0', 'from 1 to 65535'],
+  ['a.test,30', 'Write it like example.com:443'],
   ['10.0.0.1', 'Not publicly reachable'],
   ['a.test,443,Client A', 'Client A'],
 ])('the last row of %j says "%s"', (text, expected) => {
-  const { rows } = getImportPreview(text, SAVED_CERTIFICATES, 3);
+  const rows = getRows(text, 3);
 
   expect(describeImportRow(rows.at(-1))).toContain(expected);
 });
@@ -52,8 +59,8 @@ test.each([
     serializeBackup({ certificates: [], settings: DEFAULT_SETTINGS }, 0),
   ],
 ])('text that is %s is rejected as a whole', (expected, text) => {
-  expect(getImportPreview(text, [], 3)).toEqual({
-    rows: [],
+  expect(readImportText(text)).toEqual({
+    entries: [],
     error: expect.stringContaining(expected),
   });
 });

@@ -95,20 +95,21 @@ describe('addCertificate', { concurrency: true }, () => {
     });
   }
 
-  test('saves nothing for a name with only private addresses', async () => {
-    const { backend, client } = setUpClient();
-    backend.prober.setResult(
-      HOST,
-      createFailureResult('dns', ['privateAddress']),
-    );
+  for (const [description, host, findings, reason] of [
+    ['with only private addresses', HOST, ['privateAddress'], 'notPublic'],
+    ['without a dot that does not resolve', 'examplecom', [], 'invalidHost'],
+  ]) {
+    test(`saves nothing for a name ${description}`, async () => {
+      const { backend, client } = setUpClient();
+      backend.prober.setResult(host, createFailureResult('dns', findings));
 
-    await assert.rejects(
-      client.callFunction('addCertificate', { host: HOST }),
-      { reason: 'notPublic' },
-    );
+      await assert.rejects(client.callFunction('addCertificate', { host }), {
+        reason,
+      });
 
-    await assert.rejects(getInstallation(client), { code: 'not-found' });
-  });
+      await assert.rejects(getInstallation(client), { code: 'not-found' });
+    });
+  }
 
   test('rejects a duplicate and names the existing certificate', async () => {
     const { client, certificateId } = await setUpCertificate();

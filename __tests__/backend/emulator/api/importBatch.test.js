@@ -89,11 +89,22 @@ test('importBatch keeps the label, the paused state and the overrides', async ()
   await client.callFunction('importBatch', { entries: [entry] });
 
   const [certificate] = await listCertificates(client);
-  assert.deepEqual(certificate, {
-    ...certificate,
-    ...entry,
-    nextCheckAt: null,
+  assert.deepEqual(certificate, { ...certificate, ...entry });
+});
+
+test('a paused entry is checked once and stays paused', async () => {
+  const { backend, client } = setUpClient();
+  await client.callFunction('importBatch', {
+    entries: [{ host: HOST, paused: true }],
   });
+
+  await backend.runQueuedJobs();
+
+  const [{ status, paused, nextCheckAt }] = await listCertificates(client);
+  assert.deepEqual(
+    { status, paused, nextCheckAt },
+    { status: 'ok', paused: true, nextCheckAt: null },
+  );
 });
 
 test('the first checks use the settings of the same request', async () => {

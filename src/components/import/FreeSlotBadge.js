@@ -1,6 +1,6 @@
 import { formatCount } from '@certleaf/domain';
 
-import { Badge } from '../../components/ui/Badge.js';
+import { Badge } from '../ui/Badge.js';
 import { useEntitlements } from '../../hooks/data/useEntitlements.js';
 
 export function FreeSlotBadge() {

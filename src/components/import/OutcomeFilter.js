@@ -1,4 +1,4 @@
-import { Chip, ChipGroup } from '../../components/ui/Chip.js';
+import { Chip, ChipGroup } from '../ui/Chip.js';
 import { OUTCOME_APPEARANCES } from '../../domain/import/importPreview.js';
 
 /** One toggle per item of counts: [{outcome, count}]. */

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { DeleteCertificatesDialog } from '../../components/certificates/DeleteCertificatesDialog.js';
+import { Banner } from '../../components/ui/Banner.js';
+
+const MAX_NAMED_HOST_COUNT = 3;
+
+function getBannerText(hosts) {
+  if (hosts.length === 1) {
+    return {
+      title: '1 domain isn’t publicly reachable',
+      message: `${hosts[0]} can’t be checked, but uses a slot.`,
+      actionLabel: 'Remove it',
+    };
+  }
+  const unnamedCount = hosts.length - MAX_NAMED_HOST_COUNT;
+  const names = hosts.slice(0, MAX_NAMED_HOST_COUNT).join(', ');
+  const list = unnamedCount > 0 ? `${names} and ${unnamedCount} more` : names;
+  return {
+    title: `${hosts.length} domains aren’t publicly reachable`,
+    message: `They can’t be checked, but each uses a slot: ${list}.`,
+    actionLabel: 'Remove them',
+  };
+}
+
+/** Offers to remove the imported names that have no public address. */
+export function NonPublicBanner({ certificateViews }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = () => setIsConfirming(false);
+  return (
+    <>
+      <Banner
+        tone="warning"
+        icon="earth-off"
+        {...getBannerText(certificateViews.map(view => view.host))}
+        onAction={() => setIsConfirming(true)}
+      />
+      <DeleteCertificatesDialog
+        isVisible={isConfirming}
+        certificateViews={certificateViews}
+        onDeleted={closeDialog}
+        onDismiss={closeDialog}
+      />
+    </>
+  );
+}
