@@ -2,12 +2,15 @@ import { simpleParser } from 'mailparser';
 
 import {
   initializeChannelState,
-  readRawMails,
-  writeRawMail,
+  readMessageFiles,
+  writeMessageFile,
 } from './channelState.js';
 import { startSmtpServer } from './smtpServer.js';
 import { WEBHOOK_RECEIVER_PORT } from './standInHosts.js';
 import { respondByPath, startWebhookServer } from './webhookServer.js';
+
+const MAIL_EXTENSION = '.eml';
+const WEBHOOK_EXTENSION = '.webhook.json';
 
 /** Starts the dev SMTP server, and the receiver of https://hooks.example.com. */
 export async function startChannelServers({ printLogs = true } = {}) {
@@ -18,6 +21,7 @@ export async function startChannelServers({ printLogs = true } = {}) {
   }
 
   const webhookServer = await startWebhookServer((request, response) => {
+    writeMessageFile(WEBHOOK_EXTENSION, JSON.stringify(request));
     printMessage(
       `Webhook to ${request.headers.host}${request.url}`,
       request.body,
@@ -26,7 +30,7 @@ export async function startChannelServers({ printLogs = true } = {}) {
   }, WEBHOOK_RECEIVER_PORT);
 
   const smtpServer = await startSmtpServer(async rawMail => {
-    const filePath = writeRawMail(rawMail);
+    const filePath = writeMessageFile(MAIL_EXTENSION, rawMail);
     const { to, subject, text } = await simpleParser(rawMail);
     printMessage(
       `Mail to ${to.text}: ${subject}`,
@@ -39,10 +43,17 @@ export async function startChannelServers({ printLogs = true } = {}) {
   return { stop: () => Promise.all([smtpServer.stop(), webhookServer.stop()]) };
 }
 
+/** Returns the {url, headers, body} of the requests to urlPath, oldest first. */
+export function listReceivedWebhooks(urlPath) {
+  return readMessageFiles(WEBHOOK_EXTENSION)
+    .map(content => JSON.parse(content))
+    .filter(request => request.url === urlPath);
+}
+
 /** Returns the parsed mails that address has received, oldest first. */
 export async function listReceivedMails(address) {
   const mails = await Promise.all(
-    readRawMails().map(rawMail => simpleParser(rawMail)),
+    readMessageFiles(MAIL_EXTENSION).map(rawMail => simpleParser(rawMail)),
   );
 
   return mails.filter(mail => mail.to.text === address);

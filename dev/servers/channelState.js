@@ -19,19 +19,19 @@ export function readSmtpConfig() {
   return JSON.parse(fs.readFileSync(SMTP_CONFIG_FILE, 'utf8'));
 }
 
-/** Returns the path of the new file. */
-export function writeRawMail(rawMail) {
+/** Saves a received mail or request, and returns the path of its file. */
+export function writeMessageFile(extension, content) {
   const basePath = path.join(STATE_DIRECTORY, `${Date.now()}-${randomUUID()}`);
-  fs.writeFileSync(basePath, rawMail);
-  fs.renameSync(basePath, `${basePath}.eml`);
-  return `${basePath}.eml`;
+  fs.writeFileSync(basePath, content);
+  fs.renameSync(basePath, basePath + extension);
+  return basePath + extension;
 }
 
-/** Returns the oldest first. */
-export function readRawMails() {
+/** Returns the content of each file with extension, oldest first. */
+export function readMessageFiles(extension) {
   return fs
     .readdirSync(STATE_DIRECTORY)
-    .filter(fileName => fileName.endsWith('.eml'))
+    .filter(fileName => fileName.endsWith(extension))
     .sort()
     .map(fileName => fs.readFileSync(path.join(STATE_DIRECTORY, fileName)));
 }
