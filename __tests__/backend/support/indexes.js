@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-export const INDEX_CONFIG = JSON.parse(
+const INDEX_CONFIG = JSON.parse(
   readFileSync(new URL('../../../firestore.indexes.json', import.meta.url)),
 );
 
@@ -48,16 +48,19 @@ function getRequiredIndex({ from: [source], where, orderBy = [] }) {
   };
 }
 
+function findOverride(collectionGroup, fieldPath) {
+  return INDEX_CONFIG.fieldOverrides.find(
+    override =>
+      override.collectionGroup === collectionGroup &&
+      override.fieldPath === fieldPath,
+  );
+}
+
 function hasFieldIndex({ collectionGroup, queryScope }, { fieldPath, order }) {
-  const findOverride = path =>
-    INDEX_CONFIG.fieldOverrides.find(
-      override =>
-        override.collectionGroup === collectionGroup &&
-        override.fieldPath === path,
-    );
-  const indexes =
-    (findOverride(fieldPath) ?? findOverride('*'))?.indexes ??
-    DEFAULT_FIELD_INDEXES;
+  const override =
+    findOverride(collectionGroup, fieldPath) ??
+    findOverride(collectionGroup, '*');
+  const indexes = override?.indexes ?? DEFAULT_FIELD_INDEXES;
   return indexes.some(
     index => index.queryScope === queryScope && index.order === order,
   );
@@ -84,6 +87,19 @@ export function assertQueryIsIndexed(structuredQuery) {
   if (!isIndexed) {
     throw new Error(
       `firestore.indexes.json has no index for ${JSON.stringify(requiredIndex)}`,
+    );
+  }
+}
+
+/** Production keeps a document past its deleteAt unless a TTL policy exists. */
+export function assertWriteHasTtlPolicy({ update }) {
+  if (!update?.fields.deleteAt) {
+    return;
+  }
+  const collectionGroup = update.name.split('/').at(-2);
+  if (!findOverride(collectionGroup, 'deleteAt')?.ttl) {
+    throw new Error(
+      `firestore.indexes.json has no TTL policy for ${collectionGroup}`,
     );
   }
 }

@@ -1,10 +1,10 @@
 import { connectFirestore } from '../../../dev/backend/firestore.js';
-import { assertQueryIsIndexed } from './indexes.js';
+import { assertQueryIsIndexed, assertWriteHasTtlPolicy } from './indexes.js';
 
 /**
- * Returns a client of the emulator that, like production, rejects a query with
- * no index. countOperations(run) resolves the reads and writes that Firestore
- * would bill for run().
+ * Returns a client of the emulator that rejects a query with no index and a
+ * deleteAt with no TTL policy. countOperations(run) resolves the reads and
+ * writes that Firestore would bill for run().
  */
 export function createObservedFirestore(projectId) {
   let readCount = 0;
@@ -30,6 +30,7 @@ export function createObservedFirestore(projectId) {
     } = callProperties.argument;
     readCount += documents.length;
     writeCount += writes.length;
+    writes.forEach(assertWriteHasTtlPolicy);
     if (structuredQuery) {
       assertQueryIsIndexed(structuredQuery);
       countQueryReads(callProperties.call);

@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { assertQueryIsIndexed, INDEX_CONFIG } from '../../support/indexes.js';
+import {
+  assertQueryIsIndexed,
+  assertWriteHasTtlPolicy,
+} from '../../support/indexes.js';
 
 function buildQuery(source, fieldPath, sortFieldPaths = []) {
   return {
@@ -14,8 +17,8 @@ function buildQuery(source, fieldPath, sortFieldPaths = []) {
   };
 }
 
-// The test backend passes every query of every emulator test to
-// assertQueryIsIndexed. These cases show that it notices a missing index.
+// The test backend passes every query and write of every emulator test to
+// these assertions. The cases show that they notice what is missing.
 for (const [description, query] of [
   ['an exempt field', buildQuery({ collectionId: 'certificates' }, 'label')],
   [
@@ -32,17 +35,13 @@ for (const [description, query] of [
   });
 }
 
-test('each collection with a retention period has a TTL policy', () => {
-  const collectionGroups = INDEX_CONFIG.fieldOverrides
-    .filter(({ fieldPath, ttl }) => fieldPath === 'deleteAt' && ttl)
-    .map(({ collectionGroup }) => collectionGroup);
+test('a deleteAt in a new collection needs a TTL policy', () => {
+  const write = {
+    update: { name: 'documents/drafts/draft-1', fields: { deleteAt: {} } },
+  };
 
-  assert.deepEqual(collectionGroups, [
-    'checkJobs',
-    'codeQuotas',
-    'deliveries',
-    'events',
-    'messages',
-    'rateLimits',
-  ]);
+  assert.throws(
+    () => assertWriteHasTtlPolicy(write),
+    /no TTL policy for drafts/,
+  );
 });
