@@ -53,9 +53,19 @@ function followOutput(child, printLogs) {
   });
 }
 
-/** Starts the Firebase emulators, and resolves {stop} once they are ready. */
-export async function startEmulators({ environment, printLogs }) {
+/**
+ * Starts the Firebase emulators, and resolves {stop} once they are ready. With
+ * exportDirectory, they load their data from it and save it there on stop.
+ */
+export async function startEmulators({
+  environment,
+  exportDirectory,
+  printLogs,
+}) {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  const dataOptions = exportDirectory
+    ? [`--import=${exportDirectory}`, '--export-on-exit']
+    : [];
   const child = spawn(
     'firebase',
     [
@@ -63,6 +73,7 @@ export async function startEmulators({ environment, printLogs }) {
       '--only=auth,firestore,functions',
       `--project=${PROJECT_ID}`,
       `--config=${path.join(ROOT_DIRECTORY, 'firebase.dev.json')}`,
+      ...dataOptions,
     ],
     {
       cwd: OUTPUT_DIRECTORY,

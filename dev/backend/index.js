@@ -1,14 +1,18 @@
-import { once } from 'node:events';
-import { connect } from 'node:net';
 import { constants } from 'node:os';
 import path from 'node:path';
 
-import { EMULATOR_HOST, EMULATOR_PORTS, PROJECT_ID } from '../emulators.js';
+import { EMULATOR_PORTS, PROJECT_ID } from '../emulators.js';
 import { devClock } from '../functions/clock.js';
 import { startChannelServers } from '../servers/channelServers.js';
 import { resetStandInHosts, startStandInServers } from '../servers/index.js';
 import { clearFirestore } from './client.js';
 import { startEmulators } from './emulatorProcess.js';
+import { isPortListening } from './ports.js';
+import {
+  assertSavedDataClosed,
+  openSavedData,
+  SAVED_DATA_DIRECTORIES,
+} from './savedData.js';
 import { startSchedules } from './schedules.js';
 
 export { callFunction, signInAnonymously } from './client.js';
@@ -30,9 +34,37 @@ function getFunctionsEnvironment({ publicDns, checkTimeoutMs }) {
   };
 }
 
-async function stopServices(services) {
-  for (const service of services.toReversed()) {
-    await service.stop();
+/** Starts each service in turn, and appends its {stop} to services. */
+async function startServices(
+  services,
+  {
+    keepsData = false,
+    publicDns = false,
+    runSchedules = false,
+    printLogs = false,
+    checkTimeoutMs,
+  },
+) {
+  const { certificateDirectory, exportDirectory } = keepsData
+    ? SAVED_DATA_DIRECTORIES
+    : {};
+  devClock.reset();
+  services.push(await startStandInServers({ certificateDirectory }));
+  services.push(
+    await startChannelServers({ printLogs: printLogs || runSchedules }),
+  );
+  services.push(
+    await startEmulators({
+      environment: getFunctionsEnvironment({ publicDns, checkTimeoutMs }),
+      exportDirectory,
+      printLogs,
+    }),
+  );
+  if (keepsData) {
+    services.push(await openSavedData());
+  }
+  if (runSchedules) {
+    services.push(startSchedules());
   }
 }
 
@@ -40,20 +72,20 @@ async function stopServices(services) {
  * Starts the stand-in servers and the emulators, and resolves {stop}. A signal
  * such as Ctrl-C stops them too, and then ends this process.
  */
-export async function startBackend({
-  publicDns = false,
-  runSchedules = false,
-  printLogs = false,
-  checkTimeoutMs,
-} = {}) {
-  if (await isBackendRunning()) {
-    throw new Error(
-      `Port ${EMULATOR_PORTS.functions} is in use. Stop "npm run dev" or "npm run backend" first.`,
-    );
-  }
+export async function startBackend(options = {}) {
+  await assertBackendStopped();
   const services = [];
+  const pendingStart = startServices(services, options);
+
+  async function stopServices() {
+    // Emulators that stop during their import would export incomplete data.
+    await Promise.allSettled([pendingStart]);
+    for (const service of services.toReversed()) {
+      await service.stop();
+    }
+  }
   let pendingStop = null;
-  const stop = () => (pendingStop ??= stopServices(services));
+  const stop = () => (pendingStop ??= stopServices());
 
   for (const signal of EXIT_SIGNALS) {
     process.on(signal, async () => {
@@ -63,41 +95,31 @@ export async function startBackend({
   }
 
   try {
-    devClock.reset();
-    services.push(await startStandInServers());
-    services.push(
-      await startChannelServers({ printLogs: printLogs || runSchedules }),
-    );
-    services.push(
-      await startEmulators({
-        environment: getFunctionsEnvironment({ publicDns, checkTimeoutMs }),
-        printLogs,
-      }),
-    );
+    await pendingStart;
   } catch (error) {
     await stop();
     throw error;
   }
-  if (runSchedules) {
-    services.push(startSchedules());
-  }
+  // After a signal during the start, the process ends here.
+  await pendingStop;
   return { stop };
 }
 
-export async function isBackendRunning() {
-  const socket = connect(EMULATOR_PORTS.functions, EMULATOR_HOST);
-  try {
-    await once(socket, 'connect');
-    return true;
-  } catch {
-    return false;
-  } finally {
-    socket.destroy();
+export function isBackendRunning() {
+  return isPortListening(EMULATOR_PORTS.functions);
+}
+
+export async function assertBackendStopped() {
+  if (await isBackendRunning()) {
+    throw new Error(
+      `Port ${EMULATOR_PORTS.functions} is in use. Stop "npm run dev" or "npm run backend" first.`,
+    );
   }
 }
 
 /** Deletes all data, and restores the clock and the stand-in hosts. */
 export async function resetBackend() {
+  await assertSavedDataClosed();
   await clearFirestore(PROJECT_ID);
   devClock.reset();
   await resetStandInHosts();

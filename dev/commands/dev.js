@@ -1,7 +1,10 @@
+// Usage: npm run dev [-- --reset]
 import { spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { parseArgs } from 'node:util';
 
-import { startBackend } from '../backend/index.js';
+import { assertBackendStopped, startBackend } from '../backend/index.js';
+import { deleteSavedData, readSavedState } from '../backend/savedData.js';
 import { getFunctionsUrl } from '../emulators.js';
 import { servePreview } from '../preview/bundle.js';
 import { STAND_IN_HOSTS } from '../servers/index.js';
@@ -39,10 +42,19 @@ function formatStandInHosts() {
   ).join('\n');
 }
 
+const { values: options } = parseArgs({
+  options: { reset: { type: 'boolean' } },
+});
+if (options.reset) {
+  await assertBackendStopped();
+  deleteSavedData();
+}
+
 console.log('Starting the Firebase emulators…');
 // On Ctrl-C, startBackend stops the emulators and ends this process.
-await startBackend({ publicDns: true, runSchedules: true });
-const preview = await servePreview(PREVIEW_PORT);
+process.once('SIGINT', () => console.log('\nSaving the data…'));
+await startBackend({ keepsData: true, publicDns: true, runSchedules: true });
+const preview = await servePreview(PREVIEW_PORT, readSavedState().dataId);
 startMetro();
 
 console.log(`
@@ -54,4 +66,5 @@ Certleaf is running. Press Ctrl-C to stop it.
   Metro            http://localhost:${METRO_PORT} (npm run android, npm run ios)
   Functions        ${getFunctionsUrl()}
   Backend log      build/backend/emulators.log
+  Data             .dev-data/ (npm run dev -- --reset deletes it)
 `);

@@ -4,12 +4,14 @@ import {
   startBackend,
   TEST_CHECK_TIMEOUT_MS,
 } from '../backend/index.js';
+import { assertSavedDataClosed } from '../backend/savedData.js';
 import { launchChromium } from './chromium.js';
 import { openApp } from './openApp.js';
 import { startPreviewServer } from './previewServer.js';
 
 /** Starts Chromium, the preview server, and the backend unless one runs. */
 export async function startDriver() {
+  await assertSavedDataClosed();
   const browser = await launchChromium();
   const previewServer = await startPreviewServer();
   const backend = (await isBackendRunning())

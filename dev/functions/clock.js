@@ -19,6 +19,7 @@ function setOffsetMs(offsetMs) {
 }
 
 export const devClock = {
+  getOffsetMs,
   getNowMs: () => Date.now() + getOffsetMs(),
   advance: durationMs => setOffsetMs(getOffsetMs() + durationMs),
   reset: () => setOffsetMs(0),

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@certleaf/domain';
 import { HttpsError, onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 
-import { getCheckJobsRef } from '../../functions/adapters/firestore/references.js';
+import { listJobDocuments } from '../backend/jobs.js';
 import { SCHEDULED_FUNCTION_NAMES } from '../backend/schedules.js';
 import { waitUntil } from '../backend/waitUntil.js';
 import { devClock } from './clock.js';
@@ -20,12 +20,7 @@ function createDevCallable(fields, handleRequest) {
 }
 
 async function haveJobsEnded(firestore) {
-  const queuedJobs = await getCheckJobsRef(firestore)
-    .where('state', '==', 'queued')
-    .select()
-    .limit(1)
-    .get();
-  return queuedJobs.empty;
+  return (await listJobDocuments(firestore, ['queued'])).length === 0;
 }
 
 /** The emulator never fires a schedule, so a client has to run each one. */

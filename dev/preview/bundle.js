@@ -7,6 +7,14 @@ const PREVIEW_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
 const LIVE_RELOAD_SCRIPT =
   "new EventSource('/esbuild').addEventListener('change', () => location.reload());";
 
+/** Clears the login, cache, purchases and clock offset of another dataId. */
+function getStorageResetScript(dataId) {
+  return `if (localStorage.getItem('dev.dataId') !== '${dataId}') {
+    localStorage.clear();
+    localStorage.setItem('dev.dataId', '${dataId}');
+  }`;
+}
+
 function getBuildOptions({ isDevelopment }) {
   return {
     absWorkingDir: PREVIEW_DIRECTORY,
@@ -43,12 +51,15 @@ export async function buildPreview() {
   return result.outputFiles;
 }
 
-/** Serves the preview on loopback; a source change rebuilds and reloads it. */
-export async function servePreview(port) {
+/**
+ * Serves the preview on loopback; a source change rebuilds and reloads it.
+ * dataId identifies the backend's data.
+ */
+export async function servePreview(port, dataId) {
   const context = await esbuild.context({
     ...getBuildOptions({ isDevelopment: true }),
     sourcemap: true,
-    banner: { js: LIVE_RELOAD_SCRIPT },
+    banner: { js: LIVE_RELOAD_SCRIPT + getStorageResetScript(dataId) },
   });
   await context.watch();
   await context.serve({

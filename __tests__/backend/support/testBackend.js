@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { CallError } from '../../../dev/backend/client.js';
+import { assertSavedDataClosed } from '../../../dev/backend/savedData.js';
 import { createDevStoreVerifier } from '../../../dev/functions/purchases.js';
 import { writeSnapshotAndEvents } from '../../../functions/adapters/firestore/checkResults.js';
 import { createAdapters } from '../../../functions/adapters/index.js';
@@ -8,6 +9,9 @@ import { createFunctions } from '../../../functions/createFunctions.js';
 import { createFakeProber } from './fakeProber.js';
 import { createObservedFirestore } from './observedFirestore.js';
 import { START_MS } from './probeResults.js';
+
+// Every emulator test file imports this module.
+await assertSavedDataClosed();
 
 function createTestClock(startMs) {
   let nowMs = startMs;
@@ -89,7 +93,7 @@ export function createTestBackend({
         firestore,
         batch,
         { id: uid, proOwned: true },
-        { events },
+        { snapshots: [], events },
       );
       await batch.commit();
     }
