@@ -68,9 +68,5 @@ export function ReportPreview({ report: { html, fileName } }) {
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    flex: 1,
-    marginHorizontal: SPACING.screen,
-    backgroundColor: 'transparent',
-  },
+  preview: { flex: 1, marginHorizontal: SPACING.screen },
 });
