@@ -13,6 +13,7 @@ export function createCrashReporter({ sentryDsn }) {
       beforeSend: scrubCrashReport,
       // Reports that the native SDKs create bypass beforeSend, and a native
       // exception message can quote a host. The stores collect native crashes.
+      // No option covers ANRs on Android 11 and later; AndroidManifest.xml does.
       enableNativeCrashHandling: false,
       enableAppHangTracking: false,
       enableWatchdogTerminationTracking: false,

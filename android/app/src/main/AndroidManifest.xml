@@ -30,6 +30,11 @@
     android:usesCleartextTraffic="${usesCleartextTraffic}"
     tools:replace="android:allowBackup">
 
+    <!-- Sentry's native ANR reports would bypass the scrubbing in src/adapters/crashReporter.js. -->
+    <meta-data
+      android:name="io.sentry.anr.enable"
+      android:value="false" />
+
     <activity
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
