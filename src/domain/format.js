@@ -16,7 +16,8 @@ export function formatDate(timeMs) {
 /** Returns "Mar 11", with the year when it is not the year of nowMs. */
 export function formatShortDate(timeMs, nowMs) {
   const time = moment(timeMs);
-  return time.isSame(nowMs, 'year') ? time.format('MMM D') : formatDate(timeMs);
+  const isSameYear = time.year() === new Date(nowMs).getFullYear();
+  return isSameYear ? time.format('MMM D') : formatDate(timeMs);
 }
 
 export function formatTime(timeMs) {

@@ -1,5 +1,6 @@
 import { readEvent } from '@certleaf/domain';
 
+import { memoizeByObject } from '../../domain/memoize.js';
 import {
   mergeCertificates,
   mergeEvents,
@@ -36,36 +37,45 @@ const QUERY_KEYS = getChunkKeys('queries');
 
 export const CHUNK_KEYS = [...CERTIFICATE_KEYS, ...EVENT_KEYS, ...QUERY_KEYS];
 
-function getChunkIndex(id) {
+const getChunkIndex = memoizeByObject(({ id }) => {
   let characterCodeSum = 0;
   for (let index = 0; index < id.length; index += 1) {
     characterCodeSum += id.charCodeAt(index);
   }
   return characterCodeSum % CHUNK_COUNT;
-}
+});
 
 function splitIntoChunks(keys, records) {
   const chunks = Object.fromEntries(keys.map(key => [key, []]));
   for (const record of records) {
-    chunks[keys[getChunkIndex(record.id)]].push(record);
+    chunks[keys[getChunkIndex(record)]].push(record);
   }
   return chunks;
 }
 
+const splitCertificates = memoizeByObject(certificates =>
+  splitIntoChunks(CERTIFICATE_KEYS, certificates),
+);
+
+const splitEvents = memoizeByObject(events =>
+  splitIntoChunks(EVENT_KEYS, events.slice(0, MAX_CACHED_EVENT_COUNT)),
+);
+
+const splitQueryResults = memoizeByObject(queryResults =>
+  splitIntoChunks(
+    QUERY_KEYS,
+    queryResults.filter(
+      ({ jsonLength }) => jsonLength <= MAX_QUERY_CACHE_LENGTH,
+    ),
+  ),
+);
+
 /** Returns the value of every storage key for the local data. */
 export function toCacheEntries(data) {
   return {
-    ...splitIntoChunks(CERTIFICATE_KEYS, data.certificates),
-    ...splitIntoChunks(
-      EVENT_KEYS,
-      data.events.slice(0, MAX_CACHED_EVENT_COUNT),
-    ),
-    ...splitIntoChunks(
-      QUERY_KEYS,
-      data.queryResults.filter(
-        result => result.jsonLength <= MAX_QUERY_CACHE_LENGTH,
-      ),
-    ),
+    ...splitCertificates(data.certificates),
+    ...splitEvents(data.events),
+    ...splitQueryResults(data.queryResults),
     [VALUES_KEY]: data.cachedValues,
     [EDITS_KEY]: {
       queuedEdits: data.queuedEdits,
@@ -78,6 +88,7 @@ export function toCacheEntries(data) {
       eventCursor: data.eventCursor,
       hasOlderEvents:
         data.hasOlderEvents || data.events.length > MAX_CACHED_EVENT_COUNT,
+      unreadEventCount: data.unreadEventCount,
       lastSyncedAt: data.lastSyncedAt,
     },
   };

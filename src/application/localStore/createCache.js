@@ -1,5 +1,5 @@
+import { hasSameItems } from '../../domain/memoize.js';
 import { EMPTY_LOCAL_DATA } from '../../domain/sync/localData.js';
-import { hasSameItems } from '../../domain/sync/mergeRecords.js';
 import {
   CHUNK_KEYS,
   EDITS_KEY,
@@ -17,9 +17,29 @@ const WRITE_STAGES = [CHUNK_KEYS, [VALUES_KEY, EDITS_KEY, SYNC_KEY]];
 
 function isShallowEqual(left, right) {
   return (
-    hasSameItems(Object.keys(left), Object.keys(right)) &&
-    hasSameItems(Object.values(left), Object.values(right))
+    left === right ||
+    (hasSameItems(Object.keys(left), Object.keys(right)) &&
+      hasSameItems(Object.values(left), Object.values(right)))
   );
+}
+
+/**
+ * Returns a [key, text] pair for each of keys; text is null for a missing key
+ * and undefined for an unreadable one. Rejects when no key is readable.
+ */
+async function readTexts(storage, keys) {
+  try {
+    return await storage.multiGet(keys);
+  } catch (error) {
+    // The error may be transient, or caused by one entry alone.
+    const reads = await Promise.allSettled(
+      keys.map(key => storage.getItem(key)),
+    );
+    if (reads.every(({ status }) => status === 'rejected')) {
+      throw error;
+    }
+    return keys.map((key, index) => [key, reads[index].value]);
+  }
 }
 
 /** Persists the local data in storage. Calls must not overlap. */
@@ -30,7 +50,7 @@ export function createCache({ storage, crashReporter }) {
   async function readData() {
     const entries = toCacheEntries(EMPTY_LOCAL_DATA);
     const unreadableKeys = [];
-    for (const [key, text] of await storage.multiGet(Object.keys(entries))) {
+    for (const [key, text] of await readTexts(storage, Object.keys(entries))) {
       try {
         entries[key] = text === null ? entries[key] : parseEntry(key, text);
       } catch {
@@ -39,7 +59,9 @@ export function createCache({ storage, crashReporter }) {
       }
     }
     if (unreadableKeys.length > 0) {
-      await discardEntries(entries, unreadableKeys);
+      await discardEntries(entries, unreadableKeys).catch(
+        crashReporter.reportError,
+      );
     }
     Object.assign(savedEntries, entries);
     return fromCacheEntries(entries);

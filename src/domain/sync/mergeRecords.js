@@ -1,27 +1,24 @@
+import { hasSameItems, memoizeByObject } from '../memoize.js';
+
 export function isSameJson(left, right) {
   return left === right || JSON.stringify(left) === JSON.stringify(right);
 }
 
-export function hasSameItems(left, right) {
-  return (
-    left.length === right.length &&
-    left.every((item, index) => item === right[index])
-  );
-}
-
-function indexById(records) {
-  return new Map(records.map(record => [record.id, record]));
-}
+const indexById = memoizeByObject(
+  records => new Map(records.map(record => [record.id, record])),
+);
 
 /**
  * Returns nextRecords with the object identity of previousRecords wherever
  * the content is equal, so that unchanged rows do not render again.
  */
 export function reuseEqualRecords(previousRecords, nextRecords) {
-  const previousById = indexById(previousRecords);
-  const records = nextRecords.map(record => {
-    const previous = previousById.get(record.id);
-    return isSameJson(previous, record) ? previous : record;
+  const records = nextRecords.map((record, index) => {
+    if (record === previousRecords[index]) {
+      return record;
+    }
+    const previousRecord = indexById(previousRecords).get(record.id);
+    return isSameJson(previousRecord, record) ? previousRecord : record;
   });
   return hasSameItems(previousRecords, records) ? previousRecords : records;
 }
@@ -30,31 +27,40 @@ function compareOldestFirst(left, right) {
   return left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1);
 }
 
-function mergeRecords(knownRecords, incomingRecords, isStale) {
-  const recordsById = indexById(knownRecords);
-  for (const incoming of incomingRecords) {
-    const known = recordsById.get(incoming.id);
-    if (!known || !(isStale(incoming, known) || isSameJson(incoming, known))) {
-      recordsById.set(incoming.id, incoming);
-    }
+/** Returns knownRecords itself when incomingRecords change nothing. */
+function mergeRecords(
+  knownRecords,
+  incomingRecords,
+  { isStale, compareRecords },
+) {
+  const changedRecords = incomingRecords.filter(record => {
+    const knownRecord = indexById(knownRecords).get(record.id);
+    return (
+      !knownRecord ||
+      !(isStale(record, knownRecord) || isSameJson(record, knownRecord))
+    );
+  });
+  if (changedRecords.length === 0) {
+    return knownRecords;
   }
-  return [...recordsById.values()].sort(compareOldestFirst);
+  const recordById = new Map(indexById(knownRecords));
+  changedRecords.forEach(record => recordById.set(record.id, record));
+  return [...recordById.values()].sort(compareRecords);
 }
 
 /** Returns the union, oldest first. Of two copies, the higher version wins. */
 export function mergeCertificates(knownCertificates, incomingCertificates) {
-  return mergeRecords(
-    knownCertificates,
-    incomingCertificates,
-    (incoming, known) => incoming.version < known.version,
-  );
+  return mergeRecords(knownCertificates, incomingCertificates, {
+    isStale: (certificate, knownCertificate) =>
+      certificate.version < knownCertificate.version,
+    compareRecords: compareOldestFirst,
+  });
 }
 
 /** Returns the union, newest first. A read event never becomes unread. */
 export function mergeEvents(knownEvents, incomingEvents) {
-  return mergeRecords(
-    knownEvents,
-    incomingEvents,
-    (incoming, known) => known.read && !incoming.read,
-  ).reverse();
+  return mergeRecords(knownEvents, incomingEvents, {
+    isStale: (event, knownEvent) => knownEvent.read && !event.read,
+    compareRecords: (left, right) => compareOldestFirst(right, left),
+  });
 }

@@ -1,6 +1,7 @@
 import { DAY_MS, getCertificateState, getDaysLeft } from '@certleaf/domain';
 
 import { STATUS_APPEARANCES } from '../certificates/certificateText.js';
+import { memoizeByObject } from '../memoize.js';
 
 /** Returns the first time after timeMs at which days left decreases. */
 export function getNextDecrementTime({ expiresAt }, timeMs) {
@@ -12,36 +13,42 @@ function getStatusTone(certificate, settings, timeMs) {
   return STATUS_APPEARANCES[status].tone;
 }
 
-/** Returns {startsAt, previousTone, tone} for each change in the period. */
-function listToneChanges(certificate, settings, { startsAt, endsAt }) {
-  const finalTone = getStatusTone(certificate, settings, endsAt);
-  const changes = [];
-  let previousTone = getStatusTone(certificate, settings, startsAt);
-  let timeMs = startsAt;
-  while (previousTone !== finalTone) {
-    timeMs = getNextDecrementTime(certificate, timeMs);
-    const tone = getStatusTone(certificate, settings, timeMs);
-    if (tone !== previousTone) {
-      changes.push({ startsAt: timeMs, previousTone, tone });
+/**
+ * Returns the tone of certificate at startsAt, and {startsAt, previousTone,
+ * tone} for each of its changes up to endsAt.
+ */
+const getToneHistory = memoizeByObject(
+  (certificate, settings, startsAt, endsAt) => {
+    const initialTone = getStatusTone(certificate, settings, startsAt);
+    const finalTone = getStatusTone(certificate, settings, endsAt);
+    const changes = [];
+    let previousTone = initialTone;
+    let timeMs = startsAt;
+    while (previousTone !== finalTone) {
+      timeMs = getNextDecrementTime(certificate, timeMs);
+      const tone = getStatusTone(certificate, settings, timeMs);
+      if (tone !== previousTone) {
+        changes.push({ startsAt: timeMs, previousTone, tone });
+      }
+      previousTone = tone;
     }
-    previousTone = tone;
-  }
-  return changes;
-}
+    return { initialTone, changes };
+  },
+);
 
 /**
- * Returns {startsAt, countsByTone} for the start of period, and for each later
- * time in it at which a certificate's status changes by its dates alone.
+ * Returns {startsAt, countsByTone} for startsAt, and for each time up to endsAt
+ * at which a certificate's status changes by its dates alone.
  */
-export function getStatusTimeline(certificates, settings, period) {
-  const { startsAt } = period;
+export function getStatusTimeline(certificates, settings, startsAt, endsAt) {
   const counts = { ok: 0, warning: 0, danger: 0, neutral: 0 };
+  const changes = [];
   for (const certificate of certificates) {
-    counts[getStatusTone(certificate, settings, startsAt)] += 1;
+    const history = getToneHistory(certificate, settings, startsAt, endsAt);
+    counts[history.initialTone] += 1;
+    changes.push(...history.changes);
   }
-  const changes = certificates
-    .flatMap(certificate => listToneChanges(certificate, settings, period))
-    .sort((first, second) => first.startsAt - second.startsAt);
+  changes.sort((first, second) => first.startsAt - second.startsAt);
 
   const timeline = [{ startsAt, countsByTone: { ...counts } }];
   for (const change of changes) {

@@ -2,12 +2,12 @@ import { DAY_MS, formatCount, getCertificateState } from '@certleaf/domain';
 import moment from 'moment';
 
 import { RISK_APPEARANCES } from '../certificates/certificateText.js';
-import { sortByExpiry } from '../certificates/listQuery.js';
 import {
   formatShortDate,
   formatShortEndpoint,
   formatTimeOrDate,
 } from '../format.js';
+import { memoizeByObject } from '../memoize.js';
 import { getNextDecrementTime, getStatusTimeline } from './statusTimeline.js';
 
 export const CERTIFICATE_LIST_URL = 'certleaf://certificates';
@@ -17,7 +17,11 @@ const TIMELINE_DURATION_MS = 30 * DAY_MS;
 // WidgetKit renders every entry in advance, within a small memory limit.
 const MAX_ENTRY_COUNT = 100;
 
-const COUNT_LABELS = { ok: 'OK', warning: 'Warning', danger: 'Error' };
+const COUNT_LABELS = [
+  { tone: 'ok', label: 'OK' },
+  { tone: 'warning', label: 'Warning' },
+  { tone: 'danger', label: 'Error' },
+];
 
 export const EMPTY_WIDGET_SUMMARY = {
   entries: [createMessageEntry(0, 'Add your first domain')],
@@ -39,31 +43,75 @@ export function getEntryAt(entries, timeMs) {
   return entries.findLast(entry => entry.startsAt <= timeMs) ?? entries[0];
 }
 
-function getCounts(statusTimeline, timeMs) {
-  const { countsByTone } = getEntryAt(statusTimeline, timeMs);
-  return Object.entries(COUNT_LABELS).map(([tone, label]) => ({
+function getCounts({ countsByTone }) {
+  return COUNT_LABELS.map(({ label, tone }) => ({
     label,
     tone,
     count: countsByTone[tone],
   }));
 }
 
+/** Returns the expiry date as it is shown during year. */
+const formatExpiryDate = memoizeByObject(({ expiresAt }, year) =>
+  formatShortDate(expiresAt, new Date(year, 0).getTime()),
+);
+
 function describeExpiry(certificate, settings, timeMs) {
   const { daysLeft, risk } = getCertificateState(certificate, settings, timeMs);
   return {
     name: formatShortEndpoint(certificate),
-    dateText: formatShortDate(certificate.expiresAt, timeMs),
+    dateText: formatExpiryDate(certificate, new Date(timeMs).getFullYear()),
     daysLeftText: daysLeft === 0 ? '< 1 day' : formatCount(daysLeft, 'day'),
     tone: RISK_APPEARANCES[risk].tone,
     url: `${CERTIFICATE_LIST_URL}/${certificate.id}`,
   };
 }
 
-function getSyncedText(lastSyncedAt, timeMs) {
-  return lastSyncedAt === null
-    ? null
-    : `Synced ${formatTimeOrDate(lastSyncedAt, timeMs)}`;
+/** Returns {startsAt, syncedText} for nowMs, the next day and the next year. */
+function getSyncedTextTimeline(lastSyncedAt, nowMs) {
+  const getNextStart = unit => moment(nowMs).endOf(unit).valueOf() + 1;
+  return [nowMs, getNextStart('day'), getNextStart('year')].map(startsAt => ({
+    startsAt,
+    syncedText:
+      lastSyncedAt === null
+        ? null
+        : `Synced ${formatTimeOrDate(lastSyncedAt, startsAt)}`,
+  }));
 }
+
+/**
+ * Returns a function that counts the sortedItems with getTime(item) <= timeMs.
+ * timeMs must not decrease from one call to the next.
+ */
+function createTimeCounter(sortedItems, getTime) {
+  let count = 0;
+  return timeMs => {
+    while (
+      count < sortedItems.length &&
+      getTime(sortedItems[count]) <= timeMs
+    ) {
+      count += 1;
+    }
+    return count;
+  };
+}
+
+/** Returns the inputs of every summary that is built on the UTC day dayIndex. */
+const prepareDay = memoizeByObject((certificates, settings, dayIndex) => ({
+  sortedCertificates: certificates
+    .filter(({ paused, expiresAt }) => !paused && expiresAt !== null)
+    .sort(
+      (first, second) =>
+        first.expiresAt - second.expiresAt ||
+        (first.host < second.host ? -1 : 1),
+    ),
+  statusTimeline: getStatusTimeline(
+    certificates,
+    settings,
+    dayIndex * DAY_MS,
+    (dayIndex + 1) * DAY_MS + TIMELINE_DURATION_MS,
+  ),
+}));
 
 /**
  * Returns what the widgets show from nowMs on without another sync: one entry
@@ -77,43 +125,45 @@ export function buildWidgetSummary(
     return EMPTY_WIDGET_SUMMARY;
   }
   const endsAt = nowMs + TIMELINE_DURATION_MS;
-  const sortedCertificates = sortByExpiry(
-    certificates.filter(
-      ({ paused, expiresAt }) => !paused && expiresAt !== null,
-    ),
+  const { sortedCertificates, statusTimeline } = prepareDay(
+    certificates,
+    settings,
+    Math.floor(nowMs / DAY_MS),
   );
-  const statusTimeline = getStatusTimeline(certificates, settings, {
-    startsAt: nowMs,
-    endsAt,
-  });
-  const changeTimes = [
-    ...statusTimeline.map(entry => entry.startsAt),
-    moment(nowMs).add(1, 'day').startOf('day').valueOf(),
-    endsAt,
-  ].sort((first, second) => first - second);
+  const textTimeline = getSyncedTextTimeline(lastSyncedAt, nowMs);
+  const countExpired = createTimeCounter(
+    sortedCertificates,
+    ({ expiresAt }) => expiresAt + 1,
+  );
+  const countStatusEntries = createTimeCounter(
+    statusTimeline,
+    ({ startsAt }) => startsAt,
+  );
 
   const entries = [];
   let timeMs = nowMs;
   while (timeMs < endsAt && entries.length < MAX_ENTRY_COUNT - 1) {
-    const expiredCount = sortedCertificates.filter(
-      ({ expiresAt }) => expiresAt < timeMs,
-    ).length;
+    const expiredCount = countExpired(timeMs);
+    const nextStatusIndex = countStatusEntries(timeMs);
     const nextCertificates = sortedCertificates.slice(
       expiredCount,
       expiredCount + EXPIRY_ROW_COUNT,
     );
     entries.push({
       startsAt: timeMs,
-      syncedText: getSyncedText(lastSyncedAt, timeMs),
+      syncedText: getEntryAt(textTimeline, timeMs).syncedText,
       expiredText: expiredCount > 0 ? `${expiredCount} expired` : null,
       emptyText: 'No upcoming expiries',
-      counts: getCounts(statusTimeline, timeMs),
+      counts: getCounts(statusTimeline[nextStatusIndex - 1]),
       expiries: nextCertificates.map(certificate =>
         describeExpiry(certificate, settings, timeMs),
       ),
     });
     timeMs = Math.min(
-      changeTimes.find(changeTime => changeTime > timeMs),
+      endsAt,
+      statusTimeline[nextStatusIndex]?.startsAt ?? endsAt,
+      textTimeline.find(({ startsAt }) => startsAt > timeMs)?.startsAt ??
+        endsAt,
       ...nextCertificates.map(certificate =>
         getNextDecrementTime(certificate, timeMs),
       ),
@@ -123,7 +173,7 @@ export function buildWidgetSummary(
   const outdatedEntry = createMessageEntry(
     timeMs,
     'Open Certleaf to update',
-    getSyncedText(lastSyncedAt, timeMs),
+    getEntryAt(textTimeline, timeMs).syncedText,
   );
   return { entries: [...entries, outdatedEntry] };
 }
