@@ -151,6 +151,44 @@ describe('listEvents', () => {
     assert.deepEqual(getIds(events), expected);
   });
 
+  test('counts the unread events beyond the first page', async () => {
+    const setup = setUpClient();
+    await addEvents(setup, 120);
+    await addEvents(setup, 1, { read: true });
+
+    const { unreadCount } = await setup.client.callFunction('listEvents');
+
+    assert.equal(unreadCount, 120);
+  });
+
+  test('does not count in a sync with nothing new', async () => {
+    const setup = setUpClient();
+    await addEvents(setup, 1);
+    const { syncCursor } = await setup.client.callFunction('listEvents');
+
+    const page = await setup.client.callFunction('listEvents', { syncCursor });
+
+    assert.equal(page.unreadCount, null);
+  });
+
+  test('syncs the mark of markEventsNotified', async () => {
+    const setup = setUpClient();
+    const [eventId] = await addEvents(setup, 2);
+    const { syncCursor } = await setup.client.callFunction('listEvents');
+    await setup.client.callFunction('markEventsNotified', {
+      eventIds: [eventId],
+    });
+
+    const { events } = await setup.client.callFunction('listEvents', {
+      syncCursor,
+    });
+
+    assert.deepEqual(
+      events.map(({ id, read, notified }) => ({ id, read, notified })),
+      [{ id: eventId, read: false, notified: true }],
+    );
+  });
+
   test('syncs a read mark', async () => {
     const setup = setUpClient();
     const [eventId] = await addEvents(setup, 2);
@@ -188,6 +226,17 @@ describe('markEventsRead', () => {
     await setup.client.callFunction('markEventsRead', {
       createdAtOrBefore: START_MS,
     });
+
+    assert.deepEqual(await listUnreadIds(setup.client), expected);
+  });
+
+  test('marks every event up to syncCursor, and none that committed later', async () => {
+    const setup = setUpClient();
+    await addEvents(setup, 510);
+    const { syncCursor } = await setup.client.callFunction('listEvents');
+    const expected = await addEvents(setup, 1, { createdAt: START_MS - 1 });
+
+    await setup.client.callFunction('markEventsRead', { syncCursor });
 
     assert.deepEqual(await listUnreadIds(setup.client), expected);
   });
