@@ -77,6 +77,7 @@ beforeAll(() => {
   NativeModules.RNBackgroundFetch = {
     addListener() {},
     removeListeners() {},
+    status: async () => 2,
     finish: finishTask,
   };
   axios.defaults.adapter = handleHttpRequest;

@@ -60,7 +60,7 @@ for (const [platform, expoPlatform] of [
 
     test('finds every local module', () => {
       const localModules = readdirSync(resolveProjectPath('modules')).filter(
-        name => !name.startsWith('.'),
+        name => existsSync(resolveProjectPath(`modules/${name}/${platform}`)),
       );
 
       assert.deepEqual(localModules.filter(isUnlinked), []);

@@ -47,8 +47,15 @@ export function createFakeNotifications({
     },
     getScheduledIds: async () => state.scheduled.map(({ id }) => id),
     cancelScheduledNotification: async id => removeScheduledNotification(id),
-    async cancelDisplayedNotifications() {
-      state.displayed = [];
+    getDisplayedNotifications: async () =>
+      state.displayed.map(({ id, certificateId }) => ({
+        notificationId: id,
+        certificateId,
+      })),
+    async cancelDisplayedNotifications(ids) {
+      state.displayed = ids
+        ? state.displayed.filter(({ id }) => !ids.includes(id))
+        : [];
     },
     async setBadgeCount(count) {
       state.badgeCount = count;

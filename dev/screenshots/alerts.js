@@ -109,16 +109,3 @@ export async function captureFirstSync(app, capture) {
   await app.openRoute('Alerts');
   await capture('loading');
 }
-
-export async function captureNotificationSettings(app, capture) {
-  const testRow = app.page.getByText('Send a test notification');
-  await app.openRoute('Settings');
-  await app.page
-    .getByLabel('Notifications, Turn on')
-    .evaluate(row => row.scrollIntoView());
-  await capture('settings-undetermined');
-
-  await denyPermission(app);
-  await testRow.click();
-  await capture('settings-denied');
-}

@@ -1,17 +1,18 @@
-import { SECOND_MS } from '@certleaf/domain';
 import axios from 'axios';
+import pTimeout, { TimeoutError } from 'p-timeout';
 
 import { ApiError } from '../domain/errors/ApiError.js';
+import {
+  DEFAULT_TIMEOUT_MS,
+  getTimeoutMs,
+} from '../domain/sync/requestTimeouts.js';
 
-// Longer than the 60 s after which a callable function times out.
-const REQUEST_TIMEOUT_MS = 70 * SECOND_MS;
-// Every sync starts with this small call, so it detects a stalled connection.
-const TIMEOUT_MS_BY_FUNCTION = { getInstallation: 20 * SECOND_MS };
+const AUTH_NETWORK_CODES = ['auth/network-request-failed', 'auth/timeout'];
 
 function isNetworkError(error) {
   return axios.isAxiosError(error)
     ? error.response === undefined
-    : ['auth/network-request-failed', 'auth/timeout'].includes(error.code);
+    : error instanceof TimeoutError || AUTH_NETWORK_CODES.includes(error.code);
 }
 
 function toApiError(error) {
@@ -24,21 +25,30 @@ function toApiError(error) {
 
 /** A client for Firebase's callable protocol. It rejects only with ApiError. */
 export function createApi({ auth, functionsUrl }) {
-  async function callFunction(functionName, request = {}) {
+  async function postRequest(functionName, request, timeoutMs) {
+    // The Firebase SDK would wait 60 s for a new token.
+    const idToken = await pTimeout(auth.getIdToken(), {
+      milliseconds: DEFAULT_TIMEOUT_MS,
+    });
+    const { data } = await axios.post(
+      `${functionsUrl}/${functionName}`,
+      { data: request },
+      { headers: { Authorization: `Bearer ${idToken}` }, timeout: timeoutMs },
+    );
+    if (data?.result === undefined) {
+      throw new Error('the response has no result field');
+    }
+    return data.result;
+  }
+
+  async function callFunction(
+    functionName,
+    request = {},
+    { responseRecordCount } = {},
+  ) {
+    const timeoutMs = getTimeoutMs(functionName, request, responseRecordCount);
     try {
-      const idToken = await auth.getIdToken();
-      const { data } = await axios.post(
-        `${functionsUrl}/${functionName}`,
-        { data: request },
-        {
-          headers: { Authorization: `Bearer ${idToken}` },
-          timeout: TIMEOUT_MS_BY_FUNCTION[functionName] ?? REQUEST_TIMEOUT_MS,
-        },
-      );
-      if (data?.result === undefined) {
-        throw new Error('the response has no result field');
-      }
-      return data.result;
+      return await postRequest(functionName, request, timeoutMs);
     } catch (error) {
       throw toApiError(error);
     }

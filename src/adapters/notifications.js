@@ -57,7 +57,7 @@ function toNativeNotification({ id, title, body, isSilent, certificateId }) {
   };
 }
 
-function toPress({ id, data }) {
+function getIds({ id, data }) {
   return { notificationId: id, certificateId: data?.certificateId ?? null };
 }
 
@@ -96,6 +96,11 @@ async function scheduleNotification(notification, triggerAt) {
   });
 }
 
+async function getDisplayedNotifications() {
+  const entries = await notifee.getDisplayedNotifications();
+  return entries.map(({ notification }) => getIds(notification));
+}
+
 /**
  * A notification is {id, title, body, isSilent, certificateId}. Call this while
  * the entry point loads, because it registers the background event handler.
@@ -105,7 +110,7 @@ export function createNotifications() {
 
   async function handleEvent({ type, detail }) {
     if (type === EventType.PRESS) {
-      await pressListener?.(toPress(detail.notification));
+      await pressListener?.(getIds(detail.notification));
     }
   }
 
@@ -120,8 +125,8 @@ export function createNotifications() {
 
   /** Resolves to the press that launched the app, or null. */
   async function getInitialPress() {
-    const initial = await notifee.getInitialNotification();
-    return initial ? toPress(initial.notification) : null;
+    const launchEvent = await notifee.getInitialNotification();
+    return launchEvent ? getIds(launchEvent.notification) : null;
   }
 
   notifee.onBackgroundEvent(handleEvent);
@@ -134,7 +139,10 @@ export function createNotifications() {
     scheduleNotification,
     getScheduledIds: () => notifee.getTriggerNotificationIds(),
     cancelScheduledNotification: id => notifee.cancelTriggerNotification(id),
-    cancelDisplayedNotifications: () => notifee.cancelDisplayedNotifications(),
+    getDisplayedNotifications,
+    /** Without ids, it removes every displayed notification. */
+    cancelDisplayedNotifications: ids =>
+      notifee.cancelDisplayedNotifications(ids),
     setBadgeCount: count => notifee.setBadgeCount(count),
     onPress,
     getInitialPress,

@@ -4,6 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { v4 as createUuid } from 'uuid';
 
 import packageJson from '../../package.json';
+import { createBackgroundLimits } from './backgroundLimits.js';
 import { createClipboard } from './clipboard.js';
 import { createConnectivity } from './connectivity.js';
 import { createFiles } from './files.js';
@@ -22,6 +23,7 @@ export function createPhoneAdapters() {
   registerWidgetTask();
   return {
     appVersion: packageJson.version,
+    backgroundLimits: createBackgroundLimits(),
     clipboard: createClipboard(),
     clock: { getNowMs: () => Date.now() },
     connectivity: createConnectivity(),

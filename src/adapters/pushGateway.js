@@ -1,3 +1,4 @@
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 const FETCH_CONFIG = {
@@ -19,9 +20,14 @@ export function createPushGateway() {
   const messageListeners = new Set();
 
   async function runFetchTask(taskId) {
+    // Android also runs the task while the app is open.
+    const message = {
+      type: 'poll',
+      isForeground: AppState.currentState === 'active',
+    };
     try {
       await Promise.all(
-        [...messageListeners].map(listener => listener({ type: 'poll' })),
+        [...messageListeners].map(listener => listener(message)),
       );
     } finally {
       BackgroundFetch.finish(taskId);
@@ -30,7 +36,11 @@ export function createPushGateway() {
 
   async function register() {
     // On iOS, configure rejects while Background App Refresh is turned off.
-    if ((await BackgroundFetch.status()) === BackgroundFetch.STATUS_AVAILABLE) {
+    // Android keeps the job of a restricted app, and runs it once allowed.
+    if (
+      Platform.OS === 'android' ||
+      (await BackgroundFetch.status()) === BackgroundFetch.STATUS_AVAILABLE
+    ) {
       await BackgroundFetch.configure(
         FETCH_CONFIG,
         runFetchTask,

@@ -1,13 +1,15 @@
 import { ApiError } from '../domain/errors/ApiError.js';
 import { createTaskQueue } from './createTaskQueue.js';
 import { createLocalStore } from './localStore/createLocalStore.js';
+import { markPressedRemindersRead } from './notifications/notificationPresses.js';
 import { subscribeToPushGateway } from './notifications/subscribeToPushGateway.js';
+import { subscribeToSuccessfulSyncs } from './sync/syncData.js';
 
 /** Wraps api so that no response from before Delete cloud data is delivered. */
 function rejectResponsesAfterDeletion(api, localStore) {
-  async function callFunction(functionName, request = {}) {
+  async function callFunction(functionName, request = {}, options = {}) {
     const { cloudDeletionCount } = localStore.getConfirmedData();
-    const response = await api.callFunction(functionName, request);
+    const response = await api.callFunction(functionName, request, options);
     if (
       localStore.getConfirmedData().cloudDeletionCount !== cloudDeletionCount
     ) {
@@ -31,7 +33,13 @@ export function createServices(adapters) {
     localStore,
     syncQueue: createTaskQueue(),
     publishQueue: createTaskQueue(),
+    scheduledNotificationById: new Map(),
   };
   subscribeToPushGateway(services);
+  subscribeToSuccessfulSyncs(services, () =>
+    markPressedRemindersRead(services).catch(
+      adapters.crashReporter.reportError,
+    ),
+  );
   return services;
 }

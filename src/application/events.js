@@ -1,10 +1,7 @@
-import { HOUR_MS, LIMITS } from '@certleaf/domain';
+import { LIMITS } from '@certleaf/domain';
 
 import { mergeEvents } from '../domain/sync/mergeRecords.js';
 import { queueEdit } from './sync/queueEdit.js';
-
-// An upper bound on the time between an event's createdAt and its commit.
-const MAX_COMMIT_DELAY_MS = HOUR_MS;
 
 /** Returns the events of one certificate, or all when certificateId is null. */
 export function filterEvents(events, certificateId) {
@@ -13,42 +10,66 @@ export function filterEvents(events, certificateId) {
     : events;
 }
 
-export function markEventsRead(services, eventIds) {
+/** Removes each displayed {notificationId, certificateId} that isMatch accepts. */
+async function cancelNotifications({ crashReporter, notifications }, isMatch) {
+  try {
+    const displayedNotifications =
+      await notifications.getDisplayedNotifications();
+    await notifications.cancelDisplayedNotifications(
+      displayedNotifications
+        .filter(isMatch)
+        .map(({ notificationId }) => notificationId),
+    );
+  } catch (error) {
+    crashReporter.reportError(error);
+  }
+}
+
+/** Marks the loaded events among eventIds read, and removes their notifications. */
+export async function markEventsRead(services, eventIds) {
   const requestedIds = new Set(eventIds);
   const unreadIds = services.localStore
     .getOptimisticData()
     .events.filter(event => !event.read && requestedIds.has(event.id))
     .map(event => event.id);
-  const requests = [];
+  if (unreadIds.length === 0) {
+    return;
+  }
   while (unreadIds.length > 0) {
-    requests.push({
+    await queueEdit(services, 'markEventsRead', {
       eventIds: unreadIds.splice(0, LIMITS.maxImportEntryCount),
     });
   }
-  return Promise.all(
-    requests.map(request => queueEdit(services, 'markEventsRead', request)),
+  await cancelNotifications(services, ({ notificationId }) =>
+    requestedIds.has(notificationId),
   );
 }
 
 /**
- * Marks the loaded events by id, and only clearly older ones by time. A time
- * range up to the newest event could silence one that has not synced yet.
+ * Marks the loaded events by id, and the others by eventCursor, so an event
+ * that has not synced yet stays unread. certificateId is null for all.
  */
 export async function markAllEventsRead(services, certificateId) {
-  const { events, hasOlderEvents } = services.localStore.getOptimisticData();
-  await markEventsRead(
-    services,
-    filterEvents(events, certificateId).map(event => event.id),
-  );
-  if (hasOlderEvents && events.length > 0) {
-    await queueEdit(services, 'markEventsRead', {
-      createdAtOrBefore: Math.max(
-        events[0].createdAt - MAX_COMMIT_DELAY_MS,
-        events.at(-1).createdAt,
-      ),
-      ...(certificateId && { certificateId }),
-    });
+  const { events, eventCursor, hasOlderEvents } =
+    services.localStore.getOptimisticData();
+  const eventIds = filterEvents(events, certificateId).map(({ id }) => id);
+  const steps = [
+    markEventsRead(services, eventIds),
+    cancelNotifications(
+      services,
+      notification =>
+        !certificateId || notification.certificateId === certificateId,
+    ),
+  ];
+  if (hasOlderEvents && eventCursor !== null) {
+    steps.push(
+      queueEdit(services, 'markEventsRead', {
+        syncCursor: eventCursor,
+        certificateId,
+      }),
+    );
   }
+  await Promise.all(steps);
 }
 
 async function loadEventPages(services, certificateId, pageCursor) {

@@ -6,8 +6,6 @@ import { OverlayHost } from '../components/ui/Overlay.js';
 import { useAutoSync } from '../hooks/effects/useAutoSync.js';
 import { useNotificationEffects } from '../hooks/effects/useNotificationEffects.js';
 import { usePurchaseRecovery } from '../hooks/effects/usePurchaseRecovery.js';
-import { useRejectedEditMessages } from '../hooks/effects/useRejectedEditMessages.js';
-import { useSnackbar } from '../hooks/ui/useSnackbar.js';
 import { LINKING } from './linking.js';
 import { navigationRef } from './navigationRef.js';
 import { RootStack } from './RootStack.js';
@@ -15,7 +13,6 @@ import { RootStack } from './RootStack.js';
 /** The work that belongs to no screen. It may navigate, so it waits for onReady. */
 function AppEffects() {
   useAutoSync();
-  useRejectedEditMessages(useSnackbar().showMessage);
   useNotificationEffects();
   usePurchaseRecovery();
   return null;

@@ -19,14 +19,17 @@ export const settingsAtom = createMirroredAtom('settings');
 export const certificatesAtom = createMirroredAtom('certificates');
 export const eventsAtom = createMirroredAtom('events');
 export const hasOlderEventsAtom = createMirroredAtom('hasOlderEvents');
+export const unreadEventCountAtom = createMirroredAtom('unreadEventCount');
 export const queryResultsAtom = createMirroredAtom('queryResults');
 export const cachedValuesAtom = createMirroredAtom('cachedValues');
 export const queuedEditsAtom = createMirroredAtom('queuedEdits');
 export const rejectedEditsAtom = createMirroredAtom('rejectedEdits');
 export const isLoadedAtom = createMirroredAtom('isLoaded');
+export const isConnectedAtom = createMirroredAtom('isConnected');
 export const isOnlineAtom = createMirroredAtom('isOnline');
 export const isSyncingAtom = createMirroredAtom('isSyncing');
 export const lastSyncedAtAtom = createMirroredAtom('lastSyncedAt');
 export const syncErrorAtom = createMirroredAtom('syncError');
+export const editErrorAtom = createMirroredAtom('editError');
 
 export const nowMsAtom = atom({ key: 'nowMs', default: 0 });

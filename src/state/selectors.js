@@ -1,40 +1,45 @@
 import { FREE_SLOT_COUNT, getCertificateState } from '@certleaf/domain';
 import { selector, selectorFamily } from 'recoil';
 
+import { memoizeByObject } from '../domain/memoize.js';
 import { isSameJson } from '../domain/sync/mergeRecords.js';
 import { isAwaitingCheck } from '../domain/sync/syncSchedule.js';
+import { getUnloadedUnreadCount } from '../domain/sync/unreadCount.js';
 import {
   certificatesAtom,
+  eventsAtom,
+  hasOlderEventsAtom,
   installationAtom,
   nowMsAtom,
   queryResultsAtom,
   settingsAtom,
+  unreadEventCountAtom,
 } from './atoms.js';
 
 // By default, Recoil keeps every value that a selector has ever returned.
 const KEEP_LAST_VALUE = { cachePolicy_UNSTABLE: { eviction: 'most-recent' } };
 
-const lastResultsByRecord = new WeakMap();
+const lastViewByCertificate = new WeakMap();
 
-/** Returns the same object while the record and its state are unchanged. */
-function toCertificateView(record, settings, nowMs) {
-  const state = getCertificateState(record, settings, nowMs);
-  if (!isSameJson(lastResultsByRecord.get(record)?.state, state)) {
-    lastResultsByRecord.set(record, {
+/** Returns the same object while certificate and its state are unchanged. */
+const toCertificateView = memoizeByObject((certificate, settings, nowMs) => {
+  const state = getCertificateState(certificate, settings, nowMs);
+  if (!isSameJson(lastViewByCertificate.get(certificate)?.state, state)) {
+    lastViewByCertificate.set(certificate, {
       state,
-      certificateView: { ...record, ...state },
+      certificateView: { ...certificate, ...state },
     });
   }
-  return lastResultsByRecord.get(record).certificateView;
-}
+  return lastViewByCertificate.get(certificate).certificateView;
+});
 
 export const certificateViewsSelector = selector({
   key: 'certificateViews',
   get: ({ get }) => {
     const settings = get(settingsAtom);
     const nowMs = get(nowMsAtom);
-    return get(certificatesAtom).map(record =>
-      toCertificateView(record, settings, nowMs),
+    return get(certificatesAtom).map(certificate =>
+      toCertificateView(certificate, settings, nowMs),
     );
   },
   ...KEEP_LAST_VALUE,
@@ -50,12 +55,12 @@ export const certificateViewSelector = selectorFamily({
   ...KEEP_LAST_VALUE,
 });
 
-export const queryResponseSelector = selectorFamily({
-  key: 'queryResponse',
+export const queryResultSelector = selectorFamily({
+  key: 'queryResult',
   get:
     queryId =>
     ({ get }) =>
-      get(queryResultsAtom).find(({ id }) => id === queryId)?.response ?? null,
+      get(queryResultsAtom).find(({ id }) => id === queryId) ?? null,
   ...KEEP_LAST_VALUE,
 });
 
@@ -85,5 +90,16 @@ export const dueCheckCountSelector = selector({
       isAwaitingCheck(certificate, nowMs),
     ).length;
   },
+  ...KEEP_LAST_VALUE,
+});
+
+export const unloadedUnreadCountSelector = selector({
+  key: 'unloadedUnreadCount',
+  get: ({ get }) =>
+    getUnloadedUnreadCount({
+      events: get(eventsAtom),
+      hasOlderEvents: get(hasOlderEventsAtom),
+      unreadEventCount: get(unreadEventCountAtom),
+    }),
   ...KEEP_LAST_VALUE,
 });

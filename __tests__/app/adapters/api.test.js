@@ -91,3 +91,16 @@ test('a sign-in without a network is offline', async () => {
     reason: 'offline',
   });
 });
+
+test('a sign-in that hangs is offline within 20 seconds', async () => {
+  const api = await startApi(
+    createResponder(200, '{"result":{}}'),
+    () => new Promise(() => {}),
+  );
+  jest.useFakeTimers();
+
+  const call = api.callFunction('checkNow');
+  jest.advanceTimersByTime(20_000);
+
+  await expect(call).rejects.toMatchObject({ reason: 'offline' });
+});

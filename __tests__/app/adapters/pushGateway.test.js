@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 
 import { createPushGateway } from '../../../src/adapters/pushGateway.js';
@@ -22,13 +23,20 @@ function runHeadlessTask(event) {
   return headlessTask(event);
 }
 
-test('register does nothing while background refresh is turned off', async () => {
-  BackgroundFetch.status.mockResolvedValue(BackgroundFetch.STATUS_DENIED);
+test.each([
+  ['ios', 0],
+  ['android', 1],
+])(
+  'with background refresh denied on %s, register configures %i times',
+  async (platform, expectedCount) => {
+    Platform.OS = platform;
+    BackgroundFetch.status.mockResolvedValue(BackgroundFetch.STATUS_DENIED);
 
-  await createPushGateway().register();
+    await createPushGateway().register();
 
-  expect(BackgroundFetch.configure).not.toHaveBeenCalled();
-});
+    expect(BackgroundFetch.configure).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 test('a fetch finishes only after the message listener has settled', async () => {
   const steps = [];

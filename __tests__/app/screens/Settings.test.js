@@ -100,7 +100,7 @@ test('a rejected change is undone with a message', async () => {
   await setSwitch('Alert on the expiry day', false);
 
   expect(
-    await screen.findByText(/Your change to Settings was undone/),
+    await screen.findByText('Couldn’t change your alert settings'),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Alert on the expiry day')).toBeChecked();
 });

@@ -40,6 +40,15 @@ function createDefaultHandlers(records, clock) {
     return {};
   }
 
+  function markEvents({ eventIds, certificateId }, flags) {
+    const isMarked = event =>
+      eventIds?.includes(event.id) ??
+      (!certificateId || event.certificateId === certificateId);
+    records.events = records.events.map(event =>
+      isMarked(event) ? { ...event, ...flags } : event,
+    );
+  }
+
   return {
     getInstallation() {
       if (records.installation === null) {
@@ -59,6 +68,7 @@ function createDefaultHandlers(records, clock) {
       events: records.events,
       syncCursor: 'event-cursor',
       pageCursor: null,
+      unreadCount: records.events.filter(event => !event.read).length,
     }),
     getCertificate,
     checkNow: getCertificate,
@@ -73,7 +83,8 @@ function createDefaultHandlers(records, clock) {
     },
     updateCertificates: request => editRecords('updateCertificates', request),
     deleteCertificates: request => editRecords('deleteCertificates', request),
-    markEventsRead: request => editRecords('markEventsRead', request),
+    markEventsNotified: request => markEvents(request, { notified: true }),
+    markEventsRead: request => markEvents(request, { read: true }),
     updateSettings(request) {
       records.installation ??= buildInstallation();
       return editRecords('updateSettings', request);

@@ -40,9 +40,8 @@ export function createLocalStore({ storage, crashReporter }) {
   let confirmedData = EMPTY_LOCAL_DATA;
   let optimisticData = EMPTY_LOCAL_DATA;
   let loadPromise = null;
-
-  // The app keeps working from memory when storage fails.
-  const reportStorageError = error => crashReporter.reportError(error);
+  // While false, the app works from memory and does not overwrite the cache.
+  let isCacheRead = false;
 
   function setConfirmedData(nextData) {
     confirmedData = nextData;
@@ -51,13 +50,19 @@ export function createLocalStore({ storage, crashReporter }) {
   }
 
   async function readCache() {
-    let cachedData = {};
+    let cachedData = { queuedEdits: [] };
     try {
       cachedData = await cache.readData();
+      isCacheRead = true;
     } catch (error) {
-      reportStorageError(error);
+      crashReporter.reportError(error);
     }
-    setConfirmedData({ ...confirmedData, ...cachedData, isLoaded: true });
+    setConfirmedData({
+      ...confirmedData,
+      ...cachedData,
+      queuedEdits: [...cachedData.queuedEdits, ...confirmedData.queuedEdits],
+      isLoaded: true,
+    });
   }
 
   function loadCache() {
@@ -65,15 +70,34 @@ export function createLocalStore({ storage, crashReporter }) {
     return loadPromise;
   }
 
-  /** Replaces the data with getNextData(data). Resolves once it is saved. */
+  /** Like loadCache, but repeats a failed read. No sync may be in progress. */
+  function retryLoadCache() {
+    if (confirmedData.isLoaded && !isCacheRead) {
+      loadPromise = null;
+    }
+    return loadCache();
+  }
+
+  async function writeCache() {
+    if (!isCacheRead) {
+      return false;
+    }
+    try {
+      await cache.writeData(confirmedData);
+      return true;
+    } catch (error) {
+      crashReporter.reportError(error);
+      return false;
+    }
+  }
+
+  /** Replaces the data with getNextData(data). Resolves to whether it was saved. */
   async function updateData(getNextData) {
     if (!confirmedData.isLoaded) {
       await loadCache();
     }
     setConfirmedData(getNextData(confirmedData));
-    await writeQueue.runCoalescedTask(() =>
-      cache.writeData(confirmedData).catch(reportStorageError),
-    );
+    return writeQueue.runCoalescedTask(writeCache);
   }
 
   function subscribe(listener) {
@@ -85,16 +109,17 @@ export function createLocalStore({ storage, crashReporter }) {
 
   return {
     loadCache,
+    retryLoadCache,
     subscribe,
     updateData,
-    setFields: fields => updateData(current => ({ ...current, ...fields })),
+    setFields: fields => updateData(data => ({ ...data, ...fields })),
     getConfirmedData: () => confirmedData,
     getOptimisticData: () => optimisticData,
     getCachedValue: key => confirmedData.cachedValues[key] ?? null,
     setCachedValue: (key, value) =>
-      updateData(current => ({
-        ...current,
-        cachedValues: { ...current.cachedValues, [key]: value },
+      updateData(data => ({
+        ...data,
+        cachedValues: { ...data.cachedValues, [key]: value },
       })),
   };
 }

@@ -1,9 +1,5 @@
-import { markEventsRead } from '../events.js';
 import { publishState } from '../sync/publishState.js';
-import { PRESSED_IDS_KEY } from './cachedValues.js';
-import { refreshPermissionStatus } from './permission.js';
-
-const MAX_PRESSED_ID_COUNT = 20;
+import { refreshPermissionStatus } from './systemStatus.js';
 
 /** Requests the notification permission and, if granted, schedules the triggers. */
 export async function requestNotificationPermission(services) {
@@ -27,29 +23,4 @@ export async function sendTestNotification(services) {
     certificateId: null,
   });
   return true;
-}
-
-/**
- * Calls openTarget(certificateId) once per notification and marks its event
- * read. The system can report one press both as an event and as the initial
- * notification, and Android reports it again when it restores the activity.
- */
-export async function handleNotificationPress(services, press, openTarget) {
-  const { localStore } = services;
-  const { notificationId, certificateId } = press;
-  await localStore.loadCache();
-  const pressedIds = localStore.getCachedValue(PRESSED_IDS_KEY) ?? [];
-  if (pressedIds.includes(notificationId)) {
-    return;
-  }
-  await localStore.setCachedValue(
-    PRESSED_IDS_KEY,
-    [...pressedIds, notificationId].slice(-MAX_PRESSED_ID_COUNT),
-  );
-
-  const { certificates } = localStore.getOptimisticData();
-  const isMonitored = certificates.some(({ id }) => id === certificateId);
-  openTarget(isMonitored ? certificateId : null);
-  // The notification of a single event has that event's id.
-  await markEventsRead(services, [notificationId]);
 }

@@ -1,46 +1,91 @@
+import { LIMITS } from '@certleaf/domain';
+
 import { buildEventNotifications } from '../../domain/notifications/eventNotifications.js';
-import { getReminderKey } from '../../domain/notifications/reminderTriggers.js';
+import { getReminderKey } from '../../domain/notifications/localReminders.js';
+import { collectReminderKeys } from '../../domain/notifications/reminderTriggers.js';
 import {
   addSeenEvents,
   isEventSeen,
   NO_SEEN_EVENTS,
 } from '../../domain/notifications/seenEvents.js';
-import { saveChangedValue, SEEN_EVENTS_KEY } from './cachedValues.js';
+import { reportUnexpectedError } from '../reportUnexpectedError.js';
+import {
+  FIRED_TRIGGERS_KEY,
+  getCachedList,
+  SEEN_EVENTS_KEY,
+} from './cachedValues.js';
 
-function selectEventsToNotify(events, seenEvents, firedTriggers) {
-  const firedKeys = new Set(
-    firedTriggers.flatMap(trigger => trigger.reminderKeys),
-  );
-  return events.filter(
-    event =>
-      !event.read &&
-      !isEventSeen(seenEvents, event) &&
-      !firedKeys.has(getReminderKey(event)),
+/** Counts the events of data as seen. Resolves to whether that was saved. */
+function saveSeenEvents(localStore, data) {
+  const seenEvents =
+    localStore.getCachedValue(SEEN_EVENTS_KEY) ?? NO_SEEN_EVENTS;
+  return localStore.setCachedValue(
+    SEEN_EVENTS_KEY,
+    addSeenEvents(seenEvents, data),
   );
 }
 
-/** Displays each unread event once, unless one of firedTriggers covered it. */
-export async function notifyNewEvents(
-  { localStore, notifications },
-  { optimisticData, isGranted, firedTriggers },
-) {
-  const seenEvents = localStore.getCachedValue(SEEN_EVENTS_KEY);
-  const isFirstSync = seenEvents === null;
+/**
+ * Call before a pull. If the cache has records but lost its seen events, the
+ * cached events replace them, so that the pull does not count as the first.
+ */
+export async function restoreSeenEvents({ localStore }) {
+  const data = localStore.getOptimisticData();
+  if (
+    data.certificates.length > 0 &&
+    localStore.getCachedValue(SEEN_EVENTS_KEY) === null
+  ) {
+    await saveSeenEvents(localStore, data);
+  }
+}
 
-  if (isGranted && !isFirstSync) {
-    const events = selectEventsToNotify(
-      optimisticData.events,
-      seenEvents,
-      firedTriggers,
-    );
-    for (const notification of buildEventNotifications(events)) {
-      await notifications.displayNotification(notification);
-    }
+function selectEventsToNotify(localStore, unseenEvents) {
+  const firedKeys = collectReminderKeys(
+    getCachedList(localStore, FIRED_TRIGGERS_KEY),
+  );
+  return unseenEvents.filter(
+    event =>
+      !event.read && !event.notified && !firedKeys.has(getReminderKey(event)),
+  );
+}
+
+/** With full storage, only the backend can keep the next launch from repeating events. */
+async function markEventsNotified(services, events) {
+  const eventIds = events
+    .slice(0, LIMITS.maxImportEntryCount)
+    .map(({ id }) => id);
+  try {
+    await services.api.callFunction('markEventsNotified', { eventIds });
+  } catch (error) {
+    reportUnexpectedError(services, error);
+  }
+}
+
+/** Displays each unread event once, except those of the first sync or a fired trigger. */
+export async function notifyNewEvents(services, isGranted) {
+  const { localStore, notifications } = services;
+  const data = localStore.getOptimisticData();
+  const seenEvents = localStore.getCachedValue(SEEN_EVENTS_KEY);
+  if (seenEvents === null) {
+    await saveSeenEvents(localStore, data);
+    return;
+  }
+  const unseenEvents = data.events.filter(
+    event => !isEventSeen(seenEvents, event),
+  );
+  if (unseenEvents.length === 0) {
+    return;
+  }
+
+  const events = isGranted
+    ? selectEventsToNotify(localStore, unseenEvents)
+    : [];
+  for (const notification of buildEventNotifications(events)) {
+    await notifications.displayNotification(notification);
   }
   // Saved last: after a crash the same id replaces the displayed notification.
-  await saveChangedValue(
-    localStore,
-    SEEN_EVENTS_KEY,
-    addSeenEvents(seenEvents ?? NO_SEEN_EVENTS, optimisticData),
-  );
+  const isSaved = await saveSeenEvents(localStore, data);
+  if (!isSaved && events.length > 0) {
+    await markEventsNotified(services, events);
+  }
 }

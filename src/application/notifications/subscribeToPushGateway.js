@@ -1,6 +1,7 @@
 import { createTaskQueue } from '../createTaskQueue.js';
 import { reportUnexpectedError } from '../reportUnexpectedError.js';
 import { subscribeToSuccessfulSyncs, syncData } from '../sync/syncData.js';
+import { LAST_BACKGROUND_SYNC_KEY } from './cachedValues.js';
 
 /** Never creates the installation: only a user's own action does that. */
 async function sendPushToken(services, pushToken) {
@@ -17,6 +18,15 @@ async function sendPushToken(services, pushToken) {
   }
 }
 
+async function handleMessage(services, { isForeground = false } = {}) {
+  const { localStore } = services;
+  await syncData(services);
+  const { lastSyncedAt, syncError } = localStore.getConfirmedData();
+  if (!isForeground && syncError === null) {
+    await localStore.setCachedValue(LAST_BACKGROUND_SYNC_KEY, lastSyncedAt);
+  }
+}
+
 /**
  * Syncs on every message, and keeps the backend's pushToken current. Call it
  * once per JavaScript runtime, outside React, so that headless tasks sync too.
@@ -30,7 +40,7 @@ export function subscribeToPushGateway(services) {
     tokenQueue.runCoalescedTask(() => sendPushToken(services, pushToken));
   }
 
-  pushGateway.onMessage(() => syncData(services));
+  pushGateway.onMessage(message => handleMessage(services, message));
   pushGateway.onToken(token => {
     pushToken = token;
     queueTokenUpdate();

@@ -1,4 +1,5 @@
 import { buildWidgetSummary } from '../../domain/widgets/widgetSummary.js';
+import { refreshBackgroundStatus } from '../notifications/systemStatus.js';
 import { updateNotifications } from '../notifications/updateNotifications.js';
 
 function updateWidgets({ clock, localStore, widgets }) {
@@ -7,12 +8,14 @@ function updateWidgets({ clock, localStore, widgets }) {
   );
 }
 
+const STEPS = [refreshBackgroundStatus, updateNotifications, updateWidgets];
+
 /** Updates the notifications and the widgets from the local store. */
 export function publishState(services) {
   return services.publishQueue.runCoalescedTask(async () => {
-    for (const publish of [updateNotifications, updateWidgets]) {
+    for (const runStep of STEPS) {
       try {
-        await publish(services);
+        await runStep(services);
       } catch (error) {
         services.crashReporter.reportError(error);
       }

@@ -6,9 +6,11 @@ import {
   mergeCertificates,
   mergeEvents,
 } from '../../domain/sync/mergeRecords.js';
+import { fetchEventChanges } from './fetchEventChanges.js';
+import { showDeletionNotice } from './syncNotices.js';
 
 /** Returns {installation, settings}, or null when the backend has none. */
-async function fetchInstallation(api) {
+export async function fetchInstallation(api) {
   try {
     return await api.callFunction('getInstallation');
   } catch (error) {
@@ -19,46 +21,44 @@ async function fetchInstallation(api) {
   }
 }
 
-async function fetchCertificateChanges(api, data, expectedCount) {
+async function fetchCertificateChanges(api, data, certificateCount) {
+  const listCertificates = request =>
+    api.callFunction('listCertificates', request, {
+      responseRecordCount: certificateCount,
+    });
+
   if (data.certificateCursor !== null) {
-    const changes = await api.callFunction('listCertificates', {
+    const changes = await listCertificates({
       syncCursor: data.certificateCursor,
     });
-    const merged = mergeCertificates(data.certificates, changes.certificates);
+    const certificates = mergeCertificates(
+      data.certificates,
+      changes.certificates,
+    );
     // The backend keeps no tombstones: a deletion changes only the count.
-    if (merged.length === expectedCount) {
+    if (certificates.length === certificateCount) {
       return { ...changes, deletedIds: [] };
     }
   }
-  const listing = await api.callFunction('listCertificates');
+  const listing = await listCertificates({});
   const listedIds = new Set(listing.certificates.map(({ id }) => id));
   const knownIds = data.certificates.map(({ id }) => id);
   return { ...listing, deletedIds: knownIds.filter(id => !listedIds.has(id)) };
 }
 
-/** Returns every event since the cursor; without one, the newest page. */
-async function fetchEventChanges(api, { eventCursor, hasOlderEvents }) {
-  if (eventCursor === null) {
-    const firstPage = await api.callFunction('listEvents');
-    return { ...firstPage, hasOlderEvents: firstPage.pageCursor !== null };
-  }
-  const events = [];
-  let page = { syncCursor: eventCursor };
-  do {
-    page = await api.callFunction('listEvents', {
-      syncCursor: page.syncCursor,
-    });
-    events.push(...page.events);
-  } while (page.pageCursor !== null);
-  return { events, syncCursor: page.syncCursor, hasOlderEvents };
+/** Returns whether the cached installation no longer exists; installation may be null. */
+function isInstallationDeleted(data, installation) {
+  return (
+    data.installation !== null &&
+    data.installation.createdAt !== installation?.createdAt
+  );
 }
 
 /** Drops the cache of an installation that was deleted and created again. */
 function removeReplacedData(data, installation) {
-  const isReplaced =
-    data.installation !== null &&
-    data.installation.createdAt !== installation.createdAt;
-  return isReplaced ? removeCloudData(data) : data;
+  return isInstallationDeleted(data, installation)
+    ? removeCloudData(data)
+    : data;
 }
 
 /** Returns what changed since the cursors, or null without an installation. */
@@ -71,7 +71,7 @@ async function fetchChanges(api, cachedData) {
   const data = removeReplacedData(cachedData, installation);
   const [certificateChanges, eventChanges] = await Promise.all([
     fetchCertificateChanges(api, data, installation.certificateCount),
-    fetchEventChanges(api, data),
+    fetchEventChanges(api, data, installation.certificateCount),
   ]);
   return { installation, settings, certificateChanges, eventChanges };
 }
@@ -95,7 +95,14 @@ function applyChanges(cachedData, changes) {
     eventCursor: eventChanges.syncCursor,
     hasOlderEvents: eventChanges.hasOlderEvents,
   };
-  return removeCertificates(mergedData, certificateChanges.deletedIds);
+  const nextData = removeCertificates(
+    mergedData,
+    certificateChanges.deletedIds,
+  );
+  return {
+    ...nextData,
+    unreadEventCount: eventChanges.unreadCount ?? nextData.unreadEventCount,
+  };
 }
 
 /** Stores what changed in the backend, together with the new cursors. */
@@ -108,10 +115,15 @@ export async function pullChanges(services) {
     localStore.getConfirmedData().storedResultCount !== data.storedResultCount
   ) {
     // An add, check or purchase finished meanwhile; changes may predate it.
-    return pullChanges(services);
+    await pullChanges(services);
+    return;
   }
-  return localStore.updateData(current => ({
-    ...applyChanges(current, changes),
+  await localStore.updateData(latestData => ({
+    ...applyChanges(latestData, changes),
     lastSyncedAt,
   }));
+  if (isInstallationDeleted(data, changes?.installation)) {
+    await showDeletionNotice(services);
+    await services.notifications.cancelDisplayedNotifications();
+  }
 }

@@ -11,7 +11,6 @@ export async function queueEdit(services, functionName, request) {
     functionName,
     request,
     queuedAt: services.clock.getNowMs(),
-    failureCount: 0,
   };
   await services.localStore.updateData(data => ({
     ...data,

@@ -1,48 +1,50 @@
-import {
-  confirmEdit,
-  countEditFailure,
-  rollBackEdit,
-} from '../../domain/sync/edits.js';
-
-export const MAX_EDIT_FAILURE_COUNT = 10;
+import { confirmEdit, rollBackEdit } from '../../domain/sync/edits.js';
+import { reportUnexpectedError } from '../reportUnexpectedError.js';
 
 const TRANSIENT_REASONS = ['serverError', 'unauthenticated', 'rateLimited'];
 
-/**
- * Sends the queued edits in order. Every edit sets absolute values, so one
- * whose response was lost is safe to send again.
- *
- * Returns null when the queue is empty, or {edit, error} when the backend
- * failed on an edit without refusing it. Throws when it is unreachable.
- */
-export async function replayEdits({ api, localStore }) {
-  while (localStore.getConfirmedData().queuedEdits.length > 0) {
-    const [edit] = localStore.getConfirmedData().queuedEdits;
-    try {
-      const response = await api.callFunction(edit.functionName, edit.request);
-      await localStore.updateData(data => confirmEdit(data, edit, response));
-    } catch (error) {
-      if (error.reason === 'offline') {
-        throw error;
-      }
-      if (!error.reason || TRANSIENT_REASONS.includes(error.reason)) {
-        return { edit, error };
-      }
-      await localStore.updateData(data => rollBackEdit(data, edit, error));
+/** Returns null once edit has left the queue, and else its transient error. */
+async function sendEdit(services, edit) {
+  const { api, localStore } = services;
+  try {
+    const response = await api.callFunction(edit.functionName, edit.request);
+    await localStore.updateData(data => confirmEdit(data, edit, response));
+  } catch (error) {
+    if (error.reason === 'offline') {
+      throw error;
     }
+    if (!error.reason || TRANSIENT_REASONS.includes(error.reason)) {
+      reportUnexpectedError(services, error);
+      return error;
+    }
+    await localStore.updateData(data => rollBackEdit(data, edit, error));
   }
   return null;
 }
 
 /**
- * Records that an edit failed although the backend served other requests. One
- * that keeps failing is rolled back, so that it cannot block the queue.
+ * Sends the queued edits in order. Every edit sets absolute values, so one
+ * whose response was lost is safe to send again. After a transient error, the
+ * edits of that function stay queued and those of the others are still sent.
+ *
+ * Returns the first transient error, or null. Throws when the backend is
+ * unreachable.
  */
-export function recordEditFailure({ localStore }, { edit, error }) {
-  const isLastAttempt = edit.failureCount + 1 >= MAX_EDIT_FAILURE_COUNT;
-  return localStore.updateData(data =>
-    isLastAttempt
-      ? rollBackEdit(data, edit, error)
-      : countEditFailure(data, edit),
-  );
+export async function replayEdits(services) {
+  const errorByFunction = new Map();
+  const findNextEdit = () =>
+    services.localStore
+      .getConfirmedData()
+      .queuedEdits.find(
+        ({ functionName }) => !errorByFunction.has(functionName),
+      );
+
+  for (let edit = findNextEdit(); edit; edit = findNextEdit()) {
+    const error = await sendEdit(services, edit);
+    if (error !== null) {
+      errorByFunction.set(edit.functionName, error);
+    }
+  }
+  const [firstError = null] = errorByFunction.values();
+  return firstError;
 }

@@ -19,11 +19,12 @@ export function storeCertificates(services, certificates) {
 }
 
 /** Stores the response of a call that checked a certificate. */
-export function storeCheckResult(services, { certificate, snapshot }) {
+export function storeCheckResult(services, response) {
+  const { certificate } = response;
   const query = {
     functionName: 'getCertificate',
     request: { certificateId: certificate.id },
-    response: { certificate, snapshot },
+    response,
   };
   return storeResult(services, data =>
     upsertQueryResult(

@@ -1,15 +1,15 @@
 import { formatCount, LIMITS } from '@certleaf/domain';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../theme.js';
 import { AppText } from '../ui/AppText.js';
-import { Card } from '../ui/Card.js';
+import { ListCard } from '../ui/Card.js';
 import { Chip, ChipGroup } from '../ui/Chip.js';
 import { SwitchRow } from '../ui/SwitchRow.js';
 import { ReminderDaySheet } from './ReminderDaySheet.js';
 
-/** Edits the global reminders or one certificate's. onChange gets one field. */
-export function RemindersCard({ reminderDays, expiryDayAlert, onChange }) {
+function ReminderDays({ reminderDays, onChange }) {
   const [sheet, setSheet] = useState({
     isVisible: false,
     editedDay: null,
@@ -31,7 +31,10 @@ export function RemindersCard({ reminderDays, expiryDayAlert, onChange }) {
   }
 
   return (
-    <Card title="Days before expiry to remind me" style={styles.card}>
+    <View style={styles.days}>
+      <AppText variant="caption" tone="muted">
+        Days before expiry
+      </AppText>
       <ChipGroup>
         {reminderDays.map(day => (
           <Chip
@@ -62,22 +65,46 @@ export function RemindersCard({ reminderDays, expiryDayAlert, onChange }) {
           {`You can have up to ${LIMITS.maxReminderDayCount} days. Tap one to change or remove it.`}
         </AppText>
       )}
-      <SwitchRow
-        label="Alert on the expiry day"
-        value={expiryDayAlert}
-        onValueChange={value => onChange({ expiryDayAlert: value })}
-      />
       <ReminderDaySheet
         {...sheet}
         reminderDays={reminderDays}
         onSave={saveDays}
         onDismiss={closeSheet}
       />
-    </Card>
+    </View>
+  );
+}
+
+/**
+ * Edits the global reminders or one certificate's. onChange gets one field.
+ * Its children are further rows.
+ */
+export function RemindersCard({
+  reminderDays,
+  expiryDayAlert,
+  onChange,
+  children,
+}) {
+  return (
+    <ListCard>
+      <ReminderDays reminderDays={reminderDays} onChange={onChange} />
+      <SwitchRow
+        icon="calendar-alert-outline"
+        label="Alert on the expiry day"
+        value={expiryDayAlert}
+        onValueChange={value => onChange({ expiryDayAlert: value })}
+      />
+      {children}
+    </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  // The touch targets of the chips and the switch bring their own padding.
-  card: { gap: 4, paddingBottom: 8 },
+  // The touch targets of the chips bring their own padding.
+  days: {
+    gap: 2,
+    paddingHorizontal: SPACING.card,
+    paddingTop: 10,
+    paddingBottom: 8,
+  },
 });

@@ -1,11 +1,13 @@
-import { getErrorMessage } from '../../domain/errors/errorMessages.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
-import { ErrorState } from '../ui/ErrorState.js';
+import { EmptyState } from '../ui/EmptyState.js';
 import { Skeleton } from '../ui/Skeleton.js';
 
-/** Holds back an empty state until the first sync settles. subject names the data. */
+/**
+ * Holds back an empty state until the first sync succeeds. subject names the
+ * data. The screen's SyncBanner gives the cause of a failure, and the retry.
+ */
 export function FirstSyncGuard({ subject, children }) {
-  const { isOnline, isSyncing, lastSyncedAt, error, syncNow } = useSyncStatus();
+  const { isOnline, lastSyncedAt, error } = useSyncStatus();
   if (lastSyncedAt !== null || !isOnline) {
     return children;
   }
@@ -13,11 +15,10 @@ export function FirstSyncGuard({ subject, children }) {
     return <Skeleton />;
   }
   return (
-    <ErrorState
+    <EmptyState
+      icon="cloud-sync-outline"
       title={`Couldn’t load ${subject}`}
-      message={getErrorMessage(error)}
-      isRetrying={isSyncing}
-      onRetry={syncNow}
+      message="Certleaf keeps trying."
     />
   );
 }

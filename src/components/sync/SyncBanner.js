@@ -1,21 +1,65 @@
-import { formatCount } from '@certleaf/domain';
+import { useRecoilValue } from 'recoil';
 
+import { describeSyncProblem } from '../../domain/sync/syncProblem.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import {
+  editErrorAtom,
+  isConnectedAtom,
+  queuedEditsAtom,
+} from '../../state/atoms.js';
 import { Banner } from '../ui/Banner.js';
+import { SyncNotices } from './SyncNotices.js';
 
-/** Renders only while offline. message says what that means on this screen. */
-export function SyncBanner({ message = 'Cloud checks keep running.' }) {
-  const { isOnline, queuedEditCount } = useSyncStatus();
-  if (isOnline) {
+function SyncProblemBanner({ offlineMessage, queries }) {
+  const { isOnline, isSyncing, syncNow, ...syncStatus } = useSyncStatus();
+  const staleQuery = queries.find(query => query.refreshError !== null);
+  const status = {
+    isConnected: useRecoilValue(isConnectedAtom),
+    isOnline,
+    error: staleQuery?.refreshError ?? syncStatus.error,
+    lastSyncedAt: (staleQuery ?? syncStatus).lastSyncedAt,
+    editError: useRecoilValue(editErrorAtom),
+    queuedEditCount: useRecoilValue(queuedEditsAtom).length,
+  };
+  const problem = describeSyncProblem(status, offlineMessage, useNowMs());
+
+  if (problem === null) {
     return null;
   }
-  const queueMessage = `${formatCount(queuedEditCount, 'change')} will sync when you’re back.`;
-  return (
+  const { title, message, canRetry } = problem;
+  return canRetry ? (
+    <Banner
+      tone="warning"
+      icon="cloud-alert-outline"
+      title={title}
+      message={message}
+      actionLabel={isSyncing ? 'Trying…' : 'Try again'}
+      onAction={syncNow}
+    />
+  ) : (
     <Banner
       tone="neutral"
       icon="cloud-off-outline"
-      title="You’re offline"
-      message={queuedEditCount > 0 ? `${message} ${queueMessage}` : message}
+      title={title}
+      message={message}
     />
+  );
+}
+
+/**
+ * Every screen's report on syncing; it renders nothing while all is in sync.
+ * message says what being offline means on this screen. queries are the values
+ * of useCachedQuery that the screen shows: a failed refresh counts as a failed sync.
+ */
+export function SyncBanner({
+  message = 'Cloud checks keep running.',
+  queries = [],
+}) {
+  return (
+    <>
+      <SyncProblemBanner offlineMessage={message} queries={queries} />
+      <SyncNotices />
+    </>
   );
 }

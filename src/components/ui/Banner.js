@@ -4,6 +4,7 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
+import { IconButton } from './IconButton.js';
 import { TextLink } from './TextLink.js';
 
 export function Banner({
@@ -13,6 +14,7 @@ export function Banner({
   message,
   actionLabel,
   onAction,
+  onDismiss,
 }) {
   const { fill } = useTheme().tones[tone];
   return (
@@ -29,6 +31,16 @@ export function Banner({
           </View>
         ) : null}
       </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label={`Dismiss: ${title}`}
+          tone={tone}
+          size={20}
+          style={styles.dismissButton}
+          onPress={onDismiss}
+        />
+      )}
     </View>
   );
 }
@@ -44,4 +56,6 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: 2 },
   action: { marginTop: 6 },
+  // Its touch target extends into the banner's padding.
+  dismissButton: { margin: -SPACING.gap },
 });

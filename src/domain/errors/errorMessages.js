@@ -7,6 +7,8 @@ const MESSAGES_BY_REASON = {
   invalidRequest: 'Certleaf couldn’t accept that. Check it and try again.',
   notFound: 'That no longer exists.',
   dataDeleted: 'Your cloud data was deleted.',
+  deletionUnconfirmed:
+    'Couldn’t confirm the deletion. If it went through, the next sync will say so.',
   slotLimit: 'All your slots are in use.',
   duplicate: 'You’re already watching this domain and port.',
   proRequired: 'This needs Certleaf PRO.',
@@ -36,13 +38,6 @@ const MESSAGES_BY_REASON = {
     'This backup is from a newer version of Certleaf. Update the app to restore it.',
 };
 
-const REJECTED_EDIT_TITLES = {
-  updateCertificates: 'Your change was undone.',
-  deleteCertificates: 'Couldn’t delete that.',
-  updateSettings: 'Your change to Settings was undone.',
-  markEventsRead: 'Couldn’t mark the alerts as read.',
-};
-
 /**
  * Returns the text that the user sees for any error. A reason that the backend
  * added after this app's release gets the backend's message.
@@ -56,14 +51,4 @@ export function getErrorMessage({ reason, details, message }) {
     getEndpointErrorMessage(reason) ??
     (reason && message ? message : 'Something went wrong. Try again.')
   );
-}
-
-/** Returns one message for one or more edits that were rolled back. */
-export function getRejectedEditsMessage(rejectedEdits) {
-  const [firstEdit] = rejectedEdits;
-  const title =
-    rejectedEdits.length === 1
-      ? REJECTED_EDIT_TITLES[firstEdit.functionName]
-      : `${rejectedEdits.length} changes were undone.`;
-  return `${title} ${getErrorMessage(firstEdit)}`;
 }

@@ -1,73 +1,68 @@
-import {
-  DAY_MS,
-  describeAlert,
-  forecastReminders,
-  getDaysLeft,
-  RUN_GRACE_PERIOD_MS,
-} from '@certleaf/domain';
+import { DAY_MS } from '@certleaf/domain';
+import moment from 'moment';
 
-import { formatShortDate, formatShortEndpoint } from '../format.js';
-import {
-  formatNotificationTitle,
-  formatSummaryLines,
-} from './notificationContent.js';
+import { memoizeByObject } from '../memoize.js';
+import { getReminderKey, listLocalReminders } from './localReminders.js';
+import { getReminderContent } from './reminderContent.js';
 
 /** Android accepts 50 triggers per app, and iOS 64. */
-const MAX_TRIGGER_COUNT = 50;
+export const MAX_TRIGGER_COUNT = 50;
 
-// Covers a cloud check that raises its reminder days late, after an outage.
-const FIRED_TRIGGER_RETENTION_MS = 7 * DAY_MS;
-
-/** Returns the same key for a forecast reminder and for its AlertEvent. */
-export function getReminderKey({ certificateId, expiresAt, threshold }) {
-  return `${certificateId}:${expiresAt}:${threshold}`;
+export function getTriggerId({ triggerAt }) {
+  return `reminders-${triggerAt}`;
 }
 
-/** Returns the reminders that have neither synced nor fired, earliest first. */
-function listPendingReminders(
-  { certificates, events, settings },
-  firedTriggers,
-) {
-  // An event can sync before the certificate record of the same check.
-  const deliveredKeys = new Set([
-    ...events.map(getReminderKey),
-    ...firedTriggers.flatMap(trigger => trigger.reminderKeys),
-  ]);
-  return certificates
-    .flatMap(certificate =>
-      forecastReminders(certificate, settings).map(alert => ({
-        certificate,
-        alert,
-        key: getReminderKey({
-          certificateId: certificate.id,
-          expiresAt: certificate.expiresAt,
-          threshold: alert.threshold,
-        }),
-      })),
-    )
-    .filter(({ key }) => !deliveredKeys.has(key))
-    .sort((left, right) => left.alert.checkAt - right.alert.checkAt);
+export function collectReminderKeys(triggers) {
+  return new Set(triggers.flatMap(trigger => trigger.reminderKeys));
 }
 
-function getUtcDayIndex({ alert }) {
-  return Math.floor(alert.checkAt / DAY_MS);
-}
+/** An event can sync before the certificate record of the same check. */
+const getDeliveredKeys = memoizeByObject(
+  (events, firedTriggers) =>
+    new Set([
+      ...events.map(getReminderKey),
+      ...collectReminderKeys(firedTriggers),
+    ]),
+);
 
-/** A reminder waits for the day's later ones, but never past its own expiry. */
-function canJoinGroup(group, reminder) {
-  const isSameCheck = group.at(-1).alert.checkAt === reminder.alert.checkAt;
-  const triggerAt = getTriggerAt([reminder]);
+/** Returns one array of undelivered reminders per UTC day, earliest day first. */
+const groupRemindersByDay = memoizeByObject(
+  (certificates, settings, deliveredKeys) => {
+    const remindersByDay = new Map();
+    for (const certificate of certificates) {
+      for (const reminder of listLocalReminders(certificate, settings)) {
+        if (deliveredKeys.has(reminder.key)) {
+          continue;
+        }
+        const dayIndex = Math.floor(reminder.dueAt / DAY_MS);
+        const dayReminders = remindersByDay.get(dayIndex);
+        if (dayReminders) {
+          dayReminders.push(reminder);
+        } else {
+          remindersByDay.set(dayIndex, [reminder]);
+        }
+      }
+    }
+    return [...remindersByDay.values()].sort(
+      (left, right) => left[0].dueAt - right[0].dueAt,
+    );
+  },
+);
+
+/** A group fires with its last reminder, which must precede every expiry in it. */
+function canJoinGroup(group, { dueAt }) {
   return (
-    isSameCheck ||
-    (getUtcDayIndex(group[0]) === getUtcDayIndex(reminder) &&
-      group.every(({ certificate }) => triggerAt < certificate.expiresAt))
+    group.at(-1).dueAt === dueAt ||
+    group.every(({ certificate }) => dueAt < certificate.expiresAt)
   );
 }
 
-/** Splits reminders, earliest first, into those that share a trigger. */
-function groupReminders(reminders) {
+/** Splits the reminders of one day into the groups that share a trigger. */
+function splitIntoGroups(reminders) {
   const groups = [];
-  for (const reminder of reminders) {
+  for (const reminder of reminders.sort(
+    (left, right) => left.dueAt - right.dueAt,
+  )) {
     const group = groups.at(-1);
     if (group && canJoinGroup(group, reminder)) {
       group.push(reminder);
@@ -78,85 +73,49 @@ function groupReminders(reminders) {
   return groups;
 }
 
-function getTriggerAt(reminders) {
-  return reminders.at(-1).alert.checkAt + RUN_GRACE_PERIOD_MS;
-}
-
-/** The system can show a trigger days late, so "in 7 days" gets its date. */
-function describeReminder({ alert, certificate }, triggerAt) {
-  const { summary } = describeAlert(alert, certificate, triggerAt);
-  const { expiresAt } = certificate;
-  return getDaysLeft(expiresAt, triggerAt) > 0
-    ? `${summary} (${formatShortDate(expiresAt, triggerAt)})`
-    : summary;
-}
-
-function getTriggerContent(reminders, triggerAt) {
-  if (reminders.length === 1) {
-    const [reminder] = reminders;
-    return {
-      title: formatNotificationTitle(reminder.certificate),
-      lines: [describeReminder(reminder, triggerAt)],
-      certificateId: reminder.certificate.id,
-    };
-  }
-  return {
-    title: `${reminders.length} expiry reminders`,
-    lines: formatSummaryLines(
-      [...reminders].sort(
-        (left, right) =>
-          left.certificate.expiresAt - right.certificate.expiresAt,
-      ),
-      reminder =>
-        `${formatShortEndpoint(reminder.certificate)}: ${describeReminder(reminder, triggerAt)}`,
-    ),
-    certificateId: null,
-  };
-}
-
 function buildTrigger(reminders, lastSyncedAt) {
-  const triggerAt = getTriggerAt(reminders);
-  const { title, lines, certificateId } = getTriggerContent(
-    reminders,
-    triggerAt,
-  );
-  const syncNote = `As of ${formatShortDate(lastSyncedAt, triggerAt)}. Open Certleaf for the latest.`;
+  const triggerAt = reminders.at(-1).dueAt;
   return {
     triggerAt,
     notification: {
-      id: `reminders-${triggerAt}`,
-      title,
-      body: [...lines, syncNote].join('\n'),
-      isSilent: false,
-      certificateId,
+      id: getTriggerId({ triggerAt }),
+      ...getReminderContent(reminders, triggerAt, lastSyncedAt),
     },
     reminderKeys: reminders.map(({ key }) => key),
   };
 }
 
+/** Each reminder is a parameter, so only a day whose reminders changed is rebuilt. */
+const buildDayTriggers = memoizeByObject(
+  (firstReminder, syncDayStartsAt, ...otherReminders) =>
+    splitIntoGroups([firstReminder, ...otherReminders]).map(group =>
+      buildTrigger(group, syncDayStartsAt),
+    ),
+);
+
 /**
- * Returns the local notifications that announce the coming reminders if the app
- * never runs again, as {triggerAt, notification, reminderKeys}: one per day,
- * after the last cloud check that raises a reminder on that day.
+ * Returns the next local notifications, as {triggerAt, notification,
+ * reminderKeys}: one per day, after that day's last cloud check with a reminder.
  */
-export function planReminderTriggers(state, firedTriggers, nowMs) {
-  return groupReminders(listPendingReminders(state, firedTriggers))
-    .filter(reminders => getTriggerAt(reminders) > nowMs)
-    .slice(0, MAX_TRIGGER_COUNT)
-    .map(reminders => buildTrigger(reminders, state.lastSyncedAt));
-}
-
-/** An inexact alarm can be late, so a trigger still scheduled has not fired. */
-export function getFiredTriggers(triggers, scheduledIds, nowMs) {
-  return triggers.filter(
-    ({ triggerAt, notification }) =>
-      triggerAt <= nowMs && !scheduledIds.includes(notification.id),
+export function planReminderTriggers(data, firedTriggers, nowMs) {
+  const { certificates, events, settings, lastSyncedAt } = data;
+  const syncDayStartsAt = moment(lastSyncedAt).startOf('day').valueOf();
+  const days = groupRemindersByDay(
+    certificates,
+    settings,
+    getDeliveredKeys(events, firedTriggers),
   );
-}
-
-/** Drops the fired triggers whose events must have synced by lastSyncedAt. */
-export function pruneFiredTriggers(firedTriggers, lastSyncedAt) {
-  return firedTriggers.filter(
-    ({ triggerAt }) => lastSyncedAt < triggerAt + FIRED_TRIGGER_RETENTION_MS,
-  );
+  const triggers = [];
+  for (const reminders of days) {
+    const dayTriggers = buildDayTriggers(
+      reminders[0],
+      syncDayStartsAt,
+      ...reminders.slice(1),
+    );
+    triggers.push(...dayTriggers.filter(({ triggerAt }) => triggerAt > nowMs));
+    if (triggers.length >= MAX_TRIGGER_COUNT) {
+      break;
+    }
+  }
+  return triggers;
 }

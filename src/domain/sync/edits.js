@@ -1,6 +1,8 @@
 import { applyCertificateEdit } from '@certleaf/domain';
 
+import { describeEdit } from './editText.js';
 import { removeCertificates, upsertCertificates } from './localData.js';
+import { countUnread, replaceEvents } from './unreadCount.js';
 
 function updateCertificates(data, { certificateIds, ...changes }, nowMs) {
   const editedIds = new Set(certificateIds);
@@ -22,18 +24,21 @@ function updateSettings(data, changes) {
   return { ...data, settings: { ...data.settings, ...changes } };
 }
 
-function markEventsRead(data, { eventIds, createdAtOrBefore, certificateId }) {
+/** Without eventIds, the request covers the events that are not loaded. */
+function markEventsRead(data, { eventIds, certificateId }) {
+  if (!eventIds) {
+    // The next sync tells how many of them one certificate had.
+    return certificateId
+      ? data
+      : { ...data, unreadEventCount: countUnread(data.events) };
+  }
   const markedIds = new Set(eventIds);
-  const isInRange = event =>
-    event.createdAt <= createdAtOrBefore &&
-    (!certificateId || event.certificateId === certificateId);
-  const isMarked = eventIds ? event => markedIds.has(event.id) : isInRange;
-  return {
-    ...data,
-    events: data.events.map(event =>
-      !event.read && isMarked(event) ? { ...event, read: true } : event,
+  return replaceEvents(
+    data,
+    data.events.map(event =>
+      !event.read && markedIds.has(event.id) ? { ...event, read: true } : event,
     ),
-  };
+  );
 }
 
 /** The local effect of each backend function that can be queued. */
@@ -62,24 +67,14 @@ export function confirmEdit(data, edit, response) {
   return upsertCertificates(editedData, response.certificates ?? []);
 }
 
-/** Drops a rejected edit and keeps the reason until the user has seen it. */
-export function rollBackEdit(data, edit, { reason, details }) {
+/** Moves a rejected edit to rejectedEdits, where it stays until the user dismisses it. */
+export function rollBackEdit(data, edit, { reason, details, message }) {
+  const description = describeEdit(edit, data.certificates);
   return {
     ...dequeueEdit(data, edit),
     rejectedEdits: [
       ...data.rejectedEdits,
-      { functionName: edit.functionName, reason, details },
+      { description, reason, details, message },
     ],
-  };
-}
-
-export function countEditFailure(data, edit) {
-  return {
-    ...data,
-    queuedEdits: data.queuedEdits.map(queuedEdit =>
-      queuedEdit.id === edit.id
-        ? { ...queuedEdit, failureCount: queuedEdit.failureCount + 1 }
-        : queuedEdit,
-    ),
   };
 }

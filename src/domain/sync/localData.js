@@ -1,6 +1,7 @@
 import { DEFAULT_SETTINGS } from '@certleaf/domain';
 
 import { mergeCertificates } from './mergeRecords.js';
+import { replaceEvents } from './unreadCount.js';
 
 const EMPTY_CLOUD_DATA = {
   installation: null,
@@ -10,6 +11,8 @@ const EMPTY_CLOUD_DATA = {
   events: [],
   eventCursor: null,
   hasOlderEvents: false,
+  // The backend's count, which includes the events that are not loaded.
+  unreadEventCount: null,
   queryResults: [],
 };
 
@@ -23,9 +26,14 @@ export const EMPTY_LOCAL_DATA = {
 
   // The fields below are not persisted.
   isLoaded: false,
+  // Whether the phone has a network; null until the system has reported it.
+  isConnected: null,
+  // False without a network and while the backend is unreachable.
   isOnline: true,
   isSyncing: false,
+  // The error of the last sync, and of an edit that it left in the queue.
   syncError: null,
+  editError: null,
   deletedCertificateIds: [],
   // A change of either counter marks the responses in flight as stale.
   storedResultCount: 0,
@@ -39,12 +47,14 @@ export function removeCloudData(data) {
 
 /** Returns data without these certificates, their events and their queries. */
 export function removeCertificates(data, certificateIds) {
+  if (certificateIds.length === 0) {
+    return data;
+  }
   const removedIds = new Set(certificateIds);
   const isKept = record => !removedIds.has(record.certificateId);
   return {
-    ...data,
+    ...replaceEvents(data, data.events.filter(isKept)),
     certificates: data.certificates.filter(({ id }) => !removedIds.has(id)),
-    events: data.events.filter(isKept),
     queryResults: data.queryResults.filter(isKept),
     deletedCertificateIds: [...data.deletedCertificateIds, ...certificateIds],
   };

@@ -19,13 +19,15 @@ export function upsertQueryResult(
   const isCertificateDeleted =
     certificateId !== null &&
     !data.certificates.some(certificate => certificate.id === certificateId);
-  if (isCertificateDeleted || isSameJson(knownResult?.response, response)) {
+  if (isCertificateDeleted) {
     return data;
   }
 
   const jsonLength = JSON.stringify(response).length;
   const queryResults = [
-    { id, certificateId, response, jsonLength, storedAt: nowMs },
+    isSameJson(knownResult?.response, response)
+      ? { ...knownResult, storedAt: nowMs }
+      : { id, certificateId, response, jsonLength, storedAt: nowMs },
   ];
   const otherResults = data.queryResults
     .filter(result => result !== knownResult)

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { queueEdit } from '../../application/sync/queueEdit.js';
 import { storeCheckResult } from '../../application/sync/storeResults.js';
-import { flushEdits } from '../../application/sync/syncData.js';
+import { flushEdits, syncData } from '../../application/sync/syncData.js';
 import { useServices } from '../useServices.js';
 
 export function useCertificateActions() {
@@ -10,9 +10,15 @@ export function useCertificateActions() {
   return useMemo(() => {
     async function runCheck(functionName, request) {
       await flushEdits(services);
-      const result = await services.api.callFunction(functionName, request);
-      await storeCheckResult(services, result);
-      return result;
+      try {
+        const response = await services.api.callFunction(functionName, request);
+        await storeCheckResult(services, response);
+        return response;
+      } catch (error) {
+        // The backend may have stored a check whose response was lost.
+        syncData(services);
+        throw error;
+      }
     }
 
     return {

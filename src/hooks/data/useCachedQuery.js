@@ -6,7 +6,7 @@ import {
   upsertQueryResult,
 } from '../../domain/sync/queryResults.js';
 import { isLoadedAtom, isOnlineAtom } from '../../state/atoms.js';
-import { queryResponseSelector } from '../../state/selectors.js';
+import { queryResultSelector } from '../../state/selectors.js';
 import { useRetryAfterSync } from '../effects/useRetryAfterSync.js';
 import { useServices } from '../useServices.js';
 
@@ -14,8 +14,9 @@ import { useServices } from '../useServices.js';
  * Returns the cached response of a backend read. While isEnabled, it requests
  * a new one on mount, on reconnect and when refreshKey changes.
  *
- * isLoading is true only while there is nothing to show. data and error are
- * both set when a refresh failed. reload never rejects.
+ * isLoading is true only while there is nothing to show. error is null during
+ * a retry, whereas refreshError says that data is stale until one succeeds.
+ * reload never rejects.
  */
 export function useCachedQuery(
   functionName,
@@ -25,10 +26,13 @@ export function useCachedQuery(
   const { api, clock, localStore } = useServices();
   const isLoaded = useRecoilValue(isLoadedAtom);
   const isOnline = useRecoilValue(isOnlineAtom);
-  const data = useRecoilValue(
-    queryResponseSelector(getQueryId(functionName, request)),
+  const queryResult = useRecoilValue(
+    queryResultSelector(getQueryId(functionName, request)),
   );
-  const [error, setError] = useState(null);
+  const data = queryResult?.response ?? null;
+  const [lastError, setLastError] = useState(null);
+  const [isRequesting, setIsRequesting] = useState(false);
+  const error = isEnabled && !isRequesting ? lastError : null;
   const lastRequestNumber = useRef(0);
   // Callers pass a new request object on every render.
   const requestJson = JSON.stringify(request);
@@ -38,7 +42,8 @@ export function useCachedQuery(
     const requestNumber = lastRequestNumber.current;
     const isLatest = () => requestNumber === lastRequestNumber.current;
     const query = { functionName, request: JSON.parse(requestJson) };
-    setError(null);
+    let requestError = null;
+    setIsRequesting(true);
     try {
       const response = await api.callFunction(functionName, query.request);
       if (isLatest()) {
@@ -50,10 +55,12 @@ export function useCachedQuery(
           ),
         );
       }
-    } catch (requestError) {
-      if (isLatest()) {
-        setError(requestError);
-      }
+    } catch (apiError) {
+      requestError = apiError;
+    }
+    if (isLatest()) {
+      setLastError(requestError);
+      setIsRequesting(false);
     }
   }, [api, clock, localStore, functionName, requestJson]);
 
@@ -63,12 +70,14 @@ export function useCachedQuery(
     }
   }, [reload, isEnabled, isLoaded, isOnline, refreshKey]);
 
-  useRetryAfterSync(isEnabled ? error : null, reload);
+  useRetryAfterSync(error, reload);
 
   return {
     data,
+    lastSyncedAt: queryResult?.storedAt ?? null,
     isLoading: isEnabled && data === null && error === null,
-    error: isEnabled ? error : null,
+    error,
+    refreshError: data === null ? null : lastError,
     reload,
   };
 }

@@ -6,13 +6,19 @@ import {
   markAllEventsRead,
   markEventsRead,
 } from '../../application/events.js';
+import { countUnread } from '../../domain/sync/unreadCount.js';
 import { eventsAtom } from '../../state/atoms.js';
+import { unloadedUnreadCountSelector } from '../../state/selectors.js';
 import { useServices } from '../useServices.js';
 
-/** Returns the alert events, newest first: all, or one certificate's. */
+/**
+ * Returns the loaded alert events, newest first: all, or one certificate's.
+ * unreadCount includes unloadedUnreadCount only without a certificateId.
+ */
 export function useEvents(certificateId = null) {
   const services = useServices();
   const allEvents = useRecoilValue(eventsAtom);
+  const unloadedUnreadCount = useRecoilValue(unloadedUnreadCountSelector);
   const events = useMemo(
     () => filterEvents(allEvents, certificateId),
     [allEvents, certificateId],
@@ -20,7 +26,9 @@ export function useEvents(certificateId = null) {
 
   return {
     events,
-    unreadCount: events.filter(event => !event.read).length,
+    unreadCount:
+      countUnread(events) + (certificateId ? 0 : unloadedUnreadCount),
+    unloadedUnreadCount,
     markRead: useCallback(
       eventIds => markEventsRead(services, eventIds),
       [services],

@@ -7,21 +7,25 @@ import {
   isOnlineAtom,
   isSyncingAtom,
   lastSyncedAtAtom,
-  queuedEditsAtom,
   syncErrorAtom,
 } from '../../state/atoms.js';
 import { useServices } from '../useServices.js';
 
-/** isOnline is false without a network and while the backend is unreachable. */
+/**
+ * isOnline is false without a network and while the backend is unreachable.
+ * isStale is also true after any other failed sync.
+ */
 export function useSyncStatus() {
   const services = useServices();
+  const isOnline = useRecoilValue(isOnlineAtom);
+  const error = useRecoilValue(syncErrorAtom);
   return {
     isLoaded: useRecoilValue(isLoadedAtom),
-    isOnline: useRecoilValue(isOnlineAtom),
+    isOnline,
+    isStale: !isOnline || error !== null,
     isSyncing: useRecoilValue(isSyncingAtom),
     lastSyncedAt: useRecoilValue(lastSyncedAtAtom),
-    queuedEditCount: useRecoilValue(queuedEditsAtom).length,
-    error: useRecoilValue(syncErrorAtom),
+    error,
     syncNow: useCallback(() => syncData(services), [services]),
   };
 }

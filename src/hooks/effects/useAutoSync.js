@@ -3,7 +3,11 @@ import { useRecoilValue } from 'recoil';
 
 import { syncData } from '../../application/sync/syncData.js';
 import { getSyncDelayMs } from '../../domain/sync/syncSchedule.js';
-import { isOnlineAtom, syncErrorAtom } from '../../state/atoms.js';
+import {
+  editErrorAtom,
+  isOnlineAtom,
+  syncErrorAtom,
+} from '../../state/atoms.js';
 import { dueCheckCountSelector } from '../../state/selectors.js';
 import { useIsForeground } from '../ui/useIsForeground.js';
 import { useServices } from '../useServices.js';
@@ -33,9 +37,9 @@ function startSyncTimer(services, conditions) {
 function subscribeToConnectivity(services) {
   const { connectivity, localStore } = services;
   return connectivity.subscribe(isConnected => {
-    if (!isConnected) {
-      localStore.setFields({ isOnline: false });
-    } else if (!localStore.getOptimisticData().isOnline) {
+    const { isOnline } = localStore.getOptimisticData();
+    localStore.setFields({ isConnected, isOnline: isOnline && isConnected });
+    if (isConnected && !isOnline) {
       syncData(services);
     }
   });
@@ -47,8 +51,9 @@ export function useAutoSync() {
   const isForeground = useIsForeground();
   const isOnline = useRecoilValue(isOnlineAtom);
   const syncError = useRecoilValue(syncErrorAtom);
+  const editError = useRecoilValue(editErrorAtom);
   const dueCheckCount = useRecoilValue(dueCheckCountSelector);
-  const hasFailed = !isOnline || syncError !== null;
+  const hasFailed = !isOnline || syncError !== null || editError !== null;
 
   useEffect(() => subscribeToConnectivity(services), [services]);
 

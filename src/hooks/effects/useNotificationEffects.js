@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { requestNotificationPermission } from '../../application/notifications/notificationActions.js';
+import { handleNotificationPress } from '../../application/notifications/notificationPresses.js';
 import {
-  handleNotificationPress,
-  requestNotificationPermission,
-} from '../../application/notifications/notificationActions.js';
-import { refreshPermissionStatus } from '../../application/notifications/permission.js';
+  recordAppUse,
+  refreshBackgroundStatus,
+  refreshPermissionStatus,
+} from '../../application/notifications/systemStatus.js';
 import { useEntitlements } from '../data/useEntitlements.js';
 import { useNotificationPermission } from '../data/useNotificationPermission.js';
 import { useIsForeground } from '../ui/useIsForeground.js';
@@ -21,16 +23,18 @@ function usePushRegistration() {
   }, [crashReporter, pushGateway, isForeground]);
 }
 
-/** Reads the permission again whenever the user may return from system settings. */
-function usePermissionRefresh() {
+/** Runs on each return to the app, which may be from the system's settings. */
+function useSystemStatusRefresh() {
   const services = useServices();
   const isForeground = useIsForeground();
 
   useEffect(() => {
     if (isForeground) {
-      refreshPermissionStatus(services).catch(
-        services.crashReporter.reportError,
-      );
+      Promise.all([
+        recordAppUse(services),
+        refreshPermissionStatus(services),
+        refreshBackgroundStatus(services),
+      ]).catch(services.crashReporter.reportError);
     }
   }, [services, isForeground]);
 }
@@ -58,12 +62,16 @@ function usePressNavigation() {
   useEffect(() => {
     const { crashReporter, notifications } = services;
 
-    function openTarget(certificateId) {
-      if (certificateId === null) {
-        const alertsTab = { screen: 'Alerts', params: { certificateId: null } };
-        navigation.navigate('Tabs', alertsTab, { pop: true });
+    function openTarget({ screenName, certificateId }) {
+      const params = { certificateId };
+      if (screenName === 'Details') {
+        navigation.navigate(screenName, params);
       } else {
-        navigation.navigate('Details', { certificateId });
+        navigation.navigate(
+          'Tabs',
+          { screen: screenName, params },
+          { pop: true },
+        );
       }
     }
 
@@ -84,7 +92,7 @@ function usePressNavigation() {
 /** Mount it once, inside the NavigationContainer. */
 export function useNotificationEffects() {
   usePushRegistration();
-  usePermissionRefresh();
+  useSystemStatusRefresh();
   usePermissionPrompt();
   usePressNavigation();
 }

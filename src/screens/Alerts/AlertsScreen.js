@@ -1,30 +1,36 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { NotificationsOffBanner } from '../../components/notifications/NotificationsOffBanner.js';
+import { AlertsBlockedBanner } from '../../components/notifications/AlertsBlockedBanner.js';
 import { FirstSyncGuard } from '../../components/sync/FirstSyncGuard.js';
 import { PagingFooter } from '../../components/sync/PagingFooter.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Screen } from '../../components/ui/Screen.js';
-import { TabHeader } from '../../components/ui/TabHeader.js';
-import { TextLink } from '../../components/ui/TextLink.js';
 import { useCertificateView } from '../../hooks/data/useCertificateView.js';
 import { useEventPaging } from '../../hooks/data/useEventPaging.js';
 import { useEvents } from '../../hooks/data/useEvents.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
 import { AlertList } from './AlertList.js';
+import { AlertsHeader } from './AlertsHeader.js';
 import {
   CertificateFilterChip,
   CertificateFilterSheet,
 } from './CertificateFilter.js';
 import { NoAlerts } from './NoAlerts.js';
 
-function formatUnreadCount({ events, unreadCount }) {
-  if (events.length === 0) {
-    return null;
-  }
-  return unreadCount > 0 ? `${unreadCount} unread` : 'All read';
+/** Clears the filter when another tab opens, but not for a screen above this one. */
+function useFilterReset(navigation, routeKey) {
+  useEffect(
+    () =>
+      navigation.addListener('blur', () => {
+        const { routes, index } = navigation.getState();
+        if (routes[index].key !== routeKey) {
+          navigation.setParams({ certificateId: null });
+        }
+      }),
+    [navigation, routeKey],
+  );
 }
 
 export function AlertsScreen({ navigation, route }) {
@@ -38,6 +44,7 @@ export function AlertsScreen({ navigation, route }) {
   const { syncNow } = useSyncStatus();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const hasEvents = alerts.events.length > 0;
+  useFilterReset(navigation, route.key);
 
   function selectFilter(selectedId) {
     navigation.setParams({ certificateId: selectedId });
@@ -45,16 +52,15 @@ export function AlertsScreen({ navigation, route }) {
   }
 
   const header = (
-    <TabHeader title="Alerts" subtitle={formatUnreadCount(alerts)}>
-      {alerts.unreadCount > 0 && (
-        <TextLink label="Mark all read" onPress={alerts.markAllRead} />
-      )}
-    </TabHeader>
+    <AlertsHeader
+      certificateId={certificateId}
+      onClearFilter={() => selectFilter(null)}
+    />
   );
   const listHeader = (
     <>
       <SyncBanner message="New alerts will arrive when you reconnect." />
-      <NotificationsOffBanner />
+      <AlertsBlockedBanner />
       {(hasEvents || certificateView !== null) && (
         <CertificateFilterChip
           certificateView={certificateView}

@@ -39,14 +39,13 @@ export function CertificateFilterChip({ certificateView, onPress }) {
 }
 
 function CertificateOption({ certificateView, isSelected, onSelect }) {
-  const { unreadCount } = useEvents(certificateView.id);
+  const { unreadCount, unloadedUnreadCount } = useEvents(certificateView.id);
+  const badgeLabel = `${unreadCount}${unloadedUnreadCount > 0 ? '+' : ''} unread`;
   return (
     <OptionRow
       label={formatEndpoint(certificateView)}
       description={certificateView.label}
-      badge={
-        unreadCount > 0 && <Badge label={`${unreadCount} unread`} tone="link" />
-      }
+      badge={unreadCount > 0 && <Badge label={badgeLabel} tone="link" />}
       isSelected={isSelected}
       onPress={() => onSelect(certificateView.id)}
     />

@@ -4,9 +4,12 @@ import { AddDomainButton } from '../../components/certificates/AddDomainButton.j
 import { Button } from '../../components/ui/Button.js';
 import { EmptyState } from '../../components/ui/EmptyState.js';
 import { useEntitlements } from '../../hooks/data/useEntitlements.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+
+const STALE_TITLE = 'No alerts as of the last sync';
 
 /**
- * The empty states of the screen. certificate is the filter, and
+ * The empty states of the screen. certificateView is the filter, and
  * olderAlertsFooter is null once there is nothing older to load.
  */
 export function NoAlerts({
@@ -15,16 +18,16 @@ export function NoAlerts({
   onClearFilter,
 }) {
   const { usedSlotCount } = useEntitlements();
+  const { isStale } = useSyncStatus();
 
   if (certificateView !== null) {
+    const title = olderAlertsFooter
+      ? 'No recent alerts'
+      : 'No alerts for this certificate';
     return (
       <EmptyState
         icon="bell-outline"
-        title={
-          olderAlertsFooter
-            ? 'No recent alerts'
-            : 'No alerts for this certificate'
-        }
+        title={isStale ? STALE_TITLE : title}
         message={`Reminders and problems for ${formatEndpoint(certificateView)} will appear here.`}
       >
         {olderAlertsFooter}
@@ -45,6 +48,15 @@ export function NoAlerts({
       >
         <AddDomainButton />
       </EmptyState>
+    );
+  }
+  if (isStale) {
+    return (
+      <EmptyState
+        icon="bell-outline"
+        title={STALE_TITLE}
+        message="Newer ones may be waiting. They’ll appear as soon as Certleaf can sync."
+      />
     );
   }
   return (

@@ -1,16 +1,15 @@
 import { formatCount, isCheckOverdue } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { NotificationsOffBanner } from '../../components/notifications/NotificationsOffBanner.js';
+import { AlertsBlockedBanner } from '../../components/notifications/AlertsBlockedBanner.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Banner } from '../../components/ui/Banner.js';
-import { ErrorBanner } from '../../components/ui/ErrorBanner.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
 /** Everything that could keep an alert from reaching the user. */
 export function ListBanners({ certificateViews }) {
   const navigation = useNavigation();
-  const { isOnline, isSyncing, error, lastSyncedAt, syncNow } = useSyncStatus();
+  const { lastSyncedAt } = useSyncStatus();
   // Compared with lastSyncedAt: in a stale cache, every nextCheckAt is before nowMs.
   const overdueCount = certificateViews.filter(certificateView =>
     isCheckOverdue(certificateView, lastSyncedAt),
@@ -25,14 +24,6 @@ export function ListBanners({ certificateViews }) {
         <SyncBanner />
       ) : (
         <SyncBanner message="Connect to add a domain." />
-      )}
-      {isOnline && error && (
-        <ErrorBanner
-          title="Couldn’t sync"
-          error={error}
-          isRetrying={isSyncing}
-          onRetry={syncNow}
-        />
       )}
       {overdueCount > 0 && (
         <Banner
@@ -52,7 +43,7 @@ export function ListBanners({ certificateViews }) {
           onAction={() => navigation.navigate('Store')}
         />
       )}
-      {certificateViews.length > 0 && <NotificationsOffBanner />}
+      {certificateViews.length > 0 && <AlertsBlockedBanner />}
     </>
   );
 }

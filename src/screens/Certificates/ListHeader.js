@@ -10,15 +10,11 @@ import { formatTimeAgo } from '../../domain/format.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
-function getSubtitle(
-  certificateViews,
-  { isOnline, error, lastSyncedAt },
-  nowMs,
-) {
+function getSubtitle(certificateViews, { isStale, lastSyncedAt }, nowMs) {
   if (certificateViews.length === 0) {
     return 'No account. No ads.';
   }
-  const syncPrefix = isOnline && !error ? 'Synced' : 'Last synced';
+  const syncPrefix = isStale ? 'Last synced' : 'Synced';
   return lastSyncedAt === null
     ? 'Not synced yet'
     : `${syncPrefix} ${formatTimeAgo(lastSyncedAt, nowMs)}`;

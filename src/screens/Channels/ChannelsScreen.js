@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { CardSegment, ListTitle } from '../../components/ui/Card.js';
-import { ErrorBanner } from '../../components/ui/ErrorBanner.js';
 import { ErrorState } from '../../components/ui/ErrorState.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { ScreenList } from '../../components/ui/ScreenList.js';
 import { Skeleton } from '../../components/ui/Skeleton.js';
 import { getErrorMessage } from '../../domain/errors/errorMessages.js';
 import { useChannelsQuery } from '../../hooks/data/useQueries.js';
-import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
 import { ChannelSection } from './ChannelSection.js';
 import { DeliveryLogFooter } from './DeliveryLogFooter.js';
@@ -19,19 +17,13 @@ import { DeliveryRow } from './DeliveryRow.js';
 import { DeliverySheet } from './DeliverySheet.js';
 import { useDeliveryLog } from './useDeliveryLog.js';
 
-function ChannelsHeader({ query }) {
-  const { isOnline } = useSyncStatus();
-
+function ChannelsHeader({ query, logQuery }) {
   return (
     <View style={styles.header}>
-      <SyncBanner message="Alerts are still sent. Connect to change or test a channel." />
-      {isOnline && query.error && (
-        <ErrorBanner
-          title="This may be out of date"
-          error={query.error}
-          onRetry={query.reload}
-        />
-      )}
+      <SyncBanner
+        message="Alerts are still sent. Connect to change or test a channel."
+        queries={[logQuery, query]}
+      />
       <ChannelSection kind="email" channels={query.data.channels} />
       <ChannelSection kind="webhook" channels={query.data.channels} />
       <ListTitle>Delivery log</ListTitle>
@@ -43,7 +35,7 @@ export function ChannelsScreen() {
   const query = useChannelsQuery({ isEnabled: useIsFocused() });
   const log = useDeliveryLog(query.data?.channels ?? []);
   const [sheet, setSheet] = useState(null);
-  const reloadAll = () => Promise.all([query.reload(), log.reload()]);
+  const reloadAll = () => Promise.all([query.reload(), log.query.reload()]);
 
   if (query.data === null) {
     return (
@@ -79,7 +71,9 @@ export function ChannelsScreen() {
         data={log.deliveries}
         renderItem={renderDelivery}
         keyExtractor={({ id }) => id}
-        ListHeaderComponent={<ChannelsHeader query={query} />}
+        ListHeaderComponent={
+          <ChannelsHeader query={query} logQuery={log.query} />
+        }
         ListFooterComponent={<DeliveryLogFooter log={log} />}
         onRefresh={reloadAll}
       />

@@ -11,15 +11,19 @@ const RETENTION_TEXT = `The log keeps ${LIMITS.deliveryRetentionMs / DAY_MS} day
 
 /** The end of the delivery log, or its loading, error or empty state. */
 export function DeliveryLogFooter({ log }) {
-  if (log.isLoading || log.error) {
-    return <QueryPlaceholder subject="the log" {...log} />;
+  if (log.query.data === null) {
+    return <QueryPlaceholder subject="the log" {...log.query} />;
   }
   if (log.deliveries.length === 0) {
     return (
       <ListCard>
         <ListRow
           icon="send-clock-outline"
-          title="Nothing sent yet"
+          title={
+            log.query.refreshError
+              ? 'Nothing sent as of the last sync'
+              : 'Nothing sent yet'
+          }
           subtitle={`Every alert and test appears here. ${RETENTION_TEXT}`}
         />
       </ListCard>

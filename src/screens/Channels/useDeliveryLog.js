@@ -16,13 +16,13 @@ const EMPTY_PAGE = { deliveries: [], pageCursor: null };
 /** The newest page is cached, and refreshed every minute while it is shown. */
 export function useDeliveryLog(channels) {
   const services = useServices();
-  const { data, isLoading, error, reload } = useDeliveriesQuery({
+  const query = useDeliveriesQuery({
     isEnabled: useIsFocused(),
     refreshKey: useNowMs(),
   });
   const [loadedPages, setLoadedPages] = useState(EMPTY_PAGE);
   const { deliveries, pageCursor } = mergeDeliveryPages(
-    data ?? EMPTY_PAGE,
+    query.data ?? EMPTY_PAGE,
     loadedPages,
   );
 
@@ -36,9 +36,7 @@ export function useDeliveryLog(channels) {
 
   return {
     deliveries: resolveRetryStatuses(deliveries, channels),
-    isLoading,
-    error: data === null ? error : null,
-    reload,
+    query,
     paging,
   };
 }

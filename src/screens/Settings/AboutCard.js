@@ -13,7 +13,7 @@ export function AboutCard() {
   );
 
   return (
-    <Card title="About">
+    <Card>
       <AppText variant="row">{`Certleaf ${appVersion}`}</AppText>
       <AppText tone="muted">
         Certleaf helps you monitor and troubleshoot certificates. It doesn’t

@@ -1,36 +1,63 @@
+import { View } from 'react-native';
+
 import { RemindersCard } from '../../components/reminders/RemindersCard.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
+import { ListTitle } from '../../components/ui/Card.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { Skeleton } from '../../components/ui/Skeleton.js';
 import { TabHeader } from '../../components/ui/TabHeader.js';
 import { useSettings } from '../../hooks/data/useSettings.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { AboutCard } from './AboutCard.js';
+import { ChannelsCard } from './ChannelsCard.js';
 import { DataCard } from './DataCard.js';
 import { DeleteDataCard } from './DeleteDataCard.js';
-import { FailureAlertCard } from './FailureAlertCard.js';
-import { NotificationsCard } from './NotificationsCard.js';
+import { FailureAlertRow } from './FailureAlertRow.js';
+import { PhoneAlertsCard } from './PhoneAlertsCard.js';
 import { PlanCard } from './PlanCard.js';
 
-function SettingsCards() {
+function Section({ title, children }) {
+  return (
+    <View>
+      <ListTitle>{title}</ListTitle>
+      {children}
+    </View>
+  );
+}
+
+function SettingsSections() {
   const { settings, updateSettings } = useSettings();
   return (
     <>
       <SyncBanner />
-      <PlanCard />
-      <RemindersCard
-        reminderDays={settings.reminderDays}
-        expiryDayAlert={settings.expiryDayAlert}
-        onChange={updateSettings}
-      />
-      <FailureAlertCard
-        failAlertAfter={settings.failAlertAfter}
-        onChange={updateSettings}
-      />
-      <NotificationsCard />
-      <DataCard />
+      <Section title="Reminders">
+        <RemindersCard
+          reminderDays={settings.reminderDays}
+          expiryDayAlert={settings.expiryDayAlert}
+          onChange={updateSettings}
+        >
+          <FailureAlertRow
+            failAlertAfter={settings.failAlertAfter}
+            onChange={updateSettings}
+          />
+        </RemindersCard>
+      </Section>
+      <Section title="Alerts on this phone">
+        <PhoneAlertsCard />
+      </Section>
+      <Section title="Alerts elsewhere">
+        <ChannelsCard />
+      </Section>
+      <Section title="Your plan">
+        <PlanCard />
+      </Section>
+      <Section title="Your data">
+        <DataCard />
+      </Section>
       <DeleteDataCard />
-      <AboutCard />
+      <Section title="About">
+        <AboutCard />
+      </Section>
     </>
   );
 }
@@ -39,7 +66,7 @@ export function SettingsScreen() {
   const { isLoaded, syncNow } = useSyncStatus();
   return (
     <Screen header={<TabHeader title="Settings" />} onRefresh={syncNow}>
-      {isLoaded ? <SettingsCards /> : <Skeleton />}
+      {isLoaded ? <SettingsSections /> : <Skeleton />}
     </Screen>
   );
 }

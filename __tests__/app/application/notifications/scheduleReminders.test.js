@@ -39,7 +39,7 @@ test('a reminder is scheduled after its cloud check, worded as of the last sync'
     {
       triggerAt: TRIGGER_AT,
       title: 'shop.example.com',
-      body: 'Expires in 7 days (Jan 19)\nAs of Jan 9. Open Certleaf for the latest.',
+      body: 'Last known expiry: Jan 19 (in 7 days)\nAs of Jan 9. Open Certleaf for the latest.',
       certificateId: certificate.id,
     },
   ]);

@@ -2,6 +2,7 @@ import {
   createFakePushGateway,
   FAKE_PUSH_TOKEN,
 } from '../../../../dev/fakes/pushGateway.js';
+import { LAST_BACKGROUND_SYNC_KEY } from '../../../../src/application/notifications/cachedValues.js';
 import { syncData } from '../../../../src/application/sync/syncData.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import {
@@ -32,6 +33,19 @@ test('a message syncs and notifies without any screen mounted', async () => {
   expect(services.notifications.state.displayed).toMatchObject([
     { id: event.id },
   ]);
+});
+
+test.each([
+  ['that fails', { isOnline: false }, { isForeground: false }],
+  ['while the app is open', { isOnline: true }, { isForeground: true }],
+])('a sync %s is not the last background sync', async (_, options, message) => {
+  const { services } = await createTestServices(options);
+
+  await services.pushGateway.emitMessage(message);
+
+  expect(
+    services.localStore.getCachedValue(LAST_BACKGROUND_SYNC_KEY),
+  ).toBeNull();
 });
 
 test('the token is sent to the backend once', async () => {

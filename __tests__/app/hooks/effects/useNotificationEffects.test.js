@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../../../dev/fakes/notifications.js';
 import { FAKE_PUSH_TOKEN } from '../../../../dev/fakes/pushGateway.js';
 import { createFakeStorage } from '../../../../dev/fakes/storage.js';
+import { buildInactivityTrigger } from '../../../../src/domain/notifications/inactivityTrigger.js';
 import { emitAppState } from '../../support/emitAppState.js';
 import { buildCertificate, buildEvent } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -103,6 +104,14 @@ describe('a press', () => {
     await app.pressNotification({ id: 'notification-1', certificateId });
 
     expect(app.getCurrentRoute().name).toBe('Alerts');
+  });
+
+  test('on the request for a tap opens Settings', async () => {
+    const app = await renderFixture();
+
+    await app.pressNotification(buildInactivityTrigger(0).notification);
+
+    expect(app.getCurrentRoute().name).toBe('Settings');
   });
 
   test('that launched the app opens Details', async () => {

@@ -1,7 +1,6 @@
 import { HOUR_MS, LIMITS, RUN_INTERVAL_MS } from '@certleaf/domain';
 import { useState } from 'react';
 
-import { ListCard } from '../../components/ui/Card.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { OptionSheet } from '../../components/ui/OptionSheet.js';
 import { describeFailAlertAfter } from '../../domain/certificates/reminders.js';
@@ -20,19 +19,18 @@ const OPTIONS = Array.from(
   }),
 );
 
-export function FailureAlertCard({ failAlertAfter, onChange }) {
+export function FailureAlertRow({ failAlertAfter, onChange }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
-      <ListCard>
-        <ListRow
-          icon="lan-disconnect"
-          title={TITLE}
-          subtitle={describeFailAlertAfter(failAlertAfter)}
-          hasChevron
-          onPress={() => setIsSheetVisible(true)}
-        />
-      </ListCard>
+      <ListRow
+        icon="lan-disconnect"
+        title={TITLE}
+        subtitle={describeFailAlertAfter(failAlertAfter)}
+        hasChevron
+        onPress={() => setIsSheetVisible(true)}
+      />
+
       <OptionSheet
         isVisible={isSheetVisible}
         title={TITLE}

@@ -1,0 +1,29 @@
+import { memoizeByObject } from '../memoize.js';
+
+export const countUnread = memoizeByObject(
+  events => events.filter(event => !event.read).length,
+);
+
+/** Returns the number of unread events that the backend has and events lacks. */
+export function getUnloadedUnreadCount({
+  events,
+  hasOlderEvents,
+  unreadEventCount,
+}) {
+  return hasOlderEvents && unreadEventCount !== null
+    ? Math.max(0, unreadEventCount - countUnread(events))
+    : 0;
+}
+
+export function getUnreadCount(data) {
+  return countUnread(data.events) + getUnloadedUnreadCount(data);
+}
+
+/** Returns data with events: its own, of which some were read or removed. */
+export function replaceEvents(data, events) {
+  const unreadEventCount =
+    data.unreadEventCount === null
+      ? null
+      : countUnread(events) + getUnloadedUnreadCount(data);
+  return { ...data, events, unreadEventCount };
+}
