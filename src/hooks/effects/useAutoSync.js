@@ -36,12 +36,17 @@ function startSyncTimer(services, conditions) {
 
 function subscribeToConnectivity(services) {
   const { connectivity, localStore } = services;
-  return connectivity.subscribe(isConnected => {
-    const { isOnline } = localStore.getOptimisticData();
-    localStore.setFields({ isConnected, isOnline: isOnline && isConnected });
-    if (isConnected && !isOnline) {
-      syncData(services);
+  let isConnected = null;
+
+  return connectivity.subscribe(async nextIsConnected => {
+    isConnected = nextIsConnected;
+    if (!isConnected) {
+      localStore.setFields({ isOnline: false });
+    } else if (!localStore.getOptimisticData().isOnline) {
+      // Until this sync ends, syncError is the one from without a network.
+      await syncData(services);
     }
+    localStore.setFields({ isConnected });
   });
 }
 
