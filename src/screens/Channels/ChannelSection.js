@@ -18,7 +18,7 @@ const SECTION_BY_KIND = {
     title: 'Webhooks',
     routeName: 'WebhookChannel',
     addLabel: 'Add webhook',
-    emptyText: 'Slack, WeCom, Feishu, DingTalk or your own system',
+    emptyText: 'Slack, Discord, WeCom, Feishu, DingTalk or your own system',
     maxCount: LIMITS.maxWebhookCount,
   },
 };
