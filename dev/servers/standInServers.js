@@ -7,7 +7,6 @@ import {
   forwardConnection,
   resetConnection,
   serveHttp,
-  serveStartTls,
 } from './connectionHandlers.js';
 import { findClosedPort, startLoopbackServer } from './loopbackServer.js';
 import {
@@ -16,6 +15,7 @@ import {
   memoizeByJson,
 } from './standInChains.js';
 import { resetStandInHosts, writeServerInfo } from './standInState.js';
+import { serveStartTls } from './startTlsHandler.js';
 
 const FAILURE_HANDLERS = {
   timeout: discardInput,

@@ -9,7 +9,7 @@ import {
 import { EndpointError } from './errors.js';
 import { performHandshake } from './handshake.js';
 import { inspectPeer } from './inspectPeer.js';
-import { negotiateStartTls } from './startTls.js';
+import { negotiateStartTls } from './startTls/index.js';
 
 const RESOURCE_ERROR_CODES = ['EMFILE', 'ENFILE', 'ENOBUFS', 'ENOMEM'];
 

@@ -148,6 +148,7 @@ for (const [name, code, fields, expected] of [
   ],
   ['the host', 'renewalDue', {}, /-connect shop\.example\.com:443/],
   ['STARTTLS on port 143', 'expired', { port: 143 }, /-starttls imap/],
+  ['STARTTLS on port 5432', 'expired', { port: 5432 }, /-starttls postgres/],
   [
     'a quoted IPv6 address without SNI',
     'timeout',

@@ -1,75 +1,88 @@
+import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { Readable } from 'node:stream';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SMTPServer } from 'smtp-server';
 
 import { getServerCredentials } from '../../../../dev/servers/certificates.js';
 import {
-  answerMailCommands,
   discardInput,
   forwardConnection,
-  serveStartTls,
 } from '../../../../dev/servers/connectionHandlers.js';
+import {
+  getStartTlsResponses,
+  serveStartTls,
+} from '../../../../dev/servers/startTlsHandler.js';
+import { negotiateStartTls } from '../../../../functions/adapters/tls/startTls/index.js';
 import { assertFailure, assertOk } from './support/assertions.js';
 import { validChain } from './support/chains.js';
 import { probeServers, serveChain, SHORT_TIMEOUT_MS } from './support/probe.js';
 
 const handleTls = serveChain(validChain);
 
-for (const [protocol, port, greetingParts] of [
-  ['smtp', 587, ['22', '0-first\r\n220-sec', 'ond 220 \r', '\n220', '\r\n']],
-  [
-    'imap',
-    143,
-    [
-      '* O',
-      'K [CAPABILITY IMAP4rev1] ready\r',
-      '\n',
-      '* OK [ALERT] notice\r\n',
-    ],
-  ],
-  ['pop3', 110, ['+', 'OK rea', 'dy\n']],
-]) {
-  test(`port ${port} is read through ${protocol} STARTTLS`, async t => {
-    const handleConnection = socket =>
-      serveStartTls(socket, protocol, handleTls);
+/** Returns a socket that receives each of bytes as a chunk of its own. */
+function createFragmentedSocket(bytes) {
+  const socket = Readable.from(Array.from(bytes, byte => Buffer.of(byte)));
+  return Object.assign(socket, { write() {} });
+}
 
-    assertOk(await probeServers(t, [handleConnection], { port }));
-  });
+for (const [protocol, ports] of Object.entries({
+  smtp: [587, 2525],
+  imap: [143],
+  pop3: [110],
+  ftp: [21],
+  ldap: [389],
+  postgres: [5432, 6432],
+  mysql: [3306],
+})) {
+  for (const port of ports) {
+    test(`port ${port} is read through ${protocol} STARTTLS`, async t => {
+      const handleConnection = socket =>
+        serveStartTls(socket, protocol, handleTls);
 
-  test(`a split ${protocol} greeting is reassembled`, async t => {
-    async function handleConnection(socket) {
-      for (const part of greetingParts) {
-        socket.write(part);
-        await sleep(5);
-      }
-      answerMailCommands(socket, protocol, handleTls);
-    }
+      assertOk(await probeServers(t, [handleConnection], { port }));
+    });
+  }
 
-    assertOk(await probeServers(t, [handleConnection], { port }));
+  test(`${protocol} responses that arrive byte by byte are reassembled`, async () => {
+    const socket = createFragmentedSocket(getStartTlsResponses(protocol));
+
+    await assert.doesNotReject(negotiateStartTls(socket, protocol));
   });
 
   test(`refused ${protocol} STARTTLS fails with startTlsRefused`, async t => {
     const handleConnection = socket => serveStartTls(socket, protocol, null);
 
     assertFailure(
-      await probeServers(t, [handleConnection], { port }),
+      await probeServers(t, [handleConnection], { port: ports[0] }),
       'handshake',
       ['startTlsRefused'],
     );
   });
 }
 
-test('an IMAP line that is split around the command is reassembled', async t => {
-  function handleConnection(socket) {
-    socket.write('* OK ready\r\n* OK [ALE');
-    socket.once('data', () => socket.write('RT] notice\r\n'));
-    answerMailCommands(socket, 'imap', handleTls);
-  }
+test('an LDAP response with 4-byte lengths, as in Active Directory, is read', async () => {
+  const response = '3084000000100201017884000000070a010004000400';
+  const socket = createFragmentedSocket(Buffer.from(response, 'hex'));
 
-  assertOk(await probeServers(t, [handleConnection], { port: 143 }));
+  await assert.doesNotReject(negotiateStartTls(socket, 'ldap'));
 });
+
+for (const [name, protocol, response] of [
+  ['a MySQL error packet', 'mysql', '\x0e\0\0\0\xffj\x04Not allowed'],
+  ['a truncated MySQL greeting', 'mysql', '\x03\0\0\0\x0a8\0'],
+  ['an empty LDAP message', 'ldap', '\x30\0'],
+  ['an LDAP message with an invalid time', 'ldap', '\x30\x03\x18\x01x'],
+]) {
+  test(`${name} fails with startTlsRefused`, async () => {
+    const socket = createFragmentedSocket(Buffer.from(response, 'latin1'));
+
+    await assert.rejects(negotiateStartTls(socket, protocol), {
+      findings: ['startTlsRefused'],
+    });
+  });
+}
 
 test('a complete SMTP server is read through STARTTLS', async t => {
   const smtpServer = new SMTPServer({
@@ -98,6 +111,7 @@ for (const [name, handleConnection, findings] of [
     socket => serveStartTls(socket, 'smtp', () => socket.end()),
     [],
   ],
+  ['a reset before the greeting', socket => socket.resetAndDestroy(), []],
   ['a close before the greeting', socket => socket.end(), []],
   ['a close after the greeting', socket => socket.end('220 Ready\r\n'), []],
   [

@@ -1,5 +1,17 @@
 import { COMMANDS } from '../commands.js';
-import { INSTALL_STEP } from './steps.js';
+import { getStartTlsProtocol } from '../ports.js';
+import { INSTALL_STEP, RELOAD_STEP } from './steps.js';
+
+const TLS_SETTINGS_BY_PROTOCOL = {
+  ftp: '“ssl_enable=YES” in vsftpd, “TLSEngine on” in ProFTPD',
+  imap: '“ssl = yes” in Dovecot',
+  ldap: '“olcTLSCertificateFile” and “olcTLSCertificateKeyFile” in OpenLDAP',
+  mysql: '“ssl_cert” and “ssl_key” in MySQL or MariaDB',
+  pop3: '“ssl = yes” in Dovecot',
+  postgres:
+    '“ssl = on” in PostgreSQL, “client_tls_sslmode = require” in PgBouncer',
+  smtp: '“smtpd_tls_security_level = may” in Postfix',
+};
 
 /** Replaces the text of a timeout or a refused connection on port 25. */
 export const BLOCKED_PORT_PROBLEM = {
@@ -113,11 +125,11 @@ export const FAILURE_PROBLEMS = {
     shortTitle: 'STARTTLS refused',
     title: 'Handshake failed: STARTTLS refused',
     getHint: ({ port }) =>
-      `The mail server on port ${port} wouldn’t switch to encryption, so turn on STARTTLS and check that it can read its certificate.`,
-    getSteps: () => [
-      'Turn on STARTTLS: “smtpd_tls_security_level = may” in Postfix, “ssl = yes” in Dovecot.',
-      'Look in the mail log for a certificate or key that can’t be read, or a rule that turns away cloud addresses.',
-      'Reload the mail server.',
+      `The server on port ${port} wouldn’t switch to encryption, so check that it offers TLS, can read its certificate and admits cloud addresses.`,
+    getSteps: ({ port }) => [
+      `Turn on TLS: ${TLS_SETTINGS_BY_PROTOCOL[getStartTlsProtocol(port) ?? 'smtp']}.`,
+      'Look in the server’s log for a certificate or key that can’t be read, or a rule that turns away cloud addresses.',
+      RELOAD_STEP,
     ],
     command: COMMANDS.handshake,
   },
