@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import net from 'node:net';
-import tls from 'node:tls';
 
 import { createNetwork } from '../../functions/adapters/network/index.js';
 import { LOOPBACK_ADDRESS } from '../servers/loopbackServer.js';
+import { IPV6_TEST_HOST } from '../servers/standInHosts.js';
 import {
   getAddressScenarios,
   readServerInfo,
@@ -11,6 +11,7 @@ import {
 
 const DOCUMENTATION_ADDRESS_PATTERN = /^(203\.0\.113\.|2001:db8:)/;
 const LOOPBACK_ADDRESS_PATTERN = /^(127\.|::1$)/;
+const ROOT_DISTRUST_AFTER = Date.parse('2020-06-30T23:59:59Z');
 const PEM_PATTERN =
   /-----BEGIN CERTIFICATE-----[^-]+-----END CERTIFICATE-----/g;
 
@@ -24,7 +25,6 @@ export function createDevNetwork(environment = process.env) {
   const serverInfo = readServerInfo();
   const isPublicEnabled = environment.DEV_PUBLIC_DNS === '1';
   const network = createNetwork([
-    ...tls.rootCertificates,
     serverInfo.rootPem,
     ...readRoots(environment.DEV_CA_FILE),
   ]);
@@ -49,6 +49,13 @@ export function createDevNetwork(environment = process.env) {
     return addresses.filter(address => net.isIP(address) === family);
   }
 
+  async function resolveCaa(domain) {
+    const scenarios = getAddressScenarios(domain);
+    return !scenarios && isPublicEnabled
+      ? network.resolver.resolveCaa(domain)
+      : (scenarios?.[0]?.caaRecords ?? []);
+  }
+
   function connectSocket({ address, port, host }) {
     // A host that is an IP address is never resolved, so it is mapped here.
     const [target] = readHostsFile().addressesByHost.get(address) ?? [address];
@@ -63,7 +70,13 @@ export function createDevNetwork(environment = process.env) {
     resolver: {
       resolve4: host => resolveHost(host, 4),
       resolve6: host => resolveHost(host, 6),
+      resolveCaa,
     },
+    ipv6TestHost: IPV6_TEST_HOST,
+    trustedRoots: [
+      ...network.trustedRoots,
+      { pem: serverInfo.distrustedRootPem, distrustAfter: ROOT_DISTRUST_AFTER },
+    ],
     isAllowedAddress: address =>
       DOCUMENTATION_ADDRESS_PATTERN.test(address) ||
       network.isAllowedAddress(address) ||
@@ -76,6 +89,10 @@ function connectToStandIn(serverInfo, { address, port, host }) {
   const scenario = getAddressScenarios(host)?.find(
     candidate => candidate.address === address,
   );
+  if (scenario?.failure === 'noRoute') {
+    const error = new Error(`no route to ${address}`);
+    return new net.Socket().destroy(Object.assign(error, { code: 'ENETUNREACH' }));
+  }
   const isListening =
     scenario &&
     scenario.failure !== 'connection' &&

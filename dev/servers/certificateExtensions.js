@@ -9,6 +9,7 @@ const EXAMPLE_EXTENSION_OID = '1.3.6.1.4.1.32473.1';
 const PURPOSE_OIDS = {
   serverAuth: x509.id_kp_serverAuth,
   clientAuth: x509.id_kp_clientAuth,
+  ocspSigning: x509.id_kp_OCSPSigning,
 };
 
 /**
@@ -18,12 +19,8 @@ const PURPOSE_OIDS = {
  */
 export function buildExtensions(spki, issuerSpki, options) {
   const { sans = [], keyUsages, extendedKeyUsages, hasKeyIds = true } = options;
-  const extensions = new x509.Extensions();
-
-  function addExtension(extnID, value, { critical = false } = {}) {
-    const extnValue = new OctetString(AsnConvert.serialize(value));
-    extensions.push(new x509.Extension({ extnID, critical, extnValue }));
-  }
+  const extensions = new x509.Extensions(buildUrlExtensions(options));
+  const addExtension = (...parameters) => extensions.push(buildExtension(...parameters));
 
   addExtension(
     x509.id_ce_basicConstraints,
@@ -78,6 +75,41 @@ export function buildExtensions(spki, issuerSpki, options) {
     addExtension(x509.id_ce_nameConstraints, new OctetString(1));
   }
   return extensions;
+}
+
+export function buildExtension(extnID, value, { critical = false } = {}) {
+  const extnValue = new OctetString(AsnConvert.serialize(value));
+  return new x509.Extension({ extnID, critical, extnValue });
+}
+
+export function buildDistributionPointName(url) {
+  return new x509.DistributionPointName({
+    fullName: [buildGeneralName({ uniformResourceIdentifier: url })],
+  });
+}
+
+function buildUrlExtensions({ crlUrls = [], ocspUrl, issuerUrl }) {
+  const distributionPoints = crlUrls.map(
+    url => new x509.DistributionPoint({ distributionPoint: buildDistributionPointName(url) }),
+  );
+  const accessDescriptions = [
+    [x509.id_ad_ocsp, ocspUrl],
+    [x509.id_ad_caIssuers, issuerUrl],
+  ]
+    .filter(([, url]) => url)
+    .map(
+      ([accessMethod, url]) =>
+        new x509.AccessDescription({
+          accessMethod,
+          accessLocation: buildGeneralName({ uniformResourceIdentifier: url }),
+        }),
+    );
+  return [
+    [x509.id_ce_cRLDistributionPoints, new x509.CRLDistributionPoints(distributionPoints)],
+    [x509.id_pe_authorityInfoAccess, new x509.AuthorityInfoAccessSyntax(accessDescriptions)],
+  ]
+    .filter(([, value]) => value.length > 0)
+    .map(([oid, value]) => buildExtension(oid, value));
 }
 
 function buildKeyId(spki) {

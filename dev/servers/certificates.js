@@ -1,4 +1,6 @@
 import {
+  createPrivateKey,
+  createPublicKey,
   generateKeyPairSync,
   randomBytes,
   sign,
@@ -60,9 +62,9 @@ export function createLeaf(options) {
 }
 
 /**
- * subject maps attribute types to a value or an array of values. key holds the
- * type and options of generateKeyPairSync, and keyPair reuses existing keys.
- * buildExtensions reads the other options.
+ * subject maps attribute types to values, or is an array of [type, value]. key
+ * holds the type and options of generateKeyPairSync, and keyPair reuses existing
+ * keys. serial is hexadecimal. buildExtensions reads the other options.
  */
 function createCertificate({
   subject,
@@ -72,6 +74,7 @@ function createCertificate({
   key = { type: 'ec', namedCurve: 'P-256' },
   keyPair = generateKeyPairSync(key.type, key),
   hash = 'sha256',
+  serial = `05${randomBytes(15).toString('hex')}`,
   isSignatureForged = false,
   ...extensionOptions
 }) {
@@ -81,7 +84,7 @@ function createCertificate({
   const signatureAlgorithm = getSignatureAlgorithm(privateKey, hash);
   const tbsCertificate = new asn1X509.TBSCertificate({
     version: asn1X509.Version.v3,
-    serialNumber: Uint8Array.of(0x05, ...randomBytes(15)).buffer,
+    serialNumber: Uint8Array.from(Buffer.from(serial, 'hex')).buffer,
     signature: signatureAlgorithm,
     issuer: buildName(signer.subject),
     subject: buildName(subject),
@@ -92,12 +95,10 @@ function createCertificate({
     subjectPublicKeyInfo: AsnConvert.parse(spki, asn1X509.SubjectPublicKeyInfo),
     extensions: buildExtensions(spki, signer.spki, extensionOptions),
   });
-  const signature = sign(
-    privateKey.asymmetricKeyType === 'ed25519' ? null : hash,
-    isSignatureForged
-      ? randomBytes(32)
-      : Buffer.from(AsnConvert.serialize(tbsCertificate)),
-    { key: privateKey, saltLength: PSS_SALT_LENGTH },
+  const signature = signBytes(
+    isSignatureForged ? randomBytes(32) : AsnConvert.serialize(tbsCertificate),
+    privateKey,
+    hash,
   );
   const der = AsnConvert.serialize(
     new asn1X509.Certificate({
@@ -109,6 +110,7 @@ function createCertificate({
   const x509Certificate = new X509Certificate(Buffer.from(der));
   return {
     subject,
+    serial,
     keyPair,
     spki,
     pem: x509Certificate.toString(),
@@ -118,27 +120,47 @@ function createCertificate({
   };
 }
 
-function truncateToSecond(timeMs) {
+/** Returns a result of createCertificate from its JSON, which has no keys. */
+export function restoreCertificate(fields) {
+  const publicKey = createPublicKey(fields.keyPem);
+  return {
+    ...fields,
+    keyPair: { publicKey, privateKey: createPrivateKey(fields.keyPem) },
+    spki: publicKey.export({ type: 'spki', format: 'der' }),
+  };
+}
+
+export function getDer({ pem }) {
+  return new X509Certificate(pem).raw;
+}
+
+export function signBytes(bytes, privateKey, hash) {
+  return sign(privateKey.asymmetricKeyType === 'ed25519' ? null : hash, Buffer.from(bytes), {
+    key: privateKey,
+    saltLength: PSS_SALT_LENGTH,
+  });
+}
+
+export function truncateToSecond(timeMs) {
   return new Date(Math.floor(timeMs / 1000) * 1000);
 }
 
-function buildName(attributes) {
+export function buildName(subject) {
+  const attributes = Array.isArray(subject) ? subject : Object.entries(subject);
   return new asn1X509.Name(
-    Object.entries(attributes).flatMap(([type, values]) =>
-      [values].flat().map(
-        utf8String =>
-          new asn1X509.RelativeDistinguishedName([
-            new asn1X509.AttributeTypeAndValue({
-              type: ATTRIBUTE_OIDS[type],
-              value: new asn1X509.AttributeValue({ utf8String }),
-            }),
-          ]),
-      ),
+    attributes.map(
+      ([type, utf8String]) =>
+        new asn1X509.RelativeDistinguishedName([
+          new asn1X509.AttributeTypeAndValue({
+            type: ATTRIBUTE_OIDS[type],
+            value: new asn1X509.AttributeValue({ utf8String }),
+          }),
+        ]),
     ),
   );
 }
 
-function getSignatureAlgorithm({ asymmetricKeyType }, hash) {
+export function getSignatureAlgorithm({ asymmetricKeyType }, hash) {
   if (asymmetricKeyType === 'ed25519') {
     return new asn1X509.AlgorithmIdentifier({ algorithm: ED25519_OID });
   }
@@ -162,11 +184,11 @@ function getSignatureAlgorithm({ asymmetricKeyType }, hash) {
   });
 }
 
-/** Returns the key and cert options of a server that sends chain, leaf first. */
-export function getServerCredentials(chain) {
+/** Returns the options of a server with one chain per key type, leaf first. */
+export function getServerCredentials(...chains) {
   return {
-    key: chain[0].keyPem,
-    cert: chain.map(x509Certificate => x509Certificate.pem).join(''),
+    key: chains.map(([leaf]) => leaf.keyPem),
+    cert: chains.map(chain => chain.map(({ pem }) => pem).join('')),
     // OpenSSL otherwise refuses to serve weak keys and signatures.
     ciphers: 'DEFAULT:@SECLEVEL=0',
   };

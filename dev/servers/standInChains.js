@@ -1,7 +1,18 @@
+import { createHash } from 'node:crypto';
+import path from 'node:path';
+
 import { DAY_MS } from '@certleaf/domain';
 
-import { createAuthority, createLeaf } from './certificates.js';
+import { createAuthority, createLeaf, restoreCertificate } from './certificates.js';
 import { getDefaultProfile } from './standInHosts.js';
+import { getRepositoryUrls } from './standInRepository.js';
+import { readOptionalJson, writeJsonAtomically } from './standInState.js';
+
+const ROOT_SUBJECTS = {
+  trusted: { O: 'Certleaf Development', CN: 'Development Root' },
+  distrusted: { O: 'Certleaf Development', CN: 'Retired Root' },
+  private: { CN: 'Private Root' },
+};
 
 /** Returns create, cached by the JSON text of its argument. */
 export function memoizeByJson(create) {
@@ -18,6 +29,13 @@ export function memoizeByJson(create) {
 /** The extra half day keeps the whole days left at daysLeft for 12 hours. */
 function getNotAfter(nowMs, daysLeft) {
   return nowMs + (daysLeft + 0.5) * DAY_MS;
+}
+
+function getRootKind({ hasPrivateRoot, hasDistrustedRoot }) {
+  if (hasPrivateRoot) {
+    return 'private';
+  }
+  return hasDistrustedRoot ? 'distrusted' : 'trusted';
 }
 
 /**
@@ -55,35 +73,66 @@ export function getChainSpecification(host, scenario, defaultNowMs) {
       ? null
       : {
           organization: scenario.issuer ?? profile.issuer,
-          hasPrivateRoot: scenario.hasPrivateRoot,
+          rootKind: getRootKind(scenario),
           ...intermediateOptions,
         },
   };
 }
 
-/** Returns the trusted root and getChain(specification), leaf first. */
-export function createChainFactory() {
-  const root = createAuthority({
-    subject: { O: 'Certleaf Development', CN: 'Development Root' },
+/**
+ * Returns {createdAt, authorityBySha256, getRoot(rootKind),
+ * getChain(specification)}; a chain has its leaf first. With a directory, a
+ * later process gets the same createdAt and certificates.
+ */
+export function createChainFactory(directory) {
+  function loadOrCreate(key, createValue, restoreValue) {
+    if (!directory) {
+      return createValue();
+    }
+    const digest = createHash('sha256').update(JSON.stringify(key)).digest('hex');
+    const filePath = path.join(directory, `${digest}.json`);
+    const storedValue = readOptionalJson(filePath);
+    if (storedValue !== null) {
+      return restoreValue(storedValue);
+    }
+    const value = createValue();
+    writeJsonAtomically(filePath, value);
+    return value;
+  }
+
+  const memoizeCertificate = create =>
+    memoizeByJson(key => loadOrCreate(key, () => create(key), restoreCertificate));
+
+  const getRoot = memoizeCertificate(rootKind => createAuthority({ subject: ROOT_SUBJECTS[rootKind] }));
+
+  const getIntermediate = memoizeCertificate(({ organization, rootKind, ...options }) => {
+    const issuer = getRoot(rootKind);
+    return createAuthority({
+      subject: { O: organization, CN: `${organization} E1` },
+      issuer,
+      ...getRepositoryUrls(issuer),
+      ...options,
+    });
   });
-  const privateRoot = createAuthority({ subject: { CN: 'Private Root' } });
 
-  const getIntermediate = memoizeByJson(
-    ({ organization, hasPrivateRoot, ...options }) =>
-      createAuthority({
-        subject: { O: organization, CN: `${organization} E1` },
-        issuer: hasPrivateRoot ? privateRoot : root,
-        ...options,
-      }),
-  );
+  const getLeaf = memoizeCertificate(({ leaf, intermediate }) => {
+    const issuer = intermediate && getIntermediate(intermediate);
+    return createLeaf({ issuer, ...(issuer && getRepositoryUrls(issuer)), ...leaf });
+  });
 
-  const getChain = memoizeByJson(({ leaf, intermediate }) => {
+  const authorityBySha256 = new Map();
+
+  function getChain(specification) {
+    const { intermediate } = specification;
     if (intermediate === null) {
-      return [createLeaf(leaf)];
+      return [getLeaf(specification)];
     }
     const issuer = getIntermediate(intermediate);
-    return [createLeaf({ ...leaf, issuer }), issuer];
-  });
+    const root = getRoot(intermediate.rootKind);
+    authorityBySha256.set(issuer.sha256, issuer).set(root.sha256, root);
+    return [getLeaf(specification), issuer];
+  }
 
-  return { root, getChain };
+  const createdAt = loadOrCreate('createdAt', Date.now, Number);
+  return { createdAt, authorityBySha256, getRoot, getChain };
 }

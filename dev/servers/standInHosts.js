@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
 
+import { REVOKED_SERIAL } from './standInRepository.js';
+
+export const IPV6_TEST_HOST = 'dual-stack.example.com';
 export const WEBHOOK_RECEIVER_PORT = 8025;
 
 const EXAMPLE_HOST_PATTERN = /(^|\.)example\.(com|net|org)$/;
@@ -36,6 +39,44 @@ const SCENARIOS_BY_HOST = {
   'unknown-root.example.com': {
     description: 'issued by a private authority',
     hasPrivateRoot: true,
+  },
+  'distrusted-root.example.com': {
+    description: 'issued after its root’s distrust date',
+    hasDistrustedRoot: true,
+  },
+  'revoked.example.com': {
+    description: 'on its issuer’s CRL',
+    leaf: { serial: REVOKED_SERIAL },
+  },
+  'revoked-ocsp.example.com': {
+    description: 'revoked, and names only an OCSP responder',
+    leaf: { serial: REVOKED_SERIAL, crlUrls: [] },
+  },
+  'revoked-intermediate.example.com': {
+    description: 'its intermediate is on the root’s CRL',
+    intermediate: { serial: REVOKED_SERIAL },
+  },
+  'revocation-unknown.example.com': {
+    description: 'valid, and its CRL is unreachable',
+    leaf: { crlUrls: ['http://connection-refused.example.com/'], ocspUrl: null },
+  },
+  'rsa-expired.example.com': {
+    description: 'has a valid ECDSA and an expired RSA certificate',
+    rsaCertificate: { daysLeft: -3 },
+  },
+  'caa-forbidden.example.com': {
+    description: 'expires in 12 days, and CAA forbids its issuer',
+    daysLeft: 12,
+    issuer: "Let's Encrypt",
+    caaRecords: [{ critical: 0, issue: 'pki.goog' }],
+  },
+  [IPV6_TEST_HOST]: {
+    description: 'valid over IPv4 and IPv6',
+    addresses: [{}, { address: '2001:db8::10' }],
+  },
+  'ipv6-incomplete-chain.example.com': {
+    description: 'sends no intermediate over IPv6',
+    addresses: [{}, { address: '2001:db8::10', omitsIntermediate: true }],
   },
   'intermediate-expired.example.com': {
     description: 'its intermediate has expired',
@@ -89,7 +130,7 @@ const SCENARIOS_BY_HOST = {
     tlsOptions: { requestCert: true, rejectUnauthorized: true },
   },
   'partly-renewed.example.com': {
-    description: 'one of two addresses has the old certificate',
+    description: 'two addresses, with 5 and 88 days left',
     addresses: [{ daysLeft: 5 }, { daysLeft: 88 }],
   },
   'address-unreachable.example.com': {
@@ -110,8 +151,8 @@ const SCENARIOS_BY_HOST = {
     failure: 'connection',
   },
   'ipv6-only.example.com': {
-    description: 'has only an unreachable IPv6 address',
-    addresses: [{ address: '2001:db8::10', failure: 'connection' }],
+    description: 'has only an IPv6 address, with no route to it',
+    addresses: [{ address: '2001:db8::10', failure: 'noRoute' }],
   },
   'handshake-failure.example.com': {
     description: 'resets the handshake',
@@ -126,8 +167,8 @@ const SCENARIOS_BY_HOST = {
     leaf: { hasMalformedExtension: true },
   },
   'starttls.example.com': {
-    description: 'a mail server, also on ports 143 and 110',
-    ports: [587, 143, 110],
+    description: 'STARTTLS, also on ports 143, 110, 21, 389, 3306 and 5432',
+    ports: [587, 143, 110, 21, 389, 3306, 5432],
   },
   'starttls-refused.example.com': {
     description: 'a mail server that refuses STARTTLS',

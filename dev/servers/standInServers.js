@@ -1,4 +1,4 @@
-import { getStartTlsProtocol } from '@certleaf/domain';
+import { DAY_MS, getStartTlsProtocol } from '@certleaf/domain';
 
 import { getServerCredentials } from './certificates.js';
 import {
@@ -14,9 +14,12 @@ import {
   getChainSpecification,
   memoizeByJson,
 } from './standInChains.js';
+import { createRepositoryHandler, REPOSITORY_HOST } from './standInRepository.js';
 import { resetStandInHosts, writeServerInfo } from './standInState.js';
 import { serveStartTls } from './startTlsHandler.js';
 
+const HTTP_PORT = 80;
+const RSA_KEY = { type: 'rsa', modulusLength: 2048 };
 const FAILURE_HANDLERS = {
   timeout: discardInput,
   handshake: resetConnection,
@@ -26,73 +29,79 @@ const FAILURE_HANDLERS = {
 /**
  * Starts the loopback server that answers for every stand-in host. A client
  * first sends one line of JSON, {host, port, scenario}, so that one unprivileged
- * port can play any address and port.
+ * port can play any address and port. The line {host, preparedScenarios} only
+ * has their certificates signed. certificateDirectory keeps the certificates
+ * for the next start.
  */
-export async function startStandInServers() {
-  const startedAt = Date.now();
-  const { root, getChain } = createChainFactory();
+export async function startStandInServers({ certificateDirectory } = {}) {
+  const { createdAt, authorityBySha256, getRoot, getChain } = createChainFactory(certificateDirectory);
+  const serveRepository = createRepositoryHandler(authorityBySha256, createdAt - DAY_MS);
 
-  const getTlsHandler = memoizeByJson(
-    ({ specification, omitsIntermediate, tlsOptions, forwardPort }) => {
-      const chain = getChain(specification);
-      const servedChain = omitsIntermediate ? chain.slice(0, 1) : chain;
-      return createTlsHandler(
-        { ...getServerCredentials(servedChain), ...tlsOptions },
-        forwardPort
-          ? socket => forwardConnection(socket, forwardPort)
-          : serveHttp,
-      );
-    },
-  );
+  const getTlsHandler = memoizeByJson(({ chains, tlsOptions, forwardPort }) => {
+    const servedChains = chains.map(({ specification, omitsIntermediate, sendsUnusedRoot }) => [
+      ...getChain(specification).slice(0, omitsIntermediate ? 1 : undefined),
+      ...(sendsUnusedRoot ? [getRoot('private')] : []),
+    ]);
+    return createTlsHandler(
+      { ...getServerCredentials(...servedChains), ...tlsOptions },
+      forwardPort ? socket => forwardConnection(socket, forwardPort) : serveHttp,
+    );
+  });
 
   function getHandler(host, scenario) {
-    return (
-      FAILURE_HANDLERS[scenario.failure] ??
-      getTlsHandler({
-        specification: getChainSpecification(host, scenario, startedAt),
-        omitsIntermediate: scenario.omitsIntermediate,
-        tlsOptions: scenario.tlsOptions,
-        forwardPort: scenario.forwardPort,
-      })
-    );
+    const { failure, rsaCertificate, tlsOptions, forwardPort } = scenario;
+    const chainScenarios = rsaCertificate
+      ? [scenario, { ...scenario, leaf: { key: RSA_KEY }, ...rsaCertificate }]
+      : [scenario];
+    const chains = chainScenarios.map(chainScenario => ({
+      specification: getChainSpecification(host, chainScenario, createdAt),
+      omitsIntermediate: chainScenario.omitsIntermediate,
+      sendsUnusedRoot: chainScenario.sendsUnusedRoot,
+    }));
+    return FAILURE_HANDLERS[failure] ?? getTlsHandler({ chains, tlsOptions, forwardPort });
   }
 
-  function serveScenario(socket, { host, port, scenario }) {
-    const handleConnection = getHandler(host, scenario);
+  function serveRequest(socket, { host, port, scenario, preparedScenarios }) {
     const protocol = getStartTlsProtocol(port);
-    if (protocol === null) {
-      handleConnection(socket);
+    if (preparedScenarios) {
+      preparedScenarios.forEach(preparedScenario => getHandler(host, preparedScenario));
+      socket.destroy();
+    } else if (host === REPOSITORY_HOST && port === HTTP_PORT) {
+      serveRepository(socket);
+    } else if (protocol === null) {
+      getHandler(host, scenario)(socket);
     } else {
       const isRefused = scenario.failure === 'startTlsRefused';
-      serveStartTls(socket, protocol, isRefused ? null : handleConnection);
+      serveStartTls(socket, protocol, isRefused ? null : getHandler(host, scenario));
     }
   }
 
   const server = await startLoopbackServer(socket =>
-    readHeader(socket, header => serveScenario(socket, header)),
+    readHeader(socket, header => serveRequest(socket, header)),
   );
   resetStandInHosts();
   writeServerInfo({
     port: server.port,
     closedPort: await findClosedPort(),
-    rootPem: root.pem,
+    rootPem: getRoot('trusted').pem,
+    distrustedRootPem: getRoot('distrusted').pem,
   });
   return { stop: server.stop };
 }
 
 /** Reads the first line as JSON and leaves the bytes after it on socket. */
 function readHeader(socket, handleHeader) {
-  let received = Buffer.alloc(0);
+  let receivedBytes = Buffer.alloc(0);
   socket.on('data', function handleData(chunk) {
-    received = Buffer.concat([received, chunk]);
-    const endIndex = received.indexOf('\n');
+    receivedBytes = Buffer.concat([receivedBytes, chunk]);
+    const endIndex = receivedBytes.indexOf('\n');
     if (endIndex === -1) {
       return;
     }
     socket.off('data', handleData).pause();
-    socket.unshift(received.subarray(endIndex + 1));
+    socket.unshift(receivedBytes.subarray(endIndex + 1));
     try {
-      handleHeader(JSON.parse(received.subarray(0, endIndex)));
+      handleHeader(JSON.parse(receivedBytes.subarray(0, endIndex)));
     } catch (error) {
       console.error('Stand-in server cannot serve the scenario:', error);
       socket.destroy();

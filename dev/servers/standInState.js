@@ -22,14 +22,14 @@ function getScenarioPath(host) {
   return getStatePath('hosts', encodeURIComponent(host));
 }
 
-function writeJsonAtomically(filePath, value) {
-  const temporaryPath = getStatePath(randomUUID());
+export function writeJsonAtomically(filePath, value) {
+  const temporaryPath = path.join(path.dirname(filePath), randomUUID());
   fs.mkdirSync(path.dirname(filePath), { recursive: true });
   fs.writeFileSync(temporaryPath, JSON.stringify(value));
   fs.renameSync(temporaryPath, filePath);
 }
 
-function readOptionalJson(filePath) {
+export function readOptionalJson(filePath) {
   try {
     return JSON.parse(fs.readFileSync(filePath, 'utf8'));
   } catch (error) {
@@ -44,7 +44,7 @@ export function writeServerInfo(serverInfo) {
   writeJsonAtomically(getStatePath('server.json'), serverInfo);
 }
 
-/** Returns {port, closedPort, rootPem} of the running stand-in servers. */
+/** Returns {port, closedPort, rootPem, distrustedRootPem} of the running servers. */
 export function readServerInfo() {
   const filePath = getStatePath('server.json');
   const serverInfo = readOptionalJson(filePath);

@@ -5,6 +5,13 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** Returns "a", "a and b" or "a, b and c". */
+export function formatList(items) {
+  return items.length > 1
+    ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
+    : items.join('');
+}
+
 export function formatUtcDate(timeMs) {
   return moment.utc(timeMs).format('MMM D, YYYY');
 }

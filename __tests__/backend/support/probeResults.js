@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 
 import {
-  combineAddressResults,
-  createFailureResult,
+  combineHandshakes,
+  createFailedHandshake,
   DAY_MS,
   getInvalidReason,
   HOUR_MS,
@@ -10,8 +10,6 @@ import {
 
 /** A time at which runChecks starts. */
 export const START_MS = Date.parse('2027-01-01T00:00:00Z');
-
-const TIMEOUT_RESULT = createFailureResult('timeout');
 
 /** Returns a time that has daysLeft whole days left at START_MS. */
 function getExpiryTime(daysLeft) {
@@ -30,6 +28,7 @@ export function createLeaf({
   findings = [],
   intermediateDaysLeft = 2000,
   tlsVersion = 'TLSv1.3',
+  keyAlgorithm = 'ECDSA',
 }) {
   const notBefore = notAfter - lifetimeMs;
   const sha256 = createHash('sha256')
@@ -42,10 +41,18 @@ export function createLeaf({
     sha256: `intermediate-${intermediateDaysLeft}`,
     findings: [],
   };
-  return { sha256, notBefore, notAfter, findings, tlsVersion, intermediate };
+  return {
+    sha256,
+    notBefore,
+    notAfter,
+    findings,
+    tlsVersion,
+    keyAlgorithm,
+    intermediate,
+  };
 }
 
-function createAddressResult(leaf, nowMs) {
+function createHandshake(address, leaf, nowMs) {
   const { sha256, notBefore, notAfter, tlsVersion, intermediate } = leaf;
   const findings = [
     ...(notAfter < nowMs ? ['expired'] : []),
@@ -53,8 +60,13 @@ function createAddressResult(leaf, nowMs) {
     ...leaf.findings,
   ];
   return {
+    address,
     failureReason: getInvalidReason(findings),
     findings,
+    findingDetails: {},
+    notRevokedAsOf: null,
+    provenFindings: [],
+    crlUrls: [],
     expiresAt: Math.min(notAfter, intermediate.notAfter),
     expiringIntermediate:
       intermediate.notAfter < notAfter ? intermediate.name : null,
@@ -66,23 +78,32 @@ function createAddressResult(leaf, nowMs) {
       cipher: 'TLS_AES_256_GCM_SHA384',
       issuerCN: intermediate.name,
       issuerOrganization: 'Example CA',
-      keyAlgorithm: 'ECDSA',
+      keyAlgorithm: leaf.keyAlgorithm,
       keyCurve: 'P-256',
       keyBits: 256,
       publicKeySha256: sha256,
       signatureAlgorithm: 'ECDSA with SHA-256',
       chain: [{ role: 'leaf', sha256, findings: leaf.findings }, intermediate],
+      unusedCertificates: [],
+      findingDetails: {},
     },
   };
 }
 
-/** Returns the ProbeResult of a host with one address per leaf; null times out. */
+/**
+ * Returns the ProbeResult of a host with one address per element of leaves: a
+ * leaf, an array with one leaf per key type, or null, which times out.
+ */
 export function createProbeResult(leaves, nowMs) {
-  return combineAddressResults(
-    leaves.map((leaf, index) => ({
-      ...(leaf === null ? TIMEOUT_RESULT : createAddressResult(leaf, nowMs)),
-      address: `203.0.113.${10 + index}`,
-    })),
+  return combineHandshakes(
+    leaves.flatMap((addressLeaves, index) => {
+      const address = `203.0.113.${10 + index}`;
+      return addressLeaves === null
+        ? createFailedHandshake(address, 'timeout')
+        : [addressLeaves]
+            .flat()
+            .map(leaf => createHandshake(address, leaf, nowMs));
+    }),
   );
 }
 

@@ -8,9 +8,9 @@ export function writeSnapshotAndEvents(
   firestore,
   writer,
   installation,
-  { snapshot, events },
+  { snapshots = [], events },
 ) {
-  if (snapshot) {
+  for (const snapshot of snapshots) {
     writer.set(
       getSnapshotsRef(firestore, installation.id).doc(snapshot.id),
       snapshot,

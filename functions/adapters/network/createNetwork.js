@@ -4,21 +4,32 @@ import tls from 'node:tls';
 
 import { isPublicAddress } from '@certleaf/domain';
 
+import { MOZILLA_ROOTS } from './mozillaRoots.js';
+
 // c-ares shortens its timeout after fast answers. With six tries it still keeps
 // asking for a slow name until the deadline of the check.
 const RESOLVER_OPTIONS = { timeout: 1000, tries: 6 };
 
 /**
- * Returns the DNS resolver, address guard, socket factory and trust store for
- * outbound connections. trustedRoots is an array of PEM certificates.
+ * Returns the DNS resolver, address guard, socket factory and trust stores for
+ * outbound connections. extraRoots are PEM certificates that are trusted too.
  */
-export function createNetwork(trustedRoots = tls.rootCertificates) {
+export function createNetwork(extraRoots = []) {
   return {
     // dns.lookup would block the thread pool on each unanswered name.
     resolver: new Resolver(RESOLVER_OPTIONS),
     isAllowedAddress: isPublicAddress,
     connectSocket: ({ address, port }) => net.connect({ host: address, port }),
-    trustedRoots,
-    secureContext: tls.createSecureContext({ ca: trustedRoots }),
+    // Always accepts IPv6 connections on port 443.
+    ipv6TestHost: 'example.com',
+    // For checks, which judge a chain as current browsers do.
+    trustedRoots: [
+      ...MOZILLA_ROOTS,
+      ...extraRoots.map(pem => ({ pem, distrustAfter: null })),
+    ],
+    // For HTTPS requests.
+    secureContext: tls.createSecureContext({
+      ca: [...tls.rootCertificates, ...extraRoots],
+    }),
   };
 }

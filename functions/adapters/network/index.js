@@ -1,2 +1,2 @@
 export { createNetwork } from './createNetwork.js';
-export { resolvePublicAddresses } from './resolvePublicAddresses.js';
+export * from './resolvePublicAddresses.js';

@@ -1,17 +1,31 @@
 import {
-  combineAddressResults,
-  createFailureResult,
+  DEFAULT_SETTINGS,
+  isKeyTypeCheckDue,
   isKnownSlow,
   LIMITS,
+  SECOND_MS,
 } from '@certleaf/domain';
 
-import { resolvePublicAddresses } from '../network/index.js';
+import { createChainReader } from './chain/chainReader.js';
 import { createTrustStore } from './chain/trustStore.js';
-import { createProbeContext } from './handshake.js';
-import { probeAddress } from './probeAddress.js';
+import { createDeadline } from './deadline.js';
+import { createDownloadCache } from './downloads/downloadCache.js';
+import { createProbeContexts } from './handshake.js';
+import { createIpv6RouteTest } from './ipv6Route.js';
+import { probeHost } from './probeHost.js';
 import { createThrottle } from './throttle.js';
 
 const RESOLVER_TEST_HOST = 'example.com';
+
+/**
+ * The wait for downloads and CAA records ends maxWaitMs after a handshake, or
+ * maxDurationMs after the start of the check.
+ */
+const LOOKUP_LIMITS_BY_TRIGGER = {
+  add: { maxWaitMs: 3 * SECOND_MS, maxDurationMs: 13 * SECOND_MS },
+  checkNow: { maxWaitMs: Infinity, maxDurationMs: 13 * SECOND_MS },
+  schedule: { maxWaitMs: Infinity, maxDurationMs: 40 * SECOND_MS },
+};
 
 /** Returns the functions that check endpoints through network. */
 export function createProber(
@@ -24,54 +38,46 @@ export function createProber(
   // Parsing the roots is deferred because most function instances never probe.
   function getClient() {
     client ??= {
-      connectSocket: target => network.connectSocket(target),
-      secureContext: createProbeContext(network.trustedRoots),
+      network,
       trustStore: createTrustStore(network.trustedRoots),
+      getSecureContext: createProbeContexts(network.trustedRoots),
+      hasIpv6Route: createIpv6RouteTest(network),
+      chainReader: createChainReader(),
+      getDownload: createDownloadCache(network, timeoutMs),
     };
     return client;
   }
 
-  async function probeAddresses(check) {
-    const addresses = await Promise.race([
-      resolvePublicAddresses(network, check.host).catch(() => null),
-      check.deadline,
-    ]);
-    if (addresses === null) {
-      return createFailureResult('dns');
-    }
-    if (addresses.length === 0) {
-      return createFailureResult('dns', ['privateAddress']);
-    }
-    const results = await Promise.all(
-      addresses.slice(0, LIMITS.maxAddressCount).map(async address => ({
-        address,
-        ...(await probeAddress(address, check)),
-      })),
-    );
-    return combineAddressResults(results);
-  }
-
-  async function probeWithDeadline(record, nowMs) {
-    const { host, port } = record;
-    const check = { ...getClient(), host, port, record, nowMs };
-    let timer;
-    check.deadline = new Promise(resolve => {
-      timer = setTimeout(resolve, timeoutMs, null);
-    });
+  async function probeWithDeadline(certificate, nowMs, { trigger, settings }) {
+    const isOnDemand = trigger !== 'schedule';
+    const check = {
+      ...getClient(),
+      certificate,
+      host: certificate.host,
+      settings,
+      nowMs,
+      isOnDemand,
+      checksKeyTypes: isOnDemand || isKeyTypeCheckDue(certificate, nowMs),
+      lookupLimits: LOOKUP_LIMITS_BY_TRIGGER[trigger],
+      caaQueryByDomain: new Map(),
+      monotonicStartMs: performance.now(),
+      deadline: createDeadline(timeoutMs),
+    };
     try {
-      return await probeAddresses(check);
+      return await probeHost(check);
     } finally {
-      clearTimeout(timer);
+      check.deadline.stop();
     }
   }
 
   return {
     /**
-     * Returns the ProbeResult of a Certificate record. Calls are queued, and
-     * timeoutMs counts from the moment that a call leaves the queue.
+     * Returns the ProbeResult of a Certificate record. trigger is 'add',
+     * 'checkNow' or 'schedule'. Calls are queued, and timeoutMs counts from the
+     * moment that a call leaves the queue.
      */
-    probeEndpoint(certificate, nowMs) {
-      return runThrottled(() => probeWithDeadline(certificate, nowMs), {
+    probeEndpoint(certificate, nowMs, { trigger = 'schedule', settings = DEFAULT_SETTINGS } = {}) {
+      return runThrottled(() => probeWithDeadline(certificate, nowMs, { trigger, settings }), {
         hasPriority: isKnownSlow(certificate),
       });
     },

@@ -7,3 +7,11 @@ export class EndpointError extends Error {
     this.findings = finding === null ? [] : [finding];
   }
 }
+
+/** The checker cannot reach address, which says nothing about the endpoint. */
+export class NoIpv6RouteError extends Error {
+  constructor(address, options) {
+    super(`the checker has no route to ${address}`, options);
+    this.name = 'NoIpv6RouteError';
+  }
+}

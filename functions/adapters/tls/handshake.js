@@ -10,27 +10,53 @@ export const LEGACY_TLS_VERSIONS = ['TLSv1', 'TLSv1.1'];
 
 const NON_TLS_ERROR_PATTERN = /wrong version number|packet length too long/;
 
+const OFFERS_BY_KEY_TYPE = {
+  RSA: {
+    ciphers: 'aRSA',
+    sigalgs:
+      'rsa_pss_rsae_sha256:rsa_pss_rsae_sha384:rsa_pss_rsae_sha512:rsa_pkcs1_sha256:rsa_pkcs1_sha384:rsa_pkcs1_sha512',
+  },
+  ECDSA: {
+    ciphers: 'aECDSA',
+    sigalgs: 'ecdsa_secp256r1_sha256:ecdsa_secp384r1_sha384:ecdsa_secp521r1_sha512',
+  },
+};
+
 /**
- * Returns a SecureContext that also accepts obsolete servers, whose
- * certificates expire too. It must never carry application data.
+ * Returns getSecureContext(keyType), whose context offers only that key type,
+ * or all for null. The contexts also accept obsolete servers, whose
+ * certificates expire too, and must never carry application data.
  */
-export function createProbeContext(trustedRoots) {
-  return tls.createSecureContext({
-    ca: trustedRoots,
-    ciphers: 'ALL:!aNULL:!PSK:!SRP:@SECLEVEL=0',
-    ecdhCurve: KEY_EXCHANGE_GROUPS,
-    minVersion: 'TLSv1',
-    secureOptions: constants.SSL_OP_LEGACY_SERVER_CONNECT,
-  });
+export function createProbeContexts(trustedRoots) {
+  const contextByKeyType = new Map();
+
+  function createContext({ ciphers = 'ALL', sigalgs } = {}) {
+    return tls.createSecureContext({
+      ca: trustedRoots.map(root => root.pem),
+      ciphers: `${ciphers}:!aNULL:!eNULL:!PSK:!SRP:@SECLEVEL=0`,
+      sigalgs,
+      ecdhCurve: KEY_EXCHANGE_GROUPS,
+      minVersion: 'TLSv1',
+      secureOptions: constants.SSL_OP_LEGACY_SERVER_CONNECT,
+    });
+  }
+
+  return function getSecureContext(keyType) {
+    if (!contextByKeyType.has(keyType)) {
+      contextByKeyType.set(keyType, createContext(OFFERS_BY_KEY_TYPE[keyType]));
+    }
+    return contextByKeyType.get(keyType);
+  };
 }
 
 /**
- * Performs a TLS handshake on a connected socket. Resolves to the result of
- * inspect({tlsSocket, acceptedChain}) and clientRejection, which is or resolves
- * to true when the server requires a client certificate. acceptedChain is
- * getPeerCertificate(true) when OpenSSL verified the chain, and otherwise null.
+ * Performs a TLS handshake on a connected socket. Resolves to inspection, the
+ * value of inspectSession({socket, tlsSocket, acceptedChain}), and
+ * clientRejection, which is or resolves to true when the server requires a
+ * client certificate. acceptedChain is getPeerCertificate(true) when OpenSSL
+ * verified the chain, and otherwise null.
  */
-export function performHandshake({ socket, host, secureContext }, inspect) {
+export function performHandshake({ socket, host, secureContext }, inspectSession) {
   return new Promise((resolve, reject) => {
     let acceptedChain = null;
     let isSecure = false;
@@ -49,8 +75,8 @@ export function performHandshake({ socket, host, secureContext }, inspect) {
     // After an error, the certificates are readable only synchronously.
     function resolveInspection(clientRejection) {
       try {
-        const result = inspect({ tlsSocket, acceptedChain });
-        resolve({ result, clientRejection });
+        const inspection = inspectSession({ socket, tlsSocket, acceptedChain });
+        resolve({ inspection, clientRejection });
       } catch (error) {
         reject(error);
       }

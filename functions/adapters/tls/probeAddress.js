@@ -1,80 +1,102 @@
 import { isIPv6 } from 'node:net';
 
-import {
-  createFailureResult,
-  getStartTlsProtocol,
-  sortFindings,
-} from '@certleaf/domain';
+import { createFailedHandshake, getStartTlsProtocol } from '@certleaf/domain';
 
-import { EndpointError } from './errors.js';
+import { runWithConnection } from './connection.js';
+import { EndpointError, NoIpv6RouteError } from './errors.js';
 import { performHandshake } from './handshake.js';
+import { createHandshakeResult } from './handshakeResult.js';
 import { inspectPeer } from './inspectPeer.js';
+import { runLookups } from './runLookups.js';
 import { negotiateStartTls } from './startTls/index.js';
 
-const RESOURCE_ERROR_CODES = ['EMFILE', 'ENFILE', 'ENOBUFS', 'ENOMEM'];
-
 /**
- * Returns the result of one address and closes its socket. check.deadline is a
- * promise that resolves to null when the time is up.
+ * Returns one handshake result per certificate that address serves, or one
+ * failed handshake. The array is empty when the checker has no route to it.
  */
 export async function probeAddress(address, check) {
-  const { host, port } = check;
-  const socket = check.connectSocket({ address, port, host });
+  if (isIPv6(address) && !(await check.hasIpv6Route(check.nowMs))) {
+    return [];
+  }
   try {
-    const handshake = await Promise.race([
-      readCertificate(socket, address, check),
-      check.deadline,
-    ]);
-    if (handshake === null) {
-      return createFailureResult('timeout');
-    }
-    const { result, clientRejection } = handshake;
-    if (await Promise.race([clientRejection, check.deadline])) {
-      const findings = [...result.findings, 'clientCertificateRequired'];
-      return { ...result, findings: sortFindings(findings) };
-    }
-    return result;
+    const peers = await readPeers(address, check);
+    return await Promise.all(
+      peers.map(async peer =>
+        createHandshakeResult(address, peer, await runLookups(peer, check)),
+      ),
+    );
   } catch (error) {
+    if (error instanceof NoIpv6RouteError) {
+      return [];
+    }
     if (error instanceof EndpointError) {
-      return createFailureResult(error.failureReason, error.findings);
+      return [createFailedHandshake(address, error.failureReason, error.findings)];
     }
     throw error;
-  } finally {
-    socket.destroy();
   }
 }
 
-async function readCertificate(socket, address, check) {
-  const { host, port } = check;
-  await waitForConnection(socket, address);
-  const protocol = getStartTlsProtocol(port);
-  if (protocol !== null) {
-    await negotiateStartTls(socket, protocol);
-  }
-  return performHandshake(
-    { socket, host, secureContext: check.secureContext },
-    peer => inspectPeer(peer, check),
+async function readPeers(address, check) {
+  const previousEntries = check.certificate.addresses.filter(
+    entry => entry.address === address,
   );
+  const firstPeer = await readPeer(address, null, check);
+  if (!check.checksKeyTypes && !hasLeafChanged(firstPeer, previousEntries)) {
+    return [firstPeer];
+  }
+
+  const otherKeyType = firstPeer.keyType === 'RSA' ? 'ECDSA' : 'RSA';
+  try {
+    const secondPeer = await readPeer(address, otherKeyType, check);
+    // A certificate for another name is the server's default one.
+    return secondPeer.coversHost ? [firstPeer, secondPeer] : [firstPeer];
+  } catch (error) {
+    // A lost connection does not show that a known second certificate is gone.
+    const isInconclusive =
+      previousEntries.length > 1 && error.failureReason !== 'handshake';
+    if (isInconclusive || !(error instanceof EndpointError)) {
+      throw error;
+    }
+    return [firstPeer];
+  }
 }
 
-function waitForConnection(socket, address) {
-  return new Promise((resolve, reject) => {
-    socket.once('connect', resolve);
-    // Stays attached, so that the socket never emits an unhandled error.
-    socket.on('error', error => reject(convertConnectError(error, address)));
-  });
+/** A known leaf on a new address is no change, since CDNs rotate addresses. */
+function hasLeafChanged({ leaf }, previousEntries) {
+  return previousEntries.length === 0
+    ? !leaf.knownLeaf
+    : previousEntries.every(entry => entry.sha256 !== leaf.sha256);
 }
 
-function convertConnectError(error, address) {
-  if (RESOURCE_ERROR_CODES.includes(error.code)) {
-    return error;
+/** Offers only keyType, or every key type when it is null. */
+async function readPeer(address, keyType, check) {
+  const { host, port } = check.certificate;
+  const protocol = getStartTlsProtocol(port);
+  const secureContext = check.getSecureContext(keyType);
+  let peer = null;
+
+  async function handleSocket(socket) {
+    if (protocol !== null) {
+      await negotiateStartTls(socket, protocol);
+    }
+    const { inspection, clientRejection } = await performHandshake(
+      { socket, host, secureContext },
+      session => inspectPeer(session, check),
+    );
+    peer = inspection;
+    if (await clientRejection) {
+      peer.connectionFindings.push('clientCertificateRequired');
+    }
+    return peer;
   }
-  // The server accepted the connection and reset it before connect() returned.
-  if (error.code === 'ECONNRESET') {
-    return new EndpointError('handshake', { cause: error });
+
+  try {
+    return await runWithConnection(check, { address, port, host }, handleSocket);
+  } catch (error) {
+    // The deadline can pass while only clientRejection is outstanding.
+    if (peer === null) {
+      throw error;
+    }
+    return peer;
   }
-  return new EndpointError('connection', {
-    finding: isIPv6(address) ? 'ipv6Only' : null,
-    cause: error,
-  });
 }

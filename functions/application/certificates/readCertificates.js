@@ -13,22 +13,23 @@ export function toPublicCertificate(certificate) {
   };
 }
 
-/** Returns the API's {certificate, snapshot} for a stored certificate. */
+/**
+ * Returns the API's {certificate, snapshot, otherSnapshots} for a stored
+ * certificate. otherSnapshots are the further ones that its addresses name.
+ */
 export async function buildCertificateResponse(
   adapters,
   installationId,
   certificate,
 ) {
-  const { currentSnapshotId } = certificate;
-  return {
-    certificate: toPublicCertificate(certificate),
-    snapshot: currentSnapshotId
-      ? await adapters.certificates.getSnapshot(
-          installationId,
-          currentSnapshotId,
-        )
-      : null,
-  };
+  const snapshotIds = new Set([
+    certificate.currentSnapshotId,
+    ...certificate.addresses.map(entry => entry.snapshotId),
+  ]);
+  const [snapshot = null, ...otherSnapshots] = await Promise.all(
+    [...snapshotIds].filter(Boolean).map(id => adapters.certificates.getSnapshot(installationId, id)),
+  );
+  return { certificate: toPublicCertificate(certificate), snapshot, otherSnapshots };
 }
 
 /** Returns {installation, certificate, updateTime}, or rejects with notFound. */

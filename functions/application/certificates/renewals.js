@@ -1,4 +1,4 @@
-import { startRenewalWatch } from '@certleaf/domain';
+import { isPrimarySnapshot, startRenewalWatch } from '@certleaf/domain';
 
 import { commitEvaluation } from '../checks/checkCertificate.js';
 import { checkNow } from '../checks/checkNow.js';
@@ -10,12 +10,8 @@ export async function listSnapshots(
   { certificateId },
 ) {
   await loadCertificate(adapters, installationId, certificateId);
-  return {
-    snapshots: await adapters.certificates.listSnapshots(
-      installationId,
-      certificateId,
-    ),
-  };
+  const snapshots = await adapters.certificates.listSnapshots(installationId, certificateId);
+  return { snapshots: snapshots.filter(isPrimarySnapshot) };
 }
 
 /** Starts the watch, then checks, because the new leaf is usually served by now. */

@@ -12,11 +12,15 @@ export async function assertCheckerAvailable(adapters) {
   }
 }
 
-/** Returns failureReason 'dns' only while the checker's own resolver works. */
-export async function probeCertificate(adapters, certificate) {
+/**
+ * Returns failureReason 'dns' only while the checker's own resolver works.
+ * options are the {trigger, settings} of probeEndpoint.
+ */
+export async function probeCertificate(adapters, certificate, options) {
   const probeResult = await adapters.prober.probeEndpoint(
     certificate,
     adapters.clock.getNowMs(),
+    options,
   );
   if (probeResult.failureReason === 'dns') {
     await assertCheckerAvailable(adapters);
@@ -40,30 +44,30 @@ export function evaluateProbeResult(
 }
 
 /**
- * Commits evaluate(certificate), which returns {certificate, snapshot, events},
+ * Commits evaluate(certificate), which returns {certificate, snapshots, events},
  * or null to write nothing. After a concurrent write, the record is read and
  * evaluated again. Returns the committed certificate, or null if it was deleted
  * or evaluate returned null.
  */
 export async function commitEvaluation(adapters, loadedCertificate, evaluate) {
   const { installation } = loadedCertificate;
-  let current = loadedCertificate;
-  while (current) {
-    const result = evaluate(current.certificate);
-    if (!result) {
+  let document = loadedCertificate;
+  while (document) {
+    const checkResult = evaluate(document.certificate);
+    if (!checkResult) {
       return null;
     }
     const committedCertificate = await adapters.certificates.commitCheckResult(
       installation,
-      result,
-      current.updateTime,
+      checkResult,
+      document.updateTime,
     );
     if (committedCertificate) {
       return committedCertificate;
     }
-    current = await adapters.certificates.getCertificateDocument(
+    document = await adapters.certificates.getCertificateDocument(
       installation.id,
-      current.certificate.id,
+      document.certificate.id,
     );
   }
   return null;
@@ -77,10 +81,11 @@ export async function commitEvaluation(adapters, loadedCertificate, evaluate) {
 export async function checkCertificate(
   adapters,
   loadedCertificate,
-  shouldCommit = () => true,
+  shouldCommit,
+  trigger = 'schedule',
 ) {
   const { certificate, installation } = loadedCertificate;
-  const probeResult = await probeCertificate(adapters, certificate);
+  const probeResult = await probeCertificate(adapters, certificate, { trigger, settings: installation.settings });
   return commitEvaluation(adapters, loadedCertificate, latestCertificate =>
     shouldCommit(latestCertificate)
       ? evaluateProbeResult(

@@ -9,6 +9,8 @@ export async function checkNow(adapters, installationId, { certificateId }) {
   const checkedCertificate = await checkCertificate(
     adapters,
     await loadCertificate(adapters, installationId, certificateId),
+    () => true,
+    'checkNow',
   );
   if (!checkedCertificate) {
     throw createCertificateNotFoundError(certificateId);

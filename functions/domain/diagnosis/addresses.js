@@ -1,38 +1,81 @@
-/** Returns the entries of addresses whose leaf expires before the newest one. */
+import { formatList } from '../text.js';
+import { DAY_MS } from '../time.js';
+import { isAdviceFinding } from './findings.js';
+
+/** Returns the entries of addresses that a renewal has not reached. */
 export function getOutdatedAddresses({ addresses }) {
-  const reachable = addresses.filter(entry => entry.sha256 !== null);
-  const latestNotAfter = Math.max(...reachable.map(entry => entry.notAfter));
-  return reachable.filter(entry => entry.notAfter < latestNotAfter);
+  return addresses.filter(entry => entry.isOutdated);
 }
 
-/**
- * Returns the IP addresses that have the problem named by code, or an empty
- * array when the problem is not limited to some of the host's addresses.
- */
-export function getAffectedAddresses(code, certificate) {
-  const entries = getAffectedEntries(code, certificate);
-  return entries.length < certificate.addresses.length
-    ? entries.map(entry => entry.address)
-    : [];
+/** Returns the addresses of getOutdatedAddresses as a list; '' for none. */
+export function formatOutdatedAddresses(certificate) {
+  return formatList(listDistinct(getOutdatedAddresses(certificate), 'address'));
 }
 
+/** Returns whether an entry of addresses has a valid, unexpired certificate. */
+export function isValidEntry({ sha256, findings }) {
+  return sha256 !== null && findings.every(isAdviceFinding);
+}
+
+/** Returns the entries of certificate.addresses that have the problem code. */
 function getAffectedEntries(code, certificate) {
+  const { addresses, sha256, notAfter } = certificate;
   switch (code) {
     case 'addressCertificateMismatch':
-    case 'renewalDue':
-    case 'renewalStalled':
       return getOutdatedAddresses(certificate);
     case 'addressUnreachable':
-      return certificate.addresses.filter(entry => entry.sha256 === null);
-    default:
-      return certificate.addresses.filter(entry =>
-        entry.findings?.includes(code),
+      return addresses.filter(entry => entry.sha256 === null);
+    // The leaf that expires first can also expire between two checks.
+    case 'expired':
+      return addresses.filter(
+        entry => entry.sha256 === sha256 || entry.findings.includes(code),
       );
+    // An RSA and an ECDSA leaf are usually issued minutes apart.
+    case 'renewalDue':
+    case 'renewalStalled':
+      return addresses.filter(
+        entry => Math.abs(entry.notAfter - notAfter) < DAY_MS,
+      );
+    default:
+      return addresses.filter(entry => entry.findings.includes(code));
   }
 }
 
+/**
+ * Returns where the problem code is, or null unless it is limited to some of the
+ * handshakes. text names all of them, as in "the RSA certificate on 192.0.2.1".
+ * address is the first, and keyType is null unless it needs telling apart there.
+ */
+export function getProblemScope(code, certificate) {
+  const entries = getAffectedEntries(code, certificate);
+  const otherEntries = certificate.addresses.filter(
+    entry => !entries.includes(entry),
+  );
+  if (entries.length === 0 || otherEntries.length === 0) {
+    return null;
+  }
+  const [{ address, keyType }] = entries;
+  const addresses = listDistinct(entries, 'address');
+  if (!otherEntries.some(entry => addresses.includes(entry.address))) {
+    return { text: formatList(addresses), address, keyType: null };
+  }
+
+  const parts = listDistinct(entries, 'keyType').map(type => {
+    const hasKeyType = entry => entry.keyType === type;
+    return otherEntries.some(hasKeyType)
+      ? `the ${type} certificate on ${formatList(listDistinct(entries.filter(hasKeyType), 'address'))}`
+      : `the ${type} certificate`;
+  });
+  return { text: formatList(parts), address, keyType };
+}
+
+/** Returns the distinct values of fieldName in entries. */
+export function listDistinct(entries, fieldName) {
+  return [...new Set(entries.map(entry => entry[fieldName]))];
+}
+
 /** Returns whether the last check of certificate ran until its deadline. */
-export function isKnownSlow({ failureReason, addresses = [] }) {
+export function isKnownSlow({ failureReason, addresses }) {
   return (
     failureReason === 'timeout' ||
     addresses.some(entry => entry.failureReason === 'timeout')

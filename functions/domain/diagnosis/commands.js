@@ -2,19 +2,26 @@ import { formatEndpoint, isIpAddress } from '../input/index.js';
 import { getStartTlsProtocol } from './ports.js';
 
 const LINE_CONTINUATION = ' \\\n  ';
+// These select one certificate of a server that has both.
+const SIGALGS_BY_KEY_TYPE = {
+  RSA: 'RSA-PSS+SHA256:RSA+SHA256',
+  ECDSA: 'ECDSA+SHA256:ECDSA+SHA384',
+};
 
 function quoteArgument(value) {
   return /^[\w.:-]+$/.test(value) ? value : `'${value.replace(/'/g, "'\\''")}'`;
 }
 
-function buildClientCommand({ host, port, affectedAddresses }, lastLines) {
-  const [target = host] = affectedAddresses;
+function buildClientCommand({ host, port, scope }, lastLines) {
+  const target = scope?.address ?? host;
+  const sigalgs = SIGALGS_BY_KEY_TYPE[scope?.keyType];
   const protocol = getStartTlsProtocol(port);
   return [
     'openssl s_client',
     `-connect ${quoteArgument(formatEndpoint({ host: target, port }))}`,
     !isIpAddress(host) && `-servername ${quoteArgument(host)}`,
     protocol && `-starttls ${protocol}`,
+    sigalgs && `-sigalgs ${sigalgs}`,
     ...lastLines,
   ]
     .filter(Boolean)
@@ -33,6 +40,10 @@ export const COMMANDS = {
   dns: {
     step: 'See what public DNS answers:',
     build: ({ host }) => `dig @1.1.1.1 -q ${quoteArgument(host)}`,
+  },
+  caa: {
+    step: 'See the CAA records:',
+    build: ({ host, details }) => `dig @1.1.1.1 -t CAA -q ${quoteArgument(details.domain ?? host)}`,
   },
   handshake: {
     step: 'Try it from outside your network:',

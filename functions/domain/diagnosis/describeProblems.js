@@ -1,13 +1,15 @@
-import { getAffectedAddresses } from './addresses.js';
+import { getProblemScope } from './addresses.js';
 import { getFindingEffect, isAdviceFinding, sortFindings } from './findings.js';
 import { BLOCKED_SMTP_PORT } from './ports.js';
 import { ADVICE_PROBLEMS, RENEWAL_GUIDES } from './problems/advice.js';
+import { AUTHORITY_PROBLEMS } from './problems/authorities.js';
 import { CERTIFICATE_PROBLEMS } from './problems/certificates.js';
 import { BLOCKED_PORT_PROBLEM, FAILURE_PROBLEMS } from './problems/failures.js';
 
 const PROBLEMS = {
   ...FAILURE_PROBLEMS,
   ...CERTIFICATE_PROBLEMS,
+  ...AUTHORITY_PROBLEMS,
   ...ADVICE_PROBLEMS,
   ...RENEWAL_GUIDES,
 };
@@ -52,6 +54,14 @@ export function describeProblems(certificate) {
   });
 }
 
+/** Needs no findingDetails, so it also names the problem of an earlier check. */
+export function getProblemShortTitle(code, certificate) {
+  const problem = isKnownProblem(code)
+    ? getProblem(code, certificate.port)
+    : getUnknownProblemText(code, certificate);
+  return problem.shortTitle;
+}
+
 /**
  * Returns {steps, command} for a failure reason, a finding, 'renewalDue' or
  * 'renewalStalled'. The last step introduces the command, which is null for
@@ -89,24 +99,16 @@ function getProblem(code, port) {
 }
 
 function createContext(code, certificate) {
-  const affectedAddresses = getAffectedAddresses(code, certificate);
   return {
     ...certificate,
-    affectedAddresses,
-    addressList: formatAddressList(affectedAddresses),
+    details: certificate.findingDetails[code] ?? {},
+    scope: getProblemScope(code, certificate),
   };
-}
-
-function formatAddressList(addresses) {
-  if (addresses.length <= 1) {
-    return addresses[0] ?? null;
-  }
-  return `${addresses.slice(0, -1).join(', ')} and ${addresses.at(-1)}`;
 }
 
 function buildHint(problem, context) {
   const hint = problem.getHint(context);
-  return context.addressList && !problem.hintNamesAddresses
-    ? `${hint} This affects only ${context.addressList}.`
+  return context.scope && !problem.hintNamesScope
+    ? `${hint} This affects only ${context.scope.text}.`
     : hint;
 }

@@ -13,6 +13,8 @@ const EFFECT_BY_FINDING = {
   malformedCertificate: { status: 'error', failureReason: 'handshake' },
   expired: { status: 'expired', failureReason: 'none' },
   selfSigned: { status: 'invalid', failureReason: 'selfSigned' },
+  revoked: UNTRUSTED,
+  distrustedRoot: UNTRUSTED,
   incompleteChain: UNTRUSTED,
   unknownRoot: UNTRUSTED,
   invalidSignature: UNTRUSTED,
@@ -24,6 +26,7 @@ const EFFECT_BY_FINDING = {
   unknownCriticalExtension: UNTRUSTED,
   chainRejected: UNTRUSTED,
   hostnameMismatch: { status: 'invalid', failureReason: 'hostnameMismatch' },
+  caaForbidsIssuer: ADVICE,
   intermediateExpiresBeforeLeaf: ADVICE,
   addressCertificateMismatch: ADVICE,
   addressUnreachable: ADVICE,
@@ -46,6 +49,11 @@ export function isAdviceFinding(code) {
 /** Returns whether code makes a certificate invalid. */
 export function isInvalidFinding(code) {
   return EFFECT_BY_FINDING[code]?.status === 'invalid';
+}
+
+/** Returns whether code says that a path ends before a trusted root. */
+export function isMissingIssuerFinding(code) {
+  return code === 'incompleteChain' || code === 'unknownRoot';
 }
 
 /** Returns the distinct findings, worst first and unknown ones last. */

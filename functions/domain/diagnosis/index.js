@@ -1,4 +1,5 @@
 export * from './addresses.js';
+export * from './caa.js';
 export * from './describeProblems.js';
 export * from './expiryFindings.js';
 export * from './findings.js';

@@ -3,52 +3,70 @@ import { getInvalidReason, sortFindings } from './findings.js';
 // The attempt that progressed furthest says the most about the server.
 const FAILURE_PRECEDENCE = ['handshake', 'timeout', 'connection'];
 
-/** Returns the result of a check, or of one address, with no certificate. */
+/** Returns the ProbeResult of a check that obtained no certificate. */
 export function createFailureResult(failureReason, findings = []) {
   return {
     failureReason,
     findings,
-    addresses: [],
+    findingDetails: {},
+    // One result per address and key type. served is null in a failed one.
+    handshakes: [],
+    // The served field of the worst handshake.
     served: null,
-    expiresAt: null,
-    expiringIntermediate: null,
+    // The handshake whose certificate expires first.
+    firstToExpire: null,
+    uncheckedAddresses: [],
+    hasIpv6LookupFailed: false,
+    // Whether every address was asked for a certificate of each key type.
+    hasCheckedKeyTypes: false,
   };
 }
 
+export function createFailedHandshake(address, failureReason, findings = []) {
+  return { address, failureReason, findings, served: null };
+}
+
+/** Returns the handshakes that obtained a certificate, worst first. */
+export function listSuccessfulHandshakes(handshakes) {
+  return handshakes.filter(({ served }) => served !== null).sort(compareSeverity);
+}
+
 /**
- * Returns the ProbeResult of a host from one result per address. The worst
- * certificate decides; the check fails only when no address served one.
+ * Returns the ProbeResult of a host from its handshakes. The check fails only
+ * when none of them obtained a certificate.
  */
-export function combineAddressResults(results) {
-  const addresses = results.map(result => ({
-    address: result.address,
-    failureReason: result.failureReason,
-    findings: result.findings,
-    sha256: result.served?.sha256 ?? null,
-    notAfter: result.served?.notAfter ?? null,
-  }));
-  const reachable = results.filter(result => result.served !== null);
-  if (reachable.length === 0) {
-    const [{ failureReason, findings }] = [...results].sort(compareFailures);
-    return { ...createFailureResult(failureReason, findings), addresses };
+export function combineHandshakes(handshakes) {
+  const successfulHandshakes = listSuccessfulHandshakes(handshakes);
+  if (successfulHandshakes.length === 0) {
+    const [{ failureReason, findings }] = [...handshakes].sort(compareFailures);
+    return { ...createFailureResult(failureReason, findings), handshakes };
   }
 
-  const [worst] = reachable.sort(compareCertificates);
-  const findings = reachable.flatMap(result => result.findings);
-  if (reachable.some(({ served }) => served.sha256 !== worst.served.sha256)) {
+  const findings = successfulHandshakes.flatMap(handshake => handshake.findings);
+  if (doAddressesDiffer(successfulHandshakes)) {
     findings.push('addressCertificateMismatch');
   }
-  if (reachable.length < results.length) {
+  if (successfulHandshakes.length < handshakes.length) {
     findings.push('addressUnreachable');
   }
   return {
-    failureReason: getInvalidReason(findings),
-    findings: sortFindings(findings),
-    addresses,
-    served: worst.served,
-    expiresAt: worst.expiresAt,
-    expiringIntermediate: worst.expiringIntermediate,
+    ...createFailureResult(getInvalidReason(findings), sortFindings(findings)),
+    // The worst handshake with a finding supplies its details.
+    findingDetails: Object.assign(
+      {},
+      ...successfulHandshakes.map(({ findingDetails }) => findingDetails).reverse(),
+    ),
+    handshakes,
+    served: successfulHandshakes[0].served,
+    firstToExpire: [...successfulHandshakes].sort(compareExpiry)[0],
   };
+}
+
+/** An RSA and an ECDSA leaf that one address serves together do not differ. */
+function doAddressesDiffer(handshakes) {
+  const leafCount = new Set(handshakes.map(({ served }) => served.sha256)).size;
+  const countLeaves = address => handshakes.filter(other => other.address === address).length;
+  return handshakes.every(({ address }) => countLeaves(address) < leafCount);
 }
 
 function compareFailures(left, right) {
@@ -58,19 +76,24 @@ function compareFailures(left, right) {
   );
 }
 
-function compareCertificates(left, right) {
+const isExpired = ({ findings }) => findings.includes('expired');
+const isInvalid = ({ failureReason }) => failureReason !== 'none';
+
+/** An expired leaf precedes an intermediate that expired before it. */
+function compareExpiry(left, right) {
   return (
-    getSeverityRank(right) - getSeverityRank(left) ||
+    isExpired(right) - isExpired(left) ||
     left.expiresAt - right.expiresAt ||
     left.served.notAfter - right.served.notAfter ||
-    right.findings.length - left.findings.length ||
     left.served.sha256.localeCompare(right.served.sha256)
   );
 }
 
-function getSeverityRank({ failureReason, findings }) {
-  if (findings.includes('expired')) {
-    return 2;
-  }
-  return failureReason === 'none' ? 0 : 1;
+function compareSeverity(left, right) {
+  return (
+    isExpired(right) - isExpired(left) ||
+    isInvalid(right) - isInvalid(left) ||
+    compareExpiry(left, right) ||
+    right.findings.length - left.findings.length
+  );
 }

@@ -4,9 +4,16 @@ import { describeAlert } from './alertTypes.js';
 import { updateCheckState } from './checkState.js';
 import { getDaysLeft } from './thresholds.js';
 
+/** An invalid alert is about the worst leaf, which need not expire first. */
+function getAlertSha256(alert, { addresses, currentSnapshotId, sha256 }) {
+  return alert.type === 'invalid'
+    ? addresses.find(entry => entry.snapshotId === currentSnapshotId).sha256
+    : sha256;
+}
+
 /** Returns the AlertEvent of alert, without an id. */
 function buildEventFields(alert, certificate, nowMs) {
-  const { host, port, label, failureReason, sha256, expiresAt } = certificate;
+  const { host, port, label, failureReason, expiresAt } = certificate;
   return createRecord(EVENT_DEFAULTS, {
     certificateId: certificate.id,
     type: alert.type,
@@ -15,7 +22,7 @@ function buildEventFields(alert, certificate, nowMs) {
     port,
     label,
     failureReason,
-    sha256,
+    sha256: getAlertSha256(alert, certificate),
     expiresAt,
     threshold: alert.type === 'expired' ? null : (alert.threshold ?? null),
     daysLeft: getDaysLeft(expiresAt, nowMs),

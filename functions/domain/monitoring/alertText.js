@@ -1,10 +1,14 @@
-import { describeProblems, getOutdatedAddresses } from '../diagnosis/index.js';
+import {
+  describeProblems,
+  formatOutdatedAddresses,
+  getProblemScope,
+} from '../diagnosis/index.js';
 import { formatCount, formatUtcDate, formatUtcDateTime } from '../text.js';
 
 export const ROUTINE_RENEWAL_HINT =
   'Renew the certificate, install it and reload the server.';
 
-export function getRenewalHint({ expiringIntermediate, autoRenewEnabled }) {
+function getRenewalAction({ expiringIntermediate, autoRenewEnabled }) {
   if (expiringIntermediate !== null) {
     return 'Install your certificate authority’s current chain file and reload the server.';
   }
@@ -15,18 +19,33 @@ export function getRenewalHint({ expiringIntermediate, autoRenewEnabled }) {
 
 /** Names the servers to update when the others have a newer certificate. */
 function getOutdatedAddressHint(certificate) {
-  const addresses = getOutdatedAddresses(certificate).map(
-    ({ address }) => address,
+  const addressList = formatOutdatedAddresses(certificate);
+  return addressList
+    ? `Install the new certificate on ${addressList} too, and reload the server.`
+    : null;
+}
+
+/** Returns the hint of an expiry alert; renewalHint applies to a routine one. */
+function getExpiryHint(certificate, renewalHint) {
+  const caaProblem = describeProblems(certificate).find(
+    ({ code }) => code === 'caaForbidsIssuer',
   );
-  return addresses.length === 0
-    ? null
-    : `Install the new certificate on ${addresses.join(', ')} too, and reload the server.`;
+  return (
+    getOutdatedAddressHint(certificate) ??
+    (caaProblem ? `${renewalHint} ${caaProblem.hint}` : renewalHint)
+  );
+}
+
+/** Says how to renew, and which one is due of several served certificates. */
+export function getRenewalHint(certificate) {
+  const scope = getProblemScope('renewalDue', certificate);
+  const hint = getRenewalAction(certificate);
+  return scope ? `${hint} Start with ${scope.text}.` : hint;
 }
 
 function describeExpiry(certificate, endpoint, shortTime, fullTime) {
   const { expiringIntermediate } = certificate;
-  const hint =
-    getOutdatedAddressHint(certificate) ?? getRenewalHint(certificate);
+  const hint = getExpiryHint(certificate, getRenewalHint(certificate));
   if (expiringIntermediate === null) {
     return {
       summary: `Expires ${shortTime}`,
@@ -71,7 +90,7 @@ export function describeExpired({ certificate, endpoint }) {
   return {
     summary: problem.title,
     message: `The ${subject} for ${endpoint} expired on ${formatUtcDateTime(certificate.notAfter)}.`,
-    hint: getOutdatedAddressHint(certificate) ?? problem.hint,
+    hint: getExpiryHint(certificate, problem.hint),
   };
 }
 

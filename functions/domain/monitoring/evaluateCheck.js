@@ -1,55 +1,23 @@
+import { isAdviceFinding } from '../diagnosis/index.js';
 import { LIMITS } from '../limits.js';
 import { createEvents } from './alertEvents.js';
 import { updateStatus } from './certificateState.js';
 import { evaluateExpiryAlerts } from './expiryAlerts.js';
-import { recordServedLeaf } from './leafHistory.js';
+import { recordProbeResult } from './recordProbeResult.js';
 import { evaluateRenewalWatch } from './renewalWatch.js';
 import { getNextCheckAt } from './schedule.js';
-import { recordSnapshot } from './snapshots.js';
 import { evaluateStatusAlerts } from './statusAlerts.js';
 
-/** A failed check keeps the fields of the last known leaf. */
-function recordProbeResult(certificate, probeResult, nowMs) {
-  const { failureReason, findings, addresses, served } = probeResult;
-  const checkedCertificate = {
-    ...certificate,
-    failureReason,
-    findings,
-    addresses,
-    lastCheckedAt: nowMs,
-    consecutiveFailureCount:
-      served === null ? certificate.consecutiveFailureCount + 1 : 0,
-  };
-  if (served === null) {
-    return { certificate: checkedCertificate, snapshot: null };
-  }
-
-  const withLeaf = {
-    ...checkedCertificate,
-    sha256: served.sha256,
-    issuer: served.issuerOrganization ?? served.issuerCN,
-    notBefore: served.notBefore,
-    notAfter: served.notAfter,
-    expiresAt: probeResult.expiresAt,
-    expiringIntermediate: probeResult.expiringIntermediate,
-    keyAlgorithm: served.keyAlgorithm,
-    keyCurve: served.keyCurve,
-    keyBits: served.keyBits,
-    publicKeySha256: served.publicKeySha256,
-    signatureAlgorithm: served.signatureAlgorithm,
-  };
-  return recordSnapshot(recordServedLeaf(withLeaf, nowMs), served, nowMs);
-}
-
 function recordStatus(certificate, settings, nowMs) {
-  const updated = updateStatus(certificate, settings, nowMs);
-  const { status, failureReason } = updated;
+  const updatedCertificate = updateStatus(certificate, settings, nowMs);
+  const { status, failureReason, findings } = updatedCertificate;
+  const finding = findings.find(code => !isAdviceFinding(code));
   return {
-    ...updated,
+    ...updatedCertificate,
     nextCheckAt: getNextCheckAt(certificate, nowMs),
     recentChecks: [
       ...certificate.recentChecks,
-      { checkedAt: nowMs, status, failureReason },
+      { checkedAt: nowMs, status, failureReason, ...(finding && { finding }) },
     ].slice(-LIMITS.maxRecentCheckCount),
   };
 }
@@ -73,7 +41,7 @@ function evaluateAlerts({ certificate, settings, proOwned, nowMs }) {
 
 /**
  * Turns the stored certificate and the result of a check into the next record,
- * its new events, and the snapshot to write (null when nothing changed).
+ * its new events, and the snapshots that have changed.
  */
 export function evaluateCheck({
   certificate,
@@ -91,6 +59,6 @@ export function evaluateCheck({
   });
   return {
     ...createEvents(alertResult.certificate, alertResult.alerts, nowMs),
-    snapshot: probeUpdate.snapshot,
+    snapshots: probeUpdate.snapshots,
   };
 }

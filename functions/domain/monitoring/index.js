@@ -4,17 +4,20 @@ export { applyCertificateEdit, createCertificate } from './certificate.js';
 export {
   getCertificateState,
   HIGH_RISK_DAYS,
+  isRenewalDue,
   MEDIUM_RISK_DAYS,
   updateStatus,
 } from './certificateState.js';
 export { evaluateCheck } from './evaluateCheck.js';
 export { forecastReminders } from './expiryAlerts.js';
+export { isKeyTypeCheckDue } from './keyTypes.js';
 export { startRenewalWatch } from './renewalWatch.js';
 export {
   isCheckOverdue,
   RUN_GRACE_PERIOD_MS,
   RUN_INTERVAL_MS,
 } from './schedule.js';
+export { isPrimarySnapshot } from './snapshots.js';
 export {
   getDaysLeft,
   getOverdueThreshold,

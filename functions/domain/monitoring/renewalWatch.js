@@ -42,16 +42,16 @@ function openWatch(certificate, watchedLeaf, startedBy, nowMs) {
 function confirmWatch(certificate, nowMs) {
   const { sha256 } = certificate;
   const { renewedSha256s } = certificate.checkState;
-  const confirmed = updateWatch(certificate, {
+  const confirmedCertificate = updateWatch(certificate, {
     state: 'confirmed',
     newSha256: sha256,
     confirmedAt: nowMs,
   });
   if (renewedSha256s.includes(sha256)) {
-    return { certificate: confirmed, alerts: [] };
+    return { certificate: confirmedCertificate, alerts: [] };
   }
   return {
-    certificate: updateCheckState(confirmed, {
+    certificate: updateCheckState(confirmedCertificate, {
       renewedSha256s: appendHistoryEntry(renewedSha256s, sha256),
     }),
     alerts: [{ type: 'renewed' }],
@@ -117,10 +117,10 @@ function findLeafToWatch({ renewalWatch, checkState, notAfter }, nowMs) {
  */
 export function startRenewalWatch({ certificate, nowMs }) {
   const watchedLeaf = findLeafToWatch(certificate, nowMs);
-  const watched = openWatch(certificate, watchedLeaf, 'user', nowMs);
-  if (!isLeafRenewed(watched, watchedLeaf)) {
-    return { certificate: watched, events: [] };
+  const watchedCertificate = openWatch(certificate, watchedLeaf, 'user', nowMs);
+  if (!isLeafRenewed(watchedCertificate, watchedLeaf)) {
+    return { certificate: watchedCertificate, events: [] };
   }
-  const confirmation = confirmWatch(watched, nowMs);
+  const confirmation = confirmWatch(watchedCertificate, nowMs);
   return createEvents(confirmation.certificate, confirmation.alerts, nowMs);
 }

@@ -1,17 +1,23 @@
 import { readRecord } from './record.js';
 
-/** An entry of addresses: the result of one address in the last check. */
+/** An entry of addresses: one handshake of the last check. */
 const ADDRESS_DEFAULTS = {
   // The IP address.
   address: null,
-  // As the certificate's field, for this address alone.
+  // The keyAlgorithm of its leaf. An address has one entry per key type.
+  keyType: null,
+  // As the certificate's field, for this handshake alone.
   failureReason: 'none',
-  // The findings that this address causes.
+  // The findings that this handshake causes.
   findings: [],
   // The SHA-256 of its leaf; null when it served none.
   sha256: null,
   // The notAfter of its leaf.
   notAfter: null,
+  // The id of the snapshot with the chain that it sent.
+  snapshotId: null,
+  // Whether another address has replaced this leaf with a valid, later one.
+  isOutdated: false,
 };
 
 export const RENEWAL_WATCH_DEFAULTS = {
@@ -43,8 +49,17 @@ const CHECK_STATE_DEFAULTS = {
   isFailureAlertOpen: false,
   // Whether expired or invalid was raised and recovered has not followed.
   isValidityAlertOpen: false,
-  // {id, digest, firstSeenAt} of each recently written snapshot.
+  // {id, digest, unusedDigest, firstSeenAt, replacedSha256s} of each recently
+  // written snapshot.
   storedSnapshots: [],
+  // The leaves that the addresses last served; see getNextKnownLeaves.
+  knownLeaves: [],
+  // {sha256, code, details} of each recent finding that a download proved.
+  provenFindings: [],
+  // When every address was last asked for each key type.
+  keyTypesCheckedAt: null,
+  // When an address last served two key types.
+  secondKeyTypeSeenAt: null,
   // {sha256, notAfter, faults} of the last leaf obtained.
   servedLeaf: null,
   // The previous servedLeaf, with replacedAt.
@@ -91,22 +106,34 @@ export const CERTIFICATE_DEFAULTS = {
   failureReason: 'none',
   // The findings of the last check, worst first.
   findings: [],
-  // One ADDRESS_DEFAULTS entry per checked address.
+  // The names and dates that the hint of a finding gives, by its code.
+  findingDetails: {},
+  // One ADDRESS_DEFAULTS entry per handshake.
   addresses: [],
+  // The IPv6 addresses to which the checker had no route.
+  uncheckedAddresses: [],
+  // Whether the AAAA query failed while the A query was answered.
+  hasIpv6LookupFailed: false,
+  // good, revoked or unknown, over every served leaf and intermediate. A
+  // failed check keeps it.
+  revocationStatus: 'unknown',
+  // While revocationStatus is good, the time of the oldest answer for a leaf.
+  notRevokedAsOf: null,
   // When the last check ended.
   lastCheckedAt: null,
   // When the next check is due; null while paused, except before the first one.
   nextCheckAt: null,
   // The number of checks since the last one that obtained a certificate.
   consecutiveFailureCount: 0,
-  // {checkedAt, status, failureReason} of the last checks, oldest first.
+  // {checkedAt, status, failureReason, finding?} of the last checks, oldest
+  // first. finding is the worst one, and absent when there was only advice.
   recentChecks: [],
   // The backend's {shortTitle, title, hint} by problem code. Only API responses
   // fill it, for an app that is older than a code.
   problemTextByCode: {},
 
-  // The id of the last known leaf's snapshot. A failed check keeps this field
-  // and the other fields of that leaf below.
+  // The id of the worst handshake's snapshot. A failed check keeps this field
+  // and those below, which describe the served leaf that expires first.
   currentSnapshotId: null,
   // The leaf's SHA-256 fingerprint in lowercase hex.
   sha256: null,

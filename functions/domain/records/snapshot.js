@@ -26,7 +26,7 @@ const X509_DEFAULTS = {
 
 const CHAIN_ITEM_DEFAULTS = {
   ...X509_DEFAULTS,
-  // leaf, intermediate or anchor.
+  // leaf, intermediate, anchor or unused.
   role: 'intermediate',
   // The subject's display name.
   name: '',
@@ -36,10 +36,13 @@ const CHAIN_ITEM_DEFAULTS = {
   findings: [],
 };
 
-/** One distinct leaf that an endpoint has served, with its chain. */
+/**
+ * One distinct leaf that an endpoint has served, with its chain. A server that
+ * sends the same leaf with another chain or cipher has a further snapshot.
+ */
 export const SNAPSHOT_DEFAULTS = {
   ...X509_DEFAULTS,
-  // Derived from certificateId and sha256.
+  // Derived from certificateId and sha256; see recordSnapshots.
   id: null,
   // The id of the certificate record.
   certificateId: null,
@@ -47,6 +50,9 @@ export const SNAPSHOT_DEFAULTS = {
   firstSeenAt: null,
   // The last check that changed this record.
   checkedAt: null,
+  // The SHA-256 of each leaf that this one replaced; empty when it appeared
+  // beside the others. null, in release 1.0.0, stands for the previous leaf.
+  replacedSha256s: null,
   // The subject's common name.
   subjectCN: null,
   // The issuer's common name.
@@ -61,14 +67,27 @@ export const SNAPSHOT_DEFAULTS = {
   cipher: null,
   // The leaf's DNS names and IP addresses.
   sans: [],
+  // The email addresses among its alternative names.
+  emailSans: [],
+  // The URIs among its alternative names.
+  uriSans: [],
   // One CHAIN_ITEM_DEFAULTS entry per certificate of the path, leaf first.
   chain: [],
+  // One such entry per served certificate that is not on the path.
+  unusedCertificates: [],
+  // As the certificate's field, for the findings of chain.
+  findingDetails: {},
 };
+
+function readChainItem(item) {
+  return { ...CHAIN_ITEM_DEFAULTS, ...item };
+}
 
 export function readSnapshot(storedSnapshot) {
   const snapshot = readRecord(SNAPSHOT_DEFAULTS, storedSnapshot);
   return {
     ...snapshot,
-    chain: snapshot.chain.map(item => ({ ...CHAIN_ITEM_DEFAULTS, ...item })),
+    chain: snapshot.chain.map(readChainItem),
+    unusedCertificates: snapshot.unusedCertificates.map(readChainItem),
   };
 }

@@ -34,8 +34,8 @@ function probeUnderRoot(t, notAfter) {
 test('a healthy chain expires with its leaf', async t => {
   const result = await probeChain(t, validChain);
 
-  assert.equal(result.expiresAt, leaf.notAfter);
-  assert.equal(result.expiringIntermediate, null);
+  assert.equal(result.firstToExpire.expiresAt, leaf.notAfter);
+  assert.equal(result.firstToExpire.expiringIntermediate, null);
 });
 
 test('a leaf that is not yet valid is untrusted', async t => {
@@ -49,7 +49,7 @@ test('an intermediate that expires before the leaf sets expiresAt', async t => {
     status: 'expiring',
     findings: ['intermediateExpiresBeforeLeaf'],
   });
-  assert.equal(result.expiresAt, expiringIssuer.notAfter);
+  assert.equal(result.firstToExpire.expiresAt, expiringIssuer.notAfter);
 });
 
 test('the reminder names an expiring intermediate', async t => {
@@ -67,7 +67,7 @@ test('an expiring root is named', async t => {
     status: 'expiring',
     findings: ['intermediateExpiresBeforeLeaf'],
   });
-  assert.equal(result.expiringIntermediate, 'Old Root');
+  assert.equal(result.firstToExpire.expiringIntermediate, 'Old Root');
 });
 
 test('an expired root is untrusted', async t => {

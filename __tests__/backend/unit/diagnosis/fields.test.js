@@ -12,7 +12,12 @@ import {
   leaf,
   validChain,
 } from './support/chains.js';
-import { probeChain, serveChain, startProber } from './support/probe.js';
+import {
+  createRecord,
+  probeChain,
+  serveChain,
+  startProber,
+} from './support/probe.js';
 
 test('a check reads every field of the leaf and the connection', async t => {
   const x509 = new X509Certificate(leaf.pem);
@@ -38,6 +43,10 @@ test('a check reads every field of the leaf and the connection', async t => {
     tlsVersion: 'TLSv1.3',
     cipher: 'TLS_AES_256_GCM_SHA384',
     sans: [HOST],
+    emailSans: [],
+    uriSans: [],
+    unusedCertificates: [],
+    findingDetails: {},
   });
 });
 
@@ -96,9 +105,14 @@ for (const [name, subject, expected] of [
   ],
   [
     'repeated subject attributes',
-    { OU: ['A', 'B'], CN: ['first', 'last'] },
+    [
+      ['OU', 'A + B'],
+      ['CN', 'first'],
+      ['OU', 'C\nD'],
+      ['CN', 'last'],
+    ],
     {
-      subject: 'OU=A, OU=B, CN=first, CN=last',
+      subject: 'OU=A + B, CN=first, OU=C\nD, CN=last',
       subjectCN: 'last',
       name: 'last',
     },
@@ -128,6 +142,21 @@ for (const [name, subject, expected] of [
   });
 }
 
+test('email and URI names are listed apart from the host names', async t => {
+  const sans = [
+    HOST,
+    { rfc822Name: 'ops@example.com' },
+    { uniformResourceIdentifier: 'spiffe://example.com/a,b' },
+  ];
+
+  const { served } = await probeChain(t, createChain([intermediate], { sans }));
+
+  assert.deepEqual(
+    [served.sans, served.emailSans, served.uriSans],
+    [[HOST], ['ops@example.com'], ['spiffe://example.com/a,b']],
+  );
+});
+
 test('a leaf with 1,000 SANs is ok and lists them all', async t => {
   const sans = Array.from(
     { length: 1000 },
@@ -143,14 +172,12 @@ test('a leaf with 1,000 SANs is ok and lists them all', async t => {
 
 /** Checks firstChain, then secondChain with the record of the first check. */
 async function probeTwice(t, firstChain, secondChain) {
-  const connectionHandlers = [serveChain(firstChain), serveChain(secondChain)];
+  let chain = firstChain;
   const { prober } = await startProber(t, [
-    socket => connectionHandlers.shift()(socket),
+    socket => serveChain(chain)(socket),
   ]);
-  const first = await prober.probeEndpoint(
-    { host: HOST, port: 443 },
-    Date.now(),
-  );
+  const first = await prober.probeEndpoint(createRecord(), Date.now());
+  chain = secondChain;
   const { certificate } = evaluateFirstCheck(first);
   return [first, await prober.probeEndpoint(certificate, Date.now())];
 }
@@ -158,7 +185,10 @@ async function probeTwice(t, firstChain, secondChain) {
 test('an unchanged certificate gives the same result again', async t => {
   const [first, second] = await probeTwice(t, validChain, validChain);
 
-  assert.deepEqual(second, first);
+  assert.deepEqual(second.served, {
+    ...first.served,
+    unusedCertificates: null,
+  });
 });
 
 test('the second check reports a replaced certificate', async t => {

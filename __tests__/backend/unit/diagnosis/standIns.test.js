@@ -7,6 +7,7 @@ import { after, afterEach, test } from 'node:test';
 import { DAY_MS, FINDINGS, getDaysLeft } from '@certleaf/domain';
 
 import { createDevNetwork } from '../../../../dev/functions/network.js';
+import { createDevProber } from '../../../../dev/functions/prober.js';
 import {
   resetStandInHosts,
   setStandInHost,
@@ -14,6 +15,10 @@ import {
   startStandInServers,
 } from '../../../../dev/servers/index.js';
 import { startLoopbackServer } from '../../../../dev/servers/loopbackServer.js';
+import {
+  createChainFactory,
+  getChainSpecification,
+} from '../../../../dev/servers/standInChains.js';
 import { createProber } from '../../../../functions/adapters/tls/index.js';
 import { assertFailure, assertOk } from './support/assertions.js';
 import {
@@ -24,14 +29,14 @@ import {
   intermediate,
   root,
 } from './support/chains.js';
-import { serveChain, SHORT_TIMEOUT_MS } from './support/probe.js';
+import { createRecord, serveChain, SHORT_TIMEOUT_MS } from './support/probe.js';
 
 const TIMEOUT_HOST = 'timeout.example.com';
 const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'certleaf-'));
 process.env.DEV_STAND_IN_DIRECTORY = directory;
 const servers = await startStandInServers();
 const network = createDevNetwork({});
-const defaultProber = createProber(network);
+const defaultProber = createDevProber(network);
 
 afterEach(resetStandInHosts);
 after(async () => {
@@ -43,7 +48,7 @@ function probeHost(
   host,
   { port = 443, nowMs = Date.now(), prober = defaultProber } = {},
 ) {
-  return prober.probeEndpoint({ host, port }, nowMs);
+  return prober.probeEndpoint(createRecord({ host, port }), nowMs);
 }
 
 function writeFile(fileName, text) {
@@ -105,6 +110,18 @@ test('a host serves the same certificate after a failure', async () => {
   resetStandInHosts();
 
   assert.deepEqual(await probeHost(HOST), before);
+});
+
+test('a certificate directory gives a later start the same chain', () => {
+  function startAndGetPems() {
+    const { createdAt, getChain, getRoot } = createChainFactory(
+      path.join(directory, 'certificates'),
+    );
+    const chain = getChain(getChainSpecification(HOST, {}, createdAt));
+    return [...chain, getRoot('trusted')].map(({ pem }) => pem);
+  }
+
+  assert.deepEqual(startAndGetPems(), startAndGetPems());
 });
 
 for (const host of ['own.test', '203.0.113.99']) {

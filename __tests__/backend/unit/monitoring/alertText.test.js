@@ -77,7 +77,7 @@ test('expired says that the dates of an unreachable host are the last known', ()
   );
 });
 
-test('a reminder names the address that the renewal did not reach', () => {
+test('a reminder names the address whose certificate expires first', () => {
   const monitor = createMonitor();
 
   monitor.checkHost(createLeaf({ daysLeft: 5 }), createLeaf({ daysLeft: 90 }));

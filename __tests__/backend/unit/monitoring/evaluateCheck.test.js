@@ -97,3 +97,13 @@ test('events of the same type and time have distinct ids', () => {
 
   assert.equal(new Set(monitor.events.map(({ id }) => id)).size, 4);
 });
+
+test('recentChecks keeps the worst finding', () => {
+  const monitor = createMonitor();
+
+  monitor.checkHost(
+    createLeaf({ daysLeft: 80, findings: ['weakKey', 'unknownRoot'] }),
+  );
+
+  assert.equal(monitor.certificate.recentChecks[0].finding, 'unknownRoot');
+});

@@ -72,7 +72,8 @@ const decodeAlgorithms = createCachedDecoder(x509Certificate => {
   };
 });
 
-function formatSignatureAlgorithm({ algorithm, parameters }) {
+/** Returns a name such as "RSA with SHA-256", or else the OID. */
+export function formatSignatureAlgorithm({ algorithm, parameters }) {
   if (algorithm !== id_RSASSA_PSS) {
     return SIGNATURE_NAMES_BY_OID[algorithm] ?? algorithm;
   }
@@ -82,19 +83,10 @@ function formatSignatureAlgorithm({ algorithm, parameters }) {
 
 /**
  * Returns {keyAlgorithm, keyCurve, keyBits, publicKeySha256,
- * signatureAlgorithm} of certificate.
+ * signatureAlgorithm} of x509Certificate.
  */
 export function getAlgorithms(x509Certificate) {
-  return x509Certificate.storedAlgorithms ?? decodeAlgorithms(x509Certificate);
-}
-
-/**
- * Returns leaf with the algorithms of the Certificate record when that record
- * describes the same leaf. Decoding them costs more than the handshake.
- */
-export function attachStoredAlgorithms(leaf, record) {
-  const isStored = record.sha256 === leaf.sha256 && record.publicKeySha256;
-  return isStored ? { ...leaf, storedAlgorithms: record } : leaf;
+  return x509Certificate.knownLeaf ?? decodeAlgorithms(x509Certificate);
 }
 
 export function hasWeakKey(x509Certificate) {

@@ -1,6 +1,7 @@
 import * as asn1X509 from '@peculiar/asn1-x509';
 
 import { createCachedDecoder, parseAsn1, parseCertificate } from './decode.js';
+import { selectHttpUrls } from './fields.js';
 import { createHostFilter } from './nameConstraints.js';
 
 const NETSCAPE_CERT_TYPE_OID = '2.16.840.1.113730.1.1';
@@ -18,16 +19,19 @@ const KNOWN_CRITICAL_OIDS = [
   NETSCAPE_CERT_TYPE_OID,
 ];
 
+/** Returns the value of the extension oid, parsed with schema, or null. */
+export function findExtension(extensions, oid, schema) {
+  const extension = extensions.find(({ extnID }) => extnID === oid);
+  return extension ? parseAsn1(extension.extnValue.buffer, schema) : null;
+}
+
 /** Returns the extensions that path validation reads; absent ones are null. */
 export const getExtensions = createCachedDecoder(({ der }) => {
   const extensions = [
     ...(parseCertificate(der).tbsCertificate.extensions ?? []),
   ];
 
-  function parseExtension(oid, schema) {
-    const extension = extensions.find(({ extnID }) => extnID === oid);
-    return extension ? parseAsn1(extension.extnValue.buffer, schema) : null;
-  }
+  const parseExtension = (oid, schema) => findExtension(extensions, oid, schema);
 
   return {
     basicConstraints: parseExtension(
@@ -59,12 +63,33 @@ export const getExtensions = createCachedDecoder(({ der }) => {
         asn1X509.AuthorityKeyIdentifier,
       )?.keyIdentifier,
     ),
+    crlUrls: listCrlUrls(
+      parseExtension(asn1X509.id_ce_cRLDistributionPoints, asn1X509.CRLDistributionPoints) ?? [],
+    ),
     hasUnknownCriticalExtension: extensions.some(
       ({ critical, extnID }) =>
         critical && !KNOWN_CRITICAL_OIDS.includes(extnID),
     ),
   };
 });
+
+export function getCrlUrls(x509Certificate) {
+  return (x509Certificate.knownLeaf ?? getExtensions(x509Certificate)).crlUrls;
+}
+
+/** Skips CRLs that cover only some reasons or that another authority signs. */
+function listCrlUrls(distributionPoints) {
+  return selectHttpUrls(
+    Array.from(distributionPoints)
+      .filter(({ reasons, cRLIssuer }) => !reasons && !cRLIssuer)
+      .flatMap(({ distributionPoint }) => listDistributionUrls(distributionPoint)),
+  );
+}
+
+/** Returns the URLs in a DistributionPointName, which may be undefined. */
+export function listDistributionUrls({ fullName = [] } = {}) {
+  return fullName.map(name => name.uniformResourceIdentifier).filter(Boolean);
+}
 
 function formatKeyId(keyIdentifier) {
   return keyIdentifier

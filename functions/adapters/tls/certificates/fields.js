@@ -1,6 +1,10 @@
+import { X509Certificate } from 'node:crypto';
 import { isIP, isIPv6 } from 'node:net';
 
 import { LRUCache } from 'lru-cache';
+
+const MAX_URL_COUNT = 2;
+const HTTP_URL_PATTERN = /^https?:\/\/.{1,500}$/i;
 
 const issuerFieldsByFingerprint = new LRUCache({ max: 200 });
 
@@ -9,17 +13,18 @@ const issuerFieldsByFingerprint = new LRUCache({ max: 200 });
  * getPeerCertificate() or toLegacyObject().
  */
 export function readFields(peerCertificate) {
-  const { subject = {}, issuer = {}, subjectaltname } = peerCertificate;
+  const { subject = {}, issuer = {}, infoAccess = {}, subjectaltname } = peerCertificate;
   const sanEntries = subjectaltname?.split(', ') ?? [];
   const dnsNames = getSanValues(sanEntries, 'DNS:');
   const ipAddresses = getSanValues(sanEntries, 'IP Address:')
     .filter(isIP)
     .map(normalizeAddress);
-  const subjectText = formatDistinguishedName(subject);
-  const issuerText = formatDistinguishedName(issuer);
+  const subjectText = formatDistinguishedName(peerCertificate, 'subject');
+  const issuerText = formatDistinguishedName(peerCertificate, 'issuer');
   return {
     der: peerCertificate.raw,
     sha256: peerCertificate.fingerprint256.replaceAll(':', '').toLowerCase(),
+    isAuthority: peerCertificate.ca,
     serial: peerCertificate.serialNumber,
     notBefore: Date.parse(peerCertificate.valid_from),
     notAfter: Date.parse(peerCertificate.valid_to),
@@ -35,7 +40,16 @@ export function readFields(peerCertificate) {
     issuerName: getDisplayName(issuer) ?? issuerText,
     dnsNames,
     ipAddresses,
+    emailAddresses: getSanValues(sanEntries, 'email:'),
+    uris: getSanValues(sanEntries, 'URI:'),
+    issuerUrls: selectHttpUrls(infoAccess['CA Issuers - URI']),
+    ocspUrls: selectHttpUrls(infoAccess['OCSP - URI']),
   };
+}
+
+/** Returns the first of urls that a check can download. */
+export function selectHttpUrls(urls = []) {
+  return urls.filter(url => HTTP_URL_PATTERN.test(url)).slice(0, MAX_URL_COUNT);
 }
 
 /** Is readFields with a cache, because most endpoints share a few issuers. */
@@ -62,15 +76,26 @@ function getDisplayName(attributes) {
   return getAttribute(attributes, 'CN') ?? getAttribute(attributes, 'O');
 }
 
-function formatDistinguishedName(attributes) {
-  const parts = [];
-  for (const [type, values] of Object.entries(attributes)) {
-    for (const value of Array.isArray(values) ? values : [values]) {
-      const needsQuotes = /[,"]/.test(value);
-      parts.push(`${type}=${needsQuotes ? JSON.stringify(value) : value}`);
-    }
+/** fieldName is 'subject' or 'issuer'. */
+function formatDistinguishedName(peerCertificate, fieldName) {
+  return listAttributes(peerCertificate, fieldName)
+    .map(([type, value]) => `${type}=${/[,"]/.test(value) ? JSON.stringify(value) : value}`)
+    .join(', ');
+}
+
+/** Returns the [type, value] pairs of a name in the certificate's order. */
+function listAttributes(peerCertificate, fieldName) {
+  const attributes = Object.entries(peerCertificate[fieldName] ?? {});
+  if (!attributes.some(([, value]) => Array.isArray(value))) {
+    return attributes;
   }
-  return parts.join(', ');
+  // peerCertificate groups the values of a repeated type. X509Certificate keeps
+  // the order but escapes the values, so it supplies only the types.
+  const valuesByType = new Map(attributes.map(([type, value]) => [type, [value].flat()]));
+  return new X509Certificate(peerCertificate.raw)[fieldName]
+    .split(/\n| \+ /)
+    .map(attribute => attribute.split('=')[0])
+    .map(type => [type, valuesByType.get(type)?.shift() ?? '']);
 }
 
 // Node writes a value with special characters as a JSON string in which commas

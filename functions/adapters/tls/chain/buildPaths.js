@@ -1,4 +1,4 @@
-import { isSelfSigned, isSignedBy, namesIssuer } from './issuers.js';
+import { isSelfSigned, namesIssuer } from './issuers.js';
 
 // Mutually cross-signed certificates form exponentially many paths.
 const MAX_PATH_COUNT = 16;
@@ -48,9 +48,7 @@ export function buildPaths(leaf, servedIssuers, trustStore) {
  */
 export function truncateAtAnchor(chain, trustStore) {
   for (const [index, x509Certificate] of chain.entries()) {
-    const anchor = trustStore
-      .findIssuers(x509Certificate)
-      .find(root => isSignedBy(x509Certificate, root));
+    const anchor = trustStore.findAnchor(x509Certificate);
     if (anchor && !trustStore.hasCertificate(x509Certificate)) {
       return [...chain.slice(0, index + 1), anchor];
     }

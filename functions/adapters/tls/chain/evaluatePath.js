@@ -6,11 +6,12 @@ import { isSelfSigned } from './issuers.js';
 
 /**
  * Returns {items, firstToExpire} for x509Certificates, leaf first. Each item is
- * {x509Certificate, role, findings}, with the date and algorithm findings at nowMs
- * added to trustFindings[index].
+ * {x509Certificate, role, findings, findingDetails}, with the date and algorithm
+ * findings at nowMs added to trustFindings[index].
  */
 export function evaluatePath(x509Certificates, trustFindings, check) {
   const { trustStore, nowMs } = check;
+  const [leaf] = x509Certificates;
   const firstToExpire = x509Certificates.reduce((earliest, x509Certificate) =>
     x509Certificate.notAfter < earliest.notAfter ? x509Certificate : earliest,
   );
@@ -23,6 +24,9 @@ export function evaluatePath(x509Certificates, trustFindings, check) {
       ...(trustFindings[index] ?? []),
       ...getDateFindings(x509Certificate, { isLeaf, firstToExpire, nowMs }),
     ];
+    if (leaf.notBefore > (x509Certificate.distrustAfter ?? Infinity)) {
+      findings.push('distrustedRoot');
+    }
     // No client verifies the signature on a root.
     if (!isTrusted && !isAnchor && hasWeakSignature(x509Certificate)) {
       findings.push('weakSignature');
@@ -31,7 +35,12 @@ export function evaluatePath(x509Certificates, trustFindings, check) {
       findings.push('weakKey');
     }
     const issuerRole = isAnchor ? 'anchor' : 'intermediate';
-    return { x509Certificate, role: isLeaf ? 'leaf' : issuerRole, findings };
+    return {
+      x509Certificate,
+      role: isLeaf ? 'leaf' : issuerRole,
+      findings,
+      findingDetails: getFindingDetails(x509Certificate, findings, isAnchor),
+    };
   });
   return { items, firstToExpire };
 }
@@ -46,4 +55,17 @@ function getDateFindings(x509Certificate, { isLeaf, firstToExpire, nowMs }) {
     ...(notBefore > nowMs ? ['notYetValid'] : []),
     ...getExpiryFindings({ notAfter, isLeaf, isFirstToExpire }, nowMs),
   ];
+}
+
+/** Returns the values that the hints of findings name, by code. */
+function getFindingDetails({ name, notAfter, distrustAfter }, findings, isAnchor) {
+  const detailsByCode = {
+    distrustedRoot: { name, distrustAfter },
+    intermediateExpired: { name },
+    intermediateExpiresBeforeLeaf: { name, notAfter },
+    unknownRoot: isAnchor && { missingIssuerNames: [], rootName: name },
+  };
+  return Object.fromEntries(
+    findings.filter(code => detailsByCode[code]).map(code => [code, detailsByCode[code]]),
+  );
 }

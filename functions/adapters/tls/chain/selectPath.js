@@ -1,33 +1,57 @@
-import { FINDINGS, isInvalidFinding } from '@certleaf/domain';
+import { isInvalidFinding } from '@certleaf/domain';
 
-import { attachStoredAlgorithms } from '../certificates/algorithms.js';
 import { getExtensions } from '../certificates/extensions.js';
-import { readFields, readIssuerFields } from '../certificates/fields.js';
 import { buildPaths, truncateAtAnchor } from './buildPaths.js';
+import { readLinkedCertificates } from './chainReader.js';
 import { evaluatePath } from './evaluatePath.js';
 import { getTrustFindings } from './trustFindings.js';
 
-const DATE_ERROR_CODES = ['CERT_HAS_EXPIRED', 'CERT_NOT_YET_VALID'];
-// Bounds the CPU time that one server can demand of a path search.
-const MAX_SEARCHED_CERTIFICATE_COUNT = 32;
+// The path search judges dates and anchors itself. OpenSSL follows only the
+// first served issuer, where browsers also try the others.
+const REEVALUATED_ERROR_CODES = [
+  'CERT_HAS_EXPIRED',
+  'CERT_NOT_YET_VALID',
+  'SELF_SIGNED_CERT_IN_CHAIN',
+  'UNABLE_TO_GET_ISSUER_CERT_LOCALLY',
+];
 
-/** Returns the best evaluated path (see evaluatePath) that peer offers. */
-export function selectPath({ tlsSocket, acceptedChain }, check) {
-  const path = acceptedChain && evaluateAcceptedChain(acceptedChain, check);
-  return path ?? searchPaths(tlsSocket, check);
+/**
+ * Returns the best evaluated path (see evaluatePath) of a TLS session, with
+ * servedCertificates, which is null when they were not all read.
+ */
+export function selectPath(session, check) {
+  const path = session.acceptedChain && evaluateAcceptedChain(session, check);
+  if (!path) {
+    return searchPaths(session, check);
+  }
+  const isUnchanged = !check.isOnDemand && path.items[0].x509Certificate.knownLeaf;
+  return {
+    ...path,
+    servedCertificates: isUnchanged
+      ? null
+      : check.chainReader.readServedCertificates(session, 'display'),
+  };
+}
+
+/**
+ * Returns leaf with knownLeaf, what the last check decoded of the same leaf.
+ * Decoding costs more than the handshake.
+ */
+function attachKnownLeaf(leaf, { certificate }) {
+  const { knownLeaves } = certificate.checkState;
+  return { ...leaf, knownLeaf: knownLeaves.find(({ sha256 }) => sha256 === leaf.sha256) };
 }
 
 /**
  * Evaluates a chain that OpenSSL verified, without repeating that work. Returns
  * null when other served certificates could form a better path.
  */
-function evaluateAcceptedChain(acceptedChain, check) {
-  const [leaf, ...issuers] = listLinkedCertificates(acceptedChain);
-  const chain = [
-    attachStoredAlgorithms(readFields(leaf), check.record),
-    ...issuers.map(readIssuerFields),
-  ];
-  const x509Certificates = truncateAtAnchor(chain, check.trustStore);
+function evaluateAcceptedChain(session, check) {
+  const [leaf, ...issuers] = readLinkedCertificates(session);
+  const x509Certificates = truncateAtAnchor(
+    [attachKnownLeaf(leaf, check), ...issuers],
+    check.trustStore,
+  );
   if (x509Certificates === null) {
     return null;
   }
@@ -43,9 +67,16 @@ function evaluateAcceptedChain(acceptedChain, check) {
 }
 
 /** Validates each path through the served certificates, in any order. */
-function searchPaths(tlsSocket, check) {
-  const [leaf, ...servedIssuers] = readServedCertificates(tlsSocket);
-  const paths = buildPaths(leaf, servedIssuers, check.trustStore).map(
+function searchPaths(session, check) {
+  const { tlsSocket } = session;
+  const servedCertificates = check.chainReader.readServedCertificates(session, 'search');
+  // The linked certificates alone could make an accepted chain look incomplete.
+  if (servedCertificates === null && tlsSocket.authorized) {
+    throw new Error(`leak limit reached before reading the chain of ${check.host}`);
+  }
+  const [leaf, ...issuers] = servedCertificates ?? readLinkedCertificates(session);
+
+  const paths = buildPaths(attachKnownLeaf(leaf, check), issuers, check.trustStore).map(
     x509Certificates => {
       const trustFindings = x509Certificates.map((_certificate, index) =>
         getTrustFindings(x509Certificates, index, check),
@@ -56,67 +87,28 @@ function searchPaths(tlsSocket, check) {
       return evaluatePath(x509Certificates, trustFindings, check);
     },
   );
-  return paths.sort(comparePaths)[0];
-}
-
-// getPeerX509Certificate() is the only way to read every served certificate,
-// but it leaks memory and works once per socket, so healthy chains avoid it.
-function readServedCertificates(tlsSocket) {
-  const served = listLinkedCertificates(tlsSocket.getPeerX509Certificate());
-  const distinct = new Map(
-    served.map(nodeCertificate => [
-      nodeCertificate.fingerprint256,
-      nodeCertificate,
-    ]),
-  );
-  return [...distinct.values()]
-    .slice(0, MAX_SEARCHED_CERTIFICATE_COUNT)
-    .filter(hasReadableKey)
-    .map(nodeCertificate => readFields(nodeCertificate.toLegacyObject()));
-}
-
-// On Node 24, toLegacyObject() crashes the process when the key is unreadable.
-// Such a certificate can be neither the leaf nor an issuer.
-function hasReadableKey(nodeCertificate) {
-  try {
-    return Boolean(nodeCertificate.publicKey);
-  } catch {
-    return false;
-  }
-}
-
-/** Follows issuerCertificate, which in a root refers to the root itself. */
-function listLinkedCertificates(first) {
-  const x509Certificates = [];
-  let current = first;
-  while (current && !x509Certificates.includes(current)) {
-    x509Certificates.push(current);
-    current = current.issuerCertificate;
-  }
-  return x509Certificates;
+  return { ...paths.sort(comparePaths)[0], servedCertificates };
 }
 
 function hasTrustError({ authorizationError }) {
   return (
     Boolean(authorizationError) &&
-    !DATE_ERROR_CODES.includes(authorizationError)
+    !REEVALUATED_ERROR_CODES.includes(authorizationError)
   );
 }
 
 function comparePaths(left, right) {
-  const compareCounts = codes =>
-    countFindings(left, codes) - countFindings(right, codes);
+  const compareCounts = isCounted =>
+    countFindings(left, isCounted) - countFindings(right, isCounted);
   return (
-    compareCounts(['invalidSignature']) ||
-    compareCounts(['unknownRoot']) ||
-    compareCounts(FINDINGS.filter(isInvalidFinding)) ||
+    compareCounts(code => code === 'invalidSignature') ||
+    compareCounts(code => code === 'unknownRoot') ||
+    compareCounts(isInvalidFinding) ||
     right.firstToExpire.notAfter - left.firstToExpire.notAfter ||
     left.items.length - right.items.length
   );
 }
 
-function countFindings(path, codes) {
-  return path.items
-    .flatMap(item => item.findings)
-    .filter(finding => codes.includes(finding)).length;
+function countFindings(path, isCounted) {
+  return path.items.flatMap(item => item.findings).filter(isCounted).length;
 }

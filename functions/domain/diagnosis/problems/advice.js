@@ -1,44 +1,71 @@
 import { formatUtcDateTime } from '../../text.js';
+import { formatOutdatedAddresses } from '../addresses.js';
 import { COMMANDS } from '../commands.js';
 import { INSTALL_STEP, RENEW_STEP, REPLACE_CHAIN_STEPS } from './steps.js';
 
-function getDeploymentSteps({ addressList }) {
+function getDeploymentSteps(context) {
+  const addressList = formatOutdatedAddresses(context);
   return [
-    `Reload the server${addressList ? ` on ${addressList}` : ''}.`,
+    `Reload the server${addressList && ` on ${addressList}`}.`,
     'Check that it points at the renewed file.',
     'If a load balancer or CDN is in front of it, install the certificate there too.',
   ];
 }
 
+function getCaaFix({ missingRecord, unknownTag }) {
+  return missingRecord
+    ? `add this DNS record: ${missingRecord}`
+    : `remove the critical “${unknownTag}” record.`;
+}
+
 /** Text for findings that leave the status unchanged. */
 export const ADVICE_PROBLEMS = {
+  caaForbidsIssuer: {
+    shortTitle: 'CAA blocks renewal',
+    title: 'DNS (CAA) blocks the renewal',
+    hintNamesScope: true,
+    getHint: ({ details }) =>
+      `The CAA records of ${details.domain} don’t allow ${details.authorityName}, so the renewal will fail until you ${getCaaFix(details)}`,
+    getSteps: ({ details }) => [
+      `At your DNS provider, ${getCaaFix(details)}`,
+      `If ${details.domain} is a CNAME, the records of its target count. Change those, or use an authority that they allow.`,
+      RENEW_STEP,
+    ],
+    command: COMMANDS.caa,
+  },
   intermediateExpiresBeforeLeaf: {
     shortTitle: 'Chain expires first',
     title: 'The chain expires first',
-    getHint: ({ expiringIntermediate, expiresAt }) =>
-      `${expiringIntermediate} in the chain expires on ${formatUtcDateTime(expiresAt)}, before your certificate does, so install the issuer’s current chain by then.`,
+    getHint: ({ details, expiringIntermediate, expiresAt }) =>
+      `${details.name ?? expiringIntermediate} in the chain expires on ${formatUtcDateTime(details.notAfter ?? expiresAt)}, before your certificate does, so install the issuer’s current chain by then.`,
     getSteps: () => REPLACE_CHAIN_STEPS,
     command: COMMANDS.chain,
   },
   addressCertificateMismatch: {
     shortTitle: 'Servers differ',
     title: 'Servers send different certificates',
-    hintNamesAddresses: true,
-    getHint: ({ addressList }) =>
-      addressList
-        ? `An older certificate is still served by ${addressList}, so install the newest one there and reload.`
+    hintNamesScope: true,
+    getHint: context =>
+      context.scope
+        ? `An older certificate is still served by ${formatOutdatedAddresses(context)}, so install the newest one there and reload.`
         : 'This host’s addresses serve different certificates, so remember to renew each of them.',
-    getSteps: getDeploymentSteps,
+    getSteps: context =>
+      context.scope
+        ? getDeploymentSteps(context)
+        : [
+            'If each server has a certificate of its own, there’s nothing to fix. Reminders follow the one that expires first.',
+            'If they should share one, install it on each of them and reload.',
+          ],
     command: COMMANDS.dates,
   },
   addressUnreachable: {
     shortTitle: 'Address unreachable',
     title: 'Not every server answers',
-    hintNamesAddresses: true,
-    getHint: ({ addressList }) =>
-      `No certificate came from ${addressList ?? 'one address'}, so some visitors may not get through until you fix the server or its DNS record.`,
-    getSteps: ({ addressList, host, port }) => [
-      `Check that the service on ${addressList ?? 'each address'} is running, with TLS on port ${port} open to the internet.`,
+    hintNamesScope: true,
+    getHint: ({ scope }) =>
+      `No certificate came from ${scope?.text ?? 'one address'}, so some visitors may not get through until you fix the server or its DNS record.`,
+    getSteps: ({ scope, host, port }) => [
+      `Check that the service on ${scope?.text ?? 'each address'} is running, with TLS on port ${port} open to the internet.`,
       `If a server was retired, remove its address from the DNS records of ${host}.`,
     ],
     command: COMMANDS.handshake,
@@ -83,7 +110,7 @@ export const ADVICE_PROBLEMS = {
 export const RENEWAL_GUIDES = {
   renewalDue: {
     getSteps: context =>
-      context.addressList
+      formatOutdatedAddresses(context)
         ? getDeploymentSteps(context)
         : [RENEW_STEP, INSTALL_STEP],
     command: COMMANDS.dates,

@@ -1,6 +1,5 @@
 import { COMMANDS } from '../commands.js';
 import {
-  DOWNLOAD_CHAIN_STEP,
   INSTALL_CHAIN_STEP,
   INSTALL_STEP,
   RELOAD_STEP,
@@ -46,26 +45,6 @@ export const CERTIFICATE_PROBLEMS = {
     getSteps: () => REPLACE_CHAIN_STEPS,
     command: COMMANDS.chain,
   },
-  incompleteChain: {
-    shortTitle: 'Incomplete chain',
-    title: 'Not trusted: incomplete chain',
-    getHint: () =>
-      'The server doesn’t send this certificate’s intermediate, so install the full chain file and reload the server.',
-    getSteps: () => [DOWNLOAD_CHAIN_STEP, INSTALL_CHAIN_STEP, RELOAD_STEP],
-    command: COMMANDS.chain,
-  },
-  unknownRoot: {
-    shortTitle: 'Unknown authority',
-    title: 'Not trusted: unknown authority',
-    getHint: () =>
-      'The chain doesn’t reach an authority that browsers trust, so add any missing intermediate or switch to a public authority.',
-    getSteps: ({ host }) => [
-      'If a public authority issued it, install its whole chain. Some need two intermediates.',
-      `If a private, staging or CDN origin authority issued it, get a publicly trusted certificate for ${host}.`,
-      RELOAD_STEP,
-    ],
-    command: COMMANDS.chain,
-  },
   invalidSignature: {
     shortTitle: 'Bad signature',
     title: 'Not trusted: bad signature',
@@ -94,8 +73,8 @@ export const CERTIFICATE_PROBLEMS = {
   intermediateExpired: {
     shortTitle: 'Chain expired',
     title: 'Not trusted: chain expired',
-    getHint: ({ expiringIntermediate }) =>
-      `${expiringIntermediate ?? 'An issuer'} in the chain has expired, so install the issuer’s current chain and reload the server.`,
+    getHint: ({ details, expiringIntermediate }) =>
+      `${details.name ?? expiringIntermediate ?? 'An issuer'} in the chain has expired, so install the issuer’s current chain and reload the server.`,
     getSteps: () => REPLACE_CHAIN_STEPS,
     command: COMMANDS.chain,
   },

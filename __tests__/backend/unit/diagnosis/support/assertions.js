@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import {
   createCertificate,
   DEFAULT_SETTINGS,
+  describeProblems,
   evaluateCheck,
 } from '@certleaf/domain';
 
@@ -18,6 +19,13 @@ export function evaluateFirstCheck(probeResult) {
     proOwned: false,
     nowMs,
   });
+}
+
+/** Returns the hint that the user reads for the problem code of probeResult. */
+export function getHint(probeResult, code) {
+  const { certificate } = evaluateFirstCheck(probeResult);
+  return describeProblems(certificate).find(problem => problem.code === code)
+    .hint;
 }
 
 /** Asserts the status, failureReason and findings that probeResult leads to. */
@@ -40,6 +48,17 @@ export function assertUntrusted(probeResult, findings) {
     failureReason: 'untrusted',
     findings,
   });
+}
+
+/** Asserts revocationStatus, and that only 'revoked' changes the status. */
+export function assertRevocationStatus(probeResult, expected) {
+  const { certificate } = evaluateFirstCheck(probeResult);
+  assert.equal(certificate.revocationStatus, expected);
+  if (expected === 'revoked') {
+    assertUntrusted(probeResult, ['revoked']);
+  } else {
+    assertOk(probeResult);
+  }
 }
 
 export function assertFailure(probeResult, failureReason, findings = []) {

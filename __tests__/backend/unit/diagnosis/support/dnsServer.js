@@ -7,10 +7,17 @@ import dnsPacket from 'dns-packet';
 const RESPONSE_CODES = { SERVFAIL: 2, NXDOMAIN: 3 };
 
 function findAnswers(zone, name, type) {
-  const { cname, addresses = [] } = zone[name] ?? {};
+  const { cname, addresses = [], caa = [] } = zone[name] ?? {};
   if (cname) {
     const alias = { name, type: 'CNAME', data: cname };
     return [alias, ...findAnswers(zone, cname, type)];
+  }
+  if (type === 'CAA') {
+    return caa.map(([tag, value, flags = 0]) => ({
+      name,
+      type,
+      data: { tag, value, flags },
+    }));
   }
   return addresses
     .filter(type === 'A' ? isIPv4 : isIPv6)
@@ -19,7 +26,8 @@ function findAnswers(zone, name, type) {
 
 /**
  * Starts a DNS server on loopback and returns its address and port. zone maps a
- * name to {addresses}, {cname}, {error: 'SERVFAIL'} or {isUnanswered: true}.
+ * name to {addresses}, {caa: [[tag, value, flags]]}, {cname},
+ * {error: 'SERVFAIL'} or {isUnanswered: true}.
  */
 export async function startDnsServer(t, zone) {
   const socket = dgram.createSocket('udp4', (message, sender) => {

@@ -1,5 +1,11 @@
 import net from 'node:net';
 
+import {
+  createCertificate,
+  DEFAULT_SETTINGS,
+  evaluateCheck,
+} from '@certleaf/domain';
+
 import { getServerCredentials } from '../../../../../dev/servers/certificates.js';
 import { createTlsHandler } from '../../../../../dev/servers/connectionHandlers.js';
 import {
@@ -12,48 +18,94 @@ import { HOST, root } from './chains.js';
 
 /** For tests whose servers never answer. */
 export const SHORT_TIMEOUT_MS = 200;
+export const IPV6_TEST_ADDRESS = '2001:db8::ffff';
 
 export function serveChain(chain, serverOptions) {
-  return createTlsHandler({ ...getServerCredentials(chain), ...serverOptions });
+  return serveChains([chain], serverOptions);
+}
+
+/** Serves one chain per key type. */
+export function serveChains(chains, serverOptions) {
+  return createTlsHandler({
+    ...getServerCredentials(...chains),
+    ...serverOptions,
+  });
+}
+
+/** Returns a certificate record that has not been checked. */
+export function createRecord(fields) {
+  return createCertificate({ id: 'id', host: HOST, ...fields }, Date.now());
 }
 
 /**
  * Starts a loopback server for each connection handler; null is a closed port.
- * Every name resolves to 203.0.113.1, .2 and so on, which lead to those servers.
- * Returns the prober and the sockets that it has opened.
+ * A name resolves to addresses, by default 203.0.113.1, .2 and so on, which lead
+ * to those servers. Port 80 leads to repository. Returns the prober, the sockets
+ * that it has opened, and checkHost(options), which checks one record again and
+ * again, and returns what evaluateCheck does.
  */
 export async function startProber(t, connectionHandlers, options = {}) {
-  const { roots = [root], timeoutMs } = options;
+  const {
+    addresses = connectionHandlers.map((_, index) => `203.0.113.${index + 1}`),
+    roots = [root],
+    repository,
+    timeoutMs,
+  } = options;
   const portsByAddress = new Map();
   for (const [index, handleConnection] of connectionHandlers.entries()) {
     const server =
       handleConnection && (await startLoopbackServer(handleConnection));
     t.after(() => server?.stop());
-    portsByAddress.set(`203.0.113.${index + 1}`, server?.port);
+    portsByAddress.set(addresses[index], server?.port);
   }
   const closedPort = await findClosedPort();
-  const addresses = [...portsByAddress.keys()];
 
   const sockets = [];
   const network = {
-    trustedRoots: roots.map(certificate => certificate.pem),
-    resolver: { resolve4: async () => addresses },
-    isAllowedAddress: () => true,
-    connectSocket({ address }) {
+    trustedRoots: roots,
+    ipv6TestHost: 'ipv6.example.com',
+    resolver: {
+      resolve4: async () => addresses.filter(net.isIPv4),
+      resolve6: async host =>
+        host === network.ipv6TestHost
+          ? [IPV6_TEST_ADDRESS]
+          : addresses.filter(net.isIPv6),
+    },
+    isAllowedAddress: address => !address.startsWith('10.'),
+    connectSocket({ address, port }) {
       const target = portsByAddress.has(address) ? address : addresses[0];
-      const port = portsByAddress.get(target) ?? closedPort;
-      sockets.push(net.connect(port, LOOPBACK_ADDRESS));
+      const serverPort =
+        port === 80 ? repository.port : portsByAddress.get(target);
+      sockets.push(net.connect(serverPort ?? closedPort, LOOPBACK_ADDRESS));
       return sockets.at(-1);
     },
   };
-  return { prober: createProber(network, { timeoutMs }), network, sockets };
+  const prober = createProber(network, { timeoutMs });
+
+  let certificate = createRecord();
+  async function checkHost({ nowMs = Date.now(), trigger } = {}) {
+    const probeResult = await prober.probeEndpoint(certificate, nowMs, {
+      trigger,
+    });
+    const checkResult = evaluateCheck({
+      certificate,
+      probeResult,
+      settings: DEFAULT_SETTINGS,
+      proOwned: false,
+      nowMs,
+    });
+    ({ certificate } = checkResult);
+    return checkResult;
+  }
+
+  return { prober, network, sockets, checkHost };
 }
 
 /** Returns the result of one check of a host with one address per handler. */
 export async function probeServers(t, connectionHandlers, options = {}) {
   const { host = HOST, port = 443, nowMs = Date.now() } = options;
   const { prober } = await startProber(t, connectionHandlers, options);
-  return prober.probeEndpoint({ host, port }, nowMs);
+  return prober.probeEndpoint(createRecord({ host, port }), nowMs);
 }
 
 /** Returns the result of one check of a server that sends chain. */

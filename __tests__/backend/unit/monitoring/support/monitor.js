@@ -72,12 +72,10 @@ export function createMonitor({ settings, proOwned = false, ...fields } = {}) {
       monitor.getEvents('expiryReminder').map(event => event.threshold),
   };
 
-  function storeResult({ certificate, events, snapshot }) {
+  function storeResult({ certificate, events, snapshots = [] }) {
     monitor.certificate = certificate;
     monitor.events.push(...events);
-    if (snapshot) {
-      monitor.snapshots.push(snapshot);
-    }
+    monitor.snapshots.push(...snapshots);
   }
 
   return monitor;

@@ -1,0 +1,109 @@
+import { listSuccessfulHandshakes } from '../diagnosis/index.js';
+import { mergeHistoryEntries, updateCheckState } from './checkState.js';
+import { recordKeyTypes } from './keyTypes.js';
+import {
+  getNextKnownLeaves,
+  getPreviousLeaves,
+  getReplacedSha256s,
+  isEntryOutdated,
+} from './knownLeaves.js';
+import { recordServedLeaf } from './leafHistory.js';
+import { recordSnapshots } from './snapshots.js';
+
+/**
+ * Returns {certificate, snapshots}: the record with what the check saw, and the
+ * snapshots to write. A failed check keeps the fields of the last known leaf.
+ */
+export function recordProbeResult(certificate, probeResult, nowMs) {
+  const hasFailed = probeResult.served === null;
+  const checkedCertificate = {
+    ...certificate,
+    failureReason: probeResult.failureReason,
+    findings: probeResult.findings,
+    findingDetails: probeResult.findingDetails,
+    addresses: probeResult.handshakes.map(createAddressEntry),
+    uncheckedAddresses: probeResult.uncheckedAddresses,
+    hasIpv6LookupFailed: probeResult.hasIpv6LookupFailed,
+    lastCheckedAt: nowMs,
+    consecutiveFailureCount: hasFailed ? certificate.consecutiveFailureCount + 1 : 0,
+  };
+  if (hasFailed) {
+    return { certificate: checkedCertificate, snapshots: [] };
+  }
+
+  const handshakes = listSuccessfulHandshakes(probeResult.handshakes);
+  const knownLeaves = getNextKnownLeaves(certificate, probeResult);
+  const snapshotUpdate = recordSnapshots({
+    certificate: recordKeyTypes(checkedCertificate, probeResult, nowMs),
+    handshakes,
+    getReplacedSha256s: sha256 =>
+      getReplacedSha256s(sha256, getPreviousLeaves(certificate), knownLeaves),
+    nowMs,
+  });
+  const getSnapshotId = handshake =>
+    snapshotUpdate.snapshotIds[handshakes.indexOf(handshake)] ?? null;
+  const servingCertificate = updateCheckState(
+    {
+      ...snapshotUpdate.certificate,
+      ...getLeafFields(probeResult.firstToExpire),
+      ...getRevocationFields(handshakes),
+      addresses: checkedCertificate.addresses.map((entry, index, entries) => ({
+        ...entry,
+        snapshotId: getSnapshotId(probeResult.handshakes[index]),
+        isOutdated: isEntryOutdated(entry, entries, knownLeaves),
+      })),
+    },
+    { knownLeaves, provenFindings: getProvenFindings(certificate, handshakes) },
+  );
+  return {
+    certificate: recordServedLeaf(servingCertificate, nowMs),
+    snapshots: snapshotUpdate.snapshots,
+  };
+}
+
+function createAddressEntry({ address, failureReason, findings, served }) {
+  return {
+    address,
+    keyType: served?.keyAlgorithm ?? null,
+    failureReason,
+    findings,
+    sha256: served?.sha256 ?? null,
+    notAfter: served?.notAfter ?? null,
+    snapshotId: null,
+    isOutdated: false,
+  };
+}
+
+function getLeafFields({ served, expiresAt, expiringIntermediate }) {
+  return {
+    sha256: served.sha256,
+    issuer: served.issuerOrganization ?? served.issuerCN,
+    notBefore: served.notBefore,
+    notAfter: served.notAfter,
+    expiresAt,
+    expiringIntermediate,
+    keyAlgorithm: served.keyAlgorithm,
+    keyCurve: served.keyCurve,
+    keyBits: served.keyBits,
+    publicKeySha256: served.publicKeySha256,
+    signatureAlgorithm: served.signatureAlgorithm,
+  };
+}
+
+function getRevocationFields(handshakes) {
+  if (handshakes.some(({ findings }) => findings.includes('revoked'))) {
+    return { revocationStatus: 'revoked', notRevokedAsOf: null };
+  }
+  const answerTimes = handshakes.map(({ notRevokedAsOf }) => notRevokedAsOf);
+  return answerTimes.includes(null)
+    ? { revocationStatus: 'unknown', notRevokedAsOf: null }
+    : { revocationStatus: 'good', notRevokedAsOf: Math.min(...answerTimes) };
+}
+
+function getProvenFindings({ checkState }, handshakes) {
+  return mergeHistoryEntries(
+    checkState.provenFindings,
+    handshakes.flatMap(({ provenFindings }) => provenFindings),
+    ({ sha256, code }) => `${sha256} ${code}`,
+  );
+}
