@@ -1,5 +1,6 @@
 import { pressAndAwaitCall, pressButton } from '../driver/userActions.js';
 import { setStandInHost } from '../servers/index.js';
+import { REVOKED_SERIAL } from '../servers/standInRepository.js';
 import {
   LONGEST_HOST,
   LONGEST_LABEL,
@@ -11,25 +12,35 @@ import {
   waitForText,
 } from './support/page.js';
 
+const IPV6_ADDRESS = '2001:db8:85a3:8d3:1319:8a2e:370:7348';
+
 async function openDetails(app, entry) {
   const certificates = await seedSampleCertificates(app, {
     entries: [entry],
     productIds: [],
   });
-  await app.openRoute('Details', {
-    certificateId: certificates[entry.host].id,
-  });
+  const certificateId = certificates[entry.host].id;
+  await app.openRoute('Details', { certificateId });
+  return certificateId;
 }
 
 export async function captureIncompleteChain(app, capture) {
   const { page } = app;
   await openDetails(app, {
-    host: 'api.example.org',
-    port: 8443,
-    scenario: { daysLeft: 61, omitsIntermediate: true },
+    host: 'shop.delta-outfitters.example.com',
+    scenario: {
+      daysLeft: 88,
+      issuer: 'Google Trust Services',
+      addresses: [
+        { rsaCertificate: {} },
+        { address: IPV6_ADDRESS, omitsIntermediate: true },
+      ],
+    },
   });
   await waitForText(page, 'Trust chain');
   await capture('incomplete-chain');
+  await scrollToText(page, 'Trust chain');
+  await capture('incomplete-chain-cards');
 
   await pressButton(page, 'More actions');
   await capture('menu');
@@ -42,37 +53,86 @@ export async function captureIncompleteChain(app, capture) {
   await capture('delete');
   await pressButton(page, 'Cancel');
 
-  await pressButton(page, /^api.example.org, Leaf/);
+  await pressButton(page, /, Leaf/);
   await capture('chain-item');
 }
 
 export async function capturePartialRenewal(app, capture) {
   const { page } = app;
+  const host = 'store10.acme-hardware.example.com';
   const sans = [
-    ...Array.from({ length: 12 }, (_, index) => `cdn${index}.example.com`),
-    '*.example.com',
-    'shop.example.com',
+    ...Array.from({ length: 10 }, (_, index) => `cdn${index}.example.com`),
+    { rfc822Name: 'ops@example.com' },
+    { uniformResourceIdentifier: 'spiffe://example.com/production/storefront' },
+    '*.acme-hardware.example.com',
+    host,
   ];
+  const scenario = {
+    sans,
+    lifetimeDays: 90,
+    daysLeft: 5,
+    sendsUnusedRoot: true,
+  };
   await openDetails(app, {
-    host: 'shop.example.com',
+    host,
     label: 'Storefront',
-    scenario: {
-      sans,
-      lifetimeDays: 90,
-      addresses: [{ daysLeft: 5 }, { daysLeft: 88 }],
-    },
+    scenario: { ...scenario, addresses: [{}, {}] },
   });
-  await waitForText(page, 'Trust chain');
+  setStandInHost(host, { ...scenario, addresses: [{}, { daysLeft: 88 }] });
+  await pressAndAwaitCall(page, 'Check now', 'checkNow');
+  await waitForText(page, `Checked ${host}`);
+  await waitForSnackbarToClose(page);
   await capture('expiring');
 
   await scrollToText(page, 'Alternative names');
-  await capture('fields');
+  await capture('names');
 
   await scrollToText(page, 'Cipher suite');
-  await capture('connection');
+  await capture('fields');
 
   await pressButton(page, 'Show all 14');
   await capture('all-names');
+}
+
+export async function captureRevoked(app, capture) {
+  const { page } = app;
+  const host = 'pay.acme-hardware.example.com';
+  await openDetails(app, { host });
+  setStandInHost(host, { leaf: { serial: REVOKED_SERIAL } });
+  await pressAndAwaitCall(page, 'Check now', 'checkNow');
+  await waitForText(page, 'Not trusted: revoked');
+  await capture('revoked');
+
+  await openDetails(app, { host: 'caa-forbidden.example.com' });
+  await waitForSnackbarToClose(page);
+  await capture('caa');
+}
+
+export async function captureServers(app, capture) {
+  const { page } = app;
+  const certificateId = await openDetails(app, {
+    host: 'checkout-api.payments.eu-central-1.production.example.com',
+    port: 8443,
+    scenario: {
+      addresses: [
+        { rsaCertificate: { daysLeft: -3 } },
+        { failure: 'connection' },
+        { address: IPV6_ADDRESS, failure: 'noRoute' },
+      ],
+    },
+  });
+  await waitForText(page, 'Trust chain');
+  await scrollToText(page, /^Servers$/);
+  await capture('servers');
+
+  await pressButton(page, /^203.0.113.10,/);
+  await capture('server');
+
+  await app.openRoute('Server', { certificateId, address: '203.0.113.11' });
+  await capture('server-unreachable');
+
+  await app.openRoute('Server', { certificateId, address: '203.0.113.99' });
+  await capture('server-gone');
 }
 
 export async function captureSeveralFindings(app, capture) {

@@ -18,6 +18,7 @@ import { RemindersScreen } from '../screens/Reminders/RemindersScreen.js';
 import { RenewalScreen } from '../screens/Renewal/RenewalScreen.js';
 import { ReportScreen } from '../screens/Report/ReportScreen.js';
 import { RestoreScreen } from '../screens/Restore/RestoreScreen.js';
+import { ServerScreen } from '../screens/Server/ServerScreen.js';
 import { RestoreButton } from '../screens/Store/RestoreButton.js';
 import { StoreScreen } from '../screens/Store/StoreScreen.js';
 import { VerifyEmailScreen } from '../screens/VerifyEmail/VerifyEmailScreen.js';
@@ -110,6 +111,7 @@ export function RootStack() {
         }}
       />
       <Stack.Screen name="Details" component={DetailsScreen} />
+      <Stack.Screen name="Server" component={ServerScreen} />
       <Stack.Screen
         name="ChainItem"
         component={ChainItemScreen}

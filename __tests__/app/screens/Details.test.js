@@ -1,7 +1,6 @@
-import { DAY_MS } from '@certleaf/domain';
 import { act, screen } from '@testing-library/react-native';
 
-import { NOW_MS } from '../support/records.js';
+import { buildCertificate, buildSnapshot, NOW_MS } from '../support/records.js';
 import { renderCertificateScreen } from './support/renderCertificateScreen.js';
 import { pressLabel } from './support/userActions.js';
 
@@ -32,7 +31,7 @@ test('all findings are shown, worst first', async () => {
   });
 
   const titles = screen.getAllByText(
-    /^(Certificate expired|Not trusted|Name doesn’t)/,
+    /^(Certificate expired|Not trusted:|Name doesn’t)/,
   );
   expect(titles.map(title => title.props.children)).toEqual([
     'Certificate expired',
@@ -58,8 +57,8 @@ test('exact and wildcard matches are shown ahead of 1,000 other names', async ()
 
 test('the address that serves an older certificate is named', async () => {
   const addresses = [
-    { address: '203.0.113.10', sha256: 'old', notAfter: NOW_MS + DAY_MS },
-    { address: '203.0.113.11', sha256: 'new', notAfter: NOW_MS + 90 * DAY_MS },
+    { address: '203.0.113.10', isOutdated: true },
+    { address: '203.0.113.11' },
   ];
 
   await renderDetails({
@@ -69,6 +68,37 @@ test('the address that serves an older certificate is named', async () => {
   expect(
     screen.getByText(/still served by 203\.0\.113\.10,/),
   ).toBeOnTheScreen();
+});
+
+test('a server opens the chain that it sent', async () => {
+  const certificate = buildCertificate({
+    addresses: [{}, { address: '2001:db8::10', snapshotId: 'other' }],
+  });
+  const snapshot = buildSnapshot(certificate);
+  const chain = [{ ...snapshot.chain[0], name: 'IPv6 leaf' }];
+  const otherSnapshots = [{ ...snapshot, id: 'other', chain }];
+  await renderDetails({
+    certificate,
+    handlers: {
+      getCertificate: () => ({ certificate, snapshot, otherSnapshots }),
+    },
+  });
+
+  await pressLabel(/^2001:db8::10, /);
+
+  expect(screen.getByText('IPv6 leaf')).toBeOnTheScreen();
+});
+
+test('a served certificate that is not on the path opens its own details', async () => {
+  const [, , anchor] = buildSnapshot(buildCertificate()).chain;
+  const unusedCertificates = [
+    { ...anchor, role: 'unused', subject: 'CN=Extra', sha256: 'e5'.repeat(32) },
+  ];
+  await renderDetails({ snapshot: { unusedCertificates } });
+
+  await pressLabel(/not on the path/);
+
+  expect(screen.getByLabelText('Subject: CN=Extra')).toBeOnTheScreen();
 });
 
 test('a chain item opens its own details', async () => {
@@ -81,13 +111,18 @@ test('a chain item opens its own details', async () => {
 
 test('History names the cause of a failed check', async () => {
   const recentChecks = [
-    { checkedAt: NOW_MS, status: 'error', failureReason: 'timeout' },
+    {
+      checkedAt: NOW_MS,
+      status: 'error',
+      failureReason: 'handshake',
+      finding: 'nonTlsResponse',
+    },
   ];
   await renderDetails({ certificate: { recentChecks } });
 
   await pressLabel('History');
 
-  expect(screen.getByText('Timed out')).toBeOnTheScreen();
+  expect(screen.getByText('No TLS on this port')).toBeOnTheScreen();
 });
 
 test('a deleted certificate leads back to the list', async () => {

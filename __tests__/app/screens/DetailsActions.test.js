@@ -22,6 +22,28 @@ test('Check now shows the new result', async () => {
   expect(screen.getByText('Error')).toBeOnTheScreen();
 });
 
+test('the result of Check now names the host', async () => {
+  await renderDetails();
+
+  await pressLabel('Check now');
+
+  expect(screen.getByText(/^Checked example\.org\. /)).toBeOnTheScreen();
+});
+
+test.each([
+  ['sans', 'shop.example.org'],
+  ['emailSans', 'ops@example.org'],
+  ['uriSans', 'spiffe://example.org/shop'],
+])('a name in %s is copied', async (fieldName, name) => {
+  const { services } = await renderDetails({
+    snapshot: { [fieldName]: [name] },
+  });
+
+  await pressText(name);
+
+  expect(services.clipboard.copiedTexts).toEqual([name]);
+});
+
 test('Check now is disabled offline', async () => {
   await renderDetails({ isOnline: false });
 

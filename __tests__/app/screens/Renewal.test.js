@@ -10,7 +10,12 @@ const STALLED_CERTIFICATE = {
   sha256: 'old',
   findings: ['addressCertificateMismatch'],
   addresses: [
-    { address: '203.0.113.10', sha256: 'old', notAfter: NOW_MS + 5 * DAY_MS },
+    {
+      address: '203.0.113.10',
+      sha256: 'old',
+      notAfter: NOW_MS + 5 * DAY_MS,
+      isOutdated: true,
+    },
     { address: '203.0.113.11', sha256: 'new', notAfter: NOW_MS + 90 * DAY_MS },
   ],
   renewalWatch: {
@@ -74,6 +79,15 @@ test.each([
   await pressLabel(label);
 
   expect(screen.getByText('Confirmed')).toBeOnTheScreen();
+});
+
+test('the result of Recheck names the host', async () => {
+  const { backend } = await renderRenewal();
+  backend.handlers.recheckRenewal = backend.handlers.checkNow;
+
+  await pressLabel('Recheck');
+
+  expect(screen.getByText(/^example\.org still serves/)).toBeOnTheScreen();
 });
 
 test('Renewal is locked without PRO', async () => {

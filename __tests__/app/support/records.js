@@ -56,6 +56,7 @@ export function buildCertificate({ daysLeft = 60, ...fields } = {}) {
   const pendingCertificate = buildPendingCertificate(fields);
   const notAfter = NOW_MS + daysLeft * DAY_MS + 2 * HOUR_MS;
   const checkedAt = NOW_MS - HOUR_MS;
+  const snapshotId = `snapshot-${pendingCertificate.id}`;
   const leaf = { sha256: LEAF_SHA256, notAfter };
   return {
     ...pendingCertificate,
@@ -71,16 +72,25 @@ export function buildCertificate({ daysLeft = 60, ...fields } = {}) {
       ? 1
       : 0,
     nextCheckAt: fields.paused ? null : NOW_MS + 18 * HOUR_MS,
-    addresses: [
-      { address: '203.0.113.10', failureReason: 'none', findings: [], ...leaf },
-    ],
     recentChecks: [{ checkedAt, status: 'ok', failureReason: 'none' }],
-    currentSnapshotId: `snapshot-${pendingCertificate.id}`,
+    currentSnapshotId: snapshotId,
     issuer: 'Example Trust',
     notBefore: Math.min(notAfter - LEAF_LIFETIME_MS, NOW_MS - DAY_MS),
     expiresAt: notAfter,
     publicKeySha256: 'd4'.repeat(32),
+    revocationStatus: 'good',
+    notRevokedAsOf: checkedAt,
     ...fields,
+    addresses: (fields.addresses ?? [{}]).map(entryFields => ({
+      address: '203.0.113.10',
+      keyType: KEY_FIELDS.keyAlgorithm,
+      failureReason: 'none',
+      findings: [],
+      snapshotId,
+      isOutdated: false,
+      ...leaf,
+      ...entryFields,
+    })),
   };
 }
 

@@ -19,6 +19,7 @@ const READER_BY_FIELD_NAME = {
   channels: channels => channels.map(readChannel),
   installation: installation =>
     toPublicInstallation(readInstallation(installation)),
+  otherSnapshots: snapshots => snapshots.map(readSnapshot),
   settings: readSettings,
   snapshot: readSnapshot,
   snapshots: snapshots => snapshots.map(readSnapshot),
@@ -39,34 +40,60 @@ export function readQueryResult(queryResult) {
 }
 
 /**
- * Returns certificate in its stored form, which is smaller: each entry of
- * recentChecks is an array without field names, and problemTextByCode keeps
- * only the codes for which this app has no text of its own.
+ * Returns rows in which a row that differs from an earlier one only in the
+ * field keyName is [its value of that field, the earlier row's index].
+ */
+function packRows(rows, keyName) {
+  const valueTexts = rows.map(row =>
+    JSON.stringify({ ...row, [keyName]: null }),
+  );
+  return rows.map((row, index) => {
+    const firstIndex = valueTexts.indexOf(valueTexts[index]);
+    return firstIndex === index ? row : [row[keyName], firstIndex];
+  });
+}
+
+function unpackRows(packedRows, keyName) {
+  return packedRows.map(row =>
+    Array.isArray(row) ? { ...packedRows[row[1]], [keyName]: row[0] } : row,
+  );
+}
+
+/** Release 1.0.0 stored every check, also the first, as an array of values. */
+function unpackRecentChecks(packedChecks) {
+  return Array.isArray(packedChecks[0])
+    ? packedChecks.map(([checkedAt, status, failureReason]) => ({
+        checkedAt,
+        status,
+        failureReason,
+      }))
+    : unpackRows(packedChecks, 'checkedAt');
+}
+
+/**
+ * Returns certificate in its stored form, which is smaller: equal results in
+ * addresses and recentChecks are stored once, and problemTextByCode keeps only
+ * the codes for which this app has no text of its own.
  */
 export function packCertificate(certificate) {
-  const recentChecks = certificate.recentChecks.map(
-    ({ checkedAt, status, failureReason }) => [
-      checkedAt,
-      status,
-      failureReason,
-    ],
-  );
   const problemTextByCode = Object.fromEntries(
     Object.entries(certificate.problemTextByCode).filter(
       ([code]) => !isKnownProblem(code),
     ),
   );
-  return { ...certificate, recentChecks, problemTextByCode };
+  return {
+    ...certificate,
+    addresses: packRows(certificate.addresses, 'address'),
+    recentChecks: packRows(certificate.recentChecks, 'checkedAt'),
+    problemTextByCode,
+  };
 }
 
 /** Returns the record of a value of packCertificate, in the current shape. */
 export function unpackCertificate(packedCertificate) {
-  const recentChecks = packedCertificate.recentChecks.map(
-    ([checkedAt, status, failureReason]) => ({
-      checkedAt,
-      status,
-      failureReason,
-    }),
-  );
-  return readPublicCertificate({ ...packedCertificate, recentChecks });
+  return readPublicCertificate({
+    ...packedCertificate,
+    addresses: unpackRows(packedCertificate.addresses, 'address'),
+    recentChecks: unpackRecentChecks(packedCertificate.recentChecks),
+  });
 }

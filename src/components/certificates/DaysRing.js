@@ -10,7 +10,7 @@ import { Icon } from '../ui/Icon.js';
 import { Ring } from '../ui/Ring.js';
 
 export const SMALL_RING = { size: 46, strokeWidth: 4, iconSize: 20 };
-const LARGE_RING = { size: 88, strokeWidth: 7, iconSize: 34 };
+export const LARGE_RING = { size: 88, strokeWidth: 7, iconSize: 34 };
 
 /** The days left, in a ring that shows the remaining lifetime in the risk's color. */
 export function DaysRing({ certificateView, nowMs, isLarge = false }) {

@@ -1,14 +1,33 @@
-import { getProblemIcon } from '../../domain/certificates/certificateText.js';
-import { Banner } from '../ui/Banner.js';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 
-/** problem is an item of describeProblems(certificate). */
-export function ProblemBanner({ problem }) {
+import { getProblemIcon } from '../../domain/certificates/certificateText.js';
+import { RADIUS, SPACING } from '../../theme.js';
+import { AppText } from '../ui/AppText.js';
+import { Icon } from '../ui/Icon.js';
+
+/** problem is an item of describeProblems(certificate); children follow its hint. */
+export function ProblemBanner({
+  problem: { code, severity, title, hint },
+  children,
+}) {
+  const { fill } = useTheme().tones[severity];
   return (
-    <Banner
-      tone={problem.severity}
-      icon={getProblemIcon(problem.code)}
-      title={problem.title}
-      message={problem.hint}
-    />
+    <View style={[styles.banner, { backgroundColor: fill }]}>
+      <View style={styles.heading}>
+        <Icon name={getProblemIcon(code)} tone={severity} />
+        <AppText variant="row" tone={severity} style={styles.title}>
+          {title}
+        </AppText>
+      </View>
+      <AppText selectable>{hint}</AppText>
+      {children}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { gap: 8, padding: SPACING.card, borderRadius: RADIUS.card },
+  heading: { flexDirection: 'row', gap: SPACING.gap },
+  title: { flex: 1 },
+});

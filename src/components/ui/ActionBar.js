@@ -40,7 +40,12 @@ export function ActionTile({
         <View style={styles.icon}>
           {isLoading ? <Spinner /> : <Icon name={icon} size={22} tone={tone} />}
         </View>
-        <AppText variant="badge" style={styles.label}>
+        <AppText
+          variant="badge"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.label}
+        >
           {label}
         </AppText>
         {isLocked && (
@@ -66,7 +71,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   icon: { height: 24, justifyContent: 'center' },
-  label: { fontWeight: '600' },
+  label: { fontSize: 11, fontWeight: '600' },
   lock: { position: 'absolute', top: 5, right: 5 },
   disabled: { opacity: DISABLED_OPACITY },
 });

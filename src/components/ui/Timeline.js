@@ -13,17 +13,17 @@ function Connector({ isVisible, style }) {
   );
 }
 
-function TimelineItem({ item, isFirst, isLast }) {
+function TimelineItem({ item, isConnectedAbove, isConnectedBelow }) {
   const { icon, tone, title, caption, onPress } = item;
   const content = (
     <View style={styles.item}>
       <View style={styles.marker}>
-        <Connector isVisible={!isFirst} />
+        <Connector isVisible={isConnectedAbove} />
         <IconTile name={icon} tone={tone} />
-        <Connector isVisible={!isLast} style={styles.lowerConnector} />
+        <Connector isVisible={isConnectedBelow} style={styles.lowerConnector} />
       </View>
       <View style={styles.body}>
-        <AppText variant="row" numberOfLines={2}>
+        <AppText variant="row" numberOfLines={3}>
           {title}
         </AppText>
         <AppText variant="caption" tone={tone === 'danger' ? tone : 'muted'}>
@@ -47,16 +47,16 @@ function TimelineItem({ item, isFirst, isLast }) {
   );
 }
 
-/** Connected items for the inside of a Card: [{ icon, tone, title, caption, onPress? }]. */
-export function Timeline({ items }) {
+/** Items for the inside of a Card: [{ icon, tone, title, caption, onPress? }]. */
+export function Timeline({ items, isConnected = true }) {
   return (
     <View style={styles.timeline}>
       {items.map((item, index) => (
         <TimelineItem
           key={index}
           item={item}
-          isFirst={index === 0}
-          isLast={index === items.length - 1}
+          isConnectedAbove={isConnected && index > 0}
+          isConnectedBelow={isConnected && index < items.length - 1}
         />
       ))}
     </View>

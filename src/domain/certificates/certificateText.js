@@ -7,7 +7,8 @@ import {
   isKnownProblem,
 } from '@certleaf/domain';
 
-import { formatShortDate } from '../format.js';
+import { getErrorMessage } from '../errors/errorMessages.js';
+import { formatShortDate, formatShortEndpoint } from '../format.js';
 
 /** Every status, worst first, with its label and the tone of its badge. */
 export const STATUS_APPEARANCES = {
@@ -18,6 +19,10 @@ export const STATUS_APPEARANCES = {
   pending: { label: 'Pending', tone: 'neutral', icon: 'timer-sand' },
   ok: { label: 'OK', tone: 'ok', icon: 'check-circle-outline' },
 };
+
+export function isFaultStatus(status) {
+  return STATUS_APPEARANCES[status].tone === 'danger';
+}
 
 /** Every risk, worst first. */
 export const RISK_APPEARANCES = {
@@ -30,6 +35,7 @@ export const CHAIN_ROLE_LABELS = {
   leaf: 'Leaf',
   intermediate: 'Intermediate',
   anchor: 'Trust anchor',
+  unused: 'Sent, but not on the path',
 };
 
 /** Returns "Expires in 5 days" or "Expired 2 days ago" for a known expiresAt. */
@@ -77,6 +83,9 @@ export function getProblemIcon(code) {
   if (isAdviceFinding(code)) {
     return 'alert-outline';
   }
+  if (code === 'revoked') {
+    return 'cancel';
+  }
   const status = getFindingEffect(code)?.status ?? 'error';
   return STATUS_APPEARANCES[status].icon;
 }
@@ -92,8 +101,13 @@ export function formatIssuer({ issuer, issuerCN, issuerOrganization }) {
 /** Returns the snackbar text for the record that an on-demand check returned. */
 export function getCheckResultMessage(certificate) {
   const [problem] = describeProblems(certificate);
-  const result =
+  const summary =
     problem?.title ??
     formatExpiry(certificate.expiresAt, certificate.lastCheckedAt);
-  return `Checked. ${result}.`;
+  return `Checked ${formatShortEndpoint(certificate)}. ${summary}.`;
+}
+
+/** Returns the snackbar text for an on-demand check whose request failed. */
+export function getCheckErrorMessage(certificate, error) {
+  return `Couldn’t check ${formatShortEndpoint(certificate)}. ${getErrorMessage(error)}`;
 }

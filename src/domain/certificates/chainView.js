@@ -1,4 +1,8 @@
-import { describeProblems, updateExpiryFindings } from '@certleaf/domain';
+import {
+  describeProblems,
+  isMissingIssuerFinding,
+  updateExpiryFindings,
+} from '@certleaf/domain';
 
 import { formatDate, joinParts } from '../format.js';
 import { CHAIN_ROLE_LABELS, getProblemIcon } from './certificateText.js';
@@ -7,83 +11,102 @@ const ICONS_BY_ROLE = {
   leaf: 'leaf',
   intermediate: 'link-variant',
   anchor: 'anchor',
+  unused: 'certificate-outline',
 };
 
-/** Returns the problems of certificate that chainItem causes, worst first. */
-export function getChainItemProblems(chainItem, certificateView, nowMs) {
+/** Returns the problems that an item of snapshot causes, worst first. */
+export function getChainItemProblems(
+  chainItem,
+  { certificateView, snapshot, nowMs },
+) {
   const { findings, notAfter, role } = chainItem;
+  if (role === 'unused') {
+    return [];
+  }
   return describeProblems({
     ...certificateView,
+    addresses: [],
     failureReason: 'none',
     findings: updateExpiryFindings(
       findings,
       { notAfter, isLeaf: role === 'leaf' },
       nowMs,
     ),
+    findingDetails: snapshot.findingDetails,
   });
 }
 
-export function createChainLink(chainItem, certificateView, nowMs) {
+/** context is {certificateView, snapshot, nowMs}. */
+export function createChainLink(chainItem, context) {
   const { role, name, notAfter, sha256 } = chainItem;
-  // These findings are drawn on the missing link instead.
-  const missingLinkCodes = [
-    'incompleteChain',
-    role !== 'anchor' && 'unknownRoot',
-  ];
-  const problems = getChainItemProblems(
-    chainItem,
-    certificateView,
-    nowMs,
-  ).filter(({ code }) => !missingLinkCodes.includes(code));
+  // A missing issuer has a link of its own.
+  const problems = getChainItemProblems(chainItem, context).filter(
+    ({ code }) => role === 'anchor' || !isMissingIssuerFinding(code),
+  );
   const [worstProblem] = problems;
   const isBroken = worstProblem?.severity === 'danger';
+  const verb = notAfter < context.nowMs ? 'expired' : 'expires';
   return {
     sha256,
     icon: isBroken ? getProblemIcon(worstProblem.code) : ICONS_BY_ROLE[role],
-    tone: worstProblem?.severity ?? 'ok',
+    tone: worstProblem?.severity ?? (role === 'unused' ? 'neutral' : 'ok'),
     title: name || 'Unnamed certificate',
     caption: joinParts([
       CHAIN_ROLE_LABELS[role],
       problems.map(({ shortTitle }) => shortTitle.toLowerCase()).join(', '),
-      !isBroken && `expires ${formatDate(notAfter)}`,
+      !isBroken && `${verb} ${formatDate(notAfter)}`,
     ]),
   };
 }
 
-function createMissingLinks({ role, findings, issuerName }) {
-  const brokenLink = {
-    sha256: null,
+function createMissingLink(title, caption) {
+  return {
     icon: 'link-variant-off',
     tone: 'danger',
-    title: issuerName || 'Unnamed issuer',
+    title: title || 'Unnamed issuer',
+    caption,
   };
-  if (findings.includes('incompleteChain')) {
+}
+
+/** Returns the links above the last certificate that the server sent. */
+function createMissingLinks({ chain, findingDetails }) {
+  const { role, findings, issuerName } = chain.at(-1);
+  const code = findings.find(isMissingIssuerFinding);
+  if (!code || role === 'anchor') {
+    return [];
+  }
+  if (!findingDetails[code]) {
     return [
-      { ...brokenLink, caption: 'Intermediate · not sent by the server' },
-      {
-        sha256: null,
-        icon: ICONS_BY_ROLE.anchor,
-        tone: 'neutral',
-        title: CHAIN_ROLE_LABELS.anchor,
-        caption: 'Can’t be reached without the intermediate',
-      },
+      createMissingLink(
+        issuerName,
+        'Issuer · not sent, and not a trusted root',
+      ),
     ];
   }
-  if (findings.includes('unknownRoot') && role !== 'anchor') {
-    return [{ ...brokenLink, caption: 'Issuer · not a trusted authority' }];
-  }
-  return [];
+  const { missingIssuerNames, rootName } = findingDetails[code];
+  return [
+    ...missingIssuerNames.map(name =>
+      createMissingLink(name, 'Intermediate · not sent by the server'),
+    ),
+    code === 'unknownRoot'
+      ? createMissingLink(rootName, 'Root · not a trusted authority')
+      : {
+          icon: ICONS_BY_ROLE.anchor,
+          tone: 'ok',
+          title: rootName,
+          caption: CHAIN_ROLE_LABELS.anchor,
+        },
+  ];
 }
 
 /**
- * Returns the links of the chain view from leaf to anchor. A link that the
- * server did not send has a null sha256.
+ * Returns the links of context.snapshot from leaf to anchor. A link that the
+ * server did not send has no sha256.
  */
-export function getChainLinks(chain, certificateView, nowMs) {
+export function getChainLinks(context) {
+  const { snapshot } = context;
   return [
-    ...chain.map(chainItem =>
-      createChainLink(chainItem, certificateView, nowMs),
-    ),
-    ...createMissingLinks(chain.at(-1)),
+    ...snapshot.chain.map(chainItem => createChainLink(chainItem, context)),
+    ...createMissingLinks(snapshot),
   ];
 }

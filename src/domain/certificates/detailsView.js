@@ -1,55 +1,58 @@
-import {
-  describeProblems,
-  getOutdatedAddresses,
-  getSanMatch,
-} from '@certleaf/domain';
+import { getProblemShortTitle, getSanMatch } from '@certleaf/domain';
 
+import { joinParts } from '../format.js';
 import { STATUS_APPEARANCES } from './certificateText.js';
 
-const SAN_MATCH_ORDER = ['exact', 'wildcard', null];
+const NAME_KIND_ORDER = ['exact', 'wildcard', null];
 
-/** Returns [{ san, match }] with the names that cover host first. */
-export function sortSansByMatch(host, sans) {
-  return sans
-    .map(san => ({ san, match: getSanMatch(host, san) }))
+/**
+ * Returns [{ name, kind }] for the alternative names of a snapshot, those that
+ * cover host first. kind is 'exact', 'wildcard', null, 'email' or 'uri'.
+ */
+export function listAlternativeNames(host, { sans, emailSans, uriSans }) {
+  const hostNames = sans
+    .map(name => ({ name, kind: getSanMatch(host, name) }))
     .sort(
       (first, second) =>
-        SAN_MATCH_ORDER.indexOf(first.match) -
-        SAN_MATCH_ORDER.indexOf(second.match),
+        NAME_KIND_ORDER.indexOf(first.kind) -
+        NAME_KIND_ORDER.indexOf(second.kind),
     );
-}
-
-function getFailureTitle(certificateView, failureReason) {
-  const [problem] = describeProblems({
-    ...certificateView,
-    failureReason,
-    findings: [],
-  });
-  return problem.shortTitle;
-}
-
-/** Returns the badge of an entry of certificate.addresses. */
-export function getAddressBadge(entry, certificateView) {
-  if (entry.sha256 === null) {
-    const label = getFailureTitle(certificateView, entry.failureReason);
-    return { label, tone: 'danger' };
-  }
-  if (getOutdatedAddresses(certificateView).includes(entry)) {
-    return { label: 'Older certificate', tone: 'warning' };
-  }
-  if (entry.sha256 === certificateView.sha256) {
-    return { label: 'This certificate', tone: 'neutral' };
-  }
-  const isNewer = entry.notAfter > certificateView.notAfter;
-  return {
-    label: isNewer ? 'Newer certificate' : 'Another certificate',
-    tone: 'link',
-  };
+  return [
+    ...hostNames,
+    ...emailSans.map(name => ({ name, kind: 'email' })),
+    ...uriSans.map(name => ({ name, kind: 'uri' })),
+  ];
 }
 
 /** Returns "OK" or "Timed out" for an entry of certificate.recentChecks. */
-export function getCheckTitle({ status, failureReason }, certificateView) {
-  return failureReason === 'none' || status === 'expired'
+export function getCheckTitle(
+  { status, failureReason, finding },
+  certificateView,
+) {
+  const code = finding ?? failureReason;
+  return code === 'none' || status === 'expired'
     ? STATUS_APPEARANCES[status].label
-    : getFailureTitle(certificateView, failureReason);
+    : getProblemShortTitle(code, certificateView);
+}
+
+/** Returns the title of the current chain, which names its sender among several. */
+export function getChainTitle({ status, addresses, currentSnapshotId }) {
+  if (status === 'error') {
+    return 'Last known trust chain';
+  }
+  const currentEntry = addresses.find(
+    ({ snapshotId }) => snapshotId === currentSnapshotId,
+  );
+  const otherEntries = addresses.filter(
+    ({ snapshotId }) => snapshotId && snapshotId !== currentSnapshotId,
+  );
+  if (otherEntries.length === 0) {
+    return 'Trust chain';
+  }
+  const { address, keyType } = currentEntry;
+  return joinParts([
+    'Trust chain',
+    otherEntries.some(entry => entry.address === address) && keyType,
+    otherEntries.some(entry => entry.address !== address) && address,
+  ]);
 }

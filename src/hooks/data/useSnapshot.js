@@ -5,11 +5,13 @@ import { useServices } from '../useServices.js';
 import { useCachedQuery } from './useCachedQuery.js';
 
 /**
- * Returns the certificate's current snapshot: null before the first one and
- * while only that of a replaced leaf is cached. certificate may be null.
+ * Returns the snapshot snapshotId, by default the current one: null for a null
+ * id and while only older snapshots are cached. certificate may be null.
  */
-export function useSnapshot(certificate) {
-  const snapshotId = certificate?.currentSnapshotId ?? null;
+export function useSnapshot(
+  certificate,
+  snapshotId = certificate?.currentSnapshotId ?? null,
+) {
   const { data, error, reload } = useCachedQuery(
     'getCertificate',
     { certificateId: certificate?.id },
@@ -19,7 +21,10 @@ export function useSnapshot(certificate) {
       refreshKey: certificate?.lastCheckedAt,
     },
   );
-  const snapshot = data?.snapshot?.id === snapshotId ? data.snapshot : null;
+  const snapshot =
+    [data?.snapshot, ...(data?.otherSnapshots ?? [])].find(
+      candidate => candidate?.id === snapshotId,
+    ) ?? null;
   const isLoading = snapshotId !== null && snapshot === null && error === null;
 
   const services = useServices();

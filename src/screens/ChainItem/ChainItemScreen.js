@@ -16,11 +16,16 @@ import {
 import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useSnapshot } from '../../hooks/data/useSnapshot.js';
 
-function ChainItemDetails({ certificateView, sha256 }) {
+function ChainItemDetails({ certificateView, snapshotId, sha256 }) {
   const navigation = useNavigation();
   const nowMs = useNowMs();
-  const { snapshot } = useSnapshot(certificateView);
-  const chainItem = snapshot?.chain.find(item => item.sha256 === sha256);
+  const { snapshot } = useSnapshot(certificateView, snapshotId);
+  const chainItem =
+    snapshot &&
+    [...snapshot.chain, ...snapshot.unusedCertificates].find(
+      item => item.sha256 === sha256,
+    );
+  const context = { certificateView, snapshot, nowMs };
 
   if (!chainItem) {
     return (
@@ -43,11 +48,9 @@ function ChainItemDetails({ certificateView, sha256 }) {
   return (
     <Screen>
       <Card>
-        <Timeline
-          items={[createChainLink(chainItem, certificateView, nowMs)]}
-        />
+        <Timeline items={[createChainLink(chainItem, context)]} />
       </Card>
-      {getChainItemProblems(chainItem, certificateView, nowMs).map(problem => (
+      {getChainItemProblems(chainItem, context).map(problem => (
         <ProblemBanner key={problem.code} problem={problem} />
       ))}
       <Card title="Certificate">
@@ -75,6 +78,7 @@ export function ChainItemScreen({ route: { params } }) {
       {certificateView => (
         <ChainItemDetails
           certificateView={certificateView}
+          snapshotId={params.snapshotId}
           sha256={params.sha256}
         />
       )}

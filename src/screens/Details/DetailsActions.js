@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { ActionBar, ActionTile } from '../../components/ui/ActionBar.js';
-import { getCheckResultMessage } from '../../domain/certificates/certificateText.js';
+import {
+  getCheckErrorMessage,
+  getCheckResultMessage,
+} from '../../domain/certificates/certificateText.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
 import { useSetPaused } from '../../hooks/actions/useSetPaused.js';
@@ -20,13 +23,16 @@ export function DetailsActions({ certificateView }) {
   const { proOwned } = useEntitlements();
   const { isOnline } = useSyncStatus();
   const { showMessage } = useSnackbar();
-  const style = useIsNarrow() && styles.wrappedTile;
+  const style = useIsNarrow() ? styles.wrappedTile : styles.tile;
   const { id: certificateId, paused } = certificateView;
 
-  const check = useAsyncAction(async () => {
-    const result = await checkNow(certificateId);
-    showMessage(getCheckResultMessage(result.certificate));
-  });
+  const check = useAsyncAction(
+    async () => {
+      const { certificate } = await checkNow(certificateId);
+      showMessage(getCheckResultMessage(certificate));
+    },
+    error => getCheckErrorMessage(certificateView, error),
+  );
 
   return (
     <ActionBar>
@@ -69,5 +75,6 @@ export function DetailsActions({ certificateView }) {
 }
 
 const styles = StyleSheet.create({
-  wrappedTile: { minWidth: '30%' },
+  tile: { flexBasis: 0, paddingHorizontal: 0 },
+  wrappedTile: { flexBasis: '30%' },
 });

@@ -1,18 +1,24 @@
+import { Fragment } from 'react';
+
 import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
+import { ChainCard } from '../../components/snapshots/ChainCard.js';
+import { ConnectionCard } from '../../components/snapshots/ConnectionCard.js';
+import { FieldsCard } from '../../components/snapshots/FieldsCard.js';
+import { SansCard } from '../../components/snapshots/SansCard.js';
 import { QueryPlaceholder } from '../../components/sync/QueryPlaceholder.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Screen } from '../../components/ui/Screen.js';
+import { isFaultStatus } from '../../domain/certificates/certificateText.js';
+import { getChainTitle } from '../../domain/certificates/detailsView.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useSnapshot } from '../../hooks/data/useSnapshot.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { AutoRenewSuggestion } from './AutoRenewSuggestion.js';
-import { ChainCard } from './ChainCard.js';
-import { ConnectionCard } from './ConnectionCard.js';
+import { ChecklistCard } from './ChecklistCard.js';
 import { DetailsActions } from './DetailsActions.js';
 import { DetailsHeader } from './DetailsHeader.js';
-import { FieldsCard } from './FieldsCard.js';
 import { RecentChecksCard } from './RecentChecksCard.js';
-import { SansCard } from './SansCard.js';
+import { ServersCard } from './ServersCard.js';
 import { StatusBanners } from './StatusBanners.js';
 import { ValidityCard } from './ValidityCard.js';
 
@@ -21,6 +27,24 @@ function CertificateDetails({ certificateView }) {
   const { syncNow } = useSyncStatus();
   const { snapshot, ...snapshotQuery } = useSnapshot(certificateView);
   const cardProps = { certificateView, snapshot, nowMs };
+  const hasFault = isFaultStatus(certificateView.status);
+
+  const chainCards = (
+    <Fragment key="chain">
+      <ServersCard {...cardProps} />
+      {snapshot ? (
+        <ChainCard title={getChainTitle(certificateView)} {...cardProps} />
+      ) : (
+        <QueryPlaceholder subject="the chain and fields" {...snapshotQuery} />
+      )}
+    </Fragment>
+  );
+  const coverageCards = (
+    <Fragment key="coverage">
+      <ChecklistCard {...cardProps} />
+      {snapshot && <SansCard {...cardProps} />}
+    </Fragment>
+  );
 
   return (
     <Screen onRefresh={syncNow}>
@@ -29,16 +53,11 @@ function CertificateDetails({ certificateView }) {
       <StatusBanners {...cardProps} />
       <ValidityCard {...cardProps} />
       <DetailsActions certificateView={certificateView} />
-      {snapshot ? (
-        <ChainCard {...cardProps} />
-      ) : (
-        <QueryPlaceholder subject="the chain and fields" {...snapshotQuery} />
-      )}
+      {hasFault ? [chainCards, coverageCards] : [coverageCards, chainCards]}
       <RecentChecksCard {...cardProps} />
       <AutoRenewSuggestion certificateView={certificateView} />
-      {snapshot && <SansCard {...cardProps} />}
       {snapshot && <FieldsCard snapshot={snapshot} />}
-      <ConnectionCard {...cardProps} />
+      {snapshot && <ConnectionCard {...cardProps} />}
     </Screen>
   );
 }

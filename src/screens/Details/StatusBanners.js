@@ -1,11 +1,16 @@
 import { describeProblems, getRenewalHint } from '@certleaf/domain';
 
 import { ProblemBanner } from '../../components/certificates/ProblemBanner.js';
+import { AppText } from '../../components/ui/AppText.js';
 import { Banner } from '../../components/ui/Banner.js';
+import { TextLink } from '../../components/ui/TextLink.js';
 import {
   formatExpiry,
+  isFaultStatus,
   STATUS_APPEARANCES,
 } from '../../domain/certificates/certificateText.js';
+import { formatDay, formatTime } from '../../domain/format.js';
+import { useCopyText } from '../../hooks/actions/useCopyText.js';
 
 function PausedBanner({ pausedReason }) {
   return (
@@ -22,7 +27,35 @@ function PausedBanner({ pausedReason }) {
   );
 }
 
-/** Returns the banner text of a status that has no problem to speak for it. */
+function CopyRecordLink({ missingRecord }) {
+  const copyText = useCopyText();
+  return missingRecord ? (
+    <TextLink
+      label="Copy the record"
+      tone="warning"
+      onPress={() => copyText('Record', missingRecord)}
+    />
+  ) : null;
+}
+
+function LastGoodCheck({ certificateView, snapshot, nowMs }) {
+  const { checkedAt } =
+    certificateView.recentChecks.findLast(
+      ({ status }) => !isFaultStatus(status),
+    ) ?? {};
+  if (!checkedAt) {
+    return null;
+  }
+  return (
+    <AppText variant="caption" tone="neutral">
+      Last good check: {formatDay(checkedAt, nowMs)}, {formatTime(checkedAt)}.
+      {snapshot?.firstSeenAt > checkedAt &&
+        ' This certificate was first seen after it.'}
+    </AppText>
+  );
+}
+
+/** Returns the banner text of a status that no problem describes, or null. */
 function getStatusText(certificateView, problems, nowMs) {
   const { status, paused, expiresAt } = certificateView;
   if (status === 'expiring') {
@@ -44,7 +77,7 @@ function getStatusText(certificateView, problems, nowMs) {
 }
 
 /** Everything that is wrong with the certificate, worst first. */
-export function StatusBanners({ certificateView, nowMs }) {
+export function StatusBanners({ certificateView, snapshot, nowMs }) {
   const problems = describeProblems(certificateView);
   const statusText = getStatusText(certificateView, problems, nowMs);
   const { tone, icon } = STATUS_APPEARANCES[certificateView.status];
@@ -55,8 +88,21 @@ export function StatusBanners({ certificateView, nowMs }) {
         <PausedBanner pausedReason={certificateView.pausedReason} />
       )}
       {statusText && <Banner tone={tone} icon={icon} {...statusText} />}
-      {problems.map(problem => (
-        <ProblemBanner key={problem.code} problem={problem} />
+      {problems.map((problem, index) => (
+        <ProblemBanner key={problem.code} problem={problem}>
+          {index === 0 && isFaultStatus(certificateView.status) && (
+            <LastGoodCheck
+              certificateView={certificateView}
+              snapshot={snapshot}
+              nowMs={nowMs}
+            />
+          )}
+          {problem.code === 'caaForbidsIssuer' && (
+            <CopyRecordLink
+              {...certificateView.findingDetails.caaForbidsIssuer}
+            />
+          )}
+        </ProblemBanner>
       ))}
     </>
   );

@@ -1,14 +1,21 @@
+import { describeProblems, formatCount } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
-import { DaysRing } from '../../components/certificates/DaysRing.js';
+import {
+  DaysRing,
+  LARGE_RING,
+} from '../../components/certificates/DaysRing.js';
 import { StatusBadge } from '../../components/certificates/StatusBadge.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Badge } from '../../components/ui/Badge.js';
 import { Card } from '../../components/ui/Card.js';
 import { Icon } from '../../components/ui/Icon.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
+import { IconRing } from '../../components/ui/Ring.js';
 import {
+  getProblemIcon,
   getRemainingRatio,
+  isFaultStatus,
   RISK_APPEARANCES,
 } from '../../domain/certificates/certificateText.js';
 import {
@@ -20,11 +27,16 @@ import {
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
 import { SPACING } from '../../theme.js';
 
-function getExpiryText({ expiresAt }, nowMs, separator) {
+/** The ring of a fault shows its icon, so the text gives the days left. */
+function getExpiryText({ expiresAt, daysLeft, status }, nowMs, isNarrow) {
   if (expiresAt === null) {
     return 'No certificate seen yet';
   }
-  return `${expiresAt < nowMs ? 'Expired' : 'Expires'}${separator}${formatDate(expiresAt)}`;
+  const date = formatDate(expiresAt);
+  if (isFaultStatus(status) && daysLeft >= 0) {
+    return `${formatCount(daysLeft, 'day')} left${isNarrow ? '\n' : ' · '}${date}`;
+  }
+  return `${expiresAt < nowMs ? 'Expired' : 'Expires'}${isNarrow ? '\n' : ' '}${date}`;
 }
 
 function getNextCheckText({ nextCheckAt }, nowMs) {
@@ -34,6 +46,21 @@ function getNextCheckText({ nextCheckAt }, nowMs) {
   return nextCheckAt <= nowMs
     ? 'Next check is due now'
     : `Next check ${formatDay(nextCheckAt, nowMs)}, ${formatTime(nextCheckAt)}`;
+}
+
+function StatusRing({ certificateView, nowMs }) {
+  if (!isFaultStatus(certificateView.status)) {
+    return <DaysRing certificateView={certificateView} nowMs={nowMs} isLarge />;
+  }
+  const [{ code }] = describeProblems(certificateView);
+  return (
+    <IconRing
+      icon={getProblemIcon(code)}
+      tone={certificateView.paused ? 'neutral' : 'danger'}
+      ratio={1}
+      size={LARGE_RING.size}
+    />
+  );
 }
 
 function CheckTimes({ certificateView, nowMs }) {
@@ -87,7 +114,7 @@ export function ValidityCard({ certificateView, nowMs }) {
         </AppText>
       ) : null}
       <View style={styles.summary}>
-        <DaysRing certificateView={certificateView} nowMs={nowMs} isLarge />
+        <StatusRing certificateView={certificateView} nowMs={nowMs} />
         <View style={styles.facts}>
           <View style={styles.badges}>
             <StatusBadge certificateView={certificateView} />
@@ -95,7 +122,7 @@ export function ValidityCard({ certificateView, nowMs }) {
             {certificateView.autoRenewEnabled && <Badge label="Auto-renews" />}
           </View>
           <AppText variant="row">
-            {getExpiryText(certificateView, nowMs, isNarrow ? '\n' : ' ')}
+            {getExpiryText(certificateView, nowMs, isNarrow)}
           </AppText>
           {!isNarrow && checkTimes}
         </View>

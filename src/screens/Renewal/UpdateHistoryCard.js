@@ -7,7 +7,7 @@ import { getUpdateRecords } from './updateHistory.js';
 
 export function UpdateHistoryCard({ certificateView }) {
   const { data, ...query } = useSnapshotsQuery(certificateView.id, {
-    refreshKey: certificateView.currentSnapshotId,
+    refreshKey: certificateView.lastCheckedAt,
   });
   if (!data) {
     return <QueryPlaceholder subject="the update history" {...query} />;

@@ -16,7 +16,7 @@ import { useRenewalActions } from './useRenewalActions.js';
 export function WatchCard({ certificateView }) {
   const nowMs = useNowMs();
   const { isOnline } = useSyncStatus();
-  const { markAction, recheckAction } = useRenewalActions(certificateView.id);
+  const { markAction, recheckAction } = useRenewalActions(certificateView);
   const { startedAt, confirmedAt } = certificateView.renewalWatch;
   const { label, title, tone, icon } = getWatchAppearance(certificateView);
   const changedAt = confirmedAt ?? startedAt;

@@ -1,7 +1,9 @@
 import {
   describeProblems,
+  formatList,
   getOutdatedAddresses,
   getTroubleshootingGuide,
+  listDistinct,
 } from '@certleaf/domain';
 
 import { formatExpiry } from '../../domain/certificates/certificateText.js';
@@ -68,15 +70,16 @@ export function getWatchAppearance(certificateView) {
 }
 
 function describePartialRenewal(certificateView, outdatedEntries, nowMs) {
-  const serverCount = certificateView.addresses.filter(
+  const servingEntries = certificateView.addresses.filter(
     ({ sha256 }) => sha256 !== null,
-  ).length;
-  const renewedCount = serverCount - outdatedEntries.length;
-  const addresses = outdatedEntries.map(({ address }) => address).join(', ');
+  );
+  const serverCount = listDistinct(servingEntries, 'address').length;
+  const addresses = listDistinct(outdatedEntries, 'address');
+  const renewedCount = serverCount - addresses.length;
   const expiry = formatExpiry(outdatedEntries[0].notAfter, nowMs).toLowerCase();
   return [
     `${renewedCount} of ${serverCount} servers ${renewedCount === 1 ? 'has' : 'have'} the new certificate.`,
-    `${addresses} still ${outdatedEntries.length === 1 ? 'serves' : 'serve'} the one that ${expiry}.`,
+    `${formatList(addresses)} still ${addresses.length === 1 ? 'serves' : 'serve'} the one that ${expiry}.`,
   ].join(' ');
 }
 
@@ -119,12 +122,12 @@ export function getGuides(certificateView) {
     isWatchOpen(renewalWatch) && renewalWatch.startedBy === 'user';
   const problems = describeProblems(certificateView);
   const topics = problems.map(({ code, title }) => ({ code, title }));
-  const isRenewalExplained = problems.some(
-    ({ code, severity }) =>
-      severity === 'danger' ||
-      code === 'addressCertificateMismatch' ||
-      code === 'intermediateExpiresBeforeLeaf',
-  );
+  const isRenewalExplained =
+    getOutdatedAddresses(certificateView).length > 0 ||
+    problems.some(
+      ({ code, severity }) =>
+        severity === 'danger' || code === 'intermediateExpiresBeforeLeaf',
+    );
 
   if (!isRenewalExplained && isMarkedRenewed) {
     topics.unshift({

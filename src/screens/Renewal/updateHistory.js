@@ -5,51 +5,60 @@ import { formatDate, joinParts } from '../../domain/format.js';
 const getIssuerName = snapshot =>
   snapshot.issuerOrganization ?? snapshot.issuerCN ?? 'Unnamed issuer';
 
-function getUpdateTitle(snapshot, previous) {
-  if (snapshot.notAfter <= previous.notAfter) {
+function getUpdateTitle(snapshot, predecessor) {
+  if (snapshot.notAfter <= predecessor.notAfter) {
     return 'Replaced, not extended';
   }
-  const daysLeft = getDaysLeft(previous.notAfter, snapshot.firstSeenAt);
+  const daysLeft = getDaysLeft(predecessor.notAfter, snapshot.firstSeenAt);
   return daysLeft < 0
     ? 'Renewed after it expired'
     : `Renewed with ${formatCount(daysLeft, 'day')} left`;
 }
 
-function describeChanges(snapshot, previous) {
+function describeChanges(snapshot, predecessor) {
   const issuer = getIssuerName(snapshot);
-  const previousIssuer = getIssuerName(previous);
-  const isSameKey = snapshot.publicKeySha256 === previous.publicKeySha256;
+  const previousIssuer = getIssuerName(predecessor);
+  const isSameKey = snapshot.publicKeySha256 === predecessor.publicKeySha256;
   return joinParts([
     issuer === previousIssuer ? issuer : `${previousIssuer} → ${issuer}`,
+    snapshot.keyAlgorithm,
     isSameKey ? 'same key' : 'new key',
   ]);
 }
 
-function createUpdateRecord(snapshot, previous) {
+/** Returns the one of olderSnapshots, newest first, that snapshot replaced. */
+function findPredecessor({ replacedSha256s }, olderSnapshots) {
+  return replacedSha256s === null
+    ? olderSnapshots[0]
+    : olderSnapshots.find(({ sha256 }) => replacedSha256s.includes(sha256));
+}
+
+function createUpdateRecord(snapshot, olderSnapshots) {
+  const predecessor = findPredecessor(snapshot, olderSnapshots);
   const at = snapshot.firstSeenAt;
   const dates = `${formatDate(at)} · valid until ${formatDate(snapshot.notAfter)}`;
-  if (!previous) {
+  if (!predecessor) {
     return {
       at,
       icon: 'flag-outline',
       tone: 'neutral',
-      title: 'First seen',
-      caption: `${dates}\n${getIssuerName(snapshot)}`,
+      title: olderSnapshots.length > 0 ? 'Also served' : 'First seen',
+      caption: `${dates}\n${getIssuerName(snapshot)} · ${snapshot.keyAlgorithm}`,
     };
   }
   return {
     at,
     icon: 'autorenew',
-    tone: snapshot.notAfter > previous.notAfter ? 'ok' : 'warning',
-    title: getUpdateTitle(snapshot, previous),
-    caption: `${dates}\n${describeChanges(snapshot, previous)}`,
+    tone: snapshot.notAfter > predecessor.notAfter ? 'ok' : 'warning',
+    title: getUpdateTitle(snapshot, predecessor),
+    caption: `${dates}\n${describeChanges(snapshot, predecessor)}`,
   };
 }
 
 /** Returns the timeline items of the update history. Both it and snapshots are newest first. */
 export function getUpdateRecords(snapshots, { startedAt, startedBy }) {
   const records = snapshots.map((snapshot, index) =>
-    createUpdateRecord(snapshot, snapshots[index + 1]),
+    createUpdateRecord(snapshot, snapshots.slice(index + 1)),
   );
   if (startedAt !== null) {
     records.unshift({

@@ -1,4 +1,8 @@
-import { getCheckResultMessage } from '../../domain/certificates/certificateText.js';
+import {
+  getCheckErrorMessage,
+  getCheckResultMessage,
+} from '../../domain/certificates/certificateText.js';
+import { formatShortEndpoint } from '../../domain/format.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
@@ -8,24 +12,28 @@ function getResultMessage(certificate) {
   if (renewalWatch.state === 'idle' || ['error', 'invalid'].includes(status)) {
     return getCheckResultMessage(certificate);
   }
+  const endpoint = formatShortEndpoint(certificate);
   return renewalWatch.state === 'confirmed'
-    ? 'Renewal confirmed'
-    : 'The old certificate is still served. Certleaf keeps watching.';
+    ? `Renewal of ${endpoint} confirmed`
+    : `${endpoint} still serves the old certificate. Certleaf keeps watching.`;
 }
 
 /** Returns the actions behind "I renewed" and Recheck. Each checks the host at once. */
-export function useRenewalActions(certificateId) {
+export function useRenewalActions(certificateView) {
   const { markRenewed, recheckRenewal } = useCertificateActions();
   const { showMessage } = useSnackbar();
   const showResult = ({ certificate }) =>
     showMessage(getResultMessage(certificate));
+  const describeError = error => getCheckErrorMessage(certificateView, error);
 
   return {
-    markAction: useAsyncAction(() =>
-      markRenewed(certificateId).then(showResult),
+    markAction: useAsyncAction(
+      () => markRenewed(certificateView.id).then(showResult),
+      describeError,
     ),
-    recheckAction: useAsyncAction(() =>
-      recheckRenewal(certificateId).then(showResult),
+    recheckAction: useAsyncAction(
+      () => recheckRenewal(certificateView.id).then(showResult),
+      describeError,
     ),
   };
 }

@@ -23,6 +23,11 @@ const MAX_SLOT_COUNT = PRODUCTS.reduce(
   FREE_SLOT_COUNT,
 );
 const SHA256 = 'f'.repeat(64);
+const FINDINGS = [
+  'hostnameMismatch',
+  'intermediateExpiresBeforeLeaf',
+  'legacyTls',
+];
 
 function buildLargestCertificate(index) {
   const certificate = buildCertificate({
@@ -32,18 +37,35 @@ function buildLargestCertificate(index) {
     issuer: '证'.repeat(64),
     expiringIntermediate: '证'.repeat(64),
     reminderDays: [30, 28, 26, 24, 22, 20, 18, 16, 14, 12],
-    findings: Array(8).fill('intermediateExpiresBeforeLeaf'),
-    addresses: Array(LIMITS.maxAddressCount).fill({
-      address: '2001:0db8:1111:2222:3333:4444:5555:6666',
-      failureReason: 'hostnameMismatch',
-      sha256: SHA256,
-      notAfter: NOW_MS,
-    }),
-    recentChecks: Array(LIMITS.maxRecentCheckCount).fill({
-      checkedAt: NOW_MS,
-      status: 'invalid',
-      failureReason: 'hostnameMismatch',
-    }),
+    findings: FINDINGS,
+    findingDetails: {
+      intermediateExpiresBeforeLeaf: {
+        name: '证'.repeat(64),
+        notAfter: NOW_MS,
+      },
+    },
+    // Two key types on every address of both families, half of them renewed.
+    addresses: Array.from(
+      { length: 4 * LIMITS.maxAddressCount },
+      (_, entryIndex) => ({
+        address:
+          entryIndex % 2 === 0
+            ? '203.100.113.100'
+            : '2001:db8:1111:2222:3333:4444:5555:6666',
+        failureReason: 'hostnameMismatch',
+        findings: FINDINGS,
+        sha256: String(entryIndex % 4).repeat(64),
+      }),
+    ),
+    recentChecks: Array.from(
+      { length: LIMITS.maxRecentCheckCount },
+      (_, checkIndex) => ({
+        checkedAt: NOW_MS - checkIndex,
+        status: 'invalid',
+        failureReason: 'hostnameMismatch',
+        finding: FINDINGS[checkIndex % FINDINGS.length],
+      }),
+    ),
   });
   const renewalWatch = {
     ...certificate.renewalWatch,
@@ -71,11 +93,12 @@ function addSnapshot(data, certificate) {
   return upsertQueryResult(data, query, NOW_MS);
 }
 
+let certificates;
 let entryByteCounts;
 let restartedState;
 
 beforeAll(async () => {
-  const certificates = Array.from({ length: MAX_SLOT_COUNT }, (_, index) =>
+  certificates = Array.from({ length: MAX_SLOT_COUNT }, (_, index) =>
     buildLargestCertificate(index),
   );
   const { services, restartServices } = await createTestServices({
@@ -106,6 +129,10 @@ test('every entry of the largest possible cache can be read on Android', () => {
 
 test('the largest possible cache holds every certificate', () => {
   expect(restartedState.certificates).toHaveLength(MAX_SLOT_COUNT);
+});
+
+test('a certificate comes back from the cache unchanged', () => {
+  expect(restartedState.certificates).toContainEqual(certificates[0]);
 });
 
 test('events beyond the cached ones are left to paging', () => {

@@ -16,11 +16,17 @@ test.each([
     'a missing intermediate',
     [{ ...leaf, findings: ['incompleteChain'] }],
     ['Example CA 1: Intermediate · not sent by the server'],
+    {
+      incompleteChain: {
+        missingIssuerNames: ['Example CA 1'],
+        rootName: 'Root',
+      },
+    },
   ],
   [
     'a private root that is not served',
     [leaf, { ...intermediate, findings: ['unknownRoot'] }],
-    ['Example Root: Issuer · not a trusted authority'],
+    ['Example Root: Issuer · not sent, and not a trusted root'],
   ],
   [
     'a private root that is served',
@@ -32,8 +38,15 @@ test.each([
     [leaf, { ...intermediate, notAfter: NOW_MS - DAY_MS }, anchor],
     ['Example CA 1: Intermediate · chain expired'],
   ],
-])('getChainLinks marks the broken links of %s', (_, chain, expected) => {
-  const brokenLinks = getChainLinks(chain, certificate, NOW_MS)
+])('getChainLinks marks the broken links of %s', (...row) => {
+  const [, chain, expected, findingDetails = {}] = row;
+  const snapshot = buildSnapshot(certificate, { chain, findingDetails });
+
+  const brokenLinks = getChainLinks({
+    certificateView: certificate,
+    snapshot,
+    nowMs: NOW_MS,
+  })
     .filter(({ tone }) => tone === 'danger')
     .map(({ title, caption }) => `${title}: ${caption}`);
 

@@ -27,6 +27,7 @@ test.each([
   ['Renewed with 29 days left', {}],
   ['Renewed after it expired', { firstSeenAt: NOW_MS + 31 * DAY_MS }],
   ['Replaced, not extended', { notAfter: NOW_MS + DAY_MS }],
+  ['Also served', { replacedSha256s: [] }],
 ])('an update record is titled "%s"', (expected, fields) => {
   expect(getNewestRecord(fields).title).toBe(expected);
 });
@@ -37,6 +38,23 @@ test.each([
   ['same key', {}],
 ])('an update record notes "%s"', (expected, fields) => {
   expect(getNewestRecord(fields).caption).toContain(expected);
+});
+
+test('a renewal is compared with the leaf that it replaced, not with a sibling', () => {
+  const notAfter = NOW_MS + 90 * DAY_MS;
+  const sibling = { ...oldSnapshot, sha256: 'sibling', notAfter };
+  const renewal = {
+    ...sibling,
+    firstSeenAt: NOW_MS,
+    replacedSha256s: [oldSnapshot.sha256],
+  };
+
+  const [{ title }] = getUpdateRecords(
+    [renewal, sibling, oldSnapshot],
+    certificate.renewalWatch,
+  );
+
+  expect(title).toBe('Renewed with 29 days left');
 });
 
 test('the start of a watch is ordered among the snapshots by time', () => {

@@ -1,7 +1,7 @@
-import { CertificateFields } from '../../components/certificates/CertificateFields.js';
-import { Card } from '../../components/ui/Card.js';
-import { CopyableField, FieldList } from '../../components/ui/CopyableField.js';
 import { formatIssuer } from '../../domain/certificates/certificateText.js';
+import { CertificateFields } from '../certificates/CertificateFields.js';
+import { Card } from '../ui/Card.js';
+import { CopyableField, FieldList } from '../ui/CopyableField.js';
 
 export function FieldsCard({ snapshot }) {
   const { subject, subjectCN } = snapshot;
