@@ -17,6 +17,8 @@ const SCHEME_PATTERN =
 const REPEATED_SCHEME_PATTERN = /^(https?:\/\/)+(?=\w+:?\/\/)/i;
 const AUTHORITY_PATTERN = /^(\[[^\]]*\]|[^:]*)(?::([^:]*))?$/;
 const IPV6_ZONE_PATTERN = /^(\[?fe80:[\da-f:]+)%\w+/i;
+// The URL parser, a third of an import's time, would not change such a name.
+const NORMALIZED_NAME_PATTERN = /^(?!.*xn--)[a-z\d.-]+\.[a-z]+$/;
 const DNS_LABEL_PATTERN = /^(?!-)[a-z\d_-]{0,62}[a-z\d_]$/;
 const PRIVATE_NAME_PATTERN =
   /(^|\.)(localhost|localdomain|local|internal|lan|home\.arpa)$/;
@@ -62,19 +64,25 @@ function splitUrl(url) {
   };
 }
 
+/** Returns hostText as the URL standard normalizes it, or undefined. */
+function normalizeHost(hostText) {
+  // The URL parser would delete a tab or line break and join two names.
+  if (hostText.length > MAX_HOST_LENGTH + 1 || /\s/.test(hostText)) {
+    return undefined;
+  }
+  return NORMALIZED_NAME_PATTERN.test(hostText)
+    ? hostText
+    : URL.parse(`https://${hostText}`)?.hostname.replace(/^\[|[\].]$/g, '');
+}
+
 function parseHost(hostText) {
   if (hostText.includes('*')) {
     return { error: 'wildcard' };
   }
-  // The URL parser would delete a tab or line break and join two names.
-  const isParsable =
-    hostText.length <= MAX_HOST_LENGTH + 1 && !/\s/.test(hostText);
-  const url = isParsable ? URL.parse(`https://${hostText}`) : null;
-  if (!url) {
+  const host = normalizeHost(hostText);
+  if (!host) {
     return { error: 'invalidHost' };
   }
-
-  const host = url.hostname.replace(/^\[|[\].]$/g, '');
   if (isIpAddress(host)) {
     if (!isPublicAddress(host)) {
       return { error: 'notPublic' };
@@ -119,7 +127,9 @@ export function completeEndpoint(parts, defaultPort = DEFAULT_PORT) {
   if (error) {
     return { error };
   }
-  const text = String(portText || serviceName || defaultPort).trim();
+  const text = String(portText || serviceName || defaultPort)
+    .normalize('NFKC')
+    .trim();
   const port = /^\d+$/.test(text) ? Number(text) : getServicePort(text);
   if (port >= 1 && port <= MAX_PORT) {
     return { host, port };

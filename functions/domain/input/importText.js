@@ -18,8 +18,8 @@ const MAX_PART_COUNT = 4 * LIMITS.maxImportEntryCount;
 // A table rule, a bracket, a code fence, Excel's "sep=" or a YAML or JSON key.
 const MARKUP_PATTERN = /^[^\p{L}\p{N}?]*$|^\s*(```|"?sep=)|: ?[[{]?\s*$/u;
 const CAPITALIZED_PATTERN = /^\P{L}*[\p{Lu}\p{Lo}][^@]*$/u;
-const PORT_KEY_PATTERN = /^\W*ports?"?:/i;
-const KEY_PATTERN = /":|:( |$)/;
+// A line such as "port: 993", whose host is on another line.
+const PORT_LINE_PATTERN = /^\W*ports?[\s":]+(?!443\b)(\d|$)/i;
 
 /** Returns whether text exceeds LIMITS.maxImportByteCount as UTF-8. */
 export function isImportTooLarge(text) {
@@ -62,8 +62,9 @@ function parseCandidate({ input, portText, labelText, unreadPortText, error }) {
 function readRecords(records) {
   const texts = records.map(record => record.text);
   const firstHostIndex = texts.findIndex(containsHost);
-  // In multi-line YAML or JSON objects, a host's port is on another line.
-  const hasPortKeys = texts.some(text => PORT_KEY_PATTERN.test(text));
+  const hasPortLine = texts.some(
+    text => PORT_LINE_PATTERN.test(text) && !containsHost(text),
+  );
   const entries = [];
   let candidateCount = 0;
   let table = null;
@@ -84,8 +85,7 @@ function readRecords(records) {
       continue;
     }
     const candidates =
-      (table && readTableRow(text, table)) ??
-      readLine(text, hasPortKeys && KEY_PATTERN.test(text));
+      (table && readTableRow(text, table)) ?? readLine(text, hasPortLine);
     candidateCount += candidates.length;
     if (candidateCount > LIMITS.maxImportEntryCount) {
       return null;

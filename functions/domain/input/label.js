@@ -10,7 +10,7 @@ const TRAILING_HIGH_SURROGATE_PATTERN = /[\ud800-\udbff]$/;
 
 /** Returns a cell as a label of at most LIMITS.maxLabelLength, or null. */
 export function parseLabel(cellText = '') {
-  const text = cellText.replaceAll('\t', ' ').trim();
+  const text = cellText.replace(/\p{Cc}/gu, ' ').trim();
   const isEscaped = text.startsWith("'") && FORMULA_PATTERN.test(text);
   const label = isEscaped ? text.slice(1) : text;
   if (label.length <= LIMITS.maxLabelLength) {

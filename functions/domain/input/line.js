@@ -1,17 +1,18 @@
 import { findDelimiters, splitCells } from './cells.js';
 import { splitEndpoint } from './endpoint.js';
 import { containsHost, readHostList } from './hostTokens.js';
-import { isWellKnownPort } from './services.js';
+import { findWellKnownPort, isWellKnownPort } from './services.js';
 
 const LIST_MARKER_PATTERN =
   /^(?:(?:[-*+–—]\s|[>•·▪◦‣●]|\d+\.\s|\(?\w{1,4}\)|\[[ x]\])\s*){1,3}/i;
-// A trailing comment, and the keys and braces of JSON objects.
-const SYNTAX_PATTERN = /\s(#|\/\/)\s[^\d"][^"]*$|"\w+": ?\[?|\[?\{|\}\]?/g;
+// A trailing comment, and the keys and brackets of JSON.
+const SYNTAX_PATTERN =
+  /\s(#|\/\/)\s[^\d"][^"]*$|"\w+": ?\[?|\[(?=["{])|[{}]|(?<=["}])\](?!\()/g;
 // "Shop: a.example.org", "a.example.org - Shop", "a.example.org (Shop)"
 const LABEL_SEPARATOR_PATTERN = /: +|：(?![\d/])| (?:[-–—=]|->) | \(|\)$/;
 // Includes dates and mistyped ports such as "84a3", but not the label "3M".
 const NUMBER_PATTERN = /^[-+:']?\p{Nd}+([^\p{L}\p{Nd}]|\p{L}\d|$)/u;
-const PORT_PHRASE_PATTERN = /(^|[\s"({,;])ports?[\s":=]+\d/i;
+const PORT_PHRASE_PATTERN = /(^|[\s"({,;])(ports?|tcp)[\s":=/]+\d/i;
 
 function isPortLike(text = '') {
   return NUMBER_PATTERN.test(text) || isWellKnownPort(text);
@@ -41,11 +42,11 @@ function splitLine(text) {
  * one. The first group has no hosts, and the cells before the first host.
  */
 function groupCells(cells) {
-  const groups = [{ hosts: null, texts: [] }];
+  const groups = [{ hosts: [], texts: [] }];
   for (const cell of cells.filter(Boolean)) {
     const group = groups.at(-1);
     // "a.example.org,443,Booking.com" has one host and a label.
-    const isAfterPort = group.hosts && isPortLike(group.texts.at(-1));
+    const isAfterPort = groups.length > 1 && isPortLike(group.texts.at(-1));
     const hosts = readHostList(cell);
     if (!hosts || (isAfterPort && /^[A-Z][a-z]+\.\w+$/.test(cell))) {
       group.texts.push(cell);
@@ -72,7 +73,7 @@ function readGroup({ hosts, texts }, leadingLabel, isEntry) {
   const fields = {
     portText: isWellKnownPort(texts[0]) ? texts[0] : '',
     labelText: leadingLabel ?? laterTexts.find(text => !isEntry(text)),
-    unreadPortText: laterTexts.find(isWellKnownPort),
+    unreadPortText: findWellKnownPort(laterTexts),
   };
   return [
     ...hosts.map(host => ({ ...fields, ...host })),
@@ -92,7 +93,8 @@ export function readLine(line, hasPortElsewhere = false) {
     // A name without a dot is a host only with a port: "host:8443".
     return [{ input, error: /^\S+:\d+$/.test(input) ? null : 'invalidHost' }];
   }
-  const [{ texts: leadingTexts }, ...groups] = groupCells(cells);
+  const groups = groupCells(cells);
+  const [{ texts: leadingTexts }, ...hostGroups] = groups;
   const isPortRequired =
     hasPortElsewhere ||
     leadingTexts.some(isPortLike) ||
@@ -100,10 +102,11 @@ export function readLine(line, hasPortElsewhere = false) {
   if (groups.some(group => hasAmbiguousPort(group, isPortRequired))) {
     return [{ input, error: 'ambiguousPort' }];
   }
-  const leadingLabel = leadingTexts.find(cell => !isPortLike(cell));
   const isSpreadsheetRow = /[\t"]/.test(text) || cells.some(isPortLike);
+  // In a list of hosts, a lowercase cell is a mistyped host and not a label.
   const isEntry = cell =>
     /^[a-z]/.test(cell) &&
-    (groups.length > 1 || (!isSpreadsheetRow && containsHost(cell)));
-  return groups.flatMap(group => readGroup(group, leadingLabel, isEntry));
+    (hostGroups.length > 1 || (!isSpreadsheetRow && containsHost(cell)));
+  const label = leadingTexts.find(cell => !isPortLike(cell) && !isEntry(cell));
+  return groups.flatMap(group => readGroup(group, label, isEntry));
 }

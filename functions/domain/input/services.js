@@ -36,11 +36,17 @@ export function getServicePort(serviceName) {
   return PORT_BY_SERVICE.get(serviceName.toLowerCase());
 }
 
-/** Returns whether text means a port even without a colon or a column title. */
-export function isWellKnownPort(text = '') {
+/** Returns whether cell means a port even without a colon or a column title. */
+export function isWellKnownPort(cell = '') {
+  const text = cell.normalize('NFKC');
   return (
     /^\d*443$/.test(text) ||
     WELL_KNOWN_TLS_PORTS.includes(text) ||
     getServicePort(text) !== undefined
   );
+}
+
+/** Returns the first word of cells that is a well-known port, or undefined. */
+export function findWellKnownPort(cells) {
+  return cells.flatMap(cell => cell.split(/[\s/()]/)).find(isWellKnownPort);
 }

@@ -2,7 +2,7 @@ import { COLUMN_GAP, findDelimiters, splitCells } from './cells.js';
 import { findColumnIndexes, findColumns, isKnownTitle } from './columns.js';
 import { containsHost } from './hostTokens.js';
 import { readLine } from './line.js';
-import { isWellKnownPort } from './services.js';
+import { findWellKnownPort, isWellKnownPort } from './services.js';
 
 // Spreadsheets and scanners write port 443 as "'443", "443.0" or "443/tcp".
 const PORT_DECORATION_PATTERN = /^[:']|([.,]0{1,2}|\/tcp)$/gi;
@@ -64,7 +64,7 @@ export function readTableRow(text, table) {
     columns.map(({ name, index }) => [name, cells[index] ?? '']),
   );
   const portText =
-    row.port.normalize('NFKC').replace(PORT_DECORATION_PATTERN, '') ||
+    row.port.replace(PORT_DECORATION_PATTERN, '') ||
     (isWellKnownPort(row.service) ? row.service : '');
   const candidates = hostIndexes
     .filter(index => cells[index])
@@ -76,7 +76,7 @@ export function readTableRow(text, table) {
       ...candidate,
       portText: candidate.portText || portText,
       labelText: row.label || candidate.labelText,
-      unreadPortText: portText ? '' : cells.find(isWellKnownPort),
+      unreadPortText: portText ? '' : findWellKnownPort(cells),
     }));
   return candidates.length > 0 ? candidates : [{ input: text, error: 'empty' }];
 }

@@ -132,6 +132,12 @@ testImportCases([
     'b.test:443',
   ],
   [
+    'a bare word in a JSON array as invalid',
+    '["intranet", "a.test", "b.test"]',
+    'invalidHost',
+    ...TWO_HOSTS,
+  ],
+  [
     'a mistyped host in a list as invalid',
     'a.test, exa mple.org',
     'a.test:443',

@@ -9,6 +9,7 @@ testImportCases(
   [
     ['a.test:30', 'a.test:30'],
     ['a.test,993', 'a.test:993'],
+    ['a.test，９９３', 'a.test:993'],
     ['a.test : 10443', 'a.test:10443'],
     ['a.test 8443 b.test 993', 'a.test:8443', 'b.test:993'],
     ['a.test,8443,b.test,993', 'a.test:8443', 'b.test:993'],
@@ -66,6 +67,7 @@ testImportCases(
     'IMAP: a.test',
     'a.test,IMAP,993',
     'a.test (port 8443)',
+    'a.test,tcp/8080',
     'Port 993: a.test, b.test',
     '{"host": "a.test", "name": "Mail", "port": 993}',
   ].map(text => [
@@ -83,6 +85,12 @@ testImportCases([
     'invalidHost',
   ],
   [
+    'no host below a heading that names a port',
+    'Port 993:\na.test',
+    'heading',
+    'ambiguousPort',
+  ],
+  [
     'a number before the host alike on every line',
     `465,a.test${'\n'.repeat(500)}465,a.test`,
     'ambiguousPort',
@@ -92,6 +100,7 @@ testImportCases([
 
 for (const [text, expectedPort] of [
   ['a.test,Mail,993', 993],
+  ['a.test,Mail (IMAPS)', 993],
   ['Domain,Client\na.test,993', 993],
   ['a.test,Shop,443', undefined],
   ['a.test:443,Mail,993', undefined],
