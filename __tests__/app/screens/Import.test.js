@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { delayNextResponse } from '../support/delayNextResponse.js';
+import { advanceTimers } from '../support/fakeTimers.js';
 import {
   createImportHandler,
   createErrorHandler,
@@ -162,6 +163,16 @@ test('import sends each valid endpoint once, with its label', async () => {
       ],
     },
   ]);
+});
+
+test('import sends the latest text while a long preview is delayed', async () => {
+  const { backend } = await renderImport('a.test');
+  await advanceTimers(1000);
+  await enterText(FIELD_LABEL, createHostList(600));
+
+  await pressText('Import 1 domain');
+
+  expect(backend.getRequests('importBatch')[0].entries).toHaveLength(600);
 });
 
 test('the summary shows progress until the first checks finish', async () => {

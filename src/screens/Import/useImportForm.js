@@ -6,7 +6,12 @@ import { pickTextFile } from '../../application/import/pickFiles.js';
 import { readImportText } from '../../domain/import/importPreview.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useImportRequest } from '../../hooks/actions/useImportRequest.js';
+import { useDebouncedValue } from '../../hooks/ui/useDebouncedValue.js';
 import { useServices } from '../../hooks/useServices.js';
+
+// Parsing a longer text on every keystroke would delay the typing.
+const MAX_UNDELAYED_TEXT_LENGTH = 5000;
+const PREVIEW_DELAY_MS = 300;
 
 /**
  * {text, sentIdByEndpoint} of an import whose screen was closed during its
@@ -43,8 +48,10 @@ export function useImportForm() {
     [navigation, isSending, text, sentIdByEndpoint, setDraft],
   );
 
-  // The preview of a long list must not delay the keystroke.
-  const previewText = useDeferredValue(text);
+  const debouncedText = useDebouncedValue(text, PREVIEW_DELAY_MS);
+  const previewText = useDeferredValue(
+    text.length > MAX_UNDELAYED_TEXT_LENGTH ? debouncedText : text,
+  );
   const { entries, error } = useMemo(
     () => readImportText(previewText),
     [previewText],

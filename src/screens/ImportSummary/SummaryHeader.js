@@ -41,7 +41,7 @@ export function SummaryHeader({ summary, isRestore, hasSettings }) {
         {summary.problemCount > 0 && (
           <CountLabel
             count={summary.problemCount}
-            label="With a problem"
+            label={summary.problemCount === 1 ? 'Problem' : 'Problems'}
             tone="danger"
           />
         )}

@@ -37,7 +37,7 @@ export function getSummaryHeadline(summary, { isRestore, hasSettings }) {
   ];
   return {
     tone: isSuccess ? 'ok' : 'warning',
-    icon: isSuccess ? 'check' : 'exclamation',
+    icon: isSuccess ? 'check' : 'exclamation-thick',
     ratio: lacksSlots ? addedCount / (addedCount + overLimitCount) : 1,
     title: getTitle(summary, { isRestore, hasSettings }),
     message: sentences.filter(Boolean).join(' ') || null,
