@@ -1,8 +1,13 @@
 export function hasSameItems(left, right) {
-  return (
-    left.length === right.length &&
-    left.every((item, index) => item === right[index])
-  );
+  if (left.length !== right.length) {
+    return false;
+  }
+  for (let index = 0; index < left.length; index += 1) {
+    if (left[index] !== right[index]) {
+      return false;
+    }
+  }
+  return true;
 }
 
 /**

@@ -35,8 +35,6 @@ const CERTIFICATE_KEYS = getChunkKeys('certificates');
 const EVENT_KEYS = getChunkKeys('events');
 const QUERY_KEYS = getChunkKeys('queries');
 
-export const CHUNK_KEYS = [...CERTIFICATE_KEYS, ...EVENT_KEYS, ...QUERY_KEYS];
-
 const getChunkIndex = memoizeByObject(({ id }) => {
   let characterCodeSum = 0;
   for (let index = 0; index < id.length; index += 1) {
@@ -70,12 +68,8 @@ const splitQueryResults = memoizeByObject(queryResults =>
   ),
 );
 
-/** Returns the value of every storage key for the local data. */
-export function toCacheEntries(data) {
+function getUnchunkedEntries(data) {
   return {
-    ...splitCertificates(data.certificates),
-    ...splitEvents(data.events),
-    ...splitQueryResults(data.queryResults),
     [VALUES_KEY]: data.cachedValues,
     [EDITS_KEY]: {
       queuedEdits: data.queuedEdits,
@@ -94,7 +88,21 @@ export function toCacheEntries(data) {
   };
 }
 
-/** The inverse of toCacheEntries. */
+/**
+ * Returns the value of every storage key, in groups to be written in order.
+ * multiSet is not atomic on iOS. Records precede the cursors and the queue, so
+ * a crash in between repeats work and loses none.
+ */
+export function toEntryGroups(data) {
+  return [
+    splitCertificates(data.certificates),
+    splitEvents(data.events),
+    splitQueryResults(data.queryResults),
+    getUnchunkedEntries(data),
+  ];
+}
+
+/** Returns the local data of entries, the merged groups of toEntryGroups. */
 export function fromCacheEntries(entries) {
   const joinChunks = keys => keys.flatMap(key => entries[key]);
   return {

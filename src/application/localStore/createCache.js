@@ -1,25 +1,20 @@
 import { hasSameItems } from '../../domain/memoize.js';
 import { EMPTY_LOCAL_DATA } from '../../domain/sync/localData.js';
 import {
-  CHUNK_KEYS,
-  EDITS_KEY,
   fromCacheEntries,
   parseEntry,
   serializeEntry,
   SYNC_KEY,
-  toCacheEntries,
-  VALUES_KEY,
+  toEntryGroups,
 } from './cacheFormat.js';
 
-// multiSet is not atomic on iOS. Records are written before the cursors and
-// the queue, so a crash in between repeats work and loses none.
-const WRITE_STAGES = [CHUNK_KEYS, [VALUES_KEY, EDITS_KEY, SYNC_KEY]];
-
 function isShallowEqual(left, right) {
+  if (Array.isArray(left)) {
+    return left === right || hasSameItems(left, right);
+  }
   return (
-    left === right ||
-    (hasSameItems(Object.keys(left), Object.keys(right)) &&
-      hasSameItems(Object.values(left), Object.values(right)))
+    hasSameItems(Object.keys(left), Object.keys(right)) &&
+    hasSameItems(Object.values(left), Object.values(right))
   );
 }
 
@@ -48,7 +43,7 @@ export function createCache({ storage, crashReporter }) {
   const savedEntries = {};
 
   async function readData() {
-    const entries = toCacheEntries(EMPTY_LOCAL_DATA);
+    const entries = Object.assign({}, ...toEntryGroups(EMPTY_LOCAL_DATA));
     const unreadableKeys = [];
     for (const [key, text] of await readTexts(storage, Object.keys(entries))) {
       try {
@@ -84,11 +79,14 @@ export function createCache({ storage, crashReporter }) {
   }
 
   async function writeData(data) {
-    const entries = toCacheEntries(data);
-    const isChanged = key =>
-      !(key in savedEntries && isShallowEqual(savedEntries[key], entries[key]));
-    for (const keys of WRITE_STAGES) {
-      const changedKeys = keys.filter(isChanged);
+    for (const entries of toEntryGroups(data)) {
+      const changedKeys = Object.keys(entries).filter(
+        key =>
+          !(
+            key in savedEntries &&
+            isShallowEqual(savedEntries[key], entries[key])
+          ),
+      );
       if (changedKeys.length === 0) {
         continue;
       }

@@ -13,14 +13,22 @@ const indexById = memoizeByObject(
  * the content is equal, so that unchanged rows do not render again.
  */
 export function reuseEqualRecords(previousRecords, nextRecords) {
+  if (previousRecords === nextRecords) {
+    return previousRecords;
+  }
   const records = nextRecords.map((record, index) => {
     if (record === previousRecords[index]) {
       return record;
     }
     const previousRecord = indexById(previousRecords).get(record.id);
-    return isSameJson(previousRecord, record) ? previousRecord : record;
+    return previousRecord && isSameJson(previousRecord, record)
+      ? previousRecord
+      : record;
   });
-  return hasSameItems(previousRecords, records) ? previousRecords : records;
+  return (
+    [previousRecords, nextRecords].find(list => hasSameItems(list, records)) ??
+    records
+  );
 }
 
 function compareOldestFirst(left, right) {

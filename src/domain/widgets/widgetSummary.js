@@ -1,4 +1,9 @@
-import { DAY_MS, formatCount, getCertificateState } from '@certleaf/domain';
+import {
+  DAY_MS,
+  formatCount,
+  getCertificateState,
+  getDaysLeft,
+} from '@certleaf/domain';
 import moment from 'moment';
 
 import { RISK_APPEARANCES } from '../certificates/certificateText.js';
@@ -56,16 +61,20 @@ const formatExpiryDate = memoizeByObject(({ expiresAt }, year) =>
   formatShortDate(expiresAt, new Date(year, 0).getTime()),
 );
 
-function describeExpiry(certificate, settings, timeMs) {
-  const { daysLeft, risk } = getCertificateState(certificate, settings, timeMs);
-  return {
-    name: formatShortEndpoint(certificate),
-    dateText: formatExpiryDate(certificate, new Date(timeMs).getFullYear()),
-    daysLeftText: daysLeft === 0 ? '< 1 day' : formatCount(daysLeft, 'day'),
-    tone: RISK_APPEARANCES[risk].tone,
-    url: `${CERTIFICATE_LIST_URL}/${certificate.id}`,
-  };
-}
+/** Returns the row of certificate while it has daysLeft, during year. */
+const describeExpiry = memoizeByObject(
+  (certificate, settings, daysLeft, year) => {
+    const timeMs = certificate.expiresAt - daysLeft * DAY_MS;
+    const { risk } = getCertificateState(certificate, settings, timeMs);
+    return {
+      name: formatShortEndpoint(certificate),
+      dateText: formatExpiryDate(certificate, year),
+      daysLeftText: daysLeft === 0 ? '< 1 day' : formatCount(daysLeft, 'day'),
+      tone: RISK_APPEARANCES[risk].tone,
+      url: `${CERTIFICATE_LIST_URL}/${certificate.id}`,
+    };
+  },
+);
 
 /** Returns {startsAt, syncedText} for nowMs, the next day and the next year. */
 function getSyncedTextTimeline(lastSyncedAt, nowMs) {
@@ -143,6 +152,7 @@ export function buildWidgetSummary(
   const entries = [];
   let timeMs = nowMs;
   while (timeMs < endsAt && entries.length < MAX_ENTRY_COUNT - 1) {
+    const year = new Date(timeMs).getFullYear();
     const expiredCount = countExpired(timeMs);
     const nextStatusIndex = countStatusEntries(timeMs);
     const nextCertificates = sortedCertificates.slice(
@@ -156,7 +166,12 @@ export function buildWidgetSummary(
       emptyText: 'No upcoming expiries',
       counts: getCounts(statusTimeline[nextStatusIndex - 1]),
       expiries: nextCertificates.map(certificate =>
-        describeExpiry(certificate, settings, timeMs),
+        describeExpiry(
+          certificate,
+          settings,
+          getDaysLeft(certificate.expiresAt, timeMs),
+          year,
+        ),
       ),
     });
     timeMs = Math.min(
