@@ -34,6 +34,7 @@ export async function captureAdd(app, capture) {
   await capture('add');
 
   await input.fill('printer.local');
+  await page.getByText('Not publicly reachable').waitFor();
   await capture('add-invalid');
 
   await pressButton(page, 'Close');

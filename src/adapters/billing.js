@@ -30,16 +30,18 @@ export function createBilling() {
         .catch(throwUnavailable),
 
     async purchase(productId) {
-      const result = await storeBilling
+      const storeResponse = await storeBilling
         .purchase(productId)
         .catch(throwUnavailable);
-      return getTransactions(result)[0];
+      return getTransactions(storeResponse)[0];
     },
 
     /** Resolves every owned transaction. On iOS it asks the user to sign in. */
     async restore() {
-      const result = await storeBilling.restore().catch(throwUnavailable);
-      return getTransactions(result);
+      const storeResponse = await storeBilling
+        .restore()
+        .catch(throwUnavailable);
+      return getTransactions(storeResponse);
     },
 
     /** Resolves the transactions that are paid and not yet finished. */

@@ -9,9 +9,9 @@ import { ServicesContext } from './ServicesContext.js';
 const CLOCK_RESOLUTION_MS = 30 * SECOND_MS;
 
 function copyToAtoms(set, { clock, localStore }) {
-  const state = localStore.getOptimisticData();
+  const optimisticData = localStore.getOptimisticData();
   for (const fieldAtom of MIRRORED_ATOMS) {
-    set(fieldAtom, state[fieldAtom.key]);
+    set(fieldAtom, optimisticData[fieldAtom.key]);
   }
   const nowMs = clock.getNowMs();
   set(nowMsAtom, shownMs =>

@@ -13,7 +13,7 @@ function updateCachedResponse(
 
   return localStore.updateData(data => {
     const cachedResult = data.queryResults.find(
-      result => result.id === getQueryId(functionName, request),
+      queryResult => queryResult.id === getQueryId(functionName, request),
     );
     const response = getNextResponse(cachedResult?.response ?? {});
     return upsertQueryResult(

@@ -70,7 +70,7 @@ export function createLocalStore({ storage, crashReporter }) {
     return loadPromise;
   }
 
-  /** Like loadCache, but repeats a failed read. No sync may be in progress. */
+  /** Like loadCache, but repeats a failed read. It replaces the cursors, so call it before a pull. */
   function retryLoadCache() {
     if (confirmedData.isLoaded && !isCacheRead) {
       loadPromise = null;

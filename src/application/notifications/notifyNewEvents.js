@@ -26,8 +26,8 @@ function saveSeenEvents(localStore, data) {
 }
 
 /**
- * Call before a pull. If the cache has records but lost its seen events, the
- * cached events replace them, so that the pull does not count as the first.
+ * Call before a pull. If SEEN_EVENTS_KEY was lost, it counts the cached events
+ * as seen; notifyNewEvents would otherwise treat the pull as the first sync.
  */
 export async function restoreSeenEvents({ localStore }) {
   const data = localStore.getOptimisticData();

@@ -39,7 +39,7 @@ export async function recordFiredTriggers({ clock, localStore }, scheduledIds) {
   );
 }
 
-/** Returns the due triggers that have not fired and that no sync has outdated. */
+/** Returns the unfired triggers whose triggerAt is between lastSyncedAt and nowMs. */
 function listDelayedTriggers(localStore, nowMs) {
   const { lastSyncedAt } = localStore.getOptimisticData();
   return getCachedList(localStore, SCHEDULED_TRIGGERS_KEY)

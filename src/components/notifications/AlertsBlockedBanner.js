@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useBackgroundStatus } from '../../hooks/data/useBackgroundStatus.js';
 import { useCachedValue } from '../../hooks/data/useCachedValue.js';
+import { useEntitlements } from '../../hooks/data/useEntitlements.js';
 import { useNotificationPermission } from '../../hooks/data/useNotificationPermission.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Banner } from '../ui/Banner.js';
@@ -9,12 +10,13 @@ import { HibernationSheet } from './HibernationSheet.js';
 
 const DISMISSED_KEY = 'notifications/isHibernationBannerDismissed';
 
-/** It can be dismissed: alerts still arrive, and a notification precedes their end. */
+/** Dismissible, because the inactivity trigger warns again before Android hibernates the app. */
 function HibernationBanner() {
   const { localStore } = useServices();
   const isDismissed = useCachedValue(DISMISSED_KEY);
+  const { usedSlotCount } = useEntitlements();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (isDismissed) {
+  if (isDismissed || usedSlotCount === 0) {
     return null;
   }
   return (
@@ -36,7 +38,7 @@ function HibernationBanner() {
   );
 }
 
-/** Shows the system setting that blocks alerts most, if there is one. */
+/** Shows the first of: denied notifications, denied background refresh, hibernation. */
 export function AlertsBlockedBanner() {
   const { permissionStatus, changePermission } = useNotificationPermission();
   const { refreshAdvice, hibernationStatus, openRefreshSettings } =

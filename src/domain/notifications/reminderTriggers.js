@@ -16,7 +16,7 @@ export function collectReminderKeys(triggers) {
   return new Set(triggers.flatMap(trigger => trigger.reminderKeys));
 }
 
-/** An event can sync before the certificate record of the same check. */
+/** Includes the keys of events, which can sync before their certificate's record. */
 const getDeliveredKeys = memoizeByObject(
   (events, firedTriggers) =>
     new Set([

@@ -15,7 +15,9 @@ export function upsertQueryResult(
 ) {
   const id = getQueryId(functionName, request);
   const certificateId = request.certificateId ?? null;
-  const knownResult = data.queryResults.find(result => result.id === id);
+  const knownResult = data.queryResults.find(
+    queryResult => queryResult.id === id,
+  );
   const isCertificateDeleted =
     certificateId !== null &&
     !data.certificates.some(certificate => certificate.id === certificateId);
@@ -30,15 +32,15 @@ export function upsertQueryResult(
       : { id, certificateId, response, jsonLength, storedAt: nowMs },
   ];
   const otherResults = data.queryResults
-    .filter(result => result !== knownResult)
+    .filter(queryResult => queryResult !== knownResult)
     .sort((left, right) => right.storedAt - left.storedAt);
   let totalLength = jsonLength;
-  for (const result of otherResults) {
-    totalLength += result.jsonLength;
+  for (const queryResult of otherResults) {
+    totalLength += queryResult.jsonLength;
     if (totalLength > MAX_QUERY_CACHE_LENGTH) {
       break;
     }
-    queryResults.push(result);
+    queryResults.push(queryResult);
   }
   return { ...data, queryResults };
 }

@@ -5,7 +5,7 @@ const BACKOFF_FACTOR = 1.5;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 const IDLE_DELAY_MS = 5 * MINUTE_MS;
 
-// The time that the screens use lags the backend's by up to this much.
+// nowMs, which comes from nowMsAtom, can lag the backend's clock by this much.
 const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
 
 /** Returns whether the backend is about to record a check of certificate. */

@@ -19,7 +19,7 @@ export function getUnreadCount(data) {
   return countUnread(data.events) + getUnloadedUnreadCount(data);
 }
 
-/** Returns data with events: its own, of which some were read or removed. */
+/** Returns data with events in place of data.events, and unreadEventCount to match. */
 export function replaceEvents(data, events) {
   const unreadEventCount =
     data.unreadEventCount === null

@@ -43,7 +43,7 @@ function subscribeToConnectivity(services) {
     if (!isConnected) {
       localStore.setFields({ isOnline: false });
     } else if (!localStore.getOptimisticData().isOnline) {
-      // Until this sync ends, syncError is the one from without a network.
+      // isConnected is set afterwards, or the outdated syncError would be shown.
       await syncData(services);
     }
     localStore.setFields({ isConnected });

@@ -32,7 +32,7 @@ function getAccessibilityLabel(event) {
     .join(', ');
 }
 
-/** Keeps its space when read, so that the text does not wrap anew. */
+/** Has the same size for either isVisible, so that the row's text does not reflow. */
 function UnreadMark({ isVisible }) {
   const { color } = useTheme().tones.link;
   return (

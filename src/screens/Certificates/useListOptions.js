@@ -33,7 +33,7 @@ export function useListOptions() {
     [updateOptions],
   );
 
-  // A count in Health must open exactly the certificates that it counted.
+  // A statusFilter from Health resets the other filters, so the rows match its count.
   useEffect(() => {
     if (requestedStatus) {
       resetFilters(requestedStatus);

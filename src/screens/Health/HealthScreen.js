@@ -20,17 +20,18 @@ import { StatusCard } from './StatusCard.js';
 export function HealthScreen({ navigation }) {
   const certificateViews = useCertificateViews();
   const nowMs = useNowMs();
-  const { isOnline, error, lastSyncedAt, syncNow } = useSyncStatus();
+  const { isStale, lastSyncedAt, syncNow } = useSyncStatus();
   const report = useMemo(
     () => getHealthReport(certificateViews, nowMs),
     [certificateViews, nowMs],
   );
   const hasCertificates = report.totalCount > 0;
-  const isStale = (!isOnline || error !== null) && lastSyncedAt !== null;
   const subtitle = joinParts([
     hasCertificates && formatCount(report.totalCount, 'certificate'),
     report.pausedCount > 0 && `${report.pausedCount} paused`,
-    isStale && `Last synced ${formatTimeAgo(lastSyncedAt, nowMs)}`,
+    isStale &&
+      lastSyncedAt !== null &&
+      `Last synced ${formatTimeAgo(lastSyncedAt, nowMs)}`,
   ]);
 
   function openList(statusFilter) {

@@ -15,8 +15,7 @@ export function DeleteDataCard() {
   const { showMessage } = useSnackbar();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const { runAction: deleteData, isRunning } = useAsyncAction(async () => {
-    await deleteCloudData(services);
-    setIsDialogVisible(false);
+    await deleteCloudData(services).finally(() => setIsDialogVisible(false));
     showMessage('Your cloud data was deleted.');
   });
 

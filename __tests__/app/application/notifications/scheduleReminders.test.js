@@ -99,6 +99,26 @@ test('a sync that changes nothing schedules nothing again', async () => {
   expect(services.notifications.scheduleNotification).not.toHaveBeenCalled();
 });
 
+test('after edits, the triggers equal those that a new launch plans', async () => {
+  const certificates = [10, 10, 11, 20].map(daysLeft =>
+    buildCertificate({ daysLeft }),
+  );
+  const { services, systemState, restartServices } = await createFixture({
+    certificates,
+  });
+  await queueEdit(services, 'updateSettings', { reminderDays: [7, 6] });
+  await queueEdit(services, 'updateCertificates', {
+    certificateIds: [certificates[1].id],
+    paused: true,
+  });
+  await syncData(services);
+  const updatedTriggers = new Set(systemState.scheduled);
+
+  await syncData(await restartServices());
+
+  expect(updatedTriggers).toEqual(new Set(systemState.scheduled));
+});
+
 test('a sync restores a trigger that the system dropped', async () => {
   const { services, systemState } = await createFixture();
   systemState.scheduled = [];
