@@ -81,12 +81,15 @@ export async function startMailbox(t, serverOptions) {
   return { mails, mailConfig };
 }
 
-/** Returns SMTP server options that answer every recipient with responseCode. */
-export function createRejectionOptions(responseCode) {
+/** Returns SMTP server options whose hookName answers with responseCode and text. */
+export function createRejectionOptions(
+  responseCode,
+  { hookName = 'onRcptTo', text = 'recipient rejected' } = {},
+) {
   return {
-    onRcptTo: (address, session, callback) =>
-      callback(
-        Object.assign(new Error('recipient rejected'), { responseCode }),
-      ),
+    [hookName]: (...hookArguments) => {
+      const callback = hookArguments.at(-1);
+      callback(Object.assign(new Error(text), { responseCode }));
+    },
   };
 }

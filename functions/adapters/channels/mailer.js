@@ -1,30 +1,10 @@
 import { createTransport } from 'nodemailer';
 
+import { toMailFailure } from './mailFailure.js';
+
 const IMPLICIT_TLS_PORT = 465;
-const CONFIGURATION_ERROR_CODES = ['EAUTH', 'ENOAUTH', 'ETLS'];
 
-function getFailureCause({ code, command, permanent, responseCode }) {
-  if (command === 'RCPT TO' && responseCode) {
-    return permanent ? 'addressRejected' : 'mailDeferred';
-  }
-  if (code === 'EMESSAGE' && responseCode) {
-    return permanent ? 'messageRejected' : 'mailDeferred';
-  }
-  return 'mailUnavailable';
-}
-
-/** Omits error.message, which can quote the recipient's address. */
-function toFailure(error) {
-  return {
-    failureCause: getFailureCause(error),
-    providerCode: error.responseCode,
-    errorCode: error.code,
-    isPermanent: error.responseCode
-      ? error.permanent
-      : CONFIGURATION_ERROR_CODES.includes(error.code),
-  };
-}
-
+/** A server may be silent for timeoutMs, and an attempt ends after twice that. */
 export function createMailer(getMailConfig, timeoutMs) {
   function getUnsubscribeUrl(token) {
     return `${getMailConfig().unsubscribeUrl}?token=${token}`;
@@ -69,10 +49,11 @@ export function createMailer(getMailConfig, timeoutMs) {
           unsubscribe: unsubscribeUrl,
           unsubscribePost: true,
         },
+        signal: AbortSignal.timeout(2 * timeoutMs),
       });
       return { failureCause: null };
     } catch (error) {
-      return toFailure(error);
+      return toMailFailure(error);
     }
   }
 

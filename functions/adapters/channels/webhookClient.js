@@ -33,11 +33,27 @@ function toFailure(error, failureCause) {
   };
 }
 
+/** Rejects with an AbortError unless promise settles within timeoutMs. */
+function applyTimeout(promise, timeoutMs) {
+  return new Promise((resolve, reject) => {
+    const error = new DOMException(
+      `No result in ${timeoutMs} ms`,
+      'AbortError',
+    );
+    const timer = setTimeout(reject, timeoutMs, error);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/** An attempt has timeoutMs to resolve and connect, and timeoutMs to respond. */
 export function createWebhookClient(network, timeoutMs) {
   /** Returns {addresses}, or {failureCause} if host has no public address. */
   async function resolveHost(host) {
     try {
-      const addresses = await resolvePublicAddresses(network, host);
+      const addresses = await applyTimeout(
+        resolvePublicAddresses(network, host),
+        timeoutMs,
+      );
       return addresses.length > 0
         ? { addresses: addresses.slice(0, MAX_ADDRESS_COUNT) }
         : { failureCause: 'notPublic' };
@@ -47,13 +63,15 @@ export function createWebhookClient(network, timeoutMs) {
   }
 
   /** Returns {socket} for the first address that accepts, or {failureCause}. */
-  async function connectToAny(addresses, { host, port }) {
+  async function connectToAny(addresses, { host, port }, remainingMs) {
+    const addressTimeoutMs = Math.max(
+      0,
+      Math.ceil(remainingMs / addresses.length),
+    );
     let lastError;
     for (const address of addresses) {
       const socket = network.connectSocket({ address, port, host });
-      const signal = AbortSignal.timeout(
-        Math.ceil(timeoutMs / addresses.length),
-      );
+      const signal = AbortSignal.timeout(addressTimeoutMs);
       try {
         await once(socket, 'connect', { signal });
         return { socket };
@@ -102,11 +120,16 @@ export function createWebhookClient(network, timeoutMs) {
    */
   async function postJson(request) {
     const { host, port } = parseEndpoint(new URL(request.url).origin);
+    const connectDeadline = performance.now() + timeoutMs;
     const resolution = await resolveHost(host);
     if (resolution.failureCause) {
       return resolution;
     }
-    const connection = await connectToAny(resolution.addresses, { host, port });
+    const connection = await connectToAny(
+      resolution.addresses,
+      { host, port },
+      connectDeadline - performance.now(),
+    );
     if (connection.failureCause) {
       return connection;
     }

@@ -107,9 +107,18 @@ test('a silent receiver has the cause timeout', async t => {
   const receiver = await startReceiver(t);
   receiver.sendResponse = () => {};
 
-  const result = await postJson(receiver.network, { timeoutMs: 200 });
+  const failure = await postJson(receiver.network, { timeoutMs: 200 });
 
-  assert.equal(result.failureCause, 'timeout');
+  assert.equal(failure.failureCause, 'timeout');
+});
+
+test('a silent name server has the cause timeout', async t => {
+  const { network } = await startReceiver(t);
+  network.resolver.resolve4 = () => new Promise(() => {});
+
+  const failure = await postJson(network, { timeoutMs: 10 });
+
+  assert.equal(failure.failureCause, 'timeout');
 });
 
 for (const [name, leafOptions] of [
