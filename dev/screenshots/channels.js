@@ -150,6 +150,10 @@ export async function captureAddWebhook(app, capture) {
   await app.openRoute('WebhookChannel');
   await capture('add-webhook');
 
+  await urlField.fill('https://discord.com/api/webhooks/132968347105/k9Qz');
+  await capture('add-webhook-discord');
+
+  await app.page.getByRole('radio', { name: 'Generic JSON' }).click();
   await urlField.fill('http://hooks.example.com/alerts');
   await pressButton(app.page, 'Generate a secret');
   await pressButton(app.page, 'Save webhook');

@@ -33,6 +33,17 @@ test('a Slack URL selects its format and is saved', async () => {
   expect(screen.getByLabelText('Send test to Slack')).toBeOnTheScreen();
 });
 
+test('a Discord URL is saved in the Slack format under its own name', async () => {
+  const { backend } = await renderNewWebhook(
+    'https://discord.com/api/webhooks/1/token',
+  );
+
+  await pressLabel('Save webhook');
+
+  expect(backend.getRequests('addWebhook')[0].format).toBe('slack');
+  expect(screen.getByLabelText('Send test to Discord')).toBeOnTheScreen();
+});
+
 test('a format that the URL does not accept is rejected', async () => {
   await renderNewWebhook(SLACK_URL);
   await pressLabel('Feishu');

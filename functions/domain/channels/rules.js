@@ -1,7 +1,7 @@
 import { URL } from 'whatwg-url-minimum';
 
 import { MINUTE_MS } from '../time.js';
-import { WEBHOOK_FORMATS } from './webhookFormats.js';
+import { getChatService, WEBHOOK_FORMATS } from './webhookFormats.js';
 
 /** The delay after failed attempt number index + 1. */
 export const DELIVERY_RETRY_DELAYS_MS = [
@@ -21,5 +21,5 @@ export function getChannelName({ kind, address, format, url }) {
   }
   return format === 'generic'
     ? new URL(url).hostname
-    : WEBHOOK_FORMATS[format].name;
+    : (getChatService(url) ?? WEBHOOK_FORMATS[format]).name;
 }

@@ -7,34 +7,44 @@ const GENERIC_SECRET_PATTERN =
   /^whsec_(?=.{32,88}$)([A-Za-z\d+/]{4})+([A-Za-z\d+/]{2}==|[A-Za-z\d+/]{3}=)?$/;
 
 export const WEBHOOK_FORMATS = {
-  generic: { name: 'Generic JSON', supportsSecret: true, hosts: [] },
-  slack: { name: 'Slack', supportsSecret: false, hosts: ['hooks.slack.com'] },
-  wecom: {
-    name: 'WeCom',
-    supportsSecret: false,
-    hosts: ['qyapi.weixin.qq.com'],
-  },
-  feishu: {
-    name: 'Feishu',
-    supportsSecret: true,
-    hosts: ['open.feishu.cn', 'open.larksuite.com'],
-  },
-  dingtalk: {
-    name: 'DingTalk',
-    supportsSecret: true,
-    hosts: ['oapi.dingtalk.com'],
-  },
+  generic: { name: 'Generic JSON', supportsSecret: true },
+  slack: { name: 'Slack', supportsSecret: false },
+  wecom: { name: 'WeCom', supportsSecret: false },
+  feishu: { name: 'Feishu', supportsSecret: true },
+  dingtalk: { name: 'DingTalk', supportsSecret: true },
 };
 
-/** Returns the format of the chat service that hosts url, or null. */
-export function detectWebhookFormat(url) {
+const CHAT_SERVICES = [
+  { name: 'Slack', format: 'slack', hosts: ['hooks.slack.com'] },
+  {
+    name: 'Discord',
+    format: 'slack',
+    hosts: [
+      'discord.com',
+      'canary.discord.com',
+      'ptb.discord.com',
+      'discordapp.com',
+    ],
+  },
+  { name: 'Google Chat', format: 'slack', hosts: ['chat.googleapis.com'] },
+  { name: 'WeCom', format: 'wecom', hosts: ['qyapi.weixin.qq.com'] },
+  {
+    name: 'Feishu',
+    format: 'feishu',
+    hosts: ['open.feishu.cn', 'open.larksuite.com'],
+  },
+  { name: 'DingTalk', format: 'dingtalk', hosts: ['oapi.dingtalk.com'] },
+];
+
+/** Returns the {name, format} of the chat service that hosts url, or null. */
+export function getChatService(url) {
   const hostname = URL.parse(url)?.hostname;
 
-  return (
-    Object.keys(WEBHOOK_FORMATS).find(format =>
-      WEBHOOK_FORMATS[format].hosts.includes(hostname),
-    ) ?? null
-  );
+  return CHAT_SERVICES.find(({ hosts }) => hosts.includes(hostname)) ?? null;
+}
+
+export function detectWebhookFormat(url) {
+  return getChatService(url)?.format ?? null;
 }
 
 export const webhookFormatSchema = z.enum(Object.keys(WEBHOOK_FORMATS));

@@ -27,10 +27,10 @@ function describeEmail({ enabled, verified }) {
 }
 
 function describeWebhook(channel) {
-  const { enabled, format } = channel;
+  const { enabled } = channel;
 
   return {
-    icon: format === 'slack' ? 'slack' : 'webhook',
+    icon: getChannelName(channel) === 'Slack' ? 'slack' : 'webhook',
     tone: enabled ? 'link' : 'neutral',
     subtitle: enabled ? formatWebhookTarget(channel) : 'Turned off',
   };

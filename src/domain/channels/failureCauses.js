@@ -89,11 +89,16 @@ const TEXT_BY_CAUSE = {
   },
   mailUnavailable: {
     title: 'Email service unavailable',
-    hint: 'The problem is on Certleaf’s side. Try again later.',
+    hint: 'The problem is on Certleaf’s side, not with your address.',
   },
+};
+
+const UNKNOWN_CAUSE_TEXT = {
+  title: 'Not delivered',
+  hint: 'Update Certleaf to see the cause.',
 };
 
 /** Returns {title, hint}, also for a cause that is newer than this app. */
 export function describeFailureCause(failureCause) {
-  return TEXT_BY_CAUSE[failureCause] ?? TEXT_BY_CAUSE.messageRejected;
+  return TEXT_BY_CAUSE[failureCause] ?? UNKNOWN_CAUSE_TEXT;
 }

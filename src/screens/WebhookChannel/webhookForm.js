@@ -16,7 +16,7 @@ export const SETUP_TEXT_BY_FORMAT = {
   },
   slack: {
     description:
-      'In your Slack app’s settings, open Incoming Webhooks, add one for a channel and copy its URL.',
+      'Also for Discord, Google Chat, Mattermost and Rocket.Chat. Add an incoming webhook for a channel there and copy its URL.',
   },
   wecom: {
     description:

@@ -86,6 +86,8 @@ for (const [url, expected] of [
 
 for (const [url, expected] of [
   ['https://hooks.slack.com/services/T/B/x', 'slack'],
+  ['https://discord.com/api/webhooks/1/token', 'slack'],
+  ['https://chat.googleapis.com/v1/spaces/A/messages?key=1', 'slack'],
   ['https://qyapi.weixin.qq.com/cgi-bin/webhook/send?key=1', 'wecom'],
   ['https://open.larksuite.com/open-apis/bot/v2/hook/1', 'feishu'],
   ['https://oapi.dingtalk.com/robot/send?access_token=1', 'dingtalk'],

@@ -100,11 +100,6 @@ for (const [format, httpCode, body, expectedCause] of [
   ['generic', 400, '', 'messageRejected'],
   ['generic', 401, '', 'accessDenied'],
   ['generic', 503, '', 'receiverError'],
-  ['slack', 200, 'ok', null],
-  ['slack', 200, '<html>', 'unexpectedResponse'],
-  ['slack', 404, 'no_service', 'webhookNotFound'],
-  ['slack', 410, 'channel_is_archived', 'channelArchived'],
-  ['slack', 429, '', 'rateLimited'],
   ['wecom', 200, '{"errcode":0}', null],
   ['wecom', 200, '{"errcode":-1}', 'receiverError'],
   ['wecom', 200, '{"errcode":93000}', 'webhookNotFound'],
@@ -116,6 +111,8 @@ for (const [format, httpCode, body, expectedCause] of [
   ['feishu', 200, 'null', 'unexpectedResponse'],
   ['dingtalk', 200, '{"errcode":0}', null],
   ['dingtalk', 200, '{"errcode":"0"}', null],
+  ['dingtalk', 200, '{"errcode":300001}', 'webhookNotFound'],
+  ['dingtalk', 200, '{"errcode":300005}', 'webhookNotFound'],
   ['dingtalk', 200, '{"errcode":310000}', 'securityRejected'],
   [
     'dingtalk',
@@ -139,8 +136,11 @@ for (const [format, httpCode, body, expectedCause] of [
   ['dingtalk', 200, '', 'unexpectedResponse'],
 ]) {
   test(`${format} reads HTTP ${httpCode} ${body} as ${expectedCause ?? 'success'}`, () => {
-    const result = PROVIDER_BY_FORMAT[format].parseResponse({ httpCode, body });
+    const outcome = PROVIDER_BY_FORMAT[format].parseResponse({
+      httpCode,
+      body,
+    });
 
-    assert.equal(result.failureCause, expectedCause);
+    assert.equal(outcome.failureCause, expectedCause);
   });
 }

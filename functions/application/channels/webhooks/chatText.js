@@ -18,8 +18,8 @@ export function getJsonByteCount(text) {
 }
 
 /**
- * WeCom and Feishu parse <tags>, and Feishu also [label](url), in plain text,
- * and define no escape sequence. Full-width characters are not parsed.
+ * Chat services parse <tags> or [label](url) in plain text, and most define no
+ * escape sequence. Full-width characters are not parsed.
  */
 export function replaceMarkupCharacters(text) {
   return text

@@ -14,6 +14,8 @@ const CAUSE_BY_CODE = {
   '-1': 'receiverError',
   90030: 'quotaExceeded',
   130101: 'rateLimited',
+  300001: 'webhookNotFound',
+  300005: 'webhookNotFound',
   310000: 'securityRejected',
   400013: 'webhookNotFound',
   400101: 'webhookNotFound',
@@ -57,13 +59,13 @@ function buildRequest({ url, secret }, message, nowMs) {
 
 function parseResponse({ httpCode, body }) {
   const { errcode } = parseJsonBody(body) ?? {};
-  const result = getBodyCodeResult(httpCode, errcode, CAUSE_BY_CODE);
-  if (result.failureCause !== 'securityRejected') {
-    return result;
+  const outcome = getBodyCodeResult(httpCode, errcode, CAUSE_BY_CODE);
+  if (outcome.failureCause !== 'securityRejected') {
+    return outcome;
   }
 
   const match = SECURITY_CAUSES.find(({ pattern }) => pattern.test(body));
-  return match ? { ...result, failureCause: match.cause } : result;
+  return match ? { ...outcome, failureCause: match.cause } : outcome;
 }
 
 export const dingtalk = { buildRequest, parseResponse };
