@@ -1,17 +1,14 @@
-import { REQUEST_SCHEMA_BY_FUNCTION } from '@certleaf/domain';
-import { onDocumentCreated } from 'firebase-functions/firestore';
+import { LIMITS, REQUEST_SCHEMA_BY_FUNCTION } from '@certleaf/domain';
 import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { createCallable } from './adapters/callable.js';
+import { createJobTrigger } from './adapters/jobTrigger.js';
 import { CALLABLES } from './application/callables.js';
 import { dispatchAlerts } from './application/channels/dispatchAlerts.js';
 import { createUnsubscribeHandler } from './application/channels/unsubscribe.js';
-import {
-  JOB_TIMEOUT_SECONDS,
-  runCheckJob,
-} from './application/checks/runCheckJob.js';
 import { runChecks } from './application/checks/runChecks.js';
+import { JOBS } from './application/jobs.js';
 import { recheckPurchases } from './application/purchases/recheckPurchases.js';
 
 /**
@@ -23,6 +20,7 @@ export function createFunctions(adapters, secretsByGroup = {}) {
     return {
       region: 'us-central1',
       memory: '512MiB',
+      maxInstances: LIMITS.maxInstanceCount,
       secrets: secretsByGroup[secretGroup] ?? [],
       timeoutSeconds,
     };
@@ -36,9 +34,17 @@ export function createFunctions(adapters, secretsByGroup = {}) {
       getOptions(callable),
     ),
   ]);
+  const jobTriggers = Object.entries(JOBS).map(([name, job]) => [
+    name,
+    createJobTrigger(
+      adapters,
+      job,
+      getOptions({ ...job, timeoutSeconds: LIMITS.jobTimeoutSeconds }),
+    ),
+  ]);
 
   return {
-    ...Object.fromEntries(callables),
+    ...Object.fromEntries([...callables, ...jobTriggers]),
     runChecks: onSchedule(
       {
         ...getOptions({ timeoutSeconds: 1800 }),
@@ -48,18 +54,9 @@ export function createFunctions(adapters, secretsByGroup = {}) {
       },
       () => runChecks(adapters),
     ),
-    runCheckJob: onDocumentCreated(
-      {
-        ...getOptions({ timeoutSeconds: JOB_TIMEOUT_SECONDS }),
-        document: 'checkJobs/{jobId}',
-        concurrency: 1,
-        retry: true,
-      },
-      ({ data }) => runCheckJob(adapters, { ...data.data(), id: data.id }),
-    ),
     dispatchAlerts: onSchedule(
       {
-        ...getOptions({ secretGroup: 'mail', timeoutSeconds: 540 }),
+        ...getOptions({ timeoutSeconds: 540 }),
         schedule: '* * * * *',
         timeZone: 'Etc/UTC',
       },

@@ -50,6 +50,8 @@ export const {
   registerPushToken,
   runCheckJob,
   runChecks,
+  runDeletionJob,
+  runDispatchJob,
   sendTestEmail,
   sendTestWebhook,
   sendVerificationCode,

@@ -1,11 +1,14 @@
-import { getCheckJobsRef } from '../../functions/adapters/firestore/references.js';
+import { getJobsRef } from '../../functions/adapters/firestore/references.js';
+import { JOBS } from '../../functions/application/jobs.js';
 
-/** Returns the documents of the jobs whose state is one of states. */
+/** Returns the documents of the jobs, of any kind, whose state is in states. */
 export async function listJobDocuments(firestore, states) {
-  const { docs } = await getCheckJobsRef(firestore)
-    .where('state', 'in', states)
-    .get();
-  return docs;
+  const querySnapshots = await Promise.all(
+    Object.values(JOBS).map(({ kind }) =>
+      getJobsRef(firestore, kind).where('state', 'in', states).get(),
+    ),
+  );
+  return querySnapshots.flatMap(({ docs }) => docs);
 }
 
 /** An imported job fires no trigger, so each is replaced by a new document. */

@@ -39,7 +39,7 @@ export function createDevCallables(functions, firestore) {
       async ({ functionName }) => {
         await functions[functionName].run();
         await waitUntil(() => haveJobsEnded(firestore), {
-          description: 'the check jobs have ended',
+          description: 'the jobs have ended',
           timeoutMs: TIMEOUT_SECONDS * SECOND_MS,
         });
         return {};

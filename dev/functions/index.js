@@ -56,6 +56,8 @@ export const {
   registerPushToken,
   runCheckJob,
   runChecks,
+  runDeletionJob,
+  runDispatchJob,
   sendTestEmail,
   sendTestWebhook,
   sendVerificationCode,

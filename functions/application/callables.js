@@ -37,126 +37,84 @@ import {
 } from './installations/manageInstallation.js';
 import { verifyPurchase } from './purchases/verifyPurchase.js';
 
-const MAIL_OPTIONS = {
-  requiresPro: true,
-  isRateLimited: true,
-  secretGroup: 'mail',
+const ON_DEMAND_LIMIT = { getRateLimitName: () => 'onDemand' };
+// A resume starts a check, so its limit is lower than that of other edits.
+const EDIT_LIMIT = {
+  getRateLimitName: ({ paused }) => (paused === false ? 'resume' : 'edit'),
 };
+const CHANNEL_OPTIONS = {
+  getRateLimitName: () => 'channel',
+  requiresPro: true,
+};
+const PRO_OPTIONS = { ...ON_DEMAND_LIMIT, requiresPro: true };
+const MAIL_OPTIONS = { ...PRO_OPTIONS, secretGroup: 'mail' };
 
-/** Every callable function. handleRequest takes (adapters, installationId, request). */
+/**
+ * Every callable function. handleRequest takes (adapters, installationId,
+ * request). One that only reads has no getRateLimitName, because counting a
+ * call is a write. With createsInstallation, an interrupted deletion is
+ * finished first.
+ */
 export const CALLABLES = {
-  getInstallation: {
-    handleRequest: getInstallation,
-  },
+  getInstallation: { handleRequest: getInstallation },
   updateSettings: {
     handleRequest: updateSettings,
+    ...EDIT_LIMIT,
+    createsInstallation: true,
   },
-  registerPushToken: {
-    handleRequest: registerPushToken,
-  },
-  // Deleting a large installation's history can exceed the default timeout.
+  registerPushToken: { handleRequest: registerPushToken, ...EDIT_LIMIT },
   deleteCloudData: {
     handleRequest: deleteCloudData,
+    getRateLimitName: () => 'deletion',
+    // Deleting a large installation's history can exceed the default timeout.
     timeoutSeconds: 540,
   },
 
   addCertificate: {
     handleRequest: addCertificate,
-    isRateLimited: true,
+    ...ON_DEMAND_LIMIT,
+    createsInstallation: true,
   },
   importBatch: {
     handleRequest: importBatch,
-    isRateLimited: true,
+    ...ON_DEMAND_LIMIT,
+    createsInstallation: true,
   },
-  checkNow: {
-    handleRequest: checkNow,
-    isRateLimited: true,
-  },
-  getCertificate: {
-    handleRequest: getCertificate,
-  },
-  listCertificates: {
-    handleRequest: listCertificates,
-  },
-  updateCertificate: {
-    handleRequest: updateCertificate,
-  },
-  updateCertificates: {
-    handleRequest: updateCertificates,
-  },
-  deleteCertificate: {
-    handleRequest: deleteCertificate,
-  },
-  deleteCertificates: {
-    handleRequest: deleteCertificates,
-  },
+  checkNow: { handleRequest: checkNow, ...ON_DEMAND_LIMIT },
+  getCertificate: { handleRequest: getCertificate },
+  listCertificates: { handleRequest: listCertificates },
+  updateCertificate: { handleRequest: updateCertificate, ...EDIT_LIMIT },
+  updateCertificates: { handleRequest: updateCertificates, ...EDIT_LIMIT },
+  deleteCertificate: { handleRequest: deleteCertificate, ...EDIT_LIMIT },
+  deleteCertificates: { handleRequest: deleteCertificates, ...EDIT_LIMIT },
 
   listEvents: { handleRequest: listEvents },
-  markEventsNotified: { handleRequest: markEventsNotified },
-  markEventsRead: {
-    handleRequest: markEventsRead,
-  },
+  markEventsNotified: { handleRequest: markEventsNotified, ...EDIT_LIMIT },
+  markEventsRead: { handleRequest: markEventsRead, ...EDIT_LIMIT },
 
   verifyPurchase: {
     handleRequest: verifyPurchase,
+    getRateLimitName: () => 'purchase',
+    createsInstallation: true,
     secretGroup: 'stores',
   },
 
-  listSnapshots: {
-    handleRequest: listSnapshots,
-    requiresPro: true,
-  },
-  markRenewed: {
-    handleRequest: markRenewed,
-    requiresPro: true,
-    isRateLimited: true,
-  },
-  recheckRenewal: {
-    handleRequest: checkNow,
-    requiresPro: true,
-    isRateLimited: true,
-  },
+  listSnapshots: { handleRequest: listSnapshots, requiresPro: true },
+  markRenewed: { handleRequest: markRenewed, ...PRO_OPTIONS },
+  recheckRenewal: { handleRequest: checkNow, ...PRO_OPTIONS },
 
-  listChannels: {
-    handleRequest: listChannels,
-    requiresPro: true,
-  },
-  listDeliveries: {
-    handleRequest: listDeliveries,
-    requiresPro: true,
-  },
-  addEmail: {
-    handleRequest: addEmail,
-    ...MAIL_OPTIONS,
-  },
-  changeEmailAddress: {
-    handleRequest: changeEmailAddress,
-    ...MAIL_OPTIONS,
-  },
+  listChannels: { handleRequest: listChannels, requiresPro: true },
+  listDeliveries: { handleRequest: listDeliveries, requiresPro: true },
+  addEmail: { handleRequest: addEmail, ...MAIL_OPTIONS },
+  changeEmailAddress: { handleRequest: changeEmailAddress, ...MAIL_OPTIONS },
   sendVerificationCode: {
     handleRequest: sendVerificationCode,
     ...MAIL_OPTIONS,
   },
-  verifyEmail: {
-    handleRequest: verifyEmail,
-    requiresPro: true,
-  },
-  sendTestEmail: {
-    handleRequest: sendTestEmail,
-    ...MAIL_OPTIONS,
-  },
-  addWebhook: {
-    handleRequest: addWebhook,
-    requiresPro: true,
-  },
-  sendTestWebhook: {
-    handleRequest: sendTestWebhook,
-    requiresPro: true,
-    isRateLimited: true,
-  },
-  updateChannel: {
-    handleRequest: updateChannel,
-    requiresPro: true,
-  },
-  deleteChannel: { handleRequest: deleteChannel },
+  verifyEmail: { handleRequest: verifyEmail, ...CHANNEL_OPTIONS },
+  sendTestEmail: { handleRequest: sendTestEmail, ...MAIL_OPTIONS },
+  addWebhook: { handleRequest: addWebhook, ...CHANNEL_OPTIONS },
+  sendTestWebhook: { handleRequest: sendTestWebhook, ...PRO_OPTIONS },
+  updateChannel: { handleRequest: updateChannel, ...CHANNEL_OPTIONS },
+  deleteChannel: { handleRequest: deleteChannel, ...EDIT_LIMIT },
 };

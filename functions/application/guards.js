@@ -1,9 +1,4 @@
-import { LIMITS, MINUTE_MS, RequestError } from '@certleaf/domain';
-
-const ON_DEMAND_LIMIT = {
-  maxCallCount: LIMITS.maxOnDemandCallsPerMinute,
-  windowMs: MINUTE_MS,
-};
+import { LIMITS, RequestError } from '@certleaf/domain';
 
 export function assertAuthenticated(installationId) {
   if (!installationId) {
@@ -16,11 +11,11 @@ export function assertAuthenticated(installationId) {
 }
 
 export function parseRequest(schema, data) {
-  const result = schema.safeParse(data ?? {});
-  if (result.success) {
-    return result.data;
+  const { data: request, error } = schema.safeParse(data ?? {});
+  if (!error) {
+    return request;
   }
-  const [issue] = result.error.issues;
+  const [issue] = error.issues;
   const field = issue.path.join('.');
   const message = `${field || 'request'}: ${issue.message}`;
   throw issue.code === 'too_big'
@@ -45,19 +40,31 @@ export async function assertProOwned(adapters, installationId) {
   }
 }
 
-export async function assertWithinRateLimit(adapters, installationId) {
-  const isCounted = await adapters.rateLimits.tryCountCall(
+/** A request with many ids writes many records, so it counts as several calls. */
+function getCallCount({ certificateIds, eventIds }) {
+  const idCount = (certificateIds ?? eventIds ?? []).length;
+  return Math.max(1, Math.ceil(idCount / LIMITS.idCountPerCall));
+}
+
+/** limitName is a key of LIMITS.maxCallsPerMinute. */
+export async function assertWithinRateLimit(
+  adapters,
+  installationId,
+  limitName,
+  request,
+) {
+  const maxCallCount = LIMITS.maxCallsPerMinute[limitName];
+  const isCounted = await adapters.rateLimits.tryCountCalls(
     installationId,
-    ON_DEMAND_LIMIT,
+    { limitName, callCount: getCallCount(request), maxCallCount },
     adapters.clock.getNowMs(),
   );
   if (!isCounted) {
-    const limit = ON_DEMAND_LIMIT.maxCallCount;
     throw new RequestError(
       'resource-exhausted',
       'rateLimited',
-      `At most ${limit} checks and test messages are allowed per minute.`,
-      { limit },
+      `The ${limitName} limit is ${maxCallCount} calls per minute.`,
+      { limit: maxCallCount },
     );
   }
 }

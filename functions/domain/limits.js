@@ -4,7 +4,17 @@ export const LIMITS = {
   checkTimeoutMs: 10 * SECOND_MS,
   maxAddressCount: 8,
   maxRecentCheckCount: 30,
-  maxOnDemandCallsPerMinute: 60,
+
+  // Per installation. The app's edit queue sends one call at a time.
+  maxCallsPerMinute: {
+    channel: 60,
+    deletion: 10,
+    edit: 600,
+    onDemand: 60,
+    purchase: 60,
+    resume: 120,
+  },
+  idCountPerCall: 100,
 
   maxImportEntryCount: 5000,
   maxImportByteCount: 2 * 1024 * 1024,
@@ -26,4 +36,8 @@ export const LIMITS = {
   deliveryRetentionMs: 90 * DAY_MS,
   eventRetentionMs: 365 * DAY_MS,
   jobRetentionMs: 7 * DAY_MS,
+
+  jobTimeoutSeconds: 540,
+  // Per function. The CPU quota of a new project can reject a higher value.
+  maxInstanceCount: 10,
 };

@@ -1,27 +1,22 @@
+import { randomUUID } from 'node:crypto';
+
 import { MINUTE_MS } from '@certleaf/domain';
 
+import { createPendingMessage } from '../../../functions/application/channels/queueMessages.js';
 import { createEvent } from './alertEvents.js';
 import { RECEIVER_URL, startMailbox, startReceiver } from './channelServers.js';
 import { createTestBackend } from './testBackend.js';
 
 export const ADDRESS = 'ops@example.com';
 
-/** Returns a test backend with a PRO installation, a mailbox and a receiver. */
-export async function setUpChannelBackend(t, { smtpOptions, startMs } = {}) {
-  const receiver = await startReceiver(t);
-  const { mails, mailConfig } = await startMailbox(t, smtpOptions);
-  const backend = createTestBackend({
-    startMs,
-    network: receiver.network,
-    getMailConfig: () => mailConfig,
-  });
-  const { clock, firestore, functions } = backend;
-  const client = backend.createClient();
-  const { uid, callFunction, buyProduct } = client;
-  await buyProduct('pro');
+/** Returns the client of a new PRO installation, with its channel actions. */
+async function createProClient({ clock, createClient, firestore }, mails) {
+  const client = createClient();
+  const { callFunction } = client;
+  const installationRef = firestore.doc(`installations/${client.uid}`);
+  await client.buyProduct('pro');
 
   const getLastCode = () => mails.at(-1).text.match(/\d{6}/)[0];
-  const dispatchAlerts = () => functions.dispatchAlerts.run();
 
   async function addEmail(address = ADDRESS) {
     return (await callFunction('addEmail', { address })).channel.id;
@@ -46,34 +41,70 @@ export async function setUpChannelBackend(t, { smtpOptions, startMs } = {}) {
     );
   }
 
+  /** Stores mailCount due messages for a new verified address. */
+  async function queueMails(mailCount) {
+    const channelId = await addVerifiedEmail();
+    const event = createEvent();
+    const batch = firestore.batch();
+    batch.set(installationRef.collection('events').doc(event.id), event);
+    for (let index = 0; index < mailCount; index += 1) {
+      const message = createPendingMessage(
+        { id: channelId, kind: 'email' },
+        { batchId: randomUUID(), eventIds: [event.id] },
+        clock.getNowMs(),
+      );
+      batch.set(
+        installationRef.collection('messages').doc(message.id),
+        message,
+      );
+    }
+    await batch.commit();
+  }
+
+  return {
+    ...client,
+    installationRef,
+    addEmail,
+    addVerifiedEmail,
+    addWebhook,
+    getLastCode,
+    listChannels: async () => (await callFunction('listChannels')).channels,
+    listDeliveries: async () =>
+      (await callFunction('listDeliveries')).deliveries,
+    queueMails,
+    storeEvents,
+  };
+}
+
+/** Returns a test backend with a PRO installation, a mailbox and a receiver. */
+export async function setUpChannelBackend(t, { smtpOptions, startMs } = {}) {
+  const receiver = await startReceiver(t);
+  const { mails, mailConfig } = await startMailbox(t, smtpOptions);
+  const backend = createTestBackend({
+    startMs,
+    network: receiver.network,
+    getMailConfig: () => mailConfig,
+  });
+  const client = await createProClient(backend, mails);
+
   function dispatchAfter(delayMs) {
-    clock.advance(delayMs);
-    return dispatchAlerts();
+    backend.clock.advance(delayMs);
+    return backend.dispatchAlerts();
   }
 
   async function dispatchEvents(events) {
-    await storeEvents(events);
+    await client.storeEvents(events);
     await dispatchAfter(MINUTE_MS);
   }
 
   return {
     ...backend,
-    installationRef: firestore.doc(`installations/${uid}`),
+    ...client,
     mailConfig,
     mails,
     receiver,
-    addEmail,
-    addVerifiedEmail,
-    addWebhook,
-    buyProduct,
-    callFunction,
+    createProClient: () => createProClient(backend, mails),
     dispatchAfter,
-    dispatchAlerts,
     dispatchEvents,
-    getLastCode,
-    listChannels: async () => (await callFunction('listChannels')).channels,
-    listDeliveries: async () =>
-      (await callFunction('listDeliveries')).deliveries,
-    storeEvents,
   };
 }

@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { CallError } from '../../../dev/backend/client.js';
+import { listJobDocuments } from '../../../dev/backend/jobs.js';
 import { assertSavedDataClosed } from '../../../dev/backend/savedData.js';
 import { createDevStoreVerifier } from '../../../dev/functions/purchases.js';
 import { writeSnapshotAndEvents } from '../../../functions/adapters/firestore/checkResults.js';
+import { getJobCollectionId } from '../../../functions/adapters/firestore/references.js';
 import { createAdapters } from '../../../functions/adapters/index.js';
+import { JOBS } from '../../../functions/application/jobs.js';
 import { createFunctions } from '../../../functions/createFunctions.js';
 import { createFakeProber } from './fakeProber.js';
 import { createObservedFirestore } from './observedFirestore.js';
@@ -101,13 +104,14 @@ export function createTestBackend({
     return { uid, callFunction, buyProduct, storeEvents };
   }
 
-  async function listQueuedJobs() {
-    const { docs } = await firestore.collection('checkJobs').get();
-    return docs.filter(document => document.get('state') === 'queued');
-  }
+  const listQueuedJobs = () => listJobDocuments(firestore, ['queued']);
 
-  const runJob = jobDocument =>
-    functions.runCheckJob.run({ data: jobDocument });
+  function runJob(jobDocument) {
+    const functionName = Object.keys(JOBS).find(
+      name => getJobCollectionId(JOBS[name].kind) === jobDocument.ref.parent.id,
+    );
+    return functions[functionName].run({ data: jobDocument });
+  }
 
   /** Does what the Firestore trigger does in production. */
   async function runQueuedJobs() {
@@ -116,8 +120,8 @@ export function createTestBackend({
     }
   }
 
-  async function runChecks() {
-    await functions.runChecks.run();
+  async function runScheduledFunction(functionName) {
+    await functions[functionName].run();
     await runQueuedJobs();
   }
 
@@ -131,8 +135,9 @@ export function createTestBackend({
     projectId,
     countOperations,
     createClient,
+    dispatchAlerts: () => runScheduledFunction('dispatchAlerts'),
     listQueuedJobs,
-    runChecks,
+    runChecks: () => runScheduledFunction('runChecks'),
     runJob,
     runQueuedJobs,
   };

@@ -54,11 +54,15 @@ export function createChannelTransaction(
       );
     },
 
-    async listPendingEventIds(maxCount) {
+    /** Returns the {id, createdAt} of the events that await dispatch. */
+    async listPendingEvents(maxCount) {
       const { docs } = await transaction.get(
-        eventsRef.where('dispatchPending', '==', true).select().limit(maxCount),
+        eventsRef
+          .where('dispatchPending', '==', true)
+          .select('id', 'createdAt')
+          .limit(maxCount),
       );
-      return docs.map(document => document.id);
+      return docs.map(document => document.data());
     },
 
     /** Keeps updatedAt, so that the app does not sync the event again. */

@@ -8,17 +8,27 @@ import {
   getChannelsRef,
   getDeliveriesRef,
   getEventsRef,
+  getMessagesRef,
 } from './references.js';
 
 const DELIVERY_PAGE_SIZE = 25;
 
+function toRecordWithInstallationId(document) {
+  return { ...toRecord(document), installationId: getInstallationId(document) };
+}
+
 export function createChannelAdapter(firestore) {
-  async function queryAllInstallations(query) {
-    const { docs } = await query.get();
-    return docs.map(document => ({
-      ...toRecord(document),
-      installationId: getInstallationId(document),
-    }));
+  /** Returns a Map from installation id to the timeField of its matches. */
+  async function listTimesByInstallation(query, timeField) {
+    const timesById = new Map();
+    for await (const document of query.select(timeField).stream()) {
+      const installationId = getInstallationId(document);
+      if (!timesById.has(installationId)) {
+        timesById.set(installationId, []);
+      }
+      timesById.get(installationId).push(document.get(timeField));
+    }
+    return timesById;
   }
 
   return {
@@ -54,33 +64,34 @@ export function createChannelAdapter(firestore) {
     },
 
     async findChannelByUnsubscribeToken(token) {
-      const [channel] = await queryAllInstallations(
-        firestore
-          .collectionGroup('channels')
-          .where('unsubscribeToken', '==', token),
-      );
-      return channel ?? null;
+      const { docs } = await firestore
+        .collectionGroup('channels')
+        .where('unsubscribeToken', '==', token)
+        .get();
+      return docs.map(toRecordWithInstallationId)[0] ?? null;
     },
 
-    /** Returns {installationId, createdAt} of events that await dispatch. */
-    listPendingEvents(maxCount) {
-      return queryAllInstallations(
+    async listMessages(installationId) {
+      const { docs } = await getMessagesRef(firestore, installationId).get();
+      return docs.map(toRecordWithInstallationId);
+    },
+
+    listPendingEventTimes: () =>
+      listTimesByInstallation(
         firestore
           .collectionGroup('events')
-          .where('dispatchPending', '==', true)
-          .select('createdAt')
-          .limit(maxCount),
-      );
-    },
+          .where('dispatchPending', '==', true),
+        'createdAt',
+      ),
 
-    listDueMessages(dueAtMs, maxCount) {
-      return queryAllInstallations(
-        firestore
-          .collectionGroup('messages')
-          .where('nextAttemptAt', '<=', dueAtMs)
-          .orderBy('nextAttemptAt')
-          .limit(maxCount),
-      );
-    },
+    /**
+     * Reads every message, which exists only until its last attempt. An index
+     * on nextAttemptAt would limit all messages to 500 writes a second.
+     */
+    listNextAttemptTimes: () =>
+      listTimesByInstallation(
+        firestore.collectionGroup('messages'),
+        'nextAttemptAt',
+      ),
   };
 }

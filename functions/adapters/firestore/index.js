@@ -1,8 +1,9 @@
 import { createCertificateAdapter } from './certificates.js';
 import { createChannelAdapter } from './channels.js';
-import { createCheckJobAdapter } from './checkJobs.js';
+import { createDueCertificateAdapter } from './dueCertificates.js';
 import { createEventAdapter } from './events.js';
 import { createInstallationAdapter } from './installations.js';
+import { createJobAdapter } from './jobs.js';
 import { createPurchaseAdapter } from './purchases.js';
 import { createRateLimitAdapter } from './rateLimits.js';
 
@@ -10,9 +11,10 @@ export function createFirestoreAdapters(firestore) {
   return {
     certificates: createCertificateAdapter(firestore),
     channels: createChannelAdapter(firestore),
-    checkJobs: createCheckJobAdapter(firestore),
+    dueCertificates: createDueCertificateAdapter(firestore),
     events: createEventAdapter(firestore),
     installations: createInstallationAdapter(firestore),
+    jobs: createJobAdapter(firestore),
     purchases: createPurchaseAdapter(firestore),
     rateLimits: createRateLimitAdapter(firestore),
   };

@@ -4,16 +4,18 @@ import {
   toRecord,
 } from './documents.js';
 import { getInstallationRef } from './references.js';
+import { finishDeletion, isTombstone } from './tombstones.js';
 import { createInstallationTransaction } from './transaction.js';
-import { deleteMatches, tryWrite } from './writes.js';
 
 export function createInstallationAdapter(firestore) {
   const getRef = installationId =>
     getInstallationRef(firestore, installationId);
 
   return {
+    /** Returns null without a record, which includes a running deletion. */
     async getInstallation(installationId) {
-      return toRecord(await getRef(installationId).get());
+      const document = await getRef(installationId).get();
+      return isTombstone(document) ? null : toRecord(document);
     },
 
     async getInstallations(installationIds, onReadError) {
@@ -21,19 +23,27 @@ export function createInstallationAdapter(firestore) {
         firestore,
         installationIds.map(getRef),
       );
-      return readEachDocument(documents, toRecord, onReadError);
+      return readEachDocument(
+        documents.filter(document => !isTombstone(document)),
+        toRecord,
+        onReadError,
+      );
     },
 
-    /** Returns false, and writes nothing, if the installation does not exist. */
+    /** Returns false, and writes nothing, if the installation has no record. */
     updateInstallation(installationId, fields) {
-      return tryWrite(getRef(installationId).update(fields));
+      return firestore.runTransaction(async transaction => {
+        const document = await transaction.get(getRef(installationId));
+        const hasRecord = document.exists && !isTombstone(document);
+        if (hasRecord) {
+          transaction.update(document.ref, fields);
+        }
+        return hasRecord;
+      });
     },
 
-    /** Keeps the record, which recursiveDelete would delete even on a failure. */
-    async deleteSubcollections(installationId) {
-      const collections = await getRef(installationId).listCollections();
-      await Promise.all(collections.map(deleteMatches));
-    },
+    /** Does nothing unless a deletion has started. */
+    finishDeletion: installationId => finishDeletion(getRef(installationId)),
 
     /** callback may run more than once, and must read before it writes. */
     runTransaction(installationId, callback, { readOnly = false } = {}) {

@@ -1,28 +1,34 @@
+import { MINUTE_MS } from '@certleaf/domain';
+
 import { getRateLimitsRef } from './references.js';
 import { addDeleteAt, tryWrite } from './writes.js';
 
 /**
- * The call times have a document of their own, outside the installation, so
- * counting a call neither contends with other writes nor creates user data.
+ * The call times of each limit are a field of one document outside the
+ * installation, so counting a call neither locks nor creates user data.
  */
 export function createRateLimitAdapter(firestore) {
   return {
-    /** Returns false if maxCallCount calls were counted in the last windowMs. */
-    async tryCountCall(installationId, { maxCallCount, windowMs }, nowMs) {
+    /** Returns false if callCount more calls exceed maxCallCount in a minute. */
+    async tryCountCalls(
+      installationId,
+      { limitName, callCount, maxCallCount },
+      nowMs,
+    ) {
       const reference = getRateLimitsRef(firestore).doc(installationId);
       let isCounted = false;
-      // Each conflict is another counted call, so maxCallCount bounds the loop.
+      // Each conflict is another counted call, so the limits bound the loop.
       while (!isCounted) {
         const document = await reference.get();
-        const callTimes = (document.get('callTimes') ?? []).filter(
-          callTime => callTime > nowMs - windowMs,
-        );
-        if (callTimes.length >= maxCallCount) {
+        const callTimes = (document.get(limitName) ?? [])
+          .filter(callTime => callTime > nowMs - MINUTE_MS)
+          .concat(Array(callCount).fill(nowMs));
+        if (callTimes.length > maxCallCount) {
           return false;
         }
         const fields = addDeleteAt(
-          { callTimes: [...callTimes, nowMs] },
-          nowMs + windowMs,
+          { [limitName]: callTimes },
+          nowMs + MINUTE_MS,
         );
         isCounted = await tryWrite(
           document.exists

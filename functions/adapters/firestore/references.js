@@ -30,8 +30,12 @@ export function getDeliveriesRef(firestore, installationId) {
 
 // The collections below outlive an installation's data.
 
-export function getCheckJobsRef(firestore) {
-  return firestore.collection('checkJobs');
+export function getJobCollectionId(kind) {
+  return `${kind}Jobs`;
+}
+
+export function getJobsRef(firestore, kind) {
+  return firestore.collection(getJobCollectionId(kind));
 }
 
 export function getCodeQuotasRef(firestore) {

@@ -1,11 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { RequestError } from '@certleaf/domain';
+
 import { createChannelTransaction } from './channelTransaction.js';
-import { writeCheckJob } from './checkJobs.js';
 import { writeSnapshotAndEvents } from './checkResults.js';
 import { getExistingDocuments, toRecord } from './documents.js';
+import { writeJob } from './jobs.js';
 import { listHeldPurchases } from './purchases.js';
 import { getCertificatesRef, getInstallationRef } from './references.js';
+import { isTombstone, TOMBSTONE } from './tombstones.js';
 import { addUpdatedAt, incrementVersion } from './writes.js';
 
 /** Returns the operations of a transaction, confined to one installation. */
@@ -18,6 +21,7 @@ export function createInstallationTransaction(
   const certificatesRef = getCertificatesRef(firestore, installationId);
 
   const certificateDocumentById = new Map();
+  let hasTombstone = false;
 
   function toCertificate(document) {
     certificateDocumentById.set(document.id, document);
@@ -29,14 +33,21 @@ export function createInstallationTransaction(
     return docs.map(toCertificate);
   }
 
+  function queueJob(kind, fields, nowMs) {
+    writeJob(firestore, transaction, kind, fields, nowMs);
+  }
+
   return {
     ...createChannelTransaction(firestore, transaction, installationId),
 
     listPurchases: () =>
       listHeldPurchases(firestore, transaction, installationId),
 
+    /** Returns null without a record, which includes a running deletion. */
     async getInstallation() {
-      return toRecord(await transaction.get(installationRef));
+      const document = await transaction.get(installationRef);
+      hasTombstone = isTombstone(document);
+      return hasTombstone ? null : toRecord(document);
     },
 
     async getCertificates(certificateIds) {
@@ -54,12 +65,20 @@ export function createInstallationTransaction(
         certificatesRef.where('host', '==', host).where('port', '==', port),
       ),
 
+    /** Throws if getInstallation found a running deletion. */
     setInstallation(installation) {
+      if (hasTombstone) {
+        throw new RequestError(
+          'unavailable',
+          'serverError',
+          'The installation is being deleted.',
+        );
+      }
       transaction.set(installationRef, installation);
     },
 
-    deleteInstallation() {
-      transaction.delete(installationRef);
+    setTombstone() {
+      transaction.set(installationRef, TOMBSTONE);
     },
 
     /** Returns the record as it will be stored. */
@@ -96,13 +115,15 @@ export function createInstallationTransaction(
       writeSnapshotAndEvents(firestore, transaction, installation, checkResult);
     },
 
+    queueJob,
+
     /** Queues a background check of certificates. */
     queueChecks(certificates, nowMs) {
       const certificatePaths = certificates.map(
         certificate => certificatesRef.doc(certificate.id).path,
       );
       if (certificatePaths.length > 0) {
-        writeCheckJob(firestore, transaction, certificatePaths, nowMs);
+        queueJob('check', { certificatePaths }, nowMs);
       }
     },
   };

@@ -10,6 +10,8 @@ import { sendMessage } from './sendMessage.js';
 
 /** Longer than any attempt. After a crash, the message is due when it expires. */
 export const LEASE_DURATION_MS = 3 * MINUTE_MS;
+// With less left, as after a stalled commit, another job could send it as well.
+const MIN_REMAINING_LEASE_MS = MINUTE_MS;
 
 /** Deletes message, and makes its last attempt the final one in the log. */
 async function cancelMessage(transaction, { id, lastDeliveryId }) {
@@ -26,8 +28,8 @@ async function cancelMessage(transaction, { id, lastDeliveryId }) {
 }
 
 /**
- * Returns {message, channel}, or null if another run leased dueMessage after
- * it was listed, or it is no longer to be sent.
+ * Returns {message, channel, expiresAt}, or null if another job leased
+ * dueMessage after it was listed, or it is no longer to be sent.
  */
 async function leaseMessage(transaction, dueMessage, eventCount, nowMs) {
   const storedMessage = await transaction.getMessage(dueMessage.id);
@@ -52,7 +54,7 @@ async function leaseMessage(transaction, dueMessage, eventCount, nowMs) {
     nextAttemptAt: nowMs + LEASE_DURATION_MS,
   };
   transaction.setMessage(message);
-  return { message, channel };
+  return { message, channel, expiresAt: message.nextAttemptAt };
 }
 
 /** Writes nothing if the lease was lost or the cloud data was deleted. */
@@ -84,7 +86,10 @@ function scheduleRetry({ delivery, isRetryable }) {
     : delivery;
 }
 
-/** Sends dueMessage under a lease. Returns its Delivery's status, or 'skipped'. */
+/**
+ * Sends dueMessage under a lease. Returns {status, isThrottled?}, where status
+ * is that of its Delivery, or 'skipped'.
+ */
 export async function attemptMessage(adapters, dueMessage, events) {
   const { clock, installations } = adapters;
   const { installationId } = dueMessage;
@@ -93,21 +98,20 @@ export async function attemptMessage(adapters, dueMessage, events) {
     transaction =>
       leaseMessage(transaction, dueMessage, events.length, clock.getNowMs()),
   );
-  if (!lease) {
-    return 'skipped';
+  if (!lease || lease.expiresAt - clock.getNowMs() < MIN_REMAINING_LEASE_MS) {
+    return { status: 'skipped' };
   }
 
   const { message, channel } = lease;
-  const delivery = scheduleRetry(
-    await sendMessage(
-      adapters,
-      channel,
-      { ...message, events },
-      message.attemptCount + 1,
-    ),
+  const attempt = await sendMessage(
+    adapters,
+    channel,
+    { ...message, events },
+    message.attemptCount + 1,
   );
+  const delivery = scheduleRetry(attempt);
   await installations.runTransaction(installationId, transaction =>
     recordAttempt(transaction, message, delivery),
   );
-  return delivery.status;
+  return { status: delivery.status, isThrottled: attempt.isThrottled };
 }

@@ -36,7 +36,8 @@ async function sendWebhook({ clock, webhookClient }, channel, message) {
 
 /**
  * Makes one attempt to send message, {id, createdAt, events, isTest?}. Returns
- * its unsaved Delivery, and whether another attempt could succeed.
+ * its unsaved Delivery, whether another attempt could succeed, and whether the
+ * SMTP server asked for a lower rate.
  */
 export async function sendMessage(adapters, channel, message, attemptNumber) {
   const at = adapters.clock.getNowMs();
@@ -47,6 +48,7 @@ export async function sendMessage(adapters, channel, message, attemptNumber) {
     providerCode = null,
     errorCode = null,
     isPermanent = false,
+    isThrottled = false,
   } = await send(adapters, channel, message);
 
   if (failureCause) {
@@ -75,5 +77,9 @@ export async function sendMessage(adapters, channel, message, attemptNumber) {
     nextAttemptAt: null,
     at,
   };
-  return { delivery, isRetryable: failureCause !== null && !isPermanent };
+  return {
+    delivery,
+    isRetryable: failureCause !== null && !isPermanent,
+    isThrottled,
+  };
 }

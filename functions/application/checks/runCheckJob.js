@@ -1,4 +1,4 @@
-import { isKnownSlow, SECOND_MS } from '@certleaf/domain';
+import { isKnownSlow, LIMITS, SECOND_MS } from '@certleaf/domain';
 import pMap from 'p-map';
 
 import {
@@ -6,10 +6,8 @@ import {
   checkCertificate,
 } from './checkCertificate.js';
 
-export const JOB_TIMEOUT_SECONDS = 540;
-
 // Leaves a minute for the running checks and the continuation job.
-const LAST_CHECK_START_MS = (JOB_TIMEOUT_SECONDS - 60) * SECOND_MS;
+const LAST_CHECK_START_MS = (LIMITS.jobTimeoutSeconds - 60) * SECOND_MS;
 const MAX_CONCURRENT_CHECK_COUNT = 300;
 
 function isDue({ nextCheckAt }, nowMs) {
@@ -48,9 +46,9 @@ async function loadDueCertificates(adapters, certificatePaths, nowMs) {
   );
 
   return dueCertificates
-    .map(due => ({
-      ...due,
-      installation: installationById.get(due.installationId),
+    .map(dueCertificate => ({
+      ...dueCertificate,
+      installation: installationById.get(dueCertificate.installationId),
     }))
     .filter(({ installation }) => installation)
     .sort((left, right) => getPriority(right) - getPriority(left));
@@ -82,7 +80,11 @@ async function runCheck(adapters, loadedCertificate, startedAt) {
   }
 }
 
-async function checkCertificates(adapters, job) {
+/**
+ * Checks those of job.certificatePaths that are still due, so running a job
+ * again repeats nothing. It rejects when the job should be retried.
+ */
+export async function runCheckJob(adapters, job) {
   const startedAt = adapters.clock.getNowMs();
   await assertCheckerAvailable(adapters);
   const dueCertificates = await loadDueCertificates(
@@ -92,7 +94,7 @@ async function checkCertificates(adapters, job) {
   );
   const outcomes = await pMap(
     dueCertificates,
-    due => runCheck(adapters, due, startedAt),
+    dueCertificate => runCheck(adapters, dueCertificate, startedAt),
     { concurrency: MAX_CONCURRENT_CHECK_COUNT },
   );
   const getPaths = outcome =>
@@ -102,8 +104,9 @@ async function checkCertificates(adapters, job) {
 
   const deferredPaths = getPaths('deferred');
   if (deferredPaths.length > 0) {
-    await adapters.checkJobs.createJob(
-      deferredPaths,
+    await adapters.jobs.queueJob(
+      'check',
+      { certificatePaths: deferredPaths },
       adapters.clock.getNowMs(),
     );
   }
@@ -128,19 +131,5 @@ async function checkCertificates(adapters, job) {
     throw new Error(
       `Firestore or the checker's own DNS was unavailable for ${unavailableCount} checks of job ${job.id}.`,
     );
-  }
-}
-
-/**
- * Checks those of job.certificatePaths that are still due, so running a job
- * again repeats nothing. It rejects when the job should be retried.
- */
-export async function runCheckJob(adapters, job) {
-  let state = 'failed';
-  try {
-    await checkCertificates(adapters, job);
-    state = 'finished';
-  } finally {
-    await adapters.checkJobs.setJobState(job.id, state);
   }
 }

@@ -1,47 +1,28 @@
-/** Afterwards, no check, delivery or add that is already running can commit. */
-async function stopWrites(transaction, nowMs) {
-  const installation = await transaction.getInstallation();
+/**
+ * Once this commits, the installation reads as absent, no running check,
+ * delivery or add can commit, and a job guarantees the rest of the deletion.
+ */
+async function startDeletion(transaction, installationId, nowMs) {
   // A check commits only to an existing certificate.
   for (const certificate of await transaction.listCertificates()) {
     transaction.deleteCertificate(certificate.id);
   }
-  if (installation) {
-    transaction.setInstallation({
-      ...installation,
-      certificateCount: 0,
-      // A delivery is recorded only with PRO.
-      proOwned: false,
-      // addCertificate commits only while createdAt is unchanged.
-      createdAt: nowMs,
-    });
-  }
+  transaction.setTombstone();
+  transaction.queueJob('deletion', { installationId }, nowMs);
 }
 
-/** Returns false if a certificate was added after stopWrites. */
-async function tryDeleteRecord(transaction) {
-  const installation = await transaction.getInstallation();
-  if (installation?.certificateCount > 0) {
-    return false;
-  }
-  transaction.deleteInstallation();
-  return true;
-}
-
-/** The installation's record goes last, so a 404 means that nothing is left. */
+/** Resolves when nothing is left, usually before its job has started. */
 export async function deleteCloudData(
   { clock, installations },
   installationId,
 ) {
-  let isDeleted = false;
-  while (!isDeleted) {
-    await installations.runTransaction(installationId, transaction =>
-      stopWrites(transaction, clock.getNowMs()),
-    );
-    await installations.deleteSubcollections(installationId);
-    isDeleted = await installations.runTransaction(
-      installationId,
-      tryDeleteRecord,
-    );
-  }
+  await installations.runTransaction(installationId, transaction =>
+    startDeletion(transaction, installationId, clock.getNowMs()),
+  );
+  await installations.finishDeletion(installationId);
   return {};
+}
+
+export function runDeletionJob({ installations }, { installationId }) {
+  return installations.finishDeletion(installationId);
 }

@@ -1,3 +1,4 @@
+export * from './dispatch.js';
 export * from './emailAddress.js';
 export * from './eventUrgency.js';
 export * from './rules.js';

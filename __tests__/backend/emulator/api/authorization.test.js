@@ -23,6 +23,8 @@ const OTHER_FUNCTION_NAMES = [
   'recheckPurchases',
   'runCheckJob',
   'runChecks',
+  'runDeletionJob',
+  'runDispatchJob',
   'unsubscribeEmail',
 ];
 const CALLABLE_NAMES = Object.keys(backend.functions).filter(

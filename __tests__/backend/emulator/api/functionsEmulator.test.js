@@ -6,6 +6,7 @@ import {
   signInAnonymously,
   waitUntil,
 } from '../../../../dev/backend/index.js';
+import { getFunctionsUrl } from '../../../../dev/emulators.js';
 import { createFunctions } from '../../../../functions/createFunctions.js';
 import { listCertificates } from '../../support/scenarios.js';
 
@@ -52,6 +53,34 @@ for (const [description, idToken] of [
     await assert.rejects(callFunction('listCertificates', {}, idToken), {
       code: 'unauthenticated',
     });
+  });
+}
+
+for (const [description, dataJson] of [
+  ['arrays nested 20,000 deep', '['.repeat(20_000) + ']'.repeat(20_000)],
+  [
+    'objects nested 20,000 deep',
+    `${'{"a":'.repeat(20_000)}1${'}'.repeat(20_000)}`,
+  ],
+  ['an unknown @type', '{"syncCursor": {"@type": "unknown"}}'],
+]) {
+  test(`a request with ${description} gets a 400`, async () => {
+    const { idToken } = await signInAnonymously();
+
+    const response = await fetch(`${getFunctionsUrl()}/listCertificates`, {
+      method: 'POST',
+      headers: {
+        Authorization: `Bearer ${idToken}`,
+        'Content-Type': 'application/json',
+      },
+      body: `{"data": ${dataJson}}`,
+    });
+
+    const { error } = await response.json();
+    assert.deepEqual(
+      [response.status, error.details.reason],
+      [400, 'invalidRequest'],
+    );
   });
 }
 

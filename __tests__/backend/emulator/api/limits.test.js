@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 
 import { MINUTE_MS } from '@certleaf/domain';
 
+import { CALLABLES } from '../../../../functions/application/callables.js';
 import { START_MS } from '../../support/probeResults.js';
 import {
   buildEntries,
@@ -31,12 +32,14 @@ describe('a request past a limit', () => {
 });
 
 describe('the rate limit', () => {
-  /** Returns a client that has made callCount on-demand calls at START_MS. */
-  async function setUpCalls(callCount) {
-    const { backend, client, certificateId } = await setUpCertificate();
+  /** Returns a client that has made callCount calls of limitName at START_MS. */
+  async function setUpCalls(callCount, limitName = 'onDemand') {
+    const { backend, client, certificateId } = await setUpCertificate({
+      productId: 'pro',
+    });
     await backend.firestore
       .doc(`rateLimits/${client.uid}`)
-      .update({ callTimes: Array(callCount).fill(START_MS) });
+      .update({ [limitName]: Array(callCount).fill(START_MS) });
     const checkNow = () => client.callFunction('checkNow', { certificateId });
     return { backend, client, certificateId, checkNow };
   }
@@ -74,7 +77,65 @@ describe('the rate limit', () => {
     assert.equal(certificate.lastCheckedAt, START_MS + MINUTE_MS);
   });
 
-  test('does not apply to edits', async () => {
+  for (const [functionName, request, limitName, limit] of [
+    [
+      'addWebhook',
+      { url: 'https://example.com', format: 'generic' },
+      'channel',
+      60,
+    ],
+    [
+      'updateCertificate',
+      { certificateId: 'id', paused: false },
+      'resume',
+      120,
+    ],
+    [
+      'updateCertificates',
+      { certificateIds: [], paused: false },
+      'resume',
+      120,
+    ],
+    ['updateCertificates', { certificateIds: [], paused: true }, 'edit', 600],
+    [
+      'verifyPurchase',
+      { platform: 'ios', productId: 'pro', transactionId: '1' },
+      'purchase',
+      60,
+    ],
+    ['deleteCloudData', {}, 'deletion', 10],
+  ]) {
+    test(`rejects ${functionName} after ${limit} ${limitName} calls`, async () => {
+      const { client } = await setUpCalls(limit, limitName);
+
+      await assert.rejects(client.callFunction(functionName, request), {
+        details: { reason: 'rateLimited', limit },
+      });
+    });
+  }
+
+  test('counts a request with 628 ids as 7 calls', async () => {
+    const { client } = await setUpCalls(120 - 7, 'resume');
+    const resumeCertificates = idCount =>
+      client.callFunction('updateCertificates', {
+        certificateIds: Array(idCount).fill('id'),
+        paused: false,
+      });
+
+    await resumeCertificates(628);
+
+    await assert.rejects(resumeCertificates(1), { reason: 'rateLimited' });
+  });
+
+  test('covers every callable that does more than get or list', () => {
+    const unlimitedNames = Object.keys(CALLABLES).filter(
+      name => !CALLABLES[name].getRateLimitName && !/^(get|list)/.test(name),
+    );
+
+    assert.deepEqual(unlimitedNames, []);
+  });
+
+  test('of checks does not apply to edits', async () => {
     const { client, certificateId } = await setUpCalls(60);
 
     const { certificate } = await client.callFunction('updateCertificate', {

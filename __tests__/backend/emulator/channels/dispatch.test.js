@@ -38,6 +38,25 @@ test('a steady stream of events is sent once the oldest is five minutes old', as
   assert.deepEqual(receiver.requests.map(getEventCount), [6]);
 });
 
+test('a due retry does not send an unfinished burst early', async t => {
+  const {
+    addWebhook,
+    clock,
+    dispatchAlerts,
+    dispatchEvents,
+    receiver,
+    storeEvents,
+  } = await setUpChannelBackend(t);
+  await addWebhook('generic', { path: 'unavailable' });
+  await dispatchEvents();
+  clock.advance(MINUTE_MS);
+  await storeEvents([createEvent(), createEvent()]);
+
+  await dispatchAlerts();
+
+  assert.deepEqual(receiver.requests.map(getEventCount), [1, 1]);
+});
+
 test('a new channel gets no event that was dispatched before it', async t => {
   const { addWebhook, dispatchAfter, dispatchEvents, receiver } =
     await setUpChannelBackend(t);

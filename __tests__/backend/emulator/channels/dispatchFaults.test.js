@@ -3,7 +3,6 @@ import { test } from 'node:test';
 
 import { HOUR_MS, MINUTE_MS } from '@certleaf/domain';
 
-import { waitUntil } from '../../../../dev/backend/waitUntil.js';
 import { respondByPath } from '../../../../dev/servers/webhookServer.js';
 import { LEASE_DURATION_MS } from '../../../../functions/application/channels/attemptMessage.js';
 import { setUpChannelBackend } from '../../support/channelBackend.js';
@@ -28,6 +27,42 @@ test('two simultaneous runs send the message once', async t => {
   await Promise.all([dispatchAlerts(), dispatchAlerts()]);
 
   assert.equal(receiver.requests.length, 1);
+});
+
+test('a job that is delivered again sends nothing again', async t => {
+  const { addWebhook, dispatchEvents, firestore, receiver, runJob } =
+    await setUpChannelBackend(t);
+  await addWebhook('generic');
+  await addWebhook('generic', { path: 'unavailable' });
+  await dispatchEvents();
+  const { docs } = await firestore.collection('dispatchJobs').get();
+
+  await runJob(docs[0]);
+
+  assert.equal(receiver.requests.length, 2);
+});
+
+test('a job that stalls until its lease has expired does not send as well', async t => {
+  const { adapters, dispatchAfter, dispatchAlerts, mails, queueMails } =
+    await setUpChannelBackend(t);
+  await queueMails(1);
+  const { runTransaction } = adapters.installations;
+  const { mock } = t.mock.method(
+    adapters.installations,
+    'runTransaction',
+    async (installationId, callback) => {
+      const lease = await runTransaction(installationId, callback);
+      if (lease) {
+        mock.restore();
+        await dispatchAfter(LEASE_DURATION_MS);
+      }
+      return lease;
+    },
+  );
+
+  await dispatchAlerts();
+
+  assert.equal(mails.length, 1);
 });
 
 test('the next run skips a message whose attempt is in progress', async t => {
@@ -92,31 +127,6 @@ test('an error in one message is logged and stops no other', async t => {
   assert.match(
     logger.entries.find(({ severity }) => severity === 'error').error,
     /injected crash/,
-  );
-});
-
-test('silent receivers delay no other channel', async t => {
-  const backend = await setUpChannelBackend(t);
-  const emailId = await backend.addVerifiedEmail();
-  for (const format of ['generic', 'slack', 'wecom']) {
-    await backend.addWebhook(format);
-  }
-  const openResponses = [];
-  backend.receiver.sendResponse = (request, response) =>
-    openResponses.push(response);
-
-  const pendingRun = backend.dispatchEvents();
-  await waitUntil(
-    async () =>
-      openResponses.length === 3 && (await backend.listDeliveries()).length > 0,
-  );
-  const deliveries = await backend.listDeliveries();
-  openResponses.forEach(response => response.destroy());
-  await pendingRun;
-
-  assert.deepEqual(
-    deliveries.map(({ channelId, status }) => [channelId, status]),
-    [[emailId, 'sent']],
   );
 });
 

@@ -4,18 +4,20 @@ import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@certleaf/domain';
 
 import { findClosedPort } from '../../../../dev/servers/loopbackServer.js';
-import { queueMessages } from '../../../../functions/application/channels/queueMessages.js';
 import { setUpChannelBackend } from '../../support/channelBackend.js';
+import {
+  createRejectionOptions,
+  startMailbox,
+} from '../../support/channelServers.js';
 
-/** Queues mailCount separate messages to one address. */
-async function setUpQueuedMails(t, mailCount, smtpOptions) {
-  const backend = await setUpChannelBackend(t, { smtpOptions });
-  await backend.addVerifiedEmail();
-  for (let index = 0; index < mailCount; index += 1) {
-    await backend.storeEvents();
-    await queueMessages(backend.adapters, backend.installationRef.id);
-  }
-  return backend;
+/** Sends the backend's mail to a new server with smtpOptions. */
+async function replaceMailbox(t, backend, smtpOptions) {
+  const { mailConfig } = await startMailbox(t, smtpOptions);
+  Object.assign(backend.mailConfig, mailConfig);
+}
+
+async function listStatuses(backend) {
+  return (await backend.listDeliveries()).map(({ status }) => status);
 }
 
 test('only verified and enabled addresses get an alert', async t => {
@@ -48,40 +50,69 @@ test('a mail is retried when the SMTP server is back', async t => {
   assert.equal(mails.length, 1);
 });
 
-test('a permanent SMTP failure is logged as failed without a retry', async t => {
+test('a mail is retried after the SMTP login was rejected', async t => {
   const backend = await setUpChannelBackend(t);
   await backend.addVerifiedEmail();
-  backend.mailConfig.auth = { user: 'certleaf', pass: 'wrong' };
+  const { auth } = backend.mailConfig;
+  backend.mailConfig.auth = { ...auth, pass: 'wrong' };
+  await backend.dispatchEvents();
+  backend.mailConfig.auth = auth;
+
+  await backend.dispatchAfter(MINUTE_MS);
+
+  assert.equal(backend.mails.length, 1);
+  assert.deepEqual(await listStatuses(backend), ['sent', 'retrying']);
+});
+
+test('a rejected recipient is logged as failed without a retry', async t => {
+  const backend = await setUpChannelBackend(t);
+  await backend.addVerifiedEmail();
+  await replaceMailbox(t, backend, createRejectionOptions(550));
 
   await backend.dispatchEvents();
   await backend.dispatchAfter(HOUR_MS);
 
-  const deliveries = await backend.listDeliveries();
-  assert.deepEqual(
-    deliveries.map(({ status }) => status),
-    ['failed'],
-  );
+  assert.deepEqual(await listStatuses(backend), ['failed']);
 });
 
 test('a burst of mail stays within the connection limit of the SMTP server', async t => {
-  const { dispatchAlerts, mails } = await setUpQueuedMails(t, 12, {
-    maxClients: 10,
+  const backend = await setUpChannelBackend(t, {
+    smtpOptions: { maxClients: 10 },
   });
+  await backend.queueMails(12);
 
-  await dispatchAlerts();
+  await backend.dispatchAlerts();
 
-  assert.equal(mails.length, 12);
+  assert.equal(backend.mails.length, 12);
 });
 
-test('a run that a slow SMTP server delays leaves the remaining mail queued', async t => {
-  const { adapters, clock, dispatchAlerts } = await setUpQueuedMails(t, 6);
-  t.mock.method(adapters.mailer, 'sendMail', async () => {
-    clock.advance(MINUTE_MS);
-    return { failureCause: null };
-  });
+test('an SMTP server that throttles gets one attempt per connection', async t => {
+  const backend = await setUpChannelBackend(t);
+  await backend.queueMails(12);
+  await replaceMailbox(t, backend, createRejectionOptions(421));
 
-  await dispatchAlerts();
+  await backend.dispatchAlerts();
 
-  const messages = await adapters.channels.listDueMessages(clock.getNowMs(), 6);
-  assert.equal(messages.length, 1);
+  assert.deepEqual(await listStatuses(backend), Array(5).fill('retrying'));
+});
+
+test('a job that a slow SMTP server delays leaves the remaining mail for the next run', async t => {
+  const backend = await setUpChannelBackend(t);
+  await backend.queueMails(12);
+  const { mock } = t.mock.method(
+    backend.adapters.mailer,
+    'sendMail',
+    async () => {
+      backend.clock.advance(MINUTE_MS / 4);
+      return { failureCause: null };
+    },
+  );
+  await backend.dispatchAlerts();
+  const firstRunCount = mock.callCount();
+  mock.restore();
+
+  await backend.dispatchAlerts();
+
+  assert.ok(firstRunCount < 12);
+  assert.equal(firstRunCount + backend.mails.length, 12);
 });

@@ -46,6 +46,12 @@ const OPERATIONS = {
     db.collection('purchases').add({ installationIds: [client.uid] }),
   'queue a check job': db =>
     db.collection('checkJobs').add({ certificatePaths: [certificatePath] }),
+  'queue a dispatch job': db =>
+    db.collection('dispatchJobs').add({ installationIds: [client.uid] }),
+  'list the dispatch jobs': db => db.collection('dispatchJobs').get(),
+  'queue a deletion job': db =>
+    db.collection('deletionJobs').add({ installationId: client.uid }),
+  'list the deletion jobs': db => db.collection('deletionJobs').get(),
   'reset the rate limit': db => db.doc(`rateLimits/${client.uid}`).delete(),
 };
 

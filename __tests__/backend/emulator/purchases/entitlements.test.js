@@ -170,7 +170,7 @@ for (const [description, changes, reason] of [
   ['a slot count from the client', { slotsAdded: 9000 }, 'invalidRequest'],
   ['a path in transactionId', { transactionId: 'dev-/../1' }, 'invalidRequest'],
 ]) {
-  test(`verifyPurchase rejects ${description} and stores nothing`, async () => {
+  test(`verifyPurchase rejects ${description} and stores no record`, async () => {
     const backend = createTestBackend();
 
     await assert.rejects(
@@ -179,6 +179,10 @@ for (const [description, changes, reason] of [
         .callFunction('verifyPurchase', { ...PACK, ...changes }),
       { reason },
     );
-    assert.deepEqual(await backend.firestore.listCollections(), []);
+    const collections = await backend.firestore.listCollections();
+    assert.deepEqual(
+      collections.map(({ id }) => id).filter(id => id !== 'rateLimits'),
+      [],
+    );
   });
 }

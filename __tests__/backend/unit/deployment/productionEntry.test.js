@@ -40,6 +40,14 @@ test('the production entry exports every function and no dev function', () => {
   );
 });
 
+test("no function asks for more instances than a new project's quota allows", () => {
+  const unboundedNames = Object.entries(productionFunctions)
+    .filter(([, { __endpoint }]) => !(__endpoint.maxInstances <= 10))
+    .map(([name]) => name);
+
+  assert.deepEqual(unboundedNames, []);
+});
+
 for (const packagePath of ['.', 'domain']) {
   test(`${path.join('functions', packagePath)} imports only its own files and declared dependencies`, async () => {
     assert.deepEqual(

@@ -1,0 +1,26 @@
+import { runDispatchJob } from './channels/runDispatchJob.js';
+import { runCheckJob } from './checks/runCheckJob.js';
+import { runDeletionJob } from './installations/deleteCloudData.js';
+
+/**
+ * Every job function. queueJob(kind, fields) leads to a call of
+ * handleJob(adapters, {id, ...fields}), which is retried after it rejects or its
+ * instance is killed. It can also be late, or overlap a call for the same job,
+ * so it reads from Firestore what remains to be done. concurrency is the number
+ * of jobs that one instance runs at once.
+ */
+export const JOBS = {
+  runCheckJob: { kind: 'check', handleJob: runCheckJob, concurrency: 1 },
+  runDeletionJob: {
+    kind: 'deletion',
+    handleJob: runDeletionJob,
+    concurrency: 10,
+  },
+  // A job that waits for a silent server overlaps the next minute's job.
+  runDispatchJob: {
+    kind: 'dispatch',
+    handleJob: runDispatchJob,
+    concurrency: 2,
+    secretGroup: 'mail',
+  },
+};
