@@ -1,3 +1,5 @@
+import { maskWebhookUrl } from '@certleaf/domain';
+
 import { EMAIL, WEBHOOK } from '../../support/channelRecords.js';
 import { NOW_MS } from '../../support/records.js';
 import { renderApp } from '../../support/renderApp.js';
@@ -22,7 +24,8 @@ function createChannelHandlers(initialChannels) {
     sendVerificationCode: ({ channelId }) =>
       storeChannel(channelId, { verifyCodeSentAt: NOW_MS }),
     verifyEmail: ({ channelId }) => storeChannel(channelId, { verified: true }),
-    addWebhook: ({ id, format }) => storeChannel(id, { ...WEBHOOK, format }),
+    addWebhook: ({ id, format, url }) =>
+      storeChannel(id, { ...WEBHOOK, format, url: maskWebhookUrl(url) }),
     updateChannel: ({ channelId, enabled = true }) =>
       storeChannel(channelId, { enabled }),
     deleteChannel({ channelId }) {
