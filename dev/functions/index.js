@@ -4,12 +4,12 @@ import { getFirestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { createAdapters } from '../../functions/adapters/index.js';
-import { createProber } from '../../functions/adapters/tls/index.js';
 import { createFunctions } from '../../functions/createFunctions.js';
 import { getDevMailConfig } from './channels.js';
 import { devClock } from './clock.js';
 import { createDevCallables } from './devCallables.js';
 import { createDevNetwork } from './network.js';
+import { createDevProber } from './prober.js';
 import { createDevStoreVerifier } from './purchases.js';
 
 const firestore = getFirestore(initializeApp());
@@ -23,7 +23,7 @@ const functions = createFunctions(
     clock: devClock,
     logger,
     network,
-    prober: createProber(network, { timeoutMs }),
+    prober: createDevProber(network, { timeoutMs }),
     storeVerifier: createDevStoreVerifier(),
     getMailConfig: getDevMailConfig,
   }),
