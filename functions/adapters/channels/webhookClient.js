@@ -4,11 +4,13 @@ import { isIP } from 'node:net';
 import tls from 'node:tls';
 
 import { parseEndpoint } from '@certleaf/domain';
+import pTimeout from 'p-timeout';
 
 import { resolvePublicAddresses } from '../network/index.js';
 
 const MAX_ADDRESS_COUNT = 3;
 const MAX_RESPONSE_BYTE_COUNT = 16 * 1024;
+const TIMEOUT_ERROR_NAMES = ['AbortError', 'TimeoutError'];
 
 /** Returns the first MAX_RESPONSE_BYTE_COUNT bytes, also of a truncated body. */
 function readBody(response) {
@@ -28,21 +30,11 @@ function readBody(response) {
 
 function toFailure(error, failureCause) {
   return {
-    failureCause: error.name === 'AbortError' ? 'timeout' : failureCause,
+    failureCause: TIMEOUT_ERROR_NAMES.includes(error.name)
+      ? 'timeout'
+      : failureCause,
     errorCode: error.code,
   };
-}
-
-/** Rejects with an AbortError unless promise settles within timeoutMs. */
-function applyTimeout(promise, timeoutMs) {
-  return new Promise((resolve, reject) => {
-    const error = new DOMException(
-      `No result in ${timeoutMs} ms`,
-      'AbortError',
-    );
-    const timer = setTimeout(reject, timeoutMs, error);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
 }
 
 /** An attempt has timeoutMs to resolve and connect, and timeoutMs to respond. */
@@ -50,10 +42,9 @@ export function createWebhookClient(network, timeoutMs) {
   /** Returns {addresses}, or {failureCause} if host has no public address. */
   async function resolveHost(host) {
     try {
-      const addresses = await applyTimeout(
-        resolvePublicAddresses(network, host),
-        timeoutMs,
-      );
+      const addresses = await pTimeout(resolvePublicAddresses(network, host), {
+        milliseconds: timeoutMs,
+      });
       return addresses.length > 0
         ? { addresses: addresses.slice(0, MAX_ADDRESS_COUNT) }
         : { failureCause: 'notPublic' };
