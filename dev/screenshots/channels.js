@@ -72,7 +72,7 @@ export async function captureChannelLimit(app, capture) {
   await app.injectFault('listChannels', 'serverError');
   await app.openRoute('Settings');
   await app.openRoute('Channels');
-  await waitForText(app.page, 'This may be out of date');
+  await waitForText(app.page, 'Couldn’t sync');
   await capture('refresh-error');
 }
 
