@@ -1,11 +1,12 @@
 import { DAY_MS, LIMITS } from '@certleaf/domain';
 
-import { toRecord } from './documents.js';
+import { getExistingDocuments, toRecord } from './documents.js';
 import {
   getChannelsRef,
   getCodeQuotasRef,
   getDeliveriesRef,
   getEventsRef,
+  getInstallationRef,
   getMessagesRef,
 } from './references.js';
 import { addDeleteAt } from './writes.js';
@@ -54,15 +55,13 @@ export function createChannelTransaction(
       );
     },
 
-    /** Returns the {id, createdAt} of the events that await dispatch. */
-    async listPendingEvents(maxCount) {
-      const { docs } = await transaction.get(
-        eventsRef
-          .where('dispatchPending', '==', true)
-          .select('id', 'createdAt')
-          .limit(maxCount),
-      );
-      return docs.map(document => document.data());
+    /** Returns those of eventIds that still await dispatch. */
+    async filterPendingEventIds(eventIds) {
+      const references = eventIds.map(eventId => eventsRef.doc(eventId));
+      const documents = await getExistingDocuments(transaction, references);
+      return documents
+        .filter(document => document.get('dispatchPending'))
+        .map(document => document.id);
     },
 
     /** Keeps updatedAt, so that the app does not sync the event again. */
@@ -70,7 +69,16 @@ export function createChannelTransaction(
       transaction.update(eventsRef.doc(eventId), { dispatchPending: false });
     },
 
-    getMessage: messageId => getRecord(messagesRef.doc(messageId)),
+    /** Reads a message, its channel and the installation in one request. */
+    async getMessageRecords({ id, channelId }) {
+      const documents = await transaction.getAll(
+        messagesRef.doc(id),
+        channelsRef.doc(channelId),
+        getInstallationRef(firestore, installationId),
+      );
+      const [message, channel, installation] = documents.map(toRecord);
+      return { message, channel, installation };
+    },
 
     setMessage(message) {
       transaction.set(

@@ -71,6 +71,16 @@ export function createChannelAdapter(firestore) {
       return docs.map(toRecordWithInstallationId)[0] ?? null;
     },
 
+    /** Returns the {id, createdAt} of the events that await dispatch. */
+    async listPendingEvents(installationId, maxCount) {
+      const { docs } = await getEventsRef(firestore, installationId)
+        .where('dispatchPending', '==', true)
+        .select('id', 'createdAt')
+        .limit(maxCount)
+        .get();
+      return docs.map(document => document.data());
+    },
+
     async listMessages(installationId) {
       const { docs } = await getMessagesRef(firestore, installationId).get();
       return docs.map(toRecordWithInstallationId);

@@ -8,6 +8,8 @@ import {
   SCHEMA_VERSION,
 } from '@certleaf/domain';
 
+import { isTombstone } from './tombstones.js';
+
 const READER_BY_COLLECTION_ID = {
   certificates: readCertificate,
   channels: readChannel,
@@ -17,13 +19,18 @@ const READER_BY_COLLECTION_ID = {
   snapshots: readSnapshot,
 };
 
+/** An installation has no record from the moment its deletion starts. */
+export function hasRecord(document) {
+  return document.exists && !isTombstone(document);
+}
+
 /**
  * Returns a document's record in the current shape, without the fields that
  * only queries use. Throws for a later schemaVersion, which a write from this
  * release could corrupt.
  */
 export function toRecord(document) {
-  if (!document.exists) {
+  if (!hasRecord(document)) {
     return null;
   }
   const { updatedAt, deleteAt, dispatchPending, ...fields } = document.data();
@@ -60,7 +67,7 @@ export function getInstallationId(document) {
 export async function getExistingDocuments(reader, references) {
   const documents =
     references.length > 0 ? await reader.getAll(...references) : [];
-  return documents.filter(document => document.exists);
+  return documents.filter(hasRecord);
 }
 
 export function splitIntoChunks(items, chunkSize) {

@@ -1,10 +1,11 @@
 import {
   getExistingDocuments,
+  hasRecord,
   readEachDocument,
   toRecord,
 } from './documents.js';
 import { getInstallationRef } from './references.js';
-import { finishDeletion, isTombstone } from './tombstones.js';
+import { finishDeletion } from './tombstones.js';
 import { createInstallationTransaction } from './transaction.js';
 
 export function createInstallationAdapter(firestore) {
@@ -12,10 +13,8 @@ export function createInstallationAdapter(firestore) {
     getInstallationRef(firestore, installationId);
 
   return {
-    /** Returns null without a record, which includes a running deletion. */
     async getInstallation(installationId) {
-      const document = await getRef(installationId).get();
-      return isTombstone(document) ? null : toRecord(document);
+      return toRecord(await getRef(installationId).get());
     },
 
     async getInstallations(installationIds, onReadError) {
@@ -23,22 +22,17 @@ export function createInstallationAdapter(firestore) {
         firestore,
         installationIds.map(getRef),
       );
-      return readEachDocument(
-        documents.filter(document => !isTombstone(document)),
-        toRecord,
-        onReadError,
-      );
+      return readEachDocument(documents, toRecord, onReadError);
     },
 
     /** Returns false, and writes nothing, if the installation has no record. */
     updateInstallation(installationId, fields) {
       return firestore.runTransaction(async transaction => {
         const document = await transaction.get(getRef(installationId));
-        const hasRecord = document.exists && !isTombstone(document);
-        if (hasRecord) {
+        if (hasRecord(document)) {
           transaction.update(document.ref, fields);
         }
-        return hasRecord;
+        return hasRecord(document);
       });
     },
 

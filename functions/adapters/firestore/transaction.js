@@ -43,11 +43,10 @@ export function createInstallationTransaction(
     listPurchases: () =>
       listHeldPurchases(firestore, transaction, installationId),
 
-    /** Returns null without a record, which includes a running deletion. */
     async getInstallation() {
       const document = await transaction.get(installationRef);
       hasTombstone = isTombstone(document);
-      return hasTombstone ? null : toRecord(document);
+      return toRecord(document);
     },
 
     async getCertificates(certificateIds) {

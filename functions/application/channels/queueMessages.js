@@ -22,25 +22,36 @@ export function createPendingMessage(channel, { batchId, eventIds }, nowMs) {
   };
 }
 
-/** Atomically turns a ready burst of events into one message per active channel. */
-export function queueMessages({ clock, installations }, installationId) {
-  return installations.runTransaction(installationId, async transaction => {
-    const nowMs = clock.getNowMs();
-    const pendingEvents = await transaction.listPendingEvents(MAX_EVENT_COUNT);
-    const eventTimes = pendingEvents.map(({ createdAt }) => createdAt);
-    if (!isBurstReady(eventTimes, nowMs)) {
-      return;
-    }
-    const installation = await transaction.getInstallation();
-    const storedChannels = installation?.proOwned
-      ? await transaction.listChannels()
-      : [];
+async function writeMessages(transaction, listedEventIds, channels, nowMs) {
+  // Another job may have queued some since they were listed.
+  const eventIds = await transaction.filterPendingEventIds(listedEventIds);
+  const installation = await transaction.getInstallation();
 
-    const eventIds = pendingEvents.map(({ id }) => id);
-    eventIds.forEach(transaction.clearDispatchPending);
+  eventIds.forEach(transaction.clearDispatchPending);
+  if (eventIds.length > 0 && installation?.proOwned) {
     const batch = { batchId: randomUUID(), eventIds };
-    for (const channel of storedChannels.filter(isChannelActive)) {
+    for (const channel of channels.filter(isChannelActive)) {
       transaction.setMessage(createPendingMessage(channel, batch, nowMs));
     }
-  });
+  }
+}
+
+/** Atomically turns a ready burst of events into one message per active channel. */
+export async function queueMessages(adapters, installationId) {
+  const nowMs = adapters.clock.getNowMs();
+  // Inside the transaction, a query would also lock out the checks' new events.
+  const pendingEvents = await adapters.channels.listPendingEvents(
+    installationId,
+    MAX_EVENT_COUNT,
+  );
+  const eventTimes = pendingEvents.map(({ createdAt }) => createdAt);
+  if (!isBurstReady(eventTimes, nowMs)) {
+    return;
+  }
+
+  const eventIds = pendingEvents.map(({ id }) => id);
+  const channels = await adapters.channels.listChannels(installationId);
+  await adapters.installations.runTransaction(installationId, transaction =>
+    writeMessages(transaction, eventIds, channels, nowMs),
+  );
 }

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { HOUR_MS, MINUTE_MS } from '@certleaf/domain';
 
 import { respondByPath } from '../../../../dev/servers/webhookServer.js';
-import { LEASE_DURATION_MS } from '../../../../functions/application/channels/attemptMessage.js';
+import { LEASE_DURATION_MS } from '../../../../functions/application/channels/messageLease.js';
 import { setUpChannelBackend } from '../../support/channelBackend.js';
 import { rejectOnce } from '../../support/scenarios.js';
 
@@ -160,6 +160,24 @@ for (const [change, applyChange] of Object.entries({
     );
   });
 }
+
+test('a message that was sent while PRO was lost is not repeated when PRO returns', async t => {
+  const {
+    addWebhook,
+    dispatchAfter,
+    dispatchEvents,
+    installationRef,
+    receiver,
+  } = await setUpChannelBackend(t);
+  await addWebhook('generic');
+  runDuringRequest(receiver, () => installationRef.update({ proOwned: false }));
+  await dispatchEvents();
+  await installationRef.update({ proOwned: true });
+
+  await dispatchAfter(LEASE_DURATION_MS);
+
+  assert.equal(receiver.requests.length, 1);
+});
 
 test('a channel that is removed during an attempt stays removed and gets no retry', async t => {
   const backend = await setUpChannelBackend(t);

@@ -27,41 +27,64 @@ async function cancelMessage(transaction, { id, lastDeliveryId }) {
   transaction.deleteMessage(id);
 }
 
-/**
- * Returns {message, channel, expiresAt}, or null if another job leased
- * dueMessage after it was listed, or it is no longer to be sent.
- */
-async function leaseMessage(transaction, dueMessage, eventCount, nowMs) {
-  const storedMessage = await transaction.getMessage(dueMessage.id);
-  if (storedMessage?.nextAttemptAt !== dueMessage.nextAttemptAt) {
+async function writeLease(transaction, dueMessage, events, nowMs) {
+  const { message, channel, installation } =
+    await transaction.getMessageRecords(dueMessage);
+  if (message?.nextAttemptAt !== dueMessage.nextAttemptAt) {
     return null;
   }
-  const installation = await transaction.getInstallation();
-  const channel = await transaction.getChannel(storedMessage.channelId);
   const isSendable =
-    eventCount > 0 &&
+    events.length > 0 &&
     installation?.proOwned &&
     channel &&
     isChannelActive(channel);
   if (!isSendable) {
-    await cancelMessage(transaction, storedMessage);
+    await cancelMessage(transaction, message);
     return null;
   }
 
-  const message = {
-    ...storedMessage,
+  const expiresAt = nowMs + LEASE_DURATION_MS;
+  const leasedMessage = {
+    ...message,
     leaseId: randomUUID(),
-    nextAttemptAt: nowMs + LEASE_DURATION_MS,
+    nextAttemptAt: expiresAt,
   };
-  transaction.setMessage(message);
-  return { message, channel, expiresAt: message.nextAttemptAt };
+  transaction.setMessage(leasedMessage);
+  return {
+    installationId: dueMessage.installationId,
+    message: leasedMessage,
+    channel,
+    events,
+    expiresAt,
+  };
+}
+
+/**
+ * Returns the exclusive right to send dueMessage, or null if another job leased
+ * it after it was listed, or it is no longer to be sent.
+ */
+export async function acquireLease(
+  { clock, installations },
+  dueMessage,
+  loadEvents,
+) {
+  const events = await loadEvents(dueMessage);
+  const lease = await installations.runTransaction(
+    dueMessage.installationId,
+    transaction =>
+      writeLease(transaction, dueMessage, events, clock.getNowMs()),
+  );
+  const isUsable =
+    lease && lease.expiresAt - clock.getNowMs() >= MIN_REMAINING_LEASE_MS;
+
+  return isUsable ? lease : null;
 }
 
 /** Writes nothing if the lease was lost or the cloud data was deleted. */
 async function recordAttempt(transaction, message, delivery) {
-  const storedMessage = await transaction.getMessage(message.id);
-  const installation = await transaction.getInstallation();
-  if (storedMessage?.leaseId !== message.leaseId || !installation?.proOwned) {
+  const { message: storedMessage, installation } =
+    await transaction.getMessageRecords(message);
+  if (storedMessage?.leaseId !== message.leaseId || !installation) {
     return;
   }
 
@@ -86,23 +109,11 @@ function scheduleRetry({ delivery, isRetryable }) {
     : delivery;
 }
 
-/**
- * Sends dueMessage under a lease. Returns {status, isThrottled?}, where status
- * is that of its Delivery, or 'skipped'.
- */
-export async function attemptMessage(adapters, dueMessage, events) {
-  const { clock, installations } = adapters;
-  const { installationId } = dueMessage;
-  const lease = await installations.runTransaction(
-    installationId,
-    transaction =>
-      leaseMessage(transaction, dueMessage, events.length, clock.getNowMs()),
-  );
-  if (!lease || lease.expiresAt - clock.getNowMs() < MIN_REMAINING_LEASE_MS) {
-    return { status: 'skipped' };
-  }
-
-  const { message, channel } = lease;
+/** Makes and records one attempt. Returns its Delivery's status, and isThrottled. */
+export async function sendLeasedMessage(
+  adapters,
+  { installationId, message, channel, events },
+) {
   const attempt = await sendMessage(
     adapters,
     channel,
@@ -110,7 +121,7 @@ export async function attemptMessage(adapters, dueMessage, events) {
     message.attemptCount + 1,
   );
   const delivery = scheduleRetry(attempt);
-  await installations.runTransaction(installationId, transaction =>
+  await adapters.installations.runTransaction(installationId, transaction =>
     recordAttempt(transaction, message, delivery),
   );
   return { status: delivery.status, isThrottled: attempt.isThrottled };

@@ -1,0 +1,113 @@
+import { SECOND_MS, sortByUrgency, sortRoundRobin } from '@certleaf/domain';
+import pLimit from 'p-limit';
+
+import { acquireLease, sendLeasedMessage } from './messageLease.js';
+
+// Per channel kind. Two jobs on one instance then open 4,000 of the 5,000
+// connections a minute that Cloud Run allows.
+const MAX_ATTEMPT_COUNT = 1000;
+const LAST_ATTEMPT_START_MS = 50 * SECOND_MS;
+// Attempts start only as fast as the CPU completes leases. If all started at
+// once, their handshakes would time out waiting for it.
+const LEASE_CONCURRENCY = 20;
+
+const MIN_MAIL_WORKER_COUNT = 5;
+const MAIL_COUNT_PER_WORKER = LAST_ATTEMPT_START_MS / SECOND_MS;
+
+/**
+ * No webhook waits for another's receiver. All mail goes through one SMTP
+ * account, so it gets only the connections that it needs at one second a mail.
+ */
+function getWorkerCount(channelKind, messageCount) {
+  return channelKind === 'webhook'
+    ? messageCount
+    : Math.max(
+        MIN_MAIL_WORKER_COUNT,
+        Math.ceil(messageCount / MAIL_COUNT_PER_WORKER),
+      );
+}
+
+/** Returns a loader that reads the events of a batch once for all channels. */
+function createEventLoader({ channels }) {
+  const eventsByBatchId = new Map();
+
+  return ({ installationId, batchId, eventIds }) => {
+    if (!eventsByBatchId.has(batchId)) {
+      eventsByBatchId.set(
+        batchId,
+        channels.getEvents(installationId, eventIds).then(sortByUrgency),
+      );
+    }
+    return eventsByBatchId.get(batchId);
+  };
+}
+
+/** Attempts the messages of channelKind, and returns the status of each attempt. */
+async function attemptChannelKind(adapters, channelKind, messages, loadEvents) {
+  const lastStartAt = adapters.clock.getNowMs() + LAST_ATTEMPT_START_MS;
+  const hasTimeLeft = () => adapters.clock.getNowMs() <= lastStartAt;
+  const runLimited = pLimit(LEASE_CONCURRENCY);
+  const messageQueue = sortRoundRobin(
+    messages.filter(message => message.channelKind === channelKind),
+  ).slice(0, MAX_ATTEMPT_COUNT);
+  const statuses = [];
+
+  /** Returns {status, isThrottled?}, and never rejects. */
+  async function attemptMessage(message) {
+    try {
+      const lease = await runLimited(() =>
+        hasTimeLeft() ? acquireLease(adapters, message, loadEvents) : null,
+      );
+      return lease
+        ? await sendLeasedMessage(adapters, lease)
+        : { status: 'skipped' };
+    } catch (error) {
+      adapters.logger.error('Attempting a message failed', {
+        error: error.stack,
+        installationId: message.installationId,
+        messageId: message.id,
+      });
+      return { status: 'error' };
+    }
+  }
+
+  // A worker that the SMTP server throttles ends, so that the rate falls to
+  // the account's limit and the waiting mail keeps all of its attempts.
+  async function runWorker() {
+    while (messageQueue.length > 0 && hasTimeLeft()) {
+      const { status, isThrottled } = await attemptMessage(
+        messageQueue.shift(),
+      );
+      statuses.push(status);
+      if (isThrottled) {
+        return;
+      }
+    }
+  }
+
+  const workerCount = getWorkerCount(channelKind, messageQueue.length);
+  await Promise.all(Array.from({ length: workerCount }, runWorker));
+  return statuses;
+}
+
+/** Attempts the due messages, and returns the number of attempts by status. */
+export async function attemptMessages(adapters, messages) {
+  const loadEvents = createEventLoader(adapters);
+  const statusLists = await Promise.all(
+    ['email', 'webhook'].map(channelKind =>
+      attemptChannelKind(adapters, channelKind, messages, loadEvents),
+    ),
+  );
+
+  const countByStatus = {
+    sent: 0,
+    retrying: 0,
+    failed: 0,
+    skipped: 0,
+    error: 0,
+  };
+  for (const status of statusLists.flat()) {
+    countByStatus[status] += 1;
+  }
+  return countByStatus;
+}
