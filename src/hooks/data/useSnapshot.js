@@ -12,7 +12,7 @@ export function useSnapshot(
   certificate,
   snapshotId = certificate?.currentSnapshotId ?? null,
 ) {
-  const { data, error, reload } = useCachedQuery(
+  const { data, ...query } = useCachedQuery(
     'getCertificate',
     { certificateId: certificate?.id },
     {
@@ -25,7 +25,8 @@ export function useSnapshot(
     [data?.snapshot, ...(data?.otherSnapshots ?? [])].find(
       candidate => candidate?.id === snapshotId,
     ) ?? null;
-  const isLoading = snapshotId !== null && snapshot === null && error === null;
+  const isLoading =
+    snapshotId !== null && snapshot === null && query.error === null;
 
   const services = useServices();
   const isRecordStale = data?.certificate.version > certificate?.version;
@@ -35,5 +36,5 @@ export function useSnapshot(
     }
   }, [services, isRecordStale]);
 
-  return { snapshot, isLoading, error, reload };
+  return { ...query, snapshot, isLoading };
 }

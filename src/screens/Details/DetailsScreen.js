@@ -49,7 +49,7 @@ function CertificateDetails({ certificateView }) {
   return (
     <Screen onRefresh={syncNow}>
       <DetailsHeader certificateView={certificateView} />
-      <SyncBanner />
+      <SyncBanner queries={snapshot ? [snapshotQuery] : []} />
       <StatusBanners {...cardProps} />
       <ValidityCard {...cardProps} />
       <DetailsActions certificateView={certificateView} />

@@ -32,7 +32,10 @@ export async function downloadBody(network, request, timeoutMs) {
   try {
     let url = new URL(request.url);
     for (let count = 0; count <= MAX_REDIRECT_COUNT; count++) {
-      const { body, location } = await requestUrl(url, request, { network, deadline });
+      const { body, location } = await requestUrl(url, request, {
+        network,
+        deadline,
+      });
       if (body) {
         return body;
       }
@@ -61,10 +64,14 @@ async function requestUrl(url, request, { network, deadline }) {
       method: request.getBody ? 'POST' : 'GET',
       headers: { 'user-agent': 'Certleaf', ...request.headers },
       defaultPort,
-      createConnection: () => (client === https ? startTls(socket, host, network) : socket),
+      createConnection: () =>
+        client === https ? startTls(socket, host, network) : socket,
     };
     const response = await new Promise((resolve, reject) => {
-      client.request(url, options, resolve).on('error', reject).end(request.getBody?.());
+      client
+        .request(url, options, resolve)
+        .on('error', reject)
+        .end(request.getBody?.());
     });
     const { statusCode, headers } = response;
     if (REDIRECT_STATUS_CODES.includes(statusCode) && headers.location) {
@@ -87,17 +94,32 @@ function startTls(socket, host, { secureContext }) {
 
 async function readBody(response, maxByteCount, deadline) {
   const declaredByteCount = Number(response.headers['content-length'] ?? 0);
-  const chunks = [];
+  let body = Buffer.alloc(0);
   let byteCount = 0;
+
+  // Collecting the chunks for Buffer.concat would hold a large body twice.
+  function appendChunk(chunk) {
+    const requiredByteCount = Math.max(
+      byteCount + chunk.length,
+      declaredByteCount,
+    );
+    if (requiredByteCount > maxByteCount) {
+      throw new Error(`body exceeds maxByteCount ${maxByteCount}`);
+    }
+    if (requiredByteCount > body.length) {
+      const largerBody = Buffer.alloc(
+        Math.max(requiredByteCount, 2 * body.length),
+      );
+      body.copy(largerBody);
+      body = largerBody;
+    }
+    byteCount += chunk.copy(body, byteCount);
+  }
 
   /** Returns whether the body ended within pauseByteCount bytes. */
   async function readChunks(pauseByteCount) {
     for await (const chunk of response.iterator({ destroyOnReturn: false })) {
-      chunks.push(chunk);
-      byteCount += chunk.length;
-      if (Math.max(byteCount, declaredByteCount) > maxByteCount) {
-        throw new Error(`body exceeds maxByteCount ${maxByteCount}`);
-      }
+      appendChunk(chunk);
       if (byteCount > pauseByteCount) {
         return false;
       }
@@ -112,5 +134,5 @@ async function readBody(response, maxByteCount, deadline) {
       return readChunks(Infinity);
     });
   }
-  return Buffer.concat(chunks);
+  return body.subarray(0, byteCount);
 }

@@ -1,6 +1,10 @@
 import * as asn1X509 from '@peculiar/asn1-x509';
 
-import { getCryptoObjects, parseAsn1, parseCertificate } from '../certificates/decode.js';
+import {
+  getCryptoObjects,
+  parseAsn1,
+  parseCertificate,
+} from '../certificates/decode.js';
 import { getAlgorithms } from '../certificates/algorithms.js';
 import {
   findExtension,
@@ -8,7 +12,7 @@ import {
   getExtensions,
   listDistributionUrls,
 } from '../certificates/extensions.js';
-import { indexEntries, splitCrl } from './crlScan.js';
+import { createEntryFinder, splitCrl } from './crlScan.js';
 import { isSignatureValid } from './signature.js';
 
 // The largest known CRL of a public authority has 36 MB.
@@ -18,7 +22,10 @@ const MAX_CRL_BYTE_COUNT = 64 * 1024 * 1024;
  * Returns {thisUpdate, nextUpdate, revocation} for x509Certificate from the CRL
  * at url, or null when that CRL is unavailable, unverified or out of scope.
  */
-export async function fetchCrlAnswer({ url, x509Certificate, issuer }, { fetchResource }) {
+export async function fetchCrlAnswer(
+  { url, x509Certificate, issuer },
+  { fetchResource },
+) {
   const crl = await fetchResource({
     // A root and its cross-signed copies share their CRL.
     cacheKey: `crl ${getAlgorithms(issuer).publicKeySha256} ${issuer.normalizedSubject} ${url}`,
@@ -45,7 +52,10 @@ function decodeCrl(der, issuer) {
   const isVerified =
     canSignCrl(issuer, header.issuer) &&
     !crlExtensions.some(isUnsupportedExtension) &&
-    isSignatureValid({ signedBytes, algorithm, signature }, getCryptoObjects(issuer).publicKey);
+    isSignatureValid(
+      { signedBytes, algorithm, signature },
+      getCryptoObjects(issuer).publicKey,
+    );
   if (!isVerified) {
     return null;
   }
@@ -53,8 +63,12 @@ function decodeCrl(der, issuer) {
     thisUpdate: header.thisUpdate.getTime().getTime(),
     nextUpdate: header.nextUpdate?.getTime().getTime(),
     scope:
-      findExtension(crlExtensions, asn1X509.id_ce_issuingDistributionPoint, asn1X509.IssuingDistributionPoint) ?? {},
-    findEntry: indexEntries(entryBytes),
+      findExtension(
+        crlExtensions,
+        asn1X509.id_ce_issuingDistributionPoint,
+        asn1X509.IssuingDistributionPoint,
+      ) ?? {},
+    findEntry: createEntryFinder(entryBytes),
   };
 }
 
@@ -68,7 +82,9 @@ function canSignCrl(issuer, crlIssuerName) {
 }
 
 function formatName(name) {
-  return Array.from(name, ([{ type, value }]) => `${type}=${value}`).join().toLowerCase();
+  return Array.from(name, ([{ type, value }]) => `${type}=${value}`)
+    .join()
+    .toLowerCase();
 }
 
 /** A delta CRL lists only the changes since another CRL. */
@@ -89,12 +105,24 @@ function isInScope(x509Certificate, scope) {
   const isOtherKind = x509Certificate.isAuthority
     ? scope.onlyContainsUserCerts
     : scope.onlyContainsCACerts;
-  return !(isOtherPartition || isOtherKind || scope.onlyContainsAttributeCerts || scope.indirectCRL);
+  return !(
+    isOtherPartition ||
+    isOtherKind ||
+    scope.onlyContainsAttributeCerts ||
+    scope.indirectCRL
+  );
 }
 
 function decodeEntry(der) {
-  const { revocationDate, crlEntryExtensions = [] } = parseAsn1(der, asn1X509.RevokedCertificate);
-  const reason = findExtension(crlEntryExtensions, asn1X509.id_ce_cRLReasons, asn1X509.CRLReason);
+  const { revocationDate, crlEntryExtensions = [] } = parseAsn1(
+    der,
+    asn1X509.RevokedCertificate,
+  );
+  const reason = findExtension(
+    crlEntryExtensions,
+    asn1X509.id_ce_cRLReasons,
+    asn1X509.CRLReason,
+  );
   return {
     revokedAt: revocationDate.getTime().getTime(),
     reason: reason?.toString() ?? 'unspecified',

@@ -5,6 +5,7 @@ const SEQUENCE_TAG = 0x30;
 // A first length byte above this gives the number of length bytes that follow.
 const LONG_FORM_LENGTH = 0x80;
 const MAX_FIELD_COUNT = 7;
+const MAX_UNINDEXED_SEARCH_COUNT = 16;
 const HASH_MULTIPLIER = 16777619;
 
 /** Returns {tag, start, contentStart, end} of the DER element at start. */
@@ -55,7 +56,9 @@ export function splitCrl(der) {
     // A BIT STRING starts with its number of unused bits.
     signature: der.subarray(signature.contentStart + 1, signature.end),
     headerBytes: wrapInSequence(Buffer.concat(headerFields.map(getBytes))),
-    entryBytes: entryList ? der.subarray(entryList.contentStart, entryList.end) : Buffer.alloc(0),
+    entryBytes: entryList
+      ? der.subarray(entryList.contentStart, entryList.end)
+      : Buffer.alloc(0),
   };
 }
 
@@ -78,14 +81,36 @@ function countElements(der) {
 
 /**
  * Returns findEntry(serial), which gives the DER of the entry with that
- * hexadecimal serial, or null. The index is a hash table of offsets with linear
- * probing; a Map of a million serials would take 100 MB.
+ * hexadecimal serial, or null.
  */
-export function indexEntries(entryBytes) {
+export function createEntryFinder(entryBytes) {
+  let searchCount = 0;
+  let findIndexedEntry = null;
+
+  return function findEntry(serial) {
+    const serialBytes = Buffer.from(serial, 'hex');
+    // Most CRLs are asked for a few absent serials, which need no index.
+    searchCount += 1;
+    if (
+      searchCount <= MAX_UNINDEXED_SEARCH_COUNT &&
+      !entryBytes.includes(serialBytes)
+    ) {
+      return null;
+    }
+    findIndexedEntry ??= indexEntries(entryBytes);
+    return findIndexedEntry(serialBytes);
+  };
+}
+
+/**
+ * Builds a hash table of offsets with linear probing; a Map of a million serials
+ * would take 100 MB.
+ */
+function indexEntries(entryBytes) {
   const offsets = new Int32Array(2 * countElements(entryBytes) + 1).fill(-1);
   const getNextSlot = slot => (slot + 1) % offsets.length;
 
-  for (let start = 0; start < entryBytes.length; ) {
+  for (let start = 0; start < entryBytes.length;) {
     const entry = readElement(entryBytes, start);
     const { contentStart, end } = readElement(entryBytes, entry.contentStart);
     let slot = hashBytes(entryBytes, contentStart, end) % offsets.length;
@@ -96,13 +121,13 @@ export function indexEntries(entryBytes) {
     start = entry.end;
   }
 
-  return function findEntry(serial) {
-    const serialBytes = Buffer.from(serial, 'hex');
+  return function findIndexedEntry(serialBytes) {
     let slot = hashBytes(serialBytes, 0, serialBytes.length) % offsets.length;
     for (; offsets[slot] !== -1; slot = getNextSlot(slot)) {
       const entry = readElement(entryBytes, offsets[slot]);
       const { contentStart, end } = readElement(entryBytes, entry.contentStart);
-      const start = entryBytes[contentStart] === 0 ? contentStart + 1 : contentStart;
+      const start =
+        entryBytes[contentStart] === 0 ? contentStart + 1 : contentStart;
       if (serialBytes.compare(entryBytes, start, end) === 0) {
         return entryBytes.subarray(entry.start, entry.end);
       }
