@@ -2,6 +2,7 @@ import { formatCount, formatEndpoint } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
+import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { ListCard } from '../../components/ui/Card.js';
 import { IconTile } from '../../components/ui/IconTile.js';
 import { ListRow } from '../../components/ui/ListRow.js';
@@ -31,6 +32,7 @@ function CheckHistory({ certificateView }) {
 
   return (
     <Screen>
+      <SyncBanner />
       <ListCard>
         <ListRow
           leading={<IconTile name="bell-outline" tone="link" />}

@@ -2,13 +2,10 @@ import { QueryPlaceholder } from '../../components/sync/QueryPlaceholder.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Card } from '../../components/ui/Card.js';
 import { Timeline } from '../../components/ui/Timeline.js';
-import { useSnapshotsQuery } from '../../hooks/data/useQueries.js';
 import { getUpdateRecords } from './updateHistory.js';
 
-export function UpdateHistoryCard({ certificateView }) {
-  const { data, ...query } = useSnapshotsQuery(certificateView.id, {
-    refreshKey: certificateView.lastCheckedAt,
-  });
+export function UpdateHistoryCard({ certificateView, query }) {
+  const { data } = query;
   if (!data) {
     return <QueryPlaceholder subject="the update history" {...query} />;
   }
