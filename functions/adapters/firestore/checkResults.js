@@ -14,7 +14,6 @@ export function writeSnapshotAndEvents(
     writer.set(
       getSnapshotsRef(firestore, installation.id).doc(snapshot.id),
       snapshot,
-      { merge: true },
     );
   }
   for (const event of events) {

@@ -18,7 +18,7 @@ export function isValidEntry({ sha256, findings }) {
 }
 
 /** Returns the entries of certificate.addresses that have the problem code. */
-function getAffectedEntries(code, certificate) {
+export function getAffectedEntries(code, certificate) {
   const { addresses, sha256, notAfter } = certificate;
   switch (code) {
     case 'addressCertificateMismatch':

@@ -1,4 +1,8 @@
-import { isInvalidFinding } from '../diagnosis/index.js';
+import {
+  getAffectedEntries,
+  isInvalidFinding,
+  listDistinct,
+} from '../diagnosis/index.js';
 import { updateCheckState } from './checkState.js';
 
 /** Remembers the leaf that a check obtained, and the leaf that it replaced. */
@@ -6,9 +10,13 @@ export function recordServedLeaf(certificate, nowMs) {
   const { sha256, notAfter, findings } = certificate;
   const { servedLeaf, replacedLeaf } = certificate.checkState;
   const faults = findings.filter(isInvalidFinding);
+  const dueSha256s = listDistinct(
+    getAffectedEntries('renewalDue', certificate),
+    'sha256',
+  );
   const isReplaced = servedLeaf !== null && servedLeaf.sha256 !== sha256;
   return updateCheckState(certificate, {
-    servedLeaf: { sha256, notAfter, faults },
+    servedLeaf: { sha256, notAfter, faults, dueSha256s },
     replacedLeaf: isReplaced
       ? { ...servedLeaf, replacedAt: nowMs }
       : replacedLeaf,
@@ -24,13 +32,14 @@ export function isLeafRenewed(certificate, oldLeaf) {
     return false;
   }
   const { servedLeaf } = certificate.checkState;
+  const { dueSha256s = [oldLeaf.sha256] } = oldLeaf;
   const reachableAddresses = certificate.addresses.filter(
     address => address.sha256 !== null,
   );
   return (
     [servedLeaf, ...reachableAddresses].every(
       ({ sha256, notAfter }) =>
-        sha256 !== oldLeaf.sha256 && notAfter > oldLeaf.notAfter,
+        !dueSha256s.includes(sha256) && notAfter > oldLeaf.notAfter,
     ) && servedLeaf.faults.every(code => oldLeaf.faults.includes(code))
   );
 }

@@ -60,7 +60,8 @@ const CHECK_STATE_DEFAULTS = {
   keyTypesCheckedAt: null,
   // When an address last served two key types.
   secondKeyTypeSeenAt: null,
-  // {sha256, notAfter, faults} of the last leaf obtained.
+  // {sha256, notAfter, faults, dueSha256s} of the last leaf obtained.
+  // dueSha256s are the served leaves that expire within a day of it.
   servedLeaf: null,
   // The previous servedLeaf, with replacedAt.
   replacedLeaf: null,

@@ -72,6 +72,18 @@ for (const [replacement, leaves] of Object.entries({
   });
 }
 
+test('renewing one of two leaves that expire together confirms nothing', () => {
+  const rsaLeaf = createLeaf({
+    notAfter: OLD_LEAF.notAfter + 1000,
+    keyAlgorithm: 'RSA',
+  });
+  const monitor = createWatchingMonitor([OLD_LEAF, rsaLeaf]);
+
+  monitor.runChecks(1, [NEW_LEAF, rsaLeaf]);
+
+  assert.equal(monitor.certificate.renewalWatch.state, 'watching');
+});
+
 test('a later leaf that has expired too confirms nothing', () => {
   const monitor = createWatchingMonitor(createLeaf({ daysLeft: -10 }));
 
