@@ -91,7 +91,9 @@ function connectToStandIn(serverInfo, { address, port, host }) {
   );
   if (scenario?.failure === 'noRoute') {
     const error = new Error(`no route to ${address}`);
-    return new net.Socket().destroy(Object.assign(error, { code: 'ENETUNREACH' }));
+    return new net.Socket().destroy(
+      Object.assign(error, { code: 'ENETUNREACH' }),
+    );
   }
   const isListening =
     scenario &&

@@ -20,7 +20,8 @@ const PURPOSE_OIDS = {
 export function buildExtensions(spki, issuerSpki, options) {
   const { sans = [], keyUsages, extendedKeyUsages, hasKeyIds = true } = options;
   const extensions = new x509.Extensions(buildUrlExtensions(options));
-  const addExtension = (...parameters) => extensions.push(buildExtension(...parameters));
+  const addExtension = (...parameters) =>
+    extensions.push(buildExtension(...parameters));
 
   addExtension(
     x509.id_ce_basicConstraints,
@@ -90,7 +91,10 @@ export function buildDistributionPointName(url) {
 
 function buildUrlExtensions({ crlUrls = [], ocspUrl, issuerUrl }) {
   const distributionPoints = crlUrls.map(
-    url => new x509.DistributionPoint({ distributionPoint: buildDistributionPointName(url) }),
+    url =>
+      new x509.DistributionPoint({
+        distributionPoint: buildDistributionPointName(url),
+      }),
   );
   const accessDescriptions = [
     [x509.id_ad_ocsp, ocspUrl],
@@ -105,8 +109,14 @@ function buildUrlExtensions({ crlUrls = [], ocspUrl, issuerUrl }) {
         }),
     );
   return [
-    [x509.id_ce_cRLDistributionPoints, new x509.CRLDistributionPoints(distributionPoints)],
-    [x509.id_pe_authorityInfoAccess, new x509.AuthorityInfoAccessSyntax(accessDescriptions)],
+    [
+      x509.id_ce_cRLDistributionPoints,
+      new x509.CRLDistributionPoints(distributionPoints),
+    ],
+    [
+      x509.id_pe_authorityInfoAccess,
+      new x509.AuthorityInfoAccessSyntax(accessDescriptions),
+    ],
   ]
     .filter(([, value]) => value.length > 0)
     .map(([oid, value]) => buildExtension(oid, value));

@@ -135,10 +135,14 @@ export function getDer({ pem }) {
 }
 
 export function signBytes(bytes, privateKey, hash) {
-  return sign(privateKey.asymmetricKeyType === 'ed25519' ? null : hash, Buffer.from(bytes), {
-    key: privateKey,
-    saltLength: PSS_SALT_LENGTH,
-  });
+  return sign(
+    privateKey.asymmetricKeyType === 'ed25519' ? null : hash,
+    Buffer.from(bytes),
+    {
+      key: privateKey,
+      saltLength: PSS_SALT_LENGTH,
+    },
+  );
 }
 
 export function truncateToSecond(timeMs) {

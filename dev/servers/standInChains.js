@@ -3,7 +3,11 @@ import path from 'node:path';
 
 import { DAY_MS } from '@certleaf/domain';
 
-import { createAuthority, createLeaf, restoreCertificate } from './certificates.js';
+import {
+  createAuthority,
+  createLeaf,
+  restoreCertificate,
+} from './certificates.js';
 import { getDefaultProfile } from './standInHosts.js';
 import { getRepositoryUrls } from './standInRepository.js';
 import { readOptionalJson, writeJsonAtomically } from './standInState.js';
@@ -89,7 +93,9 @@ export function createChainFactory(directory) {
     if (!directory) {
       return createValue();
     }
-    const digest = createHash('sha256').update(JSON.stringify(key)).digest('hex');
+    const digest = createHash('sha256')
+      .update(JSON.stringify(key))
+      .digest('hex');
     const filePath = path.join(directory, `${digest}.json`);
     const storedValue = readOptionalJson(filePath);
     if (storedValue !== null) {
@@ -101,23 +107,33 @@ export function createChainFactory(directory) {
   }
 
   const memoizeCertificate = create =>
-    memoizeByJson(key => loadOrCreate(key, () => create(key), restoreCertificate));
+    memoizeByJson(key =>
+      loadOrCreate(key, () => create(key), restoreCertificate),
+    );
 
-  const getRoot = memoizeCertificate(rootKind => createAuthority({ subject: ROOT_SUBJECTS[rootKind] }));
+  const getRoot = memoizeCertificate(rootKind =>
+    createAuthority({ subject: ROOT_SUBJECTS[rootKind] }),
+  );
 
-  const getIntermediate = memoizeCertificate(({ organization, rootKind, ...options }) => {
-    const issuer = getRoot(rootKind);
-    return createAuthority({
-      subject: { O: organization, CN: `${organization} E1` },
-      issuer,
-      ...getRepositoryUrls(issuer),
-      ...options,
-    });
-  });
+  const getIntermediate = memoizeCertificate(
+    ({ organization, rootKind, ...options }) => {
+      const issuer = getRoot(rootKind);
+      return createAuthority({
+        subject: { O: organization, CN: `${organization} E1` },
+        issuer,
+        ...getRepositoryUrls(issuer),
+        ...options,
+      });
+    },
+  );
 
   const getLeaf = memoizeCertificate(({ leaf, intermediate }) => {
     const issuer = intermediate && getIntermediate(intermediate);
-    return createLeaf({ issuer, ...(issuer && getRepositoryUrls(issuer)), ...leaf });
+    return createLeaf({
+      issuer,
+      ...(issuer && getRepositoryUrls(issuer)),
+      ...leaf,
+    });
   });
 
   const authorityBySha256 = new Map();

@@ -58,7 +58,10 @@ const SCENARIOS_BY_HOST = {
   },
   'revocation-unknown.example.com': {
     description: 'valid, and its CRL is unreachable',
-    leaf: { crlUrls: ['http://connection-refused.example.com/'], ocspUrl: null },
+    leaf: {
+      crlUrls: ['http://connection-refused.example.com/'],
+      ocspUrl: null,
+    },
   },
   'rsa-expired.example.com': {
     description: 'has a valid ECDSA and an expired RSA certificate',

@@ -17,7 +17,11 @@ const ANSWER_VALIDITY_MS = 3650 * DAY_MS;
 /** Returns the certificate options with the URLs of issuer. */
 export function getRepositoryUrls({ sha256 }) {
   const baseUrl = `http://${REPOSITORY_HOST}/${sha256}`;
-  return { crlUrls: [`${baseUrl}/crl`], ocspUrl: `${baseUrl}/ocsp`, issuerUrl: `${baseUrl}/certificate` };
+  return {
+    crlUrls: [`${baseUrl}/crl`],
+    ocspUrl: `${baseUrl}/ocsp`,
+    issuerUrl: `${baseUrl}/certificate`,
+  };
 }
 
 /** Returns the connection handler that serves the URLs of getRepositoryUrls. */
@@ -28,11 +32,17 @@ export function createRepositoryHandler(authorityBySha256, revokedAt) {
     const nextUpdate = Date.now() + ANSWER_VALIDITY_MS;
     switch (resourceName) {
       case 'crl':
-        return createCrl({ issuer: authority, entries: [{ serial: REVOKED_SERIAL, ...revocation }], nextUpdate });
+        return createCrl({
+          issuer: authority,
+          entries: [{ serial: REVOKED_SERIAL, ...revocation }],
+          nextUpdate,
+        });
       case 'ocsp':
         return createOcspResponse(requestBody, {
           signer: authority,
-          status: requestBody.includes(REVOKED_SERIAL, 'hex') ? 'revoked' : 'good',
+          status: requestBody.includes(REVOKED_SERIAL, 'hex')
+            ? 'revoked'
+            : 'good',
           nextUpdate,
           ...revocation,
         });

@@ -14,7 +14,10 @@ import {
   getChainSpecification,
   memoizeByJson,
 } from './standInChains.js';
-import { createRepositoryHandler, REPOSITORY_HOST } from './standInRepository.js';
+import {
+  createRepositoryHandler,
+  REPOSITORY_HOST,
+} from './standInRepository.js';
 import { resetStandInHosts, writeServerInfo } from './standInState.js';
 import { serveStartTls } from './startTlsHandler.js';
 
@@ -34,17 +37,25 @@ const FAILURE_HANDLERS = {
  * for the next start.
  */
 export async function startStandInServers({ certificateDirectory } = {}) {
-  const { createdAt, authorityBySha256, getRoot, getChain } = createChainFactory(certificateDirectory);
-  const serveRepository = createRepositoryHandler(authorityBySha256, createdAt - DAY_MS);
+  const { createdAt, authorityBySha256, getRoot, getChain } =
+    createChainFactory(certificateDirectory);
+  const serveRepository = createRepositoryHandler(
+    authorityBySha256,
+    createdAt - DAY_MS,
+  );
 
   const getTlsHandler = memoizeByJson(({ chains, tlsOptions, forwardPort }) => {
-    const servedChains = chains.map(({ specification, omitsIntermediate, sendsUnusedRoot }) => [
-      ...getChain(specification).slice(0, omitsIntermediate ? 1 : undefined),
-      ...(sendsUnusedRoot ? [getRoot('private')] : []),
-    ]);
+    const servedChains = chains.map(
+      ({ specification, omitsIntermediate, sendsUnusedRoot }) => [
+        ...getChain(specification).slice(0, omitsIntermediate ? 1 : undefined),
+        ...(sendsUnusedRoot ? [getRoot('private')] : []),
+      ],
+    );
     return createTlsHandler(
       { ...getServerCredentials(...servedChains), ...tlsOptions },
-      forwardPort ? socket => forwardConnection(socket, forwardPort) : serveHttp,
+      forwardPort
+        ? socket => forwardConnection(socket, forwardPort)
+        : serveHttp,
     );
   });
 
@@ -58,13 +69,18 @@ export async function startStandInServers({ certificateDirectory } = {}) {
       omitsIntermediate: chainScenario.omitsIntermediate,
       sendsUnusedRoot: chainScenario.sendsUnusedRoot,
     }));
-    return FAILURE_HANDLERS[failure] ?? getTlsHandler({ chains, tlsOptions, forwardPort });
+    return (
+      FAILURE_HANDLERS[failure] ??
+      getTlsHandler({ chains, tlsOptions, forwardPort })
+    );
   }
 
   function serveRequest(socket, { host, port, scenario, preparedScenarios }) {
     const protocol = getStartTlsProtocol(port);
     if (preparedScenarios) {
-      preparedScenarios.forEach(preparedScenario => getHandler(host, preparedScenario));
+      preparedScenarios.forEach(preparedScenario =>
+        getHandler(host, preparedScenario),
+      );
       socket.destroy();
     } else if (host === REPOSITORY_HOST && port === HTTP_PORT) {
       serveRepository(socket);
@@ -72,7 +88,11 @@ export async function startStandInServers({ certificateDirectory } = {}) {
       getHandler(host, scenario)(socket);
     } else {
       const isRefused = scenario.failure === 'startTlsRefused';
-      serveStartTls(socket, protocol, isRefused ? null : getHandler(host, scenario));
+      serveStartTls(
+        socket,
+        protocol,
+        isRefused ? null : getHandler(host, scenario),
+      );
     }
   }
 

@@ -18,7 +18,8 @@ export async function resolveFamily({ resolver }, host, family) {
   if (isIP(host)) {
     return isIP(host) === family ? [host] : [];
   }
-  const query = family === 4 ? resolver.resolve4(host) : resolver.resolve6(host);
+  const query =
+    family === 4 ? resolver.resolve4(host) : resolver.resolve6(host);
   return query.catch(handleMissingRecords);
 }
 

@@ -16,7 +16,10 @@ export async function findCaaConflict(leaf, context) {
   const { notBefore, notAfter } = leaf;
   const authority = getCaaAuthority(leaf.issuerOrganization);
   const dates = { notBefore, notAfter, expiresAt: notAfter };
-  if (!authority || !isRenewalDue({ ...certificate, ...dates }, settings, nowMs)) {
+  if (
+    !authority ||
+    !isRenewalDue({ ...certificate, ...dates }, settings, nowMs)
+  ) {
     return null;
   }
 
@@ -39,7 +42,9 @@ async function findRecordSet(domain, context) {
     return { domain, records };
   }
   const dotIndex = domain.indexOf('.');
-  return dotIndex === -1 ? null : findRecordSet(domain.slice(dotIndex + 1), context);
+  return dotIndex === -1
+    ? null
+    : findRecordSet(domain.slice(dotIndex + 1), context);
 }
 
 async function queryRecords(domain, { network, caaQueryByDomain }) {
@@ -52,6 +57,10 @@ async function queryRecords(domain, { network, caaQueryByDomain }) {
   const answers = await caaQueryByDomain.get(domain);
   // Node makes the tag of a record a property name.
   return answers.flatMap(({ critical, type, ...property }) =>
-    Object.entries(property).map(([tag, value]) => ({ flags: critical, tag, value })),
+    Object.entries(property).map(([tag, value]) => ({
+      flags: critical,
+      tag,
+      value,
+    })),
   );
 }

@@ -10,11 +10,17 @@ const NO_ROUTE_CODES = ['ENETUNREACH', 'EADDRNOTAVAIL', 'EAFNOSUPPORT'];
  * {address, port, host}, returns the non-null value of handleSocket(socket) and
  * closes the socket. Rejects with an EndpointError at deadline.
  */
-export async function runWithConnection({ network, deadline }, target, handleSocket) {
+export async function runWithConnection(
+  { network, deadline },
+  target,
+  handleSocket,
+) {
   const socket = network.connectSocket(target);
   try {
     const value = await Promise.race([
-      waitForConnection(socket, target.address).then(() => handleSocket(socket)),
+      waitForConnection(socket, target.address).then(() =>
+        handleSocket(socket),
+      ),
       deadline.promise,
     ]);
     if (value === null) {

@@ -76,10 +76,17 @@ export function createProber(
      * 'checkNow' or 'schedule'. Calls are queued, and timeoutMs counts from the
      * moment that a call leaves the queue.
      */
-    probeEndpoint(certificate, nowMs, { trigger = 'schedule', settings = DEFAULT_SETTINGS } = {}) {
-      return runThrottled(() => probeWithDeadline(certificate, nowMs, { trigger, settings }), {
-        hasPriority: isKnownSlow(certificate),
-      });
+    probeEndpoint(
+      certificate,
+      nowMs,
+      { trigger = 'schedule', settings = DEFAULT_SETTINGS } = {},
+    ) {
+      return runThrottled(
+        () => probeWithDeadline(certificate, nowMs, { trigger, settings }),
+        {
+          hasPriority: isKnownSlow(certificate),
+        },
+      );
     },
 
     /** Rejects when the resolver cannot resolve a name that always exists. */

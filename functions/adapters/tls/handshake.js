@@ -18,7 +18,8 @@ const OFFERS_BY_KEY_TYPE = {
   },
   ECDSA: {
     ciphers: 'aECDSA',
-    sigalgs: 'ecdsa_secp256r1_sha256:ecdsa_secp384r1_sha384:ecdsa_secp521r1_sha512',
+    sigalgs:
+      'ecdsa_secp256r1_sha256:ecdsa_secp384r1_sha384:ecdsa_secp521r1_sha512',
   },
 };
 
@@ -56,7 +57,10 @@ export function createProbeContexts(trustedRoots) {
  * client certificate. acceptedChain is getPeerCertificate(true) when OpenSSL
  * verified the chain, and otherwise null.
  */
-export function performHandshake({ socket, host, secureContext }, inspectSession) {
+export function performHandshake(
+  { socket, host, secureContext },
+  inspectSession,
+) {
   return new Promise((resolve, reject) => {
     let acceptedChain = null;
     let isSecure = false;

@@ -14,7 +14,11 @@ export function createHandshakeResult(address, peer, lookups) {
   const { leaf, path } = peer;
   const { provenFindings, notRevokedAsOf, caaConflict } = lookups;
   const chain = path.items.map(item =>
-    createChainItem(item.x509Certificate, item.role, getItemFindings(item, peer, provenFindings)),
+    createChainItem(
+      item.x509Certificate,
+      item.role,
+      getItemFindings(item, peer, provenFindings),
+    ),
   );
   const chainFindingDetails = getChainFindingDetails(path, provenFindings);
   const findings = sortFindings([
@@ -63,7 +67,9 @@ function getItemFindings({ x509Certificate, findings }, peer, provenFindings) {
   const isGuessReplaced = provenCodes.some(isMissingIssuerFinding);
   const isMismatch = x509Certificate === peer.leaf && !peer.coversHost;
   return [
-    ...findings.filter(code => !(isGuessReplaced && isMissingIssuerFinding(code))),
+    ...findings.filter(
+      code => !(isGuessReplaced && isMissingIssuerFinding(code)),
+    ),
     ...provenCodes,
     ...(isMismatch ? ['hostnameMismatch'] : []),
   ];
@@ -86,7 +92,8 @@ function listUnusedCertificates({ items, servedCertificates }) {
       ?.filter(({ sha256 }) => !pathSha256s.includes(sha256))
       .slice(0, MAX_UNUSED_CERTIFICATE_COUNT)
       .filter(isDecodable)
-      .map(x509Certificate => createChainItem(x509Certificate, 'unused', [])) ?? null
+      .map(x509Certificate => createChainItem(x509Certificate, 'unused', [])) ??
+    null
   );
 }
 

@@ -22,6 +22,8 @@ export function inspectPeer(session, check) {
     coversHost: sans.some(san => getSanMatch(check.host, san) !== null),
     tlsVersion,
     cipher: session.tlsSocket.getCipher().name,
-    connectionFindings: LEGACY_TLS_VERSIONS.includes(tlsVersion) ? ['legacyTls'] : [],
+    connectionFindings: LEGACY_TLS_VERSIONS.includes(tlsVersion)
+      ? ['legacyTls']
+      : [],
   };
 }

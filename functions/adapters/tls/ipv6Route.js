@@ -29,7 +29,11 @@ async function testRoute(network) {
   const connection = network.resolver
     .resolve6(host)
     .then(([address]) =>
-      runWithConnection({ network, deadline }, { address, port: DEFAULT_PORT, host }, () => true),
+      runWithConnection(
+        { network, deadline },
+        { address, port: DEFAULT_PORT, host },
+        () => true,
+      ),
     );
   return Promise.race([connection, deadline.promise])
     .then(Boolean, () => false)

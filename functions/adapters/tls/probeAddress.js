@@ -30,7 +30,9 @@ export async function probeAddress(address, check) {
       return [];
     }
     if (error instanceof EndpointError) {
-      return [createFailedHandshake(address, error.failureReason, error.findings)];
+      return [
+        createFailedHandshake(address, error.failureReason, error.findings),
+      ];
     }
     throw error;
   }
@@ -91,7 +93,11 @@ async function readPeer(address, keyType, check) {
   }
 
   try {
-    return await runWithConnection(check, { address, port, host }, handleSocket);
+    return await runWithConnection(
+      check,
+      { address, port, host },
+      handleSocket,
+    );
   } catch (error) {
     // The deadline can pass while only clientRejection is outstanding.
     if (peer === null) {

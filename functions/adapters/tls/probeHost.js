@@ -22,7 +22,10 @@ export async function probeHost(check) {
   }
   const { ipv4Addresses, ipv6Addresses, hasIpv6LookupFailed } = resolution;
   const addresses = [ipv4Addresses, ipv6Addresses].flatMap(familyAddresses =>
-    selectAllowedAddresses(check.network, familyAddresses).slice(0, LIMITS.maxAddressCount),
+    selectAllowedAddresses(check.network, familyAddresses).slice(
+      0,
+      LIMITS.maxAddressCount,
+    ),
   );
   if (addresses.length === 0) {
     return createFailureResult('dns', ['privateAddress']);

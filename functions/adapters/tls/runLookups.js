@@ -22,7 +22,9 @@ export async function runLookups(peer, check) {
   /** Resolves to the decoded response, or to null after any failure. */
   function fetchResource(request) {
     const download = check.getDownload(request, check);
-    return download.pendingValue ? waitForLookup(download.pendingValue) : download.value;
+    return download.pendingValue
+      ? waitForLookup(download.pendingValue)
+      : download.value;
   }
 
   const context = { ...check, fetchResource, waitForLookup };

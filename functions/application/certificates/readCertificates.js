@@ -27,9 +27,15 @@ export async function buildCertificateResponse(
     ...certificate.addresses.map(entry => entry.snapshotId),
   ]);
   const [snapshot = null, ...otherSnapshots] = await Promise.all(
-    [...snapshotIds].filter(Boolean).map(id => adapters.certificates.getSnapshot(installationId, id)),
+    [...snapshotIds]
+      .filter(Boolean)
+      .map(id => adapters.certificates.getSnapshot(installationId, id)),
   );
-  return { certificate: toPublicCertificate(certificate), snapshot, otherSnapshots };
+  return {
+    certificate: toPublicCertificate(certificate),
+    snapshot,
+    otherSnapshots,
+  };
 }
 
 /** Returns {installation, certificate, updateTime}, or rejects with notFound. */

@@ -10,7 +10,10 @@ export async function listSnapshots(
   { certificateId },
 ) {
   await loadCertificate(adapters, installationId, certificateId);
-  const snapshots = await adapters.certificates.listSnapshots(installationId, certificateId);
+  const snapshots = await adapters.certificates.listSnapshots(
+    installationId,
+    certificateId,
+  );
   return { snapshots: snapshots.filter(isPrimarySnapshot) };
 }
 

@@ -85,7 +85,10 @@ export async function checkCertificate(
   trigger = 'schedule',
 ) {
   const { certificate, installation } = loadedCertificate;
-  const probeResult = await probeCertificate(adapters, certificate, { trigger, settings: installation.settings });
+  const probeResult = await probeCertificate(adapters, certificate, {
+    trigger,
+    settings: installation.settings,
+  });
   return commitEvaluation(adapters, loadedCertificate, latestCertificate =>
     shouldCommit(latestCertificate)
       ? evaluateProbeResult(

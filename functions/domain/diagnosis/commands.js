@@ -43,7 +43,8 @@ export const COMMANDS = {
   },
   caa: {
     step: 'See the CAA records:',
-    build: ({ host, details }) => `dig @1.1.1.1 -t CAA -q ${quoteArgument(details.domain ?? host)}`,
+    build: ({ host, details }) =>
+      `dig @1.1.1.1 -t CAA -q ${quoteArgument(details.domain ?? host)}`,
   },
   handshake: {
     step: 'Try it from outside your network:',

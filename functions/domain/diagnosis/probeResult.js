@@ -28,7 +28,9 @@ export function createFailedHandshake(address, failureReason, findings = []) {
 
 /** Returns the handshakes that obtained a certificate, worst first. */
 export function listSuccessfulHandshakes(handshakes) {
-  return handshakes.filter(({ served }) => served !== null).sort(compareSeverity);
+  return handshakes
+    .filter(({ served }) => served !== null)
+    .sort(compareSeverity);
 }
 
 /**
@@ -42,7 +44,9 @@ export function combineHandshakes(handshakes) {
     return { ...createFailureResult(failureReason, findings), handshakes };
   }
 
-  const findings = successfulHandshakes.flatMap(handshake => handshake.findings);
+  const findings = successfulHandshakes.flatMap(
+    handshake => handshake.findings,
+  );
   if (doAddressesDiffer(successfulHandshakes)) {
     findings.push('addressCertificateMismatch');
   }
@@ -54,7 +58,9 @@ export function combineHandshakes(handshakes) {
     // The worst handshake with a finding supplies its details.
     findingDetails: Object.assign(
       {},
-      ...successfulHandshakes.map(({ findingDetails }) => findingDetails).reverse(),
+      ...successfulHandshakes
+        .map(({ findingDetails }) => findingDetails)
+        .reverse(),
     ),
     handshakes,
     served: successfulHandshakes[0].served,
@@ -65,7 +71,8 @@ export function combineHandshakes(handshakes) {
 /** An RSA and an ECDSA leaf that one address serves together do not differ. */
 function doAddressesDiffer(handshakes) {
   const leafCount = new Set(handshakes.map(({ served }) => served.sha256)).size;
-  const countLeaves = address => handshakes.filter(other => other.address === address).length;
+  const countLeaves = address =>
+    handshakes.filter(other => other.address === address).length;
   return handshakes.every(({ address }) => countLeaves(address) < leafCount);
 }
 

@@ -18,7 +18,9 @@ export function appendHistoryEntry(history, entry) {
  * history. getKey identifies an entry.
  */
 export function mergeHistoryEntries(history, currentEntries, getKey) {
-  const entryByKey = new Map(currentEntries.map(entry => [getKey(entry), entry]));
+  const entryByKey = new Map(
+    currentEntries.map(entry => [getKey(entry), entry]),
+  );
   const olderEntries = history.filter(entry => !entryByKey.has(getKey(entry)));
   return [...olderEntries.slice(-MAX_HISTORY_LENGTH), ...entryByKey.values()];
 }

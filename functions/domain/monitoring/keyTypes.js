@@ -11,12 +11,21 @@ const KEY_TYPE_CHECK_INTERVAL_MS = 7 * DAY_MS - RUN_GRACE_PERIOD_MS;
  * weekly, and always within a week of seeing a second certificate.
  */
 export function isKeyTypeCheckDue({ checkState }, nowMs) {
-  const isRecent = timeMs => timeMs !== null && nowMs - timeMs < KEY_TYPE_CHECK_INTERVAL_MS;
-  return !isRecent(checkState.keyTypesCheckedAt) || isRecent(checkState.secondKeyTypeSeenAt);
+  const isRecent = timeMs =>
+    timeMs !== null && nowMs - timeMs < KEY_TYPE_CHECK_INTERVAL_MS;
+  return (
+    !isRecent(checkState.keyTypesCheckedAt) ||
+    isRecent(checkState.secondKeyTypeSeenAt)
+  );
 }
 
-export function recordKeyTypes(certificate, { handshakes, hasCheckedKeyTypes }, nowMs) {
-  const hasSecondKeyType = listDistinct(handshakes, 'address').length < handshakes.length;
+export function recordKeyTypes(
+  certificate,
+  { handshakes, hasCheckedKeyTypes },
+  nowMs,
+) {
+  const hasSecondKeyType =
+    listDistinct(handshakes, 'address').length < handshakes.length;
   return updateCheckState(certificate, {
     ...(hasCheckedKeyTypes && { keyTypesCheckedAt: nowMs }),
     ...(hasSecondKeyType && { secondKeyTypeSeenAt: nowMs }),

@@ -5,7 +5,12 @@ import { mergeHistoryEntries } from './checkState.js';
  * Returns the knownLeaves of certificate. A record of release 1.0.0 has none,
  * so they are rebuilt from its addresses, or else from its one leaf.
  */
-export function getPreviousLeaves({ checkState, addresses, sha256, keyAlgorithm }) {
+export function getPreviousLeaves({
+  checkState,
+  addresses,
+  sha256,
+  keyAlgorithm,
+}) {
   if (checkState.knownLeaves.length > 0) {
     return checkState.knownLeaves;
   }
@@ -14,7 +19,10 @@ export function getPreviousLeaves({ checkState, addresses, sha256, keyAlgorithm 
     .map(leafSha256 => ({
       sha256: leafSha256,
       keyAlgorithm,
-      addresses: listDistinct(addresses.filter(entry => entry.sha256 === leafSha256), 'address'),
+      addresses: listDistinct(
+        addresses.filter(entry => entry.sha256 === leafSha256),
+        'address',
+      ),
       replacedSha256s: [],
     }));
 }
@@ -39,7 +47,8 @@ function createKnownLeaf(handshakes, previousLeaves) {
     addresses,
     // The leaves of the same key type from which an address went to this one.
     replacedSha256s: mergeHistoryEntries(
-      previousLeaves.find(leaf => leaf.sha256 === sha256)?.replacedSha256s ?? [],
+      previousLeaves.find(leaf => leaf.sha256 === sha256)?.replacedSha256s ??
+        [],
       listDistinct(replacedLeaves, 'sha256'),
       String,
     ),
@@ -57,19 +66,32 @@ function createKnownLeaf(handshakes, previousLeaves) {
  * Returns the next checkState.knownLeaves: each leaf that probeResult has, and
  * the last known leaves of the addresses that served none this time.
  */
-export function getNextKnownLeaves(certificate, { handshakes, uncheckedAddresses }) {
+export function getNextKnownLeaves(
+  certificate,
+  { handshakes, uncheckedAddresses },
+) {
   const previousLeaves = getPreviousLeaves(certificate);
-  const servedSha256s = new Set(handshakes.flatMap(({ served }) => served?.sha256 ?? []));
+  const servedSha256s = new Set(
+    handshakes.flatMap(({ served }) => served?.sha256 ?? []),
+  );
   const silentAddresses = [
-    ...listDistinct(handshakes.filter(({ served }) => !served), 'address'),
+    ...listDistinct(
+      handshakes.filter(({ served }) => !served),
+      'address',
+    ),
     ...uncheckedAddresses,
   ];
   return [
     ...Array.from(servedSha256s, sha256 =>
-      createKnownLeaf(handshakes.filter(({ served }) => served?.sha256 === sha256), previousLeaves),
+      createKnownLeaf(
+        handshakes.filter(({ served }) => served?.sha256 === sha256),
+        previousLeaves,
+      ),
     ),
     ...certificate.checkState.knownLeaves.filter(
-      leaf => !servedSha256s.has(leaf.sha256) && shareAddress(leaf, { addresses: silentAddresses }),
+      leaf =>
+        !servedSha256s.has(leaf.sha256) &&
+        shareAddress(leaf, { addresses: silentAddresses }),
     ),
   ];
 }
@@ -87,7 +109,11 @@ export function getReplacedSha256s(sha256, previousLeaves, knownLeaves) {
   const knownSha256s = listDistinct(knownLeaves, 'sha256');
   return previousLeaves
     .filter(leaf => !knownSha256s.includes(leaf.sha256))
-    .filter(leaf => leaf.keyAlgorithm === newLeaf.keyAlgorithm || shareAddress(leaf, newLeaf))
+    .filter(
+      leaf =>
+        leaf.keyAlgorithm === newLeaf.keyAlgorithm ||
+        shareAddress(leaf, newLeaf),
+    )
     .map(leaf => leaf.sha256);
 }
 

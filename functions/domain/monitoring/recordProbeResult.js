@@ -25,7 +25,9 @@ export function recordProbeResult(certificate, probeResult, nowMs) {
     uncheckedAddresses: probeResult.uncheckedAddresses,
     hasIpv6LookupFailed: probeResult.hasIpv6LookupFailed,
     lastCheckedAt: nowMs,
-    consecutiveFailureCount: hasFailed ? certificate.consecutiveFailureCount + 1 : 0,
+    consecutiveFailureCount: hasFailed
+      ? certificate.consecutiveFailureCount + 1
+      : 0,
   };
   if (hasFailed) {
     return { certificate: checkedCertificate, snapshots: [] };

@@ -27,17 +27,30 @@ function identifySnapshots(certificateId, handshakes) {
     const digests = digestsByLeaf.get(served.sha256) ?? new Set();
     digestsByLeaf.set(served.sha256, digests.add(digest));
     const variantIndex = [...digests].indexOf(digest);
-    return { id: getSnapshotId(certificateId, served.sha256, variantIndex), digest, served };
+    return {
+      id: getSnapshotId(certificateId, served.sha256, variantIndex),
+      digest,
+      served,
+    };
   });
 }
 
 /** Returns the next storedSnapshots entry, and the snapshot unless it is current. */
-function updateSnapshot({ id, digest, served }, { certificate, getReplacedSha256s, nowMs }) {
-  const storedEntry = certificate.checkState.storedSnapshots.find(entry => entry.id === id);
+function updateSnapshot(
+  { id, digest, served },
+  { certificate, getReplacedSha256s, nowMs },
+) {
+  const storedEntry = certificate.checkState.storedSnapshots.find(
+    entry => entry.id === id,
+  );
   const unusedCertificates = served.unusedCertificates ?? [];
-  const unusedDigest = unusedCertificates.map(({ sha256 }) => sha256.slice(0, 16)).join();
+  const unusedDigest = unusedCertificates
+    .map(({ sha256 }) => sha256.slice(0, 16))
+    .join();
   // unusedCertificates is null when the check did not read them.
-  const areUnusedCurrent = served.unusedCertificates === null || storedEntry?.unusedDigest === unusedDigest;
+  const areUnusedCurrent =
+    served.unusedCertificates === null ||
+    storedEntry?.unusedDigest === unusedDigest;
   if (storedEntry?.digest === digest && areUnusedCurrent) {
     return { entry: storedEntry, snapshot: null };
   }
@@ -66,12 +79,19 @@ function updateSnapshot({ id, digest, served }, { certificate, getReplacedSha256
  * differ from the stored ones, which the digests in checkState tell without a
  * read. getReplacedSha256s(sha256) gives the predecessors of a new leaf.
  */
-export function recordSnapshots({ certificate, handshakes, getReplacedSha256s, nowMs }) {
+export function recordSnapshots({
+  certificate,
+  handshakes,
+  getReplacedSha256s,
+  nowMs,
+}) {
   const identities = identifySnapshots(certificate.id, handshakes);
   const snapshotIds = identities.map(({ id }) => id);
   const updates = identities
     .filter(({ id }, index) => snapshotIds.indexOf(id) === index)
-    .map(identity => updateSnapshot(identity, { certificate, getReplacedSha256s, nowMs }));
+    .map(identity =>
+      updateSnapshot(identity, { certificate, getReplacedSha256s, nowMs }),
+    );
   const storedSnapshots = mergeHistoryEntries(
     certificate.checkState.storedSnapshots,
     updates.map(({ entry }) => entry),

@@ -31,7 +31,8 @@ export const getExtensions = createCachedDecoder(({ der }) => {
     ...(parseCertificate(der).tbsCertificate.extensions ?? []),
   ];
 
-  const parseExtension = (oid, schema) => findExtension(extensions, oid, schema);
+  const parseExtension = (oid, schema) =>
+    findExtension(extensions, oid, schema);
 
   return {
     basicConstraints: parseExtension(
@@ -64,7 +65,10 @@ export const getExtensions = createCachedDecoder(({ der }) => {
       )?.keyIdentifier,
     ),
     crlUrls: listCrlUrls(
-      parseExtension(asn1X509.id_ce_cRLDistributionPoints, asn1X509.CRLDistributionPoints) ?? [],
+      parseExtension(
+        asn1X509.id_ce_cRLDistributionPoints,
+        asn1X509.CRLDistributionPoints,
+      ) ?? [],
     ),
     hasUnknownCriticalExtension: extensions.some(
       ({ critical, extnID }) =>
@@ -82,7 +86,9 @@ function listCrlUrls(distributionPoints) {
   return selectHttpUrls(
     Array.from(distributionPoints)
       .filter(({ reasons, cRLIssuer }) => !reasons && !cRLIssuer)
-      .flatMap(({ distributionPoint }) => listDistributionUrls(distributionPoint)),
+      .flatMap(({ distributionPoint }) =>
+        listDistributionUrls(distributionPoint),
+      ),
   );
 }
 

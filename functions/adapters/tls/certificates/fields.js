@@ -13,7 +13,12 @@ const issuerFieldsByFingerprint = new LRUCache({ max: 200 });
  * getPeerCertificate() or toLegacyObject().
  */
 export function readFields(peerCertificate) {
-  const { subject = {}, issuer = {}, infoAccess = {}, subjectaltname } = peerCertificate;
+  const {
+    subject = {},
+    issuer = {},
+    infoAccess = {},
+    subjectaltname,
+  } = peerCertificate;
   const sanEntries = subjectaltname?.split(', ') ?? [];
   const dnsNames = getSanValues(sanEntries, 'DNS:');
   const ipAddresses = getSanValues(sanEntries, 'IP Address:')
@@ -79,7 +84,10 @@ function getDisplayName(attributes) {
 /** fieldName is 'subject' or 'issuer'. */
 function formatDistinguishedName(peerCertificate, fieldName) {
   return listAttributes(peerCertificate, fieldName)
-    .map(([type, value]) => `${type}=${/[,"]/.test(value) ? JSON.stringify(value) : value}`)
+    .map(
+      ([type, value]) =>
+        `${type}=${/[,"]/.test(value) ? JSON.stringify(value) : value}`,
+    )
     .join(', ');
 }
 
@@ -91,7 +99,9 @@ function listAttributes(peerCertificate, fieldName) {
   }
   // peerCertificate groups the values of a repeated type. X509Certificate keeps
   // the order but escapes the values, so it supplies only the types.
-  const valuesByType = new Map(attributes.map(([type, value]) => [type, [value].flat()]));
+  const valuesByType = new Map(
+    attributes.map(([type, value]) => [type, [value].flat()]),
+  );
   return new X509Certificate(peerCertificate.raw)[fieldName]
     .split(/\n| \+ /)
     .map(attribute => attribute.split('=')[0])

@@ -51,7 +51,8 @@ export function createChainReader(leakLimits = DEFAULT_LEAK_LIMITS) {
 function isOversized({ socket, tlsSocket }) {
   return (
     !tlsSocket.authorized &&
-    socket.bytesRead - tlsSocket.getPeerCertificate().raw.length > MAX_ISSUER_BYTE_COUNT
+    socket.bytesRead - tlsSocket.getPeerCertificate().raw.length >
+      MAX_ISSUER_BYTE_COUNT
   );
 }
 

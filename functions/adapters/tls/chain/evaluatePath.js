@@ -58,7 +58,11 @@ function getDateFindings(x509Certificate, { isLeaf, firstToExpire, nowMs }) {
 }
 
 /** Returns the values that the hints of findings name, by code. */
-function getFindingDetails({ name, notAfter, distrustAfter }, findings, isAnchor) {
+function getFindingDetails(
+  { name, notAfter, distrustAfter },
+  findings,
+  isAnchor,
+) {
   const detailsByCode = {
     distrustedRoot: { name, distrustAfter },
     intermediateExpired: { name },
@@ -66,6 +70,8 @@ function getFindingDetails({ name, notAfter, distrustAfter }, findings, isAnchor
     unknownRoot: isAnchor && { missingIssuerNames: [], rootName: name },
   };
   return Object.fromEntries(
-    findings.filter(code => detailsByCode[code]).map(code => [code, detailsByCode[code]]),
+    findings
+      .filter(code => detailsByCode[code])
+      .map(code => [code, detailsByCode[code]]),
   );
 }

@@ -20,7 +20,10 @@ const SIGNED_DATA_OID = Buffer.from('06092a864886f70d010702', 'hex');
  * issuer is missing or no check has found out.
  */
 export async function findMissingIssuers(lastCertificate, context) {
-  if (context.trustStore.hasCertificate(lastCertificate) || isSelfSigned(lastCertificate)) {
+  if (
+    context.trustStore.hasCertificate(lastCertificate) ||
+    isSelfSigned(lastCertificate)
+  ) {
     return [];
   }
   const { sha256 } = lastCertificate;
@@ -82,7 +85,9 @@ async function downloadIssuers(subject, { fetchResource }) {
 
 /** body is one certificate or a PKCS #7 bundle. Throws when it is malformed. */
 function decodeCertificates(body) {
-  const encodedCertificates = body.includes(SIGNED_DATA_OID) ? splitBundle(body) : [body];
+  const encodedCertificates = body.includes(SIGNED_DATA_OID)
+    ? splitBundle(body)
+    : [body];
   const x509Certificates = encodedCertificates
     .map(bytes => new X509Certificate(bytes))
     .filter(hasReadableKey)
@@ -93,6 +98,8 @@ function decodeCertificates(body) {
 }
 
 function splitBundle(der) {
-  const { certificates } = new SignedData({ schema: ContentInfo.fromBER(der).content });
+  const { certificates } = new SignedData({
+    schema: ContentInfo.fromBER(der).content,
+  });
   return certificates.map(item => Buffer.from(item.toSchema().toBER()));
 }

@@ -24,7 +24,8 @@ export function selectPath(session, check) {
   if (!path) {
     return searchPaths(session, check);
   }
-  const isUnchanged = !check.isOnDemand && path.items[0].x509Certificate.knownLeaf;
+  const isUnchanged =
+    !check.isOnDemand && path.items[0].x509Certificate.knownLeaf;
   return {
     ...path,
     servedCertificates: isUnchanged
@@ -39,7 +40,10 @@ export function selectPath(session, check) {
  */
 function attachKnownLeaf(leaf, { certificate }) {
   const { knownLeaves } = certificate.checkState;
-  return { ...leaf, knownLeaf: knownLeaves.find(({ sha256 }) => sha256 === leaf.sha256) };
+  return {
+    ...leaf,
+    knownLeaf: knownLeaves.find(({ sha256 }) => sha256 === leaf.sha256),
+  };
 }
 
 /**
@@ -69,24 +73,32 @@ function evaluateAcceptedChain(session, check) {
 /** Validates each path through the served certificates, in any order. */
 function searchPaths(session, check) {
   const { tlsSocket } = session;
-  const servedCertificates = check.chainReader.readServedCertificates(session, 'search');
+  const servedCertificates = check.chainReader.readServedCertificates(
+    session,
+    'search',
+  );
   // The linked certificates alone could make an accepted chain look incomplete.
   if (servedCertificates === null && tlsSocket.authorized) {
-    throw new Error(`leak limit reached before reading the chain of ${check.host}`);
+    throw new Error(
+      `leak limit reached before reading the chain of ${check.host}`,
+    );
   }
-  const [leaf, ...issuers] = servedCertificates ?? readLinkedCertificates(session);
+  const [leaf, ...issuers] =
+    servedCertificates ?? readLinkedCertificates(session);
 
-  const paths = buildPaths(attachKnownLeaf(leaf, check), issuers, check.trustStore).map(
-    x509Certificates => {
-      const trustFindings = x509Certificates.map((_certificate, index) =>
-        getTrustFindings(x509Certificates, index, check),
-      );
-      if (hasTrustError(tlsSocket) && trustFindings.flat().length === 0) {
-        trustFindings[0].push('chainRejected');
-      }
-      return evaluatePath(x509Certificates, trustFindings, check);
-    },
-  );
+  const paths = buildPaths(
+    attachKnownLeaf(leaf, check),
+    issuers,
+    check.trustStore,
+  ).map(x509Certificates => {
+    const trustFindings = x509Certificates.map((_certificate, index) =>
+      getTrustFindings(x509Certificates, index, check),
+    );
+    if (hasTrustError(tlsSocket) && trustFindings.flat().length === 0) {
+      trustFindings[0].push('chainRejected');
+    }
+    return evaluatePath(x509Certificates, trustFindings, check);
+  });
   return { ...paths.sort(comparePaths)[0], servedCertificates };
 }
 

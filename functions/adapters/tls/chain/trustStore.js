@@ -29,6 +29,8 @@ export function createTrustStore(trustedRoots) {
 
     /** Returns a root that signed x509Certificate, or undefined. */
     findAnchor: x509Certificate =>
-      findIssuers(x509Certificate).find(root => isSignedBy(x509Certificate, root)),
+      findIssuers(x509Certificate).find(root =>
+        isSignedBy(x509Certificate, root),
+      ),
   };
 }

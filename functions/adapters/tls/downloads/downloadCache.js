@@ -17,12 +17,16 @@ const ENTRY_OVERHEAD_BYTE_COUNT = 4096;
 export function createDownloadCache(network, timeoutMs) {
   const cache = new LRUCache({
     maxSize: MAX_CACHE_BYTE_COUNT,
-    sizeCalculation: ({ byteCount = 0 }) => byteCount + ENTRY_OVERHEAD_BYTE_COUNT,
+    sizeCalculation: ({ byteCount = 0 }) =>
+      byteCount + ENTRY_OVERHEAD_BYTE_COUNT,
   });
 
   async function loadValue(request, nowMs) {
     const response = await downloadBody(network, request, timeoutMs)
-      .then(body => ({ value: request.decodeBody(body), byteCount: body.length }))
+      .then(body => ({
+        value: request.decodeBody(body),
+        byteCount: body.length,
+      }))
       .catch(() => ({ value: null, byteCount: 0 }));
     cache.set(request.cacheKey, {
       ...response,

@@ -19,7 +19,9 @@ export async function checkRevocation(x509Certificates, context) {
   const isTrusted = context.trustStore.hasCertificate(x509Certificates.at(-1));
   const issuers = isTrusted ? x509Certificates.slice(1) : [];
   const answers = await Promise.all(
-    issuers.map((issuer, index) => fetchAnswer(x509Certificates[index], issuer, context)),
+    issuers.map((issuer, index) =>
+      fetchAnswer(x509Certificates[index], issuer, context),
+    ),
   );
 
   const provenFindings = x509Certificates.flatMap(({ sha256, name }, index) => {
@@ -29,11 +31,15 @@ export async function checkRevocation(x509Certificates, context) {
         entry => entry.sha256 === sha256 && entry.code === 'revoked',
       );
     }
-    const details = { ...revocation, intermediateName: index === 0 ? null : name };
+    const details = {
+      ...revocation,
+      intermediateName: index === 0 ? null : name,
+    };
     return { sha256, code: 'revoked', details };
   });
   const isComplete = answers.every(
-    (answer, index) => answer || listSources(x509Certificates[index]).length === 0,
+    (answer, index) =>
+      answer || listSources(x509Certificates[index]).length === 0,
   );
   return {
     provenFindings,
@@ -55,15 +61,23 @@ function listSources(x509Certificate) {
 async function fetchAnswer(x509Certificate, issuer, context) {
   const { nowMs } = context;
   for (const [url, fetchSourceAnswer] of listSources(x509Certificate)) {
-    const answer = await fetchSourceAnswer({ url, x509Certificate, issuer }, context);
+    const answer = await fetchSourceAnswer(
+      { url, x509Certificate, issuer },
+      context,
+    );
     if (answer && isCurrent(answer, nowMs)) {
       // An issuer may forget a revocation once the certificate has expired.
-      return answer.revocation || x509Certificate.notAfter >= nowMs ? answer : null;
+      return answer.revocation || x509Certificate.notAfter >= nowMs
+        ? answer
+        : null;
     }
   }
   return null;
 }
 
-function isCurrent({ thisUpdate, nextUpdate = thisUpdate + DEFAULT_VALIDITY_MS }, nowMs) {
+function isCurrent(
+  { thisUpdate, nextUpdate = thisUpdate + DEFAULT_VALIDITY_MS },
+  nowMs,
+) {
   return thisUpdate - MAX_CLOCK_SKEW_MS <= nowMs && nowMs <= nextUpdate;
 }

@@ -1,6 +1,10 @@
 import { createHash, X509Certificate } from 'node:crypto';
 
-import { AlgorithmIdentifier, CRLReasons, id_kp_OCSPSigning } from '@peculiar/asn1-x509';
+import {
+  AlgorithmIdentifier,
+  CRLReasons,
+  id_kp_OCSPSigning,
+} from '@peculiar/asn1-x509';
 import * as asn1js from 'asn1js';
 import * as pkijs from 'pkijs';
 
@@ -16,7 +20,10 @@ const REVOKED_TAG = 1;
  * Returns {thisUpdate, nextUpdate, revocation} for x509Certificate from the
  * responder at url, or null without a verified answer.
  */
-export function fetchOcspAnswer({ url, x509Certificate, issuer }, { fetchResource, nowMs }) {
+export function fetchOcspAnswer(
+  { url, x509Certificate, issuer },
+  { fetchResource, nowMs },
+) {
   // Built only for a download, because it decodes both certificates.
   let certId;
   const getCertId = () => (certId ??= buildCertId(x509Certificate, issuer));
@@ -26,16 +33,23 @@ export function fetchOcspAnswer({ url, x509Certificate, issuer }, { fetchResourc
     headers: { 'content-type': 'application/ocsp-request' },
     getBody: () => buildRequest(getCertId()),
     maxByteCount: MAX_RESPONSE_BYTE_COUNT,
-    decodeBody: der => decodeResponse(der, { certId: getCertId(), issuer, nowMs }),
+    decodeBody: der =>
+      decodeResponse(der, { certId: getCertId(), issuer, nowMs }),
   });
 }
 
 /** Responders must support SHA-1 identifiers (RFC 5019), and many know no other. */
 function buildCertId(x509Certificate, issuer) {
-  const { issuer: issuerName, serialNumber } = pkijs.Certificate.fromBER(x509Certificate.der);
-  const { subjectPublicKey } = pkijs.Certificate.fromBER(issuer.der).subjectPublicKeyInfo;
+  const { issuer: issuerName, serialNumber } = pkijs.Certificate.fromBER(
+    x509Certificate.der,
+  );
+  const { subjectPublicKey } = pkijs.Certificate.fromBER(
+    issuer.der,
+  ).subjectPublicKeyInfo;
   const hashBytes = bytes =>
-    new asn1js.OctetString({ valueHex: createHash('sha1').update(new Uint8Array(bytes)).digest() });
+    new asn1js.OctetString({
+      valueHex: createHash('sha1').update(new Uint8Array(bytes)).digest(),
+    });
   return new pkijs.CertID({
     hashAlgorithm: new pkijs.AlgorithmIdentifier({
       algorithmId: pkijs.id_sha1,
@@ -48,8 +62,12 @@ function buildCertId(x509Certificate, issuer) {
 }
 
 function buildRequest(reqCert) {
-  const tbsRequest = new pkijs.TBSRequest({ requestList: [new pkijs.Request({ reqCert })] });
-  return Buffer.from(new pkijs.OCSPRequest({ tbsRequest }).toSchema(true).toBER());
+  const tbsRequest = new pkijs.TBSRequest({
+    requestList: [new pkijs.Request({ reqCert })],
+  });
+  return Buffer.from(
+    new pkijs.OCSPRequest({ tbsRequest }).toSchema(true).toBER(),
+  );
 }
 
 function decodeResponse(der, { certId, issuer, nowMs }) {
@@ -58,17 +76,25 @@ function decodeResponse(der, { certId, issuer, nowMs }) {
   if (!responseBytes) {
     return null;
   }
-  const response = pkijs.BasicOCSPResponse.fromBER(responseBytes.response.valueBlock.valueHexView);
-  const singleResponse = response.tbsResponseData.responses.find(({ certID }) => certID.isEqual(certId));
+  const response = pkijs.BasicOCSPResponse.fromBER(
+    responseBytes.response.valueBlock.valueHexView,
+  );
+  const singleResponse = response.tbsResponseData.responses.find(({ certID }) =>
+    certID.isEqual(certId),
+  );
   const statusTag = singleResponse?.certStatus.idBlock.tagNumber;
-  if (![GOOD_TAG, REVOKED_TAG].includes(statusTag) || !isVerified(response, issuer, nowMs)) {
+  if (
+    ![GOOD_TAG, REVOKED_TAG].includes(statusTag) ||
+    !isVerified(response, issuer, nowMs)
+  ) {
     return null;
   }
   const { thisUpdate, nextUpdate, certStatus } = singleResponse;
   return {
     thisUpdate: thisUpdate.getTime(),
     nextUpdate: nextUpdate?.getTime(),
-    revocation: statusTag === REVOKED_TAG ? decodeRevokedInfo(certStatus) : null,
+    revocation:
+      statusTag === REVOKED_TAG ? decodeRevokedInfo(certStatus) : null,
   };
 }
 
@@ -81,10 +107,15 @@ function isVerified(response, issuer, nowMs) {
     .map(responder => responder.publicKey);
   const signedData = {
     signedBytes: response.tbsResponseData.tbsView,
-    algorithm: parseAsn1(response.signatureAlgorithm.toSchema().toBER(), AlgorithmIdentifier),
+    algorithm: parseAsn1(
+      response.signatureAlgorithm.toSchema().toBER(),
+      AlgorithmIdentifier,
+    ),
     signature: response.signature.valueBlock.valueHexView,
   };
-  return [...responderKeys, issuerKey].some(key => isSignatureValid(signedData, key));
+  return [...responderKeys, issuerKey].some(key =>
+    isSignatureValid(signedData, key),
+  );
 }
 
 function isDelegatedResponder(responder, issuerKey, nowMs) {

@@ -30,7 +30,8 @@ function getIncompleteChainHint({ details: { missingIssuerNames } }) {
   if (!missingIssuerNames) {
     return 'Either the server doesn’t send its intermediate, or a private authority issued the certificate. Install the full chain file, or switch to a public authority.';
   }
-  const noun = missingIssuerNames.length === 1 ? 'intermediate' : 'intermediates';
+  const noun =
+    missingIssuerNames.length === 1 ? 'intermediate' : 'intermediates';
   const names = formatList(missingIssuerNames.map(name => `“${name}”`));
   return `The server doesn’t send the ${noun} ${names}, so install the full chain file and reload the server.`;
 }
