@@ -113,7 +113,7 @@ export function createTestBackend({
     return functions[functionName].run({ data: jobDocument });
   }
 
-  /** Does what the Firestore trigger does in production. */
+  /** Does what the Firestore trigger does in production, one job at a time. */
   async function runQueuedJobs() {
     for (const jobDocument of await listQueuedJobs()) {
       await runJob(jobDocument);

@@ -8,7 +8,6 @@ import {
   getChannelsRef,
   getDeliveriesRef,
   getEventsRef,
-  getMessagesRef,
 } from './references.js';
 
 const DELIVERY_PAGE_SIZE = 25;
@@ -18,19 +17,6 @@ function toRecordWithInstallationId(document) {
 }
 
 export function createChannelAdapter(firestore) {
-  /** Returns a Map from installation id to the timeField of its matches. */
-  async function listTimesByInstallation(query, timeField) {
-    const timesById = new Map();
-    for await (const document of query.select(timeField).stream()) {
-      const installationId = getInstallationId(document);
-      if (!timesById.has(installationId)) {
-        timesById.set(installationId, []);
-      }
-      timesById.get(installationId).push(document.get(timeField));
-    }
-    return timesById;
-  }
-
   return {
     async listChannels(installationId) {
       const { docs } = await getChannelsRef(firestore, installationId)
@@ -81,27 +67,47 @@ export function createChannelAdapter(firestore) {
       return docs.map(document => document.data());
     },
 
-    async listMessages(installationId) {
-      const { docs } = await getMessagesRef(firestore, installationId).get();
-      return docs.map(toRecordWithInstallationId);
+    /** Returns a Map from installation id to each pending event's createdAt. */
+    async listPendingEventTimes() {
+      const query = firestore
+        .collectionGroup('events')
+        .where('dispatchPending', '==', true)
+        .select('createdAt');
+      const timesById = new Map();
+      for await (const document of query.stream()) {
+        const installationId = getInstallationId(document);
+        if (!timesById.has(installationId)) {
+          timesById.set(installationId, []);
+        }
+        timesById.get(installationId).push(document.get('createdAt'));
+      }
+      return timesById;
     },
 
-    listPendingEventTimes: () =>
-      listTimesByInstallation(
-        firestore
-          .collectionGroup('events')
-          .where('dispatchPending', '==', true),
-        'createdAt',
-      ),
-
     /**
-     * Reads every message, which exists only until its last attempt. An index
-     * on nextAttemptAt would limit all messages to 500 writes a second.
+     * Returns the {path, installationId, channelKind, nextAttemptAt} of every
+     * message, due or not. An index on nextAttemptAt would limit all messages
+     * to 500 writes a second.
      */
-    listNextAttemptTimes: () =>
-      listTimesByInstallation(
-        firestore.collectionGroup('messages'),
-        'nextAttemptAt',
-      ),
+    async listMessageSchedule() {
+      const query = firestore
+        .collectionGroup('messages')
+        .select('channelKind', 'nextAttemptAt');
+      const messages = [];
+      for await (const document of query.stream()) {
+        messages.push({
+          ...toRecordWithInstallationId(document),
+          path: document.ref.path,
+        });
+      }
+      return messages;
+    },
+
+    /** Omits the messages that were finished since they were listed. */
+    async getMessages(messagePaths) {
+      const references = messagePaths.map(path => firestore.doc(path));
+      const documents = await getExistingDocuments(firestore, references);
+      return documents.map(toRecordWithInstallationId);
+    },
   };
 }

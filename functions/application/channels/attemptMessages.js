@@ -1,11 +1,16 @@
-import { SECOND_MS, sortByUrgency, sortRoundRobin } from '@certleaf/domain';
+import {
+  CHANNEL_KINDS,
+  SECOND_MS,
+  selectDueMessages,
+  sortByUrgency,
+} from '@certleaf/domain';
 import pLimit from 'p-limit';
 
 import { acquireLease, sendLeasedMessage } from './messageLease.js';
 
 // Per channel kind. Two jobs on one instance then open 4,000 of the 5,000
 // connections a minute that Cloud Run allows.
-const MAX_ATTEMPT_COUNT = 1000;
+export const MAX_ATTEMPT_COUNT = 1000;
 const LAST_ATTEMPT_START_MS = 50 * SECOND_MS;
 // Attempts start only as fast as the CPU completes leases. If all started at
 // once, their handshakes would time out waiting for it.
@@ -44,12 +49,15 @@ function createEventLoader({ channels }) {
 
 /** Attempts the messages of channelKind, and returns the status of each attempt. */
 async function attemptChannelKind(adapters, channelKind, messages, loadEvents) {
-  const lastStartAt = adapters.clock.getNowMs() + LAST_ATTEMPT_START_MS;
-  const hasTimeLeft = () => adapters.clock.getNowMs() <= lastStartAt;
+  const startedAt = adapters.clock.getNowMs();
+  const hasTimeLeft = () =>
+    adapters.clock.getNowMs() - startedAt <= LAST_ATTEMPT_START_MS;
   const runLimited = pLimit(LEASE_CONCURRENCY);
-  const messageQueue = sortRoundRobin(
-    messages.filter(message => message.channelKind === channelKind),
-  ).slice(0, MAX_ATTEMPT_COUNT);
+  const messageQueue = selectDueMessages(
+    messages,
+    { channelKind, maxCount: MAX_ATTEMPT_COUNT },
+    startedAt,
+  );
   const statuses = [];
 
   /** Returns {status, isThrottled?}, and never rejects. */
@@ -94,7 +102,7 @@ async function attemptChannelKind(adapters, channelKind, messages, loadEvents) {
 export async function attemptMessages(adapters, messages) {
   const loadEvents = createEventLoader(adapters);
   const statusLists = await Promise.all(
-    ['email', 'webhook'].map(channelKind =>
+    CHANNEL_KINDS.map(channelKind =>
       attemptChannelKind(adapters, channelKind, messages, loadEvents),
     ),
   );

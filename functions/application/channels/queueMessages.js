@@ -28,15 +28,21 @@ async function writeMessages(transaction, listedEventIds, channels, nowMs) {
   const installation = await transaction.getInstallation();
 
   eventIds.forEach(transaction.clearDispatchPending);
-  if (eventIds.length > 0 && installation?.proOwned) {
-    const batch = { batchId: randomUUID(), eventIds };
-    for (const channel of channels.filter(isChannelActive)) {
-      transaction.setMessage(createPendingMessage(channel, batch, nowMs));
-    }
+  if (eventIds.length === 0 || !installation?.proOwned) {
+    return [];
   }
+  const batch = { batchId: randomUUID(), eventIds };
+  const messages = channels
+    .filter(isChannelActive)
+    .map(channel => createPendingMessage(channel, batch, nowMs));
+  messages.forEach(transaction.setMessage);
+  return messages;
 }
 
-/** Atomically turns a ready burst of events into one message per active channel. */
+/**
+ * Atomically turns a ready burst of events into one message per active channel.
+ * Returns those messages, each with its installationId.
+ */
 export async function queueMessages(adapters, installationId) {
   const nowMs = adapters.clock.getNowMs();
   // Inside the transaction, a query would also lock out the checks' new events.
@@ -46,12 +52,14 @@ export async function queueMessages(adapters, installationId) {
   );
   const eventTimes = pendingEvents.map(({ createdAt }) => createdAt);
   if (!isBurstReady(eventTimes, nowMs)) {
-    return;
+    return [];
   }
 
   const eventIds = pendingEvents.map(({ id }) => id);
   const channels = await adapters.channels.listChannels(installationId);
-  await adapters.installations.runTransaction(installationId, transaction =>
-    writeMessages(transaction, eventIds, channels, nowMs),
+  const messages = await adapters.installations.runTransaction(
+    installationId,
+    transaction => writeMessages(transaction, eventIds, channels, nowMs),
   );
+  return messages.map(message => ({ ...message, installationId }));
 }

@@ -1,5 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '../time.js';
 
+export const CHANNEL_KINDS = ['email', 'webhook'];
+
 const DEBOUNCE_MS = MINUTE_MS;
 const MAX_DEBOUNCE_MS = 5 * MINUTE_MS;
 // Without it, a retry that is due just after a run starts waits a minute more.
@@ -16,15 +18,11 @@ export function isBurstReady(eventTimes, nowMs) {
   );
 }
 
-export function isAttemptDue(nextAttemptAt, nowMs) {
-  return nextAttemptAt <= nowMs + SCHEDULE_TOLERANCE_MS;
-}
-
 /**
  * Returns every installation's first message before any second one, and so on.
  * Within a round, the earliest nextAttemptAt comes first.
  */
-export function sortRoundRobin(messages) {
+function sortRoundRobin(messages) {
   const rounds = [];
   const countByInstallationId = new Map();
   const oldestFirst = [...messages].sort(
@@ -37,4 +35,14 @@ export function sortRoundRobin(messages) {
     rounds[roundIndex].push(message);
   }
   return rounds.flat();
+}
+
+/** Returns up to maxCount due messages of channelKind, in the order to send them. */
+export function selectDueMessages(messages, { channelKind, maxCount }, nowMs) {
+  const dueMessages = messages.filter(
+    message =>
+      message.channelKind === channelKind &&
+      message.nextAttemptAt <= nowMs + SCHEDULE_TOLERANCE_MS,
+  );
+  return sortRoundRobin(dueMessages).slice(0, maxCount);
 }

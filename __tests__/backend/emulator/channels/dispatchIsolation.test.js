@@ -20,8 +20,10 @@ test("2,400 due mails and a silent SMTP server do not delay another installation
     clock.advance(MINUTE_MS);
     return { failureCause: 'mailUnavailable' };
   });
+  clock.advance(MINUTE_MS);
 
-  await backend.dispatchAfter(MINUTE_MS);
+  await backend.functions.dispatchAlerts.run();
+  await Promise.all((await backend.listQueuedJobs()).map(backend.runJob));
 
   const deliveries = await otherClient.listDeliveries();
   assert.deepEqual(
