@@ -29,7 +29,8 @@ const CLI_ENVIRONMENT = {
   FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   // The emulator starts a process for each concurrent call, up to this count.
-  FUNCTIONS_EMULATOR_PARALLEL: '4',
+  // runScheduledFunction holds one while it waits for up to 10 dispatch jobs.
+  FUNCTIONS_EMULATOR_PARALLEL: '12',
 };
 
 /** Copies the output of child to LOG_FILE, and resolves whether it became ready. */

@@ -21,6 +21,12 @@ async function runScheduledFunctions() {
 
 /** Runs the scheduled functions every minute; the emulator never fires them. */
 export function startSchedules() {
-  const timer = setInterval(runScheduledFunctions, MINUTE_MS);
+  let pendingRun = null;
+  // Overlapping runs would take the emulator's processes from their own jobs.
+  const timer = setInterval(() => {
+    pendingRun ??= runScheduledFunctions().then(() => {
+      pendingRun = null;
+    });
+  }, MINUTE_MS);
   return { stop: () => clearInterval(timer) };
 }
