@@ -28,7 +28,7 @@ async function saveWithNewCode(
   channelId,
   getNextChannel,
 ) {
-  const result = await adapters.installations.runTransaction(
+  const issuedCode = await adapters.installations.runTransaction(
     installationId,
     async transaction => {
       const storedChannel = await transaction.getChannel(channelId);
@@ -46,10 +46,10 @@ async function saveWithNewCode(
     },
   );
 
-  if (result.code) {
-    await deliverCode(adapters, installationId, result);
+  if (issuedCode.code) {
+    await deliverCode(adapters, installationId, issuedCode);
   }
-  return { channel: toPublicChannel(result.channel) };
+  return { channel: toPublicChannel(issuedCode.channel) };
 }
 
 export function addEmail(

@@ -52,7 +52,7 @@ async function revertCode(
 ) {
   const { id, address, verifyCodeHash, verifyCodeSentAt } = channel;
   const storedChannel = await transaction.getChannel(id);
-  // A code that was already guessed at keeps counting against the limits.
+  // A code with verifyAttemptCount above 0 is not reverted, and stays counted.
   const isUnused =
     storedChannel?.verifyCodeHash === verifyCodeHash &&
     storedChannel.verifyAttemptCount === 0;
