@@ -1,4 +1,5 @@
 import { isIPv6 } from 'node:net';
+import { setImmediate } from 'node:timers/promises';
 
 import { createFailedHandshake, getStartTlsProtocol } from '@certleaf/domain';
 
@@ -20,6 +21,8 @@ export async function probeAddress(address, check) {
   }
   try {
     const peers = await readPeers(address, check);
+    // Results that are built together, not between handshakes, cost less CPU.
+    await setImmediate();
     return await Promise.all(
       peers.map(async peer =>
         createHandshakeResult(address, peer, await runLookups(peer, check)),
