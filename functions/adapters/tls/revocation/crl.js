@@ -36,7 +36,16 @@ export async function fetchCrlAnswer(
   if (!crl || !isInScope(x509Certificate, crl.scope)) {
     return null;
   }
-  const entry = crl.findEntry(x509Certificate.serial);
+  try {
+    return readAnswer(crl, x509Certificate.serial);
+  } catch {
+    // Entries are decoded only now, and a malformed one must not fail the check.
+    return null;
+  }
+}
+
+function readAnswer(crl, serial) {
+  const entry = crl.findEntry(serial);
   if (!entry && crl.scope.onlySomeReasons) {
     return null;
   }
