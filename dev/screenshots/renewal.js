@@ -20,7 +20,7 @@ async function openRenewal(app, scenario, productIds) {
 
 export async function captureRenewal(app, capture) {
   const { page } = app;
-  await openRenewal(app, OLD_LEAF, ['pro']);
+  await openRenewal(app, { addresses: [OLD_LEAF, OLD_LEAF] }, ['pro']);
   await waitForText(page, 'First seen');
   await capture('watching');
 

@@ -97,22 +97,26 @@ export function getNextKnownLeaves(
 }
 
 /**
- * Returns the SHA-256 of each leaf that the new leaf sha256 replaced. Without a
- * predecessor on its own addresses, a leaf that vanished in the same check
- * counts: the key type or the addresses can change with a renewal.
+ * Returns the SHA-256 of each leaf that the served leaf sha256 replaced. Without
+ * a predecessor on its own addresses, a leaf that has just vanished without a
+ * successor counts: the key type or the addresses can change with a renewal.
  */
 export function getReplacedSha256s(sha256, previousLeaves, knownLeaves) {
-  const newLeaf = knownLeaves.find(leaf => leaf.sha256 === sha256);
-  if (newLeaf.replacedSha256s.length > 0) {
-    return newLeaf.replacedSha256s;
+  const servedLeaf = knownLeaves.find(leaf => leaf.sha256 === sha256);
+  if (servedLeaf.replacedSha256s.length > 0) {
+    return servedLeaf.replacedSha256s;
   }
-  const knownSha256s = listDistinct(knownLeaves, 'sha256');
+  const isNew = previousLeaves.every(leaf => leaf.sha256 !== sha256);
+  const accountedSha256s = knownLeaves.flatMap(leaf => [
+    leaf.sha256,
+    ...leaf.replacedSha256s,
+  ]);
   return previousLeaves
-    .filter(leaf => !knownSha256s.includes(leaf.sha256))
+    .filter(leaf => !accountedSha256s.includes(leaf.sha256))
     .filter(
       leaf =>
-        leaf.keyAlgorithm === newLeaf.keyAlgorithm ||
-        shareAddress(leaf, newLeaf),
+        leaf.keyAlgorithm === servedLeaf.keyAlgorithm ||
+        (isNew && shareAddress(leaf, servedLeaf)),
     )
     .map(leaf => leaf.sha256);
 }

@@ -51,14 +51,24 @@ function updateSnapshot(
   const areUnusedCurrent =
     served.unusedCertificates === null ||
     storedEntry?.unusedDigest === unusedDigest;
-  if (storedEntry?.digest === digest && areUnusedCurrent) {
+  const { firstSeenAt, replacedSha256s: storedSha256s = null } =
+    storedEntry ?? {
+      firstSeenAt: nowMs,
+      replacedSha256s: [],
+    };
+  // A leaf that appeared beside another one can replace it later.
+  const replacedSha256s =
+    storedSha256s?.length === 0
+      ? getReplacedSha256s(served.sha256)
+      : storedSha256s;
+  if (
+    storedEntry?.digest === digest &&
+    areUnusedCurrent &&
+    replacedSha256s?.length === storedSha256s?.length
+  ) {
     return { entry: storedEntry, snapshot: null };
   }
 
-  const { firstSeenAt, replacedSha256s = null } = storedEntry ?? {
-    firstSeenAt: nowMs,
-    replacedSha256s: getReplacedSha256s(served.sha256),
-  };
   return {
     entry: { id, digest, unusedDigest, firstSeenAt, replacedSha256s },
     snapshot: createRecord(SNAPSHOT_DEFAULTS, {
@@ -77,7 +87,7 @@ function updateSnapshot(
  * Returns {certificate, snapshots, snapshotIds} for successful handshakes, worst
  * first. snapshotIds has one id per handshake. snapshots has only those that
  * differ from the stored ones, which the digests in checkState tell without a
- * read. getReplacedSha256s(sha256) gives the predecessors of a new leaf.
+ * read. getReplacedSha256s(sha256) gives the predecessors of a leaf.
  */
 export function recordSnapshots({
   certificate,

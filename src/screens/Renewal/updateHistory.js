@@ -57,8 +57,11 @@ function createUpdateRecord(snapshot, olderSnapshots) {
 
 /** Returns the timeline items of the update history. Both it and snapshots are newest first. */
 export function getUpdateRecords(snapshots, { startedAt, startedBy }) {
-  const records = snapshots.map((snapshot, index) =>
-    createUpdateRecord(snapshot, snapshots.slice(index + 1)),
+  const records = snapshots.map(snapshot =>
+    createUpdateRecord(
+      snapshot,
+      snapshots.filter(({ firstSeenAt }) => firstSeenAt < snapshot.firstSeenAt),
+    ),
   );
   if (startedAt !== null) {
     records.unshift({

@@ -86,6 +86,13 @@ for (const [newLeaf, checks, expected] of [
     ],
     [OLD],
   ],
+  [
+    'a new server that outlives the old one',
+    [[OLD], [OLD, NEW], [[], NEW]],
+    [OLD],
+  ],
+  ['an RSA leaf added with a renewal', [[OLD], [[OTHER, RSA]]], []],
+  ['an RSA leaf that outlives its sibling', [[OLD], [[OLD, RSA]], [RSA]], []],
   ['an added RSA leaf', [[OLD], [[OLD, RSA]]], []],
   ['an added server', [[OLD], [OLD, OTHER]], []],
   ['a server added while the first is down', [[OLD], [null, OTHER]], []],
