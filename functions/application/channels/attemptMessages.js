@@ -17,19 +17,23 @@ const LAST_ATTEMPT_START_MS = 50 * SECOND_MS;
 const LEASE_CONCURRENCY = 20;
 
 const MIN_MAIL_WORKER_COUNT = 5;
-const MAIL_COUNT_PER_WORKER = LAST_ATTEMPT_START_MS / SECOND_MS;
+const MAX_MAIL_WORKER_COUNT = 20;
+// At up to 2.5 s a mail, these start within LAST_ATTEMPT_START_MS.
+const MAIL_COUNT_PER_WORKER = 20;
 
 /**
  * No webhook waits for another's receiver. All mail goes through one SMTP
- * account, so it gets only the connections that it needs at one second a mail.
+ * account, so it gets only the connections that messageCount needs.
  */
 function getWorkerCount(channelKind, messageCount) {
-  return channelKind === 'webhook'
-    ? messageCount
-    : Math.max(
-        MIN_MAIL_WORKER_COUNT,
-        Math.ceil(messageCount / MAIL_COUNT_PER_WORKER),
-      );
+  if (channelKind === 'webhook') {
+    return messageCount;
+  }
+  const neededCount = Math.ceil(messageCount / MAIL_COUNT_PER_WORKER);
+  return Math.min(
+    Math.max(neededCount, MIN_MAIL_WORKER_COUNT),
+    MAX_MAIL_WORKER_COUNT,
+  );
 }
 
 /** Returns a loader that reads the events of a batch once for all channels. */
