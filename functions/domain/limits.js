@@ -19,6 +19,8 @@ export const LIMITS = {
   maxImportEntryCount: 5000,
   maxImportByteCount: 2 * 1024 * 1024,
   maxLabelLength: 80,
+  maxTagCount: 5,
+  maxTagLength: 30,
 
   maxReminderDayCount: 10,
   maxReminderDay: 365,
