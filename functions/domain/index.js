@@ -8,5 +8,6 @@ export * from './products.js';
 export * from './purchases/index.js';
 export * from './records/index.js';
 export * from './requests/index.js';
+export * from './sharedLeaves.js';
 export * from './text.js';
 export * from './time.js';

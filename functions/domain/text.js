@@ -12,6 +12,23 @@ export function formatList(items) {
     : items.join('');
 }
 
+/**
+ * Returns text in at most maxLength characters. An ellipsis replaces what is
+ * removed before the last suffixLength ones. No surrogate pair is split.
+ */
+export function truncateText(text, maxLength, suffixLength = 0) {
+  if (text.length <= maxLength) {
+    return text;
+  }
+  const prefix = text
+    .slice(0, maxLength - suffixLength - 1)
+    .replace(/[\ud800-\udbff]$/, '');
+  const suffix = text
+    .slice(text.length - suffixLength)
+    .replace(/^[\udc00-\udfff]/, '');
+  return `${prefix.trimEnd()}…${suffix.trimStart()}`;
+}
+
 export function formatUtcDate(timeMs) {
   return moment.utc(timeMs).format('MMM D, YYYY');
 }

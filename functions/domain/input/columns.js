@@ -21,6 +21,18 @@ const COLUMN_BY_NAME = {
       service site website description bezeichnung kunde nom libellé nombre
       etiqueta cliente 标签 名称 备注 客户 ラベル 名前`.split(/\s+/),
   },
+  tag: { titles: ['tag', 'tagname', 'タグ'] },
+  client: {
+    titles: `client clientname customer customername kunde cliente 客户
+      顧客`.split(/\s+/),
+  },
+  project: {
+    titles: `project projectname projekt projet proyecto 项目
+      プロジェクト`.split(/\s+/),
+  },
+  group: {
+    titles: 'group groupname gruppe groupe grupo 分组 グループ'.split(' '),
+  },
   service: { titles: ['protocol', 'scheme', 'service'] },
   subdomain: { titles: ['subdomain'] },
 };

@@ -44,8 +44,19 @@ function isHeading(text, isAboveFirstHost) {
   return (isTitle || MARKUP_PATTERN.test(text)) && !containsHost(text);
 }
 
+function getTagFields(tags = []) {
+  if (tags.length > LIMITS.maxTagCount) {
+    return {
+      tags: tags.slice(0, LIMITS.maxTagCount),
+      omittedTags: tags.slice(LIMITS.maxTagCount),
+    };
+  }
+  return tags.length > 0 ? { tags } : {};
+}
+
 /** Validates a candidate: the cells of one entry, of which input is the host's. */
-function parseCandidate({ input, portText, labelText, unreadPortText, error }) {
+function parseCandidate(candidate) {
+  const { input, portText, labelText, unreadPortText, error } = candidate;
   const parts = error ? { error } : splitEndpoint(input);
   const applyPortCell = cell =>
     completeEndpoint({ ...parts, portText: parts.portText || cell });
@@ -53,7 +64,8 @@ function parseCandidate({ input, portText, labelText, unreadPortText, error }) {
   if (endpointError || (isDotlessName(host) && port === DEFAULT_PORT)) {
     return { input, error: endpointError ?? 'invalidHost' };
   }
-  const entry = { input, host, port, label: parseLabel(labelText) };
+  const label = parseLabel(labelText);
+  const entry = { input, host, port, label, ...getTagFields(candidate.tags) };
   const unreadPort = unreadPortText && applyPortCell(unreadPortText).port;
   return unreadPort && unreadPort !== port ? { ...entry, unreadPort } : entry;
 }
@@ -99,10 +111,11 @@ function readRecords(records) {
 
 /**
  * Reads pasted lists and tables. Every line that is not blank or a comment
- * yields at least one entry: {lineNumber, input, host, port, label} or
+ * yields at least one entry: {lineNumber, input, host, port, label, tags?} or
  * {lineNumber, input, error}. isSkipped marks an error that is no fault, as of
- * a header. unreadPort is a likely port in a cell that is not read as one. Text
- * over a limit yields only an entry with the error tooLarge or tooManyEntries.
+ * a header. unreadPort is a likely port in a cell that is not read as one, and
+ * omittedTags are those beyond LIMITS.maxTagCount. Text over a limit yields
+ * only an entry with the error tooLarge or tooManyEntries.
  */
 export function parseImportText(text) {
   if (isImportTooLarge(text)) {

@@ -9,3 +9,11 @@ export {
 export { getEndpointErrorMessage } from './errorMessages.js';
 export { isImportTooLarge, parseImportText } from './importText.js';
 export { FORMULA_PATTERN } from './label.js';
+export { formatTagList } from './tagCells.js';
+export {
+  applyTagChanges,
+  deduplicateTags,
+  getTagKey,
+  hasTag,
+  normalizeTag,
+} from './tags.js';

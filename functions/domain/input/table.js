@@ -3,6 +3,7 @@ import { findColumnIndexes, findColumns, isKnownTitle } from './columns.js';
 import { containsHost } from './hostTokens.js';
 import { readLine } from './line.js';
 import { findWellKnownPort, isWellKnownPort } from './services.js';
+import { parseTagCells } from './tagCells.js';
 
 // Spreadsheets and scanners write port 443 as "'443", "443.0" or "443/tcp".
 const PORT_DECORATION_PATTERN = /^[:']|([.,]0{1,2}|\/tcp)$/gi;
@@ -66,6 +67,8 @@ export function readTableRow(text, table) {
   const portText =
     row.port.replace(PORT_DECORATION_PATTERN, '') ||
     (isWellKnownPort(row.service) ? row.service : '');
+  const nameCells = [row.client, row.project, row.group].filter(Boolean);
+  const tags = parseTagCells(row.tag, nameCells);
   const candidates = hostIndexes
     .filter(index => cells[index])
     .flatMap(index => {
@@ -76,6 +79,7 @@ export function readTableRow(text, table) {
       ...candidate,
       portText: candidate.portText || portText,
       labelText: row.label || candidate.labelText,
+      tags,
       unreadPortText: portText ? '' : findWellKnownPort(cells),
     }));
   return candidates.length > 0 ? candidates : [{ input: text, error: 'empty' }];

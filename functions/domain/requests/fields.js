@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { deduplicateTags, normalizeTag } from '../input/index.js';
 import { LIMITS } from '../limits.js';
 
 /** The id of a stored record. It is one Firestore path segment, so no slash. */
@@ -23,6 +24,18 @@ export const labelSchema = z
     LIMITS.maxLabelLength,
     `Use at most ${LIMITS.maxLabelLength} characters.`,
   );
+
+export const tagSchema = z
+  .string()
+  .overwrite(replaceLoneSurrogates)
+  .overwrite(normalizeTag)
+  .min(1, 'Enter a name for the tag.')
+  .max(LIMITS.maxTagLength, `Use at most ${LIMITS.maxTagLength} characters.`);
+
+export const tagsSchema = z
+  .array(tagSchema)
+  .overwrite(deduplicateTags)
+  .max(LIMITS.maxTagCount, `Choose at most ${LIMITS.maxTagCount} tags.`);
 
 const REMINDER_DAY_MESSAGE = `Enter a whole number from 1 to ${LIMITS.maxReminderDay}.`;
 
@@ -48,6 +61,7 @@ export const settingsSchema = z.strictObject({
 export const editableFieldsSchema = z
   .strictObject({
     label: labelSchema.nullable(),
+    tags: tagsSchema,
     paused: z.boolean(),
     reminderDays: reminderDaysSchema.nullable(),
     expiryDayAlert: z.boolean().nullable(),
