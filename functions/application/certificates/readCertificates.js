@@ -38,16 +38,28 @@ export async function buildCertificateResponse(
   };
 }
 
-/** Returns {installation, certificate, updateTime}, or rejects with notFound. */
-export async function loadCertificate(adapters, installationId, certificateId) {
+/** Returns {installation, certificate, updateTime}, or null if either is gone. */
+export async function findCertificate(adapters, installationId, certificateId) {
   const [installation, certificateDocument] = await Promise.all([
     adapters.installations.getInstallation(installationId),
     adapters.certificates.getCertificateDocument(installationId, certificateId),
   ]);
-  if (!installation || !certificateDocument) {
+  return installation && certificateDocument
+    ? { ...certificateDocument, installation }
+    : null;
+}
+
+/** Returns the value of findCertificate, or rejects with notFound. */
+export async function loadCertificate(adapters, installationId, certificateId) {
+  const loadedCertificate = await findCertificate(
+    adapters,
+    installationId,
+    certificateId,
+  );
+  if (!loadedCertificate) {
     throw createCertificateNotFoundError(certificateId);
   }
-  return { ...certificateDocument, installation };
+  return loadedCertificate;
 }
 
 export async function getCertificate(

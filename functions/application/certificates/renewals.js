@@ -22,7 +22,7 @@ export async function markRenewed(adapters, installationId, { certificateId }) {
   await commitEvaluation(
     adapters,
     await loadCertificate(adapters, installationId, certificateId),
-    certificate =>
+    ({ certificate }) =>
       startRenewalWatch({ certificate, nowMs: adapters.clock.getNowMs() }),
   );
   return checkNow(adapters, installationId, { certificateId });

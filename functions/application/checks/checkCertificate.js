@@ -1,5 +1,7 @@
 import { evaluateCheck, RequestError } from '@certleaf/domain';
 
+import { findCertificate } from '../certificates/readCertificates.js';
+
 export async function assertCheckerAvailable(adapters) {
   try {
     await adapters.prober.assertResolverWorks();
@@ -13,19 +15,21 @@ export async function assertCheckerAvailable(adapters) {
 }
 
 /**
- * Returns failureReason 'dns' only while the checker's own resolver works.
- * options are the {trigger, settings} of probeEndpoint.
+ * Returns the ProbeResult with its startedAt and trigger. Its failureReason is
+ * 'dns' only while the checker's own resolver works. options are the
+ * {trigger, settings} of probeEndpoint.
  */
 export async function probeCertificate(adapters, certificate, options) {
+  const startedAt = adapters.clock.getNowMs();
   const probeResult = await adapters.prober.probeEndpoint(
     certificate,
-    adapters.clock.getNowMs(),
+    startedAt,
     options,
   );
   if (probeResult.failureReason === 'dns') {
     await assertCheckerAvailable(adapters);
   }
-  return probeResult;
+  return { ...probeResult, startedAt, trigger: options.trigger };
 }
 
 export function evaluateProbeResult(
@@ -44,39 +48,42 @@ export function evaluateProbeResult(
 }
 
 /**
- * Commits evaluate(certificate), which returns {certificate, snapshots, events},
- * or null to write nothing. After a concurrent write, the record is read and
- * evaluated again. Returns the committed certificate, or null if it was deleted
- * or evaluate returned null.
+ * Commits evaluate({certificate, installation}), which returns {certificate,
+ * snapshots, events}, or null to write nothing. Both records are read and
+ * evaluated again after a concurrent write, and before events are committed,
+ * because the settings can have changed since loadedCertificate was read.
+ * Returns the committed certificate, or null if it was deleted or evaluate
+ * returned null.
  */
 export async function commitEvaluation(adapters, loadedCertificate, evaluate) {
-  const { installation } = loadedCertificate;
   let document = loadedCertificate;
   while (document) {
-    const checkResult = evaluate(document.certificate);
+    const { certificate, installation, updateTime } = document;
+    const checkResult = evaluate(document);
     if (!checkResult) {
       return null;
     }
-    const committedCertificate = await adapters.certificates.commitCheckResult(
-      installation,
-      checkResult,
-      document.updateTime,
-    );
-    if (committedCertificate) {
-      return committedCertificate;
+    const isReloaded = document !== loadedCertificate;
+    if (isReloaded || checkResult.events.length === 0) {
+      const committedCertificate =
+        await adapters.certificates.commitCheckResult(
+          installation,
+          checkResult,
+          updateTime,
+        );
+      if (committedCertificate) {
+        return committedCertificate;
+      }
     }
-    document = await adapters.certificates.getCertificateDocument(
-      installation.id,
-      document.certificate.id,
-    );
+    document = await findCertificate(adapters, installation.id, certificate.id);
   }
   return null;
 }
 
 /**
  * Probes a certificate of loadCertificate and commits the result. Returns the
- * committed certificate, or null if it was deleted or shouldCommit rejects its
- * latest record.
+ * committed certificate, or null if it was deleted, a later probe has been
+ * committed, or shouldCommit rejects its latest record.
  */
 export async function checkCertificate(
   adapters,
@@ -84,19 +91,17 @@ export async function checkCertificate(
   shouldCommit,
   trigger = 'schedule',
 ) {
-  const { certificate, installation } = loadedCertificate;
-  const probeResult = await probeCertificate(adapters, certificate, {
-    trigger,
-    settings: installation.settings,
-  });
-  return commitEvaluation(adapters, loadedCertificate, latestCertificate =>
-    shouldCommit(latestCertificate)
-      ? evaluateProbeResult(
-          adapters,
-          installation,
-          latestCertificate,
-          probeResult,
-        )
-      : null,
+  const probeResult = await probeCertificate(
+    adapters,
+    loadedCertificate.certificate,
+    { trigger, settings: loadedCertificate.installation.settings },
+  );
+  return commitEvaluation(
+    adapters,
+    loadedCertificate,
+    ({ certificate, installation }) =>
+      shouldCommit(certificate)
+        ? evaluateProbeResult(adapters, installation, certificate, probeResult)
+        : null,
   );
 }

@@ -1,10 +1,11 @@
 import {
   buildCertificateResponse,
+  getCertificate,
   loadCertificate,
 } from '../certificates/readCertificates.js';
-import { createCertificateNotFoundError } from '../requestErrors.js';
 import { checkCertificate } from './checkCertificate.js';
 
+/** Returns the result of this check, or of one that started later. */
 export async function checkNow(adapters, installationId, { certificateId }) {
   const checkedCertificate = await checkCertificate(
     adapters,
@@ -12,8 +13,7 @@ export async function checkNow(adapters, installationId, { certificateId }) {
     () => true,
     'checkNow',
   );
-  if (!checkedCertificate) {
-    throw createCertificateNotFoundError(certificateId);
-  }
-  return buildCertificateResponse(adapters, installationId, checkedCertificate);
+  return checkedCertificate
+    ? buildCertificateResponse(adapters, installationId, checkedCertificate)
+    : getCertificate(adapters, installationId, { certificateId });
 }

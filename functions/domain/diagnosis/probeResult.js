@@ -19,6 +19,10 @@ export function createFailureResult(failureReason, findings = []) {
     hasIpv6LookupFailed: false,
     // Whether every address was asked for a certificate of each key type.
     hasCheckedKeyTypes: false,
+    // When the probe started, and whether add, checkNow or schedule started it.
+    // The caller of the prober sets both.
+    startedAt: 0,
+    trigger: 'schedule',
   };
 }
 

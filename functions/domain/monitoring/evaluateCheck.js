@@ -41,7 +41,8 @@ function evaluateAlerts({ certificate, settings, proOwned, nowMs }) {
 
 /**
  * Turns the stored certificate and the result of a check into the next record,
- * its new events, and the snapshots that have changed.
+ * its new events, and the snapshots that have changed. Returns null when
+ * probeResult.startedAt precedes the start of the recorded check.
  */
 export function evaluateCheck({
   certificate,
@@ -50,6 +51,9 @@ export function evaluateCheck({
   proOwned,
   nowMs,
 }) {
+  if (probeResult.startedAt < certificate.checkState.probeStartedAt) {
+    return null;
+  }
   const probeUpdate = recordProbeResult(certificate, probeResult, nowMs);
   const alertResult = evaluateAlerts({
     certificate: recordStatus(probeUpdate.certificate, settings, nowMs),

@@ -17,7 +17,7 @@ import { recordSnapshots } from './snapshots.js';
 export function recordProbeResult(certificate, probeResult, nowMs) {
   const hasFailed = probeResult.served === null;
   const checkedCertificate = {
-    ...certificate,
+    ...updateCheckState(certificate, { probeStartedAt: probeResult.startedAt }),
     failureReason: probeResult.failureReason,
     findings: probeResult.findings,
     findingDetails: probeResult.findingDetails,

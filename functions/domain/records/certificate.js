@@ -41,6 +41,8 @@ export const RENEWAL_WATCH_DEFAULTS = {
 const CHECK_STATE_DEFAULTS = {
   // The number of events raised; the next event's id derives from it.
   eventCount: 0,
+  // When the probe of the last recorded check started.
+  probeStartedAt: 0,
   // {sha256, expiresAt, lowestThreshold} of each recent leaf with a reminder.
   sentExpiryAlerts: [],
   // Whether the last certificate obtained was invalid.

@@ -1,11 +1,19 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import { SECOND_MS } from '@certleaf/domain';
+
+import {
+  createLeaf,
+  createProbeResult,
+  START_MS,
+} from '../../support/probeResults.js';
 import {
   HOST,
   listCertificates,
   listCollectionIds,
   listEventTypes,
+  setUpCertificate,
   setUpDueReminder,
 } from '../../support/scenarios.js';
 
@@ -55,7 +63,50 @@ describe('during its scheduled check, a certificate', () => {
   });
 });
 
+describe('a reminder day that is removed during a check does not fire', () => {
+  async function setUpRemovalDuringProbe() {
+    const setup = await setUpDueReminder();
+    setup.backend.prober.runDuringNextProbe(HOST, () =>
+      setup.client.callFunction('updateSettings', { reminderDays: [7] }),
+    );
+    return setup;
+  }
+
+  test('in a job', async () => {
+    const { backend, client } = await setUpRemovalDuringProbe();
+
+    await backend.runChecks();
+
+    assert.deepEqual(await listEventTypes(client), []);
+  });
+
+  test('in checkNow', async () => {
+    const { client, certificateId } = await setUpRemovalDuringProbe();
+
+    await client.callFunction('checkNow', { certificateId });
+
+    assert.deepEqual(await listEventTypes(client), []);
+  });
+});
+
 describe('checkNow', () => {
+  test('that ends after a later check returns that check and raises nothing', async () => {
+    const { backend, client, certificateId } = await setUpCertificate();
+    const staleLeaf = createLeaf({ daysLeft: 80, findings: ['selfSigned'] });
+    backend.prober.runDuringNextProbe(HOST, async () => {
+      backend.clock.advance(SECOND_MS);
+      await client.callFunction('checkNow', { certificateId });
+      backend.prober.setResult(HOST, createProbeResult([staleLeaf], START_MS));
+    });
+
+    const { certificate } = await client.callFunction('checkNow', {
+      certificateId,
+    });
+
+    assert.equal(certificate.status, 'ok');
+    assert.deepEqual(await listEventTypes(client), []);
+  });
+
   test('that races a run raises no second event', async () => {
     const { backend, client, certificateId } = await setUpDueReminder();
     backend.prober.runDuringNextProbe(HOST, backend.runChecks);

@@ -27,7 +27,10 @@ export function createMonitor({ settings, proOwned = false, ...fields } = {}) {
     /** Checks a host with one address per leaf; a null leaf times out. */
     checkHost(...leaves) {
       const { certificate, nowMs } = monitor;
-      const probeResult = createProbeResult(leaves, nowMs);
+      const probeResult = {
+        ...createProbeResult(leaves, nowMs),
+        startedAt: nowMs,
+      };
       storeResult(
         evaluateCheck({
           certificate,
