@@ -76,6 +76,8 @@ function createHandshake(address, leaf, nowMs) {
       notAfter,
       tlsVersion,
       cipher: 'TLS_AES_256_GCM_SHA384',
+      subjectCN: 'example.org',
+      sans: ['example.org', '*.example.org'],
       issuerCN: intermediate.name,
       issuerOrganization: 'Example CA',
       keyAlgorithm: leaf.keyAlgorithm,

@@ -23,6 +23,7 @@ function buildEventFields(alert, certificate, nowMs) {
     label,
     failureReason,
     sha256: getAlertSha256(alert, certificate),
+    leafName: certificate.leafName,
     expiresAt,
     threshold: alert.type === 'expired' ? null : (alert.threshold ?? null),
     daysLeft: getDaysLeft(expiresAt, nowMs),

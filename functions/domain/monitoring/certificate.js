@@ -1,3 +1,4 @@
+import { applyTagChanges } from '../input/index.js';
 import { CERTIFICATE_DEFAULTS, createRecord } from '../records/index.js';
 import { createIdleWatch } from './renewalWatch.js';
 
@@ -20,7 +21,15 @@ export function createCertificate(fields, nowMs) {
  * resuming makes the certificate due at nowMs.
  */
 export function applyCertificateEdit(certificate, changes, nowMs) {
-  const editedCertificate = { ...certificate, ...changes };
+  const { addedTags, removedTags, ...fields } = changes;
+  const editedCertificate = {
+    ...certificate,
+    ...fields,
+    tags: applyTagChanges(fields.tags ?? certificate.tags, {
+      addedTags,
+      removedTags,
+    }),
+  };
   if (changes.paused === true) {
     const pausedReason = changes.pausedReason ?? null;
     return { ...editedCertificate, pausedReason, nextCheckAt: null };

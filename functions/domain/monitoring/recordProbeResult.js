@@ -1,4 +1,4 @@
-import { listSuccessfulHandshakes } from '../diagnosis/index.js';
+import { getSanMatch, listSuccessfulHandshakes } from '../diagnosis/index.js';
 import { mergeHistoryEntries, updateCheckState } from './checkState.js';
 import { recordKeyTypes } from './keyTypes.js';
 import {
@@ -47,7 +47,7 @@ export function recordProbeResult(certificate, probeResult, nowMs) {
   const servingCertificate = updateCheckState(
     {
       ...snapshotUpdate.certificate,
-      ...getLeafFields(probeResult.firstToExpire),
+      ...getLeafFields(certificate.host, probeResult.firstToExpire),
       ...getRevocationFields(handshakes),
       addresses: checkedCertificate.addresses.map((entry, index, entries) => ({
         ...entry,
@@ -76,9 +76,15 @@ function createAddressEntry({ address, failureReason, findings, served }) {
   };
 }
 
-function getLeafFields({ served, expiresAt, expiringIntermediate }) {
+function getLeafName(host, { sans, subjectCN }) {
+  const wildcardName = sans.find(san => getSanMatch(host, san) === 'wildcard');
+  return wildcardName ?? subjectCN ?? sans[0] ?? null;
+}
+
+function getLeafFields(host, { served, expiresAt, expiringIntermediate }) {
   return {
     sha256: served.sha256,
+    leafName: getLeafName(host, served),
     issuer: served.issuerOrganization ?? served.issuerCN,
     notBefore: served.notBefore,
     notAfter: served.notAfter,

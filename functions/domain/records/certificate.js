@@ -88,6 +88,8 @@ export const CERTIFICATE_DEFAULTS = {
 
   // The user's name for it.
   label: null,
+  // The user's groups, such as a client. They are compared without case.
+  tags: [],
   // Whether scheduled checks skip it.
   paused: false,
   // slotLimit when the backend paused it; null when the user did.
@@ -140,6 +142,9 @@ export const CERTIFICATE_DEFAULTS = {
   currentSnapshotId: null,
   // The leaf's SHA-256 fingerprint in lowercase hex.
   sha256: null,
+  // The leaf's wildcard name that covers host, or else its common name or its
+  // first alternative name. null in release 1.0.0, until the next check.
+  leafName: null,
   // The organization of the leaf's issuer, or else its common name.
   issuer: null,
   // The start of the leaf's validity period.

@@ -30,6 +30,8 @@ export const EVENT_DEFAULTS = {
   failureReason: 'none',
   // The SHA-256 of the last known leaf.
   sha256: null,
+  // The certificate's leafName.
+  leafName: null,
   // The certificate's expiresAt.
   expiresAt: null,
   // The whole days from createdAt to expiresAt.
