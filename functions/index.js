@@ -27,6 +27,7 @@ export const {
   addCertificate,
   addEmail,
   addWebhook,
+  cancelRenewalWatch,
   changeEmailAddress,
   checkNow,
   deleteCertificate,

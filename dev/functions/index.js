@@ -33,6 +33,7 @@ export const {
   addCertificate,
   addEmail,
   addWebhook,
+  cancelRenewalWatch,
   changeEmailAddress,
   checkNow,
   deleteCertificate,

@@ -8,7 +8,11 @@ import {
   getCertificate,
   listCertificates,
 } from './certificates/readCertificates.js';
-import { listSnapshots, markRenewed } from './certificates/renewals.js';
+import {
+  cancelRenewalWatch,
+  listSnapshots,
+  markRenewed,
+} from './certificates/renewals.js';
 import {
   updateCertificate,
   updateCertificates,
@@ -102,6 +106,11 @@ export const CALLABLES = {
   listSnapshots: { handleRequest: listSnapshots, requiresPro: true },
   markRenewed: { handleRequest: markRenewed, ...PRO_OPTIONS },
   recheckRenewal: { handleRequest: checkNow, ...PRO_OPTIONS },
+  cancelRenewalWatch: {
+    handleRequest: cancelRenewalWatch,
+    ...EDIT_LIMIT,
+    requiresPro: true,
+  },
 
   listChannels: { handleRequest: listChannels, requiresPro: true },
   listDeliveries: { handleRequest: listDeliveries, requiresPro: true },

@@ -1,8 +1,16 @@
-import { isPrimarySnapshot, startRenewalWatch } from '@certleaf/domain';
+import {
+  cancelWatch,
+  isPrimarySnapshot,
+  startRenewalWatch,
+} from '@certleaf/domain';
 
 import { commitEvaluation } from '../checks/checkCertificate.js';
 import { checkNow } from '../checks/checkNow.js';
-import { loadCertificate } from './readCertificates.js';
+import { createCertificateNotFoundError } from '../requestErrors.js';
+import {
+  buildCertificateResponse,
+  loadCertificate,
+} from './readCertificates.js';
 
 export async function listSnapshots(
   adapters,
@@ -17,13 +25,47 @@ export async function listSnapshots(
   return { snapshots: snapshots.filter(isPrimarySnapshot) };
 }
 
-/** Starts the watch, then checks, because the new leaf is usually served by now. */
-export async function markRenewed(adapters, installationId, { certificateId }) {
-  await commitEvaluation(
+/** Commits changeWatch(certificate, nowMs), and returns a check response. */
+async function commitWatchChange(
+  adapters,
+  installationId,
+  certificateId,
+  changeWatch,
+) {
+  const changedCertificate = await commitEvaluation(
     adapters,
     await loadCertificate(adapters, installationId, certificateId),
-    ({ certificate }) =>
-      startRenewalWatch({ certificate, nowMs: adapters.clock.getNowMs() }),
+    ({ certificate }) => changeWatch(certificate, adapters.clock.getNowMs()),
+  );
+  if (!changedCertificate) {
+    throw createCertificateNotFoundError(certificateId);
+  }
+  return buildCertificateResponse(adapters, installationId, changedCertificate);
+}
+
+/** Starts the watch, then checks, because the new leaf is usually served by now. */
+export async function markRenewed(adapters, installationId, { certificateId }) {
+  await commitWatchChange(
+    adapters,
+    installationId,
+    certificateId,
+    (certificate, nowMs) => startRenewalWatch({ certificate, nowMs }),
   );
   return checkNow(adapters, installationId, { certificateId });
+}
+
+export function cancelRenewalWatch(
+  adapters,
+  installationId,
+  { certificateId },
+) {
+  return commitWatchChange(
+    adapters,
+    installationId,
+    certificateId,
+    (certificate, nowMs) => ({
+      certificate: cancelWatch(certificate, nowMs),
+      events: [],
+    }),
+  );
 }

@@ -11,7 +11,7 @@ export {
 export { evaluateCheck } from './evaluateCheck.js';
 export { forecastReminders } from './expiryAlerts.js';
 export { isKeyTypeCheckDue } from './keyTypes.js';
-export { startRenewalWatch } from './renewalWatch.js';
+export { cancelWatch, startRenewalWatch } from './renewalWatch.js';
 export {
   isCheckOverdue,
   RUN_GRACE_PERIOD_MS,

@@ -124,3 +124,9 @@ export function startRenewalWatch({ certificate, nowMs }) {
   const confirmation = confirmWatch(watchedCertificate, nowMs);
   return createEvents(confirmation.certificate, confirmation.alerts, nowMs);
 }
+
+export function cancelWatch(certificate) {
+  return isWatchOpen(certificate.renewalWatch)
+    ? updateWatch(certificate, createIdleWatch(certificate.id))
+    : certificate;
+}

@@ -26,12 +26,14 @@ import {
   updateSettingsRequestSchema,
 } from './monitoring.js';
 import { verifyPurchaseRequestSchema } from './purchases.js';
+import { markRenewedRequestSchema } from './renewals.js';
 
 /** The request schema of every callable function. */
 export const REQUEST_SCHEMA_BY_FUNCTION = {
   addCertificate: addCertificateRequestSchema,
   addEmail: addEmailRequestSchema,
   addWebhook: addWebhookRequestSchema,
+  cancelRenewalWatch: certificateRequestSchema,
   changeEmailAddress: changeEmailAddressRequestSchema,
   checkNow: certificateRequestSchema,
   deleteCertificate: certificateRequestSchema,
@@ -48,7 +50,7 @@ export const REQUEST_SCHEMA_BY_FUNCTION = {
   listSnapshots: certificateRequestSchema,
   markEventsNotified: eventIdsRequestSchema,
   markEventsRead: markEventsReadRequestSchema,
-  markRenewed: certificateRequestSchema,
+  markRenewed: markRenewedRequestSchema,
   recheckRenewal: certificateRequestSchema,
   registerPushToken: registerPushTokenRequestSchema,
   sendTestEmail: sendTestRequestSchema,
