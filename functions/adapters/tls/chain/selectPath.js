@@ -42,7 +42,10 @@ function attachKnownLeaf(leaf, { certificate }) {
   const { knownLeaves } = certificate.checkState;
   return {
     ...leaf,
-    knownLeaf: knownLeaves.find(({ sha256 }) => sha256 === leaf.sha256),
+    // A leaf that only release 1.0.0 has seen lacks the decoded fields.
+    knownLeaf: knownLeaves.find(
+      ({ sha256, crlUrls }) => sha256 === leaf.sha256 && crlUrls,
+    ),
   };
 }
 
