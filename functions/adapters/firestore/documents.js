@@ -33,7 +33,8 @@ export function toRecord(document) {
   if (!hasRecord(document)) {
     return null;
   }
-  const { updatedAt, deleteAt, dispatchPending, ...fields } = document.data();
+  const { updatedAt, deleteAt, dispatchPending, checkShard, ...fields } =
+    document.data();
   if (fields.schemaVersion > SCHEMA_VERSION) {
     throw new Error(
       `${document.ref.path} has schemaVersion ${fields.schemaVersion}; this release reads up to ${SCHEMA_VERSION}.`,

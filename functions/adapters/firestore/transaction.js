@@ -4,6 +4,7 @@ import { RequestError } from '@certleaf/domain';
 
 import { createChannelTransaction } from './channelTransaction.js';
 import { writeSnapshotAndEvents } from './checkResults.js';
+import { addCheckShard } from './checkShards.js';
 import { getExistingDocuments, toRecord } from './documents.js';
 import { writeJob } from './jobs.js';
 import { listHeldPurchases } from './purchases.js';
@@ -83,7 +84,10 @@ export function createInstallationTransaction(
     /** Returns the record as it will be stored. */
     setCertificate(certificate) {
       const record = incrementVersion(certificate);
-      transaction.set(certificatesRef.doc(record.id), addUpdatedAt(record));
+      transaction.set(
+        certificatesRef.doc(record.id),
+        addUpdatedAt(addCheckShard(record)),
+      );
       return record;
     },
 
