@@ -17,6 +17,8 @@ export function createFailureResult(failureReason, findings = []) {
     firstToExpire: null,
     uncheckedAddresses: [],
     hasIpv6LookupFailed: false,
+    // Whether a dns failure is an error or a timeout, as opposed to an answer.
+    hasResolverFailed: false,
     // Whether every address was asked for a certificate of each key type.
     hasCheckedKeyTypes: false,
     // When the probe started, and whether add, checkNow or schedule started it.

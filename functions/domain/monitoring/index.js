@@ -3,11 +3,13 @@ export { describeAlert, getAlertType, getUrgencyRank } from './alertTypes.js';
 export { applyCertificateEdit, createCertificate } from './certificate.js';
 export {
   getCertificateState,
+  hasCheckFailed,
   HIGH_RISK_DAYS,
   isRenewalDue,
   MEDIUM_RISK_DAYS,
   updateStatus,
 } from './certificateState.js';
+export { updateCheckState } from './checkState.js';
 export { evaluateCheck } from './evaluateCheck.js';
 export { forecastReminders } from './expiryAlerts.js';
 export { isKeyTypeCheckDue } from './keyTypes.js';

@@ -17,7 +17,10 @@ import { recordSnapshots } from './snapshots.js';
 export function recordProbeResult(certificate, probeResult, nowMs) {
   const hasFailed = probeResult.served === null;
   const checkedCertificate = {
-    ...updateCheckState(certificate, { probeStartedAt: probeResult.startedAt }),
+    ...updateCheckState(certificate, {
+      probeStartedAt: probeResult.startedAt,
+      failureHeldSince: null,
+    }),
     failureReason: probeResult.failureReason,
     findings: probeResult.findings,
     findingDetails: probeResult.findingDetails,

@@ -39,6 +39,8 @@ export const RENEWAL_WATCH_DEFAULTS = {
 
 /** What the rules remember between checks. The API never returns it. */
 const CHECK_STATE_DEFAULTS = {
+  // When a job began to hold back a failure that the checker may have caused.
+  failureHeldSince: null,
   // The number of events raised; the next event's id derives from it.
   eventCount: 0,
   // When the probe of the last recorded check started.
