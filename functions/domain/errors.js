@@ -11,3 +11,12 @@ export class RequestError extends Error {
     this.details = details;
   }
 }
+
+/** Returns the error of a check that must record nothing, and be repeated. */
+export function createCheckerError(cause) {
+  return new RequestError(
+    'unavailable',
+    'checkerUnavailable',
+    `The checker is unavailable: ${cause}.`,
+  );
+}

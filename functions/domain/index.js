@@ -1,4 +1,5 @@
 export * from './channels/index.js';
+export * from './checks/index.js';
 export * from './diagnosis/index.js';
 export * from './errors.js';
 export * from './input/index.js';

@@ -1,0 +1,77 @@
+import { combineHandshakes, listDistinct } from '../diagnosis/index.js';
+
+function listByAddress(entries, address) {
+  return entries.filter(entry => entry.address === address);
+}
+
+/** Returns whether DNS or any address failed in probeResult. */
+export function hasAnyFailure({ served, handshakes }) {
+  return served === null || handshakes.some(entry => entry.served === null);
+}
+
+/** Returns whether probeResult fails, and the last check did not in that way. */
+export function isNewFailure(certificate, { served, failureReason }) {
+  return served === null && failureReason !== certificate.failureReason;
+}
+
+/** Returns whether an address that served two certificates now serves one. */
+export function hasLostKeyType(certificate, { handshakes }) {
+  return handshakes.some(
+    ({ address, served }) =>
+      served !== null &&
+      listByAddress(handshakes, address).length <
+        listByAddress(certificate.addresses, address).length,
+  );
+}
+
+function hasNewAddressFailure(certificate, { handshakes }) {
+  return handshakes.some(
+    ({ address, served }) =>
+      served === null &&
+      listByAddress(certificate.addresses, address)[0]?.sha256 !== null,
+  );
+}
+
+/** Returns whether a job probes certificate again before it records probeResult. */
+export function needsSecondAttempt(certificate, probeResult) {
+  if (probeResult.served === null) {
+    return isNewFailure(certificate, probeResult);
+  }
+  return (
+    hasNewAddressFailure(certificate, probeResult) ||
+    hasLostKeyType(certificate, probeResult) ||
+    (certificate.lastCheckedAt === null && probeResult.isKeyTypeUnanswered)
+  );
+}
+
+/** Returns one ProbeResult, with the better attempt on each address. */
+export function mergeAttempts(firstResult, secondResult) {
+  if (firstResult.served === null) {
+    return secondResult;
+  }
+  if (secondResult.served === null) {
+    return firstResult;
+  }
+  const countServed = handshakes =>
+    handshakes.filter(({ served }) => served !== null).length;
+  const handshakes = listDistinct(secondResult.handshakes, 'address').flatMap(
+    address => {
+      const firstHandshakes = listByAddress(firstResult.handshakes, address);
+      const secondHandshakes = listByAddress(secondResult.handshakes, address);
+      return countServed(firstHandshakes) > countServed(secondHandshakes)
+        ? firstHandshakes
+        : secondHandshakes;
+    },
+  );
+  const { failureReason, findings, findingDetails, served, firstToExpire } =
+    combineHandshakes(handshakes);
+  return {
+    ...secondResult,
+    failureReason,
+    findings,
+    findingDetails,
+    handshakes,
+    served,
+    firstToExpire,
+  };
+}
