@@ -1,4 +1,9 @@
-import { applyCertificateEdit, updateStatus } from '@certleaf/domain';
+import {
+  applyCertificateEdit,
+  LIMITS,
+  RequestError,
+  updateStatus,
+} from '@certleaf/domain';
 
 import {
   createCertificateNotFoundError,
@@ -17,6 +22,18 @@ async function assertSlotsHeld(transaction, installation, certificateIds) {
   );
   if (certificateIds.some(id => idsOverLimit.has(id))) {
     throw createSlotLimitError(installation);
+  }
+}
+
+/** The request's schema limits addedTags, but not their sum with the stored tags. */
+function assertTagsFit({ id, tags }) {
+  if (tags.length > LIMITS.maxTagCount) {
+    throw new RequestError(
+      'invalid-argument',
+      'limitExceeded',
+      `addedTags would give certificate ${id} ${tags.length} tags.`,
+      { field: 'addedTags', limit: LIMITS.maxTagCount },
+    );
   }
 }
 
@@ -48,6 +65,7 @@ export function updateCertificates(
           ),
         ),
       );
+      certificates.forEach(assertTagsFit);
       const resumedCertificates = certificates.filter(
         (certificate, index) =>
           storedCertificates[index].paused && !certificate.paused,

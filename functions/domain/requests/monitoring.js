@@ -8,6 +8,8 @@ import {
   idSchema,
   newIdSchema,
   settingsSchema,
+  tagSchema,
+  tagsSchema,
 } from './fields.js';
 
 const idListSchema = z.array(idSchema).max(LIMITS.maxImportEntryCount);
@@ -32,11 +34,17 @@ export const importBatchRequestSchema = z.strictObject({
   settings: updateSettingsRequestSchema.optional(),
 });
 
-export const updateCertificateRequestSchema = editableFieldsSchema.extend({
+/** Unlike tags, addedTags and removedTags keep a certificate's other tags. */
+const changesSchema = editableFieldsSchema.extend({
+  addedTags: tagsSchema.optional(),
+  removedTags: z.array(tagSchema).max(LIMITS.maxImportEntryCount).optional(),
+});
+
+export const updateCertificateRequestSchema = changesSchema.extend({
   certificateId: idSchema,
 });
 
-export const updateCertificatesRequestSchema = editableFieldsSchema.extend({
+export const updateCertificatesRequestSchema = changesSchema.extend({
   certificateIds: idListSchema,
 });
 

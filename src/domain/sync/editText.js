@@ -20,6 +20,9 @@ function describeCertificateChanges(changes) {
   if ('label' in changes) {
     return 'change the label of';
   }
+  if ('tags' in changes || 'addedTags' in changes || 'removedTags' in changes) {
+    return 'change the tags of';
+  }
   if ('reminderDays' in changes || 'expiryDayAlert' in changes) {
     return 'change the reminders of';
   }
