@@ -1,4 +1,8 @@
-import { describeProblems, FORMULA_PATTERN } from '@certleaf/domain';
+import {
+  describeProblems,
+  formatTagList,
+  FORMULA_PATTERN,
+} from '@certleaf/domain';
 import moment from 'moment';
 import Papa from 'papaparse';
 
@@ -31,10 +35,10 @@ function createRow(certificateView) {
     Paused: certificateView.paused ? 'Yes' : 'No',
     'Last checked (UTC)': formatTimeCell(certificateView.lastCheckedAt),
     'SHA-256': certificateView.sha256 && formatHexBytes(certificateView.sha256),
+    Tags: formatTagList(certificateView.tags) || null,
   };
 }
 
-/** Returns the CSV text for certificates with getCertificateState merged in. */
 export function serializeStatusCsv(certificateViews) {
   const csv = Papa.unparse(certificateViews.map(createRow), {
     quotes: value => typeof value === 'string',
