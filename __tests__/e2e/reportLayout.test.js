@@ -46,7 +46,7 @@ const REPORTS = {
     buildSnapshot(LONGEST_CERTIFICATE),
     NOW_MS,
   ),
-  summary: createSummaryReport(CERTIFICATE_VIEWS, NOW_MS, NOW_MS),
+  summary: createSummaryReport(CERTIFICATE_VIEWS, NOW_MS),
 };
 
 const browser = await launchChromium();

@@ -8,10 +8,11 @@ import { WidgetText } from './WidgetText.js';
 const MIN_FULL_WIDTH = 310;
 
 function ExpiryRow({ expiry, isCompact, tones }) {
-  const { name, dateText, daysLeftText, tone, url } = expiry;
+  const { name, hostCountText, dateText, daysLeftText, tone, url } = expiry;
+  const subject = hostCountText ? `${name}, ${hostCountText}` : name;
   return (
     <FlexWidget
-      accessibilityLabel={`${name}, expires ${dateText}, ${daysLeftText} left`}
+      accessibilityLabel={`${subject}, expires ${dateText}, ${daysLeftText} left`}
       clickAction="OPEN_URI"
       clickActionData={{ uri: url }}
       style={styles.row}
@@ -24,9 +25,9 @@ function ExpiryRow({ expiry, isCompact, tones }) {
           style={styles.name}
         />
       </FlexWidget>
-      {!isCompact && (
+      {(hostCountText !== undefined || !isCompact) && (
         <WidgetText
-          text={dateText}
+          text={hostCountText ?? dateText}
           color={tones.muted.color}
           style={styles.date}
         />

@@ -107,6 +107,14 @@ test('HealthWidget is one labeled link to the list', async () => {
   ]);
 });
 
+test('a narrow ExpiryWidget keeps the host count of a shared certificate', async () => {
+  mockWidth = 250;
+
+  await publishCertificates([SHOP, { ...SHOP, port: 8443 }]);
+
+  expect(getTexts('ExpiryWidget')).toContain('2 hosts');
+});
+
 test('ExpiryWidget shows the next expiry and how many have expired', async () => {
   await publishCertificates([SHOP, buildCertificate({ daysLeft: -5 })]);
 

@@ -39,6 +39,21 @@ test('a pasted URL is saved as its host and port, with the label', async () => {
   ]);
 });
 
+test('the chosen tags are saved, with one that is still being typed', async () => {
+  const { backend } = await renderForm('shop.example.com', {
+    certificates: [buildCertificate({ tags: ['Acme', 'Birch'] })],
+  });
+  await pressLabel('Birch');
+  await pressLabel('New tag');
+  await enterText('Tag name', 'EU');
+
+  await pressLabel('Check and add');
+
+  expect(backend.getRequests('addCertificate')).toMatchObject([
+    { tags: ['Birch', 'EU'] },
+  ]);
+});
+
 test('saving returns to the list', async () => {
   const { getCurrentRoute } = await renderForm('example.org');
 

@@ -1,61 +1,36 @@
 import {
   act,
-  fireEvent,
+  fireEventAsync,
   screen,
-  waitFor,
   within,
 } from '@testing-library/react-native';
 
-import * as certificateText from '../../../src/domain/certificates/certificateText.js';
-import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import {
+  chooseOption,
+  enterSearchText,
+  getRow,
+  getRowNames,
+  renderList,
+  ROW_LABEL_PATTERN,
+} from './support/renderList.js';
 import { enterText, pressLabel } from './support/userActions.js';
 
-const ROW_LABEL_PATTERN = /^(\w+)\.example\.org:443,/;
+const ALL_ROW_NAMES = ['shop', 'blog', 'api'];
 
-function renderList() {
+function restartApp({ backend, services, unmount }) {
+  unmount();
   return renderApp({
-    certificates: [
-      buildCertificate({
-        host: 'api.example.org',
-        daysLeft: 80,
-        issuer: 'DigiCert',
-      }),
-      buildCertificate({
-        host: 'blog.example.org',
-        daysLeft: 50,
-        label: 'Client A',
-      }),
-      buildCertificate({ host: 'shop.example.org', daysLeft: 5 }),
-    ],
+    storage: services.storage,
+    certificates: backend.records.certificates,
   });
 }
 
-function getRowNames() {
-  return screen
-    .queryAllByLabelText(ROW_LABEL_PATTERN)
-    .map(row => ROW_LABEL_PATTERN.exec(row.props.accessibilityLabel)[1])
-    .sort();
-}
-
-const getRow = name => screen.getByLabelText(new RegExp(`^${name}\\.example`));
-
-function runRowAction(name, actionName) {
-  fireEvent(getRow(name), 'accessibilityAction', {
-    nativeEvent: { actionName },
-  });
-}
-
-function waitForValues(backend, fieldName, expected) {
-  return waitFor(() =>
-    expect(
-      backend.records.certificates.map(record => record[fieldName]),
-    ).toEqual(expected),
+function deleteInCloud({ backend: { records }, syncNow }, name) {
+  records.certificates = records.certificates.filter(
+    ({ host }) => !host.startsWith(name),
   );
-}
-
-function enterSearchText(text) {
-  return enterText(/^Search domain/, text);
+  return syncNow();
 }
 
 test('a row that the search removed may still report its layout', async () => {
@@ -97,23 +72,52 @@ test.each([
 
     await pressLabel(label);
 
-    expect(getRowNames()).toEqual(['api', 'blog', 'shop']);
+    expect(getRowNames()).toEqual(ALL_ROW_NAMES);
   },
 );
 
 test.each([
   [/^Filter by status/, 'Expiring', ['shop']],
-  [/^Filter by risk/, 'Low risk', ['api', 'blog']],
+  [/^Filter by risk/, 'Low risk', ['blog', 'api']],
+  [/^Filter by tag/, 'Acme', ['shop', 'api']],
 ])('%s with "%s" leaves %j', async (chipLabel, optionLabel, expected) => {
-  await renderList();
-  await pressLabel(chipLabel);
+  await renderList({ api: { tags: ['Acme'] }, shop: { tags: ['ACME'] } });
 
-  await pressLabel(optionLabel);
+  await chooseOption(chipLabel, optionLabel);
 
   expect(getRowNames()).toEqual(expected);
 });
 
-test('the statusFilter parameter replaces the search', async () => {
+test('without tags, the list does not mention them', async () => {
+  await renderList();
+
+  expect(screen.queryByLabelText(/\btag/i)).toBeNull();
+});
+
+test('a tag filter ends with the last certificate that has the tag', async () => {
+  const app = await renderList({ api: { tags: ['Acme'] } });
+  await chooseOption(/^Filter by tag/, 'Acme');
+
+  await deleteInCloud(app, 'api');
+
+  expect(getRowNames()).toEqual(['shop', 'blog']);
+});
+
+test.each([
+  ['another filter', () => chooseOption(/^Filter by risk/, 'High risk'), '0'],
+  ['the search', () => enterSearchText('client'), '1'],
+])('the count of an option follows %s', async (_, narrowList, expected) => {
+  await renderList();
+  await narrowList();
+
+  await pressLabel(/^Filter by status/);
+
+  expect(
+    within(screen.getByLabelText('OK')).getByText(expected),
+  ).toBeOnTheScreen();
+});
+
+test('a link replaces the search', async () => {
   const { openRoute } = await renderList();
   await enterSearchText('api');
 
@@ -122,12 +126,58 @@ test('the statusFilter parameter replaces the search', async () => {
   expect(getRowNames()).toEqual(['shop']);
 });
 
-test('the attention count in the header shows those rows', async () => {
+test('a link that matches nothing shows all rows', async () => {
+  const { openRoute } = await renderList();
+
+  await openRoute('Certificates', { statusFilter: 'unknown' });
+
+  expect(getRowNames()).toEqual(ALL_ROW_NAMES);
+});
+
+describe('the filter of "1 needs attention"', () => {
+  let app;
+  beforeEach(async () => {
+    app = await renderList();
+    await pressLabel('1 needs attention');
+  });
+
+  test('stays while a row is opened', async () => {
+    await fireEventAsync.press(getRow('shop'));
+    await app.goBack();
+
+    expect(getRowNames()).toEqual(['shop']);
+  });
+
+  test('ends when another tab opens', async () => {
+    await app.openRoute('Alerts');
+    await app.openRoute('Certificates');
+
+    expect(getRowNames()).toEqual(ALL_ROW_NAMES);
+  });
+
+  test('ends with its last row', async () => {
+    await deleteInCloud(app, 'shop');
+
+    expect(getRowNames()).toEqual(['blog', 'api']);
+  });
+
+  test('ends with a restart', async () => {
+    await restartApp(app);
+
+    expect(getRowNames()).toEqual(ALL_ROW_NAMES);
+  });
+});
+
+test('no filter or search hides a certificate that was just added', async () => {
   await renderList();
+  await chooseOption(/^Filter by risk/, 'High risk');
+  await enterSearchText('shop');
 
-  await pressLabel('1 needs attention');
+  await pressLabel('Add certificate');
+  await enterText('Domain or URL', 'new.example.org');
+  await pressLabel('Check and add');
 
-  expect(getRowNames()).toEqual(['shop']);
+  expect(getRowNames()).toContain('new');
 });
 
 test('grouping adds a header for each issuer', async () => {
@@ -140,68 +190,10 @@ test('grouping adds a header for each issuer', async () => {
 });
 
 test('the sort order is remembered after a restart', async () => {
-  const { backend, services, unmount } = await renderList();
-  await pressLabel('Sort by: Expiry');
-  await pressLabel('Domain');
-  unmount();
+  const app = await renderList();
+  await chooseOption('Sort by: Urgency', 'Domain');
 
-  await renderApp({
-    storage: services.storage,
-    certificates: backend.records.certificates,
-  });
+  await restartApp(app);
 
-  expect(screen.getByLabelText('Sort by: Domain')).toBeOnTheScreen();
-});
-
-test('the pause action of a row pauses only that certificate', async () => {
-  const { backend } = await renderList();
-
-  runRowAction('blog', 'togglePause');
-
-  await waitForValues(backend, 'paused', [false, true, false]);
-});
-
-test('pausing one row renders only that row', async () => {
-  const { backend } = await renderList();
-  const ringSpy = jest.spyOn(certificateText, 'getRemainingRatio');
-
-  runRowAction('blog', 'togglePause');
-  await waitForValues(backend, 'paused', [false, true, false]);
-
-  const renderedHosts = ringSpy.mock.calls.map(([{ host }]) => host);
-  expect(new Set(renderedHosts)).toEqual(new Set(['blog.example.org']));
-});
-
-test('the delete action of a row asks first', async () => {
-  const { backend } = await renderList();
-
-  runRowAction('blog', 'delete');
-
-  expect(await screen.findByText('Delete this certificate?')).toBeOnTheScreen();
-  expect(backend.records.certificates).toHaveLength(3);
-});
-
-test.each([
-  ['Pause', 'paused'],
-  ['Auto-renews', 'autoRenewEnabled'],
-])('"%s" sets %s on the selected rows', async (actionLabel, fieldName) => {
-  const { backend } = await renderList();
-  fireEvent(getRow('api'), 'longPress');
-  fireEvent.press(getRow('shop'));
-
-  await pressLabel(actionLabel);
-
-  await waitForValues(backend, fieldName, [true, false, true]);
-});
-
-test('deleting a selection keeps a selected row that the search hides', async () => {
-  const { backend } = await renderList();
-  fireEvent(getRow('api'), 'longPress');
-  await pressLabel('Select all');
-  await enterSearchText('example trust');
-  await pressLabel('Delete');
-
-  await pressLabel('Delete');
-
-  await waitForValues(backend, 'host', ['api.example.org']);
+  expect(getRowNames()).toEqual(['api', 'blog', 'shop']);
 });

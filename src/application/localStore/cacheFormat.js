@@ -122,10 +122,23 @@ export function serializeEntry(key, value) {
   });
 }
 
-/** Version 1 stored rejectedEdits under the name refusedEdits. */
+/** Version 1 also stored the filters, and its default sortKey was expiry. */
+function migrateListOptions({ sortKey, isGroupedByIssuer }) {
+  return {
+    sortKey: sortKey === 'expiry' ? 'urgency' : sortKey,
+    isGroupedByIssuer,
+  };
+}
+
 function migrateVersion1(key, value) {
-  return key === EDITS_KEY
-    ? { queuedEdits: value.queuedEdits, rejectedEdits: value.refusedEdits }
+  if (key === EDITS_KEY) {
+    return {
+      queuedEdits: value.queuedEdits,
+      rejectedEdits: value.refusedEdits,
+    };
+  }
+  return key === VALUES_KEY && value.listOptions
+    ? { ...value, listOptions: migrateListOptions(value.listOptions) }
     : value;
 }
 

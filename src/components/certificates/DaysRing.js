@@ -1,10 +1,13 @@
 import { StyleSheet } from 'react-native';
 
 import {
+  getProblemIcon,
   getRemainingRatio,
+  isFaultStatus,
   RISK_APPEARANCES,
   STATUS_APPEARANCES,
 } from '../../domain/certificates/certificateText.js';
+import { getFaultCode } from '../../domain/certificates/issues.js';
 import { AppText } from '../ui/AppText.js';
 import { Icon } from '../ui/Icon.js';
 import { Ring } from '../ui/Ring.js';
@@ -12,24 +15,46 @@ import { Ring } from '../ui/Ring.js';
 export const SMALL_RING = { size: 46, strokeWidth: 4, iconSize: 20 };
 export const LARGE_RING = { size: 88, strokeWidth: 7, iconSize: 34 };
 
-/** The days left, in a ring that shows the remaining lifetime in the risk's color. */
+function hasActiveFault({ paused, status }) {
+  return !paused && isFaultStatus(status);
+}
+
+/** Returns false when the ring shows an icon in place of the days left. */
+export function isDayCountShown(certificateView) {
+  const { daysLeft } = certificateView;
+  return daysLeft !== null && daysLeft >= 0 && !hasActiveFault(certificateView);
+}
+
+function getStatusIcon(certificateView) {
+  const faultCode = getFaultCode(certificateView);
+  return faultCode === null
+    ? STATUS_APPEARANCES[certificateView.status].icon
+    : getProblemIcon(faultCode);
+}
+
+/**
+ * The days left or the fault's icon, in a ring that shows the remaining lifetime
+ * in the risk's color. The ring is full while browsers reject the certificate.
+ */
 export function DaysRing({ certificateView, nowMs, isLarge = false }) {
   const { daysLeft, paused, risk, status } = certificateView;
   const { iconSize, ...dimensions } = isLarge ? LARGE_RING : SMALL_RING;
-  const tone = paused ? 'neutral' : RISK_APPEARANCES[risk].tone;
+  const isNeutral = paused || status === 'pending';
+  const tone = isNeutral ? 'neutral' : RISK_APPEARANCES[risk].tone;
+  const isRejected = hasActiveFault(certificateView) && status !== 'error';
   const unit = daysLeft === 1 ? 'day' : 'days';
 
   return (
     <Ring
-      ratio={getRemainingRatio(certificateView, nowMs)}
+      ratio={isRejected ? 1 : getRemainingRatio(certificateView, nowMs)}
       tone={tone}
       {...dimensions}
     >
-      {daysLeft === null || daysLeft < 0 ? (
+      {!isDayCountShown(certificateView) ? (
         <Icon
-          name={STATUS_APPEARANCES[status].icon}
+          name={getStatusIcon(certificateView)}
           size={iconSize}
-          tone={paused ? 'neutral' : STATUS_APPEARANCES[status].tone}
+          tone={tone}
         />
       ) : (
         <>

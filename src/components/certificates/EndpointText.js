@@ -1,26 +1,30 @@
-import { DEFAULT_PORT, formatEndpoint } from '@certleaf/domain';
-import { StyleSheet, Text } from 'react-native';
+import { DEFAULT_PORT } from '@certleaf/domain';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-// A zero-width space. Without it, a long endpoint wraps in the middle of a word or port.
-const LINE_BREAK_OPPORTUNITY = '\u200b';
-const MAX_SINGLE_LINE_LENGTH = 22;
+import { formatWrappableHost } from '../../domain/certificates/endpointLayout.js';
 
-/** "host:port" with a muted port, for the inside of an AppText or a ListRow title. */
-export function EndpointText({ host, port, isDefaultPortHidden = false }) {
+// In points: what a row needs beside its title, and an average bold character.
+const RESERVED_WIDTH = 150;
+const CHARACTER_WIDTH = 8.5;
+
+/**
+ * "host:port" with a muted port, for the inside of an AppText without
+ * numberOfLines, or as a ListRow's title.
+ */
+export function EndpointText({
+  host,
+  port = DEFAULT_PORT,
+  isDefaultPortHidden = false,
+}) {
   const { color } = useTheme().tones.muted;
-  const portText = `:${port}`;
-  const endpoint = formatEndpoint({ host, port });
-  const hostText = endpoint.slice(0, -portText.length);
-  const lineBreak =
-    endpoint.length > MAX_SINGLE_LINE_LENGTH ? LINE_BREAK_OPPORTUNITY : '';
+  const { width, fontScale } = useWindowDimensions();
+  const lineLength = (width - RESERVED_WIDTH) / (CHARACTER_WIDTH * fontScale);
   const isPortHidden = isDefaultPortHidden && port === DEFAULT_PORT;
   return (
     <>
-      {hostText.replaceAll('.', `${lineBreak}.`)}
-      {!isPortHidden && (
-        <Text style={[styles.port, { color }]}>{lineBreak + portText}</Text>
-      )}
+      {formatWrappableHost(host, lineLength)}
+      {!isPortHidden && <Text style={[styles.port, { color }]}>:{port}</Text>}
     </>
   );
 }

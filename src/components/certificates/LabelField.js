@@ -6,7 +6,7 @@ export function LabelField(props) {
     <TextField
       label="Label"
       isOptional
-      placeholder="Client or project"
+      placeholder="Storefront"
       returnKeyType="done"
       {...props}
     />

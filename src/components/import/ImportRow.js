@@ -1,3 +1,4 @@
+import { LIMITS } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import {
@@ -18,7 +19,7 @@ const MAX_INPUT_LENGTH = 300;
  */
 export function ImportRow({ row, overLimitCount }) {
   const navigation = useNavigation();
-  const { host, port, input, outcome, unreadPort } = row;
+  const { host, port, input, outcome, unreadPort, omittedTags } = row;
   const isOverLimit = outcome === 'slotLimit' && overLimitCount > 0;
 
   function openStore() {
@@ -41,6 +42,12 @@ export function ImportRow({ row, overLimitCount }) {
       {unreadPort && (
         <AppText variant="caption" tone="warning">
           Meant port {unreadPort}? Add :{unreadPort} to the domain.
+        </AppText>
+      )}
+      {omittedTags && (
+        <AppText variant="caption" tone="warning" numberOfLines={3}>
+          Only {LIMITS.maxTagCount} tags fit. Left out:{' '}
+          {omittedTags.join(', ').slice(0, MAX_INPUT_LENGTH)}
         </AppText>
       )}
       {isOverLimit && (

@@ -5,12 +5,24 @@ import { RADIUS } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
-export function Badge({ label, tone = 'neutral', icon }) {
+/** With isCompact, it is as high as a line of a caption. */
+export function Badge({ label, tone = 'neutral', icon, isCompact = false }) {
   const { fill } = useTheme().tones[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: fill }]}>
+    <View
+      style={[
+        styles.badge,
+        isCompact && styles.compactBadge,
+        { backgroundColor: fill },
+      ]}
+    >
       {icon && <Icon name={icon} size={12} tone={tone} />}
-      <AppText variant="badge" tone={tone} maxFontSizeMultiplier={1.6}>
+      <AppText
+        variant="badge"
+        tone={tone}
+        maxFontSizeMultiplier={1.6}
+        style={isCompact && styles.compactLabel}
+      >
         {label}
       </AppText>
     </View>
@@ -30,4 +42,6 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: RADIUS.pill,
   },
+  compactBadge: { paddingHorizontal: 8, paddingVertical: 1 },
+  compactLabel: { fontSize: 11 },
 });

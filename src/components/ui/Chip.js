@@ -5,7 +5,7 @@ import { DISABLED_OPACITY, RADIUS, TOUCH_TARGET_SIZE } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
-/** A 34-point pill inside a full-height touch target. */
+/** A 34-point pill inside a full-height touch target. A null label leaves the icon. */
 export function Chip({
   label,
   accessibilityLabel = label,
@@ -34,9 +34,11 @@ export function Chip({
     >
       <View style={[styles.pill, pillColors]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <AppText tone={tone} numberOfLines={1} style={styles.label}>
-          {label}
-        </AppText>
+        {label !== null && (
+          <AppText tone={tone} numberOfLines={1} style={styles.label}>
+            {label}
+          </AppText>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
       </View>
     </Pressable>

@@ -4,12 +4,15 @@ import { TouchableRipple } from 'react-native-paper';
 import { RADIUS, TOUCH_TARGET_SIZE } from '../../theme.js';
 import { AppText } from './AppText.js';
 
-/** A large number above its label; a button when it has onPress. */
+export const MAX_LABEL_FONT_SCALE = 1.6;
+
+/** A large number above its label. With onPress it is a button, disabled at 0. */
 export function CountLabel({ count, label, tone, style, onPress }) {
   const Container = onPress ? TouchableRipple : View;
   const buttonProps = onPress && {
     accessibilityRole: 'button',
     borderless: true,
+    disabled: count === 0,
     onPress,
   };
   return (
@@ -23,7 +26,11 @@ export function CountLabel({ count, label, tone, style, onPress }) {
         <AppText variant="heading" tone={count > 0 ? tone : 'muted'}>
           {count}
         </AppText>
-        <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.6}>
+        <AppText
+          variant="caption"
+          tone="muted"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        >
           {label}
         </AppText>
       </View>

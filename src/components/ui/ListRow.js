@@ -1,3 +1,4 @@
+import { isValidElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
@@ -10,6 +11,7 @@ import { Spinner } from './Spinner.js';
 /**
  * A row of a ListCard or CardSegment.
  * - icon gives a plain menu row; leading (an IconTile or Ring) a row with a bold title.
+ * - title is cut after two lines, unless it is an element such as EndpointText.
  * - badge moves under the text on a narrow screen; trailing stays at the end.
  * - action is a control of its own, outside the row's touch target.
  * Remaining props (accessibility, onLongPress) go to the touch target.
@@ -43,7 +45,9 @@ export function ListRow({
         <AppText
           variant={icon ? 'rowRegular' : 'row'}
           tone={titleTone}
-          numberOfLines={Math.ceil(2 * fontScale)}
+          numberOfLines={
+            isValidElement(title) ? undefined : Math.ceil(2 * fontScale)
+          }
         >
           {title}
         </AppText>

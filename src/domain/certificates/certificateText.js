@@ -3,12 +3,13 @@ import {
   describeProblems,
   formatCount,
   getFindingEffect,
+  getProblemShortTitle,
   isAdviceFinding,
   isKnownProblem,
 } from '@certleaf/domain';
 
 import { getErrorMessage } from '../errors/errorMessages.js';
-import { formatShortDate, formatShortEndpoint } from '../format.js';
+import { formatShortEndpoint } from '../format.js';
 
 /** Every status, worst first, with its label and the tone of its badge. */
 export const STATUS_APPEARANCES = {
@@ -48,19 +49,16 @@ export function formatExpiry(expiresAt, nowMs) {
   return dayCount === 0 ? 'Expires within 24 hours' : `Expires in ${days}`;
 }
 
-/** Returns the first fact of a list row: the problem, or else the expiry date. */
-export function getCertificateSummary(certificate, nowMs) {
-  switch (certificate.status) {
-    case 'pending':
-      return 'Not checked yet';
-    case 'error':
-    case 'invalid':
-      return describeProblems(certificate)[0].shortTitle;
-    case 'expired':
-      return formatExpiry(certificate.notAfter, nowMs);
-    default:
-      return formatShortDate(certificate.expiresAt, nowMs);
-  }
+/** Returns whether code, of a problem or an issue, is about the leaf's expiry. */
+export function isExpiryCode(code) {
+  return code === 'expired' || code === 'renewalDue';
+}
+
+/** Returns "Incomplete chain" or "Expired 2 days ago" for the code of an issue. */
+export function formatProblem(code, certificateView, nowMs) {
+  return isExpiryCode(code)
+    ? formatExpiry(certificateView.expiresAt, nowMs)
+    : getProblemShortTitle(code, certificateView);
 }
 
 /** Returns the fraction of the lifetime that is left, from 0 to 1. */

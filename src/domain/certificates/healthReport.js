@@ -1,117 +1,71 @@
-import { HIGH_RISK_DAYS, MEDIUM_RISK_DAYS } from '@certleaf/domain';
-
-import { formatDay, formatTime, isSameDay, joinParts } from '../format.js';
-import {
-  formatAttentionCount,
-  formatExpiry,
-  getCertificateSummary,
-  STATUS_APPEARANCES,
-} from './certificateText.js';
-import { needsAttention, sortByExpiry, STATUS_ORDER } from './listQuery.js';
-
-const EXPIRY_BUCKETS = [
-  { label: 'Past', severity: 'danger', maxDaysLeft: -1 },
-  { label: '0–7', severity: 'danger', maxDaysLeft: HIGH_RISK_DAYS },
-  { label: '8–30', severity: 'warning', maxDaysLeft: MEDIUM_RISK_DAYS },
-  { label: '31–60', severity: 'ok', maxDaysLeft: 60 },
-  { label: '61–90', severity: 'ok', maxDaysLeft: 90 },
-  { label: '90+', severity: 'ok', maxDaysLeft: Infinity },
-];
+import { groupItems } from '../groupItems.js';
+import { formatAttentionCount, STATUS_APPEARANCES } from './certificateText.js';
+import { getDistribution } from './expiryBuckets.js';
+import { listIssues, needsAttention } from './issues.js';
+import { sortCertificates } from './listOrder.js';
 
 function countStatuses(certificateViews) {
-  const counts = Object.fromEntries(STATUS_ORDER.map(status => [status, 0]));
+  const counts = Object.fromEntries(
+    Object.keys(STATUS_APPEARANCES).map(status => [status, 0]),
+  );
   for (const { status } of certificateViews) {
     counts[status] += 1;
   }
   return counts;
 }
 
-function getDistribution(certificateViews) {
-  const buckets = certificateViews
-    .filter(({ daysLeft }) => daysLeft !== null)
-    .map(({ daysLeft }) =>
-      EXPIRY_BUCKETS.find(bucket => daysLeft <= bucket.maxDaysLeft),
-    );
-  return EXPIRY_BUCKETS.map(({ label, severity }) => ({
-    label,
-    severity,
-    count: buckets.filter(bucket => bucket.label === label).length,
+/** Returns each distinct issue with its certificateViews, most urgent first. */
+function groupIssues(certificateViews) {
+  const affectedViews = sortCertificates(
+    certificateViews.filter(view => listIssues(view).length > 0),
+    ['urgency', 'expiry', 'domain'],
+  );
+  const occurrences = affectedViews.flatMap(view =>
+    listIssues(view).map(issue => ({ issue, view })),
+  );
+  return groupItems(occurrences, ({ issue }) => issue.key).map(group => ({
+    ...group[0].issue,
+    certificateViews: group.map(({ view }) => view),
   }));
 }
 
-function isExpiryUrgent({ daysLeft }) {
-  return daysLeft !== null && daysLeft <= HIGH_RISK_DAYS;
+/** The counts already show due renewals, so they follow the other issues. */
+function moveRenewalsLast(issues) {
+  return [
+    ...issues.filter(({ code }) => code !== 'renewalDue'),
+    ...issues.filter(({ code }) => code === 'renewalDue'),
+  ];
 }
 
-/** High risk is expired, invalid, or HIGH_RISK_DAYS as capped by autoRenewEnabled. */
-function isPriority({ paused, risk, status }) {
-  return !paused && (risk === 'high' || status === 'error');
-}
-
-/** With reminders off, a certificate is "ok" until it expires. */
-function getIssueStatus({ status }) {
-  return status === 'ok' ? 'expiring' : status;
-}
-
-function getIssueRank(certificateView) {
-  return STATUS_ORDER.indexOf(getIssueStatus(certificateView));
-}
-
-/** Returns the priority certificates by status, then by expiry. */
-function listPriorityCertificates(certificateViews) {
-  return sortByExpiry(certificateViews.filter(isPriority)).sort(
-    (first, second) => getIssueRank(first) - getIssueRank(second),
-  );
-}
-
-/** Returns "since 06:00", "since yesterday" or "since Jan 3". */
-function formatSince(timeMs, nowMs) {
-  const time = isSameDay(timeMs, nowMs)
-    ? formatTime(timeMs)
-    : formatDay(timeMs, nowMs);
-  return `since ${time}`;
-}
-
-function getIssueSummary(certificateView, status, nowMs) {
-  const hasExpiryText = status !== 'expired' && isExpiryUrgent(certificateView);
-  return joinParts([
-    status !== 'expiring' && getCertificateSummary(certificateView, nowMs),
-    status === 'error' && formatSince(certificateView.statusSince, nowMs),
-    hasExpiryText && formatExpiry(certificateView.expiresAt, nowMs),
-  ]);
-}
-
-function createIssue(certificateView, nowMs) {
-  const status = getIssueStatus(certificateView);
-  const { tone, icon } = STATUS_APPEARANCES[status];
-  return {
-    certificateView,
-    severity: tone,
-    icon,
-    summary: getIssueSummary(certificateView, status, nowMs),
-  };
+/** Returns the number of certificates that have any of issues. */
+export function countAffectedCertificates(issues) {
+  return new Set(issues.flatMap(issue => issue.certificateViews)).size;
 }
 
 /**
- * Summarizes certificates, which have getCertificateState merged in. The
- * counts and the distribution include paused certificates; attentionCount and
- * priorityIssues do not.
+ * Summarizes certificateViews. The status of a paused certificate is only the
+ * last known one, so it is not in statusCounts and its tone is neutral.
  */
-export function getHealthReport(certificateViews, nowMs) {
-  const statusCounts = countStatuses(certificateViews);
-  const { ok, expiring, expired, invalid, error } = statusCounts;
+export function getHealthReport(certificateViews) {
+  const activeViews = certificateViews.filter(({ paused }) => !paused);
+  const pausedCount = certificateViews.length - activeViews.length;
+  const statusCounts = countStatuses(activeViews);
+  const { ok, expiring, expired, invalid, error, pending } = statusCounts;
+  const issues = groupIssues(certificateViews);
   return {
     totalCount: certificateViews.length,
-    pausedCount: certificateViews.filter(({ paused }) => paused).length,
-    attentionCount: certificateViews.filter(needsAttention).length,
+    pausedCount,
+    attentionCount: activeViews.filter(needsAttention).length,
     statusCounts,
-    severityCounts: {
+    countsByTone: {
       ok,
       warning: expiring,
       danger: expired + invalid + error,
+      neutral: pending + pausedCount,
     },
-    priorityIssues: listPriorityCertificates(certificateViews).map(
-      certificateView => createIssue(certificateView, nowMs),
+    priorityIssues: issues.filter(({ section }) => section === 'priority'),
+    reviewIssues: moveRenewalsLast(
+      issues.filter(({ section }) => section === 'review'),
     ),
     distribution: getDistribution(certificateViews),
   };
@@ -126,7 +80,10 @@ export function getHealthHeadline(report) {
   if (pausedCount === totalCount) {
     return 'Monitoring is paused';
   }
-  if (statusCounts.pending === totalCount) {
+  if (report.reviewIssues.length > 0) {
+    return `${countAffectedCertificates(report.reviewIssues)} worth a look`;
+  }
+  if (statusCounts.ok === 0) {
     return 'Waiting for the first checks';
   }
   return statusCounts.ok === totalCount

@@ -4,6 +4,7 @@ import {
   parseImportText,
 } from '@certleaf/domain';
 
+import { formatTags } from '../certificates/tags.js';
 import { isBackupText } from '../export/backup.js';
 import { joinParts } from '../format.js';
 
@@ -85,7 +86,7 @@ export function countEntries(rows) {
   return rows.length - filterByOutcome(rows, 'skipped').length;
 }
 
-/** Returns why a row is not added, or else its label. */
+/** Returns why a row is not added, or else its label and tags. */
 export function describeImportRow(row) {
   const { outcome, error, input, lineNumber, firstLineNumber, label } = row;
   if (error === 'damagedEntry') {
@@ -102,5 +103,7 @@ export function describeImportRow(row) {
       ? `Already on line ${firstLineNumber}`
       : 'Repeated in this backup';
   }
-  return outcome === 'duplicate' ? 'Already in your list' : label;
+  return outcome === 'duplicate'
+    ? 'Already in your list'
+    : joinParts([label, formatTags(row)]);
 }

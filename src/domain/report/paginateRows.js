@@ -3,8 +3,8 @@
 const MAX_TABLE_BODY_HEIGHT = 860;
 const LINE_HEIGHT = 16;
 const ROW_PADDING = 9;
-const ENDPOINT_CHARACTERS_PER_LINE = 34;
-const ISSUER_CHARACTERS_PER_LINE = 19;
+const ENDPOINT_CHARACTERS_PER_LINE = 33;
+const ISSUER_CHARACTERS_PER_LINE = 11;
 
 /**
  * Splits rows into tables that each fit one page, so that every page has the

@@ -2,9 +2,8 @@ import { formatUtcDateTime } from '@certleaf/domain';
 import moment from 'moment';
 import Mustache from 'mustache';
 
+import { formatFileName } from '../export/fileName.js';
 import { REPORT_STYLES } from './reportStyles.js';
-
-const MAX_FILE_SUBJECT_LENGTH = 100;
 
 const LAYOUT_TEMPLATE = `<!doctype html>
 <html lang="en">
@@ -33,8 +32,8 @@ const LAYOUT_TEMPLATE = `<!doctype html>
       {{/tiles}}
     </div>
     <p class="method muted">
-      Checked with a TLS handshake from the public internet. Revocation is not
-      checked. Dates and times are UTC.
+      Checked with a TLS handshake from the public internet. Revocation is
+      checked where the issuer answers. Dates and times are UTC.
     </p>
 {{> body}}
   </main>
@@ -51,11 +50,7 @@ export function renderReport(bodyTemplate, view, nowMs) {
 }
 
 export function getReportFileName(subject, nowMs) {
-  const safeSubject = subject
-    .replace(/[^\w.-]+/g, '-')
-    .slice(0, MAX_FILE_SUBJECT_LENGTH);
-
-  return `certleaf-${safeSubject}-${moment.utc(nowMs).format('YYYY-MM-DD')}.pdf`;
+  return formatFileName(subject, moment.utc(nowMs), 'pdf');
 }
 
 /** Gives the first item the heading, so that the two print on one page. */

@@ -5,35 +5,7 @@ import {
 } from '@certleaf/domain';
 
 import { formatExpiry } from '../certificates/certificateText.js';
-
-/** Returns describeProblems(certificate), plus a problem for a due renewal. */
-export function getReportProblems(certificateView, nowMs) {
-  const { status, risk, expiresAt } = certificateView;
-  const problems = describeProblems(certificateView);
-  // With reminders off, the status stays ok while the risk rises.
-  const isExpiring =
-    status === 'expiring' || (status === 'ok' && risk === 'high');
-  if (!isExpiring) {
-    return problems;
-  }
-
-  const severity = risk === 'high' ? 'danger' : 'warning';
-  const causeCode = getExpiryCause(certificateView);
-  if (problems.some(({ code }) => code === causeCode)) {
-    return problems.map(problem =>
-      problem.code === causeCode ? { ...problem, severity } : problem,
-    );
-  }
-
-  const renewal = {
-    code: 'renewalDue',
-    severity,
-    shortTitle: 'Renewal due',
-    title: formatExpiry(expiresAt, nowMs),
-    hint: `Renew it before ${formatUtcDateTime(expiresAt)}.`,
-  };
-  return [renewal, ...problems];
-}
+import { isExpiring } from '../certificates/issues.js';
 
 /** Returns the finding behind an expiry that renewing would not fix. */
 function getExpiryCause(certificateView) {
@@ -43,4 +15,29 @@ function getExpiryCause(certificateView) {
   return getOutdatedAddresses(certificateView).length > 0
     ? 'addressCertificateMismatch'
     : null;
+}
+
+/** Returns the problem that says how to prevent the expiry of certificateView. */
+export function getRenewalProblem(certificateView, nowMs) {
+  const { expiresAt, risk } = certificateView;
+  const causeCode = getExpiryCause(certificateView);
+  const problem = describeProblems(certificateView).find(
+    ({ code }) => code === causeCode,
+  ) ?? {
+    code: 'renewalDue',
+    shortTitle: 'Renewal due',
+    title: formatExpiry(expiresAt, nowMs),
+    hint: `Renew it before ${formatUtcDateTime(expiresAt)}.`,
+  };
+  return { ...problem, severity: risk === 'high' ? 'danger' : 'warning' };
+}
+
+/** Returns describeProblems(certificateView), led by the problem of a due renewal. */
+export function getReportProblems(certificateView, nowMs) {
+  const problems = describeProblems(certificateView);
+  if (!isExpiring(certificateView)) {
+    return problems;
+  }
+  const renewal = getRenewalProblem(certificateView, nowMs);
+  return [renewal, ...problems.filter(({ code }) => code !== renewal.code)];
 }

@@ -54,6 +54,7 @@ header strong { flex: 1; font-size: 13px; }
 
 .entry { padding: 7px 0; border-top: 1px solid #e2e8f0; }
 .entry-title { display: flex; align-items: flex-start; justify-content: space-between; gap: 12px; }
+.endpoints span { display: inline-block; width: 50%; padding-right: 12px; font-size: 10px; vertical-align: top; }
 .san { display: inline-block; padding: 1px 16px 1px 0; }
 .field { display: flex; padding: 4px 0; border-top: 1px solid #e2e8f0; }
 .field dt { flex: 0 0 130px; padding-right: 8px; }
@@ -61,11 +62,12 @@ header strong { flex: 1; font-size: 13px; }
 .bar-row { display: flex; align-items: center; gap: 8px; padding: 2px 0; }
 .bar-label { flex: 0 0 44px; }
 .bar-count { flex: 0 0 30px; font-weight: 700; text-align: right; }
-.bar-track { flex: 1; border-radius: 5px; background: #f1f5f9; }
-.bar { height: 10px; border-radius: 5px; background: currentColor; }
+.bar-track { display: flex; flex: 1; overflow: hidden; border-radius: 5px; background: #f1f5f9; }
+.bar { height: 10px; background: currentColor; }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 4px 6px; border-bottom: 1px solid #e2e8f0; text-align: left; vertical-align: top; }
 th { font-size: 10px; }
-.number { padding-right: 14px; text-align: right; font-variant-numeric: tabular-nums; }
+.date { white-space: nowrap; }
+.number { padding-right: 10px; text-align: right; font-variant-numeric: tabular-nums; }
 `;

@@ -1,12 +1,6 @@
-import {
-  formatCount,
-  formatEndpoint,
-  formatUtcDate,
-  formatUtcDateTime,
-} from '@certleaf/domain';
+import { formatCount, formatEndpoint, formatUtcDate } from '@certleaf/domain';
 
 import {
-  formatExpiry,
   RISK_APPEARANCES,
   STATUS_APPEARANCES,
 } from '../certificates/certificateText.js';
@@ -14,49 +8,87 @@ import {
   getHealthHeadline,
   getHealthReport,
 } from '../certificates/healthReport.js';
-import { sortByExpiry } from '../certificates/listQuery.js';
+import { formatIssuerName } from '../certificates/issuers.js';
+import { formatAdvice, TITLE_BY_SECTION } from '../certificates/issues.js';
+import { sortByExpiry } from '../certificates/listOrder.js';
 import { joinParts } from '../format.js';
 import { paginateRows } from './paginateRows.js';
 import { addHeading, getReportFileName, renderReport } from './renderReport.js';
-import { getReportProblems } from './reportProblems.js';
+import { getIssueView } from './reportIssues.js';
 import { SUMMARY_TEMPLATE } from './summaryTemplate.js';
 
 const TILE_STATUSES = ['ok', 'expiring', 'expired', 'invalid', 'error'];
 const UNKNOWN_VALUE = '–';
 
-/** Returns {html, fileName} for certificates that have their current state. */
-export function createSummaryReport(certificateViews, lastSyncedAt, nowMs) {
-  const health = getHealthReport(certificateViews, nowMs);
+/**
+ * Returns {html, fileName}. certificateViews are all certificates, unless they
+ * are those with tag or, with isSelection, those that the user selected.
+ */
+export function createSummaryReport(
+  certificateViews,
+  nowMs,
+  { tag = null, isSelection = false } = {},
+) {
+  const health = getHealthReport(certificateViews);
   const rows = sortByExpiry(certificateViews).map(getRow);
+  const getSection = (heading, issues) =>
+    addHeading(
+      heading,
+      issues.map(issue => getIssueView(issue, nowMs)),
+    );
   const view = {
-    documentTitle: 'Certificate health report',
+    documentTitle: joinParts(['Certificate health report', tag]),
     headline: joinParts([
-      formatCount(health.totalCount, 'certificate'),
+      tag,
+      formatCount(
+        health.totalCount,
+        isSelection ? 'selected certificate' : 'certificate',
+      ),
       getHealthHeadline(health),
     ]),
-    subtitle: getSubtitle(health, lastSyncedAt),
+    subtitle: getSubtitle(certificateViews, health),
     tiles: TILE_STATUSES.map(status => getTile(status, health.statusCounts)),
     distribution: getBars(health.distribution),
-    issues: addHeading(
-      'Priority issues',
-      health.priorityIssues.map(issue => getIssue(issue, nowMs)),
-    ),
+    issues: [
+      ...getSection('Priority issues', health.priorityIssues),
+      ...getSection(TITLE_BY_SECTION.review, health.reviewIssues),
+    ],
     tables: addHeading(
-      'All certificates, by expiry',
+      `${formatScope(tag, isSelection)}, by expiry`,
       paginateRows(rows).map(pageRows => ({ rows: pageRows })),
     ),
   };
 
   return {
     html: renderReport(SUMMARY_TEMPLATE, view, nowMs),
-    fileName: getReportFileName('health-report', nowMs),
+    fileName: getReportFileName(joinParts(['health-report', tag]), nowMs),
   };
 }
 
-function getSubtitle({ pausedCount, statusCounts }, lastSyncedAt) {
+function formatScope(tag, isSelection) {
+  if (tag !== null) {
+    return `Certificates tagged ${tag}`;
+  }
+  return isSelection ? 'Selected certificates' : 'All certificates';
+}
+
+/** Returns the dates of the oldest and the newest result, or null without one. */
+function formatCheckPeriod(certificateViews) {
+  const times = certificateViews.flatMap(view => view.lastCheckedAt ?? []);
+  if (times.length === 0) {
+    return null;
+  }
+  const firstDate = formatUtcDate(Math.min(...times));
+  const lastDate = formatUtcDate(Math.max(...times));
+  return firstDate === lastDate
+    ? `Checked on ${lastDate}`
+    : `Checked between ${firstDate} and ${lastDate}`;
+}
+
+function getSubtitle(certificateViews, { pausedCount, statusCounts }) {
   return joinParts([
-    lastSyncedAt && `Results as of ${formatUtcDateTime(lastSyncedAt)}`,
-    pausedCount > 0 && `${pausedCount} paused`,
+    formatCheckPeriod(certificateViews),
+    pausedCount > 0 && `${pausedCount} paused, shown in gray`,
     statusCounts.pending > 0 && `${statusCounts.pending} not checked yet`,
   ]);
 }
@@ -71,38 +103,32 @@ function getBars(distribution) {
   const maxCount = Math.max(1, ...distribution.map(({ count }) => count));
   return distribution.map(bucket => ({
     ...bucket,
-    percent: Math.ceil((100 * bucket.count) / maxCount),
+    segments: Object.entries(bucket.countsByTone)
+      .filter(([, count]) => count > 0)
+      .map(([tone, count]) => ({
+        tone,
+        percent: Math.ceil((100 * count) / maxCount),
+      })),
   }));
 }
 
-// issue.summary is not used: its "since yesterday" would go stale in a saved file.
-function getIssue({ certificateView, severity }, nowMs) {
-  const { status, statusSince, expiresAt } = certificateView;
-
-  return {
-    endpoint: formatEndpoint(certificateView),
-    severity,
-    summary: joinParts([
-      status === 'error' && `Failing since ${formatUtcDate(statusSince)}`,
-      status === 'invalid' && STATUS_APPEARANCES.invalid.label,
-      expiresAt !== null && formatExpiry(expiresAt, nowMs),
-    ]),
-    problems: getReportProblems(certificateView, nowMs),
-  };
+function formatDateCell(timeMs) {
+  return timeMs === null ? UNKNOWN_VALUE : formatUtcDate(timeMs);
 }
 
 function getRow(certificateView) {
-  const { status, risk, paused, label, expiresAt, daysLeft } = certificateView;
+  const { status, risk, paused, label, issuer, daysLeft } = certificateView;
   const riskLabel = RISK_APPEARANCES[risk].shortLabel;
 
   return {
     endpoint: formatEndpoint(certificateView),
-    note: joinParts([paused && 'Paused', label]),
+    note: joinParts([paused && 'Paused', formatAdvice(certificateView), label]),
     status: STATUS_APPEARANCES[status].label,
     tone: paused ? 'neutral' : STATUS_APPEARANCES[status].tone,
     risk: status === 'pending' ? UNKNOWN_VALUE : riskLabel,
-    expiryDate: expiresAt === null ? UNKNOWN_VALUE : formatUtcDate(expiresAt),
+    expiryDate: formatDateCell(certificateView.expiresAt),
     daysLeft: daysLeft < 0 ? 'Past' : (daysLeft ?? UNKNOWN_VALUE),
-    issuer: certificateView.issuer ?? UNKNOWN_VALUE,
+    issuer: issuer === null ? UNKNOWN_VALUE : formatIssuerName(issuer),
+    checkDate: formatDateCell(certificateView.lastCheckedAt),
   };
 }

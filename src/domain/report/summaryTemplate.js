@@ -3,7 +3,9 @@ export const SUMMARY_TEMPLATE = `
 {{#distribution}}
 <div class="bar-row">
   <span class="bar-label muted">{{label}}</span>
-  <div class="bar-track"><div class="bar {{severity}}" style="width: {{percent}}%"></div></div>
+  <div class="bar-track">
+    {{#segments}}<div class="bar {{tone}}" style="width: {{percent}}%"></div>{{/segments}}
+  </div>
   <span class="bar-count">{{count}}</span>
 </div>
 {{/distribution}}
@@ -13,10 +15,13 @@ export const SUMMARY_TEMPLATE = `
   {{#heading}}<h2>{{heading}}</h2>{{/heading}}
   <div class="entry">
     <div class="entry-title">
-      <h3>{{endpoint}}</h3>
-      <span class="badge {{severity}}">{{summary}}</span>
+      <h3>{{title}}</h3>
+      <span class="badge {{tone}}">{{summary}}</span>
     </div>
-    {{#problems}}<p>{{shortTitle}}. <span class="muted">{{hint}}</span></p>{{/problems}}
+    {{#problems}}
+    <p>{{shortTitle}}{{#scope}} ({{scope}}){{/scope}}. <span class="muted">{{hint}}</span></p>
+    {{/problems}}
+    <div class="endpoints muted">{{#endpoints}}<span>{{.}}</span>{{/endpoints}}</div>
   </div>
 </div>
 {{/issues}}
@@ -27,12 +32,13 @@ export const SUMMARY_TEMPLATE = `
   <table>
     <thead>
       <tr class="neutral">
-        <th style="width: 35%">Endpoint</th>
-        <th style="width: 11%">Status</th>
+        <th style="width: 34%">Endpoint</th>
+        <th style="width: 10%">Status</th>
         <th style="width: 9%">Risk</th>
-        <th style="width: 14%">Expires</th>
-        <th style="width: 11%" class="number">Days left</th>
-        <th style="width: 20%">Issuer</th>
+        <th style="width: 13%">Expires</th>
+        <th style="width: 7%" class="number">Days</th>
+        <th style="width: 14%">Issuer</th>
+        <th style="width: 13%">Checked</th>
       </tr>
     </thead>
     <tbody>
@@ -41,9 +47,10 @@ export const SUMMARY_TEMPLATE = `
         <td>{{endpoint}}{{#note}}<div class="muted">{{note}}</div>{{/note}}</td>
         <td><span class="badge {{tone}}">{{status}}</span></td>
         <td>{{risk}}</td>
-        <td>{{expiryDate}}</td>
+        <td class="date">{{expiryDate}}</td>
         <td class="number">{{daysLeft}}</td>
         <td>{{issuer}}</td>
+        <td class="date">{{checkDate}}</td>
       </tr>
       {{/rows}}
     </tbody>

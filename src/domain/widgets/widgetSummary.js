@@ -3,6 +3,9 @@ import {
   formatCount,
   getCertificateState,
   getDaysLeft,
+  getLeafKey,
+  getSharedLeafName,
+  isAutoRenewEnabled,
 } from '@certleaf/domain';
 import moment from 'moment';
 
@@ -12,6 +15,7 @@ import {
   formatShortEndpoint,
   formatTimeOrDate,
 } from '../format.js';
+import { groupItems } from '../groupItems.js';
 import { memoizeByObject } from '../memoize.js';
 import { getNextDecrementTime, getStatusTimeline } from './statusTimeline.js';
 
@@ -76,6 +80,33 @@ const describeExpiry = memoizeByObject(
   },
 );
 
+/** Returns the parts of describeLeaf that do not depend on the time. */
+const prepareLeaf = memoizeByObject((certificates, settings) => ({
+  // Without automatic renewal, the risk of an expiry rises earliest.
+  certificate:
+    certificates.find(record => !isAutoRenewEnabled(record, settings)) ??
+    certificates[0],
+  sharedFields: certificates.length > 1 && {
+    name: getSharedLeafName(certificates),
+    hostCountText: `${certificates.length} hosts`,
+    url: `${CERTIFICATE_LIST_URL}?leafFilter=${getLeafKey(certificates[0])}`,
+  },
+}));
+
+/** Returns the row of the certificates that share a leaf; a tap lists them. */
+function describeLeaf(certificates, settings, timeMs) {
+  const { certificate, sharedFields } = prepareLeaf(certificates, settings);
+  return {
+    ...describeExpiry(
+      certificate,
+      settings,
+      getDaysLeft(certificate.expiresAt, timeMs),
+      new Date(timeMs).getFullYear(),
+    ),
+    ...sharedFields,
+  };
+}
+
 /** Returns {startsAt, syncedText} for nowMs, the next day and the next year. */
 function getSyncedTextTimeline(lastSyncedAt, nowMs) {
   const getNextStart = unit => moment(nowMs).endOf(unit).valueOf() + 1;
@@ -105,22 +136,29 @@ function createTimeCounter(sortedItems, getTime) {
   };
 }
 
+const getMemoizedLeafKey = memoizeByObject(getLeafKey);
+
 /** Returns the inputs of every summary that is built on the UTC day dayIndex. */
-const prepareDay = memoizeByObject((certificates, settings, dayIndex) => ({
-  sortedCertificates: certificates
-    .filter(({ paused, expiresAt }) => !paused && expiresAt !== null)
+const prepareDay = memoizeByObject((certificates, settings, dayIndex) => {
+  const activeCertificates = certificates.filter(({ paused }) => !paused);
+  const sortedCertificates = activeCertificates
+    .filter(({ expiresAt }) => expiresAt !== null)
     .sort(
       (first, second) =>
         first.expiresAt - second.expiresAt ||
         (first.host < second.host ? -1 : 1),
+    );
+  return {
+    sortedCertificates,
+    leafGroups: groupItems(sortedCertificates, getMemoizedLeafKey),
+    statusTimeline: getStatusTimeline(
+      activeCertificates,
+      settings,
+      dayIndex * DAY_MS,
+      (dayIndex + 1) * DAY_MS + TIMELINE_DURATION_MS,
     ),
-  statusTimeline: getStatusTimeline(
-    certificates,
-    settings,
-    dayIndex * DAY_MS,
-    (dayIndex + 1) * DAY_MS + TIMELINE_DURATION_MS,
-  ),
-}));
+  };
+});
 
 /**
  * Returns what the widgets show from nowMs on without another sync: one entry
@@ -134,7 +172,7 @@ export function buildWidgetSummary(
     return EMPTY_WIDGET_SUMMARY;
   }
   const endsAt = nowMs + TIMELINE_DURATION_MS;
-  const { sortedCertificates, statusTimeline } = prepareDay(
+  const { sortedCertificates, leafGroups, statusTimeline } = prepareDay(
     certificates,
     settings,
     Math.floor(nowMs / DAY_MS),
@@ -144,6 +182,10 @@ export function buildWidgetSummary(
     sortedCertificates,
     ({ expiresAt }) => expiresAt + 1,
   );
+  const countExpiredLeaves = createTimeCounter(
+    leafGroups,
+    ([{ expiresAt }]) => expiresAt + 1,
+  );
   const countStatusEntries = createTimeCounter(
     statusTimeline,
     ({ startsAt }) => startsAt,
@@ -152,12 +194,12 @@ export function buildWidgetSummary(
   const entries = [];
   let timeMs = nowMs;
   while (timeMs < endsAt && entries.length < MAX_ENTRY_COUNT - 1) {
-    const year = new Date(timeMs).getFullYear();
     const expiredCount = countExpired(timeMs);
     const nextStatusIndex = countStatusEntries(timeMs);
-    const nextCertificates = sortedCertificates.slice(
-      expiredCount,
-      expiredCount + EXPIRY_ROW_COUNT,
+    const nextLeafIndex = countExpiredLeaves(timeMs);
+    const nextGroups = leafGroups.slice(
+      nextLeafIndex,
+      nextLeafIndex + EXPIRY_ROW_COUNT,
     );
     entries.push({
       startsAt: timeMs,
@@ -165,21 +207,14 @@ export function buildWidgetSummary(
       expiredText: expiredCount > 0 ? `${expiredCount} expired` : null,
       emptyText: 'No upcoming expiries',
       counts: getCounts(statusTimeline[nextStatusIndex - 1]),
-      expiries: nextCertificates.map(certificate =>
-        describeExpiry(
-          certificate,
-          settings,
-          getDaysLeft(certificate.expiresAt, timeMs),
-          year,
-        ),
-      ),
+      expiries: nextGroups.map(group => describeLeaf(group, settings, timeMs)),
     });
     timeMs = Math.min(
       endsAt,
       statusTimeline[nextStatusIndex]?.startsAt ?? endsAt,
       textTimeline.find(({ startsAt }) => startsAt > timeMs)?.startsAt ??
         endsAt,
-      ...nextCertificates.map(certificate =>
+      ...nextGroups.map(([certificate]) =>
         getNextDecrementTime(certificate, timeMs),
       ),
     );

@@ -1,4 +1,5 @@
 import {
+  applyTagChanges,
   DEFAULT_PORT,
   formatEndpoint,
   getEndpointErrorMessage,
@@ -7,6 +8,8 @@ import {
   splitEndpoint,
 } from '@certleaf/domain';
 
+import { parseTagDraft } from '../../domain/certificates/tagDraft.js';
+import { listTags } from '../../domain/certificates/tags.js';
 import { getErrorMessage } from '../../domain/errors/errorMessages.js';
 
 function getFieldErrors({ input, label, isSubmitted }, endpoint, isDuplicate) {
@@ -35,7 +38,7 @@ export function removePortFromInput(input) {
  * response was lost has added the certificate.
  */
 export function parseCertificateForm(fields, certificates) {
-  const { id, input, portText, label } = fields;
+  const { id, input, portText, label, savedTags, tagDraft } = fields;
   const endpoint = parseEndpoint(input, portText || DEFAULT_PORT);
   const savedCertificate = endpoint.error
     ? null
@@ -45,12 +48,24 @@ export function parseCertificateForm(fields, certificates) {
   const isSaved = savedCertificate?.id === id;
   const isDuplicate = Boolean(savedCertificate) && !isSaved;
   const errors = getFieldErrors(fields, endpoint, isDuplicate);
-  const isValid = !endpoint.error && !isDuplicate && !errors.label;
+  const { changes: tagChanges, error: tagError } = parseTagDraft(
+    tagDraft,
+    [savedTags],
+    listTags(certificates),
+  );
+  const isValid = !endpoint.error && !isDuplicate && !errors.label && !tagError;
 
   return {
     endpoint: endpoint.error || isDuplicate ? null : endpoint,
     errors,
     isSaved,
-    request: isValid ? { id, ...endpoint, label: label.trim() || null } : null,
+    request: isValid
+      ? {
+          id,
+          ...endpoint,
+          label: label.trim() || null,
+          tags: applyTagChanges(savedTags, tagChanges),
+        }
+      : null,
   };
 }

@@ -1,6 +1,8 @@
 import { DEFAULT_PORT, parseEndpoint } from '@certleaf/domain';
 import { useState } from 'react';
 
+import { EMPTY_TAG_DRAFT } from '../../domain/certificates/tagDraft.js';
+import { listTags } from '../../domain/certificates/tags.js';
 import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
 import { useDebouncedValue } from '../../hooks/ui/useDebouncedValue.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -20,9 +22,11 @@ export function useAddCertificateForm() {
     input: '',
     portText: String(DEFAULT_PORT),
     label: '',
+    savedTags: [],
+    tagDraft: EMPTY_TAG_DRAFT,
     isSubmitted: false,
   });
-  const { input, portText, label } = fields;
+  const { input, portText, label, savedTags, tagDraft } = fields;
   const debouncedInput = useDebouncedValue(input, ERROR_DELAY_MS);
   const isTyping = debouncedInput !== input && !fields.isSubmitted;
   const { errors, ...parsedForm } = parseCertificateForm(
@@ -39,11 +43,15 @@ export function useAddCertificateForm() {
   return {
     input,
     label,
+    savedTags,
+    tagDraft,
+    knownTags: listTags(certificateViews),
     portText: String(explicitEndpoint.port ?? portText),
     ...parsedForm,
     errors: isTyping ? { ...errors, input: undefined } : errors,
     setInput: value => updateFields({ input: value }),
     setLabel: value => updateFields({ label: value }),
+    setTagDraft: value => updateFields({ tagDraft: value }),
     setPortText: value =>
       updateFields({ portText: value, input: removePortFromInput(input) }),
     markSubmitted: () => setFields({ ...fields, isSubmitted: true }),

@@ -1,14 +1,14 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/ui/Button.js';
 import { ListTitle } from '../../components/ui/Card.js';
 import { EmptyState } from '../../components/ui/EmptyState.js';
 import { ScreenList } from '../../components/ui/ScreenList.js';
-import { createListItems } from '../../domain/certificates/listQuery.js';
 import { SPACING } from '../../theme.js';
 import { ListBanners } from './ListBanners.js';
 import { ListControls } from './ListControls.js';
+import { createListItems } from './listItems.js';
 import { SwipeableCertificateRow } from './SwipeableCertificateRow.js';
 
 export function CertificateList({
@@ -26,24 +26,32 @@ export function CertificateList({
   );
 
   const hiddenCount = certificateViews.length - matches.length;
-  const showAll = () => query.resetFilters(null);
+  const { isSelecting, selectedIds } = selection;
 
-  function renderItem({ item }) {
-    if (item.type === 'header') {
-      return <ListTitle>{item.title}</ListTitle>;
-    }
-    return (
-      <SwipeableCertificateRow
-        certificateView={item.certificateView}
-        isFirst={item.isFirst}
-        isLast={item.isLast}
-        isIssuerHidden={isGroupedByIssuer}
-        isSelecting={selection.isSelecting}
-        isSelected={selection.selectedIds.has(item.certificateView.id)}
-        rowActions={rowActions}
-      />
-    );
-  }
+  // Stable, so that the search field's own update renders no cell.
+  const renderItem = useCallback(
+    ({ item }) => {
+      if (item.type === 'header') {
+        return (
+          <ListTitle>
+            {item.issuerName}&nbsp;·&nbsp;{item.rowCount}
+          </ListTitle>
+        );
+      }
+      return (
+        <SwipeableCertificateRow
+          certificateView={item.certificateView}
+          isFirst={item.isFirst}
+          isLast={item.isLast}
+          isIssuerHidden={isGroupedByIssuer}
+          isSelecting={isSelecting}
+          isSelected={selectedIds.has(item.certificateView.id)}
+          rowActions={rowActions}
+        />
+      );
+    },
+    [isGroupedByIssuer, isSelecting, rowActions, selectedIds],
+  );
 
   return (
     <ScreenList
@@ -55,7 +63,11 @@ export function CertificateList({
       ListHeaderComponent={
         <View style={styles.header}>
           <ListBanners certificateViews={certificateViews} />
-          <ListControls certificateViews={certificateViews} query={query} />
+          <ListControls
+            certificateViews={certificateViews}
+            query={query}
+            selection={selection}
+          />
         </View>
       }
       ListFooterComponent={
@@ -63,7 +75,7 @@ export function CertificateList({
           <Button
             label={`${hiddenCount} hidden · Show all`}
             variant="text"
-            onPress={showAll}
+            onPress={query.clearFilters}
           />
         ) : null
       }
@@ -76,7 +88,7 @@ export function CertificateList({
           <Button
             label="Show all certificates"
             variant="secondary"
-            onPress={showAll}
+            onPress={query.clearFilters}
           />
         </EmptyState>
       }

@@ -8,16 +8,17 @@ import { FloatingAddButton } from './FloatingAddButton.js';
 import { ListBanners } from './ListBanners.js';
 import { ListHeader } from './ListHeader.js';
 import { SelectionActions, SelectionHeader } from './SelectionBars.js';
+import { TagSheet } from './TagSheet.js';
 import { useCertificateList } from './useCertificateList.js';
 
 export function CertificatesScreen() {
   const { isLoaded, syncNow } = useSyncStatus();
-  const { deleteDialogProps, ...list } = useCertificateList();
+  const { getOverlayProps, ...list } = useCertificateList();
   const { certificateViews, query, selection, rowActions } = list;
   const header = (
     <ListHeader
       certificateViews={certificateViews}
-      onShowAttention={() => query.resetFilters('attention')}
+      onShowAttention={() => query.openLink({ statusFilter: 'attention' })}
     />
   );
 
@@ -49,8 +50,17 @@ export function CertificatesScreen() {
       }
       isFooterFloating={!selection.isSelecting}
     >
-      <CertificateList {...list} onRefresh={syncNow} />
-      <DeleteCertificatesDialog {...deleteDialogProps} />
+      <CertificateList
+        // Each link opens the list at its top.
+        key={query.linkCount}
+        {...list}
+        onRefresh={syncNow}
+      />
+      <DeleteCertificatesDialog
+        {...getOverlayProps('delete')}
+        onDeleted={selection.endSelection}
+      />
+      <TagSheet {...getOverlayProps('tags')} onSaved={selection.endSelection} />
     </Screen>
   );
 }

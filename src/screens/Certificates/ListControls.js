@@ -1,17 +1,29 @@
+import { truncateText } from '@certleaf/domain';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import {
+  FilterChip,
+  TagFilterChip,
+} from '../../components/certificates/FilterChip.js';
 import { Chip } from '../../components/ui/Chip.js';
+import { OptionChip } from '../../components/ui/OptionChip.js';
 import { SearchField } from '../../components/ui/SearchField.js';
+import { TextLink } from '../../components/ui/TextLink.js';
 import {
   RISK_APPEARANCES,
   STATUS_APPEARANCES,
 } from '../../domain/certificates/certificateText.js';
 import {
-  matchesRiskFilter,
-  matchesStatusFilter,
+  DEFAULT_LIST_OPTIONS,
+  queryCertificates,
 } from '../../domain/certificates/listQuery.js';
+import { listTags } from '../../domain/certificates/tags.js';
+import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
 import { SPACING } from '../../theme.js';
-import { FilterChip, OptionChip } from './OptionChip.js';
+import { listLinkFilterLabels } from './linkFilterLabels.js';
+
+// A longer chip would put its close icon off the screen.
+const MAX_CHIP_LABEL_LENGTH = 32;
 
 const createOptions = appearances =>
   Object.entries(appearances).map(([value, { label }]) => ({ value, label }));
@@ -27,6 +39,11 @@ const RISK_OPTIONS = [
   ...createOptions(RISK_APPEARANCES),
 ];
 const SORT_OPTIONS = [
+  {
+    value: 'urgency',
+    label: 'Urgency',
+    description: 'Broken first, then soonest expiry',
+  },
   { value: 'expiry', label: 'Expiry', description: 'Soonest first' },
   { value: 'domain', label: 'Domain', description: 'A to Z' },
   { value: 'issuer', label: 'Issuer', description: 'A to Z' },
@@ -34,17 +51,95 @@ const SORT_OPTIONS = [
   { value: 'risk', label: 'Risk', description: 'Highest first' },
 ];
 
-export function ListControls({ certificateViews, query }) {
-  const { options, searchText, setSearchText, updateOptions } = query;
-  const { isGroupedByIssuer } = options;
+function FilterChips({ certificateViews, query }) {
+  const { options, searchText, updateFilters } = query;
+  const getChipProps = filterName => ({
+    selectedValue: options[filterName],
+    countMatches: value =>
+      queryCertificates(certificateViews, searchText, {
+        ...options,
+        [filterName]: value,
+      }).length,
+    onSelect: value => updateFilters({ [filterName]: value }),
+  });
+
+  return (
+    <>
+      {listLinkFilterLabels(certificateViews, options).map(
+        ({ filterName, label }) => (
+          <Chip
+            key={filterName}
+            label={truncateText(label, MAX_CHIP_LABEL_LENGTH)}
+            accessibilityLabel={`Remove filter: ${label}`}
+            trailingIcon="close"
+            isSelected
+            onPress={() => updateFilters({ [filterName]: null })}
+          />
+        ),
+      )}
+      <FilterChip
+        name="Status"
+        options={STATUS_OPTIONS}
+        {...getChipProps('statusFilter')}
+      />
+      <FilterChip
+        name="Risk"
+        options={RISK_OPTIONS}
+        {...getChipProps('riskFilter')}
+      />
+      <TagFilterChip
+        tags={listTags(certificateViews)}
+        {...getChipProps('tagFilter')}
+      />
+    </>
+  );
+}
+
+function OrderChips({ query: { options, updateOrder } }) {
+  const { sortKey, isGroupedByIssuer } = options;
+  const isDefaultSort = sortKey === DEFAULT_LIST_OPTIONS.sortKey;
+  return (
+    <>
+      <OptionChip
+        title="Sort by"
+        icon="sort-ascending"
+        options={SORT_OPTIONS}
+        selectedValue={sortKey}
+        onSelect={value => updateOrder({ sortKey: value })}
+        {...(isDefaultSort && { label: null })}
+      />
+      <Chip
+        label="By issuer"
+        accessibilityLabel="Group by issuer"
+        accessibilityRole="switch"
+        aria-checked={isGroupedByIssuer}
+        isSelected={isGroupedByIssuer}
+        onPress={() => updateOrder({ isGroupedByIssuer: !isGroupedByIssuer })}
+      />
+    </>
+  );
+}
+
+export function ListControls({ certificateViews, query, selection }) {
+  const searchLabel =
+    listTags(certificateViews).length > 0
+      ? 'Search domain, label, tag or issuer'
+      : 'Search domain, label or issuer';
 
   return (
     <View style={styles.controls}>
-      <SearchField
-        placeholder="Search domain, label or issuer"
-        value={searchText}
-        onChangeText={setSearchText}
-      />
+      <View style={styles.searchLine}>
+        <View style={styles.search}>
+          <SearchField
+            placeholder={useIsNarrow() ? 'Search' : searchLabel}
+            value={query.searchText}
+            onChangeText={query.setSearchText}
+          />
+        </View>
+        {!selection.isSelecting && (
+          <TextLink label="Select" onPress={selection.selectNone} />
+        )}
+      </View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -52,39 +147,8 @@ export function ListControls({ certificateViews, query }) {
         style={styles.chipScroller}
         contentContainerStyle={styles.chips}
       >
-        <FilterChip
-          name="Status"
-          options={STATUS_OPTIONS}
-          certificateViews={certificateViews}
-          matchesFilter={matchesStatusFilter}
-          selectedValue={options.statusFilter}
-          onSelect={statusFilter => updateOptions({ statusFilter })}
-        />
-        <FilterChip
-          name="Risk"
-          options={RISK_OPTIONS}
-          certificateViews={certificateViews}
-          matchesFilter={matchesRiskFilter}
-          selectedValue={options.riskFilter}
-          onSelect={riskFilter => updateOptions({ riskFilter })}
-        />
-        <OptionChip
-          title="Sort by"
-          icon="sort-ascending"
-          options={SORT_OPTIONS}
-          selectedValue={options.sortKey}
-          onSelect={sortKey => updateOptions({ sortKey })}
-        />
-        <Chip
-          label="By issuer"
-          accessibilityLabel="Group by issuer"
-          accessibilityRole="switch"
-          aria-checked={isGroupedByIssuer}
-          isSelected={isGroupedByIssuer}
-          onPress={() =>
-            updateOptions({ isGroupedByIssuer: !isGroupedByIssuer })
-          }
-        />
+        <FilterChips certificateViews={certificateViews} query={query} />
+        <OrderChips query={query} />
       </ScrollView>
     </View>
   );
@@ -92,6 +156,8 @@ export function ListControls({ certificateViews, query }) {
 
 const styles = StyleSheet.create({
   controls: { gap: 6 },
+  searchLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  search: { flex: 1 },
   chipScroller: { marginHorizontal: -SPACING.screen },
-  chips: { gap: 8, paddingHorizontal: SPACING.screen },
+  chips: { gap: 6, paddingHorizontal: SPACING.screen },
 });

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/ui/IconButton.js';
 import { TabHeader } from '../../components/ui/TabHeader.js';
 import { TextLink } from '../../components/ui/TextLink.js';
 import { formatAttentionCount } from '../../domain/certificates/certificateText.js';
-import { needsAttention } from '../../domain/certificates/listQuery.js';
+import { needsAttention } from '../../domain/certificates/issues.js';
 import { formatTimeAgo } from '../../domain/format.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';

@@ -10,18 +10,25 @@ import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 
 export function SelectionHeader({ selection }) {
   const openProScreen = useProNavigation();
-  const certificateIds = selection.selectedCertificates.map(({ id }) => id);
+  const { selectedCertificates, hiddenCount, isEveryMatchSelected } = selection;
+  const certificateIds = selectedCertificates.map(({ id }) => id);
 
   return (
     <TabHeader
       title={`${certificateIds.length} selected`}
-      subtitle="Tap rows to select more"
+      subtitle={
+        hiddenCount > 0
+          ? `Including ${hiddenCount} that your search or filters hide`
+          : 'Tap rows to select them'
+      }
     >
       <Button
-        label="Select all"
+        label={isEveryMatchSelected ? 'Clear' : 'Select all'}
         variant="text"
         isCompact
-        onPress={selection.selectAll}
+        onPress={
+          isEveryMatchSelected ? selection.selectNone : selection.selectMatches
+        }
       />
       <IconButton
         icon="file-pdf-box"
@@ -33,7 +40,7 @@ export function SelectionHeader({ selection }) {
         icon="close"
         label="Cancel selection"
         tone="text"
-        onPress={selection.clearSelection}
+        onPress={selection.endSelection}
       />
     </TabHeader>
   );
@@ -42,7 +49,7 @@ export function SelectionHeader({ selection }) {
 export function SelectionActions({ selection, rowActions }) {
   const { updateCertificates } = useCertificateActions();
   const { showMessage } = useSnackbar();
-  const { selectedCertificates, clearSelection } = selection;
+  const { selectedCertificates, endSelection } = selection;
   const pausedCertificates = selectedCertificates.filter(
     ({ paused }) => paused,
   );
@@ -56,7 +63,7 @@ export function SelectionActions({ selection, rowActions }) {
 
   function setPaused(certificateViews, paused) {
     rowActions.setPaused(certificateViews, paused);
-    clearSelection();
+    endSelection();
   }
 
   function toggleAutoRenew() {
@@ -66,7 +73,7 @@ export function SelectionActions({ selection, rowActions }) {
     showMessage(
       `Marked ${formatCount(ids.length, 'certificate')} as renewing ${autoRenewEnabled ? 'automatically' : 'manually'}`,
     );
-    clearSelection();
+    endSelection();
   }
 
   return (
@@ -77,11 +84,18 @@ export function SelectionActions({ selection, rowActions }) {
         disabled={activeCertificates.length === 0}
         onPress={() => setPaused(activeCertificates, true)}
       />
+      {pausedCertificates.length > 0 && (
+        <ActionTile
+          label="Resume"
+          icon="play"
+          onPress={() => setPaused(pausedCertificates, false)}
+        />
+      )}
       <ActionTile
-        label="Resume"
-        icon="play"
-        disabled={pausedCertificates.length === 0}
-        onPress={() => setPaused(pausedCertificates, false)}
+        label="Tags"
+        icon="tag-multiple-outline"
+        disabled={isEmpty}
+        onPress={() => rowActions.editTags(selectedCertificates)}
       />
       <ActionTile
         label={hasManualRenewal ? 'Auto-renews' : 'Renews manually'}

@@ -10,7 +10,7 @@ import { useSelection } from './useSelection.js';
 export function useCertificateList() {
   const navigation = useNavigation();
   const certificateViews = useCertificateViews();
-  const query = useListOptions();
+  const query = useListOptions(certificateViews);
   const { options } = query;
   // The field shows a keystroke before the rows that it matches are mounted.
   const searchText = useDeferredValue(query.searchText);
@@ -18,21 +18,19 @@ export function useCertificateList() {
     () => queryCertificates(certificateViews, searchText, options),
     [certificateViews, searchText, options],
   );
-  const selection = useSelection(matches);
+  const selection = useSelection(certificateViews, matches);
   const { toggleSelection } = selection;
   const setPaused = useSetPaused();
-  const [deletion, setDeletion] = useState({
-    isVisible: false,
-    certificateViews: [],
-  });
+  // targets outlive name, so that a closing overlay keeps its text.
+  const [overlay, setOverlay] = useState({ name: null, targets: [] });
 
   // Stable, so that a change to one row renders no other row.
   const rowActions = useMemo(
     () => ({
       openDetails: certificateId =>
         navigation.navigate('Details', { certificateId }),
-      requestDeletion: targets =>
-        setDeletion({ isVisible: true, certificateViews: targets }),
+      requestDeletion: targets => setOverlay({ name: 'delete', targets }),
+      editTags: targets => setOverlay({ name: 'tags', targets }),
       setPaused,
       toggleSelection,
     }),
@@ -45,10 +43,10 @@ export function useCertificateList() {
     query,
     selection,
     rowActions,
-    deleteDialogProps: {
-      ...deletion,
-      onDeleted: selection.clearSelection,
-      onDismiss: () => setDeletion({ ...deletion, isVisible: false }),
-    },
+    getOverlayProps: name => ({
+      isVisible: overlay.name === name,
+      certificateViews: overlay.targets,
+      onDismiss: () => setOverlay({ ...overlay, name: null }),
+    }),
   };
 }

@@ -1,51 +1,120 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import pick from 'lodash/pick.js';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import { DEFAULT_LIST_OPTIONS } from '../../domain/certificates/listQuery.js';
+import {
+  DEFAULT_LIST_OPTIONS,
+  FILTER_NAMES,
+  filterCertificates,
+} from '../../domain/certificates/listQuery.js';
+import { findTag, listTags } from '../../domain/certificates/tags.js';
 import { useCachedValue } from '../../hooks/data/useCachedValue.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const CACHE_KEY = 'listOptions';
+const NO_OVERRIDES = {};
 
-/** Returns the search text, and the filters, order and grouping, which are remembered. */
-export function useListOptions() {
-  const { localStore } = useServices();
+/** Calls onLink once with the filters in the route's params. */
+function useRouteFilters(onLink) {
   const navigation = useNavigation();
-  const requestedStatus = useRoute().params?.statusFilter;
-  const options = useCachedValue(CACHE_KEY) ?? DEFAULT_LIST_OPTIONS;
-  const [searchText, setSearchText] = useState('');
+  const { params } = useRoute();
+  const { isLoaded } = useSyncStatus();
 
-  const updateOptions = useCallback(
-    changes =>
-      localStore.setCachedValue(CACHE_KEY, {
-        ...DEFAULT_LIST_OPTIONS,
-        ...localStore.getCachedValue(CACHE_KEY),
-        ...changes,
-      }),
-    [localStore],
-  );
-
-  const resetFilters = useCallback(
-    statusFilter => {
-      setSearchText('');
-      updateOptions({ statusFilter, riskFilter: null });
-    },
-    [updateOptions],
-  );
-
-  // A statusFilter from Health resets the other filters, so the rows match its count.
   useEffect(() => {
-    if (requestedStatus) {
-      resetFilters(requestedStatus);
-      navigation.setParams({ statusFilter: undefined });
+    const filters = pick(params, FILTER_NAMES);
+    if (isLoaded && Object.keys(filters).length > 0) {
+      onLink(filters);
+      navigation.replaceParams({});
     }
-  }, [navigation, requestedStatus, resetFilters]);
+  }, [isLoaded, navigation, onLink, params]);
+}
+
+/** Calls onLeave when another tab opens, but not when Details covers this one. */
+function useTabLeave(onLeave) {
+  const navigation = useNavigation();
+  const { key } = useRoute();
+
+  useEffect(
+    () =>
+      navigation.addListener('blur', () => {
+        const { routes, index } = navigation.getState();
+        if (routes[index].key !== key) {
+          onLeave?.();
+        }
+      }),
+    [key, navigation, onLeave],
+  );
+}
+
+/**
+ * Returns the search text and the options of queryCertificates. Only the order
+ * is stored. The filters of a link (a count, Health or a widget) end when the
+ * user leaves the tab or when they match nothing.
+ */
+export function useListOptions(certificateViews) {
+  const { localStore } = useServices();
+  const storedOrder = useCachedValue(CACHE_KEY) ?? DEFAULT_LIST_OPTIONS;
+  const [searchText, setSearchText] = useState('');
+  const [overrides, setOverrides] = useState(NO_OVERRIDES);
+  const [linkFilters, setLinkFilters] = useState(null);
+  const [linkCount, setLinkCount] = useState(0);
+  const [previousViews, setPreviousViews] = useState(certificateViews);
+
+  const clearFilters = useCallback(() => {
+    setSearchText('');
+    setOverrides(NO_OVERRIDES);
+    setLinkFilters(null);
+  }, []);
+
+  const openLink = useCallback(filters => {
+    const isPriorityList = filters.sectionFilter === 'priority';
+    setSearchText('');
+    setOverrides({ ...filters, ...(isPriorityList && DEFAULT_LIST_OPTIONS) });
+    setLinkFilters(filters);
+    setLinkCount(count => count + 1);
+  }, []);
+
+  useRouteFilters(openLink);
+  useTabLeave(linkFilters && clearFilters);
+
+  const isLinkEmpty = useMemo(
+    () =>
+      linkFilters !== null &&
+      filterCertificates(certificateViews, linkFilters).length === 0,
+    [certificateViews, linkFilters],
+  );
+  if (certificateViews !== previousViews) {
+    setPreviousViews(certificateViews);
+  }
+  // No filter hides a certificate that was just added.
+  if (isLinkEmpty || certificateViews.length > previousViews.length) {
+    clearFilters();
+  } else if (
+    overrides.tagFilter &&
+    findTag(listTags(certificateViews), overrides.tagFilter) === null
+  ) {
+    setOverrides({ ...overrides, tagFilter: null });
+  }
+
+  const updateFilters = changes => setOverrides({ ...overrides, ...changes });
+
+  function updateOrder(changes) {
+    localStore.setCachedValue(CACHE_KEY, { ...storedOrder, ...changes });
+    setOverrides({ ...overrides, ...changes });
+  }
 
   return {
-    options,
+    options: useMemo(
+      () => ({ ...storedOrder, ...overrides }),
+      [storedOrder, overrides],
+    ),
     searchText,
+    linkCount,
     setSearchText,
-    updateOptions,
-    resetFilters,
+    updateFilters,
+    updateOrder,
+    clearFilters,
+    openLink,
   };
 }

@@ -4,21 +4,26 @@ import { useCallback, useState } from 'react';
 import { useAndroidBack } from '../../hooks/ui/useAndroidBack.js';
 import { useServices } from '../../hooks/useServices.js';
 
-/** Tracks the selected rows. A row that a filter hides is not acted on. */
-export function useSelection(visibleCertificates) {
-  const { haptics } = useServices();
-  const [selectedIds, setSelectedIds] = useState(new Set());
-  const selectedCertificates = visibleCertificates.filter(({ id }) =>
-    selectedIds.has(id),
-  );
-  const isSelecting = selectedIds.size > 0;
+const NO_IDS = new Set();
 
-  const clearSelection = useCallback(() => setSelectedIds(new Set()), []);
+/** Tracks the selected rows, which stay selected when matches omits them. */
+export function useSelection(certificateViews, matches) {
+  const { haptics } = useServices();
+  // null outside the selection mode.
+  const [idSet, setIdSet] = useState(null);
+  const isSelecting = idSet !== null;
+  const selectedIds = idSet ?? NO_IDS;
+  const filterSelected = views =>
+    isSelecting ? views.filter(({ id }) => selectedIds.has(id)) : [];
+  const selectedCertificates = filterSelected(certificateViews);
+  const selectedMatchCount = filterSelected(matches).length;
+
+  const endSelection = useCallback(() => setIdSet(null), []);
 
   const toggleSelection = useCallback(
     certificateId => {
       haptics.playSelection();
-      setSelectedIds(currentIds => {
+      setIdSet(currentIds => {
         const nextIds = new Set(currentIds);
         if (!nextIds.delete(certificateId)) {
           nextIds.add(certificateId);
@@ -29,15 +34,18 @@ export function useSelection(visibleCertificates) {
     [haptics],
   );
 
-  useAndroidBack(useIsFocused() && isSelecting, clearSelection);
+  useAndroidBack(useIsFocused() && isSelecting, endSelection);
 
   return {
     isSelecting,
     selectedIds,
     selectedCertificates,
+    hiddenCount: selectedCertificates.length - selectedMatchCount,
+    isEveryMatchSelected: selectedMatchCount === matches.length,
     toggleSelection,
-    clearSelection,
-    selectAll: () =>
-      setSelectedIds(new Set(visibleCertificates.map(({ id }) => id))),
+    endSelection,
+    selectNone: () => setIdSet(NO_IDS),
+    selectMatches: () =>
+      setIdSet(new Set([...selectedIds, ...matches.map(({ id }) => id)])),
   };
 }

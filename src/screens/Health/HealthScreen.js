@@ -1,30 +1,29 @@
 import { formatCount } from '@certleaf/domain';
-import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AddDomainButton } from '../../components/certificates/AddDomainButton.js';
+import { TagFilterChip } from '../../components/certificates/FilterChip.js';
 import { FirstSyncGuard } from '../../components/sync/FirstSyncGuard.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { EmptyState } from '../../components/ui/EmptyState.js';
+import { IconTile } from '../../components/ui/IconTile.js';
+import { ListRow } from '../../components/ui/ListRow.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { TabHeader } from '../../components/ui/TabHeader.js';
-import { getHealthReport } from '../../domain/certificates/healthReport.js';
 import { formatTimeAgo, joinParts } from '../../domain/format.js';
-import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { DistributionCard } from './DistributionCard.js';
-import { PriorityCard } from './PriorityCard.js';
+import { IssuesCard } from './IssuesCard.js';
 import { ShareButton } from './ShareButton.js';
 import { StatusCard } from './StatusCard.js';
+import { useHealthReport } from './useHealthReport.js';
 
-export function HealthScreen({ navigation }) {
-  const certificateViews = useCertificateViews();
+export function HealthScreen() {
   const nowMs = useNowMs();
   const { isStale, lastSyncedAt, syncNow } = useSyncStatus();
-  const report = useMemo(
-    () => getHealthReport(certificateViews, nowMs),
-    [certificateViews, nowMs],
-  );
+  const { report, tag, tagChipProps, openList, openStatus } = useHealthReport();
+  const { priorityIssues, reviewIssues } = report;
   const hasCertificates = report.totalCount > 0;
   const subtitle = joinParts([
     hasCertificates && formatCount(report.totalCount, 'certificate'),
@@ -34,15 +33,11 @@ export function HealthScreen({ navigation }) {
       `Last synced ${formatTimeAgo(lastSyncedAt, nowMs)}`,
   ]);
 
-  function openList(statusFilter) {
-    navigation.navigate('Certificates', { statusFilter });
-  }
-
   return (
     <Screen
       header={
         <TabHeader title="Health" subtitle={subtitle}>
-          {hasCertificates && <ShareButton />}
+          {hasCertificates && <ShareButton tag={tag} />}
         </TabHeader>
       }
       onRefresh={syncNow}
@@ -50,12 +45,39 @@ export function HealthScreen({ navigation }) {
       <SyncBanner />
       {hasCertificates ? (
         <>
-          <StatusCard report={report} onSelectStatus={openList} />
-          <PriorityCard
-            issues={report.priorityIssues}
-            onShowAll={() => openList('attention')}
+          {tagChipProps.tags.length > 0 && (
+            <View style={styles.tagFilter}>
+              <TagFilterChip
+                {...tagChipProps}
+                label={tag ?? 'All certificates'}
+              />
+            </View>
+          )}
+          <StatusCard report={report} onSelectStatus={openStatus} />
+          <IssuesCard
+            section="priority"
+            issues={priorityIssues}
+            onOpenList={openList}
+          >
+            {priorityIssues.length === 0 && (
+              <ListRow
+                leading={<IconTile name="check" tone="ok" />}
+                title="Nothing urgent"
+                subtitle="Failed checks, broken certificates and urgent renewals show up here"
+              />
+            )}
+          </IssuesCard>
+          {reviewIssues.length > 0 && (
+            <IssuesCard
+              section="review"
+              issues={reviewIssues}
+              onOpenList={openList}
+            />
+          )}
+          <DistributionCard
+            distribution={report.distribution}
+            onOpenList={openList}
           />
-          <DistributionCard distribution={report.distribution} />
         </>
       ) : (
         <FirstSyncGuard subject="the report">
@@ -71,3 +93,8 @@ export function HealthScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Offsets the padding of the chip's touch target.
+  tagFilter: { flexDirection: 'row', marginVertical: -5 },
+});

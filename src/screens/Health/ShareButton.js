@@ -8,10 +8,11 @@ import { useExportCsv } from '../../hooks/actions/useExportCsv.js';
 import { useEntitlements } from '../../hooks/data/useEntitlements.js';
 import { useProNavigation } from '../../hooks/ui/useProNavigation.js';
 
-export function ShareButton() {
+/** Shares the certificates with tag, or all when it is null. */
+export function ShareButton({ tag }) {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { proOwned } = useEntitlements();
-  const { exportCsv, isExporting } = useExportCsv();
+  const { exportCsv, isExporting } = useExportCsv(tag);
   const openProScreen = useProNavigation();
 
   function shareCsv() {
@@ -21,7 +22,7 @@ export function ShareButton() {
 
   function openReport() {
     setIsSheetVisible(false);
-    openProScreen('Report');
+    openProScreen('Report', { tag });
   }
 
   return (
@@ -34,7 +35,9 @@ export function ShareButton() {
       />
       <BottomSheet
         isVisible={isSheetVisible}
-        title="Share the report"
+        title={
+          tag === null ? 'Share the report' : `Share the report for ${tag}`
+        }
         onDismiss={() => setIsSheetVisible(false)}
       >
         <ListRow

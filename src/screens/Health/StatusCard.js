@@ -1,53 +1,50 @@
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText.js';
 import { Card } from '../../components/ui/Card.js';
-import { CountLabel } from '../../components/ui/CountLabel.js';
+import {
+  CountLabel,
+  MAX_LABEL_FONT_SCALE,
+} from '../../components/ui/CountLabel.js';
 import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
 import { getHealthHeadline } from '../../domain/certificates/healthReport.js';
-import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
-import { RADIUS } from '../../theme.js';
+import { RADIUS, SPACING } from '../../theme.js';
+import { ToneSegments } from './ToneSegments.js';
 
 const CHECKED_STATUSES = ['ok', 'expiring', 'expired', 'invalid', 'error'];
 
-/** Repeats the counts below it, so screen readers skip it. */
-function SeverityBar({ countsByTone }) {
-  const { tones } = useTheme();
-  return (
-    <View aria-hidden style={styles.bar}>
-      {Object.entries(countsByTone)
-        .filter(([, count]) => count > 0)
-        .map(([tone, count]) => (
-          <View
-            key={tone}
-            style={[
-              styles.segment,
-              { flexGrow: count, backgroundColor: tones[tone].color },
-            ]}
-          />
-        ))}
-    </View>
+// The longest label with a gap, at a fontScale of 1.
+const MIN_COLUMN_WIDTH = 58;
+
+/** Returns the width that lays out itemCount counts in even rows. */
+function useColumnWidth(itemCount) {
+  const { width, fontScale } = useWindowDimensions();
+  const contentWidth = width - 4 * SPACING.screen;
+  const labelScale = Math.min(fontScale, MAX_LABEL_FONT_SCALE);
+  const maxColumnCount = Math.floor(
+    contentWidth / (MIN_COLUMN_WIDTH * labelScale),
   );
+  const rowCount = Math.ceil(itemCount / maxColumnCount);
+  // Below 100% in all, so that rounding cannot wrap the last column.
+  return `${99 / Math.ceil(itemCount / rowCount)}%`;
 }
 
 export function StatusCard({ report, onSelectStatus }) {
-  const isNarrow = useIsNarrow();
-  const { statusCounts, severityCounts } = report;
+  const { statusCounts, countsByTone } = report;
   const statuses =
     statusCounts.pending > 0
       ? [...CHECKED_STATUSES, 'pending']
       : CHECKED_STATUSES;
-  const isWrapped = isNarrow || statusCounts.pending > 0;
+  const flexBasis = useColumnWidth(statuses.length);
 
   return (
     <Card style={styles.card}>
       <AppText variant="heading" accessibilityRole="header">
         {getHealthHeadline(report)}
       </AppText>
-      <SeverityBar
-        countsByTone={{ ...severityCounts, muted: statusCounts.pending }}
-      />
+      <View aria-hidden style={styles.bar}>
+        <ToneSegments countsByTone={countsByTone} />
+      </View>
       <View style={styles.counts}>
         {statuses.map(status => (
           <CountLabel
@@ -55,7 +52,7 @@ export function StatusCard({ report, onSelectStatus }) {
             count={statusCounts[status]}
             label={STATUS_APPEARANCES[status].label}
             tone={STATUS_APPEARANCES[status].tone}
-            style={isWrapped && styles.wrappedCount}
+            style={[styles.count, { flexBasis }]}
             onPress={() => onSelectStatus(status)}
           />
         ))}
@@ -73,7 +70,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     overflow: 'hidden',
   },
-  segment: { minWidth: 6 },
   counts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
-  wrappedCount: { flexGrow: 0, flexBasis: '33%' },
+  count: { flexGrow: 0 },
 });

@@ -1,6 +1,6 @@
 import { getLookupError } from '@certleaf/domain';
 
-import { sortCertificates } from '../../domain/certificates/listQuery.js';
+import { sortCertificates } from '../../domain/certificates/listOrder.js';
 import { hasProblem } from '../../domain/import/firstCheck.js';
 import { filterByOutcome } from '../../domain/import/importPreview.js';
 

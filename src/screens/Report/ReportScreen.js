@@ -5,22 +5,23 @@ import { CertificateGuard } from '../../components/certificates/CertificateGuard
 import { EmptyState } from '../../components/ui/EmptyState.js';
 import { ErrorState } from '../../components/ui/ErrorState.js';
 import { Screen } from '../../components/ui/Screen.js';
+import { filterCertificates } from '../../domain/certificates/listQuery.js';
 import { getErrorMessage } from '../../domain/errors/errorMessages.js';
 import { createCertificateReport } from '../../domain/report/certificateReport.js';
 import { createSummaryReport } from '../../domain/report/summaryReport.js';
 import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useSnapshot } from '../../hooks/data/useSnapshot.js';
-import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { ReportPreview } from './ReportPreview.js';
 import { ReportProgress } from './ReportProgress.js';
 
-/** Reports on one certificateId in full, or on certificateIds (by default all) as a table. */
+/** Reports on one certificateId in full, or as a table on certificateIds, a tag or all. */
 export function ReportScreen({ route }) {
-  const { certificateId, certificateIds } = route.params ?? {};
-  const certificateViews = useCertificateViews().filter(
-    ({ id }) => !certificateIds || certificateIds.includes(id),
-  );
+  const { certificateId, certificateIds, tag } = route.params ?? {};
+  const isSelection = certificateIds !== undefined;
+  const certificateViews = filterCertificates(useCertificateViews(), {
+    tagFilter: tag,
+  }).filter(({ id }) => !isSelection || certificateIds.includes(id));
 
   if (certificateId) {
     return (
@@ -32,7 +33,12 @@ export function ReportScreen({ route }) {
     );
   }
   if (certificateViews.length > 0) {
-    return <SummaryReport certificateViews={certificateViews} />;
+    return (
+      <SummaryReport
+        certificateViews={certificateViews}
+        scope={{ tag, isSelection }}
+      />
+    );
   }
   return (
     <Screen>
@@ -73,12 +79,11 @@ function CertificateReport({ certificateView }) {
   );
 }
 
-function SummaryReport({ certificateViews }) {
+function SummaryReport({ certificateViews, scope }) {
   const nowMs = useNowMs();
-  const { lastSyncedAt } = useSyncStatus();
   // Built once, or every sync would reset the preview to its first page.
   const [report] = useState(() =>
-    createSummaryReport(certificateViews, lastSyncedAt, nowMs),
+    createSummaryReport(certificateViews, nowMs, scope),
   );
 
   return <ReportPreview report={report} />;

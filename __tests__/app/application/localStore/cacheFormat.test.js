@@ -1,19 +1,34 @@
 import { Buffer } from 'node:buffer';
+import fs from 'node:fs';
 
-import { FREE_SLOT_COUNT, LIMITS, PRODUCTS } from '@certleaf/domain';
+import {
+  FINDINGS as ALL_FINDINGS,
+  FREE_SLOT_COUNT,
+  isInvalidFinding,
+  LIMITS,
+  PRODUCTS,
+} from '@certleaf/domain';
 
-import { MAX_CACHED_EVENT_COUNT } from '../../../../src/application/localStore/cacheFormat.js';
+import {
+  MAX_CACHED_EVENT_COUNT,
+  parseEntry,
+  VALUES_KEY,
+} from '../../../../src/application/localStore/cacheFormat.js';
 import { upsertQueryResult } from '../../../../src/domain/sync/queryResults.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import {
   buildCertificate,
   buildEvent,
   buildSnapshot,
+  createTestId,
   NOW_MS,
 } from '../../support/records.js';
 
-// The defaults of AsyncStorage on Android.
-const MAX_DATABASE_BYTE_COUNT = 6 * 1024 * 1024;
+const [, databaseMegabyteCount] = /^AsyncStorage_db_size_in_MB=(\d+)$/m.exec(
+  fs.readFileSync('android/gradle.properties', 'utf8'),
+);
+const MAX_DATABASE_BYTE_COUNT = databaseMegabyteCount * 1024 * 1024;
+// The size of Android's CursorWindow.
 const MAX_ENTRY_BYTE_COUNT = 2 * 1024 * 1024;
 // The rest is left for SQLite's pages and for rewriting an entry.
 const USABLE_DATABASE_RATIO = 0.9;
@@ -34,6 +49,25 @@ function buildLargestCertificate(index) {
     daysLeft: 31 + (index % 20),
     host: String(index).padEnd(253, 'a'),
     label: '证'.repeat(LIMITS.maxLabelLength),
+    tags: Array(LIMITS.maxTagCount).fill('证'.repeat(LIMITS.maxTagLength)),
+    connectHost: 'c'.repeat(253),
+    leafName: 'l'.repeat(253),
+    acceptedFindings: ALL_FINDINGS,
+    openIncidents: ALL_FINDINGS.filter(isInvalidFinding).map(code => ({
+      id: createTestId(),
+      code,
+      openedAt: NOW_MS,
+    })),
+    sentReminders: Array(LIMITS.maxReminderDayCount + 1).fill({
+      threshold: 30,
+      sentAt: NOW_MS,
+    }),
+    leafChanges: Array(10).fill({
+      changedAt: NOW_MS,
+      oldSha256: SHA256,
+      newSha256: SHA256,
+    }),
+    renewalLog: Array(20).fill({ type: 'confirmed', at: NOW_MS }),
     issuer: '证'.repeat(64),
     expiringIntermediate: '证'.repeat(64),
     reminderDays: [30, 28, 26, 24, 22, 20, 18, 16, 14, 12],
@@ -139,3 +173,24 @@ test('events beyond the cached ones are left to paging', () => {
   expect(restartedState.events).toHaveLength(MAX_CACHED_EVENT_COUNT);
   expect(restartedState.hasOlderEvents).toBe(true);
 });
+
+test.each([
+  ['expiry', 'urgency'],
+  ['domain', 'domain'],
+])(
+  'the list options of version 1 with the sort %s become %s, without filters',
+  (sortKey, expected) => {
+    const listOptions = {
+      statusFilter: 'attention',
+      riskFilter: null,
+      sortKey,
+      isGroupedByIssuer: true,
+    };
+    const text = JSON.stringify({ formatVersion: 1, value: { listOptions } });
+
+    expect(parseEntry(VALUES_KEY, text).listOptions).toEqual({
+      sortKey: expected,
+      isGroupedByIssuer: true,
+    });
+  },
+);

@@ -4,6 +4,7 @@ import {
   getHealthHeadline,
   getHealthReport,
 } from '../../../../src/domain/certificates/healthReport.js';
+import { describeIssue } from '../../../../src/screens/Health/issueRow.js';
 import {
   buildCertificateView,
   buildPendingCertificate,
@@ -12,17 +13,22 @@ import {
 } from '../../support/records.js';
 
 const TIMEOUT = { failureReason: 'timeout', statusSince: NOW_MS - DAY_MS };
+const NEVER_REACHED = { ...TIMEOUT, sha256: null, expiresAt: null };
 const INCOMPLETE_CHAIN = {
   failureReason: 'untrusted',
   findings: ['incompleteChain'],
 };
 
 function getReport(fieldSets) {
-  return getHealthReport(fieldSets.map(buildCertificateView), NOW_MS);
+  return getHealthReport(fieldSets.map(buildCertificateView));
+}
+
+function getSummary(issue) {
+  return describeIssue(issue, NOW_MS).summary;
 }
 
 function getSummaries(report) {
-  return report.priorityIssues.map(issue => issue.summary);
+  return report.priorityIssues.map(getSummary);
 }
 
 test('counts each status', () => {
@@ -42,16 +48,58 @@ test('counts each status', () => {
     error: 1,
     pending: 0,
   });
-  expect(report.severityCounts).toEqual({ ok: 2, warning: 1, danger: 2 });
+  expect(report.countsByTone).toEqual({
+    ok: 2,
+    warning: 1,
+    danger: 2,
+    neutral: 0,
+  });
 });
 
-test('a paused certificate is counted but is no issue', () => {
-  expect(getReport([{ daysLeft: -3, paused: true }])).toMatchObject({
-    pausedCount: 1,
-    statusCounts: { expired: 1 },
-    attentionCount: 0,
+test('a paused expired certificate is neutral in the counts and the chart', () => {
+  const report = getReport([{ daysLeft: -3, paused: true }]);
+
+  const countsByTone = { danger: 0, neutral: 1 };
+  expect(report).toMatchObject({
+    statusCounts: { expired: 0 },
+    countsByTone,
     priorityIssues: [],
   });
+  expect(report.distribution[0]).toMatchObject({ count: 1, countsByTone });
+});
+
+test.each([
+  [{ findings: ['legacyTls'] }, 'Outdated TLS'],
+  [{ findings: ['weakKey'] }, 'Weak key'],
+  [{ findings: ['addressUnreachable'] }, 'Address unreachable'],
+  [{ daysLeft: 3, findings: ['weakKey'] }, 'Weak key'],
+  [{ daysLeft: 20 }, 'Expires in 20 days'],
+  [{ daysLeft: -3, paused: true }, 'Paused · last known expiry Jan 6'],
+  [{ ...TIMEOUT, paused: true }, 'Paused · last check: Timed out'],
+])('%j is worth a look as "%s"', (fields, expected) => {
+  expect(getReport([fields]).reviewIssues.map(getSummary)).toEqual([expected]);
+});
+
+test.each([
+  ['a leaf and a problem', { daysLeft: 6 }, { daysLeft: 6 }, [2]],
+  ['only a problem', { daysLeft: 6 }, { daysLeft: 6, sha256: 'b2' }, [1, 1]],
+  ['only a leaf', INCOMPLETE_CHAIN, TIMEOUT, [1, 1]],
+  ['a failure and no leaf', NEVER_REACHED, NEVER_REACHED, [1, 1]],
+])(
+  'two hosts that share %s are grouped accordingly',
+  (_, firstFields, secondFields, expectedHostCounts) => {
+    const { priorityIssues } = getReport([firstFields, secondFields]);
+
+    expect(priorityIssues.map(issue => issue.certificateViews.length)).toEqual(
+      expectedHostCounts,
+    );
+  },
+);
+
+test('a shared issue says only what is true of all its hosts', () => {
+  const report = getReport([TIMEOUT, { ...TIMEOUT, statusSince: NOW_MS }]);
+
+  expect(getSummaries(report)).toEqual(['Timed out']);
 });
 
 test('issues are ordered by status, then by expiry', () => {
@@ -88,12 +136,16 @@ test('an imminent expiry is an issue with reminders off', () => {
   expect(getSummaries(report)).toEqual(['Expires in 3 days']);
 });
 
-test('a new 6-day certificate that renews automatically is no issue', () => {
+test('a new 6-day certificate that renews automatically is neither an issue nor red', () => {
   const report = getReport([
     { daysLeft: 6, notBefore: NOW_MS, autoRenewEnabled: true },
   ]);
 
   expect(report.priorityIssues).toEqual([]);
+  expect(report.distribution[1].countsByTone).toMatchObject({
+    danger: 0,
+    ok: 1,
+  });
 });
 
 test('attentionCount includes an imminent expiry with reminders off', () => {
@@ -124,10 +176,9 @@ test.each([
 });
 
 test('a certificate without a known expiry falls in no bucket', () => {
-  const report = getHealthReport(
-    [toCertificateView(buildPendingCertificate())],
-    NOW_MS,
-  );
+  const report = getHealthReport([
+    toCertificateView(buildPendingCertificate()),
+  ]);
 
   expect(report.distribution.filter(({ count }) => count > 0)).toEqual([]);
 });
@@ -136,7 +187,8 @@ test.each([
   ['All healthy', [{}]],
   ['1 needs attention', [{}, TIMEOUT]],
   ['2 need attention', [{ daysLeft: 20 }, TIMEOUT]],
-  ['Nothing needs attention', [{}, { ...TIMEOUT, paused: true }]],
+  ['1 worth a look', [{}, { findings: ['weakKey', 'legacyTls'] }]],
+  ['Nothing needs attention', [{}, { paused: true }]],
   ['Monitoring is paused', [{ paused: true }]],
   ['Waiting for the first checks', [{ lastCheckedAt: null }]],
 ])('the headline can be "%s"', (expected, fieldSets) => {

@@ -1,11 +1,8 @@
 import { DAY_MS } from '@certleaf/domain';
 
 import { createCertificateReport } from '../../../../src/domain/report/certificateReport.js';
-import { paginateRows } from '../../../../src/domain/report/paginateRows.js';
 import { getReportProblems } from '../../../../src/domain/report/reportProblems.js';
-import { createSummaryReport } from '../../../../src/domain/report/summaryReport.js';
 import {
-  buildCertificate,
   buildCertificateView,
   buildPendingCertificate,
   buildSnapshot,
@@ -20,14 +17,6 @@ function buildReport(fields, snapshotFields) {
   const certificate = buildCertificateView(fields);
   const snapshot = buildSnapshot(certificate, snapshotFields);
   return createCertificateReport(certificate, snapshot, NOW_MS);
-}
-
-function buildSummaryHtml(certificates) {
-  return createSummaryReport(
-    certificates.map(toCertificateView),
-    NOW_MS,
-    NOW_MS,
-  ).html;
 }
 
 describe('createCertificateReport', () => {
@@ -113,54 +102,5 @@ describe('getReportProblems', () => {
     expect(getReportProblems(certificate, NOW_MS)).toMatchObject([
       { code, severity },
     ]);
-  });
-});
-
-describe('createFleetReport', () => {
-  test('lists every certificate by expiry, the unchecked last', () => {
-    const html = buildSummaryHtml([
-      buildPendingCertificate({ host: 'a.com' }),
-      buildCertificate({ host: 'b.com', daysLeft: 80, paused: true }),
-      buildCertificate({ host: 'c.com', daysLeft: 40 }),
-    ]);
-
-    expect(html.match(/(?<=<td>)\w\.com/g)).toEqual([
-      'c.com',
-      'b.com',
-      'a.com',
-    ]);
-  });
-
-  test('dates a failure instead of calling it recent', () => {
-    const html = buildSummaryHtml([
-      buildCertificate({
-        status: 'error',
-        failureReason: 'timeout',
-        statusSince: NOW_MS - DAY_MS,
-      }),
-    ]);
-
-    expect(html).toContain('Failing since Jan 8, 2027');
-  });
-
-  test.each(['label', 'issuer'])('escapes the %s', fieldName => {
-    const html = buildSummaryHtml([buildCertificate({ [fieldName]: MARKUP })]);
-
-    expect(html).toContain(ESCAPED_MARKUP);
-    expect(html).not.toContain('<img');
-  });
-});
-
-describe('paginateRows', () => {
-  test.each([
-    ['no label', '', [34, 6]],
-    ['a short label', 'Shop', [20, 20]],
-    ['a label of wide characters', '证'.repeat(20), [15, 15, 10]],
-  ])('fits rows with %s to the page', (_, note, expectedRowCounts) => {
-    const rows = Array(40).fill({ endpoint: 'a.com:443', note, issuer: 'CA' });
-
-    expect(paginateRows(rows).map(page => page.length)).toEqual(
-      expectedRowCounts,
-    );
   });
 });

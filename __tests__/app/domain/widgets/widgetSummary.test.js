@@ -51,8 +51,11 @@ describe('the current entry', () => {
     });
   });
 
-  test('does not count a pending certificate', () => {
-    const [entry] = buildEntries([buildPendingCertificate()]);
+  test.each([
+    ['pending', buildPendingCertificate()],
+    ['paused', buildCertificate({ daysLeft: -1, paused: true })],
+  ])('does not count a certificate that is %s', (_, certificate) => {
+    const [entry] = buildEntries([certificate]);
 
     expect(getCounts(entry)).toEqual({ OK: 0, Warning: 0, Error: 0 });
   });
@@ -95,6 +98,33 @@ describe('the current entry', () => {
       const [entry] = buildEntries([buildCertificate({ daysLeft })]);
 
       expect(entry.expiries[0]).toMatchObject({ daysLeftText, tone });
+    },
+  );
+
+  test.each([
+    [['example.org', '*.example.org'], '*.example.org'],
+    [[null, 'example.org'], 'example.org'],
+    [[null, null], 'h0.example.org'],
+  ])(
+    'merges hosts with the leaf names %j into the row %s',
+    (leafNames, name) => {
+      const sharingCertificates = leafNames.map((leafName, index) =>
+        buildCertificate({
+          host: `h${index}.example.org`,
+          leafName,
+          daysLeft: 5,
+        }),
+      );
+
+      const [entry] = buildEntries([
+        ...sharingCertificates,
+        buildCertificate({ host: 'other.test' }),
+      ]);
+
+      expect(entry.expiries).toMatchObject([
+        { name, hostCountText: '2 hosts' },
+        { name: 'other.test' },
+      ]);
     },
   );
 
