@@ -1,4 +1,6 @@
+import { waitUntil } from '../../backend/index.js';
 import { setStandInHost } from '../../servers/index.js';
+import { AGENCY_ENTRIES } from './agency.js';
 
 /** A host of the maximum length, 253 characters. */
 export const LONGEST_HOST = [
@@ -61,4 +63,24 @@ export async function seedSampleCertificates(
   }
   await app.syncNow();
   return certificatesByHost;
+}
+
+/** Like seedSampleCertificates for AGENCY_ENTRIES, with their slots and PRO. */
+export async function seedAgencyCertificates(app) {
+  await app.grantProduct('slots_500');
+  await app.grantProduct('pro');
+  const entries = AGENCY_ENTRIES.map(({ scenario, ...entry }) => {
+    setStandInHost(entry.host, scenario);
+    return entry;
+  });
+  await app.callFunction('importBatch', { entries });
+  const certificates = await waitUntil(async () => {
+    const response = await app.callFunction('listCertificates');
+    const isChecked = ({ status }) => status !== 'pending';
+    return response.certificates.every(isChecked) && response.certificates;
+  });
+  await app.syncNow();
+  return Object.fromEntries(
+    certificates.map(certificate => [certificate.host, certificate]),
+  );
 }
