@@ -26,11 +26,19 @@ export function OptionSheet({
   );
 }
 
-export function OptionRow({ label, description, badge, isSelected, onPress }) {
+/** title, such as an EndpointText, is shown in place of label. */
+export function OptionRow({
+  label,
+  title = label,
+  description,
+  badge,
+  isSelected,
+  onPress,
+}) {
   return (
     <ListRow
       icon={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-      title={label}
+      title={title}
       titleTone={isSelected ? 'link' : 'text'}
       subtitle={description}
       trailing={badge}
