@@ -1,4 +1,7 @@
-import { connectFirestore } from '../../../dev/backend/firestore.js';
+import {
+  connectFirestore,
+  correctAbortStatus,
+} from '../../../dev/backend/firestore.js';
 import { assertQueryIsIndexed, assertWriteHasTtlPolicy } from './indexes.js';
 
 /**
@@ -35,7 +38,7 @@ export function createObservedFirestore(projectId) {
       assertQueryIsIndexed(structuredQuery);
       countQueryReads(callProperties.call);
     }
-    return callProperties;
+    return correctAbortStatus(callProperties);
   }
 
   async function countOperations(run) {
