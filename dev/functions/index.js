@@ -5,6 +5,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { createAdapters } from '../../functions/adapters/index.js';
 import { createFunctions } from '../../functions/createFunctions.js';
+import { correctAbortStatus } from '../backend/firestore.js';
 import { getDevMailConfig } from './channels.js';
 import { devClock } from './clock.js';
 import { createDevCallables } from './devCallables.js';
@@ -13,6 +14,7 @@ import { createDevProber } from './prober.js';
 import { createDevStoreVerifier } from './purchases.js';
 
 const firestore = getFirestore(initializeApp());
+firestore.settings({ 'grpc.callInvocationTransformer': correctAbortStatus });
 const network = createDevNetwork();
 const timeoutMs = Number(
   process.env.DEV_CHECK_TIMEOUT_MS ?? LIMITS.checkTimeoutMs,
@@ -36,6 +38,7 @@ export const {
   cancelRenewalWatch,
   changeEmailAddress,
   checkNow,
+  createRecoveryCode,
   deleteCertificate,
   deleteCertificates,
   deleteChannel,
@@ -59,9 +62,11 @@ export const {
   runChecks,
   runDeletionJob,
   runDispatchJob,
+  runTransferJob,
   sendTestEmail,
   sendTestWebhook,
   sendVerificationCode,
+  transferInstallation,
   unsubscribeEmail,
   updateCertificate,
   updateCertificates,

@@ -1,18 +1,29 @@
-/** A store that has sold every transactionId that starts with "dev-". */
+/**
+ * A store that has sold every transactionId that starts with "dev-". The order
+ * "dev-1" is named "dev-pending-1" until it is paid.
+ */
 export function createDevStoreVerifier() {
   return {
     async getTransaction({ productId, transactionId }) {
       if (!transactionId.startsWith('dev-')) {
         return null;
       }
+      const originalTransactionId = transactionId.replace(
+        'dev-pending-',
+        'dev-',
+      );
       return {
         productId,
-        originalTransactionId: transactionId,
-        state: 'purchased',
-        environment: 'sandbox',
+        originalTransactionId,
+        state:
+          transactionId === originalTransactionId ? 'purchased' : 'pending',
+        // Unlike a sandbox purchase, it does not expire.
+        environment: 'development',
         appAccountToken: null,
         isAcknowledged: true,
       };
     },
+
+    listVoidedPlayTokens: async () => [],
   };
 }

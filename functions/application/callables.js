@@ -34,11 +34,13 @@ import { addWebhook } from './channels/webhookChannels.js';
 import { checkNow } from './checks/checkNow.js';
 import { listEvents, markEventsNotified, markEventsRead } from './events.js';
 import { deleteCloudData } from './installations/deleteCloudData.js';
+import { getInstallation } from './installations/getInstallation.js';
 import {
-  getInstallation,
   registerPushToken,
   updateSettings,
 } from './installations/manageInstallation.js';
+import { createRecoveryCode } from './installations/recoveryCodes.js';
+import { transferInstallation } from './installations/transferInstallation.js';
 import { verifyPurchase } from './purchases/verifyPurchase.js';
 
 const ON_DEMAND_LIMIT = { getRateLimitName: () => 'onDemand' };
@@ -49,6 +51,10 @@ const EDIT_LIMIT = {
 const CHANNEL_OPTIONS = {
   getRateLimitName: () => 'channel',
   requiresPro: true,
+};
+const RECOVERY_OPTIONS = {
+  getRateLimitName: () => 'recovery',
+  createsInstallation: true,
 };
 const PRO_OPTIONS = { ...ON_DEMAND_LIMIT, requiresPro: true };
 const MAIL_OPTIONS = { ...PRO_OPTIONS, secretGroup: 'mail' };
@@ -71,6 +77,15 @@ export const CALLABLES = {
     handleRequest: deleteCloudData,
     getRateLimitName: () => 'deletion',
     // Deleting a large installation's history can exceed the default timeout.
+    timeoutSeconds: 540,
+  },
+  createRecoveryCode: {
+    handleRequest: createRecoveryCode,
+    ...RECOVERY_OPTIONS,
+  },
+  transferInstallation: {
+    handleRequest: transferInstallation,
+    ...RECOVERY_OPTIONS,
     timeoutSeconds: 540,
   },
 

@@ -1,6 +1,7 @@
 import { runDispatchJob } from './channels/runDispatchJob.js';
 import { runCheckJob } from './checks/runCheckJob.js';
 import { runDeletionJob } from './installations/deleteCloudData.js';
+import { runTransferJob } from './installations/transferInstallation.js';
 
 /**
  * Every job function. queueJob(kind, fields) leads to a call of
@@ -22,5 +23,10 @@ export const JOBS = {
     handleJob: runDispatchJob,
     concurrency: 2,
     secretGroup: 'mail',
+  },
+  runTransferJob: {
+    kind: 'transfer',
+    handleJob: runTransferJob,
+    concurrency: 4,
   },
 };

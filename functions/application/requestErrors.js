@@ -1,10 +1,11 @@
 import { RequestError } from '@certleaf/domain';
 
-export function createInstallationNotFoundError() {
+export function createInstallationNotFoundError(details) {
   return new RequestError(
     'not-found',
     'notFound',
     'The installation has no record.',
+    details,
   );
 }
 

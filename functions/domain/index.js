@@ -3,6 +3,7 @@ export * from './checks/index.js';
 export * from './diagnosis/index.js';
 export * from './errors.js';
 export * from './input/index.js';
+export * from './installations/index.js';
 export * from './limits.js';
 export * from './monitoring/index.js';
 export * from './products.js';

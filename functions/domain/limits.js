@@ -12,6 +12,7 @@ export const LIMITS = {
     edit: 600,
     onDemand: 60,
     purchase: 60,
+    recovery: 10,
     resume: 120,
   },
   idCountPerCall: 100,

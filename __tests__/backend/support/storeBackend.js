@@ -14,7 +14,10 @@ export async function setUpStoreBackend(t, platform) {
   const store = await startServer();
   t.after(store.stop);
   const { backend, client } = setUpClient({
-    storeVerifier: createVerifier(store.config),
+    storeVerifier: {
+      listVoidedPlayTokens: async () => [],
+      ...createVerifier(store.config),
+    },
   });
   await client.callFunction('updateSettings', { expiryDayAlert: true });
 

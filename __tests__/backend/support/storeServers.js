@@ -108,13 +108,32 @@ export async function startAppStoreServer({ isReleased = true } = {}) {
 
 function toProductPurchase(purchase) {
   return {
-    productLineItem: [{ productId: purchase.productId }],
+    productLineItem: [
+      {
+        productId: purchase.productId,
+        productOfferDetails: {
+          quantity: 1,
+          refundableQuantity: purchase.refundableQuantity,
+        },
+      },
+    ],
     purchaseStateContext: { purchaseState: purchase.purchaseState },
     testPurchaseContext: purchase.isTest ? { fopType: 'TEST' } : undefined,
     acknowledgementState:
       purchase.acknowledgementCount > 0
         ? 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED'
         : 'ACKNOWLEDGEMENT_STATE_PENDING',
+  };
+}
+
+/** Returns one voided purchase a page. An empty list is omitted, as Google does. */
+function getVoidedPage(purchases, pageIndex) {
+  const [purchase, nextPurchase] = purchases
+    .filter(({ isVoided }) => isVoided)
+    .slice(pageIndex);
+  return {
+    voidedPurchases: purchase && [{ purchaseToken: purchase.transactionId }],
+    tokenPagination: nextPurchase && { nextPageToken: String(pageIndex + 1) },
   };
 }
 
@@ -134,6 +153,7 @@ function createLoopbackAuthClient(url) {
 export async function startGooglePlayServer() {
   const accessToken = randomUUID();
   const handlerByRoute = new Map();
+  const purchases = [];
 
   const server = await startJsonServer(async request => {
     if (request.url === '/token') {
@@ -148,6 +168,10 @@ export async function startGooglePlayServer() {
     }
     if (request.headers.authorization !== `Bearer ${accessToken}`) {
       return [401];
+    }
+    const { pathname, searchParams } = new URL(request.url, server.url);
+    if (pathname === `${PLAY_PATH}/voidedpurchases`) {
+      return [200, getVoidedPage(purchases, Number(searchParams.get('token')))];
     }
     const handleRequest = handlerByRoute.get(
       `${request.method} ${request.url}`,
@@ -168,11 +192,14 @@ export async function startGooglePlayServer() {
         transactionId: `${randomUUID()}.AO-J1O_token`,
         productId: 'slots_5',
         purchaseState: 'PURCHASED',
+        refundableQuantity: 1,
+        isVoided: false,
         acknowledgementCount: 0,
         canAcknowledge: true,
         ...fields,
       };
       const { productId, transactionId } = purchase;
+      purchases.push(purchase);
       handlerByRoute.set(
         `GET ${PLAY_PATH}/productsv2/tokens/${transactionId}`,
         () => [200, toProductPurchase(purchase)],

@@ -9,6 +9,7 @@ import {
   getInstallationRef,
   getMessagesRef,
 } from './references.js';
+import { getTransfer } from './transferMarkers.js';
 import { addDeleteAt } from './writes.js';
 
 /** Returns the email and webhook operations of an installation's transaction. */
@@ -77,7 +78,8 @@ export function createChannelTransaction(
         getInstallationRef(firestore, installationId),
       );
       const [message, channel, installation] = documents.map(toRecord);
-      return { message, channel, installation };
+      const isTransferring = getTransfer(documents.at(-1)) !== null;
+      return { message, channel, installation, isTransferring };
     },
 
     setMessage(message) {

@@ -17,6 +17,15 @@ function toRecordWithInstallationId(document) {
 }
 
 export function createChannelAdapter(firestore) {
+  /** Searches the collections named collectionId of all installations. */
+  async function findRecord(collectionId, fieldName, value) {
+    const { docs } = await firestore
+      .collectionGroup(collectionId)
+      .where(fieldName, '==', value)
+      .get();
+    return docs.map(toRecordWithInstallationId)[0] ?? null;
+  }
+
   return {
     async listChannels(installationId) {
       const { docs } = await getChannelsRef(firestore, installationId)
@@ -49,13 +58,10 @@ export function createChannelAdapter(firestore) {
       return documents.map(toRecord);
     },
 
-    async findChannelByUnsubscribeToken(token) {
-      const { docs } = await firestore
-        .collectionGroup('channels')
-        .where('unsubscribeToken', '==', token)
-        .get();
-      return docs.map(toRecordWithInstallationId)[0] ?? null;
-    },
+    findChannelByUnsubscribeToken: token =>
+      findRecord('channels', 'unsubscribeToken', token),
+
+    findMessage: messageId => findRecord('messages', 'id', messageId),
 
     /** Returns the {id, createdAt} of the events that await dispatch. */
     async listPendingEvents(installationId, maxCount) {

@@ -9,6 +9,7 @@ import {
 } from '@certleaf/domain';
 
 import { isTombstone } from './tombstones.js';
+import { getTransfer } from './transferMarkers.js';
 
 const READER_BY_COLLECTION_ID = {
   certificates: readCertificate,
@@ -19,22 +20,25 @@ const READER_BY_COLLECTION_ID = {
   snapshots: readSnapshot,
 };
 
-/** An installation has no record from the moment its deletion starts. */
+/** An installation has no record while it is deleted or transferred. */
 export function hasRecord(document) {
-  return document.exists && !isTombstone(document);
+  return document.exists && !isTombstone(document) && !getTransfer(document);
 }
 
 /**
  * Returns a document's record in the current shape, without the fields that
- * only queries use. Throws for a later schemaVersion, which a write from this
+ * only adapters use. Throws for a later schemaVersion, which a write from this
  * release could corrupt.
  */
-export function toRecord(document) {
-  if (!hasRecord(document)) {
-    return null;
-  }
-  const { updatedAt, deleteAt, dispatchPending, checkShard, ...fields } =
-    document.data();
+export function readRecordFields(document) {
+  const {
+    updatedAt,
+    deleteAt,
+    dispatchPending,
+    checkShard,
+    transfer,
+    ...fields
+  } = document.data();
   if (fields.schemaVersion > SCHEMA_VERSION) {
     throw new Error(
       `${document.ref.path} has schemaVersion ${fields.schemaVersion}; this release reads up to ${SCHEMA_VERSION}.`,
@@ -42,6 +46,10 @@ export function toRecord(document) {
   }
   const readFields = READER_BY_COLLECTION_ID[document.ref.parent.id];
   return readFields ? readFields(fields) : fields;
+}
+
+export function toRecord(document) {
+  return hasRecord(document) ? readRecordFields(document) : null;
 }
 
 /**

@@ -6,6 +6,7 @@ import { createInstallationAdapter } from './installations.js';
 import { createJobAdapter } from './jobs.js';
 import { createPurchaseAdapter } from './purchases.js';
 import { createRateLimitAdapter } from './rateLimits.js';
+import { createTransferAdapter } from './transfers.js';
 
 export function createFirestoreAdapters(firestore) {
   return {
@@ -17,5 +18,6 @@ export function createFirestoreAdapters(firestore) {
     jobs: createJobAdapter(firestore),
     purchases: createPurchaseAdapter(firestore),
     rateLimits: createRateLimitAdapter(firestore),
+    transfers: createTransferAdapter(firestore),
   };
 }

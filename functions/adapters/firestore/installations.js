@@ -7,14 +7,25 @@ import {
 import { getInstallationRef } from './references.js';
 import { finishDeletion } from './tombstones.js';
 import { createInstallationTransaction } from './transaction.js';
+import {
+  createTransferInProgressError,
+  getTransfer,
+} from './transferMarkers.js';
+import { tryWrite } from './writes.js';
 
 export function createInstallationAdapter(firestore) {
   const getRef = installationId =>
     getInstallationRef(firestore, installationId);
 
   return {
+    /** Throws for the target of a transfer, whose record is not complete. */
     async getInstallation(installationId) {
-      return toRecord(await getRef(installationId).get());
+      const document = await getRef(installationId).get();
+      const transfer = getTransfer(document);
+      if (transfer?.targetId === installationId) {
+        throw createTransferInProgressError(transfer);
+      }
+      return toRecord(document);
     },
 
     async getInstallations(installationIds, onReadError) {
@@ -34,6 +45,11 @@ export function createInstallationAdapter(firestore) {
         }
         return hasRecord(document);
       });
+    },
+
+    /** Costs no read, and writes nothing if the document was deleted. */
+    async setLastSyncedAt(installationId, lastSyncedAt) {
+      await tryWrite(getRef(installationId).update({ lastSyncedAt }));
     },
 
     /** Does nothing unless a deletion has started. */

@@ -1,7 +1,10 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { getEntitlements } from '@certleaf/domain';
 
-import { getExistingDocuments, toRecord } from './documents.js';
+import { hasRecord, readRecordFields, toRecord } from './documents.js';
 import { getInstallationRef, getPurchasesRef } from './references.js';
+import { getTransfer } from './transferMarkers.js';
 
 export async function listHeldPurchases(
   firestore,
@@ -30,16 +33,67 @@ function getNextEntitlements(installationId, heldPurchases, changedPurchase) {
   );
 }
 
+/** The target of a running transfer is included, or it would count as deleted. */
+function toInstallations(installationDocuments) {
+  return installationDocuments
+    .filter(
+      document =>
+        hasRecord(document) || getTransfer(document)?.targetId === document.id,
+    )
+    .map(readRecordFields);
+}
+
+async function writePurchase(
+  firestore,
+  transaction,
+  purchaseId,
+  getNextPurchase,
+) {
+  const readInstallationDocuments = installationIds =>
+    Promise.all(
+      installationIds.map(id =>
+        transaction.get(getInstallationRef(firestore, id)),
+      ),
+    );
+  const purchaseRef = getPurchasesRef(firestore).doc(purchaseId);
+  const storedPurchase = toRecord(await transaction.get(purchaseRef));
+  const previousIds = storedPurchase?.installationIds ?? [];
+  const previousDocuments = await readInstallationDocuments(previousIds);
+  const purchase = getNextPurchase(
+    storedPurchase,
+    toInstallations(previousDocuments),
+  );
+  const addedDocuments = await readInstallationDocuments(
+    purchase.installationIds.filter(id => !previousIds.includes(id)),
+  );
+  const installationIds = [...previousDocuments, ...addedDocuments]
+    .filter(hasRecord)
+    .map(({ id }) => id);
+  if (isDeepStrictEqual(purchase, storedPurchase)) {
+    return installationIds;
+  }
+
+  const heldPurchaseLists = await Promise.all(
+    installationIds.map(id => listHeldPurchases(firestore, transaction, id)),
+  );
+  transaction.set(purchaseRef, purchase);
+  installationIds.forEach((id, index) =>
+    transaction.update(
+      getInstallationRef(firestore, id),
+      getNextEntitlements(id, heldPurchaseLists[index], purchase),
+    ),
+  );
+  return installationIds;
+}
+
 export function createPurchaseAdapter(firestore) {
   const purchasesRef = getPurchasesRef(firestore);
 
   return {
-    async hasPurchase(purchaseId) {
-      const { exists } = await purchasesRef.doc(purchaseId).get();
-      return exists;
-    },
+    getPurchase: async purchaseId =>
+      toRecord(await purchasesRef.doc(purchaseId).get()),
 
-    /** Returns the longest overdue first. */
+    /** Returns up to maxCount with nextRecheckAt <= nowMs, by ascending nextRecheckAt. */
     async listDuePurchases(nowMs, maxCount) {
       const { docs } = await purchasesRef
         .where('nextRecheckAt', '<=', nowMs)
@@ -54,43 +108,13 @@ export function createPurchaseAdapter(firestore) {
     },
 
     /**
-     * Stores getNextPurchase(storedPurchase or null) together with the
-     * entitlements of its previous and current installations, and returns the
-     * ids of those installations. A deleted installation is not recreated.
+     * Commits getNextPurchase(storedPurchase or null, its installations) with
+     * the entitlements of each installation that held or holds it, and returns
+     * their ids. One without a record is skipped.
      */
-    savePurchase(purchaseId, getNextPurchase) {
-      return firestore.runTransaction(async transaction => {
-        const purchaseRef = purchasesRef.doc(purchaseId);
-        const storedPurchase = toRecord(await transaction.get(purchaseRef));
-        const purchase = getNextPurchase(storedPurchase);
-        const installationIds = new Set([
-          ...(storedPurchase?.installationIds ?? []),
-          ...purchase.installationIds,
-        ]);
-        const installationDocuments = await getExistingDocuments(
-          transaction,
-          [...installationIds].map(id => getInstallationRef(firestore, id)),
-        );
-
-        const entitlementsByRef = new Map();
-        for (const { id, ref } of installationDocuments) {
-          const heldPurchases = await listHeldPurchases(
-            firestore,
-            transaction,
-            id,
-          );
-          entitlementsByRef.set(
-            ref,
-            getNextEntitlements(id, heldPurchases, purchase),
-          );
-        }
-
-        transaction.set(purchaseRef, purchase);
-        for (const [ref, entitlements] of entitlementsByRef) {
-          transaction.update(ref, entitlements);
-        }
-        return installationDocuments.map(({ id }) => id);
-      });
-    },
+    savePurchase: (purchaseId, getNextPurchase) =>
+      firestore.runTransaction(transaction =>
+        writePurchase(firestore, transaction, purchaseId, getNextPurchase),
+      ),
   };
 }

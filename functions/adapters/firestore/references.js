@@ -1,5 +1,24 @@
+/**
+ * Every collection under an installation, in the order that a transfer moves
+ * them. A running check writes snapshots and events beside its certificate, and
+ * an attempt writes a delivery beside its message, so each follows its origin.
+ * Dispatch needs the channels of an event and the events of a message.
+ */
+export const SUBCOLLECTION_IDS = [
+  'certificates',
+  'snapshots',
+  'channels',
+  'events',
+  'messages',
+  'deliveries',
+];
+
+export function getInstallationsRef(firestore) {
+  return firestore.collection('installations');
+}
+
 export function getInstallationRef(firestore, installationId) {
-  return firestore.collection('installations').doc(installationId);
+  return getInstallationsRef(firestore).doc(installationId);
 }
 
 export function getCertificatesRef(firestore, installationId) {

@@ -10,6 +10,10 @@ import { writeJob } from './jobs.js';
 import { listHeldPurchases } from './purchases.js';
 import { getCertificatesRef, getInstallationRef } from './references.js';
 import { isTombstone, TOMBSTONE } from './tombstones.js';
+import {
+  createTransferInProgressError,
+  getTransfer,
+} from './transferMarkers.js';
 import { addUpdatedAt, incrementVersion } from './writes.js';
 
 /** Returns the operations of a transaction, confined to one installation. */
@@ -44,8 +48,13 @@ export function createInstallationTransaction(
     listPurchases: () =>
       listHeldPurchases(firestore, transaction, installationId),
 
+    /** Throws during a transfer, so that the transaction writes nothing. */
     async getInstallation() {
       const document = await transaction.get(installationRef);
+      const transfer = getTransfer(document);
+      if (transfer) {
+        throw createTransferInProgressError(transfer);
+      }
       hasTombstone = isTombstone(document);
       return toRecord(document);
     },

@@ -3,10 +3,20 @@ import { JWT } from 'google-auth-library';
 import { createUnavailableError, sendStoreRequest } from './storeRequest.js';
 
 const INVALID_TOKEN_STATUSES = [400, 404, 410];
-const STATE_BY_PURCHASE_STATE = {
-  PURCHASED: 'purchased',
-  CANCELLED: 'refunded',
-};
+
+/** A refund can leave purchaseState at PURCHASED, with refundableQuantity 0. */
+function getTransactionState({ purchaseStateContext, productLineItem }) {
+  const refundableQuantity =
+    productLineItem[0].productOfferDetails?.refundableQuantity;
+  switch (purchaseStateContext.purchaseState) {
+    case 'PURCHASED':
+      return refundableQuantity === 0 ? 'refunded' : 'purchased';
+    case 'CANCELLED':
+      return 'refunded';
+    default:
+      return 'pending';
+  }
+}
 
 /** Returns null when serviceAccount, a parsed key file, holds no key. */
 export function createGooglePlayAuthClient(serviceAccount) {
@@ -37,11 +47,10 @@ export function createGooglePlayVerifier({ apiUrl, packageName, authClient }) {
     }
     assertSuccess(status);
 
-    const { purchaseState } = data.purchaseStateContext;
     return {
       productId: data.productLineItem[0].productId,
       originalTransactionId: transactionId,
-      state: STATE_BY_PURCHASE_STATE[purchaseState] ?? 'pending',
+      state: getTransactionState(data),
       environment: data.testPurchaseContext ? 'sandbox' : 'production',
       appAccountToken: null,
       isAcknowledged:
@@ -58,7 +67,31 @@ export function createGooglePlayVerifier({ apiUrl, packageName, authClient }) {
     assertSuccess(status);
   }
 
-  return { getTransaction, acknowledgeTransaction };
+  async function listVoidedTokens() {
+    const purchaseTokens = [];
+    let pageToken;
+    do {
+      const { status, data } = await sendStoreRequest({
+        url: `${purchasesUrl}/voidedpurchases`,
+        params: { token: pageToken },
+        accessToken: await getAccessToken(authClient),
+      });
+      assertSuccess(status);
+      const { voidedPurchases = [], tokenPagination } = data;
+      purchaseTokens.push(
+        ...voidedPurchases.map(purchase => purchase.purchaseToken),
+      );
+      pageToken = tokenPagination?.nextPageToken;
+    } while (pageToken);
+    return purchaseTokens;
+  }
+
+  return {
+    getTransaction,
+    acknowledgeTransaction,
+    // A deployment for the App Store alone has no authClient.
+    listVoidedPlayTokens: async () => (authClient ? listVoidedTokens() : []),
+  };
 }
 
 function assertSuccess(status) {

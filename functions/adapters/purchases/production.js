@@ -27,12 +27,14 @@ const googlePlayServiceAccount = defineSecret('GOOGLE_PLAY_SERVICE_ACCOUNT');
 export const storeSecrets = [appStorePrivateKey, googlePlayServiceAccount];
 
 /**
- * Both functions of the verifier take {platform, productId, transactionId}:
+ * The first two functions take {platform, productId, transactionId}:
  * - getTransaction resolves {productId, originalTransactionId, state:
  *   'purchased' | 'pending' | 'refunded', environment: 'production' |
  *   'sandbox', appAccountToken, isAcknowledged}, or null when the store has no
  *   such non-consumable transaction for this app.
  * - acknowledgeTransaction tells the store that the product was delivered.
+ * - listVoidedPlayTokens resolves the Play purchase tokens that were refunded,
+ *   cancelled or charged back in the last 30 days.
  */
 export function createStoreVerifier() {
   let verifierByPlatform = null;
@@ -47,6 +49,8 @@ export function createStoreVerifier() {
     getTransaction: purchase => getVerifier(purchase).getTransaction(purchase),
     acknowledgeTransaction: purchase =>
       getVerifier(purchase).acknowledgeTransaction(purchase),
+    listVoidedPlayTokens: () =>
+      getVerifier({ platform: 'android' }).listVoidedPlayTokens(),
   };
 }
 

@@ -9,11 +9,17 @@ export function createUnavailableError(message) {
 }
 
 /** Resolves the response whatever its status. */
-export async function sendStoreRequest({ method = 'GET', url, accessToken }) {
+export async function sendStoreRequest({
+  method = 'GET',
+  url,
+  params,
+  accessToken,
+}) {
   try {
     return await axios.request({
       method,
       url,
+      params,
       data: method === 'POST' ? {} : undefined,
       headers: { Authorization: `Bearer ${accessToken}` },
       timeout: REQUEST_TIMEOUT_MS,

@@ -38,16 +38,18 @@ function getWorkerCount(channelKind, messageCount) {
 
 /** Returns a loader that reads the events of a batch once for all channels. */
 function createEventLoader({ channels }) {
-  const eventsByBatchId = new Map();
+  const eventsByKey = new Map();
 
   return ({ installationId, batchId, eventIds }) => {
-    if (!eventsByBatchId.has(batchId)) {
-      eventsByBatchId.set(
-        batchId,
+    // During a transfer, a batch can have messages under two installations.
+    const key = `${installationId}/${batchId}`;
+    if (!eventsByKey.has(key)) {
+      eventsByKey.set(
+        key,
         channels.getEvents(installationId, eventIds).then(sortByUrgency),
       );
     }
-    return eventsByBatchId.get(batchId);
+    return eventsByKey.get(key);
   };
 }
 

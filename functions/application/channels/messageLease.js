@@ -28,9 +28,9 @@ async function cancelMessage(transaction, { id, lastDeliveryId }) {
 }
 
 async function writeLease(transaction, dueMessage, events, nowMs) {
-  const { message, channel, installation } =
+  const { message, channel, installation, isTransferring } =
     await transaction.getMessageRecords(dueMessage);
-  if (message?.nextAttemptAt !== dueMessage.nextAttemptAt) {
+  if (isTransferring || message?.nextAttemptAt !== dueMessage.nextAttemptAt) {
     return null;
   }
   const isSendable =
@@ -80,12 +80,19 @@ export async function acquireLease(
   return isUsable ? lease : null;
 }
 
-/** Writes nothing if the lease was lost or the cloud data was deleted. */
-async function recordAttempt(transaction, message, delivery) {
-  const { message: storedMessage, installation } =
-    await transaction.getMessageRecords(message);
-  if (storedMessage?.leaseId !== message.leaseId || !installation) {
-    return;
+/**
+ * Returns whether message is under the transaction's installation. Writes
+ * nothing if the lease was lost or the cloud data was deleted.
+ */
+async function writeAttempt(transaction, message, delivery) {
+  const {
+    message: storedMessage,
+    installation,
+    isTransferring,
+  } = await transaction.getMessageRecords(message);
+  const isDeleted = !installation && !isTransferring;
+  if (storedMessage?.leaseId !== message.leaseId || isDeleted) {
+    return storedMessage !== null;
   }
 
   transaction.setDelivery(delivery);
@@ -98,6 +105,25 @@ async function recordAttempt(transaction, message, delivery) {
     });
   } else {
     transaction.deleteMessage(message.id);
+  }
+  return true;
+}
+
+/** Follows a message that a transfer has moved, or it would be sent again. */
+async function recordAttempt(adapters, installationId, message, delivery) {
+  const isFound = await adapters.installations.runTransaction(
+    installationId,
+    transaction => writeAttempt(transaction, message, delivery),
+  );
+  const movedMessage =
+    !isFound && (await adapters.channels.findMessage(message.id));
+  if (movedMessage) {
+    await recordAttempt(
+      adapters,
+      movedMessage.installationId,
+      message,
+      delivery,
+    );
   }
 }
 
@@ -121,8 +147,6 @@ export async function sendLeasedMessage(
     message.attemptCount + 1,
   );
   const delivery = scheduleRetry(attempt);
-  await adapters.installations.runTransaction(installationId, transaction =>
-    recordAttempt(transaction, message, delivery),
-  );
+  await recordAttempt(adapters, installationId, message, delivery);
   return { status: delivery.status, isThrottled: attempt.isThrottled };
 }

@@ -11,10 +11,12 @@ async function queueNewMessages(adapters, installationIds) {
     installationIds,
     installationId =>
       queueMessages(adapters, installationId).catch(error => {
-        adapters.logger.error('Queueing messages failed', {
-          error: error.stack,
-          installationId,
-        });
+        if (error.reason !== 'transferInProgress') {
+          adapters.logger.error('Queueing messages failed', {
+            error: error.stack,
+            installationId,
+          });
+        }
         return [];
       }),
     { concurrency: QUEUE_CONCURRENCY },

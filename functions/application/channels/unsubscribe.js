@@ -34,15 +34,18 @@ const UNKNOWN_TOKEN_PAGE = {
     '<p style="margin:0;color:#475569">The address was removed, or the link is incomplete. If alerts still arrive, use the link in the newest one.</p>',
 };
 
+/** Returns false if the channel was removed or transferred after it was found. */
 function disableChannel(
   { installations },
   { installationId, id, unsubscribeToken },
 ) {
   return installations.runTransaction(installationId, async transaction => {
     const channel = await transaction.getChannel(id);
-    if (channel?.unsubscribeToken === unsubscribeToken) {
-      transaction.setChannel({ ...channel, enabled: false });
+    if (channel?.unsubscribeToken !== unsubscribeToken) {
+      return false;
     }
+    transaction.setChannel({ ...channel, enabled: false });
+    return true;
   });
 }
 
@@ -57,8 +60,9 @@ async function handleRequest(adapters, { method, url }) {
 
   const { address, enabled } = channel;
   if (method === 'POST') {
-    await disableChannel(adapters, channel);
-    return { ...UNSUBSCRIBED_PAGE, address };
+    return (await disableChannel(adapters, channel))
+      ? { ...UNSUBSCRIBED_PAGE, address }
+      : handleRequest(adapters, { method, url });
   }
   return { ...(enabled ? CONFIRMATION_PAGE : UNSUBSCRIBED_PAGE), address };
 }

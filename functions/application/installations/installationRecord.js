@@ -8,6 +8,7 @@ export function createInstallation(id, nowMs, purchases = []) {
   return createRecord(INSTALLATION_DEFAULTS, {
     id,
     createdAt: nowMs,
+    lastSyncedAt: nowMs,
     ...getEntitlements(purchases),
   });
 }

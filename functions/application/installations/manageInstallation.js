@@ -1,19 +1,7 @@
-import { toPublicInstallation, updateStatus } from '@certleaf/domain';
+import { updateStatus } from '@certleaf/domain';
 
 import { createInstallationNotFoundError } from '../requestErrors.js';
 import { getOrBuildInstallation } from './installationRecord.js';
-
-export async function getInstallation(adapters, installationId) {
-  const installation =
-    await adapters.installations.getInstallation(installationId);
-  if (!installation) {
-    throw createInstallationNotFoundError();
-  }
-  return {
-    installation: toPublicInstallation(installation),
-    settings: installation.settings,
-  };
-}
 
 /** Writes those of certificates that have another status under settings. */
 export function writeStatusChanges(transaction, certificates, settings, nowMs) {

@@ -8,7 +8,7 @@ export async function acknowledgePurchase(
   storeTransaction,
 ) {
   if (
-    storeTransaction.state !== 'purchased' ||
+    storeTransaction?.state !== 'purchased' ||
     storeTransaction.isAcknowledged
   ) {
     return;

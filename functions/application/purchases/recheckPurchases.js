@@ -1,4 +1,9 @@
-import { getNextPurchaseRecheckAt } from '@certleaf/domain';
+import {
+  getNextPurchaseRecheckAt,
+  getPurchaseId,
+  getPurchaseState,
+  updatePurchaseState,
+} from '@certleaf/domain';
 import pMap from 'p-map';
 
 import { acknowledgePurchase } from './acknowledgePurchase.js';
@@ -8,46 +13,68 @@ import { savePurchase } from './savePurchase.js';
 const MAX_PURCHASES_PER_RUN = 5000;
 const STORE_REQUEST_CONCURRENCY = 8;
 
-/** Asks the stores about the due purchases, so that a refund stops counting. */
-export async function recheckPurchases(adapters) {
-  const nowMs = adapters.clock.getNowMs();
-  const purchases = await adapters.purchases.listDuePurchases(
-    nowMs,
-    MAX_PURCHASES_PER_RUN,
-  );
+function logRecheckError({ logger }, purchase, error) {
+  logger.error('Rechecking a purchase failed', {
+    purchaseId: purchase.id,
+    error: error.stack,
+  });
+}
 
-  await pMap(
-    purchases,
-    purchase =>
-      recheckPurchase(adapters, purchase, nowMs).catch(error =>
-        adapters.logger.error('Rechecking a purchase failed', {
-          purchaseId: purchase.id,
-          error: error.stack,
-        }),
-      ),
-    { concurrency: STORE_REQUEST_CONCURRENCY },
-  );
+/** Returns null, as for an unknown transaction, when the store is unavailable. */
+async function findStoreTransaction(adapters, purchase) {
+  try {
+    return await adapters.storeVerifier.getTransaction(purchase);
+  } catch (error) {
+    logRecheckError(adapters, purchase, error);
+    return null;
+  }
 }
 
 async function recheckPurchase(adapters, purchase, nowMs) {
-  await adapters.purchases.setNextRecheckAt(
-    purchase.id,
-    getNextPurchaseRecheckAt(purchase, nowMs),
-  );
+  const storeTransaction = await findStoreTransaction(adapters, purchase);
+  const updateState = storedPurchase =>
+    updatePurchaseState(storedPurchase, storeTransaction, nowMs);
+  const updatedPurchase = updateState(purchase);
 
-  const storeTransaction =
-    await adapters.storeVerifier.getTransaction(purchase);
-  // Only a refund revokes a purchase; a failed lookup never does.
-  if (storeTransaction === null) {
-    return;
-  }
-
-  const isRefunded = storeTransaction.state === 'refunded';
-  if (isRefunded !== purchase.isRefunded) {
-    await savePurchase(adapters, purchase.id, storedPurchase => ({
-      ...storedPurchase,
-      isRefunded,
-    }));
+  if (getPurchaseState(updatedPurchase) !== getPurchaseState(purchase)) {
+    await savePurchase(adapters, purchase.id, updateState);
   }
   await acknowledgePurchase(adapters, purchase, storeTransaction);
+  await adapters.purchases.setNextRecheckAt(
+    purchase.id,
+    getNextPurchaseRecheckAt(updatedPurchase, storeTransaction, nowMs),
+  );
+}
+
+/** Google Play reports a chargeback only in its list of voided purchases. */
+async function revokeVoidedPurchases(adapters) {
+  for (const token of await adapters.storeVerifier.listVoidedPlayTokens()) {
+    const purchaseId = getPurchaseId('android', token);
+    const purchase = await adapters.purchases.getPurchase(purchaseId);
+    if (purchase && !purchase.isVoided) {
+      await savePurchase(adapters, purchaseId, storedPurchase => ({
+        ...storedPurchase,
+        isVoided: true,
+      }));
+    }
+  }
+}
+
+/** Delivers the pending orders that were paid, and revokes refunds and expired tests. */
+export async function recheckPurchases(adapters) {
+  await revokeVoidedPurchases(adapters).catch(error =>
+    adapters.logger.error('Revoking voided purchases failed', {
+      error: error.stack,
+    }),
+  );
+
+  const nowMs = adapters.clock.getNowMs();
+  await pMap(
+    await adapters.purchases.listDuePurchases(nowMs, MAX_PURCHASES_PER_RUN),
+    purchase =>
+      recheckPurchase(adapters, purchase, nowMs).catch(error =>
+        logRecheckError(adapters, purchase, error),
+      ),
+    { concurrency: STORE_REQUEST_CONCURRENCY },
+  );
 }

@@ -1,43 +1,69 @@
-import { createPurchase, grantPurchase, RequestError } from '@certleaf/domain';
+import {
+  createPurchase,
+  getPurchaseState,
+  grantPurchase,
+  RequestError,
+  requiresEviction,
+  SANDBOX_LIFETIME_DAYS,
+  updatePurchaseState,
+} from '@certleaf/domain';
 
-import { getOrBuildInstallation } from '../installations/installationRecord.js';
-import { getInstallation } from '../installations/manageInstallation.js';
+import { getInstallation } from '../installations/getInstallation.js';
+import { createInstallation } from '../installations/installationRecord.js';
 import { acknowledgePurchase } from './acknowledgePurchase.js';
 import { savePurchase } from './savePurchase.js';
 
+const REJECTION_BY_STATE = {
+  expired: {
+    reason: 'purchaseExpired',
+    message: `A test purchase counts for ${SANDBOX_LIFETIME_DAYS} days.`,
+  },
+  pending: {
+    reason: 'purchasePending',
+    message: 'The transaction has not been paid yet.',
+  },
+  refunded: {
+    reason: 'purchaseRefunded',
+    message: 'The transaction was refunded or cancelled.',
+  },
+};
+
+/**
+ * A pending purchase is rejected, but stored with the caller as its holder, so
+ * that recheckPurchases can deliver it while the app is closed.
+ */
 export async function verifyPurchase(adapters, installationId, request) {
   const storeTransaction = await adapters.storeVerifier.getTransaction(request);
-  assertPaidByCaller(request, storeTransaction);
+  assertOrderedByCaller(request, storeTransaction);
 
-  const newPurchase = createPurchase(
-    request,
-    storeTransaction,
-    adapters.clock.getNowMs(),
-  );
-  if (storeTransaction.state === 'refunded') {
-    await savePurchase(adapters, newPurchase.id, storedPurchase => ({
-      ...(storedPurchase ?? newPurchase),
-      isRefunded: true,
-    }));
-    throw new RequestError(
-      'failed-precondition',
-      'purchaseRefunded',
-      'The transaction was refunded or cancelled.',
-    );
-  }
-  if (
-    request.isRecovery &&
-    (await wasGrantedBeforeDeletion(adapters, installationId, newPurchase.id))
-  ) {
-    return { installation: null };
-  }
+  const nowMs = adapters.clock.getNowMs();
+  const newPurchase = createPurchase(request, storeTransaction, nowMs);
+  const updateState = purchase =>
+    updatePurchaseState(purchase ?? newPurchase, storeTransaction, nowMs);
+  const storedPurchase = await adapters.purchases.getPurchase(newPurchase.id);
+  const state = getPurchaseState(updateState(storedPurchase));
+  const isGranted =
+    ['active', 'pending'].includes(state) &&
+    (!request.isRecovery ||
+      (await isRecoverable(adapters, installationId, storedPurchase)));
 
-  await ensureInstallation(adapters, installationId);
-  await savePurchase(adapters, newPurchase.id, storedPurchase =>
-    grantPurchase(storedPurchase ?? newPurchase, installationId),
+  if (isGranted) {
+    await ensureInstallation(adapters, installationId);
+  }
+  await savePurchase(adapters, newPurchase.id, (purchase, installations) =>
+    isGranted
+      ? grantPurchase(updateState(purchase), installationId, installations)
+      : updateState(purchase),
   );
+  if (state !== 'active') {
+    const { reason, message } = REJECTION_BY_STATE[state];
+    throw new RequestError('failed-precondition', reason, message);
+  }
   await acknowledgePurchase(adapters, newPurchase, storeTransaction);
 
+  if (!isGranted) {
+    return { installation: null };
+  }
   const { installation } = await getInstallation(adapters, installationId);
   return { installation };
 }
@@ -45,24 +71,33 @@ export async function verifyPurchase(adapters, installationId, request) {
 /** Creates the record if it is absent. */
 function ensureInstallation({ clock, installations }, installationId) {
   return installations.runTransaction(installationId, async transaction => {
-    const installation = await getOrBuildInstallation(
-      transaction,
-      installationId,
-      clock.getNowMs(),
-    );
-    transaction.setInstallation(installation);
+    if (!(await transaction.getInstallation())) {
+      const purchases = await transaction.listPurchases();
+      transaction.setInstallation(
+        createInstallation(installationId, clock.getNowMs(), purchases),
+      );
+    }
   });
 }
 
-async function wasGrantedBeforeDeletion(adapters, installationId, purchaseId) {
-  // Read in this order: a concurrent grant creates the installation first.
+/**
+ * Without a user's action, a purchase that was verified before neither creates
+ * a record again nor evicts an installation. storedPurchase must be read first,
+ * because a concurrent grant creates the record before the purchase.
+ */
+async function isRecoverable(
+  { installations },
+  installationId,
+  storedPurchase,
+) {
   return (
-    (await adapters.purchases.hasPurchase(purchaseId)) &&
-    (await adapters.installations.getInstallation(installationId)) === null
+    storedPurchase === null ||
+    (!requiresEviction(storedPurchase, installationId) &&
+      (await installations.getInstallation(installationId)) !== null)
   );
 }
 
-function assertPaidByCaller(request, storeTransaction) {
+function assertOrderedByCaller(request, storeTransaction) {
   if (storeTransaction?.productId !== request.productId) {
     throw new RequestError(
       'permission-denied',
@@ -80,13 +115,6 @@ function assertPaidByCaller(request, storeTransaction) {
       'permission-denied',
       'purchaseInvalid',
       'appAccountToken does not match the transaction.',
-    );
-  }
-  if (storeTransaction.state === 'pending') {
-    throw new RequestError(
-      'failed-precondition',
-      'purchasePending',
-      'The transaction has not been paid yet.',
     );
   }
 }

@@ -1,4 +1,5 @@
 import { FREE_SLOT_COUNT, PRODUCTS } from '../products.js';
+import { getPurchaseState } from './purchaseState.js';
 
 export function getProduct(productId) {
   return PRODUCTS.find(product => product.productId === productId) ?? null;
@@ -6,17 +7,19 @@ export function getProduct(productId) {
 
 /** Returns the installation fields that purchases pay for. */
 export function getEntitlements(purchases) {
-  const paidPurchases = purchases.filter(purchase => !purchase.isRefunded);
+  const activePurchases = purchases.filter(
+    purchase => getPurchaseState(purchase) === 'active',
+  );
 
   return {
-    proOwned: paidPurchases.some(purchase => purchase.kind === 'pro'),
-    slotTotal: paidPurchases.reduce(
+    proOwned: activePurchases.some(purchase => purchase.kind === 'pro'),
+    slotTotal: activePurchases.reduce(
       (slotTotal, purchase) => slotTotal + purchase.slotsAdded,
       FREE_SLOT_COUNT,
     ),
     ownedProductIds: PRODUCTS.map(product => product.productId).filter(
       productId =>
-        paidPurchases.some(purchase => purchase.productId === productId),
+        activePurchases.some(purchase => purchase.productId === productId),
     ),
   };
 }

@@ -5,8 +5,10 @@ import { DEFAULT_SETTINGS, readSettings } from './settings.js';
 export const INSTALLATION_DEFAULTS = {
   // The uid of the anonymous Firebase user.
   id: null,
-  // Changes when the cloud data is deleted, which invalidates the app's cache.
+  // Changes after a deletion or a transfer, which invalidates the app's cache.
   createdAt: null,
+  // When another installation's data was transferred to it.
+  transferredAt: null,
   // The token of the app's PushGateway.
   pushToken: null,
   // Whether a held, unrefunded purchase is PRO.
@@ -17,8 +19,16 @@ export const INSTALLATION_DEFAULTS = {
   ownedProductIds: [],
   // The number of certificate records, paused ones included.
   certificateCount: 0,
+  // When the recovery code was created; null without one.
+  recoveryCodeCreatedAt: null,
   // The API returns it beside the installation.
   settings: DEFAULT_SETTINGS,
+  // The SHA-256 of the normalized recovery code. Backend only.
+  recoveryCodeHash: null,
+  // When getInstallation was last called; see shouldRecordSync. Backend only.
+  lastSyncedAt: null,
+  // Whether its certificates have no nextCheckAt until a sync. Backend only.
+  isSuspended: false,
 };
 
 export function readInstallation(storedInstallation) {
@@ -28,6 +38,12 @@ export function readInstallation(storedInstallation) {
 
 /** Returns installation as the API returns it and the app caches it. */
 export function toPublicInstallation(installation) {
-  const { settings, ...publicFields } = installation;
+  const {
+    settings,
+    recoveryCodeHash,
+    lastSyncedAt,
+    isSuspended,
+    ...publicFields
+  } = installation;
   return publicFields;
 }

@@ -16,10 +16,16 @@ export const PURCHASE_DEFAULTS = {
   transactionId: null,
   // production or sandbox, as the store reports it.
   environment: null,
-  // The installations that hold it, oldest first.
+  // The installations that hold it.
   installationIds: [],
+  // Whether the order is not paid yet.
+  isPending: false,
   // Whether the store has refunded or revoked it.
   isRefunded: false,
+  // Whether Google Play has listed it as voided. Unlike isRefunded, it is final.
+  isVoided: false,
+  // Whether it is a sandbox purchase that is past SANDBOX_LIFETIME_DAYS.
+  isExpired: false,
   // When it was first verified.
   createdAt: null,
   // When recheckPurchases next asks the store about it.

@@ -13,6 +13,7 @@ import {
   listEventsRequestSchema,
   markEventsReadRequestSchema,
 } from './events.js';
+import { transferInstallationRequestSchema } from './installations.js';
 import {
   addCertificateRequestSchema,
   certificateRequestSchema,
@@ -36,6 +37,7 @@ export const REQUEST_SCHEMA_BY_FUNCTION = {
   cancelRenewalWatch: certificateRequestSchema,
   changeEmailAddress: changeEmailAddressRequestSchema,
   checkNow: certificateRequestSchema,
+  createRecoveryCode: emptyRequestSchema,
   deleteCertificate: certificateRequestSchema,
   deleteCertificates: deleteCertificatesRequestSchema,
   deleteChannel: channelRequestSchema,
@@ -56,6 +58,7 @@ export const REQUEST_SCHEMA_BY_FUNCTION = {
   sendTestEmail: sendTestRequestSchema,
   sendTestWebhook: sendTestRequestSchema,
   sendVerificationCode: channelRequestSchema,
+  transferInstallation: transferInstallationRequestSchema,
   updateCertificate: updateCertificateRequestSchema,
   updateCertificates: updateCertificatesRequestSchema,
   updateChannel: updateChannelRequestSchema,

@@ -25,6 +25,7 @@ const OTHER_FUNCTION_NAMES = [
   'runChecks',
   'runDeletionJob',
   'runDispatchJob',
+  'runTransferJob',
   'unsubscribeEmail',
 ];
 const CALLABLE_NAMES = Object.keys(backend.functions).filter(
@@ -63,6 +64,7 @@ const CALLABLES_WITHOUT_RECORD_ID = [
   'addCertificate',
   'addEmail',
   'addWebhook',
+  'createRecoveryCode',
   'deleteCloudData',
   'getInstallation',
   'importBatch',
@@ -70,6 +72,7 @@ const CALLABLES_WITHOUT_RECORD_ID = [
   'listChannels',
   'listDeliveries',
   'registerPushToken',
+  'transferInstallation',
   'updateSettings',
   'verifyPurchase',
 ];

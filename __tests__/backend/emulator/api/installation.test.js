@@ -56,6 +56,8 @@ describe('the installation record', () => {
       slotTotal: 3,
       ownedProductIds: [],
       certificateCount: 1,
+      recoveryCodeCreatedAt: null,
+      transferredAt: null,
       schemaVersion: SCHEMA_VERSION,
     });
   });

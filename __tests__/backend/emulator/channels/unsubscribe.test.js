@@ -88,3 +88,42 @@ test('the token of a replaced address does not disable the new one', async t => 
 
   assert.equal(await isEnabled(), true);
 });
+
+/** Returns the url of an earlier mail, and a new phone for its installation. */
+async function setUpNewPhone(t) {
+  const backend = await receiveAlertMail(t);
+  const request = await backend.callFunction('createRecoveryCode');
+  const { callFunction } = backend.createClient();
+  return {
+    ...backend,
+    runTransfer: () => callFunction('transferInstallation', request),
+    isEnabled: async () =>
+      (await callFunction('listChannels')).channels[0].enabled,
+  };
+}
+
+test('the link in a mail from before a transfer unsubscribes', async t => {
+  const { url, runTransfer, isEnabled } = await setUpNewPhone(t);
+  await runTransfer();
+
+  await fetch(url, ONE_CLICK_REQUEST);
+
+  assert.equal(await isEnabled(), false);
+});
+
+test('a link unsubscribes when a transfer follows the lookup of its token', async t => {
+  const { adapters, url, runTransfer, isEnabled } = await setUpNewPhone(t);
+  t.mock.method(
+    adapters.channels,
+    'findChannelByUnsubscribeToken',
+    token =>
+      adapters.channels
+        .findChannelByUnsubscribeToken(token)
+        .finally(runTransfer),
+    { times: 1 },
+  );
+
+  await fetch(url, ONE_CLICK_REQUEST);
+
+  assert.equal(await isEnabled(), false);
+});

@@ -52,6 +52,11 @@ const OPERATIONS = {
   'queue a deletion job': db =>
     db.collection('deletionJobs').add({ installationId: client.uid }),
   'list the deletion jobs': db => db.collection('deletionJobs').get(),
+  'queue a transfer job': db =>
+    db.collection('transferJobs').add({ installationId: client.uid }),
+  'list the transfer jobs': db => db.collection('transferJobs').get(),
+  'set recoveryCodeHash': db =>
+    db.doc(installationPath).update({ recoveryCodeHash: 'hash' }),
   'reset the rate limit': db => db.doc(`rateLimits/${client.uid}`).delete(),
 };
 

@@ -94,3 +94,21 @@ test('acknowledgeTransaction acknowledges the purchase', async () => {
   const { isAcknowledged } = await verifier.getTransaction(purchase);
   assert.equal(isAcknowledged, true);
 });
+
+test('getTransaction does not take an absent refundableQuantity for a refund', async () => {
+  const purchase = server.addTransaction({ refundableQuantity: undefined });
+
+  const { state } = await verifier.getTransaction(purchase);
+
+  assert.equal(state, 'purchased');
+});
+
+test('listVoidedPlayTokens reads every page', async () => {
+  server.addTransaction();
+  const expectedTokens = Array.from(
+    { length: 2 },
+    () => server.addTransaction({ isVoided: true }).transactionId,
+  );
+
+  assert.deepEqual(await verifier.listVoidedPlayTokens(), expectedTokens);
+});

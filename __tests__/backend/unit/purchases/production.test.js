@@ -47,3 +47,12 @@ test('the verifier reads its settings on first use', async t => {
 
   assert.equal(state, 'purchased');
 });
+
+test('without Google Play credentials, no purchase is voided', async () => {
+  process.env = {
+    APP_STORE_PRIVATE_KEY: '',
+    GOOGLE_PLAY_SERVICE_ACCOUNT: '{}',
+  };
+
+  assert.deepEqual(await createStoreVerifier().listVoidedPlayTokens(), []);
+});
