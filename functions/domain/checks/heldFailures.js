@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '../time.js';
+import { isNewFailure } from './attempts.js';
 
 /** After this time a held failure counts, since a large provider can be down. */
 export const FAILURE_HOLD_MS = 30 * MINUTE_MS;
