@@ -2,6 +2,7 @@ import {
   DAY_MS,
   DEFAULT_PORT,
   formatCount,
+  formatConnectSuffix,
   formatEndpoint,
   HOUR_MS,
   MINUTE_MS,
@@ -99,10 +100,10 @@ export function formatTlsVersion(tlsVersion) {
   return tlsVersion === 'TLSv1' ? 'TLS 1.0' : tlsVersion.replace('v', ' ');
 }
 
-/** Returns "host:port", or the host alone on the default port. */
+/** Returns formatEndpoint(endpoint) without the default port. */
 export function formatShortEndpoint(endpoint) {
   return endpoint.port === DEFAULT_PORT
-    ? endpoint.host
+    ? endpoint.host + formatConnectSuffix(endpoint)
     : formatEndpoint(endpoint);
 }
 

@@ -15,6 +15,7 @@ const COLUMN_BY_NAME = {
       porta 端口 ポート`.split(/\s+/),
     pattern: /(\b|_)port(\b|_)/i,
   },
+  connectHost: { titles: ['connectto', 'connecthost'] },
   label: {
     titles: `label name displayname friendlyname sitename nickname alias title
       client clientname customer customername company project projectname

@@ -157,7 +157,17 @@ export function getLookupError(host, { failureReason, findings }) {
   return failureReason === 'dns' && isDotlessName(host) ? 'invalidHost' : null;
 }
 
-/** Returns "host:port", with an IPv6 host in brackets. Equal for duplicates. */
-export function formatEndpoint({ host, port }) {
+/** Returns "host:port", with an IPv6 host in brackets. */
+export function formatHostPort({ host, port }) {
   return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
+}
+
+/** Returns " via connectHost", or an empty string without a connectHost. */
+export function formatConnectSuffix({ connectHost }) {
+  return connectHost ? ` via ${connectHost}` : '';
+}
+
+/** Returns "host:port" or "host:port via connectHost". Equal for duplicates. */
+export function formatEndpoint(endpoint) {
+  return formatHostPort(endpoint) + formatConnectSuffix(endpoint);
 }

@@ -14,6 +14,7 @@ const MESSAGE_BY_ERROR = {
     'Not publicly reachable. LAN, VPN and private hosts can’t be checked.',
   unknownService:
     'Certleaf doesn’t know this service’s port. Write it like example.com:8443.',
+  portMismatch: 'Leave out the port here. The domain’s port is used.',
   ambiguousPort:
     'The port is unclear. Write it like example.com:443, or add a header row.',
   heading: 'A header, title or formatting',
@@ -23,7 +24,7 @@ const MESSAGE_BY_ERROR = {
 };
 
 /**
- * Returns the user's words for an error of parseEndpoint or parseImportText.
+ * Returns the user's words for an error of this directory's parsers.
  * With the rejected input, the message can name a more specific cause.
  */
 export function getEndpointErrorMessage(error, input = '') {

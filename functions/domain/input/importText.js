@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { isKnownTitle } from './columns.js';
+import { parseConnectHost } from './connectHost.js';
 import {
   completeEndpoint,
   DEFAULT_PORT,
@@ -64,8 +65,21 @@ function parseCandidate(candidate) {
   if (endpointError || (isDotlessName(host) && port === DEFAULT_PORT)) {
     return { input, error: endpointError ?? 'invalidHost' };
   }
-  const label = parseLabel(labelText);
-  const entry = { input, host, port, label, ...getTagFields(candidate.tags) };
+  const { connectHostText } = candidate;
+  const target = connectHostText
+    ? parseConnectHost(connectHostText, { host, port })
+    : {};
+  if (target.error) {
+    return { input: connectHostText, ...target };
+  }
+  const entry = {
+    input,
+    host,
+    port,
+    ...target,
+    label: parseLabel(labelText),
+    ...getTagFields(candidate.tags),
+  };
   const unreadPort = unreadPortText && applyPortCell(unreadPortText).port;
   return unreadPort && unreadPort !== port ? { ...entry, unreadPort } : entry;
 }
@@ -111,11 +125,11 @@ function readRecords(records) {
 
 /**
  * Reads pasted lists and tables. Every line that is not blank or a comment
- * yields at least one entry: {lineNumber, input, host, port, label, tags?} or
- * {lineNumber, input, error}. isSkipped marks an error that is no fault, as of
- * a header. unreadPort is a likely port in a cell that is not read as one, and
- * omittedTags are those beyond LIMITS.maxTagCount. Text over a limit yields
- * only an entry with the error tooLarge or tooManyEntries.
+ * yields at least one entry: {lineNumber, input, host, port, connectHost?, label,
+ * tags?} or {lineNumber, input, error, field?}. isSkipped marks an error that is
+ * no fault, as of a header. unreadPort is a likely port in a cell that is not read
+ * as one, and omittedTags are those beyond LIMITS.maxTagCount. Text over a limit
+ * yields only an entry with the error tooLarge or tooManyEntries.
  */
 export function parseImportText(text) {
   if (isImportTooLarge(text)) {

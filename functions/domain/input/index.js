@@ -1,7 +1,14 @@
 export { isIpAddress, isPublicAddress } from './addresses.js';
 export {
+  getTargetHost,
+  parseConnectHost,
+  parseEndpointFields,
+} from './connectHost.js';
+export {
   DEFAULT_PORT,
+  formatConnectSuffix,
   formatEndpoint,
+  formatHostPort,
   getLookupError,
   parseEndpoint,
   splitEndpoint,

@@ -78,6 +78,7 @@ export function readTableRow(text, table) {
     .map(candidate => ({
       ...candidate,
       portText: candidate.portText || portText,
+      connectHostText: row.connectHost,
       labelText: row.label || candidate.labelText,
       tags,
       unreadPortText: portText ? '' : findWellKnownPort(cells),
