@@ -28,7 +28,7 @@ export function CertificateList({
   const hiddenCount = certificateViews.length - matches.length;
   const { isSelecting, selectedIds } = selection;
 
-  // Stable, so that the search field's own update renders no cell.
+  // Stable, so that a change of the sync status renders no cell.
   const renderItem = useCallback(
     ({ item }) => {
       if (item.type === 'header') {

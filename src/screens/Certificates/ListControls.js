@@ -7,7 +7,6 @@ import {
 } from '../../components/certificates/FilterChip.js';
 import { Chip } from '../../components/ui/Chip.js';
 import { OptionChip } from '../../components/ui/OptionChip.js';
-import { SearchField } from '../../components/ui/SearchField.js';
 import { TextLink } from '../../components/ui/TextLink.js';
 import {
   RISK_APPEARANCES,
@@ -18,9 +17,9 @@ import {
   queryCertificates,
 } from '../../domain/certificates/listQuery.js';
 import { listTags } from '../../domain/certificates/tags.js';
-import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
 import { SPACING } from '../../theme.js';
 import { listLinkFilterLabels } from './linkFilterLabels.js';
+import { ListSearchField } from './ListSearchField.js';
 
 // A longer chip would put its close icon off the screen.
 const MAX_CHIP_LABEL_LENGTH = 32;
@@ -121,19 +120,14 @@ function OrderChips({ query: { options, updateOrder } }) {
 }
 
 export function ListControls({ certificateViews, query, selection }) {
-  const searchLabel =
-    listTags(certificateViews).length > 0
-      ? 'Search domain, label, tag or issuer'
-      : 'Search domain, label or issuer';
-
   return (
     <View style={styles.controls}>
       <View style={styles.searchLine}>
         <View style={styles.search}>
-          <SearchField
-            placeholder={useIsNarrow() ? 'Search' : searchLabel}
-            value={query.searchText}
-            onChangeText={query.setSearchText}
+          <ListSearchField
+            searchText={query.searchText}
+            hasTags={listTags(certificateViews).length > 0}
+            onSearch={query.setSearchText}
           />
         </View>
         {!selection.isSelecting && (

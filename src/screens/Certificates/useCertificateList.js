@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { queryCertificates } from '../../domain/certificates/listQuery.js';
 import { useSetPaused } from '../../hooks/actions/useSetPaused.js';
@@ -11,9 +11,7 @@ export function useCertificateList() {
   const navigation = useNavigation();
   const certificateViews = useCertificateViews();
   const query = useListOptions(certificateViews);
-  const { options } = query;
-  // The field shows a keystroke before the rows that it matches are mounted.
-  const searchText = useDeferredValue(query.searchText);
+  const { options, searchText } = query;
   const matches = useMemo(
     () => queryCertificates(certificateViews, searchText, options),
     [certificateViews, searchText, options],
