@@ -29,6 +29,7 @@ test.each([
     { label: 'Shop', issuer: 'DigiCert, Inc.', tags: ['Acme', 'EU'] },
     'OK, 60 days left, Shop · DigiCert · Acme, EU',
   ],
+  [{ issuer: 'example.org' }, 'OK, 60 days left'],
   [{ failureReason: 'timeout' }, 'Error, Timed out · 60 days · Example Trust'],
   [
     { findings: ['weakKey', 'legacyTls'] },

@@ -53,14 +53,16 @@ export function getRowCaption(
   certificateView,
   { settings, nowMs, isIssuerHidden },
 ) {
-  const { issuer, label } = certificateView;
+  const { host, issuer, label } = certificateView;
+  // The issuer of a self-signed leaf is often the host, which the row already shows.
+  const isIssuerShown = !isIssuerHidden && issuer !== null && issuer !== host;
   const state = describeState(certificateView, settings, nowMs);
   return {
     ...state,
     text: joinParts([
       state.text,
       label && truncateText(label, MAX_LABEL_LENGTH),
-      issuer && !isIssuerHidden && formatIssuerName(issuer),
+      isIssuerShown && formatIssuerName(issuer),
       formatTags(certificateView),
     ]),
   };
