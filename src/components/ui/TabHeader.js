@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: 6,
   },
   actions: {
     flexDirection: 'row',
