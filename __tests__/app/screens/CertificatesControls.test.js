@@ -4,6 +4,7 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 
 import { renderApp } from '../support/renderApp.js';
 import {
@@ -124,6 +125,16 @@ test('a link replaces the search', async () => {
   await openRoute('Certificates', { statusFilter: 'expiring' });
 
   expect(getRowNames()).toEqual(['shop']);
+});
+
+test('a link mounts a new list, which starts at its top', async () => {
+  const { openRoute } = await renderList();
+  const getList = () => screen.UNSAFE_getByType(FlatList).instance;
+  const previousList = getList();
+
+  await openRoute('Certificates', { statusFilter: 'ok' });
+
+  expect(getList()).not.toBe(previousList);
 });
 
 test('a link that matches nothing shows all rows', async () => {
