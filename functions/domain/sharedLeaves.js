@@ -1,3 +1,5 @@
+import { formatCount } from './text.js';
+
 /**
  * Returns a value that is equal for the certificates, or the events, whose
  * hosts serve one leaf with one expiry. A record without a leaf shares none.
@@ -17,4 +19,12 @@ export function getSharedLeafName(records) {
     leafNames[0] ??
     records[0].host
   );
+}
+
+/** Returns "40 hosts", or "3 of 40 hosts left" once some no longer have the problem. */
+export function formatHostCount(hostCount, totalCount = hostCount) {
+  const totalText = formatCount(totalCount, 'host');
+  return hostCount < totalCount
+    ? `${hostCount} of ${totalText} left`
+    : totalText;
 }
