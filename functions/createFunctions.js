@@ -16,11 +16,15 @@ import { recheckPurchases } from './application/purchases/recheckPurchases.js';
  * "mail" and "stores"; a function gets only those of its own secretGroup.
  */
 export function createFunctions(adapters, secretsByGroup = {}) {
-  function getOptions({ secretGroup, timeoutSeconds = 60 } = {}) {
+  function getOptions({
+    secretGroup,
+    timeoutSeconds = 60,
+    maxInstances = LIMITS.maxInstanceCount,
+  } = {}) {
     return {
       region: 'us-central1',
       memory: '512MiB',
-      maxInstances: LIMITS.maxInstanceCount,
+      maxInstances,
       secrets: secretsByGroup[secretGroup] ?? [],
       timeoutSeconds,
     };

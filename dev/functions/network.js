@@ -3,7 +3,7 @@ import net from 'node:net';
 
 import { createNetwork } from '../../functions/adapters/network/index.js';
 import { LOOPBACK_ADDRESS } from '../servers/loopbackServer.js';
-import { IPV6_TEST_HOST } from '../servers/standInHosts.js';
+import { ROUTE_TEST_HOST } from '../servers/standInHosts.js';
 import {
   getAddressScenarios,
   readServerInfo,
@@ -56,13 +56,13 @@ export function createDevNetwork(environment = process.env) {
       : (scenarios?.[0]?.caaRecords ?? []);
   }
 
-  function connectSocket({ address, port, host }) {
+  function connectSocket({ address, port, host, connectHost }) {
     // A host that is an IP address is never resolved, so it is mapped here.
     const [target] = readHostsFile().addressesByHost.get(address) ?? [address];
     const isPublic = isPublicEnabled && network.isAllowedAddress(target);
     return isPublic || isCustomAddress(target)
       ? network.connectSocket({ address: target, port, host })
-      : connectToStandIn(serverInfo, { address, port, host });
+      : connectToStandIn(serverInfo, { address, port, host, connectHost });
   }
 
   return {
@@ -72,7 +72,7 @@ export function createDevNetwork(environment = process.env) {
       resolve6: host => resolveHost(host, 6),
       resolveCaa,
     },
-    ipv6TestHost: IPV6_TEST_HOST,
+    routeTestHosts: [ROUTE_TEST_HOST],
     trustedRoots: [
       ...network.trustedRoots,
       { pem: serverInfo.distrustedRootPem, distrustAfter: ROOT_DISTRUST_AFTER },
@@ -82,11 +82,12 @@ export function createDevNetwork(environment = process.env) {
       network.isAllowedAddress(address) ||
       isCustomAddress(address),
     connectSocket,
+    isInHostsFile: host => readHostsFile().addressesByHost.has(host),
   };
 }
 
-function connectToStandIn(serverInfo, { address, port, host }) {
-  const scenario = getAddressScenarios(host)?.find(
+function connectToStandIn(serverInfo, { address, port, host, connectHost }) {
+  const scenario = getAddressScenarios(connectHost ?? host)?.find(
     candidate => candidate.address === address,
   );
   if (scenario?.failure === 'noRoute') {

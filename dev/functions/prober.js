@@ -13,13 +13,26 @@ import {
 
 const MAX_CONCURRENT_PREPARATION_COUNT = 4;
 
+// The stand-ins share their addresses, and their traffic stays on this machine.
+export const STAND_IN_TRAFFIC_LIMITS = {
+  maxConnectionsPerAddress: 128,
+  connectionRates: [],
+  dnsLookupRates: [],
+  secondAttemptRates: [],
+};
+
 /**
- * Returns the production prober, except that a check first waits until the
- * stand-in server has signed the host's certificates. Signing takes several
- * milliseconds a host, which would add up to timeouts in a large import.
+ * Returns the production prober, except that the check of a stand-in has
+ * STAND_IN_TRAFFIC_LIMITS, and first waits until the stand-in server has signed
+ * the host's certificates. Signing takes several milliseconds a host, which would
+ * add up to timeouts in a large import.
  */
 export function createDevProber(network, options) {
   const prober = createProber(network, options);
+  const standInProber = createProber(network, {
+    ...options,
+    trafficLimits: STAND_IN_TRAFFIC_LIMITS,
+  });
   const { port } = readServerInfo();
 
   // A handshake waits behind every preparation that the server has received.
@@ -37,11 +50,13 @@ export function createDevProber(network, options) {
     ...prober,
     async probeEndpoint(certificate, ...parameters) {
       const { host } = certificate;
-      const preparedScenarios = getAddressScenarios(host);
-      if (preparedScenarios) {
-        await prepareHost({ host, preparedScenarios });
+      const targetHost = certificate.connectHost ?? host;
+      const preparedScenarios = getAddressScenarios(targetHost);
+      if (!preparedScenarios || network.isInHostsFile(targetHost)) {
+        return prober.probeEndpoint(certificate, ...parameters);
       }
-      return prober.probeEndpoint(certificate, ...parameters);
+      await prepareHost({ host, preparedScenarios });
+      return standInProber.probeEndpoint(certificate, ...parameters);
     },
   };
 }

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { REVOKED_SERIAL } from './standInRepository.js';
 
-export const IPV6_TEST_HOST = 'dual-stack.example.com';
+export const ROUTE_TEST_HOST = 'dual-stack.example.com';
 export const WEBHOOK_RECEIVER_PORT = 8025;
 
 const EXAMPLE_HOST_PATTERN = /(^|\.)example\.(com|net|org)$/;
@@ -73,7 +73,7 @@ const SCENARIOS_BY_HOST = {
     issuer: "Let's Encrypt",
     caaRecords: [{ critical: 0, issue: 'pki.goog' }],
   },
-  [IPV6_TEST_HOST]: {
+  [ROUTE_TEST_HOST]: {
     description: 'valid over IPv4 and IPv6',
     addresses: [{}, { address: '2001:db8::10' }],
   },

@@ -1,5 +1,10 @@
-import { createFailureResult, DAY_MS } from '@certleaf/domain';
+import {
+  createCheckerError,
+  createFailureResult,
+  DAY_MS,
+} from '@certleaf/domain';
 
+import { createCancelledError } from '../../../functions/adapters/tls/errors.js';
 import { createLeaf, createProbeResult } from './probeResults.js';
 
 /**
@@ -14,7 +19,7 @@ export function createFakeProber(startMs) {
   const resultByHost = new Map();
   const callbackByHost = new Map();
   const probedHosts = [];
-  let isResolverWorking = true;
+  let isNetworkWorking = true;
 
   return {
     probedHosts,
@@ -24,22 +29,26 @@ export function createFakeProber(startMs) {
     /** Awaits callback in the middle of the next probe of host. */
     runDuringNextProbe: (host, callback) => callbackByHost.set(host, callback),
 
-    setResolverWorking(isWorking) {
-      isResolverWorking = isWorking;
+    /** While it is false, the self-test and every probe fail. */
+    setNetworkWorking(isWorking) {
+      isNetworkWorking = isWorking;
     },
 
-    async assertResolverWorks() {
-      if (!isResolverWorking) {
-        throw new Error('queryA ETIMEOUT example.com');
+    async assertAvailable() {
+      if (!isNetworkWorking) {
+        throw createCheckerError('its own DNS test failed');
       }
     },
 
-    async probeEndpoint({ host }) {
+    async probeEndpoint({ host }, _nowMs, { isCancelled }) {
+      if (isCancelled()) {
+        throw createCancelledError();
+      }
       probedHosts.push(host);
       const callback = callbackByHost.get(host);
       callbackByHost.delete(host);
       await callback?.();
-      return isResolverWorking
+      return isNetworkWorking
         ? (resultByHost.get(host) ?? defaultResult)
         : createFailureResult('dns');
     },

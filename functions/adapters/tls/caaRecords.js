@@ -6,6 +6,8 @@ import {
 } from '@certleaf/domain';
 
 import { handleMissingRecords } from '../network/index.js';
+import { createDeadline } from './deadline.js';
+import { runDnsLookup } from './dnsLookup.js';
 
 /**
  * Returns the details of caaForbidsIssuer when leaf is due for renewal and CAA
@@ -47,11 +49,14 @@ async function findRecordSet(domain, context) {
     : findRecordSet(domain.slice(dotIndex + 1), context);
 }
 
-async function queryRecords(domain, { network, caaQueryByDomain }) {
+async function queryRecords(domain, context) {
+  const { network, caaQueryByDomain } = context;
   if (!caaQueryByDomain.has(domain)) {
     caaQueryByDomain.set(
       domain,
-      network.resolver.resolveCaa(domain).catch(handleMissingRecords),
+      runDnsLookup(context, createDeadline(context.timeoutMs), () =>
+        network.resolver.resolveCaa(domain).catch(handleMissingRecords),
+      ),
     );
   }
   const answers = await caaQueryByDomain.get(domain);

@@ -1,21 +1,20 @@
 import {
   DEFAULT_SETTINGS,
   isKeyTypeCheckDue,
-  isKnownSlow,
   LIMITS,
   SECOND_MS,
 } from '@certleaf/domain';
 
+import { createChainProcess } from './chain/chainProcess.js';
 import { createChainReader } from './chain/chainReader.js';
 import { createTrustStore } from './chain/trustStore.js';
-import { createDeadline } from './deadline.js';
+import { createConnectionLimiter } from './connectionLimiter.js';
 import { createDownloadCache } from './downloads/downloadCache.js';
 import { createProbeContexts } from './handshake.js';
-import { createIpv6RouteTest } from './ipv6Route.js';
 import { probeHost } from './probeHost.js';
+import { createSelfTest } from './selfTest.js';
 import { createThrottle } from './throttle.js';
-
-const RESOLVER_TEST_HOST = 'example.com';
+import { TRAFFIC_LIMITS } from './trafficLimits.js';
 
 /**
  * The wait for downloads and CAA records ends maxWaitMs after a handshake, or
@@ -24,74 +23,70 @@ const RESOLVER_TEST_HOST = 'example.com';
 const LOOKUP_LIMITS_BY_TRIGGER = {
   add: { maxWaitMs: 3 * SECOND_MS, maxDurationMs: 13 * SECOND_MS },
   checkNow: { maxWaitMs: Infinity, maxDurationMs: 13 * SECOND_MS },
-  schedule: { maxWaitMs: Infinity, maxDurationMs: 40 * SECOND_MS },
+  schedule: { maxWaitMs: Infinity, maxDurationMs: Infinity },
 };
 
 /** Returns the functions that check endpoints through network. */
 export function createProber(
   network,
-  { timeoutMs = LIMITS.checkTimeoutMs } = {},
+  {
+    timeoutMs = LIMITS.checkTimeoutMs,
+    trafficLimits = TRAFFIC_LIMITS,
+    maxLeakedByteCount,
+  } = {},
 ) {
-  const runThrottled = createThrottle();
-  let client = null;
-
-  // Parsing the roots is deferred because most function instances never probe.
-  function getClient() {
-    client ??= {
-      network,
-      trustStore: createTrustStore(network.trustedRoots),
-      getSecureContext: createProbeContexts(network.trustedRoots),
-      hasIpv6Route: createIpv6RouteTest(network),
-      chainReader: createChainReader(),
-      getDownload: createDownloadCache(network, timeoutMs),
-    };
-    return client;
-  }
-
-  async function probeWithDeadline(certificate, nowMs, { trigger, settings }) {
-    const isOnDemand = trigger !== 'schedule';
-    const check = {
-      ...getClient(),
-      certificate,
-      host: certificate.host,
-      settings,
-      nowMs,
-      isOnDemand,
-      checksKeyTypes: isOnDemand || isKeyTypeCheckDue(certificate, nowMs),
-      lookupLimits: LOOKUP_LIMITS_BY_TRIGGER[trigger],
-      caaQueryByDomain: new Map(),
-      monotonicStartMs: performance.now(),
-      deadline: createDeadline(timeoutMs),
-    };
-    try {
-      return await probeHost(check);
-    } finally {
-      check.deadline.stop();
-    }
-  }
+  const client = {
+    network,
+    timeoutMs,
+    acquireSlot: createConnectionLimiter(trafficLimits),
+    waitForDnsTurn: createThrottle(trafficLimits.dnsLookupRates),
+    getSecureContext: createProbeContexts(network.trustedRoots),
+    readServedCertificates: createChainReader(maxLeakedByteCount),
+    runWithChainProcess: createChainProcess(network.trustedRoots),
+    getDownload: createDownloadCache(),
+  };
+  const selfTest = createSelfTest(client);
+  let trustStore = null;
 
   return {
     /**
      * Returns the ProbeResult of a Certificate record. trigger is 'add',
-     * 'checkNow' or 'schedule'. Calls are queued, and timeoutMs counts from the
-     * moment that a call leaves the queue.
+     * 'checkNow' or 'schedule'. Waiting for trafficLimits does not count toward
+     * timeoutMs. Rejects with the code 'cancelled' if isCancelled() is true when
+     * a handshake is to start.
      */
     probeEndpoint(
       certificate,
       nowMs,
-      { trigger = 'schedule', settings = DEFAULT_SETTINGS } = {},
+      {
+        trigger = 'schedule',
+        settings = DEFAULT_SETTINGS,
+        isSecondAttempt = false,
+        isCancelled,
+      } = {},
     ) {
-      return runThrottled(
-        () => probeWithDeadline(certificate, nowMs, { trigger, settings }),
-        {
-          hasPriority: isKnownSlow(certificate),
-        },
-      );
+      // Parsing the roots is deferred because most function instances never probe.
+      trustStore ??= createTrustStore(network.trustedRoots);
+      const isOnDemand = trigger !== 'schedule';
+      return probeHost({
+        ...client,
+        selfTest,
+        trustStore,
+        certificate,
+        host: certificate.host,
+        settings,
+        nowMs,
+        isOnDemand,
+        isSecondAttempt,
+        isCancelled,
+        checksKeyTypes: isOnDemand || isKeyTypeCheckDue(certificate, nowMs),
+        lookupLimits: LOOKUP_LIMITS_BY_TRIGGER[trigger],
+        caaQueryByDomain: new Map(),
+        monotonicStartMs: performance.now(),
+      });
     },
 
-    /** Rejects when the resolver cannot resolve a name that always exists. */
-    async assertResolverWorks() {
-      await network.resolver.resolve4(RESOLVER_TEST_HOST);
-    },
+    /** Rejects with checkerUnavailable unless DNS and IPv4 work. */
+    assertAvailable: selfTest.assertAvailable,
   };
 }

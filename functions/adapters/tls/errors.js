@@ -15,3 +15,9 @@ export class NoIpv6RouteError extends Error {
     this.name = 'NoIpv6RouteError';
   }
 }
+
+export function createCancelledError() {
+  return Object.assign(new Error('isCancelled() stopped the check'), {
+    code: 'cancelled',
+  });
+}

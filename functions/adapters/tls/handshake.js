@@ -52,7 +52,7 @@ export function createProbeContexts(trustedRoots) {
 
 /**
  * Performs a TLS handshake on a connected socket. Resolves to inspection, the
- * value of inspectSession({socket, tlsSocket, acceptedChain}), and
+ * value of inspectSession(tlsSocket, acceptedChain), and
  * clientRejection, which is or resolves to true when the server requires a
  * client certificate. acceptedChain is getPeerCertificate(true) when OpenSSL
  * verified the chain, and otherwise null.
@@ -79,7 +79,7 @@ export function performHandshake(
     // After an error, the certificates are readable only synchronously.
     function resolveInspection(clientRejection) {
       try {
-        const inspection = inspectSession({ socket, tlsSocket, acceptedChain });
+        const inspection = inspectSession(tlsSocket, acceptedChain);
         resolve({ inspection, clientRejection });
       } catch (error) {
         reject(error);
@@ -110,8 +110,8 @@ function isClientCertificateRequested(tlsSocket) {
   return tlsSocket.getSharedSigalgs().length > 0;
 }
 
-function isAlert(error) {
-  return /_ALERT_/.test(error.code);
+export function isAlert(error) {
+  return /_ALERT_/.test(error?.code);
 }
 
 /** Up to TLS 1.2, the server rejects the client's Finished message. */

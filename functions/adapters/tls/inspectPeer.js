@@ -8,12 +8,14 @@ import { LEGACY_TLS_VERSIONS } from './handshake.js';
 
 /**
  * Returns the peer of a TLS session: what the server sent, judged without
- * further traffic. path is a result of selectPath.
+ * further traffic. chain is a value of readChain, and path one of selectPath.
  */
-export function inspectPeer(session, check) {
-  const path = selectPath(session, check);
+export function inspectPeer(
+  { chain, tlsVersion, cipher, isClientRejected },
+  check,
+) {
+  const path = selectPath(chain, check);
   const leaf = path.items[0].x509Certificate;
-  const tlsVersion = session.tlsSocket.getProtocol();
   const sans = isIP(check.host) ? leaf.ipAddresses : leaf.dnsNames;
   return {
     path,
@@ -21,9 +23,10 @@ export function inspectPeer(session, check) {
     keyType: getAlgorithms(leaf).keyAlgorithm,
     coversHost: sans.some(san => getSanMatch(check.host, san) !== null),
     tlsVersion,
-    cipher: session.tlsSocket.getCipher().name,
-    connectionFindings: LEGACY_TLS_VERSIONS.includes(tlsVersion)
-      ? ['legacyTls']
-      : [],
+    cipher,
+    connectionFindings: [
+      ...(LEGACY_TLS_VERSIONS.includes(tlsVersion) ? ['legacyTls'] : []),
+      ...(isClientRejected ? ['clientCertificateRequired'] : []),
+    ],
   };
 }

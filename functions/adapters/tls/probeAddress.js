@@ -1,60 +1,81 @@
 import { isIPv6 } from 'node:net';
 import { setImmediate } from 'node:timers/promises';
 
-import { createFailedHandshake, getStartTlsProtocol } from '@certleaf/domain';
+import { createFailedHandshake } from '@certleaf/domain';
 
-import { runWithConnection } from './connection.js';
 import { EndpointError, NoIpv6RouteError } from './errors.js';
-import { performHandshake } from './handshake.js';
+import { isAlert } from './handshake.js';
 import { createHandshakeResult } from './handshakeResult.js';
-import { inspectPeer } from './inspectPeer.js';
+import { readPeer } from './readPeer.js';
 import { runLookups } from './runLookups.js';
-import { negotiateStartTls } from './startTls/index.js';
+
+const UNCHECKED_RESULT = { handshakes: [] };
 
 /**
- * Returns one handshake result per certificate that address serves, or one
- * failed handshake. The array is empty when the checker has no route to it.
+ * Returns {handshakes, isKeyTypeUnanswered}. handshakes has one result per
+ * certificate that address serves, or one failed handshake, or none when the
+ * checker has no route to address. isKeyTypeUnanswered is true when the second
+ * handshake ended with neither a certificate nor an alert, as under overload.
  */
 export async function probeAddress(address, check) {
-  if (isIPv6(address) && !(await check.hasIpv6Route(check.nowMs))) {
-    return [];
+  if (isIPv6(address) && !(await check.selfTest.hasIpv6Route(check.nowMs))) {
+    return UNCHECKED_RESULT;
   }
+  const previousEntries = check.certificate.addresses.filter(
+    entry => entry.address === address,
+  );
   try {
-    const peers = await readPeers(address, check);
+    const { peers, isKeyTypeUnanswered } = await readPeers(
+      address,
+      previousEntries,
+      check,
+    );
     // Results that are built together, not between handshakes, cost less CPU.
     await setImmediate();
-    return await Promise.all(
+    const handshakes = await Promise.all(
       peers.map(async peer =>
         createHandshakeResult(address, peer, await runLookups(peer, check)),
       ),
     );
+    return { handshakes, isKeyTypeUnanswered };
   } catch (error) {
     if (error instanceof NoIpv6RouteError) {
-      return [];
+      return UNCHECKED_RESULT;
     }
-    if (error instanceof EndpointError) {
-      return [
-        createFailedHandshake(address, error.failureReason, error.findings),
-      ];
+    if (!(error instanceof EndpointError)) {
+      throw error;
     }
-    throw error;
+    const { failureReason, findings } = error;
+    const isNewIpv6Failure =
+      isIPv6(address) && previousEntries[0]?.failureReason !== failureReason;
+    if (
+      isNewIpv6Failure &&
+      !(await check.selfTest.retestIpv6Route(check.nowMs))
+    ) {
+      return UNCHECKED_RESULT;
+    }
+    return {
+      handshakes: [createFailedHandshake(address, failureReason, findings)],
+    };
   }
 }
 
-async function readPeers(address, check) {
-  const previousEntries = check.certificate.addresses.filter(
-    entry => entry.address === address,
-  );
+async function readPeers(address, previousEntries, check) {
   const firstPeer = await readPeer(address, null, check);
   if (!check.checksKeyTypes && !hasLeafChanged(firstPeer, previousEntries)) {
-    return [firstPeer];
+    return { peers: [firstPeer] };
   }
 
   const otherKeyType = firstPeer.keyType === 'RSA' ? 'ECDSA' : 'RSA';
   try {
-    const secondPeer = await readPeer(address, otherKeyType, check);
-    // A certificate for another name is the server's default one.
-    return secondPeer.coversHost ? [firstPeer, secondPeer] : [firstPeer];
+    const secondPeer = await readPeer(address, otherKeyType, {
+      ...check,
+      hasPriority: true,
+    });
+    return {
+      // A certificate for another name is the server's default one.
+      peers: secondPeer.coversHost ? [firstPeer, secondPeer] : [firstPeer],
+    };
   } catch (error) {
     // A lost connection does not show that a known second certificate is gone.
     const isInconclusive =
@@ -62,7 +83,7 @@ async function readPeers(address, check) {
     if (isInconclusive || !(error instanceof EndpointError)) {
       throw error;
     }
-    return [firstPeer];
+    return { peers: [firstPeer], isKeyTypeUnanswered: !isAlert(error.cause) };
   }
 }
 
@@ -71,41 +92,4 @@ function hasLeafChanged({ leaf }, previousEntries) {
   return previousEntries.length === 0
     ? !leaf.knownLeaf
     : previousEntries.every(entry => entry.sha256 !== leaf.sha256);
-}
-
-/** Offers only keyType, or every key type when it is null. */
-async function readPeer(address, keyType, check) {
-  const { host, port } = check.certificate;
-  const protocol = getStartTlsProtocol(port);
-  const secureContext = check.getSecureContext(keyType);
-  let peer = null;
-
-  async function handleSocket(socket) {
-    if (protocol !== null) {
-      await negotiateStartTls(socket, protocol);
-    }
-    const { inspection, clientRejection } = await performHandshake(
-      { socket, host, secureContext },
-      session => inspectPeer(session, check),
-    );
-    peer = inspection;
-    if (await clientRejection) {
-      peer.connectionFindings.push('clientCertificateRequired');
-    }
-    return peer;
-  }
-
-  try {
-    return await runWithConnection(
-      check,
-      { address, port, host },
-      handleSocket,
-    );
-  } catch (error) {
-    // The deadline can pass while only clientRejection is outstanding.
-    if (peer === null) {
-      throw error;
-    }
-    return peer;
-  }
 }

@@ -4,23 +4,37 @@ import {
   combineHandshakes,
   createFailureResult,
   LIMITS,
-  SECOND_MS,
 } from '@certleaf/domain';
 
 import { resolveFamily, selectAllowedAddresses } from '../network/index.js';
-import { waitWithTimeout } from './deadline.js';
+import { createDeadline, waitWithTimeout } from './deadline.js';
+import { runDnsLookup } from './dnsLookup.js';
+import { createCancelledError } from './errors.js';
 import { probeAddress } from './probeAddress.js';
 
 // Some name servers answer A queries and drop AAAA queries.
-const AAAA_GRACE_PERIOD_MS = 2 * SECOND_MS;
+const AAAA_TIMEOUT_RATIO = 0.2;
 
-/** Returns the ProbeResult of check.host from each of its public addresses. */
+/**
+ * Returns the ProbeResult of check.host from each public address of it, or of the
+ * certificate's connectHost. Each address has the part of check.timeoutMs that
+ * DNS has left.
+ */
 export async function probeHost(check) {
-  const resolution = await resolveHost(check);
+  if (check.isCancelled?.()) {
+    throw createCancelledError();
+  }
+  const dnsDeadline = createDeadline(check.timeoutMs);
+  const resolution = await runDnsLookup(check, dnsDeadline, () =>
+    resolveHost(check),
+  ).catch(() => null);
   if (resolution === null) {
-    return createFailureResult('dns');
+    return { ...createFailureResult('dns'), hasResolverFailed: true };
   }
   const { ipv4Addresses, ipv6Addresses, hasIpv6LookupFailed } = resolution;
+  if (ipv4Addresses.length + ipv6Addresses.length === 0) {
+    return createFailureResult('dns');
+  }
   const addresses = [ipv4Addresses, ipv6Addresses].flatMap(familyAddresses =>
     selectAllowedAddresses(check.network, familyAddresses).slice(
       0,
@@ -31,41 +45,40 @@ export async function probeHost(check) {
     return createFailureResult('dns', ['privateAddress']);
   }
 
-  const handshakeLists = await Promise.all(
-    addresses.map(address => probeAddress(address, check)),
+  const addressResults = await Promise.all(
+    addresses.map(address =>
+      probeAddress(address, {
+        ...check,
+        deadline: createDeadline(dnsDeadline.getRemainingMs()),
+      }),
+    ),
   );
-  const handshakes = handshakeLists.flat();
+  const handshakes = addressResults.flatMap(entry => entry.handshakes);
+  const isKeyTypeUnanswered = addressResults.some(
+    entry => entry.isKeyTypeUnanswered,
+  );
   return {
     ...(handshakes.length > 0
       ? combineHandshakes(handshakes)
       : createFailureResult('connection', ['ipv6Only'])),
     uncheckedAddresses: addresses.filter(
-      (_address, index) => handshakeLists[index].length === 0,
+      (_address, index) => addressResults[index].handshakes.length === 0,
     ),
     hasIpv6LookupFailed,
-    hasCheckedKeyTypes: check.checksKeyTypes,
+    hasCheckedKeyTypes: check.checksKeyTypes && !isKeyTypeUnanswered,
+    isKeyTypeUnanswered,
   };
 }
 
-/** Returns null when the A query fails or neither query gives an address. */
-async function resolveHost({ network, host, certificate, deadline }) {
-  const [ipv4Query, ipv6Query] = [4, 6].map(family =>
-    Promise.race([
-      resolveFamily(network, host, family).catch(() => null),
-      deadline.promise,
-    ]),
-  );
-  const ipv4Addresses = await ipv4Query;
-  if (ipv4Addresses === null) {
-    return null;
-  }
-  const hasIpv4 = ipv4Addresses.length > 0;
-  const ipv6Addresses = await (hasIpv4
-    ? waitWithTimeout(ipv6Query, AAAA_GRACE_PERIOD_MS)
+/** Rejects when the A query fails, or is empty and the AAAA query fails. */
+async function resolveHost({ network, certificate, timeoutMs }) {
+  const host = certificate.connectHost ?? certificate.host;
+  const ipv6Query = resolveFamily(network, host, 6);
+  const optionalIpv6Query = ipv6Query.catch(() => null);
+  const ipv4Addresses = await resolveFamily(network, host, 4);
+  const ipv6Addresses = await (ipv4Addresses.length > 0
+    ? waitWithTimeout(optionalIpv6Query, timeoutMs * AAAA_TIMEOUT_RATIO)
     : ipv6Query);
-  if (!hasIpv4 && !ipv6Addresses?.length) {
-    return null;
-  }
   return {
     ipv4Addresses,
     ipv6Addresses: ipv6Addresses ?? getPreviousIpv6Addresses(certificate),

@@ -1,61 +1,45 @@
 // Handshakes that start together take about 15% less CPU time than single ones.
 export const BATCH_SIZE = 16;
-export const MAX_ACTIVE_TASK_COUNT = 128;
-// A task that runs this long is waiting for a silent peer and uses no CPU.
-export const ACTIVE_PERIOD_MS = 1000;
 
 /**
- * Returns runThrottled(task, {hasPriority}), which starts one batch of tasks per
- * event loop iteration and limits the active ones. Unthrottled handshakes compete
- * for the CPU until healthy endpoints miss their deadline.
+ * Returns waitForTurn(). For each of rates, at most count of its promises
+ * resolve in any periodMs. One batch resolves per event loop iteration, so a
+ * busy process starts less work.
  */
-export function createThrottle() {
-  const priorityQueue = [];
-  const defaultQueue = [];
-  const activeTasks = new Set();
-  let isStartScheduled = false;
+export function createThrottle(rates) {
+  const maxCount = Math.max(0, ...rates.map(({ count }) => count));
+  const startTimes = [];
+  const resolvers = [];
 
-  function canStartTask() {
-    const queuedCount = priorityQueue.length + defaultQueue.length;
-    return queuedCount > 0 && activeTasks.size < MAX_ACTIVE_TASK_COUNT;
+  function getDelayMs(monotonicNowMs) {
+    return rates.reduce((delayMs, { count, periodMs }) => {
+      const periodStartMs = startTimes.at(-count) ?? -Infinity;
+      return Math.max(delayMs, periodStartMs + periodMs - monotonicNowMs);
+    }, 0);
   }
 
-  function scheduleStart() {
-    if (!isStartScheduled && canStartTask()) {
-      isStartScheduled = true;
-      setImmediate(startBatch);
+  function resolveBatch() {
+    const monotonicNowMs = performance.now();
+    for (let count = 0; count < BATCH_SIZE && resolvers.length > 0; count++) {
+      const delayMs = getDelayMs(monotonicNowMs);
+      if (delayMs > 0) {
+        setTimeout(resolveBatch, delayMs);
+        return;
+      }
+      resolvers.shift()();
+      if (startTimes.push(monotonicNowMs) > maxCount) {
+        startTimes.shift();
+      }
+    }
+    if (resolvers.length > 0) {
+      setImmediate(resolveBatch);
     }
   }
 
-  function startBatch() {
-    for (let count = 0; count < BATCH_SIZE && canStartTask(); count++) {
-      const entry = priorityQueue.shift() ?? defaultQueue.shift();
-      entry.resolve(runTask(entry));
+  return function waitForTurn() {
+    if (resolvers.length === 0) {
+      setImmediate(resolveBatch);
     }
-    isStartScheduled = false;
-    scheduleStart();
-  }
-
-  function releaseTask(entry) {
-    activeTasks.delete(entry);
-    scheduleStart();
-  }
-
-  async function runTask(entry) {
-    activeTasks.add(entry);
-    const timer = setTimeout(releaseTask, ACTIVE_PERIOD_MS, entry);
-    try {
-      return await entry.task();
-    } finally {
-      clearTimeout(timer);
-      releaseTask(entry);
-    }
-  }
-
-  return function runThrottled(task, { hasPriority }) {
-    return new Promise(resolve => {
-      (hasPriority ? priorityQueue : defaultQueue).push({ task, resolve });
-      scheduleStart();
-    });
+    return new Promise(resolve => resolvers.push(resolve));
   };
 }

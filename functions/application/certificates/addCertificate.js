@@ -8,10 +8,8 @@ import {
   RequestError,
 } from '@certleaf/domain';
 
-import {
-  evaluateProbeResult,
-  probeCertificate,
-} from '../checks/checkCertificate.js';
+import { evaluateProbeResult } from '../checks/checkCertificate.js';
+import { probeOnDemand } from '../checks/probeCertificate.js';
 import { createInstallation } from '../installations/installationRecord.js';
 import {
   createEndpointError,
@@ -112,7 +110,7 @@ export async function addCertificate(adapters, installationId, request) {
     return buildCertificateResponse(adapters, installationId, savedCertificate);
   }
 
-  const probeResult = await probeCertificate(adapters, certificate, {
+  const probeResult = await probeOnDemand(adapters, certificate, {
     trigger: 'add',
     settings: installation.settings,
   });

@@ -3,15 +3,26 @@ import {
   getCertificate,
   loadCertificate,
 } from '../certificates/readCertificates.js';
-import { checkCertificate } from './checkCertificate.js';
+import { commitEvaluation, evaluateProbeResult } from './checkCertificate.js';
+import { probeOnDemand } from './probeCertificate.js';
 
 /** Returns the result of this check, or of one that started later. */
 export async function checkNow(adapters, installationId, { certificateId }) {
-  const checkedCertificate = await checkCertificate(
+  const loadedCertificate = await loadCertificate(
     adapters,
-    await loadCertificate(adapters, installationId, certificateId),
-    () => true,
-    'checkNow',
+    installationId,
+    certificateId,
+  );
+  const probeResult = await probeOnDemand(
+    adapters,
+    loadedCertificate.certificate,
+    { trigger: 'checkNow', settings: loadedCertificate.installation.settings },
+  );
+  const checkedCertificate = await commitEvaluation(
+    adapters,
+    loadedCertificate,
+    ({ certificate, installation }) =>
+      evaluateProbeResult(adapters, installation, certificate, probeResult),
   );
   return checkedCertificate
     ? buildCertificateResponse(adapters, installationId, checkedCertificate)

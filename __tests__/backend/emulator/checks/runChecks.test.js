@@ -7,16 +7,23 @@ import {
   HOUR_MS,
   SECOND_MS,
 } from '@certleaf/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 
-import { runChecks } from '../../../../functions/application/checks/runChecks.js';
+import { waitUntil } from '../../../../dev/backend/waitUntil.js';
+import {
+  CHECK_INSTANCE_COUNT,
+  runChecks,
+} from '../../../../functions/application/checks/runChecks.js';
 import { createServedResult, START_MS } from '../../support/probeResults.js';
 import {
+  getIds,
   HOST,
   importHosts,
   listCertificates,
   listEventTypes,
   setUpCertificate,
   setUpClient,
+  setUpDueReminder,
 } from '../../support/scenarios.js';
 
 /** Runs runChecks at the next runCount run times; each check takes 5 seconds. */
@@ -108,6 +115,50 @@ test('each due certificate goes into exactly one job', async () => {
   assert.equal(new Set(pathsByJob.flat()).size, 3);
 });
 
+test('a job beyond the number of instances is queued when another has ended', async t => {
+  const { backend, client } = setUpClient();
+  await client.buyProduct('slots_20');
+  await importHosts(client, CHECK_INSTANCE_COUNT + 1);
+  await backend.runQueuedJobs();
+  backend.clock.advance(DAY_MS);
+  const waitSpy = t.mock.method(backend.adapters.jobs, 'waitForFewerJobs');
+  const pendingRun = runChecks(backend.adapters, 1);
+  await waitUntil(() => waitSpy.mock.callCount() > 0);
+  const firstJobs = await backend.listQueuedJobs();
+
+  await backend.runJob(firstJobs[0]);
+  await pendingRun;
+
+  assert.equal(firstJobs.length, CHECK_INSTANCE_COUNT);
+  assert.equal((await backend.listQueuedJobs()).length, CHECK_INSTANCE_COUNT);
+});
+
+test('a certificate of release 1.0.0, which has no checkShard, is checked', async () => {
+  const { backend, client, certificateId } = await setUpDueReminder();
+  await backend.firestore
+    .doc(`installations/${client.uid}/certificates/${certificateId}`)
+    .update({ checkShard: FieldValue.delete() });
+
+  await backend.runChecks();
+
+  assert.deepEqual(await listEventTypes(client), ['expiryReminder']);
+});
+
+test('a run reads no paused certificate in search of missing shards', async () => {
+  const { backend, client } = setUpClient();
+  const countRunReads = async () =>
+    (await backend.countOperations(backend.functions.runChecks.run)).readCount;
+  const expected = await countRunReads();
+  const certificateIds = getIds(await importHosts(client, 3));
+  await backend.runQueuedJobs();
+  await client.callFunction('updateCertificates', {
+    certificateIds,
+    paused: true,
+  });
+
+  assert.equal(await countRunReads(), expected);
+});
+
 test('a run with nothing due queues no job', async () => {
   const { backend } = await setUpCertificate();
 
@@ -151,6 +202,7 @@ test('a job logs one line with its counts, duration and oldest overdue check', a
       checkedCount: 1,
       errorCount: 0,
       deferredCount: 0,
+      heldCount: 0,
       unavailableCount: 0,
       durationMs: SECOND_MS,
       oldestOverdueMs: HOUR_MS,

@@ -30,6 +30,7 @@ import {
 } from './support/chains.js';
 import {
   createRecord,
+  mockDeadlines,
   probeServers,
   serveChain,
   startProber,
@@ -137,7 +138,7 @@ test('a live address keeps its result when another one times out', async t => {
     discardInput,
     t.mock.fn(discardInput, serveThenExpireDeadline, { times: 1 }),
   ]);
-  t.mock.timers.enable({ apis: ['setTimeout'] });
+  mockDeadlines(t);
 
   const result = await prober.probeEndpoint(createRecord(), Date.now());
 

@@ -9,6 +9,7 @@ import { HOST, root, validChain } from './support/chains.js';
 import { startDnsServer } from './support/dnsServer.js';
 import {
   createRecord,
+  SELF_TEST_HOST,
   serveChain,
   SHORT_TIMEOUT_MS,
   startProber,
@@ -28,7 +29,7 @@ async function startGuardedProber(t, zone, options) {
   const { resolver, isAllowedAddress } = createNetwork([root.pem]);
   resolver.setServers([
     await startDnsServer(t, {
-      [network.ipv6TestHost]: { addresses: [PUBLIC_IPV6] },
+      [SELF_TEST_HOST]: { addresses: [PUBLIC_IPV4, PUBLIC_IPV6] },
       ...zone,
     }),
   ]);
@@ -37,11 +38,18 @@ async function startGuardedProber(t, zone, options) {
   return { prober, connectSocket: t.mock.method(network, 'connectSocket') };
 }
 
-async function probeZone(t, zone, { host = HOST, timeoutMs } = {}) {
+async function probeZone(
+  t,
+  zone,
+  { host = HOST, connectHost = null, timeoutMs } = {},
+) {
   const { prober, connectSocket } = await startGuardedProber(t, zone, {
     timeoutMs,
   });
-  const result = await prober.probeEndpoint(createRecord({ host }), Date.now());
+  const result = await prober.probeEndpoint(
+    { ...createRecord({ host }), connectHost },
+    Date.now(),
+  );
   const targets = connectSocket.mock.calls.map(call => call.arguments[0]);
   const connectedAddresses = listDistinct(
     targets.filter(target => target.host === host),
@@ -69,6 +77,31 @@ for (const [name, addresses, expected] of [
     assert.deepEqual(connectedAddresses, [expected]);
   });
 }
+
+test('connectHost gives the addresses, and the certificate must cover host', async t => {
+  const connectHost = 'origin.example.net';
+  const { result, connectedAddresses } = await probeZone(
+    t,
+    {
+      [HOST]: { addresses: [PUBLIC_IPV6] },
+      [connectHost]: { addresses: [PUBLIC_IPV4] },
+    },
+    { connectHost },
+  );
+
+  assertOk(result);
+  assert.deepEqual(connectedAddresses, [PUBLIC_IPV4]);
+});
+
+test('a private connectHost gets no connection', async t => {
+  const { connectedAddresses } = await probeZone(
+    t,
+    { [HOST]: { addresses: [PUBLIC_IPV4] } },
+    { connectHost: '10.0.0.1' },
+  );
+
+  assert.deepEqual(connectedAddresses, []);
+});
 
 test('CNAMEs are followed and the certificate must cover the original name', async t => {
   const { result } = await probeZone(t, {
@@ -133,18 +166,19 @@ test('an unanswered query is a dns failure at the deadline', async t => {
   assertFailure(result, 'dns');
 });
 
-test('assertResolverWorks resolves while DNS answers', async t => {
-  const { prober } = await startGuardedProber(t, {
-    'example.com': { addresses: [PUBLIC_IPV4] },
+for (const [error, expected] of [
+  ['SERVFAIL', true],
+  ['NXDOMAIN', false],
+]) {
+  test(`hasResolverFailed is ${expected} after ${error}`, async t => {
+    const { result } = await probeZone(t, { [HOST]: { error } });
+
+    assert.equal(result.hasResolverFailed, expected);
   });
+}
 
-  await assert.doesNotReject(prober.assertResolverWorks());
-});
+test('the self-test accepts NXDOMAIN for its random name', async t => {
+  const { prober } = await startGuardedProber(t, {});
 
-test('assertResolverWorks rejects while DNS is down', async t => {
-  const { prober } = await startGuardedProber(t, {
-    'example.com': { error: 'SERVFAIL' },
-  });
-
-  await assert.rejects(prober.assertResolverWorks(), { code: 'ESERVFAIL' });
+  await assert.doesNotReject(prober.assertAvailable());
 });

@@ -1,12 +1,20 @@
 import assert from 'node:assert/strict';
+import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 
 import { LIMITS } from '@certleaf/domain';
 
 import { createCrl } from '../../../../dev/servers/certificateRevocationList.js';
+import { createConnectionLimiter } from '../../../../functions/adapters/tls/connectionLimiter.js';
 import { downloadBody } from '../../../../functions/adapters/tls/downloads/downloadBody.js';
+import { TRAFFIC_LIMITS } from '../../../../functions/adapters/tls/trafficLimits.js';
 import { createChain, getTimeInDays, intermediate } from './support/chains.js';
-import { createRecord, serveChain, startProber } from './support/probe.js';
+import {
+  createRecord,
+  mockDeadlines,
+  serveChain,
+  startProber,
+} from './support/probe.js';
 import { getUrl, startRepository } from './support/repository.js';
 
 const PRIVATE_URL = 'http://10.0.0.1/crl';
@@ -21,8 +29,16 @@ const redirectTo = location => response =>
 async function startWithResources(t, resources) {
   const repository = await startRepository(t, resources);
   const setup = await startProber(t, [serveCrlChain], { repository });
-  const downloadUrl = (url, maxByteCount = 1024) =>
-    downloadBody(setup.network, { url, maxByteCount }, LIMITS.checkTimeoutMs);
+  const check = {
+    network: setup.network,
+    timeoutMs: LIMITS.checkTimeoutMs,
+    acquireSlot: createConnectionLimiter(TRAFFIC_LIMITS),
+    waitForDnsTurn: () => {},
+  };
+  async function downloadUrl(url, maxByteCount = 1024) {
+    const request = { url, maxByteCount, readBody: buffer };
+    return (await downloadBody(request, check)).value;
+  }
   return { ...setup, repository, downloadUrl };
 }
 
@@ -85,10 +101,12 @@ for (const [trigger, waitMs] of [
     const { checkHost } = await startWithResources(t, {
       crl: () => t.mock.timers.tick(waitMs),
     });
-    t.mock.timers.enable({ apis: ['setTimeout'] });
+    mockDeadlines(t);
 
     const { status, revocationStatus } = (await checkHost({ trigger }))
       .certificate;
+    // Ends the download, whose mocked timer would otherwise outlive this test.
+    t.mock.timers.tick(LIMITS.checkTimeoutMs);
 
     assert.deepEqual([status, revocationStatus], ['ok', 'unknown']);
   });

@@ -5,7 +5,9 @@ import { test } from 'node:test';
 import { assertOk, assertUntrusted, getHint } from './support/assertions.js';
 import { HOST, leaf, validChain } from './support/chains.js';
 import {
+  failConnections,
   IPV6_TEST_ADDRESS,
+  mockDeadlines,
   probeServers,
   serveChain,
   startProber,
@@ -19,14 +21,6 @@ const serveLeafOnly = serveChain([leaf]);
 /** Returns a prober for a host whose IPv6 server lacks its intermediate. */
 function startBrokenIpv6(t) {
   return startProber(t, [serveValid, serveLeafOnly], { addresses });
-}
-
-function failConnections(network, failingAddress, code) {
-  const { connectSocket } = network;
-  network.connectSocket = target =>
-    target.address === failingAddress
-      ? new net.Socket().destroy(Object.assign(new Error(code), { code }))
-      : connectSocket(target);
 }
 
 function failAaaaQuery({ resolver }) {
@@ -81,6 +75,19 @@ for (const [name, failingAddress, code] of [
   });
 }
 
+test('an IPv6 route that is lost after its test is no fault of the address', async t => {
+  const { checkHost, network } = await startProber(t, [serveValid], {
+    addresses,
+  });
+  await checkHost();
+  failConnections(network, IPV6_ADDRESS, 'ETIMEDOUT');
+  failConnections(network, IPV6_TEST_ADDRESS, 'ETIMEDOUT');
+
+  const { findings, uncheckedAddresses } = (await checkHost()).certificate;
+
+  assert.deepEqual([findings, uncheckedAddresses], [[], [IPV6_ADDRESS]]);
+});
+
 test('a host with only unchecked addresses fails with ipv6Only', async t => {
   const { checkHost, network } = await startProber(t, [serveValid], {
     addresses: [IPV6_ADDRESS],
@@ -103,7 +110,7 @@ test('a failed AAAA query beside a good A query is ok', async t => {
 
 test('an unanswered AAAA query delays the IPv4 handshake by 2 s', async t => {
   const { checkHost, network } = await startProber(t, [serveValid]);
-  t.mock.timers.enable({ apis: ['setTimeout'] });
+  mockDeadlines(t);
   network.resolver.resolve6 = () =>
     new Promise(() => setImmediate(() => t.mock.timers.tick(2000)));
 

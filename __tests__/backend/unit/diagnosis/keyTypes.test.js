@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { LIMITS } from '@certleaf/domain';
 
+import { resetConnection } from '../../../../dev/servers/connectionHandlers.js';
 import { assertOk, assertVerdict, getHint } from './support/assertions.js';
 import {
   createChain,
@@ -11,7 +12,12 @@ import {
   intermediate,
   validChain,
 } from './support/chains.js';
-import { probeServers, serveChains, startProber } from './support/probe.js';
+import {
+  mockDeadlines,
+  probeServers,
+  serveChains,
+  startProber,
+} from './support/probe.js';
 
 const { keyPair } = createHostLeaf({
   key: { type: 'rsa', modulusLength: 2048 },
@@ -117,10 +123,21 @@ for (const [name, chains, expected] of [
       () => t.mock.timers.tick(LIMITS.checkTimeoutMs),
     ];
     server.handleConnection = socket => connectionHandlers.shift()(socket);
-    t.mock.timers.enable({ apis: ['setTimeout'] });
+    mockDeadlines(t);
 
     const { certificate } = await checkHost({ trigger: 'checkNow' });
 
     assert.equal(certificate.status, expected);
   });
 }
+
+test('after a reset of the second handshake, the next check repeats it', async t => {
+  const serveBoth = serveChains([validChain, createRsaChain(EXPIRED)]);
+  const connectionHandlers = [serveBoth, resetConnection];
+  const { checkHost } = await startProber(t, [
+    socket => (connectionHandlers.shift() ?? serveBoth)(socket),
+  ]);
+  await checkHost();
+
+  assert.equal((await checkHost()).certificate.status, 'expired');
+});

@@ -1,12 +1,9 @@
 import { readFields, readIssuerFields } from '../certificates/fields.js';
 
-// getPeerX509Certificate() is the only way to list every served certificate,
-// and Node leaks about 6 KB for each one after the leaf. These limits count the
-// leaked certificates of a process, so it loses at most about 50 MB.
-const DEFAULT_LEAK_LIMITS = { display: 3000, search: 8000 };
-// More than any real chain needs after its leaf. Without this limit, one server
-// could use up the others.
-const MAX_ISSUER_BYTE_COUNT = 8 * 1024;
+// getPeerX509Certificate() is the only way to list every served certificate, and
+// Node leaks each one after the leaf: about 5 KB and twice its size.
+const LEAK_OVERHEAD_BYTE_COUNT = 5 * 1024;
+const MAX_LEAKED_BYTE_COUNT = 24 * 1024 * 1024;
 // Bounds the CPU time that one server can demand of a path search.
 const MAX_CERTIFICATE_COUNT = 32;
 
@@ -14,46 +11,40 @@ const MAX_CERTIFICATE_COUNT = 32;
  * Returns the leaf and the issuers that Node links to it, without a leak. It
  * misses unrelated certificates and some that are served out of order.
  */
-export function readLinkedCertificates({ tlsSocket, acceptedChain }) {
-  const [leaf, ...issuers] = followIssuerLinks(
-    acceptedChain ?? tlsSocket.getPeerCertificate(true),
-  ).slice(0, MAX_CERTIFICATE_COUNT);
+export function readLinkedCertificates(peerCertificate) {
+  const [leaf, ...issuers] = followIssuerLinks(peerCertificate).slice(
+    0,
+    MAX_CERTIFICATE_COUNT,
+  );
   return [readFields(leaf), ...issuers.map(readIssuerFields)];
 }
 
-export function createChainReader(leakLimits = DEFAULT_LEAK_LIMITS) {
-  let leakedCount = 0;
+/**
+ * Returns readServedCertificates(tlsSocket), which works once per socket. It
+ * gives every served certificate, leaf first, or null once its calls have leaked
+ * maxLeakedByteCount.
+ */
+export function createChainReader(maxLeakedByteCount = MAX_LEAKED_BYTE_COUNT) {
+  let leakedByteCount = 0;
 
-  return {
-    /**
-     * Returns every served certificate, leaf first, or null past the limit for
-     * purpose, 'display' or 'search'. It works once per session.
-     */
-    readServedCertificates(session, purpose) {
-      if (leakedCount >= leakLimits[purpose] || isOversized(session)) {
-        return null;
-      }
-      const nodeCertificates = followIssuerLinks(
-        session.tlsSocket.getPeerX509Certificate(),
-      );
-      leakedCount += nodeCertificates.length - 1;
-      const certificateByFingerprint = new Map(
-        nodeCertificates.map(item => [item.fingerprint256, item]),
-      );
-      return [...certificateByFingerprint.values()]
-        .slice(0, MAX_CERTIFICATE_COUNT)
-        .filter(hasReadableKey)
-        .map(nodeCertificate => readFields(nodeCertificate.toLegacyObject()));
-    },
+  return function readServedCertificates(tlsSocket) {
+    if (leakedByteCount >= maxLeakedByteCount) {
+      return null;
+    }
+    const nodeCertificates = followIssuerLinks(
+      tlsSocket.getPeerX509Certificate(),
+    );
+    for (const { raw } of nodeCertificates.slice(1)) {
+      leakedByteCount += LEAK_OVERHEAD_BYTE_COUNT + 2 * raw.length;
+    }
+    const certificateByFingerprint = new Map(
+      nodeCertificates.map(item => [item.fingerprint256, item]),
+    );
+    return [...certificateByFingerprint.values()]
+      .slice(0, MAX_CERTIFICATE_COUNT)
+      .filter(hasReadableKey)
+      .map(nodeCertificate => readFields(nodeCertificate.toLegacyObject()));
   };
-}
-
-function isOversized({ socket, tlsSocket }) {
-  return (
-    !tlsSocket.authorized &&
-    socket.bytesRead - tlsSocket.getPeerCertificate().raw.length >
-      MAX_ISSUER_BYTE_COUNT
-  );
 }
 
 // On Node 24, toLegacyObject() crashes the process when the key is unreadable.

@@ -1,4 +1,5 @@
 import { X509Certificate } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 
 import { isMissingIssuerFinding } from '@certleaf/domain';
 import { ContentInfo, SignedData } from 'pkijs';
@@ -71,7 +72,7 @@ async function downloadIssuers(subject, { fetchResource }) {
       cacheKey: `issuers ${url}`,
       url,
       maxByteCount: MAX_RESPONSE_BYTE_COUNT,
-      decodeBody: decodeCertificates,
+      readBody: async chunks => decodeCertificates(await buffer(chunks)),
     });
     const issuers = candidates?.filter(
       issuer => namesIssuer(subject, issuer) && isSignedBy(subject, issuer),

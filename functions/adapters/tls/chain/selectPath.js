@@ -16,21 +16,34 @@ const REEVALUATED_ERROR_CODES = [
 ];
 
 /**
- * Returns the best evaluated path (see evaluatePath) of a TLS session, with
- * servedCertificates, which is null when they were not all read.
+ * Returns the chain of a handshake, or null when its served certificates are
+ * needed and this process cannot list them:
+ * - acceptedPath, the evaluated path when it needs no search, or else null.
+ * - servedCertificates, null for an unchanged, healthy leaf in a job.
+ * - authorizationError, the code of OpenSSL's verdict.
  */
-export function selectPath(session, check) {
-  const path = session.acceptedChain && evaluateAcceptedChain(session, check);
-  if (!path) {
-    return searchPaths(session, check);
+export function readChain(tlsSocket, acceptedChain, check) {
+  const { authorizationError } = tlsSocket;
+  const acceptedPath =
+    acceptedChain && evaluateAcceptedChain(acceptedChain, check);
+  if (!check.isOnDemand && acceptedPath?.items[0].x509Certificate.knownLeaf) {
+    return { acceptedPath, servedCertificates: null, authorizationError };
   }
-  const isUnchanged =
-    !check.isOnDemand && path.items[0].x509Certificate.knownLeaf;
+  const servedCertificates = check.readServedCertificates(tlsSocket);
+  return (
+    servedCertificates && {
+      acceptedPath,
+      servedCertificates,
+      authorizationError,
+    }
+  );
+}
+
+/** Returns the best evaluated path of chain, with its servedCertificates. */
+export function selectPath(chain, check) {
   return {
-    ...path,
-    servedCertificates: isUnchanged
-      ? null
-      : check.chainReader.readServedCertificates(session, 'display'),
+    ...(chain.acceptedPath ?? searchPaths(chain, check)),
+    servedCertificates: chain.servedCertificates,
   };
 }
 
@@ -53,8 +66,8 @@ function attachKnownLeaf(leaf, { certificate }) {
  * Evaluates a chain that OpenSSL verified, without repeating that work. Returns
  * null when other served certificates could form a better path.
  */
-function evaluateAcceptedChain(session, check) {
-  const [leaf, ...issuers] = readLinkedCertificates(session);
+function evaluateAcceptedChain(acceptedChain, check) {
+  const [leaf, ...issuers] = readLinkedCertificates(acceptedChain);
   const x509Certificates = truncateAtAnchor(
     [attachKnownLeaf(leaf, check), ...issuers],
     check.trustStore,
@@ -74,21 +87,8 @@ function evaluateAcceptedChain(session, check) {
 }
 
 /** Validates each path through the served certificates, in any order. */
-function searchPaths(session, check) {
-  const { tlsSocket } = session;
-  const servedCertificates = check.chainReader.readServedCertificates(
-    session,
-    'search',
-  );
-  // The linked certificates alone could make an accepted chain look incomplete.
-  if (servedCertificates === null && tlsSocket.authorized) {
-    throw new Error(
-      `leak limit reached before reading the chain of ${check.host}`,
-    );
-  }
-  const [leaf, ...issuers] =
-    servedCertificates ?? readLinkedCertificates(session);
-
+function searchPaths({ servedCertificates, authorizationError }, check) {
+  const [leaf, ...issuers] = servedCertificates;
   const paths = buildPaths(
     attachKnownLeaf(leaf, check),
     issuers,
@@ -97,15 +97,15 @@ function searchPaths(session, check) {
     const trustFindings = x509Certificates.map((_certificate, index) =>
       getTrustFindings(x509Certificates, index, check),
     );
-    if (hasTrustError(tlsSocket) && trustFindings.flat().length === 0) {
+    if (isTrustError(authorizationError) && trustFindings.flat().length === 0) {
       trustFindings[0].push('chainRejected');
     }
     return evaluatePath(x509Certificates, trustFindings, check);
   });
-  return { ...paths.sort(comparePaths)[0], servedCertificates };
+  return paths.sort(comparePaths)[0];
 }
 
-function hasTrustError({ authorizationError }) {
+function isTrustError(authorizationError) {
   return (
     Boolean(authorizationError) &&
     !REEVALUATED_ERROR_CODES.includes(authorizationError)

@@ -9,6 +9,7 @@ import pLimit from 'p-limit';
 import { resolvePublicAddresses } from '../../network/index.js';
 import { runWithConnection } from '../connection.js';
 import { createDeadline } from '../deadline.js';
+import { runDnsLookup } from '../dnsLookup.js';
 
 export const LARGE_BODY_BYTE_COUNT = 1024 * 1024;
 
@@ -23,39 +24,35 @@ const TRANSPORTS_BY_PROTOCOL = {
 const runExclusively = pLimit(1);
 
 /**
- * Returns the body at request.url, after a GET, or a POST of request.getBody()
- * with request.headers. Rejects for a private address, an HTTP error, more than
- * request.maxByteCount bytes, or after timeoutMs.
+ * Requests request.url with a GET, or a POST of request.getBody() with
+ * request.headers. Returns the body's byteCount, and the value of
+ * request.readBody(chunks), which takes an async iterator of Buffers. Rejects
+ * for a private address, an HTTP error, more than request.maxByteCount bytes, or
+ * after check.timeoutMs.
  */
-export async function downloadBody(network, request, timeoutMs) {
-  const deadline = createDeadline(timeoutMs);
-  try {
-    let url = new URL(request.url);
-    for (let count = 0; count <= MAX_REDIRECT_COUNT; count++) {
-      const { body, location } = await requestUrl(url, request, {
-        network,
-        deadline,
-      });
-      if (body) {
-        return body;
-      }
-      url = new URL(location, url);
+export async function downloadBody(request, check) {
+  const deadline = createDeadline(check.timeoutMs);
+  const context = { ...check, deadline, hasPriority: true };
+  let url = new URL(request.url);
+  for (let count = 0; count <= MAX_REDIRECT_COUNT; count++) {
+    const { body, location } = await requestUrl(url, request, context);
+    if (body) {
+      return body;
     }
-    throw new Error(`${request.url} redirects too often`);
-  } finally {
-    deadline.stop();
+    url = new URL(location, url);
   }
+  throw new Error(`${request.url} redirects too often`);
 }
 
 /** Returns {body}, or {location} for a redirect. */
-async function requestUrl(url, request, { network, deadline }) {
+async function requestUrl(url, request, context) {
+  const { network, deadline } = context;
   const { client, defaultPort } = TRANSPORTS_BY_PROTOCOL[url.protocol];
   const { hostname: host, port = defaultPort } = urlToHttpOptions(url);
-  const addresses = await Promise.race([
+  const [address] = await runDnsLookup(context, deadline, () =>
     resolvePublicAddresses(network, host),
-    deadline.promise,
-  ]);
-  if (!addresses?.length) {
+  );
+  if (!address) {
     throw new Error(`host ${host} gave no public address`);
   }
 
@@ -80,11 +77,10 @@ async function requestUrl(url, request, { network, deadline }) {
     if (statusCode !== 200) {
       throw new Error(`${url} answered with status ${statusCode}`);
     }
-    return { body: await readBody(response, request.maxByteCount, deadline) };
+    return { body: await readBody(response, request, deadline) };
   }
 
-  const target = { address: addresses[0], port, host };
-  return runWithConnection({ network, deadline }, target, handleSocket);
+  return runWithConnection(context, { address, port, host }, handleSocket);
 }
 
 function startTls(socket, host, { secureContext }) {
@@ -92,47 +88,35 @@ function startTls(socket, host, { secureContext }) {
   return tls.connect({ socket, host, servername, secureContext });
 }
 
-async function readBody(response, maxByteCount, deadline) {
+async function readBody(response, request, deadline) {
+  const { maxByteCount } = request;
   const declaredByteCount = Number(response.headers['content-length'] ?? 0);
-  let body = Buffer.alloc(0);
   let byteCount = 0;
+  let releaseLock = null;
 
-  // Collecting the chunks for Buffer.concat would hold a large body twice.
-  function appendChunk(chunk) {
-    const requiredByteCount = Math.max(
-      byteCount + chunk.length,
-      declaredByteCount,
-    );
-    if (requiredByteCount > maxByteCount) {
-      throw new Error(`body exceeds maxByteCount ${maxByteCount}`);
-    }
-    if (requiredByteCount > body.length) {
-      const largerBody = Buffer.alloc(
-        Math.max(requiredByteCount, 2 * body.length),
-      );
-      body.copy(largerBody);
-      body = largerBody;
-    }
-    byteCount += chunk.copy(body, byteCount);
-  }
-
-  /** Returns whether the body ended within pauseByteCount bytes. */
-  async function readChunks(pauseByteCount) {
-    for await (const chunk of response.iterator({ destroyOnReturn: false })) {
-      appendChunk(chunk);
-      if (byteCount > pauseByteCount) {
-        return false;
+  async function* readChunks() {
+    for await (const chunk of response) {
+      byteCount += chunk.length;
+      if (Math.max(byteCount, declaredByteCount) > maxByteCount) {
+        throw new Error(`body exceeds maxByteCount ${maxByteCount}`);
       }
+      if (byteCount > LARGE_BODY_BYTE_COUNT && !releaseLock) {
+        deadline.stop();
+        releaseLock = await acquireLock();
+        deadline.start();
+      }
+      yield chunk;
     }
-    return true;
   }
 
-  if (!(await readChunks(LARGE_BODY_BYTE_COUNT))) {
-    deadline.stop();
-    await runExclusively(() => {
-      deadline.restart();
-      return readChunks(Infinity);
-    });
+  try {
+    return { value: await request.readBody(readChunks()), byteCount };
+  } finally {
+    releaseLock?.();
   }
-  return body.subarray(0, byteCount);
+}
+
+/** Resolves to the function that lets the next large body be read. */
+function acquireLock() {
+  return new Promise(resolve => runExclusively(() => new Promise(resolve)));
 }

@@ -11,35 +11,41 @@ const ENTRY_OVERHEAD_BYTE_COUNT = 4096;
 /**
  * Returns getDownload(request, check), which starts a download unless one for
  * request.cacheKey can be reused. It returns {pendingValue}, a promise, while
- * that download runs, and then {value}. The value is request.decodeBody(body),
- * or null after any failure. downloadBody reads the rest of request.
+ * that download runs, and then {value}: that of downloadBody, or null after any
+ * failure. The optional request.getCacheSize(value) replaces the body's size.
  */
-export function createDownloadCache(network, timeoutMs) {
+export function createDownloadCache() {
   const cache = new LRUCache({
     maxSize: MAX_CACHE_BYTE_COUNT,
-    sizeCalculation: ({ byteCount = 0 }) =>
-      byteCount + ENTRY_OVERHEAD_BYTE_COUNT,
+    sizeCalculation: ({ cacheSize = 0 }) =>
+      cacheSize + ENTRY_OVERHEAD_BYTE_COUNT,
   });
 
-  async function loadValue(request, nowMs) {
-    const response = await downloadBody(network, request, timeoutMs)
-      .then(body => ({
-        value: request.decodeBody(body),
-        byteCount: body.length,
-      }))
-      .catch(() => ({ value: null, byteCount: 0 }));
+  async function loadValue(request, check) {
+    let body = { value: null, byteCount: 0 };
+    try {
+      body = await downloadBody(request, check);
+    } catch (error) {
+      // This says nothing about the URL, so the next check tries it again.
+      if (error.code === 'cancelled') {
+        cache.delete(request.cacheKey);
+        return null;
+      }
+    }
+    const { value, byteCount } = body;
     cache.set(request.cacheKey, {
-      ...response,
-      requestedAt: nowMs,
+      ...body,
+      cacheSize: value ? (request.getCacheSize?.(value) ?? byteCount) : 0,
+      requestedAt: check.nowMs,
       monotonicEndMs: performance.now(),
     });
-    return response.value;
+    return value;
   }
 
   return function getDownload(request, check) {
     let download = cache.get(request.cacheKey);
     if (!download || !isReusable(download, check)) {
-      download = { pendingValue: loadValue(request, check.nowMs) };
+      download = { pendingValue: loadValue(request, check) };
       cache.set(request.cacheKey, download);
     }
     return download;

@@ -12,8 +12,7 @@ import {
   getExtensions,
   listDistributionUrls,
 } from '../certificates/extensions.js';
-import { createEntryFinder, splitCrl } from './crlScan.js';
-import { isSignatureValid } from './signature.js';
+import { scanCrl } from './crlScan.js';
 
 // The largest known CRL of a public authority has 36 MB.
 const MAX_CRL_BYTE_COUNT = 64 * 1024 * 1024;
@@ -31,41 +30,32 @@ export async function fetchCrlAnswer(
     cacheKey: `crl ${getAlgorithms(issuer).publicKeySha256} ${issuer.normalizedSubject} ${url}`,
     url,
     maxByteCount: MAX_CRL_BYTE_COUNT,
-    decodeBody: der => decodeCrl(der, issuer),
+    readBody: chunks => readCrl(chunks, issuer),
+    getCacheSize: ({ indexByteCount }) => indexByteCount,
   });
   if (!crl || !isInScope(x509Certificate, crl.scope)) {
     return null;
   }
-  try {
-    return readAnswer(crl, x509Certificate.serial);
-  } catch {
-    // Entries are decoded only now, and a malformed one must not fail the check.
-    return null;
-  }
-}
-
-function readAnswer(crl, serial) {
-  const entry = crl.findEntry(serial);
-  if (!entry && crl.scope.onlySomeReasons) {
+  const revocation = crl.findRevocation(x509Certificate.serial);
+  if (!revocation && crl.scope.onlySomeReasons) {
     return null;
   }
   const { thisUpdate, nextUpdate } = crl;
-  return { thisUpdate, nextUpdate, revocation: entry && decodeEntry(entry) };
+  return { thisUpdate, nextUpdate, revocation };
 }
 
-/** Returns null unless der is a complete CRL that issuer has signed. */
-function decodeCrl(der, issuer) {
-  const { signedBytes, signature, headerBytes, entryBytes } = splitCrl(der);
-  const header = parseAsn1(headerBytes, asn1X509.TBSCertList);
-  const { crlExtensions = [], signature: algorithm } = header;
-  const isVerified =
-    canSignCrl(issuer, header.issuer) &&
-    !crlExtensions.some(isUnsupportedExtension) &&
-    isSignatureValid(
-      { signedBytes, algorithm, signature },
-      getCryptoObjects(issuer).publicKey,
-    );
-  if (!isVerified) {
+/** Returns null unless chunks hold a complete CRL that issuer has signed. */
+async function readCrl(chunks, issuer) {
+  const scan = await scanCrl(chunks, getCryptoObjects(issuer).publicKey);
+  if (!scan) {
+    return null;
+  }
+  const header = parseAsn1(scan.headerBytes, asn1X509.TBSCertList);
+  const { crlExtensions = [] } = header;
+  if (
+    !canSignCrl(issuer, header.issuer) ||
+    crlExtensions.some(isUnsupportedExtension)
+  ) {
     return null;
   }
   return {
@@ -77,7 +67,8 @@ function decodeCrl(der, issuer) {
         asn1X509.id_ce_issuingDistributionPoint,
         asn1X509.IssuingDistributionPoint,
       ) ?? {},
-    findEntry: createEntryFinder(entryBytes),
+    findRevocation: scan.findRevocation,
+    indexByteCount: scan.indexByteCount,
   };
 }
 
@@ -120,20 +111,4 @@ function isInScope(x509Certificate, scope) {
     scope.onlyContainsAttributeCerts ||
     scope.indirectCRL
   );
-}
-
-function decodeEntry(der) {
-  const { revocationDate, crlEntryExtensions = [] } = parseAsn1(
-    der,
-    asn1X509.RevokedCertificate,
-  );
-  const reason = findExtension(
-    crlEntryExtensions,
-    asn1X509.id_ce_cRLReasons,
-    asn1X509.CRLReason,
-  );
-  return {
-    revokedAt: revocationDate.getTime().getTime(),
-    reason: reason?.toString() ?? 'unspecified',
-  };
 }

@@ -1,4 +1,5 @@
 import { createHash, X509Certificate } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 
 import {
   AlgorithmIdentifier,
@@ -9,7 +10,7 @@ import * as asn1js from 'asn1js';
 import * as pkijs from 'pkijs';
 
 import { getCryptoObjects, parseAsn1 } from '../certificates/decode.js';
-import { isSignatureValid } from './signature.js';
+import { createVerifier } from './signature.js';
 
 const MAX_RESPONSE_BYTE_COUNT = 32 * 1024;
 // The tag numbers of CertStatus in RFC 6960. The third choice is unknown.
@@ -33,8 +34,12 @@ export function fetchOcspAnswer(
     headers: { 'content-type': 'application/ocsp-request' },
     getBody: () => buildRequest(getCertId()),
     maxByteCount: MAX_RESPONSE_BYTE_COUNT,
-    decodeBody: der =>
-      decodeResponse(der, { certId: getCertId(), issuer, nowMs }),
+    readBody: async chunks =>
+      decodeResponse(await buffer(chunks), {
+        certId: getCertId(),
+        issuer,
+        nowMs,
+      }),
   });
 }
 
@@ -105,17 +110,15 @@ function isVerified(response, issuer, nowMs) {
     .map(item => new X509Certificate(Buffer.from(item.toSchema().toBER())))
     .filter(responder => isDelegatedResponder(responder, issuerKey, nowMs))
     .map(responder => responder.publicKey);
-  const signedData = {
-    signedBytes: response.tbsResponseData.tbsView,
-    algorithm: parseAsn1(
-      response.signatureAlgorithm.toSchema().toBER(),
-      AlgorithmIdentifier,
-    ),
-    signature: response.signature.valueBlock.valueHexView,
-  };
-  return [...responderKeys, issuerKey].some(key =>
-    isSignatureValid(signedData, key),
+  const algorithm = parseAsn1(
+    response.signatureAlgorithm.toSchema().toBER(),
+    AlgorithmIdentifier,
   );
+  return [...responderKeys, issuerKey].some(key => {
+    const verifier = createVerifier(algorithm);
+    verifier.update(response.tbsResponseData.tbsView);
+    return verifier.verify(key, response.signature.valueBlock.valueHexView);
+  });
 }
 
 function isDelegatedResponder(responder, issuerKey, nowMs) {

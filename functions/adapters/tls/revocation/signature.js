@@ -1,19 +1,33 @@
-import { constants, verify } from 'node:crypto';
+import { constants, createVerify, verify } from 'node:crypto';
 
 import { formatSignatureAlgorithm } from '../certificates/algorithms.js';
 
 /**
- * Returns whether publicKey made signature over signedBytes. algorithm is an
- * AlgorithmIdentifier of @peculiar/asn1-x509.
+ * Returns {update(bytes), verify(publicKey, signature)}, which checks one
+ * signature. algorithm is an AlgorithmIdentifier of @peculiar/asn1-x509.
  */
-export function isSignatureValid(
-  { signedBytes, algorithm, signature },
-  publicKey,
-) {
+export function createVerifier(algorithm) {
   const algorithmName = formatSignatureAlgorithm(algorithm);
-  const hashName = /SHA-\d+$/.exec(algorithmName)?.[0].replace('-', '') ?? null;
+  if (algorithmName.startsWith('Ed')) {
+    return createEdDsaVerifier();
+  }
+  const [hashName] = /SHA-\d+$/.exec(algorithmName) ?? [algorithmName];
+  const verifier = createVerify(hashName.replace('-', ''));
   const padding = algorithmName.startsWith('RSA-PSS')
     ? constants.RSA_PKCS1_PSS_PADDING
     : undefined;
-  return verify(hashName, signedBytes, { key: publicKey, padding }, signature);
+  return {
+    update: bytes => verifier.update(bytes),
+    verify: (key, signature) => verifier.verify({ key, padding }, signature),
+  };
+}
+
+/** EdDSA, which no public authority uses, needs the whole message at once. */
+function createEdDsaVerifier() {
+  const parts = [];
+  return {
+    update: bytes => parts.push(bytes),
+    verify: (key, signature) =>
+      verify(null, Buffer.concat(parts), key, signature),
+  };
 }

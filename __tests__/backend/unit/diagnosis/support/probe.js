@@ -18,7 +18,9 @@ import { HOST, root } from './chains.js';
 
 /** For tests whose servers never answer. */
 export const SHORT_TIMEOUT_MS = 200;
+export const IPV4_TEST_ADDRESS = '198.51.100.1';
 export const IPV6_TEST_ADDRESS = '2001:db8::ffff';
+export const SELF_TEST_HOST = 'self-test.example.com';
 
 export function serveChain(chain, serverOptions) {
   return serveChains([chain], serverOptions);
@@ -30,6 +32,20 @@ export function serveChains(chains, serverOptions) {
     ...getServerCredentials(...chains),
     ...serverOptions,
   });
+}
+
+/** Puts the prober's deadlines under the control of t.mock.timers. */
+export function mockDeadlines(t) {
+  t.mock.timers.enable({ apis: ['setInterval'] });
+}
+
+/** Makes every connection of network to failingAddress fail with code. */
+export function failConnections(network, failingAddress, code) {
+  const { connectSocket } = network;
+  network.connectSocket = target =>
+    target.address === failingAddress
+      ? new net.Socket().destroy(Object.assign(new Error(code), { code }))
+      : connectSocket(target);
 }
 
 /** Returns a certificate record that has not been checked. */
@@ -50,6 +66,8 @@ export async function startProber(t, connectionHandlers, options = {}) {
     roots = [root],
     repository,
     timeoutMs,
+    trafficLimits,
+    maxLeakedByteCount,
   } = options;
   const portsByAddress = new Map();
   for (const [index, handleConnection] of connectionHandlers.entries()) {
@@ -63,11 +81,15 @@ export async function startProber(t, connectionHandlers, options = {}) {
   const sockets = [];
   const network = {
     trustedRoots: roots,
-    ipv6TestHost: 'ipv6.example.com',
+    dnsTestHosts: [SELF_TEST_HOST],
+    routeTestHosts: [SELF_TEST_HOST],
     resolver: {
-      resolve4: async () => addresses.filter(net.isIPv4),
+      resolve4: async host =>
+        host === SELF_TEST_HOST
+          ? [IPV4_TEST_ADDRESS]
+          : addresses.filter(net.isIPv4),
       resolve6: async host =>
-        host === network.ipv6TestHost
+        host === SELF_TEST_HOST
           ? [IPV6_TEST_ADDRESS]
           : addresses.filter(net.isIPv6),
     },
@@ -80,7 +102,11 @@ export async function startProber(t, connectionHandlers, options = {}) {
       return sockets.at(-1);
     },
   };
-  const prober = createProber(network, { timeoutMs });
+  const prober = createProber(network, {
+    timeoutMs,
+    trafficLimits,
+    maxLeakedByteCount,
+  });
 
   let certificate = createRecord();
   async function checkHost({ nowMs = Date.now(), trigger } = {}) {
