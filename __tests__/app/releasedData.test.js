@@ -2,6 +2,7 @@ import { createFakeStorage } from '../../dev/fakes/storage.js';
 import { publishState } from '../../src/application/sync/publishState.js';
 import { syncData } from '../../src/application/sync/syncData.js';
 import { parseBackup } from '../../src/domain/export/backup.js';
+import { resolveAlerts } from '../../src/screens/Alerts/alertResolution.js';
 import backup from '../fixtures/1.0.0/backup.json';
 import entryByKey from '../fixtures/1.0.0/deviceCache.json';
 import { createTestServices } from './support/createTestServices.js';
@@ -71,6 +72,14 @@ describe('the device cache of release 1.0.0', () => {
     expect(sortById(data.events)).toMatchObject(listCachedRecords('events'));
   });
 
+  test('shows none of its lasting problems as resolved', async () => {
+    const { data } = await openReleasedCache();
+
+    expect(resolveAlerts(data.events, data.certificates, true)).toHaveLength(
+      data.events.length,
+    );
+  });
+
   test('keeps every cached response', async () => {
     const { data } = await openReleasedCache();
 
@@ -114,4 +123,8 @@ test('a backup of release 1.0.0 keeps its settings and every entry', () => {
     settings: backup.settings,
     entries: backup.certificates,
   });
+});
+
+test('a backup of release 1.0.0 resets no setting that it lacks', () => {
+  expect(parseBackup(JSON.stringify(backup)).settings).toEqual(backup.settings);
 });

@@ -110,6 +110,8 @@ testApp('acceptance 11: a backup restores the same setup', async app => {
     reminderDays: [60, 2],
     expiryDayAlert: false,
     failAlertAfter: 5,
+    autoRenewEnabled: true,
+    checkIntervalHours: 6,
   };
   await app.callFunction('importBatch', { entries: SETUP_ENTRIES });
   await app.callFunction('updateSettings', settings);

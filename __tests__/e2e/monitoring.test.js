@@ -13,17 +13,22 @@ import {
 } from './support/certificates.js';
 import { testApp } from './support/testApp.js';
 
-testApp('acceptance 1: the first domain becomes one checked row', async app => {
-  await submitDomain(app.page, 'example.org');
+testApp(
+  'acceptance 1: the first domain becomes one checked row',
+  async app => {
+    await submitDomain(app.page, 'example.org');
+    await pressButton(app.page, 'Keep every reminder');
 
-  await getCertificateRow(app.page, 'example.org:443')
-    .getByText('OK')
-    .waitFor();
-  await getButton(app.page, /slots used$/)
-    .getByText('1/3 used')
-    .waitFor();
-  assert.equal((await getOnlyCertificate(app)).status, 'ok');
-});
+    await getCertificateRow(app.page, 'example.org:443')
+      .getByText('OK')
+      .waitFor();
+    await getButton(app.page, /slots used$/)
+      .getByText('1/3 used')
+      .waitFor();
+    assert.equal((await getOnlyCertificate(app)).status, 'ok');
+  },
+  { isFirstLaunch: true },
+);
 
 testApp('acceptance 4: a custom port is saved and checked', async app => {
   // This stand-in refuses every port but 8443.

@@ -2,3 +2,8 @@ export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+/** Returns the whole days from nowMs to expiresAt; negative after expiry. */
+export function getDaysLeft(expiresAt, nowMs) {
+  return expiresAt === null ? null : Math.floor((expiresAt - nowMs) / DAY_MS);
+}

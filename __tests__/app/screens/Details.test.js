@@ -109,6 +109,40 @@ test('a chain item opens its own details', async () => {
   expect(screen.getByLabelText('Issuer: CN=Example Root')).toBeOnTheScreen();
 });
 
+test('an automatic renewal gives the date from which it is late', async () => {
+  await renderDetails({ settings: { autoRenewEnabled: true } });
+
+  expect(
+    screen.getByText(
+      'Renews automatically. You’ll hear if it hasn’t by Feb 16.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test.each([{ paused: true }, { failureReason: 'timeout' }])(
+  'with %j, a past expiry is the last known',
+  async fields => {
+    await renderDetails({ certificate: { daysLeft: -3, ...fields } });
+
+    expect(
+      screen.getByText('Last known certificate expired'),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Last known connection')).toBeOnTheScreen();
+    expect(screen.queryByText(/Visitors see/)).toBeNull();
+  },
+);
+
+test('an open incident that the last check did not see is explained', async () => {
+  const openIncidents = [
+    { id: 'incident', code: 'incompleteChain', openedAt: NOW_MS },
+  ];
+  await renderDetails({ certificate: { openIncidents } });
+
+  expect(
+    screen.getByText('Not confirmed as fixed: incomplete chain'),
+  ).toBeOnTheScreen();
+});
+
 test('History names the cause of a failed check', async () => {
   const recentChecks = [
     {

@@ -50,15 +50,12 @@ test('Check now is disabled offline', async () => {
   expect(screen.getByLabelText('Check now')).toBeDisabled();
 });
 
-test.each([
-  ['Pause', { paused: true }],
-  ['Yes, it renews automatically', { autoRenewEnabled: true }],
-])('"%s" saves %j', async (label, expected) => {
+test('Pause is saved', async () => {
   const { backend } = await renderDetails();
 
-  await pressLabel(label);
+  await pressLabel('Pause');
 
-  expect(backend.records.certificates).toMatchObject([expected]);
+  expect(backend.records.certificates).toMatchObject([{ paused: true }]);
 });
 
 test('a label is saved', async () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
 import {
   buildCertificate,
   buildPendingCertificate,
@@ -91,5 +92,60 @@ test('a pending certificate lists its reminders without dates', async () => {
   await renderReminders(buildPendingCertificate());
 
   expect(screen.getByText('30 days before')).toBeOnTheScreen();
-  expect(screen.queryByText(/^By /)).toBeNull();
+  expect(screen.queryByText(/^Due /)).toBeNull();
+});
+
+describe('the question about automatic renewal', () => {
+  const TITLE = 'Does it renew by itself?';
+
+  function renderUnanswered(options) {
+    return renderApp({
+      certificates: [buildCertificate()],
+      settings: { autoRenewEnabled: null },
+      ...options,
+    });
+  }
+
+  test('gives the lifetime of a certificate that was already there', async () => {
+    await renderUnanswered();
+
+    expect(
+      screen.getByText(/^This certificate lasts 90 days/),
+    ).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Remind me only if renewal is late', true],
+    ['Keep every reminder', false],
+  ])('saves "%s" as %s, and closes', async (label, expected) => {
+    const { backend } = await renderUnanswered();
+
+    await pressLabel(label);
+
+    expect(backend.records.settings.autoRenewEnabled).toBe(expected);
+    expect(screen.queryByText(TITLE)).toBeNull();
+  });
+
+  test.each([
+    [
+      'for a long-lived certificate',
+      { certificates: [buildCertificate({ daysLeft: 200 })] },
+    ],
+    ['after an answer', { settings: { autoRenewEnabled: false } }],
+    [
+      'while the notification prompt is open',
+      {
+        adapters: {
+          notifications: {
+            ...createFakeNotifications(),
+            requestPermission: () => new Promise(() => {}),
+          },
+        },
+      },
+    ],
+  ])('is not asked %s', async (_situation, options) => {
+    await renderUnanswered(options);
+
+    expect(screen.queryByText(TITLE)).toBeNull();
+  });
 });

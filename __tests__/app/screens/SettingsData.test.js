@@ -15,7 +15,11 @@ import { renderApp } from '../support/renderApp.js';
 import { loseNextResponse } from './support/loseNextResponse.js';
 import { pressLabel, pressText, setSwitch } from './support/userActions.js';
 
-const BACKUP_SETTINGS = { ...DEFAULT_SETTINGS, reminderDays: [45, 10] };
+const BACKUP_SETTINGS = {
+  ...DEFAULT_SETTINGS,
+  reminderDays: [45, 10],
+  autoRenewEnabled: false,
+};
 
 function renderSettings(options) {
   return renderApp({

@@ -142,7 +142,12 @@ export function createFakeBackend({
 }) {
   const records = {
     installation: installation && buildInstallation(installation),
-    settings: { ...DEFAULT_SETTINGS, ...settings },
+    settings: {
+      ...DEFAULT_SETTINGS,
+      // Only a fresh installation has yet to answer the question about renewals.
+      ...(installation && { autoRenewEnabled: false }),
+      ...settings,
+    },
     certificates,
     events,
     snapshots,

@@ -77,6 +77,8 @@ export function buildCertificate({ daysLeft = 60, ...fields } = {}) {
     issuer: 'Example Trust',
     notBefore: Math.min(notAfter - LEAF_LIFETIME_MS, NOW_MS - DAY_MS),
     expiresAt: notAfter,
+    remindedDaysLeft:
+      daysLeft <= DEFAULT_SETTINGS.reminderDays[0] ? [daysLeft] : [],
     publicKeySha256: 'd4'.repeat(32),
     revocationStatus: 'good',
     notRevokedAsOf: checkedAt,

@@ -92,21 +92,36 @@ function createHandshake(address, leaf, nowMs) {
   };
 }
 
+/** In place of a leaf, an IPv6 address to which the checker has no route. */
+export const NO_ROUTE = { isIpv6: true };
+
+/** Returns leaf as served on an IPv6 address. */
+export function toIpv6Leaf(leaf) {
+  return { ...leaf, isIpv6: true };
+}
+
 /**
  * Returns the ProbeResult of a host with one address per element of leaves: a
- * leaf, an array with one leaf per key type, or null, which times out.
+ * leaf, an array with one leaf per key type, NO_ROUTE, or null, which times out.
  */
 export function createProbeResult(leaves, nowMs) {
-  return combineHandshakes(
-    leaves.flatMap((addressLeaves, index) => {
-      const address = `203.0.113.${10 + index}`;
-      return addressLeaves === null
-        ? createFailedHandshake(address, 'timeout')
-        : [addressLeaves]
-            .flat()
-            .map(leaf => createHandshake(address, leaf, nowMs));
-    }),
+  const addresses = leaves.map((leaf, index) =>
+    leaf?.isIpv6 ? `2001:db8::${10 + index}` : `203.0.113.${10 + index}`,
   );
+  const handshakes = addresses.flatMap((address, index) =>
+    leaves[index] === null
+      ? createFailedHandshake(address, 'timeout')
+      : [leaves[index]]
+          .flat()
+          .filter(leaf => leaf !== NO_ROUTE)
+          .map(leaf => createHandshake(address, leaf, nowMs)),
+  );
+  return {
+    ...combineHandshakes(handshakes),
+    uncheckedAddresses: addresses.filter(
+      (_address, index) => leaves[index] === NO_ROUTE,
+    ),
+  };
 }
 
 /** Returns the ProbeResult of a trusted 90-day leaf with daysLeft at START_MS. */

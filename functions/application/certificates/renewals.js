@@ -25,7 +25,7 @@ export async function listSnapshots(
   return { snapshots: snapshots.filter(isPrimarySnapshot) };
 }
 
-/** Commits changeWatch(certificate, nowMs), and returns a check response. */
+/** Commits changeWatch(certificate, settings, nowMs), and returns a check response. */
 async function commitWatchChange(
   adapters,
   installationId,
@@ -35,7 +35,12 @@ async function commitWatchChange(
   const changedCertificate = await commitEvaluation(
     adapters,
     await loadCertificate(adapters, installationId, certificateId),
-    ({ certificate }) => changeWatch(certificate, adapters.clock.getNowMs()),
+    ({ certificate, installation }) =>
+      changeWatch(
+        certificate,
+        installation.settings,
+        adapters.clock.getNowMs(),
+      ),
   );
   if (!changedCertificate) {
     throw createCertificateNotFoundError(certificateId);
@@ -43,15 +48,20 @@ async function commitWatchChange(
   return buildCertificateResponse(adapters, installationId, changedCertificate);
 }
 
-/** Starts the watch, then checks, because the new leaf is usually served by now. */
-export async function markRenewed(adapters, installationId, { certificateId }) {
-  await commitWatchChange(
+/** Checks before it starts the watch, because the new leaf is usually served by now. */
+export async function markRenewed(
+  adapters,
+  installationId,
+  { certificateId, isAnotherRenewal },
+) {
+  await checkNow(adapters, installationId, { certificateId });
+  return commitWatchChange(
     adapters,
     installationId,
     certificateId,
-    (certificate, nowMs) => startRenewalWatch({ certificate, nowMs }),
+    (certificate, settings, nowMs) =>
+      startRenewalWatch({ certificate, settings, isAnotherRenewal, nowMs }),
   );
-  return checkNow(adapters, installationId, { certificateId });
 }
 
 export function cancelRenewalWatch(
@@ -63,8 +73,8 @@ export function cancelRenewalWatch(
     adapters,
     installationId,
     certificateId,
-    (certificate, nowMs) => ({
-      certificate: cancelWatch(certificate, nowMs),
+    (certificate, settings, nowMs) => ({
+      certificate: cancelWatch(certificate, settings, nowMs),
       events: [],
     }),
   );

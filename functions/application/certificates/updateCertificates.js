@@ -2,7 +2,7 @@ import {
   applyCertificateEdit,
   LIMITS,
   RequestError,
-  updateStatus,
+  applySettings,
 } from '@certleaf/domain';
 
 import {
@@ -58,7 +58,7 @@ export function updateCertificates(
       const nowMs = adapters.clock.getNowMs();
       const certificates = storedCertificates.map(certificate =>
         transaction.updateCertificate(
-          updateStatus(
+          applySettings(
             applyCertificateEdit(certificate, changes, nowMs),
             installation.settings,
             nowMs,

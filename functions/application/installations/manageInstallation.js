@@ -1,13 +1,23 @@
-import { updateStatus } from '@certleaf/domain';
+import { applySettings } from '@certleaf/domain';
 
 import { createInstallationNotFoundError } from '../requestErrors.js';
 import { getOrBuildInstallation } from './installationRecord.js';
 
-/** Writes those of certificates that have another status under settings. */
+/** The settings that applySettings reads. */
+const CERTIFICATE_SETTING_NAMES = [
+  'reminderDays',
+  'autoRenewEnabled',
+  'checkIntervalHours',
+];
+
+/** Writes those of certificates that settings change. */
 export function writeStatusChanges(transaction, certificates, settings, nowMs) {
   for (const certificate of certificates) {
-    const updatedCertificate = updateStatus(certificate, settings, nowMs);
-    if (updatedCertificate.status !== certificate.status) {
+    const updatedCertificate = applySettings(certificate, settings, nowMs);
+    const hasChanged = Object.entries(updatedCertificate).some(
+      ([fieldName, value]) => value !== certificate[fieldName],
+    );
+    if (hasChanged) {
       transaction.updateCertificate(updatedCertificate);
     }
   }
@@ -24,7 +34,7 @@ export function updateSettings(adapters, installationId, changes) {
         nowMs,
       );
       const settings = { ...installation.settings, ...changes };
-      if (changes.reminderDays) {
+      if (CERTIFICATE_SETTING_NAMES.some(name => name in changes)) {
         const certificates = await transaction.listCertificates();
         writeStatusChanges(transaction, certificates, settings, nowMs);
       }

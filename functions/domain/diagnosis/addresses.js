@@ -74,6 +74,39 @@ export function listDistinct(entries, fieldName) {
   return [...new Set(entries.map(entry => entry[fieldName]))];
 }
 
+/** Returns whether the last check of certificate obtained no certificate. */
+export function hasCheckFailed(certificate) {
+  return certificate.consecutiveFailureCount > 0;
+}
+
+/**
+ * Returns whether the last check of certificate leaves open what address serves.
+ * An address that DNS no longer lists serves nothing.
+ */
+export function isAddressUnverified(address, certificate) {
+  const { addresses, uncheckedAddresses, hasIpv6LookupFailed } = certificate;
+  const entry = addresses.find(candidate => candidate.address === address);
+  if (entry) {
+    return entry.sha256 === null;
+  }
+  // A CDN rotates its addresses, so any unchecked one can stand for this one.
+  const isIpv6Unchecked = uncheckedAddresses.length > 0 || hasIpv6LookupFailed;
+  return isIpv6Unchecked && address.includes(':');
+}
+
+/** Returns whether the leaf sha256 is served, or was when last known. */
+export function isLeafServed(sha256, certificate) {
+  const hasLeaf = leaf => leaf.sha256 === sha256;
+  return (
+    sha256 !== null &&
+    [
+      certificate,
+      ...certificate.addresses,
+      ...certificate.lastKnownLeaves,
+    ].some(hasLeaf)
+  );
+}
+
 /** Returns whether the last check of certificate ran until its deadline. */
 export function isKnownSlow({ failureReason, addresses }) {
   return (

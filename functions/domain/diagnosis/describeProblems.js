@@ -1,10 +1,15 @@
 import { getProblemScope } from './addresses.js';
-import { getFindingEffect, isAdviceFinding, sortFindings } from './findings.js';
+import {
+  isAdviceFinding,
+  isReasonExplained,
+  sortFindings,
+} from './findings.js';
 import { BLOCKED_SMTP_PORT } from './ports.js';
 import { ADVICE_PROBLEMS, RENEWAL_GUIDES } from './problems/advice.js';
 import { AUTHORITY_PROBLEMS } from './problems/authorities.js';
 import { CERTIFICATE_PROBLEMS } from './problems/certificates.js';
 import { BLOCKED_PORT_PROBLEM, FAILURE_PROBLEMS } from './problems/failures.js';
+import { describeLastKnownExpiry } from './problems/lastKnown.js';
 
 const PROBLEMS = {
   ...FAILURE_PROBLEMS,
@@ -50,6 +55,7 @@ export function describeProblems(certificate) {
       shortTitle: problem.shortTitle,
       title: problem.title,
       hint: buildHint(problem, createContext(code, certificate)),
+      ...describeLastKnownExpiry(code, certificate),
     };
   });
 }
@@ -82,14 +88,11 @@ export function getTroubleshootingGuide(code, certificate) {
   };
 }
 
-function getProblemCodes({ failureReason, findings }) {
-  const isExplained =
-    failureReason === 'none' ||
-    findings.some(
-      code => getFindingEffect(code)?.failureReason === failureReason,
-    );
-  const codes = sortFindings(findings);
-  return isExplained ? codes : [failureReason, ...codes];
+function getProblemCodes(certificate) {
+  const codes = sortFindings(certificate.findings);
+  return isReasonExplained(certificate)
+    ? codes
+    : [certificate.failureReason, ...codes];
 }
 
 function getProblem(code, port) {

@@ -51,6 +51,21 @@ export function isInvalidFinding(code) {
   return EFFECT_BY_FINDING[code]?.status === 'invalid';
 }
 
+/** Returns whether code makes a certificate expired or invalid. */
+export function isFaultFinding(code) {
+  return code === 'expired' || isInvalidFinding(code);
+}
+
+/** Returns whether failureReason is none, or follows from one of findings. */
+export function isReasonExplained({ failureReason, findings }) {
+  return (
+    failureReason === 'none' ||
+    findings.some(
+      code => EFFECT_BY_FINDING[code]?.failureReason === failureReason,
+    )
+  );
+}
+
 /** Returns whether code says that a path ends before a trusted root. */
 export function isMissingIssuerFinding(code) {
   return code === 'incompleteChain' || code === 'unknownRoot';

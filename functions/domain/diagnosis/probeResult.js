@@ -21,6 +21,8 @@ export function createFailureResult(failureReason, findings = []) {
     hasResolverFailed: false,
     // Whether every address was asked for a certificate of each key type.
     hasCheckedKeyTypes: false,
+    // Whether a handshake for the other key type got no certificate and no alert.
+    isKeyTypeUnanswered: false,
     // When the probe started, and whether add, checkNow or schedule started it.
     // The caller of the prober sets both.
     startedAt: 0,

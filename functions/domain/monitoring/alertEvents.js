@@ -1,50 +1,78 @@
+import {
+  getAffectedEntries,
+  getInvalidReason,
+  listDistinct,
+} from '../diagnosis/index.js';
 import { deriveUuid } from '../ids.js';
 import { createRecord, EVENT_DEFAULTS } from '../records/index.js';
-import { describeAlert } from './alertTypes.js';
+import { getDaysLeft } from '../time.js';
+import { describeAlert, getUrgencyRank } from './alertTypes.js';
 import { updateCheckState } from './checkState.js';
-import { getDaysLeft } from './thresholds.js';
 
-/** An invalid alert is about the worst leaf, which need not expire first. */
-function getAlertSha256(alert, { addresses, currentSnapshotId, sha256 }) {
-  return alert.type === 'invalid'
-    ? addresses.find(entry => entry.snapshotId === currentSnapshotId).sha256
-    : sha256;
+/**
+ * Returns the {sha256, expiresAt, failureReason} that alert is about. An invalid
+ * or a renewed leaf need not be the one that expires first.
+ */
+function getAlertSubject(alert, certificate) {
+  const { sha256, expiresAt, failureReason } = certificate;
+  if (alert.type === 'invalid') {
+    const codes = listDistinct(alert.incidents, 'code');
+    const [entry] = getAffectedEntries(codes[0], certificate);
+    return {
+      sha256: entry?.sha256 ?? sha256,
+      expiresAt,
+      failureReason: getInvalidReason(codes),
+    };
+  }
+  if (alert.type === 'renewed' && alert.newLeaf.sha256 !== sha256) {
+    const { newLeaf } = alert;
+    return {
+      sha256: newLeaf.sha256,
+      expiresAt: newLeaf.notAfter,
+      failureReason,
+    };
+  }
+  return { sha256, expiresAt, failureReason };
 }
 
-/** Returns the AlertEvent of alert, without an id. */
-function buildEventFields(alert, certificate, nowMs) {
-  const { host, port, label, failureReason, expiresAt } = certificate;
+/** Returns the AlertEvent of alert, without its id and createdAt. */
+function buildEventFields(alert, certificate, settings, nowMs) {
+  const { host, port, label, leafName } = certificate;
+  const subject = getAlertSubject(alert, certificate);
   return createRecord(EVENT_DEFAULTS, {
     certificateId: certificate.id,
     type: alert.type,
-    ...describeAlert(alert, certificate, nowMs),
+    incidentIds: listDistinct(alert.incidents ?? [], 'id'),
+    ...describeAlert(alert, certificate, settings, nowMs),
     host,
     port,
     label,
-    failureReason,
-    sha256: getAlertSha256(alert, certificate),
-    leafName: certificate.leafName,
-    expiresAt,
-    threshold: alert.type === 'expired' ? null : (alert.threshold ?? null),
-    daysLeft: getDaysLeft(expiresAt, nowMs),
-    createdAt: nowMs,
+    leafName,
+    ...subject,
+    threshold: alert.threshold ?? null,
+    daysLeft: getDaysLeft(subject.expiresAt, nowMs),
   });
 }
 
 /**
- * Turns alerts into AlertEvents. Ids follow a per-certificate sequence number,
- * so two evaluations of the same record write the same documents.
+ * Turns alerts into AlertEvents, newest first; the most urgent is the newest. Ids
+ * follow a per-certificate sequence number, so two evaluations of the same
+ * record write the same documents.
  */
-export function createEvents(certificate, alerts, nowMs) {
+export function createEvents({ certificate, alerts }, settings, nowMs) {
   const { id, createdAt } = certificate;
   const { eventCount } = certificate.checkState;
+  const sortedAlerts = [...alerts].sort(
+    (first, second) => getUrgencyRank(first) - getUrgencyRank(second),
+  );
   return {
     certificate: updateCheckState(certificate, {
       eventCount: eventCount + alerts.length,
     }),
-    events: alerts.map((alert, index) => ({
-      ...buildEventFields(alert, certificate, nowMs),
+    events: sortedAlerts.map((alert, index) => ({
+      ...buildEventFields(alert, certificate, settings, nowMs),
       id: deriveUuid('event', id, createdAt, eventCount + index),
+      createdAt: nowMs + alerts.length - 1 - index,
     })),
   };
 }

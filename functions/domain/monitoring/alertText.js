@@ -2,17 +2,26 @@ import {
   describeProblems,
   formatOutdatedAddresses,
   getProblemScope,
+  hasCheckFailed,
+  listDistinct,
 } from '../diagnosis/index.js';
-import { formatCount, formatUtcDate, formatUtcDateTime } from '../text.js';
+import {
+  formatCount,
+  formatList,
+  formatUtcDate,
+  formatUtcDateTime,
+} from '../text.js';
+import { getFaults } from './certificateState.js';
+import { isAutoRenewEnabled } from './thresholds.js';
 
 export const ROUTINE_RENEWAL_HINT =
   'Renew the certificate, install it and reload the server.';
 
-function getRenewalAction({ expiringIntermediate, autoRenewEnabled }) {
-  if (expiringIntermediate !== null) {
+function getRenewalAction(certificate, settings) {
+  if (certificate.expiringIntermediate !== null) {
     return 'Install your certificate authority’s current chain file and reload the server.';
   }
-  return autoRenewEnabled
+  return isAutoRenewEnabled(certificate, settings)
     ? 'Check that automatic renewal is running, and that the server reloads after it.'
     : ROUTINE_RENEWAL_HINT;
 }
@@ -37,69 +46,95 @@ function getExpiryHint(certificate, renewalHint) {
 }
 
 /** Says how to renew, and which one is due of several served certificates. */
-export function getRenewalHint(certificate) {
+export function getRenewalHint(certificate, settings) {
   const scope = getProblemScope('renewalDue', certificate);
-  const hint = getRenewalAction(certificate);
+  const hint = getRenewalAction(certificate, settings);
   return scope ? `${hint} Start with ${scope.text}.` : hint;
 }
 
-function describeExpiry(certificate, endpoint, shortTime, fullTime) {
+/** Returns the items of describeProblems for the findings codes alone. */
+function describeFindings(codes, certificate) {
+  return describeProblems({
+    ...certificate,
+    failureReason: 'none',
+    findings: codes,
+  });
+}
+
+/** Returns "The", or "The last known" after a failed check. */
+function getArticle(certificate) {
+  return hasCheckFailed(certificate) ? 'The last known' : 'The';
+}
+
+function getExpirySummary(certificate) {
   const { expiringIntermediate } = certificate;
-  const hint = getExpiryHint(certificate, getRenewalHint(certificate));
   if (expiringIntermediate === null) {
-    return {
-      summary: `Expires ${shortTime}`,
-      message: `The certificate for ${endpoint} expires ${fullTime}.`,
-      hint,
-    };
+    return hasCheckFailed(certificate)
+      ? 'Last known certificate expires'
+      : 'Expires';
   }
+  const subject = hasCheckFailed(certificate)
+    ? 'Last known intermediate'
+    : 'Intermediate';
+  return `${subject} “${expiringIntermediate}” expires`;
+}
+
+function describeExpiry(
+  { certificate, settings, endpoint },
+  shortTime,
+  fullTime,
+) {
+  const { expiringIntermediate } = certificate;
+  const subject =
+    expiringIntermediate === null
+      ? 'certificate'
+      : `intermediate certificate “${expiringIntermediate}”`;
   return {
-    summary: `Intermediate “${expiringIntermediate}” expires ${shortTime}`,
-    message: `The intermediate certificate “${expiringIntermediate}” for ${endpoint} expires ${fullTime}.`,
-    hint,
+    summary: `${getExpirySummary(certificate)} ${shortTime}`,
+    message: `${getArticle(certificate)} ${subject} for ${endpoint} expires ${fullTime}.`,
+    hint: getExpiryHint(certificate, getRenewalHint(certificate, settings)),
   };
 }
 
-export function describeExpiryDay({ certificate, endpoint }) {
-  const time = formatUtcDateTime(certificate.expiresAt);
+export function describeExpiryDay(context) {
+  const time = formatUtcDateTime(context.certificate.expiresAt);
   return describeExpiry(
-    certificate,
-    endpoint,
+    context,
     `within 24 hours (${time})`,
     `within 24 hours, on ${time}`,
   );
 }
 
-export function describeExpiryReminder({ certificate, endpoint, daysLeft }) {
+export function describeExpiryReminder(context) {
+  const { certificate, daysLeft } = context;
   if (daysLeft < 1) {
-    return describeExpiryDay({ certificate, endpoint });
+    return describeExpiryDay(context);
   }
   const time = `in ${formatCount(daysLeft, 'day')}`;
   const date = formatUtcDate(certificate.expiresAt);
-  return describeExpiry(certificate, endpoint, time, `${time}, on ${date}`);
+  return describeExpiry(context, time, `${time}, on ${date}`);
 }
 
 export function describeExpired({ certificate, endpoint }) {
-  const subject =
-    certificate.status === 'error' ? 'last known certificate' : 'certificate';
-  const [problem] = describeProblems({
-    ...certificate,
-    failureReason: 'none',
-    findings: ['expired'],
-  });
+  const [problem] = describeFindings(['expired'], certificate);
   return {
     summary: problem.title,
-    message: `The ${subject} for ${endpoint} expired on ${formatUtcDateTime(certificate.notAfter)}.`,
+    message: `${getArticle(certificate)} certificate for ${endpoint} expired on ${formatUtcDateTime(certificate.notAfter)}.`,
     hint: getExpiryHint(certificate, problem.hint),
   };
 }
 
-export function describeInvalid({ certificate, endpoint }) {
-  const [problem] = describeProblems(certificate);
+/** Names only the new faults, and gives the fix of the worst of them. */
+export function describeInvalid({ alert, certificate, endpoint }) {
+  const problems = describeFindings(
+    listDistinct(alert.incidents, 'code'),
+    certificate,
+  );
+  const summary = listDistinct(problems, 'title').join('. ');
   return {
-    summary: problem.title,
-    message: `The certificate for ${endpoint} isn’t valid. ${problem.title}.`,
-    hint: problem.hint,
+    summary,
+    message: `The certificate for ${endpoint} isn’t valid. ${summary}.`,
+    hint: problems[0].hint,
   };
 }
 
@@ -117,22 +152,25 @@ export function describeCheckFailing({ certificate, endpoint }) {
   };
 }
 
-export function describeRecovered({ alert, endpoint }) {
-  return alert.isValidAgain
-    ? {
-        summary: 'Valid again',
-        message: `${endpoint} serves a valid certificate again.`,
-        hint: null,
-      }
-    : {
-        summary: 'Reachable again',
-        message: `${endpoint} is reachable again.`,
-        hint: null,
-      };
+export function describeRecovered({ alert, certificate, endpoint }) {
+  if (alert.isValidAgain) {
+    return {
+      summary: 'Valid again',
+      message: `${endpoint} serves a valid certificate again.`,
+      hint: null,
+    };
+  }
+  const hasFault = getFaults(certificate, certificate.lastCheckedAt).length > 0;
+  const caveat = hasFault ? ', but its certificate isn’t valid' : '';
+  return {
+    summary: `Reachable again${caveat}`,
+    message: `${endpoint} is reachable again${caveat}.`,
+    hint: null,
+  };
 }
 
-export function describeRenewed({ certificate, endpoint }) {
-  const date = formatUtcDate(certificate.notAfter);
+export function describeRenewed({ alert, endpoint }) {
+  const date = formatUtcDate(alert.newLeaf.notAfter);
   return {
     summary: `Renewed until ${date}`,
     message: `The certificate for ${endpoint} was renewed until ${date}.`,
@@ -140,16 +178,31 @@ export function describeRenewed({ certificate, endpoint }) {
   };
 }
 
+function getStalledHint(certificate) {
+  const { status, lastKnownLeaves, renewalWatch } = certificate;
+  if (status === 'error' || status === 'invalid') {
+    return describeProblems(certificate)[0].hint;
+  }
+  const unverifiedLeaf = lastKnownLeaves.find(
+    ({ sha256 }) => sha256 === renewalWatch.oldSha256,
+  );
+  if (unverifiedLeaf && certificate.sha256 !== renewalWatch.oldSha256) {
+    return `${formatList(unverifiedLeaf.addresses)} last served the old certificate and can’t be checked now.`;
+  }
+  return (
+    getOutdatedAddressHint(certificate) ??
+    'Check that the server points at the renewed file, and reload it.'
+  );
+}
+
 export function describeRenewalStalled({ certificate, endpoint }) {
-  const hasProblem = ['error', 'invalid'].includes(certificate.status);
-  const hint = hasProblem
-    ? describeProblems(certificate)[0].hint
-    : getOutdatedAddressHint(certificate);
+  const date = formatUtcDate(certificate.renewalWatch.startedAt);
+  const isReopened = certificate.renewalLog.at(-1).type === 'reopened';
   return {
     summary: 'Renewal still not confirmed',
-    message: `You marked ${endpoint} as renewed on ${formatUtcDate(certificate.renewalWatch.startedAt)}, but the renewal still isn’t confirmed.`,
-    hint:
-      hint ??
-      'Check that the server points at the renewed file, and reload it.',
+    message: isReopened
+      ? `The renewal of ${endpoint} was undone on ${date}, and still isn’t confirmed again.`
+      : `You marked ${endpoint} as renewed on ${date}, but the renewal still isn’t confirmed.`,
+    hint: getStalledHint(certificate),
   };
 }

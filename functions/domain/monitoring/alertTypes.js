@@ -1,4 +1,5 @@
 import { formatEndpoint } from '../input/index.js';
+import { getDaysLeft } from '../time.js';
 import {
   describeCheckFailing,
   describeExpired,
@@ -9,7 +10,6 @@ import {
   describeRenewalStalled,
   describeRenewed,
 } from './alertText.js';
-import { getDaysLeft } from './thresholds.js';
 
 /**
  * Every alert type, most urgent first. name follows a host or a count in a
@@ -90,10 +90,11 @@ export function getUrgencyRank(event) {
 }
 
 /** Returns the {message, summary, hint} that the user reads for alert. */
-export function describeAlert(alert, certificate, nowMs) {
+export function describeAlert(alert, certificate, settings, nowMs) {
   return ALERT_TYPES[alert.type].describeAlert({
     alert,
     certificate,
+    settings,
     endpoint: formatEndpoint(certificate),
     daysLeft: getDaysLeft(certificate.expiresAt, nowMs),
   });

@@ -1,6 +1,9 @@
 import { applyTagChanges } from '../input/index.js';
 import { CERTIFICATE_DEFAULTS, createRecord } from '../records/index.js';
-import { createIdleWatch } from './renewalWatch.js';
+import { updateStatus } from './certificateState.js';
+import { endPrematureWatch } from './renewalWatch.js';
+import { getNextCheckAt } from './schedule.js';
+import { createIdleWatch } from './watchTransitions.js';
 
 /**
  * Returns a pending certificate record. It is due at nowMs even when paused, so
@@ -38,4 +41,23 @@ export function applyCertificateEdit(certificate, changes, nowMs) {
     return { ...editedCertificate, pausedReason: null, nextCheckAt: nowMs };
   }
   return editedCertificate;
+}
+
+/**
+ * Returns certificate with the status, risk and renewal watch that its own and
+ * the global settings give at nowMs. nextCheckAt can only become earlier.
+ */
+export function applySettings(certificate, settings, nowMs) {
+  const { nextCheckAt, paused } = certificate;
+  return {
+    ...endPrematureWatch(
+      updateStatus(certificate, settings, nowMs),
+      settings,
+      nowMs,
+    ),
+    nextCheckAt:
+      paused || nextCheckAt === null
+        ? nextCheckAt
+        : Math.min(nextCheckAt, getNextCheckAt(certificate, settings, nowMs)),
+  };
 }

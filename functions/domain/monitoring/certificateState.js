@@ -1,72 +1,19 @@
-import { updateExpiryFindings } from '../diagnosis/index.js';
 import {
-  capThreshold,
-  getDaysLeft,
-  getExpiringThreshold,
-} from './thresholds.js';
+  hasCheckFailed,
+  isFaultFinding,
+  isReasonExplained,
+  updateExpiryFindings,
+} from '../diagnosis/index.js';
+import { getDaysLeft } from '../time.js';
+import { getOverdueAt, getRenewalDueAt } from './thresholds.js';
 
 export const HIGH_RISK_DAYS = 7;
 export const MEDIUM_RISK_DAYS = 30;
 
-/** Returns whether the last check of certificate obtained no certificate. */
-export function hasCheckFailed(certificate) {
-  return certificate.consecutiveFailureCount > 0;
-}
-
-export function isLeafExpired(certificate, nowMs) {
-  return certificate.notAfter !== null && certificate.notAfter < nowMs;
-}
-
-function isIntermediateExpired(certificate, nowMs) {
-  return (
-    certificate.expiringIntermediate !== null && certificate.expiresAt < nowMs
-  );
-}
-
-function getStatus(certificate, settings, nowMs) {
-  if (certificate.lastCheckedAt === null) {
-    return 'pending';
-  }
-  if (hasCheckFailed(certificate)) {
-    return 'error';
-  }
-  if (isLeafExpired(certificate, nowMs)) {
-    return 'expired';
-  }
-  if (
-    certificate.failureReason !== 'none' ||
-    isIntermediateExpired(certificate, nowMs)
-  ) {
-    return 'invalid';
-  }
-  return isRenewalDue(certificate, settings, nowMs) ? 'expiring' : 'ok';
-}
-
-/** Returns whether certificate has reached its largest reminder threshold. */
-export function isRenewalDue(certificate, settings, nowMs) {
-  const daysLeft = getDaysLeft(certificate.expiresAt, nowMs);
-  return (
-    daysLeft !== null && daysLeft <= getExpiringThreshold(certificate, settings)
-  );
-}
-
-function getRisk(certificate, status, daysLeft) {
-  const isWithinDays = limit =>
-    daysLeft !== null && daysLeft <= capThreshold(limit, certificate);
-
-  if (status === 'invalid' || isWithinDays(HIGH_RISK_DAYS)) {
-    return 'high';
-  }
-  if (status === 'error' || isWithinDays(MEDIUM_RISK_DAYS)) {
-    return 'medium';
-  }
-  return 'low';
-}
-
 /** Adds the findings of dates that have passed since the last check. */
 function getFindings(certificate, nowMs) {
   const { findings, notAfter, expiresAt, expiringIntermediate } = certificate;
-  if (expiresAt === null) {
+  if (expiresAt === null || nowMs <= expiresAt) {
     return findings;
   }
   const firstToExpire = {
@@ -80,14 +27,63 @@ function getFindings(certificate, nowMs) {
   );
 }
 
+/**
+ * Returns the findings that make certificate expired or invalid at nowMs. This
+ * alone decides which findings count for status, risk, incidents and renewals.
+ */
+export function getFaults(certificate, nowMs) {
+  return getFindings(certificate, nowMs).filter(isFaultFinding);
+}
+
+/** Returns whether certificate has reached its first reminder. */
+export function isRenewalDue(certificate, settings, nowMs) {
+  return (
+    certificate.expiresAt !== null &&
+    nowMs >= getRenewalDueAt(certificate, settings)
+  );
+}
+
+function getStatus(certificate, settings, nowMs) {
+  if (certificate.lastCheckedAt === null) {
+    return 'pending';
+  }
+  if (hasCheckFailed(certificate)) {
+    return 'error';
+  }
+  const faults = getFaults(certificate, nowMs);
+  if (faults.includes('expired')) {
+    return 'expired';
+  }
+  // A fault that is newer than the app shows only in failureReason.
+  if (faults.length > 0 || !isReasonExplained(certificate)) {
+    return 'invalid';
+  }
+  return isRenewalDue(certificate, settings, nowMs) ? 'expiring' : 'ok';
+}
+
+/** daysLeft is null when the dates imply no risk. */
+function getRisk(status, daysLeft) {
+  const isWithinDays = limit => daysLeft !== null && daysLeft <= limit;
+
+  if (status === 'invalid' || isWithinDays(HIGH_RISK_DAYS)) {
+    return 'high';
+  }
+  if (status === 'error' || isWithinDays(MEDIUM_RISK_DAYS)) {
+    return 'medium';
+  }
+  return 'low';
+}
+
 /** Returns the fields of certificate that depend on the current time. */
 export function getCertificateState(certificate, settings, nowMs) {
   const daysLeft = getDaysLeft(certificate.expiresAt, nowMs);
   const status = getStatus(certificate, settings, nowMs);
+  const overdueAt = getOverdueAt(certificate, settings);
+  const isRenewalOnTime = overdueAt !== null && nowMs < overdueAt;
   return {
     daysLeft,
     status,
-    risk: getRisk(certificate, status, daysLeft),
+    risk: getRisk(status, isRenewalOnTime ? null : daysLeft),
     findings: getFindings(certificate, nowMs),
   };
 }

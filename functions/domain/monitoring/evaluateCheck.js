@@ -1,20 +1,23 @@
-import { isAdviceFinding } from '../diagnosis/index.js';
+import { hasCheckFailed } from '../diagnosis/index.js';
 import { LIMITS } from '../limits.js';
 import { createEvents } from './alertEvents.js';
-import { updateStatus } from './certificateState.js';
-import { evaluateExpiryAlerts } from './expiryAlerts.js';
+import { getFaults, updateStatus } from './certificateState.js';
+import { addClosingAlert, getOpeningAlerts } from './incidentAlerts.js';
+import { openIncident, updateIncidents } from './incidents.js';
 import { recordProbeResult } from './recordProbeResult.js';
+import { evaluateReminders } from './reminders.js';
 import { evaluateRenewalWatch } from './renewalWatch.js';
 import { getNextCheckAt } from './schedule.js';
-import { evaluateStatusAlerts } from './statusAlerts.js';
+import { isAutoRenewEnabled } from './thresholds.js';
 
 function recordStatus(certificate, settings, nowMs) {
   const updatedCertificate = updateStatus(certificate, settings, nowMs);
   const { status, failureReason, findings } = updatedCertificate;
-  const finding = findings.find(code => !isAdviceFinding(code));
+  const [finding] = hasCheckFailed(certificate)
+    ? findings
+    : getFaults(certificate, nowMs);
   return {
     ...updatedCertificate,
-    nextCheckAt: getNextCheckAt(certificate, nowMs),
     recentChecks: [
       ...certificate.recentChecks,
       { checkedAt: nowMs, status, failureReason, ...(finding && { finding }) },
@@ -22,20 +25,61 @@ function recordStatus(certificate, settings, nowMs) {
   };
 }
 
-function evaluateAlerts({ certificate, settings, proOwned, nowMs }) {
-  const watch = proOwned
-    ? evaluateRenewalWatch(certificate, settings, nowMs)
-    : { certificate, alerts: [] };
-  // The alerts of a paused certificate stay unsent until it is resumed.
-  if (certificate.paused) {
-    return watch;
+// Not an equality: failAlertAfter can be lowered during an outage.
+function isFailureAlertDue(certificate, settings) {
+  return certificate.consecutiveFailureCount >= settings.failAlertAfter;
+}
+
+/**
+ * Returns whether the dates of certificate may raise an alert. After a failed
+ * check they are the last known, and an automatic renewal has probably happened.
+ */
+function canAlertOnDates(certificate, settings) {
+  return (
+    !hasCheckFailed(certificate) ||
+    !isAutoRenewEnabled(certificate, settings) ||
+    isFailureAlertDue(certificate, settings)
+  );
+}
+
+/** A failed check closes no incident. */
+function evaluateIncidents(certificate, { settings, trigger, nowMs }) {
+  if (!hasCheckFailed(certificate)) {
+    return updateIncidents(certificate, { trigger, nowMs });
   }
-  const expiry = evaluateExpiryAlerts(watch.certificate, settings, nowMs);
-  const alerts = [...watch.alerts, ...expiry.alerts];
-  const status = evaluateStatusAlerts(expiry.certificate, settings, alerts);
+  const failingCertificate = isFailureAlertDue(certificate, settings)
+    ? openIncident(certificate, 'checkFailing', nowMs)
+    : certificate;
+  const isExpired =
+    canAlertOnDates(certificate, settings) &&
+    getFaults(certificate, nowMs).includes('expired');
+  return isExpired
+    ? openIncident(failingCertificate, 'expired', nowMs)
+    : failingCertificate;
+}
+
+/** While certificate is paused only its watch changes; the other alerts follow a resume. */
+function evaluateAlerts(certificate, context) {
+  const { settings, proOwned, nowMs } = context;
+  const { paused, openIncidents: previousIncidents } = certificate;
+  const incidentCertificate = paused
+    ? certificate
+    : evaluateIncidents(certificate, context);
+  const { openIncidents } = incidentCertificate;
+  const watchUpdate = proOwned
+    ? evaluateRenewalWatch(incidentCertificate, settings, nowMs)
+    : { certificate: incidentCertificate, alerts: [] };
+  const reminderUpdate =
+    !paused && canAlertOnDates(certificate, settings)
+      ? evaluateReminders(watchUpdate.certificate, settings, nowMs)
+      : { certificate: watchUpdate.certificate, alerts: [] };
   return {
-    certificate: status.certificate,
-    alerts: [...status.alerts, ...alerts],
+    certificate: reminderUpdate.certificate,
+    alerts: [
+      ...getOpeningAlerts(previousIncidents, openIncidents),
+      ...addClosingAlert(watchUpdate.alerts, previousIncidents, openIncidents),
+      ...reminderUpdate.alerts,
+    ],
   };
 }
 
@@ -55,14 +99,22 @@ export function evaluateCheck({
     return null;
   }
   const probeUpdate = recordProbeResult(certificate, probeResult, nowMs);
-  const alertResult = evaluateAlerts({
-    certificate: recordStatus(probeUpdate.certificate, settings, nowMs),
-    settings,
-    proOwned,
-    nowMs,
-  });
+  const alertUpdate = evaluateAlerts(
+    recordStatus(probeUpdate.certificate, settings, nowMs),
+    {
+      settings,
+      proOwned,
+      trigger: probeResult.trigger,
+      nowMs,
+    },
+  );
+  const eventUpdate = createEvents(alertUpdate, settings, nowMs);
   return {
-    ...createEvents(alertResult.certificate, alertResult.alerts, nowMs),
+    certificate: {
+      ...eventUpdate.certificate,
+      nextCheckAt: getNextCheckAt(eventUpdate.certificate, settings, nowMs),
+    },
+    events: eventUpdate.events,
     snapshots: probeUpdate.snapshots,
   };
 }

@@ -1,19 +1,22 @@
 export { getRenewalHint, ROUTINE_RENEWAL_HINT } from './alertText.js';
-export { describeAlert, getAlertType, getUrgencyRank } from './alertTypes.js';
-export { applyCertificateEdit, createCertificate } from './certificate.js';
+export { getAlertType, getUrgencyRank } from './alertTypes.js';
+export {
+  applyCertificateEdit,
+  applySettings,
+  createCertificate,
+} from './certificate.js';
 export {
   getCertificateState,
-  hasCheckFailed,
+  getFaults,
   HIGH_RISK_DAYS,
   isRenewalDue,
   MEDIUM_RISK_DAYS,
-  updateStatus,
 } from './certificateState.js';
 export { updateCheckState } from './checkState.js';
 export { evaluateCheck } from './evaluateCheck.js';
-export { forecastReminders } from './expiryAlerts.js';
+export { getIncidentAlertType, isIncidentAlert } from './incidentAlerts.js';
 export { isKeyTypeCheckDue } from './keyTypes.js';
-export { cancelWatch, startRenewalWatch } from './renewalWatch.js';
+export { forecastReminders } from './reminders.js';
 export {
   isCheckOverdue,
   RUN_GRACE_PERIOD_MS,
@@ -21,11 +24,19 @@ export {
 } from './schedule.js';
 export { isPrimarySnapshot } from './snapshots.js';
 export {
-  getDaysLeft,
-  getOverdueThreshold,
-  getReminderDays,
+  getLifetimeMs,
+  getOverdueAt,
+  getRenewalDueAt,
   isAutoRenewEnabled,
+  isAutoRenewInherited,
   isExpiryDayAlertEnabled,
   isShortLived,
-  shouldSuggestAutoRenew,
+  listReminders,
+  MAX_SHORT_LIFETIME_DAYS,
 } from './thresholds.js';
+export { cancelWatch, startRenewalWatch } from './watchActions.js';
+export {
+  getLastWatchChange,
+  isWatchCancelled,
+  isWatchOpen,
+} from './watchTransitions.js';

@@ -1,30 +1,32 @@
-import { isValidEntry, listDistinct } from '../diagnosis/index.js';
+import {
+  isAddressUnverified,
+  isValidEntry,
+  listDistinct,
+} from '../diagnosis/index.js';
 import { mergeHistoryEntries } from './checkState.js';
 
 /**
  * Returns the knownLeaves of certificate. A record of release 1.0.0 has none,
  * so they are rebuilt from its addresses, or else from its one leaf.
  */
-export function getPreviousLeaves({
-  checkState,
-  addresses,
-  sha256,
-  keyAlgorithm,
-}) {
+export function getPreviousLeaves(certificate) {
+  const { checkState, addresses, keyAlgorithm } = certificate;
   if (checkState.knownLeaves.length > 0) {
     return checkState.knownLeaves;
   }
-  return listDistinct([{ sha256 }, ...addresses], 'sha256')
+  const leaves = [certificate, ...addresses];
+  return listDistinct(leaves, 'sha256')
     .filter(Boolean)
-    .map(leafSha256 => ({
-      sha256: leafSha256,
-      keyAlgorithm,
-      addresses: listDistinct(
-        addresses.filter(entry => entry.sha256 === leafSha256),
-        'address',
-      ),
-      replacedSha256s: [],
-    }));
+    .map(sha256 => {
+      const hasLeaf = entry => entry.sha256 === sha256;
+      return {
+        sha256,
+        notAfter: leaves.find(hasLeaf).notAfter,
+        keyAlgorithm,
+        addresses: listDistinct(addresses.filter(hasLeaf), 'address'),
+        replacedSha256s: [],
+      };
+    });
 }
 
 function shareAddress(leaf, otherLeaf) {
@@ -34,7 +36,7 @@ function shareAddress(leaf, otherLeaf) {
 /** Returns the knownLeaves entry of the leaf that all of handshakes obtained. */
 function createKnownLeaf(handshakes, previousLeaves) {
   const [{ served, crlUrls }] = handshakes;
-  const { sha256, keyAlgorithm } = served;
+  const { sha256, notAfter, keyAlgorithm } = served;
   const addresses = listDistinct(handshakes, 'address');
   const replacedLeaves = previousLeaves.filter(
     leaf =>
@@ -44,6 +46,7 @@ function createKnownLeaf(handshakes, previousLeaves) {
   );
   return {
     sha256,
+    notAfter,
     addresses,
     // The leaves of the same key type from which an address went to this one.
     replacedSha256s: mergeHistoryEntries(
@@ -62,38 +65,72 @@ function createKnownLeaf(handshakes, previousLeaves) {
   };
 }
 
-/**
- * Returns the next checkState.knownLeaves: each leaf that probeResult has, and
- * the last known leaves of the addresses that served none this time.
- */
-export function getNextKnownLeaves(
-  certificate,
-  { handshakes, uncheckedAddresses },
-) {
-  const previousLeaves = getPreviousLeaves(certificate);
-  const servedSha256s = new Set(
-    handshakes.flatMap(({ served }) => served?.sha256 ?? []),
-  );
-  const silentAddresses = [
-    ...listDistinct(
-      handshakes.filter(({ served }) => !served),
-      'address',
-    ),
-    ...uncheckedAddresses,
-  ];
-  return [
-    ...Array.from(servedSha256s, sha256 =>
-      createKnownLeaf(
-        handshakes.filter(({ served }) => served?.sha256 === sha256),
-        previousLeaves,
+/** Returns the lastKnownLeaves of certificate, whose addresses are those of a new check. */
+export function getLastKnownLeaves(certificate, previousLeaves) {
+  return previousLeaves
+    .map(({ sha256, addresses }) => ({
+      sha256,
+      addresses: addresses.filter(address =>
+        isAddressUnverified(address, certificate),
       ),
+    }))
+    .filter(({ addresses }) => addresses.length > 0);
+}
+
+/**
+ * Returns the next checkState.knownLeaves: the leaves of the successful
+ * handshakes, and lastKnownLeaves.
+ */
+export function getNextKnownLeaves({
+  previousLeaves,
+  handshakes,
+  lastKnownLeaves,
+}) {
+  const servedLeaves = handshakes.map(({ served }) => served);
+  return listDistinct([...servedLeaves, ...lastKnownLeaves], 'sha256').map(
+    sha256 => {
+      const hasLeaf = leaf => leaf.sha256 === sha256;
+      const leafHandshakes = handshakes.filter(({ served }) => hasLeaf(served));
+      const leaf =
+        leafHandshakes.length > 0
+          ? createKnownLeaf(leafHandshakes, previousLeaves)
+          : { ...previousLeaves.find(hasLeaf), addresses: [] };
+      const unverifiedAddresses =
+        lastKnownLeaves.find(hasLeaf)?.addresses ?? [];
+      return {
+        ...leaf,
+        addresses: [...leaf.addresses, ...unverifiedAddresses],
+      };
+    },
+  );
+}
+
+/**
+ * Returns the previousLeaves that another leaf has replaced: on one of their
+ * addresses, or on new addresses after they are gone from all.
+ */
+export function listReplacedLeaves(previousLeaves, knownLeaves) {
+  const getAddresses = (leaves, { sha256 }) =>
+    leaves.find(leaf => leaf.sha256 === sha256)?.addresses;
+  const hasNewLeaf = knownLeaves.some(
+    leaf => !getAddresses(previousLeaves, leaf),
+  );
+  const changedAddresses = knownLeaves.flatMap(leaf =>
+    leaf.addresses.filter(
+      address => !getAddresses(previousLeaves, leaf)?.includes(address),
     ),
-    ...certificate.checkState.knownLeaves.filter(
-      leaf =>
-        !servedSha256s.has(leaf.sha256) &&
-        shareAddress(leaf, { addresses: silentAddresses }),
-    ),
-  ];
+  );
+  return previousLeaves.filter(leaf => {
+    const remainingAddresses = getAddresses(knownLeaves, leaf) ?? [];
+    return (
+      (hasNewLeaf && remainingAddresses.length === 0) ||
+      leaf.addresses.some(
+        address =>
+          changedAddresses.includes(address) &&
+          !remainingAddresses.includes(address),
+      )
+    );
+  });
 }
 
 /**

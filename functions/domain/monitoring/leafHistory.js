@@ -1,45 +1,67 @@
 import {
-  getAffectedEntries,
   isInvalidFinding,
+  isLeafServed,
   listDistinct,
 } from '../diagnosis/index.js';
+import { LIMITS } from '../limits.js';
+import { DAY_MS } from '../time.js';
+import { getFaults } from './certificateState.js';
 import { updateCheckState } from './checkState.js';
+import { listReplacedLeaves } from './knownLeaves.js';
 
-/** Remembers the leaf that a check obtained, and the leaf that it replaced. */
-export function recordServedLeaf(certificate, nowMs) {
-  const { sha256, notAfter, findings } = certificate;
-  const { servedLeaf, replacedLeaf } = certificate.checkState;
-  const faults = findings.filter(isInvalidFinding);
-  const dueSha256s = listDistinct(
-    getAffectedEntries('renewalDue', certificate),
-    'sha256',
-  );
-  const isReplaced = servedLeaf !== null && servedLeaf.sha256 !== sha256;
-  return updateCheckState(certificate, {
-    servedLeaf: { sha256, notAfter, faults, dueSha256s },
-    replacedLeaf: isReplaced
-      ? { ...servedLeaf, replacedAt: nowMs }
-      : replacedLeaf,
-  });
+/** Returns what a renewal watch needs to know about one of leaves. */
+function createWatchedLeaf({ sha256, notAfter }, leaves, faults) {
+  // An RSA and an ECDSA leaf are usually issued minutes apart.
+  const isDue = leaf => Math.abs(leaf.notAfter - notAfter) < DAY_MS;
+  return {
+    sha256,
+    notAfter,
+    // The trust and name faults of the endpoint, which a successor may keep.
+    faults,
+    // This leaf, and those that must be renewed together with it.
+    dueSha256s: listDistinct(leaves.filter(isDue), 'sha256'),
+    // The leaves beside it that have a renewal date of their own.
+    otherSha256s: listDistinct(
+      leaves.filter(leaf => !isDue(leaf)),
+      'sha256',
+    ),
+  };
 }
 
-/**
- * Returns whether every reachable address serves a successor of oldLeaf: a new
- * sha256, a later notAfter and no trust or name fault that oldLeaf did not have.
- */
-export function isLeafRenewed(certificate, oldLeaf) {
-  if (['pending', 'error', 'expired'].includes(certificate.status)) {
-    return false;
+function recordReplacement(certificate, previousLeaves, nowMs) {
+  const { knownLeaves, servedLeaf } = certificate.checkState;
+  const replacedLeaves = listReplacedLeaves(previousLeaves, knownLeaves);
+  if (replacedLeaves.length === 0) {
+    return certificate;
   }
-  const { servedLeaf } = certificate.checkState;
-  const { dueSha256s = [oldLeaf.sha256] } = oldLeaf;
-  const reachableAddresses = certificate.addresses.filter(
-    address => address.sha256 !== null,
+  const removedLeaf = replacedLeaves.find(
+    ({ sha256 }) => !isLeafServed(sha256, certificate),
   );
-  return (
-    [servedLeaf, ...reachableAddresses].every(
-      ({ sha256, notAfter }) =>
-        !dueSha256s.includes(sha256) && notAfter > oldLeaf.notAfter,
-    ) && servedLeaf.faults.every(code => oldLeaf.faults.includes(code))
+  const replacementTimes = [...certificate.replacementTimes, nowMs].slice(
+    -LIMITS.maxRecentCheckCount,
+  );
+  const replacedLeaf = removedLeaf
+    ? {
+        ...createWatchedLeaf(removedLeaf, previousLeaves, servedLeaf.faults),
+        replacedAt: nowMs,
+      }
+    : null;
+  return updateCheckState(
+    { ...certificate, replacementTimes },
+    { replacedLeaf },
+  );
+}
+
+/** Remembers the leaf that expires first, and which of previousLeaves was replaced. */
+export function recordLeafHistory(certificate, previousLeaves, nowMs) {
+  return updateCheckState(
+    recordReplacement(certificate, previousLeaves, nowMs),
+    {
+      servedLeaf: createWatchedLeaf(
+        certificate,
+        certificate.checkState.knownLeaves,
+        getFaults(certificate, nowMs).filter(isInvalidFinding),
+      ),
+    },
   );
 }

@@ -2,12 +2,14 @@ import { getSanMatch, listSuccessfulHandshakes } from '../diagnosis/index.js';
 import { mergeHistoryEntries, updateCheckState } from './checkState.js';
 import { recordKeyTypes } from './keyTypes.js';
 import {
+  getLastKnownLeaves,
   getNextKnownLeaves,
   getPreviousLeaves,
   getReplacedSha256s,
   isEntryOutdated,
 } from './knownLeaves.js';
-import { recordServedLeaf } from './leafHistory.js';
+import { recordLeafHistory } from './leafHistory.js';
+import { restoreRemindedDaysLeft } from './reminders.js';
 import { recordSnapshots } from './snapshots.js';
 
 /**
@@ -37,12 +39,21 @@ export function recordProbeResult(certificate, probeResult, nowMs) {
   }
 
   const handshakes = listSuccessfulHandshakes(probeResult.handshakes);
-  const knownLeaves = getNextKnownLeaves(certificate, probeResult);
+  const previousLeaves = getPreviousLeaves(certificate);
+  const lastKnownLeaves = getLastKnownLeaves(
+    checkedCertificate,
+    previousLeaves,
+  );
+  const knownLeaves = getNextKnownLeaves({
+    previousLeaves,
+    handshakes,
+    lastKnownLeaves,
+  });
   const snapshotUpdate = recordSnapshots({
     certificate: recordKeyTypes(checkedCertificate, probeResult, nowMs),
     handshakes,
     getReplacedSha256s: sha256 =>
-      getReplacedSha256s(sha256, getPreviousLeaves(certificate), knownLeaves),
+      getReplacedSha256s(sha256, previousLeaves, knownLeaves),
     nowMs,
   });
   const getSnapshotId = handshake =>
@@ -52,6 +63,7 @@ export function recordProbeResult(certificate, probeResult, nowMs) {
       ...snapshotUpdate.certificate,
       ...getLeafFields(certificate.host, probeResult.firstToExpire),
       ...getRevocationFields(handshakes),
+      lastKnownLeaves,
       addresses: checkedCertificate.addresses.map((entry, index, entries) => ({
         ...entry,
         snapshotId: getSnapshotId(probeResult.handshakes[index]),
@@ -61,7 +73,11 @@ export function recordProbeResult(certificate, probeResult, nowMs) {
     { knownLeaves, provenFindings: getProvenFindings(certificate, handshakes) },
   );
   return {
-    certificate: recordServedLeaf(servingCertificate, nowMs),
+    certificate: recordLeafHistory(
+      restoreRemindedDaysLeft(servingCertificate),
+      previousLeaves,
+      nowMs,
+    ),
     snapshots: snapshotUpdate.snapshots,
   };
 }

@@ -1,6 +1,5 @@
-import { DAY_MS, HOUR_MS } from '../time.js';
-import { hasCheckFailed } from './certificateState.js';
-import { getDaysLeft } from './thresholds.js';
+import { hasCheckFailed } from '../diagnosis/index.js';
+import { DAY_MS, getDaysLeft, HOUR_MS } from '../time.js';
 
 /** runChecks starts at 00, 06, 12 and 18 UTC: the multiples of this interval. */
 export const RUN_INTERVAL_MS = 6 * HOUR_MS;
@@ -10,7 +9,7 @@ export const RUN_GRACE_PERIOD_MS = HOUR_MS;
 
 const FREQUENT_CHECK_DAYS = 14;
 
-function roundDownToRun(timeMs) {
+export function roundDownToRun(timeMs) {
   return Math.floor(timeMs / RUN_INTERVAL_MS) * RUN_INTERVAL_MS;
 }
 
@@ -19,24 +18,28 @@ function roundDownToRun(timeMs) {
  * down: a check ends seconds after its run starts, and would otherwise miss the
  * intended run by those seconds.
  */
-export function getNextCheckAt(certificate, checkedAt) {
+export function getNextCheckAt(certificate, settings, checkedAt) {
   if (certificate.paused) {
     return null;
   }
   const isFrequent =
     hasCheckFailed(certificate) ||
+    certificate.openIncidents.length > 0 ||
     getDaysLeft(certificate.expiresAt, checkedAt) <= FREQUENT_CHECK_DAYS;
-  return roundDownToRun(checkedAt + (isFrequent ? RUN_INTERVAL_MS : DAY_MS));
+  const intervalMs = isFrequent
+    ? RUN_INTERVAL_MS
+    : settings.checkIntervalHours * HOUR_MS;
+  return roundDownToRun(checkedAt + intervalMs);
 }
 
-/** Returns the time of the first scheduled check of certificate after timeMs. */
-export function getFirstCheckAfter(certificate, timeMs) {
+/** Returns the time of the first scheduled check of certificate from timeMs on. */
+export function getFirstCheckFrom(certificate, settings, timeMs) {
   const { nextCheckAt } = certificate;
   // At either interval there is a check every whole day after nextCheckAt.
   const skippedDayCount = Math.max(0, getDaysLeft(timeMs, nextCheckAt));
   let checkAt = roundDownToRun(nextCheckAt + skippedDayCount * DAY_MS);
-  while (checkAt <= timeMs || checkAt < nextCheckAt) {
-    checkAt = getNextCheckAt(certificate, checkAt);
+  while (checkAt < timeMs || checkAt < nextCheckAt) {
+    checkAt = getNextCheckAt(certificate, settings, checkAt);
   }
   return checkAt;
 }

@@ -1,3 +1,4 @@
+import { migrateCertificateToVersion2 } from './certificateVersion2.js';
 import { readRecord } from './record.js';
 
 /** An entry of addresses: one handshake of the last check. */
@@ -45,14 +46,10 @@ const CHECK_STATE_DEFAULTS = {
   eventCount: 0,
   // When the probe of the last recorded check started.
   probeStartedAt: 0,
-  // {sha256, expiresAt, lowestThreshold} of each recent leaf with a reminder.
-  sentExpiryAlerts: [],
-  // Whether the last certificate obtained was invalid.
-  wasInvalid: false,
-  // Whether checkFailing was raised and recovered has not followed.
-  isFailureAlertOpen: false,
-  // Whether expired or invalid was raised and recovered has not followed.
-  isValidityAlertOpen: false,
+  // {sha256, expiresAt, remindedDaysLeft} of each recent leaf with a reminder.
+  remindedLeaves: [],
+  // What is known about each fault that has had an incident; see incidents.js.
+  faultStateByCode: {},
   // {id, digest, unusedDigest, firstSeenAt, replacedSha256s} of each recently
   // written snapshot.
   storedSnapshots: [],
@@ -64,12 +61,11 @@ const CHECK_STATE_DEFAULTS = {
   keyTypesCheckedAt: null,
   // When an address last served two key types.
   secondKeyTypeSeenAt: null,
-  // {sha256, notAfter, faults, dueSha256s} of the last leaf obtained.
-  // dueSha256s are the served leaves that expire within a day of it.
+  // The leaf that expires first, as createWatchedLeaf describes it.
   servedLeaf: null,
-  // The previous servedLeaf, with replacedAt.
+  // The leaf that the last replacement removed, in that form, with replacedAt.
   replacedLeaf: null,
-  // The servedLeaf at the start of the renewal watch.
+  // The leaf whose successor the renewal watch awaits, in that form.
   watchedLeaf: null,
   // The SHA-256 of each recent leaf for which renewed was raised.
   renewedSha256s: [],
@@ -100,7 +96,7 @@ export const CERTIFICATE_DEFAULTS = {
   reminderDays: null,
   // Replaces settings.expiryDayAlert unless null.
   expiryDayAlert: null,
-  // Whether a quarter of the lifetime caps the global reminder days.
+  // Whether it renews automatically, whatever settings.autoRenewEnabled says.
   autoRenewEnabled: false,
 
   // pending, ok, expiring, expired, error or invalid, at the last write.
@@ -121,6 +117,9 @@ export const CERTIFICATE_DEFAULTS = {
   uncheckedAddresses: [],
   // Whether the AAAA query failed while the A query was answered.
   hasIpv6LookupFailed: false,
+  // {sha256, addresses} of each leaf that addresses served earlier, when they
+  // have since been unreachable or unchecked. A failed check keeps it.
+  lastKnownLeaves: [],
   // good, revoked or unknown, over every served leaf and intermediate. A
   // failed check keeps it.
   revocationStatus: 'unknown',
@@ -135,6 +134,11 @@ export const CERTIFICATE_DEFAULTS = {
   // {checkedAt, status, failureReason, finding?} of the last checks, oldest
   // first. finding is the worst one, and absent when there was only advice.
   recentChecks: [],
+  // {id, code, openedAt} of each alerted fault that is not yet proven fixed. code
+  // is checkFailing, expired, or a finding that makes the certificate invalid.
+  openIncidents: [],
+  // The times of the last checks that found a leaf replaced, oldest first.
+  replacementTimes: [],
   // The backend's {shortTitle, title, hint} by problem code. Only API responses
   // fill it, for an app that is older than a code.
   problemTextByCode: {},
@@ -157,6 +161,8 @@ export const CERTIFICATE_DEFAULTS = {
   expiresAt: null,
   // The name of the issuer that sets expiresAt; null when the leaf sets it.
   expiringIntermediate: null,
+  // The days left at each reminder for this sha256 and expiresAt, oldest first.
+  remindedDaysLeft: [],
   // The algorithm of the leaf's key, such as RSA or ECDSA.
   keyAlgorithm: null,
   // The curve of an ECDSA key.
@@ -170,12 +176,18 @@ export const CERTIFICATE_DEFAULTS = {
 
   // The renewal watch (PRO).
   renewalWatch: RENEWAL_WATCH_DEFAULTS,
+  // {type, createdAt} of the last changes of renewalWatch, oldest first. type is
+  // started, marked, confirmed (with the new notAfter), reopened, replaced,
+  // ended, or cancelled (with dueSha256, the leaf that was due then, or null).
+  renewalLog: [],
   // Backend only.
   checkState: CHECK_STATE_DEFAULTS,
 };
 
 export function readCertificate(storedCertificate) {
-  const certificate = readRecord(CERTIFICATE_DEFAULTS, storedCertificate);
+  const certificate = readRecord(CERTIFICATE_DEFAULTS, storedCertificate, {
+    2: migrateCertificateToVersion2,
+  });
   return {
     ...certificate,
     addresses: certificate.addresses.map(entry => ({

@@ -8,8 +8,11 @@ export const EVENT_DEFAULTS = {
   certificateId: null,
   // A key of ALERT_TYPES, or a type that is newer than this code.
   type: null,
-  // When it was raised.
+  // When it was raised. The events of one check are 1 ms apart, most urgent last.
   createdAt: null,
+  // The ids of the incidents that it opens, or that recovered or renewed closes.
+  // Empty in release 1.0.0.
+  incidentIds: [],
   // Whether the user has marked it read.
   read: false,
   // Set by a phone that displayed it and could not record that in its storage.
@@ -26,9 +29,9 @@ export const EVENT_DEFAULTS = {
   port: 443,
   // The certificate's label.
   label: null,
-  // The certificate's failureReason.
+  // The certificate's failureReason; for invalid, that of the new incidents.
   failureReason: 'none',
-  // The SHA-256 of the last known leaf.
+  // The SHA-256 of the leaf that it is about.
   sha256: null,
   // The certificate's leafName.
   leafName: null,

@@ -6,6 +6,11 @@ export const DEFAULT_SETTINGS = {
   expiryDayAlert: true,
   // The number of consecutive failed checks that raises checkFailing.
   failAlertAfter: 3,
+  // Whether every certificate of up to 100 days counts as renewing
+  // automatically. null until the app has asked.
+  autoRenewEnabled: null,
+  // The hours between two checks of a healthy certificate: 24 or 6.
+  checkIntervalHours: 24,
 };
 
 export function readSettings(storedSettings) {

@@ -55,6 +55,8 @@ export const settingsSchema = z.strictObject({
   reminderDays: reminderDaysSchema,
   expiryDayAlert: z.boolean(),
   failAlertAfter: z.int().min(1).max(LIMITS.maxFailAlertAfter),
+  autoRenewEnabled: z.boolean().nullable(),
+  checkIntervalHours: z.literal([24, 6]),
 });
 
 /** null clears the label, or returns an override to the global setting. */

@@ -1,12 +1,17 @@
 import { getStartTlsProtocol } from '@certleaf/domain';
 
+import { isLastKnown } from '../../domain/certificates/detailsView.js';
 import { formatTlsVersion, joinParts } from '../../domain/format.js';
 import { Card } from '../ui/Card.js';
 import { CopyableField, FieldList } from '../ui/CopyableField.js';
 
 export function ConnectionCard({ certificateView, snapshot }) {
   return (
-    <Card title="Connection">
+    <Card
+      title={
+        isLastKnown(certificateView) ? 'Last known connection' : 'Connection'
+      }
+    >
       <FieldList>
         <CopyableField
           name="Protocol"

@@ -1,7 +1,6 @@
-import { getProblemShortTitle, getSanMatch } from '@certleaf/domain';
+import { getSanMatch } from '@certleaf/domain';
 
 import { joinParts } from '../format.js';
-import { STATUS_APPEARANCES } from './certificateText.js';
 
 const NAME_KIND_ORDER = ['exact', 'wildcard', null];
 
@@ -24,20 +23,21 @@ export function listAlternativeNames(host, { sans, emailSans, uriSans }) {
   ];
 }
 
-/** Returns "OK" or "Timed out" for an entry of certificate.recentChecks. */
-export function getCheckTitle(
-  { status, failureReason, finding },
-  certificateView,
-) {
-  const code = finding ?? failureReason;
-  return code === 'none' || status === 'expired'
-    ? STATUS_APPEARANCES[status].label
-    : getProblemShortTitle(code, certificateView);
+/** Returns whether expiresAt has passed since the last check. */
+export function isExpiryUnverified({ daysLeft, lastCheckedAt, expiresAt }) {
+  return daysLeft < 0 && lastCheckedAt <= expiresAt;
+}
+
+/** Returns whether the server may no longer send the certificate that is shown. */
+export function isLastKnown(certificateView) {
+  const { status, paused } = certificateView;
+  return status === 'error' || paused || isExpiryUnverified(certificateView);
 }
 
 /** Returns the title of the current chain, which names its sender among several. */
-export function getChainTitle({ status, addresses, currentSnapshotId }) {
-  if (status === 'error') {
+export function getChainTitle(certificateView) {
+  const { addresses, currentSnapshotId } = certificateView;
+  if (isLastKnown(certificateView)) {
     return 'Last known trust chain';
   }
   const currentEntry = addresses.find(

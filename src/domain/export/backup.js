@@ -4,7 +4,6 @@ import {
   formatEndpoint,
   LIMITS,
   parseEndpoint,
-  readSettings,
   settingsSchema,
 } from '@certleaf/domain';
 import { z } from 'zod';
@@ -78,9 +77,9 @@ function parseEntry(value, index) {
 }
 
 /**
- * Returns {exportedAt, settings, entries}, where exportedAt may be null and an
- * entry is {host, port, ...editable fields} or {input, error}. Throws a
- * FileError if text is not a usable backup.
+ * Returns {exportedAt, settings, entries}, where exportedAt may be null, settings
+ * has only those with a value in the file, and an entry is {host, port, ...editable
+ * fields} or {input, error}. Throws a FileError if text is not a usable backup.
  */
 export function parseBackup(text) {
   const json = parseJson(text);
@@ -102,7 +101,9 @@ export function parseBackup(text) {
   }
   return {
     exportedAt: data.exportedAt,
-    settings: readSettings(data.settings),
+    settings: Object.fromEntries(
+      Object.entries(data.settings).filter(([, value]) => value !== null),
+    ),
     entries: data.certificates.map(parseEntry),
   };
 }

@@ -1,12 +1,16 @@
 import {
+  DAY_MS,
   forecastReminders,
-  getDaysLeft,
-  getOverdueThreshold,
-  isAutoRenewEnabled,
+  getLifetimeMs,
+  getOverdueAt,
   RUN_GRACE_PERIOD_MS,
 } from '@certleaf/domain';
 
 import { memoizeByObject } from '../memoize.js';
+
+// A shorter-lived certificate goes from its renewal, with a third of its
+// lifetime left, to overdue between two checks, so no sync could confirm it first.
+const MIN_CONFIRMABLE_LIFETIME_MS = 3 * DAY_MS;
 
 /** Returns the same key for a local reminder and for its AlertEvent. */
 export function getReminderKey({ certificateId, expiresAt, threshold }) {
@@ -29,29 +33,22 @@ function buildUnconfirmedRenewal(certificate, { checkAt }) {
   return { ...buildReminder(certificate, { threshold: type, checkAt }), type };
 }
 
-/** Returns whether certificate renews automatically and was on time when last checked. */
-function isRenewalExpected(certificate, settings) {
-  const { expiresAt, lastCheckedAt } = certificate;
-  return (
-    isAutoRenewEnabled(certificate, settings) &&
-    getDaysLeft(expiresAt, lastCheckedAt) > getOverdueThreshold(certificate)
-  );
-}
-
 /**
  * Returns what the phone announces about certificate if it never syncs again,
- * as {type, key, certificate, dueAt}, earliest first. An expected renewal has
- * probably happened by its overdue threshold, so one unconfirmedRenewal
- * replaces the reminders from there on.
+ * as {type, key, certificate, dueAt}, earliest first. An automatic renewal that
+ * was on time at the last check has probably happened by overdueAt, so one
+ * unconfirmedRenewal replaces the reminders from there on.
  */
 export const listLocalReminders = memoizeByObject((certificate, settings) => {
+  const overdueAt = getOverdueAt(certificate, settings);
+  const isRenewalExpected =
+    overdueAt !== null && certificate.lastCheckedAt < overdueAt;
   const reminders = [];
   for (const alert of forecastReminders(certificate, settings)) {
-    if (
-      isRenewalExpected(certificate, settings) &&
-      alert.threshold <= getOverdueThreshold(certificate)
-    ) {
-      return [...reminders, buildUnconfirmedRenewal(certificate, alert)];
+    if (isRenewalExpected && alert.checkAt >= overdueAt) {
+      return getLifetimeMs(certificate) < MIN_CONFIRMABLE_LIFETIME_MS
+        ? reminders
+        : [...reminders, buildUnconfirmedRenewal(certificate, alert)];
     }
     reminders.push(buildReminder(certificate, alert));
   }

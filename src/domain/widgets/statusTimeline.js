@@ -1,11 +1,19 @@
-import { DAY_MS, getCertificateState, getDaysLeft } from '@certleaf/domain';
+import {
+  DAY_MS,
+  getCertificateState,
+  getDaysLeft,
+  getOverdueAt,
+} from '@certleaf/domain';
 
 import { STATUS_APPEARANCES } from '../certificates/certificateText.js';
 import { memoizeByObject } from '../memoize.js';
 
-/** Returns the first time after timeMs at which days left decreases. */
-export function getNextDecrementTime({ expiresAt }, timeMs) {
-  return expiresAt - getDaysLeft(expiresAt, timeMs) * DAY_MS + 1;
+/** Returns the first time after timeMs at which days left, status or risk can change. */
+export function getNextChangeTime(certificate, settings, timeMs) {
+  const { expiresAt } = certificate;
+  const decrementAt = expiresAt - getDaysLeft(expiresAt, timeMs) * DAY_MS + 1;
+  const overdueAt = getOverdueAt(certificate, settings) ?? decrementAt;
+  return overdueAt > timeMs ? Math.min(overdueAt, decrementAt) : decrementAt;
 }
 
 function getStatusTone(certificate, settings, timeMs) {
@@ -25,7 +33,7 @@ const getToneHistory = memoizeByObject(
     let previousTone = initialTone;
     let timeMs = startsAt;
     while (previousTone !== finalTone) {
-      timeMs = getNextDecrementTime(certificate, timeMs);
+      timeMs = getNextChangeTime(certificate, settings, timeMs);
       const tone = getStatusTone(certificate, settings, timeMs);
       if (tone !== previousTone) {
         changes.push({ startsAt: timeMs, previousTone, tone });

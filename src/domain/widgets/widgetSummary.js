@@ -2,7 +2,6 @@ import {
   DAY_MS,
   formatCount,
   getCertificateState,
-  getDaysLeft,
   getLeafKey,
   getSharedLeafName,
   isAutoRenewEnabled,
@@ -17,7 +16,7 @@ import {
 } from '../format.js';
 import { groupItems } from '../groupItems.js';
 import { memoizeByObject } from '../memoize.js';
-import { getNextDecrementTime, getStatusTimeline } from './statusTimeline.js';
+import { getNextChangeTime, getStatusTimeline } from './statusTimeline.js';
 
 export const CERTIFICATE_LIST_URL = 'certleaf://certificates';
 export const EXPIRY_ROW_COUNT = 3;
@@ -65,11 +64,14 @@ const formatExpiryDate = memoizeByObject(({ expiresAt }, year) =>
   formatShortDate(expiresAt, new Date(year, 0).getTime()),
 );
 
-/** Returns the row of certificate while it has daysLeft, during year. */
+/** Returns the row of certificate just before changeAt, during year. */
 const describeExpiry = memoizeByObject(
-  (certificate, settings, daysLeft, year) => {
-    const timeMs = certificate.expiresAt - daysLeft * DAY_MS;
-    const { risk } = getCertificateState(certificate, settings, timeMs);
+  (certificate, settings, changeAt, year) => {
+    const { daysLeft, risk } = getCertificateState(
+      certificate,
+      settings,
+      changeAt - 1,
+    );
     return {
       name: formatShortEndpoint(certificate),
       dateText: formatExpiryDate(certificate, year),
@@ -100,7 +102,7 @@ function describeLeaf(certificates, settings, timeMs) {
     ...describeExpiry(
       certificate,
       settings,
-      getDaysLeft(certificate.expiresAt, timeMs),
+      getNextChangeTime(certificate, settings, timeMs),
       new Date(timeMs).getFullYear(),
     ),
     ...sharedFields,
@@ -214,8 +216,12 @@ export function buildWidgetSummary(
       statusTimeline[nextStatusIndex]?.startsAt ?? endsAt,
       textTimeline.find(({ startsAt }) => startsAt > timeMs)?.startsAt ??
         endsAt,
-      ...nextGroups.map(([certificate]) =>
-        getNextDecrementTime(certificate, timeMs),
+      ...nextGroups.map(group =>
+        getNextChangeTime(
+          prepareLeaf(group, settings).certificate,
+          settings,
+          timeMs,
+        ),
       ),
     );
   }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText.js';
 import { Card } from '../../components/ui/Card.js';
 import { Icon } from '../../components/ui/Icon.js';
+import { isExpiryUnverified } from '../../domain/certificates/detailsView.js';
 import { SPACING } from '../../theme.js';
 import { getChecklist } from './checklist.js';
 
@@ -14,7 +15,10 @@ const ICONS_BY_OUTCOME = {
 };
 
 export function ChecklistCard({ certificateView, snapshot, nowMs }) {
-  if (['pending', 'error'].includes(certificateView.status)) {
+  if (
+    ['pending', 'error'].includes(certificateView.status) ||
+    isExpiryUnverified(certificateView)
+  ) {
     return null;
   }
   return (

@@ -13,7 +13,6 @@ import { getChainTitle } from '../../domain/certificates/detailsView.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useSnapshot } from '../../hooks/data/useSnapshot.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
-import { AutoRenewSuggestion } from './AutoRenewSuggestion.js';
 import { ChecklistCard } from './ChecklistCard.js';
 import { DetailsActions } from './DetailsActions.js';
 import { DetailsHeader } from './DetailsHeader.js';
@@ -55,8 +54,7 @@ function CertificateDetails({ certificateView }) {
       <DetailsActions certificateView={certificateView} />
       {hasFault ? [chainCards, coverageCards] : [coverageCards, chainCards]}
       <RecentChecksCard {...cardProps} />
-      <AutoRenewSuggestion certificateView={certificateView} />
-      {snapshot && <FieldsCard snapshot={snapshot} />}
+      {snapshot && <FieldsCard {...cardProps} />}
       {snapshot && <ConnectionCard {...cardProps} />}
     </Screen>
   );

@@ -1,39 +1,12 @@
-import { formatCount, LIMITS } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'react-native-paper';
 
+import { CheckBars } from '../../components/certificates/CheckBars.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Card } from '../../components/ui/Card.js';
 import { TextLink } from '../../components/ui/TextLink.js';
 import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
 import { formatShortDate } from '../../domain/format.js';
-
-function CheckBars({ recentChecks }) {
-  const { colors, tones } = useTheme();
-  const checkTones = recentChecks.map(
-    ({ status }) => STATUS_APPEARANCES[status].tone,
-  );
-  const problemCount = checkTones.filter(tone => tone === 'danger').length;
-  const unusedCount = LIMITS.maxRecentCheckCount - recentChecks.length;
-  const barColors = [
-    ...Array(unusedCount).fill(colors.outlineVariant),
-    ...checkTones.map(tone => tones[tone].color),
-  ];
-
-  return (
-    <View
-      accessible
-      role="img"
-      accessibilityLabel={`${formatCount(recentChecks.length, 'check')}, ${problemCount} with a problem`}
-      style={styles.bars}
-    >
-      {barColors.map((backgroundColor, index) => (
-        <View key={index} style={[styles.bar, { backgroundColor }]} />
-      ))}
-    </View>
-  );
-}
 
 export function RecentChecksCard({ certificateView, nowMs }) {
   const navigation = useNavigation();
@@ -66,8 +39,6 @@ export function RecentChecksCard({ certificateView, nowMs }) {
 }
 
 const styles = StyleSheet.create({
-  bars: { flexDirection: 'row', gap: 3 },
-  bar: { flex: 1, height: 24, borderRadius: 3 },
   footer: { flexDirection: 'row', alignItems: 'center' },
   caption: { flex: 1 },
 });

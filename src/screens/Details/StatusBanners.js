@@ -1,16 +1,17 @@
-import { describeProblems, getRenewalHint } from '@certleaf/domain';
+import { describeProblems } from '@certleaf/domain';
 
 import { ProblemBanner } from '../../components/certificates/ProblemBanner.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Banner } from '../../components/ui/Banner.js';
 import { TextLink } from '../../components/ui/TextLink.js';
 import {
-  formatExpiry,
   isFaultStatus,
   STATUS_APPEARANCES,
 } from '../../domain/certificates/certificateText.js';
 import { formatDay, formatTime } from '../../domain/format.js';
 import { useCopyText } from '../../hooks/actions/useCopyText.js';
+import { useSettings } from '../../hooks/data/useSettings.js';
+import { describeUnconfirmedFix, getStatusText } from './statusText.js';
 
 function PausedBanner({ pausedReason }) {
   return (
@@ -55,31 +56,17 @@ function LastGoodCheck({ certificateView, snapshot, nowMs }) {
   );
 }
 
-/** Returns the banner text of a status that no problem describes, or null. */
-function getStatusText(certificateView, problems, nowMs) {
-  const { status, paused, expiresAt } = certificateView;
-  if (status === 'expiring') {
-    return {
-      title: formatExpiry(expiresAt, nowMs),
-      message: problems.length === 0 && getRenewalHint(certificateView),
-    };
-  }
-  if (status === 'pending' && !paused) {
-    return {
-      title: 'Waiting for the first check',
-      message: 'The result appears here in a moment.',
-    };
-  }
-  if (status === 'ok' && !paused && problems.length === 0) {
-    return { title: 'Valid and trusted' };
-  }
-  return null;
-}
-
 /** Everything that is wrong with the certificate, worst first. */
 export function StatusBanners({ certificateView, snapshot, nowMs }) {
   const problems = describeProblems(certificateView);
-  const statusText = getStatusText(certificateView, problems, nowMs);
+  const { settings } = useSettings();
+  const statusText = getStatusText({
+    certificateView,
+    problems,
+    settings,
+    nowMs,
+  });
+  const fixText = describeUnconfirmedFix(certificateView, nowMs);
   const { tone, icon } = STATUS_APPEARANCES[certificateView.status];
 
   return (
@@ -104,6 +91,7 @@ export function StatusBanners({ certificateView, snapshot, nowMs }) {
           )}
         </ProblemBanner>
       ))}
+      {fixText && <Banner tone="warning" icon="timer-sand" {...fixText} />}
     </>
   );
 }

@@ -1,38 +1,40 @@
-import { describeProblems, formatCount } from '@certleaf/domain';
+import { formatCount } from '@certleaf/domain';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  DaysRing,
-  LARGE_RING,
-} from '../../components/certificates/DaysRing.js';
+import { DaysRing } from '../../components/certificates/DaysRing.js';
 import { StatusBadge } from '../../components/certificates/StatusBadge.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Badge } from '../../components/ui/Badge.js';
 import { Card } from '../../components/ui/Card.js';
 import { Icon } from '../../components/ui/Icon.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
-import { IconRing } from '../../components/ui/Ring.js';
 import {
-  getProblemIcon,
   getRemainingRatio,
   isFaultStatus,
   RISK_APPEARANCES,
 } from '../../domain/certificates/certificateText.js';
+import { isLastKnown } from '../../domain/certificates/detailsView.js';
+import { formatTags } from '../../domain/certificates/tags.js';
 import {
   formatDate,
   formatDay,
   formatTime,
   formatTimeAgo,
+  joinParts,
 } from '../../domain/format.js';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
 import { SPACING } from '../../theme.js';
 
 /** The ring of a fault shows its icon, so the text gives the days left. */
-function getExpiryText({ expiresAt, daysLeft, status }, nowMs, isNarrow) {
+function getExpiryText(certificateView, nowMs, isNarrow) {
+  const { expiresAt, daysLeft, status } = certificateView;
   if (expiresAt === null) {
     return 'No certificate seen yet';
   }
   const date = formatDate(expiresAt);
+  if (isLastKnown(certificateView)) {
+    return `Last known expiry\n${date}`;
+  }
   if (isFaultStatus(status) && daysLeft >= 0) {
     return `${formatCount(daysLeft, 'day')} left${isNarrow ? '\n' : ' · '}${date}`;
   }
@@ -46,21 +48,6 @@ function getNextCheckText({ nextCheckAt }, nowMs) {
   return nextCheckAt <= nowMs
     ? 'Next check is due now'
     : `Next check ${formatDay(nextCheckAt, nowMs)}, ${formatTime(nextCheckAt)}`;
-}
-
-function StatusRing({ certificateView, nowMs }) {
-  if (!isFaultStatus(certificateView.status)) {
-    return <DaysRing certificateView={certificateView} nowMs={nowMs} isLarge />;
-  }
-  const [{ code }] = describeProblems(certificateView);
-  return (
-    <IconRing
-      icon={getProblemIcon(code)}
-      tone={certificateView.paused ? 'neutral' : 'danger'}
-      ratio={1}
-      size={LARGE_RING.size}
-    />
-  );
 }
 
 function CheckTimes({ certificateView, nowMs }) {
@@ -101,6 +88,7 @@ function ValidityBar({ certificateView, nowMs }) {
 
 export function ValidityCard({ certificateView, nowMs }) {
   const { label, risk, lastCheckedAt, expiresAt } = certificateView;
+  const labelText = joinParts([label, formatTags(certificateView)]);
   const isNarrow = useIsNarrow();
   const checkTimes = (
     <CheckTimes certificateView={certificateView} nowMs={nowMs} />
@@ -108,18 +96,17 @@ export function ValidityCard({ certificateView, nowMs }) {
 
   return (
     <Card>
-      {label ? (
+      {labelText ? (
         <AppText variant="label">
-          <Icon name="tag-outline" size={14} /> {label}
+          <Icon name="tag-outline" size={14} /> {labelText}
         </AppText>
       ) : null}
       <View style={styles.summary}>
-        <StatusRing certificateView={certificateView} nowMs={nowMs} />
+        <DaysRing certificateView={certificateView} nowMs={nowMs} isLarge />
         <View style={styles.facts}>
           <View style={styles.badges}>
             <StatusBadge certificateView={certificateView} />
             {lastCheckedAt !== null && <Badge {...RISK_APPEARANCES[risk]} />}
-            {certificateView.autoRenewEnabled && <Badge label="Auto-renews" />}
           </View>
           <AppText variant="row">
             {getExpiryText(certificateView, nowMs, isNarrow)}

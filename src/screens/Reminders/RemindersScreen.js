@@ -1,3 +1,5 @@
+import { isAutoRenewEnabled, isAutoRenewInherited } from '@certleaf/domain';
+
 import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
 import { EndpointText } from '../../components/certificates/EndpointText.js';
 import { RemindersCard } from '../../components/reminders/RemindersCard.js';
@@ -8,10 +10,8 @@ import { Card, ListCard } from '../../components/ui/Card.js';
 import { OptionRow } from '../../components/ui/OptionSheet.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { SwitchRow } from '../../components/ui/SwitchRow.js';
-import {
-  describeAutoRenew,
-  describeReminders,
-} from '../../domain/certificates/reminders.js';
+import { describeReminders } from '../../domain/certificates/reminders.js';
+import { describeAutoRenew } from './reminderSchedule.js';
 import { ScheduleCard } from './ScheduleCard.js';
 import { useReminderOverride } from './useReminderOverride.js';
 
@@ -27,7 +27,7 @@ function ReminderCards({ certificateView }) {
 
   return (
     <Screen>
-      <AppText variant="row" numberOfLines={2}>
+      <AppText variant="row">
         <EndpointText host={certificateView.host} port={certificateView.port} />
       </AppText>
       <SyncBanner />
@@ -56,8 +56,9 @@ function ReminderCards({ certificateView }) {
       <Card>
         <SwitchRow
           label="Renews automatically"
-          description={describeAutoRenew(certificateView)}
-          value={certificateView.autoRenewEnabled}
+          description={describeAutoRenew(certificateView, settings)}
+          value={isAutoRenewEnabled(certificateView, settings)}
+          disabled={isAutoRenewInherited(certificateView, settings)}
           onValueChange={value => saveChanges({ autoRenewEnabled: value })}
         />
       </Card>

@@ -1,39 +1,22 @@
-import { formatCount } from '@certleaf/domain';
-
 import { AppText } from '../../components/ui/AppText.js';
 import { ListCard } from '../../components/ui/Card.js';
 import { ListRow } from '../../components/ui/ListRow.js';
-import { getReminderSchedule } from '../../domain/certificates/reminders.js';
-import { formatDay } from '../../domain/format.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
-
-function ScheduleRow({ day, dueAt, isPassed }) {
-  const nowMs = useNowMs();
-  return (
-    <ListRow
-      icon={isPassed ? 'history' : 'bell-outline'}
-      title={
-        day === 0 ? 'On the expiry day' : `${formatCount(day, 'day')} before`
-      }
-      titleTone={isPassed ? 'muted' : 'text'}
-      trailing={
-        dueAt !== null && (
-          <AppText tone="muted">
-            {isPassed ? 'Passed' : `By ${formatDay(dueAt, nowMs)}`}
-          </AppText>
-        )
-      }
-    />
-  );
-}
+import { getReminderSchedule } from './reminderSchedule.js';
 
 /** The reminders in effect, after the override and automatic renewal. */
 export function ScheduleCard({ certificateView, settings }) {
-  const schedule = getReminderSchedule(certificateView, settings);
+  const schedule = getReminderSchedule(certificateView, settings, useNowMs());
   return (
     <ListCard title="When you’ll be reminded">
-      {schedule.map(reminder => (
-        <ScheduleRow key={reminder.day} {...reminder} />
+      {schedule.map(({ title, icon, stateText, isUpcoming }) => (
+        <ListRow
+          key={title}
+          icon={icon}
+          title={title}
+          titleTone={isUpcoming ? 'text' : 'muted'}
+          trailing={<AppText tone="muted">{stateText}</AppText>}
+        />
       ))}
       {schedule.length === 0 && (
         <ListRow

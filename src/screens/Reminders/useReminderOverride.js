@@ -1,9 +1,9 @@
 import { isExpiryDayAlertEnabled } from '@certleaf/domain';
 
-import { getEditableDays } from '../../domain/certificates/reminders.js';
 import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
 import { useSettings } from '../../hooks/data/useSettings.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
+import { getEditableDays } from './reminderSchedule.js';
 
 export function useReminderOverride(certificateView) {
   const { id, reminderDays, expiryDayAlert } = certificateView;

@@ -5,6 +5,8 @@ import { filterByOutcome } from '../../domain/import/importPreview.js';
 
 const ROW_ORDER = ['duplicate', 'invalid', 'new', 'slotLimit'];
 
+const formatSwitch = isOn => (isOn ? 'on' : 'off');
+
 /** The user's words for each field of the settings and for its values. */
 export const TEXT_BY_SETTING = {
   reminderDays: {
@@ -14,10 +16,18 @@ export const TEXT_BY_SETTING = {
   },
   expiryDayAlert: {
     title: 'Expiry-day alert',
-    formatValue: isOn => (isOn ? 'on' : 'off'),
+    formatValue: formatSwitch,
   },
   failAlertAfter: {
     title: 'Failed checks before an alert',
+    formatValue: String,
+  },
+  autoRenewEnabled: {
+    title: 'Only if renewal is late',
+    formatValue: formatSwitch,
+  },
+  checkIntervalHours: {
+    title: 'Hours between checks',
     formatValue: String,
   },
 };
@@ -27,7 +37,7 @@ export function describeSettingChanges(settings, backupSettings) {
   return Object.entries(TEXT_BY_SETTING).flatMap(
     ([name, { title, formatValue }]) => {
       const oldText = formatValue(settings[name]);
-      const newText = formatValue(backupSettings[name]);
+      const newText = formatValue(backupSettings[name] ?? settings[name]);
       return oldText === newText ? [] : `${title} ${oldText} → ${newText}`;
     },
   );

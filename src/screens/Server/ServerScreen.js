@@ -46,7 +46,7 @@ function HandshakeDetails({ certificateView, entry, nowMs }) {
         <>
           <ChainCard {...cardProps} />
           <SansCard {...cardProps} />
-          <FieldsCard snapshot={snapshot} />
+          <FieldsCard {...cardProps} />
           <ConnectionCard {...cardProps} />
         </>
       ) : (

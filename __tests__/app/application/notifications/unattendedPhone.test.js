@@ -1,5 +1,5 @@
 // What a phone shows when the app is not opened and cannot sync.
-import { DAY_MS } from '@certleaf/domain';
+import { DAY_MS, HOUR_MS } from '@certleaf/domain';
 
 import { createFakeBackgroundLimits } from '../../../../dev/fakes/backgroundLimits.js';
 import { recordAppUse } from '../../../../src/application/notifications/systemStatus.js';
@@ -25,10 +25,10 @@ const getFirstLine = ({ body }) => body.split('\n')[0];
 
 describe('a certificate that renews automatically', () => {
   test('gets one notification, when its renewal is overdue', async () => {
-    const { systemState } = await createFixture({
-      autoRenewEnabled: true,
-      daysLeft: 60,
-    });
+    const { systemState } = await createFixture(
+      { daysLeft: 60 },
+      { settings: { autoRenewEnabled: true } },
+    );
 
     expect(systemState.scheduled).toMatchObject([
       {
@@ -40,6 +40,18 @@ describe('a certificate that renews automatically', () => {
         ].join('\n'),
       },
     ]);
+  });
+
+  test('gets none when it lasts 24 hours', async () => {
+    const notAfter = NOW_MS + 20 * HOUR_MS;
+    const { systemState } = await createFixture({
+      autoRenewEnabled: true,
+      notBefore: notAfter - DAY_MS,
+      notAfter,
+      expiresAt: notAfter,
+    });
+
+    expect(systemState.scheduled).toEqual([]);
   });
 
   test('is counted down once a check has found it overdue', async () => {

@@ -1,11 +1,7 @@
-import { DAY_MS, DEFAULT_SETTINGS } from '@certleaf/domain';
-
 import {
   addReminderDay,
   describeReminders,
-  getReminderSchedule,
 } from '../../../../src/domain/certificates/reminders.js';
-import { buildCertificate } from '../../support/records.js';
 
 test.each(['', '0', '366', '-1', '1.5', '1e2', 'ten'])(
   'addReminderDay rejects "%s"',
@@ -31,17 +27,3 @@ test.each([
     expect(describeReminders({ reminderDays, expiryDayAlert })).toBe(expected);
   },
 );
-
-test('getReminderSchedule dates each reminder and marks the passed ones', () => {
-  const certificate = {
-    ...buildCertificate({ daysLeft: 10, reminderDays: [14, 7] }),
-    daysLeft: 10,
-  };
-  const { expiresAt } = certificate;
-
-  expect(getReminderSchedule(certificate, DEFAULT_SETTINGS)).toEqual([
-    { day: 14, dueAt: expiresAt - 14 * DAY_MS, isPassed: true },
-    { day: 7, dueAt: expiresAt - 7 * DAY_MS, isPassed: false },
-    { day: 0, dueAt: expiresAt, isPassed: false },
-  ]);
-});

@@ -32,6 +32,8 @@ test('a round trip is lossless', () => {
     reminderDays,
     expiryDayAlert: fc.boolean(),
     failAlertAfter: fc.integer({ min: 1, max: 10 }),
+    autoRenewEnabled: fc.boolean(),
+    checkIntervalHours: fc.constantFrom(24, 6),
   });
   const entry = fc.record({
     host: fc.constantFrom(
@@ -88,6 +90,12 @@ test('a backup holds the setup and nothing else', () => {
       },
     ],
   });
+});
+
+test('an unanswered autoRenewEnabled is not restored', () => {
+  expect(parseBackup(createBackupText([])).settings).not.toHaveProperty(
+    'autoRenewEnabled',
+  );
 });
 
 test('a pause for lack of slots is not backed up', () => {

@@ -147,6 +147,29 @@ describe('without another sync', () => {
     );
   });
 
+  test.each([
+    [-1, 'ok', 1],
+    [0, 'danger', 0],
+  ])(
+    '%i ms after a 24-hour certificate is overdue, its tone is %s',
+    (offsetMs, expectedTone, expectedOkCount) => {
+      const certificate = buildCertificateExpiringAt(NOW_MS + DAY_MS, {
+        notBefore: NOW_MS,
+        autoRenewEnabled: true,
+      });
+
+      const { counts, expiries } = getEntryAt(
+        buildEntries([certificate]),
+        NOW_MS + 0.75 * DAY_MS + offsetMs,
+      );
+
+      expect([expiries[0].tone, counts[0].count]).toEqual([
+        expectedTone,
+        expectedOkCount,
+      ]);
+    },
+  );
+
   test('the sync time becomes a date at midnight', () => {
     const nowMs = new Date(2027, 0, 9, 6, 0).getTime();
     const midnightMs = new Date(2027, 0, 10).getTime();

@@ -16,9 +16,8 @@ test.each([
   [{ reminderDays: [] }, ['Reminders 30, 14, 7, 3, 1 → none']],
   [{ reminderDays: [1, 3, 7, 14, 30] }, []],
   [{ expiryDayAlert: false }, ['Expiry-day alert on → off']],
-])('a backup with %j is described as %j', (changes, expected) => {
-  const backupSettings = { ...DEFAULT_SETTINGS, ...changes };
-
+  [{ checkIntervalHours: 6 }, ['Hours between checks 24 → 6']],
+])('a backup with %j is described as %j', (backupSettings, expected) => {
   expect(describeSettingChanges(DEFAULT_SETTINGS, backupSettings)).toEqual(
     expected,
   );

@@ -103,6 +103,34 @@ test('a stalled watch can still be confirmed', async () => {
   assert.deepEqual(await listEventTypes(client), ['renewalStalled', 'renewed']);
 });
 
+for (const [isAnotherRenewal, expectedState] of [
+  [false, 'confirmed'],
+  [true, 'watching'],
+]) {
+  test(`markRenewed four days after a renewal is ${expectedState} with isAnotherRenewal ${isAnotherRenewal}`, async () => {
+    const { backend, client, certificateId } = await setUpProCertificate();
+    backend.prober.setResult(HOST, NEW_RESULT);
+    await runChecksAfter(backend, DAY_MS);
+    backend.clock.advance(4 * DAY_MS);
+
+    await client.callFunction('markRenewed', {
+      certificateId,
+      isAnotherRenewal,
+    });
+
+    assert.equal((await getWatch(client)).state, expectedState);
+  });
+}
+
+test('a cancelled watch does not stall', async () => {
+  const { backend, client, certificateId } = await setUpUserWatch();
+
+  await client.callFunction('cancelRenewalWatch', { certificateId });
+  await runChecksAfter(backend, 72 * HOUR_MS);
+
+  assert.equal((await getWatch(client)).state, 'idle');
+});
+
 test('listSnapshots returns each served leaf once, the newest first', async () => {
   const { backend, client, certificateId } = await setUpProCertificate();
   for (const probeResult of [NEW_RESULT, OLD_RESULT, NEW_RESULT]) {

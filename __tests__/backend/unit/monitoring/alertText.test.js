@@ -65,15 +65,31 @@ for (const [type, leaf] of [
   });
 }
 
-test('expired says that the dates of an unreachable host are the last known', () => {
+for (const type of ['expiryReminder', 'expiryDay', 'expired']) {
+  test(`${type} says that the dates of an unreachable host are the last known`, () => {
+    const monitor = createMonitor();
+    monitor.checkHost(createLeaf({ daysLeft: 2 }));
+
+    monitor.runDays(3, null);
+
+    const { summary, message, hint } = monitor.getEvents(type).at(-1);
+    assert.match(summary, /^Last known certificate/);
+    assert.match(message, /^The last known certificate/);
+    assert.doesNotMatch(hint, /Visitors/);
+  });
+}
+
+test('recovered says when the certificate is still invalid', () => {
   const monitor = createMonitor();
-  monitor.checkHost(createLeaf({ daysLeft: 0 }));
+  const leaf = createLeaf({ daysLeft: 80, findings: ['selfSigned'] });
 
-  monitor.runDays(1, null);
+  [leaf, null, null, null, leaf].forEach(result =>
+    monitor.runChecks(1, result),
+  );
 
-  assert.match(
-    monitor.getEvents('expired')[0].message,
-    /^The last known certificate/,
+  assert.equal(
+    monitor.events.at(-1).summary,
+    'Reachable again, but its certificate isn’t valid',
   );
 });
 

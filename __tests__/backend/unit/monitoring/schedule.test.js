@@ -8,13 +8,15 @@ import { createMonitor } from './support/monitor.js';
 
 const HEALTHY_LEAF = createLeaf({ daysLeft: 200 });
 
-for (const [situation, leaf, expectedGapHours] of [
+for (const [situation, leaf, expectedGapHours, settings] of [
   ['a healthy certificate', HEALTHY_LEAF, 24],
   ['14 days left', createLeaf({ daysLeft: 14 }), 6],
   ['a failing host', null, 6],
+  ['an invalid certificate', { ...HEALTHY_LEAF, findings: ['selfSigned'] }, 6],
+  ['checkIntervalHours 6', HEALTHY_LEAF, 6, { checkIntervalHours: 6 }],
 ]) {
   test(`checks that finish seconds into each run stay ${expectedGapHours} h apart for ${situation}`, () => {
-    const monitor = createMonitor();
+    const monitor = createMonitor({ settings });
 
     monitor.runChecks(6, leaf);
 
@@ -38,6 +40,16 @@ test('a check between runs is followed by the last run within 24 h', () => {
     monitor.certificate.nextCheckAt,
     Date.parse('2027-01-02T12:00:00Z'),
   );
+});
+
+test('choosing 6 hours moves the next check to the next run', () => {
+  const monitor = createMonitor();
+  monitor.checkHost(HEALTHY_LEAF);
+  monitor.nowMs += 7 * HOUR_MS;
+
+  monitor.updateSettings({ checkIntervalHours: 6 });
+
+  assert.equal(monitor.certificate.nextCheckAt, START_MS + 12 * HOUR_MS);
 });
 
 test('pausing clears nextCheckAt', () => {

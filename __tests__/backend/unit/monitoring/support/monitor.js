@@ -1,5 +1,7 @@
 import {
   applyCertificateEdit,
+  applySettings,
+  cancelWatch,
   createCertificate,
   DAY_MS,
   DEFAULT_SETTINGS,
@@ -25,21 +27,29 @@ export function createMonitor({ settings, proOwned = false, ...fields } = {}) {
     snapshots: [],
 
     /** Checks a host with one address per leaf; a null leaf times out. */
-    checkHost(...leaves) {
+    checkHost: (...leaves) => monitor.recordProbe(leaves),
+
+    checkNow: (...leaves) =>
+      monitor.recordProbe(leaves, { trigger: 'checkNow' }),
+
+    /** probeFields replace those of the ProbeResult of leaves. */
+    recordProbe(leaves, probeFields) {
       const { certificate, nowMs } = monitor;
       const probeResult = {
         ...createProbeResult(leaves, nowMs),
         startedAt: nowMs,
+        ...probeFields,
       };
-      storeResult(
-        evaluateCheck({
-          certificate,
-          probeResult,
-          settings: monitor.settings,
-          proOwned,
-          nowMs,
-        }),
-      );
+      const checkResult = evaluateCheck({
+        certificate,
+        probeResult,
+        settings: monitor.settings,
+        proOwned,
+        nowMs,
+      });
+      if (checkResult) {
+        storeResult(checkResult);
+      }
     },
 
     runChecks(checkCount, ...leaves) {
@@ -64,11 +74,37 @@ export function createMonitor({ settings, proOwned = false, ...fields } = {}) {
       monitor.certificate = applyCertificateEdit(certificate, changes, nowMs);
     },
 
-    markRenewed() {
-      const { certificate, nowMs } = monitor;
-      storeResult(startRenewalWatch({ certificate, nowMs }));
+    updateSettings(changes) {
+      monitor.settings = { ...monitor.settings, ...changes };
+      monitor.certificate = applySettings(
+        monitor.certificate,
+        monitor.settings,
+        monitor.nowMs,
+      );
     },
 
+    markRenewed({ isAnotherRenewal = false } = {}) {
+      const { certificate, nowMs } = monitor;
+      storeResult(
+        startRenewalWatch({
+          certificate,
+          settings: monitor.settings,
+          isAnotherRenewal,
+          nowMs,
+        }),
+      );
+    },
+
+    cancelWatch() {
+      monitor.certificate = cancelWatch(
+        monitor.certificate,
+        monitor.settings,
+        monitor.nowMs,
+      );
+    },
+
+    getWatchState: () => monitor.certificate.renewalWatch.state,
+    getLogTypes: () => monitor.certificate.renewalLog.map(entry => entry.type),
     getEventTypes: () => monitor.events.map(event => event.type),
     getEvents: type => monitor.events.filter(event => event.type === type),
     getReminderThresholds: () =>
@@ -77,7 +113,7 @@ export function createMonitor({ settings, proOwned = false, ...fields } = {}) {
 
   function storeResult({ certificate, events, snapshots = [] }) {
     monitor.certificate = certificate;
-    monitor.events.push(...events);
+    monitor.events.push(...events.toReversed());
     monitor.snapshots.push(...snapshots);
   }
 

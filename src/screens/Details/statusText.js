@@ -1,0 +1,68 @@
+import {
+  DAY_MS,
+  getFaults,
+  getProblemShortTitle,
+  getRenewalHint,
+  isAutoRenewEnabled,
+  listReminders,
+} from '@certleaf/domain';
+
+import { formatExpiry } from '../../domain/certificates/certificateText.js';
+import { formatDay, formatTime } from '../../domain/format.js';
+
+function describeAutomaticRenewal(certificateView, settings, nowMs) {
+  const [reminder] = listReminders(certificateView, settings);
+  if (!reminder) {
+    return 'Renews automatically. Reminders are off.';
+  }
+  const { dueAt } = reminder;
+  const time = dueAt - nowMs < DAY_MS ? `${formatTime(dueAt)} ` : '';
+  return `Renews automatically. You’ll hear if it hasn’t by ${time}${formatDay(dueAt, nowMs)}.`;
+}
+
+/** Returns the banner's {title, message} for a status that no problem describes, or null. */
+export function getStatusText({ certificateView, problems, settings, nowMs }) {
+  const { status, paused, expiresAt } = certificateView;
+  if (status === 'expiring') {
+    const expiry = formatExpiry(expiresAt, nowMs);
+    return {
+      title: paused ? `Last known certificate ${expiry.toLowerCase()}` : expiry,
+      message:
+        problems.length === 0 && getRenewalHint(certificateView, settings),
+    };
+  }
+  if (status === 'pending' && !paused) {
+    return {
+      title: 'Waiting for the first check',
+      message: 'The result appears here in a moment.',
+    };
+  }
+  if (status === 'ok' && !paused && problems.length === 0) {
+    return {
+      title: 'Valid and trusted',
+      message:
+        isAutoRenewEnabled(certificateView, settings) &&
+        describeAutomaticRenewal(certificateView, settings, nowMs),
+    };
+  }
+  return null;
+}
+
+/** Returns {title, message} for the open incidents that the last check did not see, or null. */
+export function describeUnconfirmedFix(certificateView, nowMs) {
+  const { openIncidents, lastKnownLeaves, paused, status } = certificateView;
+  const faults = getFaults(certificateView, nowMs);
+  const titles = openIncidents
+    .filter(({ code }) => code !== 'checkFailing' && !faults.includes(code))
+    .map(({ code }) => getProblemShortTitle(code, certificateView));
+  if (titles.length === 0 || paused || status === 'error') {
+    return null;
+  }
+  return {
+    title: `Not confirmed as fixed: ${titles.join(', ').toLowerCase()}`,
+    message:
+      lastKnownLeaves.length > 0
+        ? 'The last check didn’t find it, but couldn’t check every server.'
+        : 'It has come back before, so it counts as fixed after 24 hours without it, or when you tap Check now.',
+  };
+}
