@@ -6,12 +6,13 @@ import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { Overlay } from './Overlay.js';
 
-/** Asks before a destructive action. */
+/** Asks before an action, by default a destructive one. */
 export function ConfirmDialog({
   isVisible,
   title,
   message,
   confirmLabel,
+  confirmVariant = 'danger',
   cancelLabel = 'Cancel',
   isLoading = false,
   onConfirm,
@@ -46,7 +47,7 @@ export function ConfirmDialog({
                 />
                 <Button
                   label={confirmLabel}
-                  variant="danger"
+                  variant={confirmVariant}
                   isLoading={isLoading}
                   onPress={onConfirm}
                 />

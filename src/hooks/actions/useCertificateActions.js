@@ -8,7 +8,8 @@ import { useServices } from '../useServices.js';
 export function useCertificateActions() {
   const services = useServices();
   return useMemo(() => {
-    async function runCheck(functionName, request) {
+    /** Calls a function that returns a check response, and stores that. */
+    async function callAndStore(functionName, request) {
       await flushEdits(services);
       try {
         const response = await services.api.callFunction(functionName, request);
@@ -22,11 +23,14 @@ export function useCertificateActions() {
     }
 
     return {
-      addCertificate: request => runCheck('addCertificate', request),
-      checkNow: certificateId => runCheck('checkNow', { certificateId }),
-      markRenewed: certificateId => runCheck('markRenewed', { certificateId }),
+      addCertificate: request => callAndStore('addCertificate', request),
+      checkNow: certificateId => callAndStore('checkNow', { certificateId }),
+      markRenewed: (certificateId, { isAnotherRenewal }) =>
+        callAndStore('markRenewed', { certificateId, isAnotherRenewal }),
+      cancelRenewalWatch: certificateId =>
+        callAndStore('cancelRenewalWatch', { certificateId }),
       recheckRenewal: certificateId =>
-        runCheck('recheckRenewal', { certificateId }),
+        callAndStore('recheckRenewal', { certificateId }),
       updateCertificates: (certificateIds, changes) =>
         queueEdit(services, 'updateCertificates', {
           certificateIds,

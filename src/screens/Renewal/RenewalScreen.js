@@ -4,7 +4,7 @@ import { Screen } from '../../components/ui/Screen.js';
 import { useSnapshotsQuery } from '../../hooks/data/useQueries.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { GuideCard } from './GuideCard.js';
-import { getGuides } from './renewalView.js';
+import { getGuides } from './guides.js';
 import { UpdateHistoryCard } from './UpdateHistoryCard.js';
 import { WatchCard } from './WatchCard.js';
 

@@ -9,10 +9,7 @@ export function UpdateHistoryCard({ certificateView, query }) {
   if (!data) {
     return <QueryPlaceholder subject="the update history" {...query} />;
   }
-  const records = getUpdateRecords(
-    data.snapshots,
-    certificateView.renewalWatch,
-  );
+  const records = getUpdateRecords(data.snapshots, certificateView.renewalLog);
 
   return (
     <Card title="Update history">

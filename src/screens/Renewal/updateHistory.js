@@ -1,18 +1,50 @@
-import { formatCount, getDaysLeft } from '@certleaf/domain';
+import { formatCount, getDaysLeft, isInvalidFinding } from '@certleaf/domain';
 
-import { formatDate, joinParts } from '../../domain/format.js';
+import { formatDate, formatTime, joinParts } from '../../domain/format.js';
+
+const APPEARANCE_BY_LOG_TYPE = {
+  started: { icon: 'eye-outline', tone: 'link', title: 'Watch started' },
+  marked: { icon: 'eye-outline', tone: 'link', title: 'You marked it renewed' },
+  confirmed: { icon: 'check', tone: 'ok', title: 'Renewal confirmed' },
+  reopened: {
+    icon: 'undo-variant',
+    tone: 'warning',
+    title: 'Renewal undone, watch reopened',
+  },
+  replaced: {
+    icon: 'eye-off-outline',
+    tone: 'neutral',
+    title: 'Watch ended by a replacement',
+  },
+  ended: { icon: 'eye-off-outline', tone: 'neutral', title: 'Watch ended' },
+  cancelled: {
+    icon: 'eye-off-outline',
+    tone: 'neutral',
+    title: 'You cancelled the watch',
+  },
+};
 
 const getIssuerName = snapshot =>
   snapshot.issuerOrganization ?? snapshot.issuerCN ?? 'Unnamed issuer';
 
-function getUpdateTitle(snapshot, predecessor) {
+function isInvalidSnapshot({ chain }) {
+  return chain.some(({ findings }) => findings.some(isInvalidFinding));
+}
+
+function getUpdateAppearance(snapshot, predecessor) {
+  const replacement = { icon: 'swap-horizontal', tone: 'warning' };
+  if (isInvalidSnapshot(snapshot) && !isInvalidSnapshot(predecessor)) {
+    return { ...replacement, title: 'Replaced by an invalid certificate' };
+  }
   if (snapshot.notAfter <= predecessor.notAfter) {
-    return 'Replaced, not extended';
+    return { ...replacement, title: 'Replaced, not extended' };
   }
   const daysLeft = getDaysLeft(predecessor.notAfter, snapshot.firstSeenAt);
-  return daysLeft < 0
-    ? 'Renewed after it expired'
-    : `Renewed with ${formatCount(daysLeft, 'day')} left`;
+  const title =
+    daysLeft < 0
+      ? 'Renewed after it expired'
+      : `Renewed with ${formatCount(daysLeft, 'day')} left`;
+  return { icon: 'autorenew', tone: 'ok', title };
 }
 
 function describeChanges(snapshot, predecessor) {
@@ -35,11 +67,11 @@ function findPredecessor({ replacedSha256s }, olderSnapshots) {
 
 function createUpdateRecord(snapshot, olderSnapshots) {
   const predecessor = findPredecessor(snapshot, olderSnapshots);
-  const at = snapshot.firstSeenAt;
-  const dates = `${formatDate(at)} · valid until ${formatDate(snapshot.notAfter)}`;
+  const timeMs = snapshot.firstSeenAt;
+  const dates = `${formatDate(timeMs)} · valid until ${formatDate(snapshot.notAfter)}`;
   if (!predecessor) {
     return {
-      at,
+      timeMs,
       icon: 'flag-outline',
       tone: 'neutral',
       title: olderSnapshots.length > 0 ? 'Also served' : 'First seen',
@@ -47,30 +79,30 @@ function createUpdateRecord(snapshot, olderSnapshots) {
     };
   }
   return {
-    at,
-    icon: 'autorenew',
-    tone: snapshot.notAfter > predecessor.notAfter ? 'ok' : 'warning',
-    title: getUpdateTitle(snapshot, predecessor),
+    timeMs,
+    ...getUpdateAppearance(snapshot, predecessor),
     caption: `${dates}\n${describeChanges(snapshot, predecessor)}`,
   };
 }
 
 /** Returns the timeline items of the update history. Both it and snapshots are newest first. */
-export function getUpdateRecords(snapshots, { startedAt, startedBy }) {
-  const records = snapshots.map(snapshot =>
+export function getUpdateRecords(snapshots, renewalLog) {
+  const snapshotRecords = snapshots.map(snapshot =>
     createUpdateRecord(
       snapshot,
       snapshots.filter(({ firstSeenAt }) => firstSeenAt < snapshot.firstSeenAt),
     ),
   );
-  if (startedAt !== null) {
-    records.unshift({
-      at: startedAt,
-      icon: 'eye-outline',
-      tone: 'link',
-      title: startedBy === 'user' ? 'You marked it renewed' : 'Watch started',
-      caption: formatDate(startedAt),
-    });
-  }
-  return records.sort((first, second) => second.at - first.at);
+  // A newer backend can log a type that this app does not know.
+  const logRecords = renewalLog
+    .filter(({ type }) => type in APPEARANCE_BY_LOG_TYPE)
+    .map(({ type, createdAt }) => ({
+      timeMs: createdAt,
+      ...APPEARANCE_BY_LOG_TYPE[type],
+      caption: `${formatDate(createdAt)}, ${formatTime(createdAt)}`,
+    }))
+    .reverse();
+  return [...logRecords, ...snapshotRecords].sort(
+    (first, second) => second.timeMs - first.timeMs,
+  );
 }

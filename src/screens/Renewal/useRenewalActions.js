@@ -1,3 +1,6 @@
+import { isWatchOpen } from '@certleaf/domain';
+import { useState } from 'react';
+
 import {
   getCheckErrorMessage,
   getCheckResultMessage,
@@ -6,34 +9,60 @@ import { formatShortEndpoint } from '../../domain/format.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
+import { describeEarlierReplacement } from './renewalView.js';
 
 function getResultMessage(certificate) {
   const { status, renewalWatch } = certificate;
-  if (renewalWatch.state === 'idle' || ['error', 'invalid'].includes(status)) {
+  const hasProblem = status === 'error' || status === 'invalid';
+  if (renewalWatch.state === 'idle' || hasProblem) {
     return getCheckResultMessage(certificate);
   }
-  const endpoint = formatShortEndpoint(certificate);
-  return renewalWatch.state === 'confirmed'
-    ? `Renewal of ${endpoint} confirmed`
-    : `${endpoint} still serves the old certificate. Certleaf keeps watching.`;
+  const outcome = isWatchOpen(renewalWatch) ? 'not confirmed yet' : 'confirmed';
+  return `Renewal of ${formatShortEndpoint(certificate)} ${outcome}`;
 }
 
-/** Returns the actions behind "I renewed" and Recheck. Each checks the host at once. */
+/**
+ * Returns the actions of the watch card, and question: the props of the dialog
+ * that asks before a renewal that Certleaf has already seen is watched again.
+ */
 export function useRenewalActions(certificateView) {
-  const { markRenewed, recheckRenewal } = useCertificateActions();
+  const { id } = certificateView;
+  const { cancelRenewalWatch, markRenewed, recheckRenewal } =
+    useCertificateActions();
   const { showMessage } = useSnackbar();
-  const showResult = ({ certificate }) =>
-    showMessage(getResultMessage(certificate));
+  const [question, setQuestion] = useState({ isVisible: false });
+  const closeQuestion = () =>
+    setQuestion(previous => ({ ...previous, isVisible: false }));
   const describeError = error => getCheckErrorMessage(certificateView, error);
 
+  const markAction = useAsyncAction(
+    async ({ isAnotherRenewal = false } = {}) => {
+      closeQuestion();
+      const { certificate } = await markRenewed(id, { isAnotherRenewal });
+      const replacementText = describeEarlierReplacement(certificate);
+      if (replacementText) {
+        setQuestion({ ...replacementText, isVisible: true });
+      } else {
+        showMessage(getResultMessage(certificate));
+      }
+    },
+    describeError,
+  );
+
   return {
-    markAction: useAsyncAction(
-      () => markRenewed(certificateView.id).then(showResult),
-      describeError,
-    ),
-    recheckAction: useAsyncAction(
-      () => recheckRenewal(certificateView.id).then(showResult),
-      describeError,
-    ),
+    markAction,
+    recheckAction: useAsyncAction(async () => {
+      const { certificate } = await recheckRenewal(id);
+      showMessage(getResultMessage(certificate));
+    }, describeError),
+    cancelAction: useAsyncAction(async () => {
+      await cancelRenewalWatch(id);
+      showMessage(`Watch on ${formatShortEndpoint(certificateView)} cancelled`);
+    }),
+    question: {
+      ...question,
+      onConfirm: () => markAction.runAction({ isAnotherRenewal: true }),
+      onDismiss: closeQuestion,
+    },
   };
 }

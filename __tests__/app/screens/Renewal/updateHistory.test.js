@@ -17,16 +17,17 @@ function getNewestRecord(fields) {
     notAfter: NOW_MS + 90 * DAY_MS,
     ...fields,
   };
-  return getUpdateRecords(
-    [newSnapshot, oldSnapshot],
-    certificate.renewalWatch,
-  )[0];
+  return getUpdateRecords([newSnapshot, oldSnapshot], [])[0];
 }
 
 test.each([
   ['Renewed with 29 days left', {}],
   ['Renewed after it expired', { firstSeenAt: NOW_MS + 31 * DAY_MS }],
   ['Replaced, not extended', { notAfter: NOW_MS + DAY_MS }],
+  [
+    'Replaced by an invalid certificate',
+    { chain: [{ findings: ['selfSigned'] }] },
+  ],
   ['Also served', { replacedSha256s: [] }],
 ])('an update record is titled "%s"', (expected, fields) => {
   expect(getNewestRecord(fields).title).toBe(expected);
@@ -49,20 +50,23 @@ test('a renewal is compared with the leaf that it replaced, not with a sibling',
     replacedSha256s: [oldSnapshot.sha256],
   };
 
-  const [{ title }] = getUpdateRecords(
-    [renewal, sibling, oldSnapshot],
-    certificate.renewalWatch,
-  );
+  const [{ title }] = getUpdateRecords([renewal, sibling, oldSnapshot], []);
 
   expect(title).toBe('Renewed with 29 days left');
 });
 
-test('the start of a watch is ordered among the snapshots by time', () => {
-  const watch = { startedAt: NOW_MS, startedBy: 'user' };
+test('each entry of renewalLog is ordered among the snapshots by time', () => {
+  const renewalLog = [
+    { type: 'marked', createdAt: NOW_MS - DAY_MS },
+    { type: 'marked', createdAt: NOW_MS },
+    { type: 'cancelled', createdAt: NOW_MS },
+  ];
 
-  const records = getUpdateRecords([oldSnapshot], watch);
+  const records = getUpdateRecords([oldSnapshot], renewalLog);
 
   expect(records.map(({ title }) => title)).toEqual([
+    'You cancelled the watch',
+    'You marked it renewed',
     'You marked it renewed',
     'First seen',
   ]);
