@@ -12,6 +12,10 @@ const LOCAL_NOON_MS = new Date(2027, 0, 9, 12).getTime();
 
 const shop = buildCertificate({ host: 'shop.example.com' });
 const mail = buildCertificate({ host: 'mail.example.net', port: 993 });
+const resolvedReminder = buildEvent(shop, {
+  sha256: 'replaced',
+  createdAt: LOCAL_NOON_MS - DAY_MS,
+});
 const reminder = buildEvent(shop, { createdAt: LOCAL_NOON_MS - 2 * DAY_MS });
 const failure = buildEvent(mail, {
   type: 'checkFailing',
@@ -68,6 +72,29 @@ test('a reminder omits the routine hint', async () => {
 
   expect(screen.getByText('Expires in 7 days · 12:00')).toBeOnTheScreen();
   expect(screen.queryByText(ROUTINE_RENEWAL_HINT)).toBeNull();
+});
+
+test('a resolved alert is marked', async () => {
+  await renderAlerts({ events: [resolvedReminder, failure] });
+
+  expect(screen.getByLabelText(/Resolved/)).toHaveTextContent(/shop/);
+});
+
+test('Unresolved hides resolved alerts, and counts the unread among them', async () => {
+  await renderAlerts({ events: [resolvedReminder, failure] });
+
+  await pressLabel('Unresolved');
+
+  expect(screen.queryByText('Resolved')).toBeNull();
+  expect(screen.getByText('Show 1 hidden by the filter')).toBeOnTheScreen();
+});
+
+test('Unresolved says when it hides every alert', async () => {
+  await renderAlerts({ events: [resolvedReminder] });
+
+  await pressLabel('Unresolved');
+
+  expect(screen.getByText('All resolved')).toBeOnTheScreen();
 });
 
 test('a tap opens Details and marks that alert read', async () => {

@@ -15,6 +15,7 @@ function Connector({ isVisible, style }) {
 
 function TimelineItem({ item, isConnectedAbove, isConnectedBelow }) {
   const { icon, tone, title, caption, onPress } = item;
+  const { captionTone = tone === 'danger' ? tone : 'muted' } = item;
   const content = (
     <View style={styles.item}>
       <View style={styles.marker}>
@@ -26,7 +27,7 @@ function TimelineItem({ item, isConnectedAbove, isConnectedBelow }) {
         <AppText variant="row" numberOfLines={3}>
           {title}
         </AppText>
-        <AppText variant="caption" tone={tone === 'danger' ? tone : 'muted'}>
+        <AppText variant="caption" tone={captionTone}>
           {caption}
         </AppText>
       </View>
@@ -47,7 +48,7 @@ function TimelineItem({ item, isConnectedAbove, isConnectedBelow }) {
   );
 }
 
-/** Items for the inside of a Card: [{ icon, tone, title, caption, onPress? }]. */
+/** Items for the inside of a Card: [{ icon, tone, title, caption, captionTone?, onPress? }]. */
 export function Timeline({ items, isConnected = true }) {
   return (
     <View style={styles.timeline}>

@@ -8,7 +8,7 @@ import { createAlertListItems } from './alertListItems.js';
 import { AlertRow } from './AlertRow.js';
 
 export function AlertList({
-  events,
+  alerts,
   header,
   footer,
   onMarkRead,
@@ -18,8 +18,8 @@ export function AlertList({
   const navigation = useNavigation();
   const nowMs = useNowMs();
   const items = useMemo(
-    () => createAlertListItems(events, nowMs),
-    [events, nowMs],
+    () => createAlertListItems(alerts, nowMs),
+    [alerts, nowMs],
   );
 
   const openEvent = useCallback(
@@ -36,7 +36,11 @@ export function AlertList({
         <ListTitle>{item.title}</ListTitle>
       ) : (
         <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-          <AlertRow event={item.event} onPress={openEvent} />
+          <AlertRow
+            event={item.event}
+            isResolved={item.isResolved}
+            onPress={openEvent}
+          />
         </CardSegment>
       ),
     [openEvent],

@@ -9,24 +9,21 @@ import { useTheme } from 'react-native-paper';
 
 import { EndpointText } from '../../components/certificates/EndpointText.js';
 import { AppText } from '../../components/ui/AppText.js';
+import { Badge } from '../../components/ui/Badge.js';
 import { IconTile } from '../../components/ui/IconTile.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { formatTime, joinParts } from '../../domain/format.js';
 import { RADIUS } from '../../theme.js';
 
-/** The routine advice would repeat under every reminder in the list. */
-function isHintShown({ hint }) {
-  return hint !== null && hint !== ROUTINE_RENEWAL_HINT;
-}
-
-function getAccessibilityLabel(event) {
+function getAccessibilityLabel(event, isResolved, hint) {
   return [
     !event.read && 'Unread',
     formatEndpoint(event),
     event.label,
     event.summary,
     formatTime(event.createdAt),
-    isHintShown(event) && event.hint,
+    isResolved && 'Resolved',
+    hint,
   ]
     .filter(Boolean)
     .join(', ');
@@ -40,13 +37,20 @@ function UnreadMark({ isVisible }) {
   );
 }
 
-export const AlertRow = memo(function AlertRowContent({ event, onPress }) {
+export const AlertRow = memo(function AlertRowContent({
+  event,
+  isResolved,
+  onPress,
+}) {
   const { icon, severity } = getAlertType(event);
+  // The routine advice would repeat under every reminder in the list.
+  const hint =
+    isResolved || event.hint === ROUTINE_RENEWAL_HINT ? null : event.hint;
   return (
     <ListRow
       leading={
         <View style={styles.icon}>
-          <IconTile name={icon} tone={severity} />
+          <IconTile name={icon} tone={isResolved ? 'neutral' : severity} />
         </View>
       }
       title={
@@ -54,22 +58,25 @@ export const AlertRow = memo(function AlertRowContent({ event, onPress }) {
       }
       subtitle={
         <>
-          <AppText variant="caption">{event.summary}</AppText>
+          <AppText variant="caption" tone={isResolved ? 'muted' : 'text'}>
+            {event.summary}
+          </AppText>
           {` · ${joinParts([formatTime(event.createdAt), event.label])}`}
         </>
       }
+      badge={isResolved && <Badge label="Resolved" />}
       trailing={<UnreadMark isVisible={!event.read} />}
-      accessibilityLabel={getAccessibilityLabel(event)}
+      accessibilityLabel={getAccessibilityLabel(event, isResolved, hint)}
       onPress={() => onPress(event)}
     >
-      {isHintShown(event) ? (
+      {hint ? (
         <AppText
           variant="caption"
           tone="muted"
           numberOfLines={5}
           style={styles.hint}
         >
-          {event.hint}
+          {hint}
         </AppText>
       ) : null}
     </ListRow>

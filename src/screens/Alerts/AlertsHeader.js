@@ -6,13 +6,17 @@ import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
 /** The subtitle always counts all alerts, as the tab's badge does. */
-export function AlertsHeader({ certificateId, onClearFilter }) {
+export function AlertsHeader({
+  certificateId,
+  shownUnreadCount,
+  onClearFilter,
+}) {
   const allAlerts = useEvents();
-  const shownAlerts = useEvents(certificateId);
+  const { markAllRead } = useEvents(certificateId);
   const { isStale, lastSyncedAt } = useSyncStatus();
   const nowMs = useNowMs();
   const { events, unreadCount } = allAlerts;
-  const hiddenCount = unreadCount - shownAlerts.unreadCount;
+  const hiddenCount = unreadCount - shownUnreadCount;
 
   const subtitle = joinParts([
     unreadCount > 0 && `${unreadCount} unread`,
@@ -36,8 +40,8 @@ export function AlertsHeader({ certificateId, onClearFilter }) {
         )
       }
     >
-      {shownAlerts.unreadCount > 0 && (
-        <TextLink label="Mark all read" onPress={shownAlerts.markAllRead} />
+      {shownUnreadCount > 0 && (
+        <TextLink label="Mark all read" onPress={markAllRead} />
       )}
     </TabHeader>
   );

@@ -1,17 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AlertsBlockedBanner } from '../../components/notifications/AlertsBlockedBanner.js';
 import { FirstSyncGuard } from '../../components/sync/FirstSyncGuard.js';
 import { PagingFooter } from '../../components/sync/PagingFooter.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
+import { Chip, ChipGroup } from '../../components/ui/Chip.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { useCertificateView } from '../../hooks/data/useCertificateView.js';
+import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
 import { useEventPaging } from '../../hooks/data/useEventPaging.js';
 import { useEvents } from '../../hooks/data/useEvents.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
 import { AlertList } from './AlertList.js';
+import { resolveAlerts } from './alertResolution.js';
 import { AlertsHeader } from './AlertsHeader.js';
 import {
   CertificateFilterChip,
@@ -19,17 +22,17 @@ import {
 } from './CertificateFilter.js';
 import { NoAlerts } from './NoAlerts.js';
 
-/** Clears the filter when another tab opens, but not for a screen above this one. */
-function useFilterReset(navigation, routeKey) {
+/** Calls clearFilters when another tab opens, but not for a screen above this one. */
+function useFilterReset(navigation, routeKey, clearFilters) {
   useEffect(
     () =>
       navigation.addListener('blur', () => {
         const { routes, index } = navigation.getState();
         if (routes[index].key !== routeKey) {
-          navigation.setParams({ certificateId: null });
+          clearFilters();
         }
       }),
-    [navigation, routeKey],
+    [navigation, routeKey, clearFilters],
   );
 }
 
@@ -39,12 +42,23 @@ export function AlertsScreen({ navigation, route }) {
     route.params?.certificateId ?? null,
   );
   const certificateId = certificateView?.id ?? null;
-  const alerts = useEvents(certificateId);
+  const isUnresolvedOnly = route.params?.isUnresolvedOnly ?? false;
+  const certificateViews = useCertificateViews();
+  const { events, unreadCount, markRead } = useEvents(certificateId);
   const paging = useEventPaging(certificateId);
   const { syncNow } = useSyncStatus();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const hasEvents = alerts.events.length > 0;
-  useFilterReset(navigation, route.key);
+  const alerts = useMemo(
+    () => resolveAlerts(events, certificateViews, isUnresolvedOnly),
+    [events, certificateViews, isUnresolvedOnly],
+  );
+  const hasAlerts = alerts.length > 0;
+  const clearFilters = useCallback(
+    () =>
+      navigation.setParams({ certificateId: null, isUnresolvedOnly: false }),
+    [navigation],
+  );
+  useFilterReset(navigation, route.key, clearFilters);
 
   function selectFilter(selectedId) {
     navigation.setParams({ certificateId: selectedId });
@@ -54,18 +68,35 @@ export function AlertsScreen({ navigation, route }) {
   const header = (
     <AlertsHeader
       certificateId={certificateId}
-      onClearFilter={() => selectFilter(null)}
+      shownUnreadCount={
+        isUnresolvedOnly
+          ? alerts.filter(({ event }) => !event.read).length
+          : unreadCount
+      }
+      onClearFilter={clearFilters}
     />
   );
   const listHeader = (
     <>
       <SyncBanner message="New alerts will arrive when you reconnect." />
       <AlertsBlockedBanner />
-      {(hasEvents || certificateView !== null) && (
-        <CertificateFilterChip
-          certificateView={certificateView}
-          onPress={() => setIsFilterOpen(true)}
-        />
+      {(events.length > 0 || certificateView !== null) && (
+        <ChipGroup>
+          <CertificateFilterChip
+            certificateView={certificateView}
+            onPress={() => setIsFilterOpen(true)}
+          />
+          <Chip
+            label="Unresolved"
+            accessibilityRole="checkbox"
+            aria-checked={isUnresolvedOnly}
+            icon={isUnresolvedOnly && 'check'}
+            isSelected={isUnresolvedOnly}
+            onPress={() =>
+              navigation.setParams({ isUnresolvedOnly: !isUnresolvedOnly })
+            }
+          />
+        </ChipGroup>
       )}
     </>
   );
@@ -74,14 +105,14 @@ export function AlertsScreen({ navigation, route }) {
   ) : null;
 
   return (
-    <Screen header={header} isScrollable={!hasEvents} onRefresh={syncNow}>
-      {hasEvents ? (
+    <Screen header={header} isScrollable={!hasAlerts} onRefresh={syncNow}>
+      {hasAlerts ? (
         <AlertList
           key={certificateId}
-          events={alerts.events}
+          alerts={alerts}
           header={<View style={styles.listHeader}>{listHeader}</View>}
           footer={olderAlertsFooter}
-          onMarkRead={alerts.markRead}
+          onMarkRead={markRead}
           onEndReached={paging.error ? null : paging.loadMore}
           onRefresh={syncNow}
         />
@@ -92,7 +123,8 @@ export function AlertsScreen({ navigation, route }) {
             <NoAlerts
               certificateView={certificateView}
               olderAlertsFooter={olderAlertsFooter}
-              onClearFilter={() => selectFilter(null)}
+              areAllResolved={events.length > 0}
+              onClearFilter={clearFilters}
             />
           </FirstSyncGuard>
         </>

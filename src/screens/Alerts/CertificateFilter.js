@@ -2,10 +2,11 @@ import { formatEndpoint } from '@certleaf/domain';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { EndpointText } from '../../components/certificates/EndpointText.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Badge } from '../../components/ui/Badge.js';
 import { BottomSheet } from '../../components/ui/BottomSheet.js';
-import { Chip, ChipGroup } from '../../components/ui/Chip.js';
+import { Chip } from '../../components/ui/Chip.js';
 import { OptionRow } from '../../components/ui/OptionSheet.js';
 import { SearchField } from '../../components/ui/SearchField.js';
 import { VirtualList } from '../../components/ui/VirtualList.js';
@@ -20,21 +21,19 @@ import { SPACING } from '../../theme.js';
 const ALL_CERTIFICATES_LABEL = 'All certificates';
 const LIST_OPTIONS = { ...DEFAULT_LIST_OPTIONS, sortKey: 'domain' };
 
-/** certificate is null when the alerts are not filtered. */
+/** certificateView is null when the alerts are not filtered by certificate. */
 export function CertificateFilterChip({ certificateView, onPress }) {
   const label = certificateView
     ? formatEndpoint(certificateView)
     : ALL_CERTIFICATES_LABEL;
   return (
-    <ChipGroup>
-      <Chip
-        label={label}
-        accessibilityLabel={`Filter by certificate: ${label}`}
-        trailingIcon="chevron-down"
-        isSelected={certificateView !== null}
-        onPress={onPress}
-      />
-    </ChipGroup>
+    <Chip
+      label={label}
+      accessibilityLabel={`Filter by certificate: ${label}`}
+      trailingIcon="chevron-down"
+      isSelected={certificateView !== null}
+      onPress={onPress}
+    />
   );
 }
 
@@ -44,6 +43,9 @@ function CertificateOption({ certificateView, isSelected, onSelect }) {
   return (
     <OptionRow
       label={formatEndpoint(certificateView)}
+      title={
+        <EndpointText host={certificateView.host} port={certificateView.port} />
+      }
       description={certificateView.label}
       badge={unreadCount > 0 && <Badge label={badgeLabel} tone="link" />}
       isSelected={isSelected}

@@ -9,17 +9,43 @@ import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 const STALE_TITLE = 'No alerts as of the last sync';
 
 /**
- * The empty states of the screen. certificateView is the filter, and
+ * The empty states of the screen. certificateView is the filter, areAllResolved
+ * says that the Unresolved filter hides every loaded alert, and
  * olderAlertsFooter is null once there is nothing older to load.
  */
 export function NoAlerts({
   certificateView,
+  areAllResolved,
   olderAlertsFooter,
   onClearFilter,
 }) {
   const { usedSlotCount } = useEntitlements();
   const { isStale } = useSyncStatus();
 
+  const filterActions = (
+    <>
+      {olderAlertsFooter}
+      <Button
+        label="Show all alerts"
+        variant="secondary"
+        onPress={onClearFilter}
+      />
+    </>
+  );
+
+  if (areAllResolved) {
+    return (
+      <EmptyState
+        icon="check-all"
+        tone="ok"
+        ringRatio={1}
+        title={isStale ? 'All resolved as of the last sync' : 'All resolved'}
+        message={`Every problem in these ${olderAlertsFooter ? 'recent ' : ''}alerts is over.`}
+      >
+        {filterActions}
+      </EmptyState>
+    );
+  }
   if (certificateView !== null) {
     const title = olderAlertsFooter
       ? 'No recent alerts'
@@ -30,12 +56,7 @@ export function NoAlerts({
         title={isStale ? STALE_TITLE : title}
         message={`Reminders and problems for ${formatEndpoint(certificateView)} will appear here.`}
       >
-        {olderAlertsFooter}
-        <Button
-          label="Show all alerts"
-          variant="secondary"
-          onPress={onClearFilter}
-        />
+        {filterActions}
       </EmptyState>
     );
   }

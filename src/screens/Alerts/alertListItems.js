@@ -14,15 +14,18 @@ function formatDayTitle(timeMs, nowMs) {
   }
 }
 
-/** Returns the flat items of the virtualized list: rows, and a header per local day. */
-export function createAlertListItems(events, nowMs) {
-  const days = events.map(event => new Date(event.createdAt).toDateString());
-  return events.flatMap((event, index) => {
+/** Returns the list's items for the value of resolveAlerts: rows, and a header per local day. */
+export function createAlertListItems(alerts, nowMs) {
+  const days = alerts.map(({ event }) =>
+    new Date(event.createdAt).toDateString(),
+  );
+  return alerts.flatMap(({ event, isResolved }, index) => {
     const day = days[index];
     const row = {
       type: 'row',
       key: event.id,
       event,
+      isResolved,
       isFirst: day !== days[index - 1],
       isLast: day !== days[index + 1],
     };

@@ -1,56 +1,74 @@
-import { formatCount, formatEndpoint } from '@certleaf/domain';
-import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@certleaf/domain';
+import { useState } from 'react';
 
 import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
+import { CheckBars } from '../../components/certificates/CheckBars.js';
+import { PagingFooter } from '../../components/sync/PagingFooter.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
-import { ListCard } from '../../components/ui/Card.js';
-import { IconTile } from '../../components/ui/IconTile.js';
-import { ListRow } from '../../components/ui/ListRow.js';
+import { Button } from '../../components/ui/Button.js';
+import { Card } from '../../components/ui/Card.js';
+import { EmptyState } from '../../components/ui/EmptyState.js';
 import { Screen } from '../../components/ui/Screen.js';
-import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
-import { getCheckTitle } from '../../domain/certificates/detailsView.js';
-import { formatDate, formatTime } from '../../domain/format.js';
+import { Timeline } from '../../components/ui/Timeline.js';
+import { useEventPaging } from '../../hooks/data/useEventPaging.js';
+import { useEvents } from '../../hooks/data/useEvents.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
+import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import { getHistoryItems } from './historyItems.js';
 
-function CheckRow({ check, certificateView }) {
-  const { icon, tone } = STATUS_APPEARANCES[check.status];
+const PAGE_SIZE = 40;
+
+function HistoryCards({ certificateView }) {
+  const { id, recentChecks } = certificateView;
+  const { events } = useEvents(id);
+  const paging = useEventPaging(id);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const items = getHistoryItems(certificateView, events, useNowMs());
+  const checkCount = recentChecks.length;
+
   return (
-    <ListRow
-      leading={<IconTile name={icon} tone={tone} />}
-      title={getCheckTitle(check, certificateView)}
-      subtitle={`${formatDate(check.checkedAt)}, ${formatTime(check.checkedAt)}`}
-    />
+    <>
+      <Card
+        title={
+          checkCount === 1
+            ? 'Last check'
+            : `Last ${formatCount(checkCount, 'check')}`
+        }
+      >
+        <CheckBars recentChecks={recentChecks} />
+      </Card>
+      <Card>
+        <Timeline items={items.slice(0, visibleCount)} />
+      </Card>
+      {items.length > visibleCount ? (
+        <Button
+          label="Show more"
+          variant="secondary"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      ) : (
+        paging.hasMore && (
+          <PagingFooter label="Show older alerts" paging={paging} />
+        )
+      )}
+    </>
   );
 }
 
-function CheckHistory({ certificateView }) {
-  const navigation = useNavigation();
-  const { id: certificateId, recentChecks } = certificateView;
-
-  function openAlerts() {
-    navigation.popTo('Tabs', { screen: 'Alerts', params: { certificateId } });
-  }
-
+function History({ certificateView }) {
+  const { syncNow } = useSyncStatus();
   return (
-    <Screen>
+    <Screen onRefresh={syncNow}>
       <SyncBanner />
-      <ListCard>
-        <ListRow
-          leading={<IconTile name="bell-outline" tone="link" />}
-          title="Alert history"
-          subtitle={formatEndpoint(certificateView)}
-          hasChevron
-          onPress={openAlerts}
+      {certificateView.recentChecks.length > 0 ? (
+        <HistoryCards certificateView={certificateView} />
+      ) : (
+        <EmptyState
+          icon="history"
+          title="No checks yet"
+          message="Checks, alerts and replacements will appear here."
         />
-      </ListCard>
-      <ListCard title={formatCount(recentChecks.length, 'recent check')}>
-        {[...recentChecks].reverse().map((check, index) => (
-          <CheckRow
-            key={index}
-            check={check}
-            certificateView={certificateView}
-          />
-        ))}
-      </ListCard>
+      )}
     </Screen>
   );
 }
@@ -58,7 +76,7 @@ function CheckHistory({ certificateView }) {
 export function HistoryScreen({ route }) {
   return (
     <CertificateGuard certificateId={route.params.certificateId}>
-      {certificateView => <CheckHistory certificateView={certificateView} />}
+      {certificateView => <History certificateView={certificateView} />}
     </CertificateGuard>
   );
 }
