@@ -61,10 +61,14 @@ function createBackendControls(page) {
   };
 }
 
-/** Opens a fresh installation. Other options are Playwright context options. */
+/**
+ * Opens a fresh installation. Unless isFirstLaunch, it has already answered the
+ * question about renewals, whose sheet would cover the list. Other options are
+ * Playwright context options.
+ */
 export async function openApp(
   { browser, previewUrl },
-  { isOffline = false, ...contextOptions } = {},
+  { isOffline = false, isFirstLaunch = false, ...contextOptions } = {},
 ) {
   const errors = [];
   const context = await browser.newContext({
@@ -79,6 +83,7 @@ export async function openApp(
   const page = await context.newPage();
   page.on('pageerror', error => errors.push(error));
   const backendControls = createBackendControls(page);
+  const syncNow = () => page.evaluate(() => window.certleaf.syncNow());
 
   async function launch() {
     await page.goto('/');
@@ -97,6 +102,12 @@ export async function openApp(
   if (!isOffline) {
     await backendControls.getIdToken();
   }
+  if (!isOffline && !isFirstLaunch) {
+    await backendControls.callFunction('updateSettings', {
+      autoRenewEnabled: false,
+    });
+    await syncNow();
+  }
 
   return {
     ...backendControls,
@@ -106,7 +117,7 @@ export async function openApp(
     /** Starts the app as a new process, with its storage kept. */
     launch,
     quit: () => page.goto(CLOSED_APP_PATH),
-    syncNow: () => page.evaluate(() => window.certleaf.syncNow()),
+    syncNow,
     openRoute: (name, params) =>
       page.evaluate(
         route => window.certleaf.navigateToRoute(route.name, route.params),

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AutoRenewSheet } from '../components/reminders/AutoRenewSheet.js';
 import { Icon } from '../components/ui/Icon.js';
 import { useEvents } from '../hooks/data/useEvents.js';
 import { AlertsScreen } from '../screens/Alerts/AlertsScreen.js';
@@ -40,6 +41,16 @@ function createAlertsTabOptions(unreadCount) {
   };
 }
 
+/** A sheet opens only while its screen is focused, so the question interrupts no task. */
+function renderWithAutoRenewSheet({ children }) {
+  return (
+    <>
+      {children}
+      <AutoRenewSheet />
+    </>
+  );
+}
+
 export function Tabs() {
   const { tones } = useTheme();
   const insets = useSafeAreaInsets();
@@ -57,6 +68,7 @@ export function Tabs() {
       <Tab.Screen
         name="Certificates"
         component={CertificatesScreen}
+        layout={renderWithAutoRenewSheet}
         options={createTabOptions('Certificates', 'shield-check')}
       />
       <Tab.Screen

@@ -34,6 +34,23 @@ test('an added reminder day is saved in descending order', async () => {
   await waitForSettings(backend, { reminderDays: [30, 14, 10, 7, 3, 1] });
 });
 
+test('"Only if renewal is late" is saved', async () => {
+  const { backend } = await renderSettings();
+
+  await setSwitch('Only if renewal is late', true);
+
+  await waitForSettings(backend, { autoRenewEnabled: true });
+});
+
+test('the check interval is saved', async () => {
+  const { backend } = await renderSettings();
+  await pressText('Check healthy sites');
+
+  await pressLabel('Every 6 hours');
+
+  await waitForSettings(backend, { checkIntervalHours: 6 });
+});
+
 test('a changed reminder day replaces the old one', async () => {
   const { backend } = await renderSettings();
   await pressLabel('Reminder 30 days before expiry');

@@ -39,9 +39,32 @@ function useDismissGesture(onDismiss) {
   return { gesture, dragOffset };
 }
 
+function SheetHeader({ title, onDismiss }) {
+  return (
+    <View style={styles.header}>
+      <AppText
+        variant="header"
+        accessibilityRole="header"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+        style={styles.fill}
+      >
+        {title}
+      </AppText>
+      <IconButton
+        icon="close"
+        label="Close sheet"
+        tone="muted"
+        onPress={onDismiss}
+      />
+    </View>
+  );
+}
+
 function Sheet({
   progress,
   title,
+  header,
   isPadded = false,
   isScrollable = true,
   onDismiss,
@@ -74,23 +97,7 @@ function Sheet({
           <View
             style={[styles.dragHandle, { backgroundColor: colors.outline }]}
           />
-          <View style={styles.header}>
-            <AppText
-              variant="header"
-              accessibilityRole="header"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.5}
-              style={styles.fill}
-            >
-              {title}
-            </AppText>
-            <IconButton
-              icon="close"
-              label="Close sheet"
-              tone="muted"
-              onPress={onDismiss}
-            />
-          </View>
+          {header ?? <SheetHeader title={title} onDismiss={onDismiss} />}
         </View>
       </GestureDetector>
       {isScrollable ? (
@@ -111,6 +118,7 @@ function Sheet({
 /**
  * A sheet of ListRows, or with isPadded a small form. A child that scrolls by
  * itself needs isScrollable={false}, which gives the sheet its full height.
+ * header replaces the row with the title and the close button.
  * Children render outside the current screen, so they cannot call useRoute.
  */
 export function BottomSheet({ isVisible, ...sheetProps }) {

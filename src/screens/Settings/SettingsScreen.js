@@ -1,3 +1,4 @@
+import { MAX_SHORT_LIFETIME_DAYS } from '@certleaf/domain';
 import { View } from 'react-native';
 
 import { RemindersCard } from '../../components/reminders/RemindersCard.js';
@@ -5,11 +6,13 @@ import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { ListTitle } from '../../components/ui/Card.js';
 import { Screen } from '../../components/ui/Screen.js';
 import { Skeleton } from '../../components/ui/Skeleton.js';
+import { SwitchRow } from '../../components/ui/SwitchRow.js';
 import { TabHeader } from '../../components/ui/TabHeader.js';
 import { useSettings } from '../../hooks/data/useSettings.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { AboutCard } from './AboutCard.js';
 import { ChannelsCard } from './ChannelsCard.js';
+import { CheckIntervalRow } from './CheckIntervalRow.js';
 import { DataCard } from './DataCard.js';
 import { DeleteDataCard } from './DeleteDataCard.js';
 import { FailureAlertRow } from './FailureAlertRow.js';
@@ -36,6 +39,17 @@ function SettingsSections() {
           expiryDayAlert={settings.expiryDayAlert}
           onChange={updateSettings}
         >
+          <SwitchRow
+            icon="autorenew"
+            label="Only if renewal is late"
+            description={`For certificates of up to ${MAX_SHORT_LIFETIME_DAYS} days`}
+            value={settings.autoRenewEnabled === true}
+            onValueChange={value => updateSettings({ autoRenewEnabled: value })}
+          />
+          <CheckIntervalRow
+            checkIntervalHours={settings.checkIntervalHours}
+            onChange={updateSettings}
+          />
           <FailureAlertRow
             failAlertAfter={settings.failAlertAfter}
             onChange={updateSettings}
