@@ -1,12 +1,19 @@
-import { DAY_MS, MINUTE_MS } from '@certleaf/domain';
+import { DAY_MS, LIMITS, MINUTE_MS } from '@certleaf/domain';
 
 import { pressButton } from '../driver/userActions.js';
 import {
   listReceivedMails,
   readVerificationCode,
 } from '../servers/channelServers.js';
-import { seedSampleCertificates } from './support/certificates.js';
-import { waitForSnackbarToClose, waitForText } from './support/page.js';
+import {
+  seedAgencyCertificates,
+  seedSampleCertificates,
+} from './support/certificates.js';
+import {
+  scrollToText,
+  waitForSnackbarToClose,
+  waitForText,
+} from './support/page.js';
 
 const RECEIVER_URL = 'https://hooks.example.com';
 const LONG_ADDRESS =
@@ -17,16 +24,19 @@ async function unlockPro(app) {
   await app.syncNow();
 }
 
-async function addVerifiedEmail(app, address) {
-  const { channel } = await app.callFunction('addEmail', { address });
+async function addVerifiedEmail(app, address, fields) {
+  const { channel } = await app.callFunction('addEmail', {
+    address,
+    ...fields,
+  });
   const code = await readVerificationCode(address);
   await app.callFunction('verifyEmail', { channelId: channel.id, code });
 }
 
-async function addWebhook(app, format, path, secret) {
+async function addWebhook(app, format, path, fields) {
   const url = `${RECEIVER_URL}/${path}?token=c2VjcmV0k9Qz`;
-  return (await app.callFunction('addWebhook', { url, format, secret })).channel
-    .id;
+  return (await app.callFunction('addWebhook', { url, format, ...fields }))
+    .channel.id;
 }
 
 async function dispatchAlerts(app) {
@@ -61,12 +71,11 @@ export async function captureEmptyChannels(app, capture) {
 
 export async function captureChannelLimit(app, capture) {
   await unlockPro(app);
-  for (const name of ['ops', 'oncall', 'security', 'billing', 'admin']) {
-    await app.callFunction('addEmail', { address: `${name}@example.com` });
+  for (let index = 0; index < LIMITS.maxWebhookCount; index += 1) {
+    await addWebhook(app, 'generic', `alerts-${index}`);
   }
-  await addWebhook(app, 'generic', 'alerts');
   await app.openRoute('Channels');
-  await waitForText(app.page, 'Remove one to add another');
+  await scrollToText(app.page, 'Remove one to add another');
   await capture('limit');
 
   await app.injectFault('listChannels', 'serverError');
@@ -78,12 +87,9 @@ export async function captureChannelLimit(app, capture) {
 
 export async function captureChannelList(app, capture) {
   await unlockPro(app);
-  const channelId = await addWebhook(
-    app,
-    'dingtalk',
-    'dingtalk-rejected',
-    'SEC1',
-  );
+  const channelId = await addWebhook(app, 'dingtalk', 'dingtalk-rejected', {
+    secret: 'SEC1',
+  });
   await app.callFunction('sendTestWebhook', { channelId });
   await app.callFunction('updateChannel', { channelId, enabled: false });
   await app.advanceClock(2 * DAY_MS);
@@ -105,7 +111,7 @@ export async function captureChannelList(app, capture) {
   await capture('delivery-sheet');
   await pressButton(app.page, 'Close sheet');
 
-  await pressButton(app.page, 'ops@example.com, Verified');
+  await pressButton(app.page, /^ops@example.com, Verified/);
   await capture('edit-email');
   await pressButton(app.page, 'Remove this address');
   await capture('remove-dialog');
@@ -120,6 +126,48 @@ export async function captureChannelList(app, capture) {
   await app.openRoute('Channels');
   await waitForText(app.page, 'Alerts are still sent');
   await capture('offline');
+}
+
+export async function captureClientChannels(app, capture) {
+  const { page } = app;
+  await unlockPro(app);
+  await addVerifiedEmail(app, 'ops@example.com');
+  await addVerifiedEmail(app, 'it@birchdental.example.net', {
+    tags: ['Birch Dental'],
+  });
+  await addWebhook(app, 'slack', 'slack', {
+    name: '#acme-shared',
+    tags: ['Acme'],
+  });
+  const channelId = await addWebhook(app, 'dingtalk', 'dingtalk-rejected', {
+    name: 'Kestrel on-call',
+    tags: ['Kestrel Air', 'Iris Optics'],
+    secret: 'SEC1',
+  });
+  await seedAgencyCertificates(app);
+  await dispatchAlerts(app);
+  await app.callFunction('sendTestWebhook', { channelId });
+
+  await app.openRoute('Settings');
+  await scrollToText(page, '1 failing');
+  await capture('settings-failing');
+  await pressButton(page, /^Email and webhooks/);
+  await waitForText(page, 'Signature rejected');
+  await capture('clients');
+  await pressButton(page, /Failing$/);
+  await capture('failing-webhook');
+  await page.getByRole('radio', { name: 'Slack' }).click();
+  await scrollToText(page, 'It gets the alerts of');
+  await capture('webhook-tags');
+  await pressButton(page, 'Save webhook');
+  await capture('secret-dialog');
+
+  await page.goto('about:blank');
+  await page.setContent(
+    (await listReceivedMails('ops@example.com')).at(-1).html,
+  );
+  await scrollToText(page, 'storefront14');
+  await capture('mail-merged');
 }
 
 export async function captureAddEmail(app, capture) {

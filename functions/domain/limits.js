@@ -27,8 +27,8 @@ export const LIMITS = {
   maxReminderDay: 365,
   maxFailAlertAfter: 10,
 
-  maxEmailCount: 5,
-  maxWebhookCount: 10,
+  maxEmailCount: 20,
+  maxWebhookCount: 20,
 
   verificationCodeLength: 6,
   verificationCodeLifetimeMs: 15 * MINUTE_MS,

@@ -23,6 +23,10 @@ const RETRYING_DELIVERY = buildDelivery({
   httpCode: 503,
   nextAttemptAt: NOW_MS + 5 * MINUTE_MS,
 });
+const FAILING_WEBHOOK = {
+  ...WEBHOOK,
+  failure: { cause: 'webhookNotFound', at: NOW_MS - 5 * MINUTE_MS },
+};
 
 test('each row names the state of its channel', async () => {
   await renderChannels({
@@ -33,11 +37,60 @@ test('each row names the state of its channel', async () => {
     ],
   });
 
-  expect(screen.getByLabelText('ops@example.com, Verified')).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText('ops@example.com, Verified · all certificates'),
+  ).toBeOnTheScreen();
   expect(
     screen.getByLabelText('new@example.com, Not verified: gets no alerts'),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('DingTalk, Turned off')).toBeOnTheScreen();
+});
+
+test('a row has the name, the service and the tags of its channel', async () => {
+  await renderChannels({
+    channels: [{ ...WEBHOOK, name: '#clients', tags: ['Acme', 'Birch'] }],
+  });
+
+  expect(
+    screen.getByLabelText('#clients, DingTalk · Acme and Birch only'),
+  ).toBeOnTheScreen();
+});
+
+test('a failing channel is marked and opens its cause', async () => {
+  await renderChannels({ channels: [FAILING_WEBHOOK] });
+
+  await pressLabel(/^DingTalk.*Failing$/);
+
+  expect(
+    screen.getByText(/^The last message failed 5 min ago. It was deleted/),
+  ).toBeOnTheScreen();
+});
+
+test('a successful test removes the failure', async () => {
+  await renderChannels({
+    channels: [FAILING_WEBHOOK],
+    handlers: { sendTestWebhook: () => ({ delivery: buildDelivery() }) },
+  });
+  await pressLabel(/Failing$/);
+
+  await pressLabel('Send test to DingTalk');
+
+  expect(screen.queryByText('Webhook not found')).toBeNull();
+});
+
+test('Settings counts the failing channels that are turned on', async () => {
+  await renderChannels({
+    routeName: 'Settings',
+    channels: [
+      EMAIL,
+      FAILING_WEBHOOK,
+      { ...FAILING_WEBHOOK, id: 'webhook-2', enabled: false },
+    ],
+  });
+
+  expect(
+    screen.getByLabelText('Email and webhooks, 1 failing'),
+  ).toBeOnTheScreen();
 });
 
 test('a list that failed to load can be retried', async () => {
@@ -66,13 +119,13 @@ test('offline, the cached list stays and its actions are disabled', async () => 
   expect(screen.getByLabelText('Add webhook')).toBeDisabled();
 });
 
-test('with five addresses, the limit is named in place of Add email', async () => {
+test('with 20 addresses, the limit is named in place of Add email', async () => {
   await renderChannels({
-    channels: [...'abcde'].map(id => ({ ...EMAIL, id })),
+    channels: Array.from({ length: 20 }, (_, id) => ({ ...EMAIL, id })),
   });
 
   expect(screen.queryByLabelText('Add email')).toBeNull();
-  expect(screen.getByText('5 is the limit')).toBeOnTheScreen();
+  expect(screen.getByText('20 is the limit')).toBeOnTheScreen();
 });
 
 test('a failed test names its cause and appears in the log', async () => {

@@ -13,6 +13,12 @@ async function submitNewAddress(text, handlers) {
   return app;
 }
 
+async function renderSavedAddress() {
+  const app = await renderChannels({ channels: [EMAIL] });
+  await pressLabel(/^ops@example.com, Verified/);
+  return app;
+}
+
 test('a pasted address is cleaned, added and leads to its verification', async () => {
   await submitNewAddress(' Ops <Ops@Example.com> ');
 
@@ -50,11 +56,32 @@ test('a second try after a failure repeats the id', async () => {
 });
 
 test('a changed address leads to its verification', async () => {
-  await renderChannels({ channels: [EMAIL] });
-  await pressLabel('ops@example.com, Verified');
+  await renderSavedAddress();
 
   await enterText('Email address', 'new@example.com');
   await pressLabel('Send code');
 
   expect(screen.getByText(/We sent it to new@example.com/)).toBeOnTheScreen();
+});
+
+test('a new name is saved without a new code', async () => {
+  const { backend, getCurrentRoute } = await renderSavedAddress();
+
+  await enterText('Name', 'On call');
+  await pressLabel('Save email');
+
+  expect(backend.getRequests('updateChannel')).toEqual([
+    { channelId: EMAIL.id, name: 'On call' },
+  ]);
+  expect(getCurrentRoute().name).toBe('Channels');
+});
+
+test('Send test does not test the saved address while another is shown', async () => {
+  const { backend } = await renderSavedAddress();
+
+  await enterText('Email address', 'new@example.com');
+  await pressLabel(/^Send test/);
+
+  expect(screen.getByText(/^Verify the new address first/)).toBeOnTheScreen();
+  expect(backend.getRequests('sendTestEmail')).toEqual([]);
 });

@@ -26,7 +26,7 @@ test('the sixth digit verifies the address and returns to the list', async () =>
   expect(backend.getRequests('verifyEmail')).toEqual([
     { channelId: EMAIL.id, code: '481902' },
   ]);
-  expect(screen.getByLabelText('ops@example.com, Verified')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^ops@example.com, Verified/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,8 +1,9 @@
 import { getWebhookSecretError } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
-import { WEBHOOK } from '../support/channelRecords.js';
+import { buildDelivery, WEBHOOK } from '../support/channelRecords.js';
 import { createErrorHandler } from '../support/handlers.js';
+import { buildCertificate } from '../support/records.js';
 import { renderChannels } from './support/renderChannels.js';
 import { enterText, pressLabel, setSwitch } from './support/userActions.js';
 
@@ -18,7 +19,7 @@ async function renderNewWebhook(url, handlers) {
 
 async function renderSavedWebhook(handlers) {
   const app = await renderChannels({ channels: [WEBHOOK], handlers });
-  await pressLabel('DingTalk, oapi.dingtalk.com/…k9Qz');
+  await pressLabel('DingTalk, …k9Qz · all certificates');
   return app;
 }
 
@@ -113,6 +114,72 @@ test('a removed secret is saved as null', async () => {
   expect(backend.getRequests('updateChannel')).toEqual([
     { channelId: WEBHOOK.id, secret: null },
   ]);
+});
+
+test('Send test uses the URL and format in the form', async () => {
+  const { backend } = await renderSavedWebhook({
+    sendTestWebhook: () => ({ delivery: buildDelivery() }),
+  });
+
+  await enterText('Webhook URL', SLACK_URL);
+  await pressLabel(/^Send test/);
+
+  expect(backend.getRequests('sendTestWebhook')).toMatchObject([
+    { channelId: WEBHOOK.id, url: SLACK_URL, format: 'slack' },
+  ]);
+});
+
+test('Send test sends nothing while the URL in the form is invalid', async () => {
+  const { backend } = await renderSavedWebhook();
+
+  await enterText('Webhook URL', 'http://hooks.example.com');
+  await pressLabel(/^Send test/);
+
+  expect(screen.getByText(/must start with https/)).toBeOnTheScreen();
+  expect(backend.getRequests('sendTestWebhook')).toEqual([]);
+});
+
+test('a format that deletes the secret is saved only after confirmation', async () => {
+  const { backend } = await renderSavedWebhook();
+  await enterText('Webhook URL', SLACK_URL);
+  await pressLabel('Save webhook');
+  expect(backend.getRequests('updateChannel')).toEqual([]);
+
+  await pressLabel('Delete and save');
+
+  expect(backend.getRequests('updateChannel')).toEqual([
+    { channelId: WEBHOOK.id, url: SLACK_URL, format: 'slack' },
+  ]);
+});
+
+test('a webhook is added with its name and tags', async () => {
+  const { backend } = await renderChannels({
+    certificates: [buildCertificate({ tags: ['Acme', 'Birch'] })],
+  });
+  await pressLabel('Add webhook');
+  await enterText('Webhook URL', SLACK_URL);
+
+  await enterText('Name', ' #acme ');
+  await pressLabel('Acme');
+  await pressLabel('Save webhook');
+
+  expect(backend.getRequests('addWebhook')).toMatchObject([
+    { name: '#acme', tags: ['Acme'] },
+  ]);
+});
+
+test('the form offers no tags while none exists', async () => {
+  await renderSavedWebhook();
+
+  expect(screen.queryByLabelText('New tag')).toBeNull();
+});
+
+test('a tag that no certificate has is explained', async () => {
+  await renderChannels({ channels: [{ ...WEBHOOK, tags: ['Acme'] }] });
+
+  await pressLabel(/^DingTalk/);
+
+  expect(screen.getByText(/^No certificate has this tag/)).toBeOnTheScreen();
 });
 
 test('the switch turns the channel off at once', async () => {

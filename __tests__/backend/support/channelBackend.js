@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { MINUTE_MS } from '@certleaf/domain';
 
 import { createPendingMessage } from '../../../functions/application/channels/queueMessages.js';
@@ -18,21 +16,21 @@ async function createProClient({ clock, createClient, firestore }, mails) {
 
   const getLastCode = () => mails.at(-1).text.match(/\d{6}/)[0];
 
-  async function addEmail(address = ADDRESS) {
-    return (await callFunction('addEmail', { address })).channel.id;
+  async function addEmail(address = ADDRESS, fields = {}) {
+    return (await callFunction('addEmail', { address, ...fields })).channel.id;
   }
 
-  async function addVerifiedEmail(address) {
-    const channelId = await addEmail(address);
+  async function addVerifiedEmail(address, fields) {
+    const channelId = await addEmail(address, fields);
     await callFunction('verifyEmail', { channelId, code: getLastCode() });
     mails.pop();
     return channelId;
   }
 
-  async function addWebhook(format, { path = format, secret } = {}) {
+  async function addWebhook(format, { path = format, ...fields } = {}) {
     const url = `${RECEIVER_URL}/${path}`;
-    return (await callFunction('addWebhook', { url, format, secret })).channel
-      .id;
+    return (await callFunction('addWebhook', { url, format, ...fields }))
+      .channel.id;
   }
 
   function storeEvents(events = [createEvent()]) {
@@ -50,7 +48,7 @@ async function createProClient({ clock, createClient, firestore }, mails) {
     for (let index = 0; index < mailCount; index += 1) {
       const message = createPendingMessage(
         { id: channelId, kind: 'email' },
-        { batchId: randomUUID(), eventIds: [event.id] },
+        [event.id],
         clock.getNowMs(),
       );
       batch.set(

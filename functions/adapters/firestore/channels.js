@@ -5,6 +5,7 @@ import {
   toRecord,
 } from './documents.js';
 import {
+  getCertificatesRef,
   getChannelsRef,
   getDeliveriesRef,
   getEventsRef,
@@ -24,6 +25,12 @@ export function createChannelAdapter(firestore) {
       .where(fieldName, '==', value)
       .get();
     return docs.map(toRecordWithInstallationId)[0] ?? null;
+  }
+
+  /** Omits the records that were deleted. */
+  async function getRecords(collectionRef, ids) {
+    const references = ids.map(id => collectionRef.doc(id));
+    return (await getExistingDocuments(firestore, references)).map(toRecord);
   }
 
   return {
@@ -50,13 +57,11 @@ export function createChannelAdapter(firestore) {
       };
     },
 
-    /** Omits the events that were deleted with their certificate. */
-    async getEvents(installationId, eventIds) {
-      const eventsRef = getEventsRef(firestore, installationId);
-      const references = eventIds.map(eventId => eventsRef.doc(eventId));
-      const documents = await getExistingDocuments(firestore, references);
-      return documents.map(toRecord);
-    },
+    getEvents: (installationId, eventIds) =>
+      getRecords(getEventsRef(firestore, installationId), eventIds),
+
+    getCertificates: (installationId, certificateIds) =>
+      getRecords(getCertificatesRef(firestore, installationId), certificateIds),
 
     findChannelByUnsubscribeToken: token =>
       findRecord('channels', 'unsubscribeToken', token),

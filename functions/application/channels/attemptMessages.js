@@ -1,11 +1,7 @@
-import {
-  CHANNEL_KINDS,
-  SECOND_MS,
-  selectDueMessages,
-  sortByUrgency,
-} from '@certleaf/domain';
+import { CHANNEL_KINDS, SECOND_MS, selectDueMessages } from '@certleaf/domain';
 import pLimit from 'p-limit';
 
+import { createAlertDataLoader } from './alertData.js';
 import { acquireLease, sendLeasedMessage } from './messageLease.js';
 
 // Per channel kind. Two jobs on one instance then open 4,000 of the 5,000
@@ -36,25 +32,13 @@ function getWorkerCount(channelKind, messageCount) {
   );
 }
 
-/** Returns a loader that reads the events of a batch once for all channels. */
-function createEventLoader({ channels }) {
-  const eventsByKey = new Map();
-
-  return ({ installationId, batchId, eventIds }) => {
-    // During a transfer, a batch can have messages under two installations.
-    const key = `${installationId}/${batchId}`;
-    if (!eventsByKey.has(key)) {
-      eventsByKey.set(
-        key,
-        channels.getEvents(installationId, eventIds).then(sortByUrgency),
-      );
-    }
-    return eventsByKey.get(key);
-  };
-}
-
 /** Attempts the messages of channelKind, and returns the status of each attempt. */
-async function attemptChannelKind(adapters, channelKind, messages, loadEvents) {
+async function attemptChannelKind(
+  adapters,
+  channelKind,
+  messages,
+  loadAlertData,
+) {
   const startedAt = adapters.clock.getNowMs();
   const hasTimeLeft = () =>
     adapters.clock.getNowMs() - startedAt <= LAST_ATTEMPT_START_MS;
@@ -70,7 +54,7 @@ async function attemptChannelKind(adapters, channelKind, messages, loadEvents) {
   async function attemptMessage(message) {
     try {
       const lease = await runLimited(() =>
-        hasTimeLeft() ? acquireLease(adapters, message, loadEvents) : null,
+        hasTimeLeft() ? acquireLease(adapters, message, loadAlertData) : null,
       );
       return lease
         ? await sendLeasedMessage(adapters, lease)
@@ -106,10 +90,10 @@ async function attemptChannelKind(adapters, channelKind, messages, loadEvents) {
 
 /** Attempts the due messages, and returns the number of attempts by status. */
 export async function attemptMessages(adapters, messages) {
-  const loadEvents = createEventLoader(adapters);
+  const loadAlertData = createAlertDataLoader(adapters);
   const statusLists = await Promise.all(
     CHANNEL_KINDS.map(channelKind =>
-      attemptChannelKind(adapters, channelKind, messages, loadEvents),
+      attemptChannelKind(adapters, channelKind, messages, loadAlertData),
     ),
   );
 

@@ -9,7 +9,7 @@ const MAX_COUNT_BY_KIND = {
 
 /** Returns channel without its code hash, token, secret and full URL. */
 export function toPublicChannel(channel) {
-  const { id, kind, enabled, createdAt } = channel;
+  const { id, kind, enabled, createdAt, name, tags, failure } = channel;
   const details =
     kind === 'email'
       ? {
@@ -23,7 +23,14 @@ export function toPublicChannel(channel) {
           hasSecret: channel.secret !== null,
         };
 
-  return { id, kind, enabled, createdAt, ...details };
+  return { id, kind, enabled, createdAt, name, tags, failure, ...details };
+}
+
+/** Returns whether both channels send the same request to the same receiver. */
+export function hasSameTarget(channel, otherChannel) {
+  return ['address', 'url', 'format', 'secret'].every(
+    field => channel[field] === otherChannel[field],
+  );
 }
 
 /** Throws unless channel exists and, if expectedKind is given, has that kind. */

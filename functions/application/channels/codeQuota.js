@@ -96,3 +96,28 @@ export async function releaseCodeQuota(
     transaction.setIssuedCodes(id, otherCodes, issuedAt);
   }
 }
+
+/**
+ * Removes the codes of a verified address from the installation's quota, so
+ * that maxEmailCount addresses can be added in a day. The mailbox's stays.
+ */
+export async function releaseVerifiedCodes(
+  transaction,
+  installationId,
+  address,
+  nowMs,
+) {
+  const [{ id, issuedCodes }] = await readQuotas(
+    transaction,
+    installationId,
+    address,
+    nowMs,
+  );
+  const addressHash = hashText(address);
+
+  transaction.setIssuedCodes(
+    id,
+    issuedCodes.filter(code => code.addressHash !== addressHash),
+    nowMs,
+  );
+}

@@ -14,6 +14,7 @@ function createAddressFields(address) {
   return {
     address,
     enabled: true,
+    failure: null,
     unsubscribeToken: randomBytes(32).toString('hex'),
   };
 }
@@ -55,11 +56,12 @@ async function saveWithNewCode(
 export function addEmail(
   adapters,
   installationId,
-  { id = randomUUID(), address },
+  { id = randomUUID(), address, ...commonFields },
 ) {
   const channel = createRecord(EMAIL_CHANNEL_DEFAULTS, {
     id,
     createdAt: adapters.clock.getNowMs(),
+    ...commonFields,
     ...createAddressFields(address),
   });
 
@@ -71,13 +73,13 @@ export function addEmail(
 export function changeEmailAddress(
   adapters,
   installationId,
-  { channelId, address },
+  { channelId, address, ...commonFields },
 ) {
   return saveWithNewCode(adapters, installationId, channelId, channel => {
     assertChannelExists(channel, channelId, 'email');
     return channel.address === address
       ? null
-      : { ...channel, ...createAddressFields(address) };
+      : { ...channel, ...commonFields, ...createAddressFields(address) };
   });
 }
 

@@ -6,8 +6,8 @@ import {
   toPublicChannel,
 } from './channelRecord.js';
 import {
-  validateWebhookSecret,
-  validateWebhookUrl,
+  applyWebhookChanges,
+  validateWebhookChanges,
 } from './webhookChannels.js';
 
 export async function listChannels(adapters, installationId) {
@@ -16,30 +16,23 @@ export async function listChannels(adapters, installationId) {
   return { channels: channels.map(toPublicChannel) };
 }
 
-/** enabled applies to any channel; url, format and secret only to a webhook. */
+/** enabled, name and tags apply to any channel; the rest only to a webhook. */
 export async function updateChannel(adapters, installationId, request) {
-  const { channelId, enabled, ...webhookChanges } = request;
-  const hasWebhookChanges = Object.keys(webhookChanges).length > 0;
-  if (request.url !== undefined) {
-    webhookChanges.url = await validateWebhookUrl(adapters, request.url);
-  }
+  const { channelId, enabled, name, tags, ...webhookFields } = request;
+  const webhookChanges = await validateWebhookChanges(adapters, webhookFields);
 
   return adapters.installations.runTransaction(
     installationId,
     async transaction => {
       const storedChannel = await transaction.getChannel(channelId);
-      assertChannelExists(
-        storedChannel,
-        channelId,
-        hasWebhookChanges ? 'webhook' : null,
-      );
+      assertChannelExists(storedChannel, channelId);
       const channel = {
-        ...storedChannel,
-        ...webhookChanges,
+        ...applyWebhookChanges(storedChannel, webhookChanges),
         enabled: enabled ?? storedChannel.enabled,
+        name: name === undefined ? storedChannel.name : name,
+        tags: tags ?? storedChannel.tags,
       };
-      if (hasWebhookChanges) {
-        channel.secret = validateWebhookSecret(channel);
+      if (channel.url !== storedChannel.url) {
         await assertChannelAllowed(transaction, channel);
       }
 

@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import {
   DELIVERY_RETRY_DELAYS_MS,
+  filterByChannelScope,
   isChannelActive,
   MINUTE_MS,
 } from '@certleaf/domain';
 
+import { writeDeliveryResult } from './deliveryResult.js';
 import { sendMessage } from './sendMessage.js';
 
 /** Longer than any attempt. After a crash, the message is due when it expires. */
@@ -27,18 +29,19 @@ async function cancelMessage(transaction, { id, lastDeliveryId }) {
   transaction.deleteMessage(id);
 }
 
-async function writeLease(transaction, dueMessage, events, nowMs) {
+async function writeLease(transaction, dueMessage, alertData, nowMs) {
   const { message, channel, installation, isTransferring } =
     await transaction.getMessageRecords(dueMessage);
   if (isTransferring || message?.nextAttemptAt !== dueMessage.nextAttemptAt) {
     return null;
   }
   const isSendable =
-    events.length > 0 &&
-    installation?.proOwned &&
-    channel &&
-    isChannelActive(channel);
-  if (!isSendable) {
+    installation?.proOwned && channel && isChannelActive(channel);
+  // The tags of the channel or of a certificate can change before any attempt.
+  const events = isSendable
+    ? filterByChannelScope(channel, alertData).events
+    : [];
+  if (events.length === 0) {
     await cancelMessage(transaction, message);
     return null;
   }
@@ -66,13 +69,13 @@ async function writeLease(transaction, dueMessage, events, nowMs) {
 export async function acquireLease(
   { clock, installations },
   dueMessage,
-  loadEvents,
+  loadAlertData,
 ) {
-  const events = await loadEvents(dueMessage);
+  const alertData = await loadAlertData(dueMessage);
   const lease = await installations.runTransaction(
     dueMessage.installationId,
     transaction =>
-      writeLease(transaction, dueMessage, events, clock.getNowMs()),
+      writeLease(transaction, dueMessage, alertData, clock.getNowMs()),
   );
   const isUsable =
     lease && lease.expiresAt - clock.getNowMs() >= MIN_REMAINING_LEASE_MS;
@@ -84,9 +87,11 @@ export async function acquireLease(
  * Returns whether message is under the transaction's installation. Writes
  * nothing if the lease was lost or the cloud data was deleted.
  */
-async function writeAttempt(transaction, message, delivery) {
+async function writeAttempt(transaction, attempt) {
+  const { message, delivery } = attempt;
   const {
     message: storedMessage,
+    channel,
     installation,
     isTransferring,
   } = await transaction.getMessageRecords(message);
@@ -95,7 +100,7 @@ async function writeAttempt(transaction, message, delivery) {
     return storedMessage !== null;
   }
 
-  transaction.setDelivery(delivery);
+  writeDeliveryResult(transaction, channel, attempt);
   if (delivery.status === 'retrying') {
     transaction.setMessage({
       ...message,
@@ -110,20 +115,15 @@ async function writeAttempt(transaction, message, delivery) {
 }
 
 /** Follows a message that a transfer has moved, or it would be sent again. */
-async function recordAttempt(adapters, installationId, message, delivery) {
+async function recordAttempt(adapters, installationId, attempt) {
   const isFound = await adapters.installations.runTransaction(
     installationId,
-    transaction => writeAttempt(transaction, message, delivery),
+    transaction => writeAttempt(transaction, attempt),
   );
   const movedMessage =
-    !isFound && (await adapters.channels.findMessage(message.id));
+    !isFound && (await adapters.channels.findMessage(attempt.message.id));
   if (movedMessage) {
-    await recordAttempt(
-      adapters,
-      movedMessage.installationId,
-      message,
-      delivery,
-    );
+    await recordAttempt(adapters, movedMessage.installationId, attempt);
   }
 }
 
@@ -147,6 +147,6 @@ export async function sendLeasedMessage(
     message.attemptCount + 1,
   );
   const delivery = scheduleRetry(attempt);
-  await recordAttempt(adapters, installationId, message, delivery);
+  await recordAttempt(adapters, installationId, { message, channel, delivery });
   return { status: delivery.status, isThrottled: attempt.isThrottled };
 }

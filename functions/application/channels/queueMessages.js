@@ -1,18 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
-import { isBurstReady, isChannelActive } from '@certleaf/domain';
+import {
+  filterByChannelScope,
+  isBurstReady,
+  isChannelActive,
+} from '@certleaf/domain';
+
+import { loadAlertData } from './alertData.js';
 
 // A message stores event ids only: 2,000 take 74 KB of a document's 1 MiB, and
-// the commit for 15 channels stays near 2 MB. The next run takes the rest.
+// the commit for 40 channels stays near 4 MB. The next run takes the rest.
 const MAX_EVENT_COUNT = 2000;
 
-/** Messages with the same batchId must have the same eventIds. */
-export function createPendingMessage(channel, { batchId, eventIds }, nowMs) {
+export function createPendingMessage(channel, eventIds, nowMs) {
   return {
     id: randomUUID(),
     channelId: channel.id,
     channelKind: channel.kind,
-    batchId,
     eventIds,
     createdAt: nowMs,
     attemptCount: 0,
@@ -22,26 +26,47 @@ export function createPendingMessage(channel, { batchId, eventIds }, nowMs) {
   };
 }
 
-async function writeMessages(transaction, listedEventIds, channels, nowMs) {
+/** Returns {channel, eventIds} with those of eventIds that each active channel gets. */
+async function listRecipients(adapters, installationId, eventIds) {
+  const channels = (
+    await adapters.channels.listChannels(installationId)
+  ).filter(isChannelActive);
+  if (channels.every(({ tags }) => tags.length === 0)) {
+    return channels.map(channel => ({ channel, eventIds }));
+  }
+  const alertData = await loadAlertData(adapters, installationId, eventIds);
+  return channels.map(channel => ({
+    channel,
+    eventIds: filterByChannelScope(channel, alertData).events.map(
+      ({ id }) => id,
+    ),
+  }));
+}
+
+async function writeMessages(transaction, listedEventIds, recipients, nowMs) {
   // Another job may have queued some since they were listed.
-  const eventIds = await transaction.filterPendingEventIds(listedEventIds);
+  const pendingIds = new Set(
+    await transaction.filterPendingEventIds(listedEventIds),
+  );
   const installation = await transaction.getInstallation();
 
-  eventIds.forEach(transaction.clearDispatchPending);
-  if (eventIds.length === 0 || !installation?.proOwned) {
+  pendingIds.forEach(transaction.clearDispatchPending);
+  if (!installation?.proOwned) {
     return [];
   }
-  const batch = { batchId: randomUUID(), eventIds };
-  const messages = channels
-    .filter(isChannelActive)
-    .map(channel => createPendingMessage(channel, batch, nowMs));
+  const isPending = eventId => pendingIds.has(eventId);
+  const messages = recipients
+    .map(({ channel, eventIds }) =>
+      createPendingMessage(channel, eventIds.filter(isPending), nowMs),
+    )
+    .filter(({ eventIds }) => eventIds.length > 0);
   messages.forEach(transaction.setMessage);
   return messages;
 }
 
 /**
- * Atomically turns a ready burst of events into one message per active channel.
- * Returns those messages, each with its installationId.
+ * Atomically turns a ready burst of events into one message per channel that
+ * gets any. Returns those messages, each with its installationId.
  */
 export async function queueMessages(adapters, installationId) {
   const nowMs = adapters.clock.getNowMs();
@@ -56,10 +81,10 @@ export async function queueMessages(adapters, installationId) {
   }
 
   const eventIds = pendingEvents.map(({ id }) => id);
-  const channels = await adapters.channels.listChannels(installationId);
+  const recipients = await listRecipients(adapters, installationId, eventIds);
   const messages = await adapters.installations.runTransaction(
     installationId,
-    transaction => writeMessages(transaction, eventIds, channels, nowMs),
+    transaction => writeMessages(transaction, eventIds, recipients, nowMs),
   );
   return messages.map(message => ({ ...message, installationId }));
 }

@@ -3,17 +3,25 @@ import { randomUUID } from 'node:crypto';
 import { isChannelActive, RequestError } from '@certleaf/domain';
 
 import { assertChannelEnabled, assertChannelExists } from './channelRecord.js';
+import { writeDeliveryResult } from './deliveryResult.js';
 import { sendMessage } from './sendMessage.js';
+import {
+  applyWebhookChanges,
+  validateWebhookChanges,
+} from './webhookChannels.js';
 
-/** A test has one attempt. Its id is the id of its Delivery. */
+/**
+ * A test has one attempt. Its id is the id of its Delivery. webhookFields
+ * replace the stored ones for this test, and are not saved.
+ */
 async function sendTest(
   adapters,
   installationId,
-  { id = randomUUID(), channelId },
+  { id = randomUUID(), channelId, ...webhookFields },
   kind,
 ) {
   const { clock, installations } = adapters;
-  const [channel, storedDelivery] = await installations.runTransaction(
+  const [storedChannel, storedDelivery] = await installations.runTransaction(
     installationId,
     transaction =>
       Promise.all([
@@ -24,7 +32,11 @@ async function sendTest(
   if (storedDelivery) {
     return { delivery: storedDelivery };
   }
-  assertChannelExists(channel, channelId, kind);
+  assertChannelExists(storedChannel, channelId, kind);
+  const channel = applyWebhookChanges(
+    storedChannel,
+    await validateWebhookChanges(adapters, webhookFields),
+  );
   assertChannelEnabled(channel);
   if (!isChannelActive(channel)) {
     throw new RequestError(
@@ -42,7 +54,8 @@ async function sendTest(
     // The cloud data may have been deleted during the attempt.
     const installation = await transaction.getInstallation();
     if (installation?.proOwned) {
-      transaction.setDelivery(delivery);
+      const latestChannel = await transaction.getChannel(channelId);
+      writeDeliveryResult(transaction, latestChannel, { channel, delivery });
     }
   });
   return { delivery };

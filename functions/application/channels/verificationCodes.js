@@ -4,7 +4,11 @@ import { LIMITS, RequestError } from '@certleaf/domain';
 import { compare, hash } from 'bcryptjs';
 
 import { assertChannelExists, toPublicChannel } from './channelRecord.js';
-import { consumeCodeQuota, releaseCodeQuota } from './codeQuota.js';
+import {
+  consumeCodeQuota,
+  releaseCodeQuota,
+  releaseVerifiedCodes,
+} from './codeQuota.js';
 import { buildVerificationMail } from './mail/verificationMail.js';
 
 const BCRYPT_COST = 10;
@@ -120,7 +124,12 @@ function assertCodeUsable({ verifyAttemptCount, verifyCodeSentAt }, nowMs) {
 }
 
 /** The transaction serializes concurrent guesses, so each one is counted. */
-async function applyAttempt(transaction, { channelId, code }, nowMs) {
+async function applyAttempt(
+  transaction,
+  installationId,
+  { channelId, code },
+  nowMs,
+) {
   const channel = await transaction.getChannel(channelId);
   assertChannelExists(channel, channelId, 'email');
   if (channel.verified) {
@@ -131,6 +140,14 @@ async function applyAttempt(transaction, { channelId, code }, nowMs) {
   const nextChannel = (await compare(code, channel.verifyCodeHash))
     ? { ...channel, verified: true, verifyCodeHash: null }
     : { ...channel, verifyAttemptCount: channel.verifyAttemptCount + 1 };
+  if (nextChannel.verified) {
+    await releaseVerifiedCodes(
+      transaction,
+      installationId,
+      channel.address,
+      nowMs,
+    );
+  }
   transaction.setChannel(nextChannel);
   return nextChannel;
 }
@@ -139,7 +156,12 @@ export async function verifyEmail(adapters, installationId, request) {
   const channel = await adapters.installations.runTransaction(
     installationId,
     transaction =>
-      applyAttempt(transaction, request, adapters.clock.getNowMs()),
+      applyAttempt(
+        transaction,
+        installationId,
+        request,
+        adapters.clock.getNowMs(),
+      ),
   );
   if (!channel.verified) {
     throw new RequestError(

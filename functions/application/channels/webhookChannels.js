@@ -9,7 +9,12 @@ import {
   WEBHOOK_FORMATS,
 } from '@certleaf/domain';
 
-import { assertChannelAllowed, toPublicChannel } from './channelRecord.js';
+import {
+  assertChannelAllowed,
+  assertChannelExists,
+  hasSameTarget,
+  toPublicChannel,
+} from './channelRecord.js';
 
 // The messages omit the URL and the secret, because errors are logged.
 function createUrlError(reason) {
@@ -21,7 +26,7 @@ function createUrlError(reason) {
 }
 
 /** Returns the normalized URL. A name that does not resolve yet is accepted. */
-export async function validateWebhookUrl({ webhookClient }, input) {
+async function validateWebhookUrl({ webhookClient }, input) {
   const { url, host, error } = parseWebhookUrl(input);
   if (error) {
     throw createUrlError(error);
@@ -34,7 +39,7 @@ export async function validateWebhookUrl({ webhookClient }, input) {
 }
 
 /** Returns the secret to store: null if it is empty or format does not sign. */
-export function validateWebhookSecret({ format, secret }) {
+function validateWebhookSecret({ format, secret }) {
   if (getWebhookSecretError(format, secret)) {
     throw new RequestError(
       'invalid-argument',
@@ -45,11 +50,32 @@ export function validateWebhookSecret({ format, secret }) {
   return secret && WEBHOOK_FORMATS[format].supportsSecret ? secret : null;
 }
 
+/** Returns changes, {url?, format?, secret?}, with a validated url. */
+export async function validateWebhookChanges(adapters, changes) {
+  return changes.url === undefined
+    ? changes
+    : { ...changes, url: await validateWebhookUrl(adapters, changes.url) };
+}
+
+/** Throws if there are changes and storedChannel is not a webhook. */
+export function applyWebhookChanges(storedChannel, changes) {
+  if (Object.keys(changes).length === 0) {
+    return storedChannel;
+  }
+  assertChannelExists(storedChannel, storedChannel.id, 'webhook');
+  const channel = { ...storedChannel, ...changes };
+  channel.secret = validateWebhookSecret(channel);
+
+  return hasSameTarget(channel, storedChannel)
+    ? channel
+    : { ...channel, failure: null };
+}
+
 export async function addWebhook(adapters, installationId, request) {
   const newChannel = createRecord(WEBHOOK_CHANNEL_DEFAULTS, {
+    ...request,
     id: request.id ?? randomUUID(),
     url: await validateWebhookUrl(adapters, request.url),
-    format: request.format,
     secret: validateWebhookSecret(request),
     createdAt: adapters.clock.getNowMs(),
   });

@@ -7,6 +7,12 @@ const COMMON_DEFAULTS = {
   enabled: true,
   // When it was added.
   createdAt: null,
+  // The user's name for it, such as a chat channel's.
+  name: null,
+  // It gets only the alerts of certificates with one of these. Empty means all.
+  tags: [],
+  // {cause, at} if the last finished message failed all of its attempts.
+  failure: null,
 };
 
 export const EMAIL_CHANNEL_DEFAULTS = {

@@ -1,3 +1,5 @@
+import { getChannelFailure } from '@certleaf/domain';
+
 import {
   getQueryId,
   upsertQueryResult,
@@ -74,11 +76,28 @@ export async function deleteChannel(services, channelId) {
   }));
 }
 
-/** Returns the Delivery of a test message, and adds it to the cached log. */
-export async function sendTestMessage(services, channel) {
+function cacheChannelFailure(services, delivery) {
+  return updateCachedResponse(
+    services,
+    'listChannels',
+    ({ channels = [] }) => ({
+      channels: channels.map(channel =>
+        channel.id === delivery.channelId
+          ? { ...channel, failure: getChannelFailure(delivery) }
+          : channel,
+      ),
+    }),
+  );
+}
+
+/**
+ * Returns the Delivery of a test message, and caches it. targetChanges has the
+ * unsaved url, format and secret of a webhook.
+ */
+export async function sendTestMessage(services, channel, targetChanges = {}) {
   const { delivery } = await services.api.callFunction(
     channel.kind === 'email' ? 'sendTestEmail' : 'sendTestWebhook',
-    { id: services.createId(), channelId: channel.id },
+    { id: services.createId(), channelId: channel.id, ...targetChanges },
   );
   await updateCachedResponse(
     services,
@@ -88,5 +107,8 @@ export async function sendTestMessage(services, channel) {
       pageCursor,
     }),
   );
+  if (Object.keys(targetChanges).length === 0) {
+    await cacheChannelFailure(services, delivery);
+  }
   return delivery;
 }

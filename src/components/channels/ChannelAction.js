@@ -10,14 +10,25 @@ import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
 import { Button } from '../ui/Button.js';
 
-/** The button of an enabled channel: Verify, or once verified Send test. */
-export function ChannelAction({ channel }) {
+/**
+ * The button of an enabled channel: Verify, or once verified Send test. On the
+ * channel's own screen, the test uses the unsaved values of form.
+ */
+export function ChannelAction({ channel, form }) {
   const navigation = useNavigation();
   const services = useServices();
   const { showMessage } = useSnackbar();
   const { isOnline } = useSyncStatus();
   const testAction = useAsyncAction(async () => {
-    showMessage(formatTestResult(await sendTestMessage(services, channel)));
+    if (form && !form.validateTarget()) {
+      return;
+    }
+    const delivery = await sendTestMessage(
+      services,
+      channel,
+      form?.targetChanges,
+    );
+    showMessage(formatTestResult(delivery));
   }, getChannelErrorMessage);
   const name = getChannelName(channel);
 

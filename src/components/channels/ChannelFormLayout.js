@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 
+import { isChannelFailing } from '../../domain/channels/channelText.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { SyncBanner } from '../sync/SyncBanner.js';
 import { Button } from '../ui/Button.js';
 import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 import { Screen } from '../ui/Screen.js';
+import { ChannelFailureBanner } from './ChannelFailureBanner.js';
+import { ChannelOptionsCard } from './ChannelOptionsCard.js';
 import { ChannelStatusCard } from './ChannelStatusCard.js';
 import { RemoveChannelCard } from './RemoveChannelCard.js';
 
@@ -13,6 +16,7 @@ import { RemoveChannelCard } from './RemoveChannelCard.js';
 export function ChannelFormLayout({
   title,
   saveLabel,
+  namePlaceholder,
   channel,
   form,
   formExit,
@@ -37,8 +41,15 @@ export function ChannelFormLayout({
   return (
     <Screen footer={(!channel || form.hasChanges) && saveButton}>
       <SyncBanner message="Connect to save changes." />
-      {channel && <ChannelStatusCard channel={channel} />}
+      {channel && isChannelFailing(channel) && (
+        <ChannelFailureBanner failure={channel.failure} />
+      )}
+      {channel && <ChannelStatusCard channel={channel} form={form} />}
       {children}
+      <ChannelOptionsCard
+        options={form.options}
+        namePlaceholder={namePlaceholder}
+      />
       {channel && (
         <RemoveChannelCard channel={channel} onRemoved={formExit.leaveScreen} />
       )}

@@ -12,7 +12,7 @@ import { SwitchRow } from '../ui/SwitchRow.js';
 import { ChannelRow } from './ChannelRow.js';
 
 /** A saved channel with its on/off switch, which saves at once. */
-export function ChannelStatusCard({ channel }) {
+export function ChannelStatusCard({ channel, form }) {
   const services = useServices();
   const { isOnline } = useSyncStatus();
   const [requestedValue, setRequestedValue] = useState(channel.enabled);
@@ -26,7 +26,7 @@ export function ChannelStatusCard({ channel }) {
 
   return (
     <ListCard>
-      <ChannelRow channel={channel} />
+      <ChannelRow channel={channel} form={form} />
       <View style={styles.switch}>
         <SwitchRow
           label="Send alerts here"

@@ -8,6 +8,9 @@ import { getErrorMessage } from '../errors/errorMessages.js';
 import { formatDate, formatTime } from '../format.js';
 import { describeFailureCause } from './failureCauses.js';
 
+/** For the snackbar: on a small screen, the field with the error can be out of view. */
+export const INVALID_FIELD_MESSAGE = 'Check the marked field first.';
+
 const ATTEMPT_LIMIT_MESSAGE = 'Too many wrong tries. Send a new code.';
 
 /** Returns the user-facing message for an error of a channel function. */

@@ -10,7 +10,10 @@ import { useEmailForm } from './useEmailForm.js';
 export function EmailChannelScreen({ route }) {
   const channel = useChannel(route.params?.channelId);
   const isNew = channel === null;
-  const form = useEmailForm(channel, openVerification);
+  const form = useEmailForm(channel, {
+    onCodeSent: openVerification,
+    onSaved: () => formExit.leaveScreen(),
+  });
   const formExit = useFormExit(form.hasChanges);
 
   function openVerification({ id }) {
@@ -22,7 +25,8 @@ export function EmailChannelScreen({ route }) {
   return (
     <ChannelFormLayout
       title={isNew ? 'Add email' : 'Email'}
-      saveLabel="Send code"
+      saveLabel={isNew || form.hasAddressChanged ? 'Send code' : 'Save email'}
+      namePlaceholder="On-call team"
       channel={channel}
       form={form}
       formExit={formExit}

@@ -4,9 +4,15 @@ import { useState } from 'react';
 import {
   addEmail,
   changeEmailAddress,
+  updateChannel,
 } from '../../application/channels/channelRequests.js';
-import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
+import {
+  getChannelErrorMessage,
+  INVALID_FIELD_MESSAGE,
+} from '../../domain/channels/channelErrors.js';
 import { useFormAction } from '../../hooks/actions/useFormAction.js';
+import { useChannelOptions } from '../../hooks/ui/useChannelOptions.js';
+import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const FIELD_BY_REASON = {
@@ -16,37 +22,63 @@ const FIELD_BY_REASON = {
   duplicate: 'address',
 };
 
-/** channel is null for a new address. onSaved receives the saved channel. */
-export function useEmailForm(channel, onSaved) {
+/**
+ * channel is null for a new address. After a save, onCodeSent receives the
+ * channel if its address is new, and otherwise onSaved is called.
+ */
+export function useEmailForm(channel, { onCodeSent, onSaved }) {
   const services = useServices();
+  const { showMessage } = useSnackbar();
+  const options = useChannelOptions(channel);
   const savedAddress = channel?.address ?? '';
   // The id lasts as long as the text, so a retry cannot add the address twice.
   const [{ id, text }, setInput] = useState({ id: null, text: savedAddress });
+  const { data: address, error } = emailAddressSchema.safeParse(text);
+  const hasAddressChanged = (address ?? text) !== savedAddress;
 
   const { submitForm, isSubmitting, errors, setErrors } = useFormAction(
-    async nextAddress => {
-      const savedChannel = channel
-        ? await changeEmailAddress(services, {
-            channelId: channel.id,
-            address: nextAddress,
-          })
-        : await addEmail(services, { id, address: nextAddress });
-      onSaved(savedChannel);
+    async () => {
+      const { changes } = options;
+      const channelId = channel?.id;
+      if (!channel) {
+        onCodeSent(await addEmail(services, { id, address, ...changes }));
+      } else if (hasAddressChanged) {
+        onCodeSent(
+          await changeEmailAddress(services, {
+            channelId,
+            address,
+            ...changes,
+          }),
+        );
+      } else {
+        await updateChannel(services, { channelId, ...changes });
+        showMessage('Email saved');
+        onSaved();
+      }
     },
     { fieldByReason: FIELD_BY_REASON, describeError: getChannelErrorMessage },
   );
-  const { data: address, error } = emailAddressSchema.safeParse(text);
 
   function setText(nextText) {
     setInput({ id: services.createId(), text: nextText });
     setErrors({});
   }
 
+  /** Returns whether a test would go to the address in the field. */
+  function validateTarget() {
+    if (hasAddressChanged) {
+      showMessage('Verify the new address first: tap Send code.');
+    }
+    return !hasAddressChanged;
+  }
+
   function saveChanges() {
     if (error) {
       setErrors({ address: error.issues[0].message });
-    } else if (address !== savedAddress) {
-      submitForm(address);
+    } else if (!options.isValid) {
+      showMessage(INVALID_FIELD_MESSAGE);
+    } else if (hasAddressChanged || options.hasChanges) {
+      submitForm();
     }
   }
 
@@ -54,7 +86,10 @@ export function useEmailForm(channel, onSaved) {
     text,
     setText,
     error: errors.address,
-    hasChanges: (address ?? text) !== savedAddress,
+    options,
+    hasAddressChanged,
+    hasChanges: hasAddressChanged || options.hasChanges,
+    validateTarget,
     isSubmitting,
     saveChanges,
   };

@@ -1,13 +1,16 @@
 import { WEBHOOK_FORMATS } from '@certleaf/domain';
 
 import { ChannelFormLayout } from '../../components/channels/ChannelFormLayout.js';
+import { Banner } from '../../components/ui/Banner.js';
 import { Card } from '../../components/ui/Card.js';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog.js';
 import { TextField } from '../../components/ui/TextField.js';
 import { useChannel } from '../../hooks/data/useChannel.js';
 import { useFormExit } from '../../hooks/ui/useFormExit.js';
 import { FormatField } from './FormatField.js';
 import { SecretField } from './SecretField.js';
 import { useWebhookForm } from './useWebhookForm.js';
+import { isSecretDeletedByFormat } from './webhookForm.js';
 
 export function WebhookChannelScreen({ route }) {
   const channel = useChannel(route.params?.channelId);
@@ -15,11 +18,13 @@ export function WebhookChannelScreen({ route }) {
   const form = useWebhookForm(channel, () => formExit.leaveScreen());
   const formExit = useFormExit(form.hasChanges);
   const { values, errors } = form;
+  const { name: formatName, supportsSecret } = WEBHOOK_FORMATS[values.format];
 
   return (
     <ChannelFormLayout
       title={isNew ? 'Add webhook' : 'Webhook'}
       saveLabel="Save webhook"
+      namePlaceholder="#ops"
       channel={channel}
       form={form}
       formExit={formExit}
@@ -49,7 +54,7 @@ export function WebhookChannelScreen({ route }) {
           onChange={form.setFormat}
         />
       </Card>
-      {WEBHOOK_FORMATS[values.format].supportsSecret && (
+      {supportsSecret && (
         <Card>
           <SecretField
             value={values.secret}
@@ -60,6 +65,20 @@ export function WebhookChannelScreen({ route }) {
           />
         </Card>
       )}
+      {isSecretDeletedByFormat(values, channel) && (
+        <Banner
+          tone="warning"
+          icon="key-remove"
+          title="Saving deletes the signing secret"
+          message={`${formatName} messages aren’t signed.`}
+        />
+      )}
+      <ConfirmDialog
+        title="Delete the signing secret?"
+        message={`${formatName} messages aren’t signed. If you change the format back, you’ll have to enter the secret again.`}
+        confirmLabel="Delete and save"
+        {...form.secretDialogProps}
+      />
     </ChannelFormLayout>
   );
 }

@@ -5,14 +5,19 @@ import {
   addWebhook,
   updateChannel,
 } from '../../application/channels/channelRequests.js';
-import { getChannelErrorMessage } from '../../domain/channels/channelErrors.js';
+import {
+  getChannelErrorMessage,
+  INVALID_FIELD_MESSAGE,
+} from '../../domain/channels/channelErrors.js';
 import { useFormAction } from '../../hooks/actions/useFormAction.js';
+import { useChannelOptions } from '../../hooks/ui/useChannelOptions.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
 import {
   createWebhookForm,
   getWebhookChanges,
   getWebhookFormErrors,
+  isSecretDeletedByFormat,
 } from './webhookForm.js';
 
 const FIELD_BY_REASON = {
@@ -26,10 +31,16 @@ export function useWebhookForm(channel, onSaved) {
   const services = useServices();
   const { showMessage } = useSnackbar();
   const [values, setValues] = useState(() => createWebhookForm(channel));
-  const changes = getWebhookChanges(values, channel);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const options = useChannelOptions(channel);
+  const targetChanges = getWebhookChanges(values, channel);
+  const hasTargetChanges = channel
+    ? Object.keys(targetChanges).length > 0
+    : Boolean(targetChanges.url || targetChanges.secret);
 
   const { submitForm, isSubmitting, errors, setErrors } = useFormAction(
     async () => {
+      const changes = { ...targetChanges, ...options.changes };
       if (channel) {
         await updateChannel(services, {
           channelId: channel.id,
@@ -41,7 +52,11 @@ export function useWebhookForm(channel, onSaved) {
           ...changes,
         });
       }
-      showMessage('Webhook saved. Send a test to check it.');
+      showMessage(
+        hasTargetChanges
+          ? 'Webhook saved. Send a test to check it.'
+          : 'Webhook saved',
+      );
       onSaved();
     },
     { fieldByReason: FIELD_BY_REASON, describeError: getChannelErrorMessage },
@@ -53,12 +68,25 @@ export function useWebhookForm(channel, onSaved) {
     setErrors({});
   }
 
-  function saveChanges() {
+  /** Marks the invalid ones of url, format and secret. Returns whether there is none. */
+  function validateTarget() {
     const formErrors = getWebhookFormErrors(values, channel);
-    if (Object.values(formErrors).some(Boolean)) {
-      setErrors(formErrors);
-      // On a small screen, the field with the error can be out of view.
-      showMessage('Not saved. Check the marked field.');
+    const isValid = !Object.values(formErrors).some(Boolean);
+    setErrors(formErrors);
+    if (!isValid) {
+      showMessage(INVALID_FIELD_MESSAGE);
+    }
+    return isValid;
+  }
+
+  function saveChanges() {
+    if (!validateTarget()) {
+      return;
+    }
+    if (!options.isValid) {
+      showMessage(INVALID_FIELD_MESSAGE);
+    } else if (isSecretDeletedByFormat(values, channel)) {
+      setIsConfirming(true);
     } else {
       submitForm();
     }
@@ -67,9 +95,18 @@ export function useWebhookForm(channel, onSaved) {
   return {
     values,
     errors,
-    hasChanges: channel
-      ? Object.keys(changes).length > 0
-      : Boolean(changes.url || changes.secret),
+    options,
+    targetChanges,
+    validateTarget,
+    hasChanges: hasTargetChanges || options.hasChanges,
+    secretDialogProps: {
+      isVisible: isConfirming,
+      onConfirm() {
+        setIsConfirming(false);
+        submitForm();
+      },
+      onDismiss: () => setIsConfirming(false),
+    },
     setUrl: url =>
       changeValues({ url, format: detectWebhookFormat(url) ?? values.format }),
     setFormat: format => changeValues({ format }),

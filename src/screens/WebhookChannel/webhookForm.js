@@ -62,6 +62,15 @@ export function getWebhookChanges({ url, format, secret }, channel) {
   return changes;
 }
 
+/** Returns whether saving would delete a secret that the user has not removed. */
+export function isSecretDeletedByFormat({ format, secret }, channel) {
+  return (
+    Boolean(channel?.hasSecret) &&
+    secret !== null &&
+    !WEBHOOK_FORMATS[format].supportsSecret
+  );
+}
+
 /** Returns the error message, or null, for each field. */
 export function getWebhookFormErrors({ url, format, secret }, channel) {
   const { error } = parseWebhookUrl(url);

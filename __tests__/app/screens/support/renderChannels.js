@@ -26,8 +26,8 @@ function createChannelHandlers(initialChannels) {
     verifyEmail: ({ channelId }) => storeChannel(channelId, { verified: true }),
     addWebhook: ({ id, format, url }) =>
       storeChannel(id, { ...WEBHOOK, format, url: maskWebhookUrl(url) }),
-    updateChannel: ({ channelId, enabled = true }) =>
-      storeChannel(channelId, { enabled }),
+    updateChannel: ({ channelId, ...changes }) =>
+      storeChannel(channelId, changes),
     deleteChannel({ channelId }) {
       channelById.delete(channelId);
       return {};
@@ -36,13 +36,16 @@ function createChannelHandlers(initialChannels) {
 }
 
 export function renderChannels({
+  certificates = [],
   channels = [],
   deliveries = [],
   handlers,
+  routeName = 'Channels',
 } = {}) {
   return renderApp({
+    certificates,
     installation: { proOwned: true },
-    route: { name: 'Channels' },
+    route: { name: routeName },
     handlers: {
       ...createChannelHandlers(channels),
       listDeliveries: () => ({ deliveries, pageCursor: null }),

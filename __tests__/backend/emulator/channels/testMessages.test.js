@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { DAY_MS, WEBHOOK_FORMATS } from '@certleaf/domain';
 
 import { ADDRESS, setUpChannelBackend } from '../../support/channelBackend.js';
+import { RECEIVER_URL } from '../../support/channelServers.js';
 
 for (const format of Object.keys(WEBHOOK_FORMATS)) {
   test(`a ${format} test message arrives and is logged as sent`, async t => {
@@ -44,6 +45,35 @@ test('HTTP 200 with DingTalk errcode 310000 is logged as failed, with its cause'
     [status, httpCode, providerCode, failureCause],
     ['failed', 200, 310000, 'signatureRejected'],
   );
+});
+
+test('a test uses an unsaved URL and format, and saves neither', async t => {
+  const { addWebhook, callFunction, listChannels, receiver } =
+    await setUpChannelBackend(t);
+  const channelId = await addWebhook('slack');
+  const savedChannels = await listChannels();
+
+  await callFunction('sendTestWebhook', {
+    channelId,
+    url: `${RECEIVER_URL}/wecom`,
+    format: 'wecom',
+  });
+
+  const [{ url, body }] = receiver.requests;
+  assert.deepEqual([url, JSON.parse(body).msgtype], ['/wecom', 'text']);
+  assert.deepEqual(await listChannels(), savedChannels);
+});
+
+test('a test rejects an unsaved URL that could not be saved', async t => {
+  const { addWebhook, callFunction } = await setUpChannelBackend(t);
+  const request = {
+    channelId: await addWebhook('slack'),
+    url: 'http://hooks.example.com/',
+  };
+
+  await assert.rejects(callFunction('sendTestWebhook', request), {
+    reason: 'httpsRequired',
+  });
 });
 
 test('an unverified address gets no test mail', async t => {

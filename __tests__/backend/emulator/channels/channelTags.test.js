@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { MINUTE_MS } from '@certleaf/domain';
+
+import { setUpChannelBackend } from '../../support/channelBackend.js';
+import { createServedResult } from '../../support/probeResults.js';
+
+const TAGS_BY_HOST = {
+  'acme.example.org': ['Acme', 'production'],
+  'birch.example.org': ['Birch'],
+  'own.example.org': [],
+};
+
+/** Adds the hosts of TAGS_BY_HOST, each with a reminder that awaits dispatch. */
+async function setUpTaggedHosts(t) {
+  const backend = await setUpChannelBackend(t);
+  const { callFunction, prober, receiver } = backend;
+  const idByHost = {};
+  for (const [host, tags] of Object.entries(TAGS_BY_HOST)) {
+    prober.setResult(host, createServedResult(7));
+    const { certificate } = await callFunction('addCertificate', {
+      host,
+      port: 443,
+      tags,
+    });
+    idByHost[host] = certificate.id;
+  }
+  return {
+    ...backend,
+    setTags: (host, tags) =>
+      callFunction('updateCertificate', {
+        certificateId: idByHost[host],
+        tags,
+      }),
+    listRequestHosts: () =>
+      receiver.requests.map(({ body }) =>
+        JSON.parse(body).data.events.map(({ host }) => host),
+      ),
+  };
+}
+
+for (const [tags, expectedHosts] of [
+  [[], [Object.keys(TAGS_BY_HOST)]],
+  [['ACME'], [['acme.example.org']]],
+  [['production', 'Birch'], [['acme.example.org', 'birch.example.org']]],
+  [['Cedar'], []],
+]) {
+  test(`a channel with the tags [${tags}] gets [${expectedHosts}]`, async t => {
+    const { addWebhook, dispatchAfter, listRequestHosts } =
+      await setUpTaggedHosts(t);
+    await addWebhook('generic', { tags });
+
+    await dispatchAfter(MINUTE_MS);
+
+    assert.deepEqual(listRequestHosts(), expectedHosts);
+  });
+}
+
+test('a retry omits a certificate that has lost the tag', async t => {
+  const { addWebhook, dispatchAfter, listRequestHosts, setTags } =
+    await setUpTaggedHosts(t);
+  await addWebhook('generic', { path: 'unavailable', tags: ['Acme', 'Birch'] });
+  await dispatchAfter(MINUTE_MS);
+
+  await setTags('birch.example.org', []);
+  await dispatchAfter(MINUTE_MS);
+
+  assert.deepEqual(listRequestHosts()[1], ['acme.example.org']);
+});
+
+test('a retry follows the new tags of its channel', async t => {
+  const { addWebhook, callFunction, dispatchAfter, listRequestHosts } =
+    await setUpTaggedHosts(t);
+  const channelId = await addWebhook('generic', { path: 'unavailable' });
+  await dispatchAfter(MINUTE_MS);
+
+  await callFunction('updateChannel', { channelId, tags: ['Birch'] });
+  await dispatchAfter(MINUTE_MS);
+
+  assert.deepEqual(listRequestHosts()[1], ['birch.example.org']);
+});
+
+test('a retry with no certificate left is cancelled', async t => {
+  const { addWebhook, dispatchAfter, listRequestHosts, setTags } =
+    await setUpTaggedHosts(t);
+  await addWebhook('generic', { path: 'unavailable', tags: ['Birch'] });
+  await dispatchAfter(MINUTE_MS);
+
+  await setTags('birch.example.org', ['Acme']);
+  await dispatchAfter(MINUTE_MS);
+
+  assert.equal(listRequestHosts().length, 1);
+});
