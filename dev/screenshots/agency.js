@@ -1,6 +1,10 @@
+import { DAY_MS } from '@certleaf/domain';
+
 import { fillField, openTab, pressButton } from '../driver/userActions.js';
+import { setStandInHost } from '../servers/index.js';
+import { WILDCARD_ENTRIES } from './support/agency.js';
 import { seedAgencyCertificates } from './support/certificates.js';
-import { scrollToText } from './support/page.js';
+import { scrollToText, waitForText } from './support/page.js';
 
 async function filterByTag(page, tag) {
   await pressButton(page, /^Filter by tag/);
@@ -79,4 +83,19 @@ export async function captureAgencyForms(app, capture) {
     );
   await scrollToText(page, 'Preview');
   await capture('import');
+}
+
+export async function captureMissedRenewal(app, capture) {
+  const { page } = app;
+  await seedAgencyCertificates(app);
+  for (const { host, scenario } of WILDCARD_ENTRIES.slice(3)) {
+    setStandInHost(host, { ...scenario, daysLeft: 198 });
+  }
+  await app.advanceClock(DAY_MS);
+  await app.runScheduledFunction('runChecks');
+  await app.syncNow();
+  await openTab(page, 'Health');
+  await filterByTag(page, 'Acme');
+  await waitForText(page, /3 of 40 hosts left/);
+  await capture('health-missed-renewal');
 }

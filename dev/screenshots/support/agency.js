@@ -68,7 +68,7 @@ const FIELDS_BY_HOST = {
   },
 };
 
-const WILDCARD_ENTRIES = Array.from({ length: 40 }, (_, index) => ({
+export const WILDCARD_ENTRIES = Array.from({ length: 40 }, (_, index) => ({
   host: `storefront${index + 10}.acme.example.com`,
   tags: ['Acme'],
   scenario: {

@@ -1,8 +1,13 @@
 import { groupItems } from '../groupItems.js';
-import { formatAttentionCount, STATUS_APPEARANCES } from './certificateText.js';
+import {
+  formatAttentionCount,
+  isExpiryCode,
+  STATUS_APPEARANCES,
+} from './certificateText.js';
 import { getDistribution } from './expiryBuckets.js';
 import { listIssues, needsAttention } from './issues.js';
 import { sortCertificates } from './listOrder.js';
+import { countRenewalsByLeaf } from './renewalCounts.js';
 
 function countStatuses(certificateViews) {
   const counts = Object.fromEntries(
@@ -14,7 +19,10 @@ function countStatuses(certificateViews) {
   return counts;
 }
 
-/** Returns each distinct issue with its certificateViews, most urgent first. */
+/**
+ * Returns each distinct issue with its certificateViews, most urgent first.
+ * For an expiry, totalHostCount includes the hosts that have renewed the leaf.
+ */
 function groupIssues(certificateViews) {
   const affectedViews = sortCertificates(
     certificateViews.filter(view => listIssues(view).length > 0),
@@ -23,10 +31,18 @@ function groupIssues(certificateViews) {
   const occurrences = affectedViews.flatMap(view =>
     listIssues(view).map(issue => ({ issue, view })),
   );
-  return groupItems(occurrences, ({ issue }) => issue.key).map(group => ({
-    ...group[0].issue,
-    certificateViews: group.map(({ view }) => view),
-  }));
+  const renewalCounts = countRenewalsByLeaf(certificateViews);
+  return groupItems(occurrences, ({ issue }) => issue.key).map(group => {
+    const { issue, view } = group[0];
+    const renewedCount = isExpiryCode(issue.code)
+      ? (renewalCounts[view.sha256] ?? 0)
+      : 0;
+    return {
+      ...issue,
+      certificateViews: group.map(occurrence => occurrence.view),
+      totalHostCount: group.length + renewedCount,
+    };
+  });
 }
 
 /** The counts already show due renewals, so they follow the other issues. */

@@ -1,5 +1,6 @@
 import {
   formatEndpoint,
+  formatHostCount,
   formatUtcDate,
   getSharedLeafName,
 } from '@certleaf/domain';
@@ -78,7 +79,10 @@ function mergeProblems(hosts) {
 }
 
 /** Returns the template's view of an issue of getHealthReport. */
-export function getIssueView({ code, certificateViews }, nowMs) {
+export function getIssueView(
+  { code, certificateViews, totalHostCount },
+  nowMs,
+) {
   const hosts = certificateViews.map(certificateView => ({
     endpoint: formatEndpoint(certificateView),
     ...describeHost(code, certificateView, nowMs),
@@ -86,7 +90,7 @@ export function getIssueView({ code, certificateViews }, nowMs) {
   const isShared = hosts.length > 1;
   return {
     title: isShared
-      ? `${getSharedLeafName(certificateViews)} · ${hosts.length} hosts`
+      ? `${getSharedLeafName(certificateViews)} · ${formatHostCount(hosts.length, totalHostCount)}`
       : hosts[0].endpoint,
     tone: hosts[0].tone,
     summary: joinParts(intersection(...hosts.map(host => host.summaryParts))),

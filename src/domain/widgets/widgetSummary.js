@@ -9,6 +9,7 @@ import {
 import moment from 'moment';
 
 import { RISK_APPEARANCES } from '../certificates/certificateText.js';
+import { countRenewalsByLeaf } from '../certificates/renewalCounts.js';
 import {
   formatShortDate,
   formatShortEndpoint,
@@ -82,22 +83,30 @@ const describeExpiry = memoizeByObject(
   },
 );
 
-/** Returns the parts of describeLeaf that do not depend on the time. */
-const prepareLeaf = memoizeByObject((certificates, settings) => ({
-  // Without automatic renewal, the risk of an expiry rises earliest.
-  certificate:
+// Without automatic renewal, the risk of an expiry rises earliest.
+const findMostUrgentCertificate = memoizeByObject(
+  (certificates, settings) =>
     certificates.find(record => !isAutoRenewEnabled(record, settings)) ??
     certificates[0],
-  sharedFields: certificates.length > 1 && {
+);
+
+const describeSharedLeaf = memoizeByObject((certificates, renewalCounts) => {
+  const hostCount = certificates.length;
+  const totalCount = hostCount + (renewalCounts[certificates[0].sha256] ?? 0);
+  return {
     name: getSharedLeafName(certificates),
-    hostCountText: `${certificates.length} hosts`,
+    // "3 of 40 hosts left" would leave no room for name.
+    hostCountText:
+      hostCount < totalCount
+        ? `${hostCount} of ${totalCount} left`
+        : `${hostCount} hosts`,
     url: `${CERTIFICATE_LIST_URL}?leafFilter=${getLeafKey(certificates[0])}`,
-  },
-}));
+  };
+});
 
 /** Returns the row of the certificates that share a leaf; a tap lists them. */
-function describeLeaf(certificates, settings, timeMs) {
-  const { certificate, sharedFields } = prepareLeaf(certificates, settings);
+function describeLeaf(certificates, { settings, renewalCounts }, timeMs) {
+  const certificate = findMostUrgentCertificate(certificates, settings);
   return {
     ...describeExpiry(
       certificate,
@@ -105,7 +114,8 @@ function describeLeaf(certificates, settings, timeMs) {
       getNextChangeTime(certificate, settings, timeMs),
       new Date(timeMs).getFullYear(),
     ),
-    ...sharedFields,
+    ...(certificates.length > 1 &&
+      describeSharedLeaf(certificates, renewalCounts)),
   };
 }
 
@@ -153,6 +163,7 @@ const prepareDay = memoizeByObject((certificates, settings, dayIndex) => {
   return {
     sortedCertificates,
     leafGroups: groupItems(sortedCertificates, getMemoizedLeafKey),
+    renewalCounts: countRenewalsByLeaf(certificates),
     statusTimeline: getStatusTimeline(
       activeCertificates,
       settings,
@@ -174,11 +185,8 @@ export function buildWidgetSummary(
     return EMPTY_WIDGET_SUMMARY;
   }
   const endsAt = nowMs + TIMELINE_DURATION_MS;
-  const { sortedCertificates, leafGroups, statusTimeline } = prepareDay(
-    certificates,
-    settings,
-    Math.floor(nowMs / DAY_MS),
-  );
+  const { sortedCertificates, leafGroups, renewalCounts, statusTimeline } =
+    prepareDay(certificates, settings, Math.floor(nowMs / DAY_MS));
   const textTimeline = getSyncedTextTimeline(lastSyncedAt, nowMs);
   const countExpired = createTimeCounter(
     sortedCertificates,
@@ -209,7 +217,9 @@ export function buildWidgetSummary(
       expiredText: expiredCount > 0 ? `${expiredCount} expired` : null,
       emptyText: 'No upcoming expiries',
       counts: getCounts(statusTimeline[nextStatusIndex - 1]),
-      expiries: nextGroups.map(group => describeLeaf(group, settings, timeMs)),
+      expiries: nextGroups.map(group =>
+        describeLeaf(group, { settings, renewalCounts }, timeMs),
+      ),
     });
     timeMs = Math.min(
       endsAt,
@@ -218,7 +228,7 @@ export function buildWidgetSummary(
         endsAt,
       ...nextGroups.map(group =>
         getNextChangeTime(
-          prepareLeaf(group, settings).certificate,
+          findMostUrgentCertificate(group, settings),
           settings,
           timeMs,
         ),

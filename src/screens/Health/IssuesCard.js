@@ -17,7 +17,7 @@ const MAX_ROW_COUNT = 5;
 /** One host opens its Details; several, which share a leaf, open the list. */
 function IssueRow({ issue, onOpenList }) {
   const navigation = useNavigation();
-  const { icon, tone, summary } = describeIssue(issue, useNowMs());
+  const { icon, tone, summary, badgeLabel } = describeIssue(issue, useNowMs());
   const { certificateViews } = issue;
   const rowProps = {
     leading: <IconTile name={icon} tone={tone} />,
@@ -26,24 +26,33 @@ function IssueRow({ issue, onOpenList }) {
   };
 
   if (certificateViews.length === 1) {
-    const [{ id, host, port }] = certificateViews;
+    const [certificateView] = certificateViews;
+    const { id, host, port, connectHost } = certificateView;
     return (
       <ListRow
         {...rowProps}
-        title={<EndpointText host={host} port={port} isDefaultPortHidden />}
-        accessibilityLabel={`${formatEndpoint({ host, port })}, ${summary}`}
+        title={
+          <EndpointText
+            host={host}
+            port={port}
+            connectHost={connectHost}
+            isDefaultPortHidden
+          />
+        }
+        accessibilityLabel={`${formatEndpoint(certificateView)}, ${summary}`}
         onPress={() => navigation.navigate('Details', { certificateId: id })}
       />
     );
   }
   const leafName = getSharedLeafName(certificateViews);
-  const countText = `${certificateViews.length} hosts`;
   return (
     <ListRow
       {...rowProps}
       title={<EndpointText host={leafName} isDefaultPortHidden />}
-      badge={<Badge label={countText} />}
-      accessibilityLabel={`${leafName}, ${summary}, ${countText}`}
+      badge={badgeLabel && <Badge label={badgeLabel} />}
+      accessibilityLabel={[leafName, summary, badgeLabel]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onOpenList({ issueFilter: issue.key })}
     />
   );

@@ -1,4 +1,4 @@
-import { HIGH_RISK_DAYS } from '@certleaf/domain';
+import { formatHostCount, HIGH_RISK_DAYS } from '@certleaf/domain';
 import intersection from 'lodash/intersection.js';
 
 import {
@@ -60,11 +60,26 @@ function getAppearance({ code, section, certificateViews: [{ paused }] }) {
   return { icon: getProblemIcon(code), tone };
 }
 
-/** Returns {icon, tone, summary}. summary has only what is true of every host of issue. */
+/**
+ * Returns {icon, tone, summary, badgeLabel}. summary has only what is true of
+ * every host of issue. badgeLabel is null when summary holds the host count.
+ */
 export function describeIssue(issue, nowMs) {
   const { icon, tone } = getAppearance(issue);
-  const partLists = issue.certificateViews.map(certificateView =>
+  const { certificateViews, totalHostCount } = issue;
+  const partLists = certificateViews.map(certificateView =>
     getSummaryParts(issue, certificateView, nowMs),
   );
-  return { icon, tone, summary: joinParts(intersection(...partLists)) };
+  const countText = formatHostCount(certificateViews.length, totalHostCount);
+  // "3 of 40 hosts left" is too wide for a badge.
+  const isPartlyRenewed = certificateViews.length < totalHostCount;
+  return {
+    icon,
+    tone,
+    summary: joinParts([
+      ...intersection(...partLists),
+      isPartlyRenewed && countText,
+    ]),
+    badgeLabel: isPartlyRenewed ? null : countText,
+  };
 }

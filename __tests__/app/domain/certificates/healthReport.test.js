@@ -102,6 +102,32 @@ test('a shared issue says only what is true of all its hosts', () => {
   expect(getSummaries(report)).toEqual(['Timed out']);
 });
 
+describe('when one of three hosts has renewed their leaf', () => {
+  const OLD_LEAF = { sha256: 'a1' };
+  const RENEWED_LEAF = {
+    sha256: 'b2',
+    renewalWatch: { state: 'confirmed', oldSha256: 'a1' },
+  };
+
+  test('its expiry counts the hosts that are left', () => {
+    const expiringFields = { ...OLD_LEAF, daysLeft: 6 };
+
+    const report = getReport([expiringFields, expiringFields, RENEWED_LEAF]);
+
+    expect(getSummaries(report)).toEqual([
+      'Expires in 6 days · 2 of 3 hosts left',
+    ]);
+  });
+
+  test('another problem does not count the renewed host', () => {
+    const invalidFields = { ...OLD_LEAF, ...INCOMPLETE_CHAIN };
+
+    const report = getReport([invalidFields, invalidFields, RENEWED_LEAF]);
+
+    expect(getSummaries(report)).toEqual(['Incomplete chain']);
+  });
+});
+
 test('issues are ordered by status, then by expiry', () => {
   const report = getReport([
     { daysLeft: 7 },

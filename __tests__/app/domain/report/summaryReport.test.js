@@ -112,6 +112,18 @@ test('has one issue for the hosts that share a leaf and a problem', () => {
   expect(html.match(/Renew it before/g)).toHaveLength(1);
 });
 
+test('counts the hosts that a renewal has missed', () => {
+  const oldLeaf = { sha256: 'a1', daysLeft: 6, leafName: '*.acme.test' };
+
+  const html = buildSummaryHtml([
+    buildCertificate({ host: 'a.acme.test', ...oldLeaf }),
+    buildCertificate({ host: 'b.acme.test', ...oldLeaf }),
+    buildCertificate({ renewalWatch: { state: 'confirmed', oldSha256: 'a1' } }),
+  ]);
+
+  expect(getIssueTitles(html)).toEqual(['*.acme.test · 2 of 3 hosts left']);
+});
+
 test('names the host of a problem that the others of its issue lack', () => {
   const html = buildSummaryHtml([
     buildCertificate({

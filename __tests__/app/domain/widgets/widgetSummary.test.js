@@ -128,6 +128,20 @@ describe('the current entry', () => {
     },
   );
 
+  test('counts the hosts that a renewal has missed', () => {
+    const oldLeaf = { sha256: 'a1', daysLeft: 5 };
+
+    const [entry] = buildEntries([
+      buildCertificate(oldLeaf),
+      buildCertificate(oldLeaf),
+      buildCertificate({
+        renewalWatch: { state: 'confirmed', oldSha256: 'a1' },
+      }),
+    ]);
+
+    expect(entry.expiries[0].hostCountText).toBe('2 of 3 left');
+  });
+
   test('names a custom port', () => {
     const [entry] = buildEntries([buildCertificate({ port: 993 })]);
 
