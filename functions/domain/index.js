@@ -2,6 +2,7 @@ export * from './channels/index.js';
 export * from './checks/index.js';
 export * from './diagnosis/index.js';
 export * from './errors.js';
+export * from './groupItems.js';
 export * from './input/index.js';
 export * from './installations/index.js';
 export * from './limits.js';

@@ -1,4 +1,5 @@
-import { groupItems } from '../groupItems.js';
+import { groupItems } from '@certleaf/domain';
+
 import {
   formatAttentionCount,
   isExpiryCode,

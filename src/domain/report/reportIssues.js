@@ -3,6 +3,7 @@ import {
   formatHostCount,
   formatUtcDate,
   getSharedLeafName,
+  groupItems,
 } from '@certleaf/domain';
 import intersection from 'lodash/intersection.js';
 
@@ -12,7 +13,6 @@ import {
 } from '../certificates/certificateText.js';
 import { listAdviceCodes } from '../certificates/issues.js';
 import { joinParts } from '../format.js';
-import { groupItems } from '../groupItems.js';
 import { getRenewalProblem, getReportProblems } from './reportProblems.js';
 
 function describePaused({ expiresAt, lastCheckedAt }) {

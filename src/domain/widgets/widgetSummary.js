@@ -4,6 +4,7 @@ import {
   getCertificateState,
   getLeafKey,
   getSharedLeafName,
+  groupItems,
   isAutoRenewEnabled,
 } from '@certleaf/domain';
 import moment from 'moment';
@@ -15,7 +16,6 @@ import {
   formatShortEndpoint,
   formatTimeOrDate,
 } from '../format.js';
-import { groupItems } from '../groupItems.js';
 import { memoizeByObject } from '../memoize.js';
 import { getNextChangeTime, getStatusTimeline } from './statusTimeline.js';
 

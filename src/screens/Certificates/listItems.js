@@ -1,8 +1,9 @@
+import { groupItems } from '@certleaf/domain';
+
 import {
   formatIssuerName,
   getIssuerKey,
 } from '../../domain/certificates/issuers.js';
-import { groupItems } from '../../domain/groupItems.js';
 
 function createRowItems(certificateViews) {
   return certificateViews.map((certificateView, index) => ({
