@@ -13,13 +13,13 @@ import { registerApp } from './src/registerApp.js';
 const config = getConfig();
 const crashReporter = createCrashReporter(config);
 const phoneAdapters = createPhoneAdapters();
-const { storage } = phoneAdapters;
+const { identityStorage, storage } = phoneAdapters;
 
 const firebaseAuth = initializeAuth(initializeApp(config.firebase), {
   persistence: getReactNativePersistence(storage),
 });
 const api = createApi({
-  auth: createAuth({ firebaseAuth, storage }),
+  auth: createAuth({ crashReporter, firebaseAuth, identityStorage, storage }),
   functionsUrl: config.functionsUrl,
 });
 

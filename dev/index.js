@@ -9,12 +9,15 @@ import { createFakeBilling } from './fakes/billing.js';
 import { createFakeCrashReporter } from './fakes/crashReporter.js';
 
 const phoneAdapters = createPhoneAdapters();
-const { storage } = phoneAdapters;
+const { identityStorage, storage } = phoneAdapters;
+const crashReporter = createFakeCrashReporter({ onError: console.error });
 
 const { api } = connectToEmulators({
   // The default, loopback, works in the iOS simulator and through adb reverse.
   host: process.env.EXPO_PUBLIC_DEV_HOST,
   persistence: getReactNativePersistence(storage),
+  crashReporter,
+  identityStorage,
   storage,
 });
 
@@ -23,7 +26,7 @@ registerApp(
     ...phoneAdapters,
     api,
     billing: createFakeBilling(storage),
-    crashReporter: createFakeCrashReporter({ onError: console.error }),
+    crashReporter,
     privacyPolicyUrl: 'https://example.com/privacy',
   }),
 );

@@ -20,6 +20,7 @@ const backend = createFakeBackend({
 const mockNotifications = createFakeNotifications({
   permissionStatus: 'granted',
 });
+const mockSetKeychainItem = jest.fn();
 const finishTask = jest.fn();
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -27,14 +28,22 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-community/netinfo', () => ({ configure() {} }));
 jest.mock('expo', () => ({
-  requireNativeModule: () => ({ storeSummary() {} }),
+  requireNativeModule: () => ({
+    listUnfinishedTransactions: async () => [],
+    setItem: mockSetKeychainItem,
+    storeSummary() {},
+  }),
 }));
 jest.mock('firebase/app', () => ({ initializeApp() {} }));
 jest.mock('firebase/auth', () => ({
   getReactNativePersistence() {},
   initializeAuth: () => ({
+    app: { options: { projectId: 'project' } },
     authStateReady() {},
-    currentUser: { getIdToken: () => 'id-token' },
+    currentUser: {
+      refreshToken: 'refresh-token',
+      getIdToken: () => 'id-token',
+    },
   }),
 }));
 jest.mock('../../src/adapters/notifications.js', () => ({
@@ -98,5 +107,13 @@ test('the headless task notifies a new alert before it finishes', async () => {
 
   expect(finishTask).toHaveLastReturnedWith([
     expect.objectContaining({ title: 'shop.example.com' }),
+  ]);
+});
+
+test('the refresh token of a signed-in user is saved in the keychain once', async () => {
+  await runBackgroundFetch('task-3');
+
+  expect(mockSetKeychainItem.mock.calls).toEqual([
+    ['project', 'refresh-token'],
   ]);
 });

@@ -9,6 +9,7 @@ import {
   pressButton,
 } from '../../dev/driver/userActions.js';
 import { getAuthUrl } from '../../dev/emulators.js';
+import { IDENTITY_KEY_PREFIX } from '../../dev/fakes/identityStorage.js';
 import {
   getOnlyCertificate,
   seedCertificates,
@@ -104,6 +105,23 @@ testApp('the uid survives a 503 from the Auth service at launch', async app => {
 
   assert.equal(await getAppUid(app), expectedUid);
 });
+
+testApp(
+  'the uid survives a restore that has only the identity storage',
+  async app => {
+    const expectedUid = await getAppUid(app);
+    await app.quit();
+    await app.page.evaluate(prefix => {
+      Object.keys(window.localStorage)
+        .filter(key => !key.startsWith(prefix))
+        .forEach(key => window.localStorage.removeItem(key));
+    }, IDENTITY_KEY_PREFIX);
+
+    await app.launch();
+
+    assert.equal(await getAppUid(app), expectedUid);
+  },
+);
 
 testApp('a deleted account is replaced at launch', async app => {
   const deletedUid = await getAppUid(app);

@@ -105,3 +105,39 @@ test('the app registers the scheme that the navigation handles', () => {
 
   assert.deepEqual(prefixes, LINKING.prefixes);
 });
+
+async function readResource(resourcePath) {
+  const rootByName = await configPlugins.XML.parseXMLAsync(
+    readProjectFile(`android/app/src/main/res/${resourcePath}.xml`),
+  );
+  return Object.values(rootByName)[0];
+}
+
+function getAttributes(elements) {
+  return elements.map(element => ({ ...element.$ }));
+}
+
+const IDENTITY_RULE = { domain: 'file', path: 'identity' };
+
+test('from Android 12, a transfer and an encrypted backup hold only the identity', async () => {
+  const rules = await readResource(
+    application.$['android:dataExtractionRules'].slice(1),
+  );
+  const [cloudBackup] = rules['cloud-backup'];
+  const [deviceTransfer] = rules['device-transfer'];
+
+  assert.equal(cloudBackup.$.disableIfNoEncryptionCapabilities, 'true');
+  assert.deepEqual(getAttributes(cloudBackup.include), [IDENTITY_RULE]);
+  assert.deepEqual(getAttributes(deviceTransfer.include), [IDENTITY_RULE]);
+});
+
+test('on Android 9 to 11, a transfer and an encrypted backup hold only the identity', async () => {
+  const rules = await readResource(
+    application.$['android:fullBackupContent'].replace('@xml', 'xml-v28'),
+  );
+
+  assert.deepEqual(getAttributes(rules.include), [
+    { ...IDENTITY_RULE, requireFlags: 'clientSideEncryption' },
+    { ...IDENTITY_RULE, requireFlags: 'deviceToDeviceTransfer' },
+  ]);
+});

@@ -13,14 +13,20 @@ import { registerApp } from '../../src/registerApp.js';
 import { connectToEmulators } from '../connectToEmulators.js';
 import { createFakeCrashReporter } from '../fakes/crashReporter.js';
 import { createBrowserFiles } from '../fakes/files.js';
+import { createFakeIdentityStorage } from '../fakes/identityStorage.js';
 import { createFakeNativeAdapters } from '../fakes/nativeAdapters.js';
 import { navigateToRoute } from '../navigateToRoute.js';
 import { createPreviewClock } from './clock.js';
 import { createPreviewConnectivity } from './connectivity.js';
 
 const storage = AsyncStorage;
+const crashReporter = createFakeCrashReporter({
+  onError: error => window.reportError(error),
+});
 const { api, auth } = connectToEmulators({
   persistence: browserLocalPersistence,
+  crashReporter,
+  identityStorage: createFakeIdentityStorage(storage),
   storage,
 });
 
@@ -31,9 +37,7 @@ const services = createServices({
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   clock: createPreviewClock(),
   connectivity: createPreviewConnectivity(),
-  crashReporter: createFakeCrashReporter({
-    onError: error => window.reportError(error),
-  }),
+  crashReporter,
   createId: () => createUuid(),
   files: createBrowserFiles(),
   privacyPolicyUrl: 'https://example.com/privacy',

@@ -20,10 +20,20 @@ const DELETED_ACCOUNT_CODES = [
  *
  * At start-up, the Firebase SDK discards its user on any HTTP error from the Auth
  * service, such as a 503. A stored copy of the refresh token recovers the uid.
+ * A second copy, in identityStorage, recovers it on a restored or new phone.
  */
-export function createAuth({ firebaseAuth, storage, tokenUrl = TOKEN_URL }) {
+export function createAuth({
+  crashReporter,
+  firebaseAuth,
+  identityStorage,
+  storage,
+  tokenUrl = TOKEN_URL,
+}) {
+  // A debug build must not replace the identity of the release on the same phone.
+  const identityKey = firebaseAuth.app.options.projectId;
   const runExclusively = pLimit(1);
   let recoveredToken = { idToken: null, refreshAt: 0 };
+  let savedRefreshToken = null;
 
   /** Returns null when the account of refreshToken was deleted. */
   async function exchangeRefreshToken(refreshToken) {
@@ -55,20 +65,45 @@ export function createAuth({ firebaseAuth, storage, tokenUrl = TOKEN_URL }) {
     }
   }
 
-  async function createAccount() {
-    const { user } = await signInAnonymously(firebaseAuth);
-    await storage.setItem(REFRESH_TOKEN_KEY, user.refreshToken);
+  /** A failure blocks no call, and the next launch saves again. */
+  async function saveRefreshToken(refreshToken) {
+    if (refreshToken !== savedRefreshToken) {
+      savedRefreshToken = refreshToken;
+      await Promise.all([
+        storage.setItem(REFRESH_TOKEN_KEY, refreshToken),
+        identityStorage.setItem(identityKey, refreshToken),
+      ]).catch(crashReporter.reportError);
+    }
+  }
+
+  async function getUserIdToken(user) {
+    await saveRefreshToken(user.refreshToken);
     return user.getIdToken();
+  }
+
+  /** Returns null when no account is stored, or the stored one was deleted. */
+  async function recoverIdToken() {
+    const refreshToken =
+      (await storage.getItem(REFRESH_TOKEN_KEY)) ??
+      (await identityStorage.getItem(identityKey));
+    const idToken = refreshToken
+      ? await exchangeRefreshToken(refreshToken)
+      : null;
+    if (idToken !== null) {
+      await saveRefreshToken(refreshToken);
+    }
+    return idToken;
   }
 
   async function getIdToken() {
     await firebaseAuth.authStateReady();
     if (firebaseAuth.currentUser !== null) {
-      return firebaseAuth.currentUser.getIdToken();
+      return getUserIdToken(firebaseAuth.currentUser);
     }
-    const refreshToken = await storage.getItem(REFRESH_TOKEN_KEY);
-    const idToken = refreshToken && (await exchangeRefreshToken(refreshToken));
-    return idToken ?? createAccount();
+    return (
+      (await recoverIdToken()) ??
+      getUserIdToken((await signInAnonymously(firebaseAuth)).user)
+    );
   }
 
   // Concurrent first calls would each create an account.

@@ -9,6 +9,7 @@ import { createClipboard } from './clipboard.js';
 import { createConnectivity } from './connectivity.js';
 import { createFiles } from './files.js';
 import { createHaptics } from './haptics.js';
+import { createIdentityStorage } from './identityStorage.js';
 import { createNotifications } from './notifications.js';
 import { PdfView } from './PdfView.js';
 import { createPrinter } from './printer.js';
@@ -30,6 +31,7 @@ export function createPhoneAdapters() {
     createId: () => createUuid(),
     files: createFiles(),
     haptics: createHaptics(),
+    identityStorage: createIdentityStorage(),
     notifications: createNotifications(),
     PdfView,
     printer: createPrinter(),

@@ -22,8 +22,10 @@
   <!-- The React Native Gradle plugin sets usesCleartextTraffic: true in debug, false in release. -->
   <application
     android:name=".MainApplication"
-    android:allowBackup="false"
+    android:allowBackup="true"
+    android:dataExtractionRules="@xml/data_extraction_rules"
     android:enableOnBackInvokedCallback="false"
+    android:fullBackupContent="@xml/backup_rules"
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
     android:theme="@style/Theme.Certleaf"
