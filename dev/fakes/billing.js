@@ -4,6 +4,9 @@ import { BillingError } from '../../src/domain/errors/BillingError.js';
 
 const STORE_ACCOUNT_KEY = 'dev.storeAccount';
 
+const LISTED_STATES = ['pending', 'paid', 'finished'];
+const UNPAID_STATES = ['pending', 'requested'];
+
 const PRODUCT_LISTINGS = [
   { productId: 'slots_5', displayPrice: '$1.99' },
   { productId: 'slots_20', displayPrice: '$4.99' },
@@ -12,9 +15,19 @@ const PRODUCT_LISTINGS = [
   { productId: 'pro', displayPrice: '$9.99' },
 ];
 
+/** The dev backend keeps no orders, so the id tells it that one is pending. */
+function toTransaction({ transaction, state }) {
+  const isPending = state === 'pending';
+  const transactionId = isPending
+    ? transaction.transactionId.replace('dev-', 'dev-pending-')
+    : transaction.transactionId;
+  return { ...transaction, transactionId, isPending };
+}
+
 /**
  * A store that charges nothing. Its account is kept in storage, so owned
- * products persist across reloads. An order is pending, then paid, then finished.
+ * products persist across reloads. An order is pending, then paid, then finished,
+ * as on Google Play. One that is requested is not listed, as on the App Store.
  */
 export function createFakeBilling(storage) {
   const listeners = new Set();
@@ -31,7 +44,10 @@ export function createFakeBilling(storage) {
   async function addOrder(productId, state) {
     const transactionId = `dev-${createUuid()}`;
     const transaction = { platform: 'android', productId, transactionId };
-    await writeOrders([...(await readOrders()), { transaction, state }]);
+    const otherOrders = (await readOrders()).filter(
+      order => order.transaction.productId !== productId,
+    );
+    await writeOrders([...otherOrders, { transaction, state }]);
     return transaction;
   }
 
@@ -46,7 +62,7 @@ export function createFakeBilling(storage) {
     const orders = await readOrders();
     return orders
       .filter(order => states.includes(order.state))
-      .map(order => order.transaction);
+      .map(toTransaction);
   }
 
   function assertAvailable() {
@@ -70,22 +86,18 @@ export function createFakeBilling(storage) {
     async purchase(productId) {
       assertAvailable();
       assertConfirmed();
-      const existingOrder = (await readOrders()).find(
-        order => order.transaction.productId === productId,
-      );
-      if (existingOrder) {
-        throw new BillingError(
-          existingOrder.state === 'pending'
-            ? 'purchasePending'
-            : 'alreadyOwned',
-        );
+      const transactions = await listTransactions(LISTED_STATES);
+      if (
+        transactions.some(transaction => transaction.productId === productId)
+      ) {
+        throw new BillingError('alreadyOwned');
       }
       if (scenario === 'alreadyOwned') {
         await addOrder(productId, 'finished');
         throw new BillingError('alreadyOwned');
       }
-      if (scenario === 'pending') {
-        await addOrder(productId, 'pending');
+      if (UNPAID_STATES.includes(scenario)) {
+        await addOrder(productId, scenario);
         throw new BillingError('purchasePending');
       }
       return addOrder(productId, 'paid');
@@ -94,12 +106,12 @@ export function createFakeBilling(storage) {
     async restore() {
       assertAvailable();
       assertConfirmed();
-      return listTransactions(['paid', 'finished']);
+      return listTransactions(LISTED_STATES);
     },
 
     async listUnfinishedTransactions() {
       assertAvailable();
-      return listTransactions(['paid']);
+      return listTransactions(['pending', 'paid']);
     },
 
     finishTransaction: transactionId =>
@@ -113,13 +125,13 @@ export function createFakeBilling(storage) {
       return () => listeners.delete(listener);
     },
 
-    /** nextScenario is available, cancelled, pending, alreadyOwned or unavailable. */
+    /** nextScenario is available, cancelled, pending, requested, alreadyOwned or unavailable. */
     setScenario(nextScenario) {
       scenario = nextScenario;
     },
 
     async approvePendingOrders() {
-      await setOrderState(order => order.state === 'pending', 'paid');
+      await setOrderState(order => UNPAID_STATES.includes(order.state), 'paid');
       listeners.forEach(listener => listener());
     },
 

@@ -57,6 +57,14 @@ export async function captureOrders(app, capture) {
   await capture('buying');
 }
 
+export async function captureApprovalRequest(app, capture) {
+  await setScenario(app, 'requested');
+  await app.openRoute('Store');
+  await app.page.getByLabel('Unlock PRO').click();
+  await waitForText(app.page, 'It was declined');
+  await capture('requested');
+}
+
 export async function captureAvailability(app, capture) {
   await setScenario(app, 'unavailable');
   await app.openRoute('Store');
@@ -91,6 +99,7 @@ export async function capturePlanOverLimit(app, capture) {
   for (let count = 0; count < MAX_INSTALLATIONS_PER_PURCHASE; count += 1) {
     const client = await signInAnonymously();
     await client.callFunction('verifyPurchase', pack);
+    await client.callFunction('addCertificate', { host: 'example.org' });
   }
   await app.syncNow();
   await capture('plan-over-limit');

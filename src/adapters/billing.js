@@ -16,8 +16,8 @@ function getTransactions({ transactions, reason }) {
 
 /**
  * The device's store, through modules/store-billing. A transaction is
- * {platform, productId, transactionId, appAccountToken?}, which is what
- * verifyPurchase takes. Calls reject with a BillingError.
+ * {platform, productId, transactionId, appAccountToken?, isPending?}. Only Google
+ * Play lists pending ones. Calls reject with a BillingError.
  */
 export function createBilling() {
   const storeBilling = requireNativeModule('StoreBilling');
@@ -36,7 +36,7 @@ export function createBilling() {
       return getTransactions(storeResponse)[0];
     },
 
-    /** Resolves every owned transaction. On iOS it asks the user to sign in. */
+    /** Resolves every owned or pending transaction. On iOS it asks the user to sign in. */
     async restore() {
       const storeResponse = await storeBilling
         .restore()
@@ -44,7 +44,7 @@ export function createBilling() {
       return getTransactions(storeResponse);
     },
 
-    /** Resolves the transactions that are paid and not yet finished. */
+    /** Resolves the transactions that are pending, or paid and not yet finished. */
     listUnfinishedTransactions: () =>
       storeBilling.listUnfinishedTransactions().catch(throwUnavailable),
 

@@ -3,11 +3,14 @@ import { getEntitlements, getProduct } from '@certleaf/domain';
 import { ApiError } from '../../../src/domain/errors/ApiError.js';
 import { buildInstallation, buildPendingCertificate } from './records.js';
 
-/** Returns a verifyPurchase handler that grants each transaction once. */
+/** Returns a verifyPurchase handler that grants each paid transaction once. */
 export function createGrantingHandler() {
   const productByTransactionId = new Map();
 
   return ({ productId, transactionId }) => {
+    if (transactionId.startsWith('dev-pending-')) {
+      throw new ApiError('purchasePending', 'The order is not paid.');
+    }
     productByTransactionId.set(transactionId, getProduct(productId));
     const entitlements = getEntitlements([...productByTransactionId.values()]);
     return { installation: buildInstallation(entitlements) };

@@ -21,7 +21,7 @@ export async function listHeldPurchases(
   return docs.map(toRecord);
 }
 
-/** Returns what installationId holds once changedPurchase is committed. */
+/** Returns the entitlements of installationId after changedPurchase is committed. */
 function getNextEntitlements(installationId, heldPurchases, changedPurchase) {
   const otherPurchases = heldPurchases.filter(
     ({ id }) => id !== changedPurchase.id,
@@ -33,7 +33,10 @@ function getNextEntitlements(installationId, heldPurchases, changedPurchase) {
   );
 }
 
-/** The target of a running transfer is included, or it would count as deleted. */
+/**
+ * Returns the records of installationDocuments. It includes the target of a running
+ * transfer, which grantPurchase would otherwise evict as a deleted installation.
+ */
 function toInstallations(installationDocuments) {
   return installationDocuments
     .filter(
@@ -108,9 +111,10 @@ export function createPurchaseAdapter(firestore) {
     },
 
     /**
-     * Commits getNextPurchase(storedPurchase or null, its installations) with
-     * the entitlements of each installation that held or holds it, and returns
-     * their ids. One without a record is skipped.
+     * Stores getNextPurchase(storedPurchase, installations), where storedPurchase
+     * may be null and installations are the records of its installationIds. The
+     * same transaction updates the entitlements of each installation that is in
+     * the previous or the next installationIds and has a record. Returns their ids.
      */
     savePurchase: (purchaseId, getNextPurchase) =>
       firestore.runTransaction(transaction =>

@@ -46,7 +46,7 @@ async function recheckPurchase(adapters, purchase, nowMs) {
   );
 }
 
-/** Google Play reports a chargeback only in its list of voided purchases. */
+/** Google Play's list of voided purchases has chargebacks as well as refunds. */
 async function revokeVoidedPurchases(adapters) {
   for (const token of await adapters.storeVerifier.listVoidedPlayTokens()) {
     const purchaseId = getPurchaseId('android', token);
@@ -60,7 +60,7 @@ async function revokeVoidedPurchases(adapters) {
   }
 }
 
-/** Delivers the pending orders that were paid, and revokes refunds and expired tests. */
+/** Grants pending purchases that were paid, and revokes refunded and expired ones. */
 export async function recheckPurchases(adapters) {
   await revokeVoidedPurchases(adapters).catch(error =>
     adapters.logger.error('Revoking voided purchases failed', {

@@ -1,47 +1,47 @@
+import { reportUnexpectedError } from '../reportUnexpectedError.js';
 import { storeInstallation } from '../sync/storeResults.js';
+
+const FINAL_REASONS = ['purchaseExpired', 'purchaseRefunded'];
 
 /**
  * Resolves true when the backend granted the transaction. The transaction is
  * finished only after a final result, so the store reports an interrupted
  * one again.
  */
-async function verifyTransaction(services, request) {
+async function verifyTransaction(services, { isPending, ...request }) {
   const { api, billing } = services;
-  let installation = null;
   try {
-    ({ installation } = await api.callFunction('verifyPurchase', request));
-  } catch (error) {
-    if (error.reason !== 'purchaseRefunded') {
-      throw error;
+    const { installation } = await api.callFunction('verifyPurchase', request);
+    if (installation !== null) {
+      await storeInstallation(services, installation);
     }
+    await billing.finishTransaction(request.transactionId);
+    return installation !== null;
+  } catch (error) {
+    if (FINAL_REASONS.includes(error.reason)) {
+      await billing.finishTransaction(request.transactionId);
+    }
+    throw error;
   }
-
-  if (installation !== null) {
-    await storeInstallation(services, installation);
-  }
-  await billing.finishTransaction(request.transactionId);
-  return installation !== null;
 }
 
 /**
- * Resolves the granted product ids. One failure does not block the other
- * transactions; it is thrown after them.
+ * Resolves {grantedProductIds, failures}, with a {productId, error} for each
+ * transaction that was rejected, so that one does not hide the others.
  */
-export async function verifyTransactions(services, requests) {
+export async function verifyTransactions(services, transactions) {
   const grantedProductIds = [];
-  const errors = [];
-  for (const request of requests) {
+  const failures = [];
+  for (const transaction of transactions) {
+    const { productId } = transaction;
     try {
-      if (await verifyTransaction(services, request)) {
-        grantedProductIds.push(request.productId);
+      if (await verifyTransaction(services, transaction)) {
+        grantedProductIds.push(productId);
       }
     } catch (error) {
-      errors.push(error);
+      reportUnexpectedError(services, error);
+      failures.push({ productId, error });
     }
   }
-
-  if (errors.length > 0) {
-    throw errors[0];
-  }
-  return grantedProductIds;
+  return { grantedProductIds, failures };
 }

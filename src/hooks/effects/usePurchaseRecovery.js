@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useRecoilValue } from 'recoil';
 
 import { recoverPurchases } from '../../application/purchases/recoverPurchases.js';
-import { reportUnexpectedError } from '../../application/reportUnexpectedError.js';
 import { getGrantedMessage } from '../../domain/purchases/purchaseText.js';
 import { isOnlineAtom } from '../../state/atoms.js';
 import { useIsForeground } from '../ui/useIsForeground.js';
@@ -21,14 +20,9 @@ export function usePurchaseRecovery() {
 
   useEffect(() => {
     async function runRecovery() {
-      try {
-        const productIds = await recoverPurchases(services);
-        if (productIds.length > 0) {
-          showMessage(getGrantedMessage(productIds));
-        }
-      } catch (error) {
-        // A rejected transaction stays unfinished, so the next run retries it.
-        reportUnexpectedError(services, error);
+      const productIds = await recoverPurchases(services);
+      if (productIds.length > 0) {
+        showMessage(getGrantedMessage(productIds));
       }
     }
 

@@ -1,8 +1,10 @@
 import { formatCount } from '@certleaf/domain';
 
+import { clearApprovalRequests } from '../../application/purchases/approvalRequests.js';
 import { Banner } from '../../components/ui/Banner.js';
 import { formatProducts } from '../../domain/purchases/purchaseText.js';
 import { useEntitlements } from '../../hooks/data/useEntitlements.js';
+import { useServices } from '../../hooks/useServices.js';
 
 /** Says why the Store opened. */
 export function ReasonBanner({ reason, host, overLimitCount = 1 }) {
@@ -45,14 +47,16 @@ export function UnavailableBanner({ onRetry }) {
 
 /** Explains the orders that have started and are not delivered yet. */
 export function OrderBanners({ offers }) {
-  const formatOffers = state =>
+  const services = useServices();
+  const formatOffers = (...states) =>
     formatProducts(
       offers
-        .filter(offer => offer.state === state)
+        .filter(offer => states.includes(offer.state))
         .map(offer => offer.productId),
     );
   const paidProducts = formatOffers('paid');
-  const pendingProducts = formatOffers('pending');
+  const pendingProducts = formatOffers('pending', 'requested');
+  const hasRequest = offers.some(offer => offer.state === 'requested');
 
   return (
     <>
@@ -70,6 +74,8 @@ export function OrderBanners({ offers }) {
           icon="clock-outline"
           title="Waiting for approval"
           message={`You’ll get ${pendingProducts} as soon as the store confirms the payment. You can leave this screen.`}
+          actionLabel={hasRequest ? 'It was declined' : null}
+          onAction={() => clearApprovalRequests(services)}
         />
       ) : null}
     </>

@@ -2,23 +2,27 @@ import { PRODUCTS } from '@certleaf/domain';
 
 /**
  * Returns each product with its displayPrice and state: owned, paid (and not
- * yet granted), pending (approval or payment), available or unavailable.
+ * yet granted), pending (listed by the store as unpaid), requested (sent for an
+ * approval of which the store reports no refusal), available or unavailable.
  */
 export function getStoreOffers({
   listings,
   ownedProductIds,
-  paidProductIds,
-  pendingProductIds,
+  transactions,
+  requestedProductIds,
 }) {
   function getOfferState(productId, listing) {
     if (ownedProductIds.includes(productId)) {
       return 'owned';
     }
-    if (paidProductIds.includes(productId)) {
-      return 'paid';
+    const transaction = transactions.find(
+      order => order.productId === productId,
+    );
+    if (transaction) {
+      return transaction.isPending ? 'pending' : 'paid';
     }
-    if (pendingProductIds.includes(productId)) {
-      return 'pending';
+    if (requestedProductIds.includes(productId)) {
+      return 'requested';
     }
     return listing ? 'available' : 'unavailable';
   }
