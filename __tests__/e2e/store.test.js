@@ -1,6 +1,10 @@
 import assert from 'node:assert/strict';
 
-import { pressButton, submitDomain } from '../../dev/driver/userActions.js';
+import {
+  pressAndAwaitCall,
+  pressButton,
+  submitDomain,
+} from '../../dev/driver/userActions.js';
 import { listSavedHosts, seedCertificates } from './support/certificates.js';
 import { testApp } from './support/testApp.js';
 
@@ -44,3 +48,21 @@ testApp('an interrupted purchase arrives at the next launch', async app => {
   const { installation } = await app.callFunction('getInstallation');
   assert.equal(installation.proOwned, true);
 });
+
+testApp(
+  'after Delete cloud data, an import can use the kept slots',
+  async app => {
+    const { page } = app;
+    await app.grantProduct('slots_100');
+    await app.callFunction('deleteCloudData');
+    await app.syncNow();
+    await app.openRoute('Import');
+
+    await page
+      .getByRole('textbox')
+      .fill([...'abcdef'].map(name => `${name}.example.org`).join('\n'));
+    await pressAndAwaitCall(page, 'Import 6 domains', 'importBatch');
+
+    assert.equal((await listSavedHosts(app)).length, 6);
+  },
+);

@@ -2,15 +2,19 @@
 
 import { getPrintedHtml } from './printer.js';
 
+async function downloadText({ fileName, mimeType, text }) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  link.download = fileName;
+  link.click();
+}
+
 /** Files for the browser preview: sharing downloads, and picking uploads. */
 export function createBrowserFiles() {
   return {
-    async shareText({ fileName, mimeType, text }) {
-      const link = document.createElement('a');
-      link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-      link.download = fileName;
-      link.click();
-    },
+    shareText: downloadText,
+    shareMessage: text =>
+      downloadText({ fileName: 'message.txt', mimeType: 'text/plain', text }),
 
     /** The fake printer outputs HTML; the print dialog saves it as a PDF. */
     async shareFile({ uri }) {
@@ -55,6 +59,7 @@ export function createFakeFiles() {
     sharedFiles,
     shareText: recordShare,
     shareFile: recordShare,
+    shareMessage: text => recordShare({ text }),
     pickTextFile: async () => pickedFile,
     setPickedText(text, fileName = 'picked.txt') {
       pickedFile = { fileName, text };

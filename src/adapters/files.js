@@ -72,6 +72,11 @@ export function createFiles() {
       await openShareSheet(path, mimeType);
     },
 
+    /** Unlike shareText, it leaves no file on the phone. */
+    async shareMessage(message) {
+      await Share.open({ message, failOnCancel: false });
+    },
+
     /** Shares a copy of the file at uri under the name fileName. */
     async shareFile({ uri, fileName, mimeType }) {
       await openShareSheet(await copyToCache(uri, fileName), mimeType);

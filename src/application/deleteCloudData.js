@@ -1,46 +1,29 @@
 import { SECOND_MS } from '@certleaf/domain';
-import pTimeout from 'p-timeout';
 
 import { ApiError } from '../domain/errors/ApiError.js';
-import { removeCloudData } from '../domain/sync/localData.js';
+import {
+  getOwnedEntitlements,
+  removeCloudData,
+} from '../domain/sync/localData.js';
+import { fetchInstallation } from './sync/fetchInstallation.js';
 import { publishState } from './sync/publishState.js';
-import { fetchInstallation } from './sync/pullChanges.js';
 import { flushEdits, syncData } from './sync/syncData.js';
+import { waitForOutcome } from './waitForOutcome.js';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
 
-async function hasInstallation(api) {
+async function isDeleted(api) {
   try {
-    return (await fetchInstallation(api)) !== null;
+    return (await fetchInstallation(api)).installation === null;
   } catch (error) {
     throw new ApiError('deletionUnconfirmed', error.message);
-  }
-}
-
-/**
- * Resolves once the backend has answered or no longer has the installation.
- * The call can take minutes and its response can be lost, so getInstallation
- * is polled while it is pending, and once after it has failed.
- */
-async function deleteInstallation(api) {
-  const settlement = Promise.allSettled([api.callFunction('deleteCloudData')]);
-  for (;;) {
-    const [{ status, reason }] = await pTimeout(settlement, {
-      milliseconds: POLL_INTERVAL_MS,
-      fallback: () => [{ status: 'pending' }],
-    });
-    if (status === 'fulfilled' || !(await hasInstallation(api))) {
-      return;
-    }
-    if (status === 'rejected') {
-      throw reason;
-    }
   }
 }
 
 function removeAllData(data) {
   return {
     ...removeCloudData(data),
+    keptEntitlements: getOwnedEntitlements(data),
     queuedEdits: [],
     rejectedEdits: [],
     cachedValues: {},
@@ -50,7 +33,11 @@ function removeAllData(data) {
 
 async function runDeletion(services) {
   const { api, localStore, notifications, publishQueue } = services;
-  await deleteInstallation(api);
+  await waitForOutcome(
+    api.callFunction('deleteCloudData'),
+    () => isDeleted(api),
+    POLL_INTERVAL_MS,
+  );
   // A publishState in progress would write its cached values back.
   await publishQueue.runTask(() => localStore.updateData(removeAllData));
   await publishState(services);

@@ -14,6 +14,7 @@ import { EmailChannelScreen } from '../screens/EmailChannel/EmailChannelScreen.j
 import { HistoryScreen } from '../screens/History/HistoryScreen.js';
 import { ImportScreen } from '../screens/Import/ImportScreen.js';
 import { ImportSummaryScreen } from '../screens/ImportSummary/ImportSummaryScreen.js';
+import { RecoveryCodeScreen } from '../screens/RecoveryCode/RecoveryCodeScreen.js';
 import { RemindersScreen } from '../screens/Reminders/RemindersScreen.js';
 import { RenewalScreen } from '../screens/Renewal/RenewalScreen.js';
 import { ReportScreen } from '../screens/Report/ReportScreen.js';
@@ -21,6 +22,7 @@ import { RestoreScreen } from '../screens/Restore/RestoreScreen.js';
 import { ServerScreen } from '../screens/Server/ServerScreen.js';
 import { RestoreButton } from '../screens/Store/RestoreButton.js';
 import { StoreScreen } from '../screens/Store/StoreScreen.js';
+import { TransferScreen } from '../screens/Transfer/TransferScreen.js';
 import { VerifyEmailScreen } from '../screens/VerifyEmail/VerifyEmailScreen.js';
 import { WebhookChannelScreen } from '../screens/WebhookChannel/WebhookChannelScreen.js';
 import { SPACING, TYPOGRAPHY } from '../theme.js';
@@ -125,6 +127,16 @@ export function RootStack() {
         options={createTaskOptions('Store', {
           headerRight: () => <RestoreButton />,
         })}
+      />
+      <Stack.Screen
+        name="RecoveryCode"
+        component={RecoveryCodeScreen}
+        options={{ title: 'Recovery code' }}
+      />
+      <Stack.Screen
+        name="Transfer"
+        component={TransferScreen}
+        options={createTaskOptions('Move a setup here')}
       />
       <Stack.Group
         screenLayout={({ children }) => <ProGuard>{children}</ProGuard>}

@@ -15,6 +15,7 @@ function createMirroredAtom(fieldName) {
 }
 
 export const installationAtom = createMirroredAtom('installation');
+export const keptEntitlementsAtom = createMirroredAtom('keptEntitlements');
 export const settingsAtom = createMirroredAtom('settings');
 export const certificatesAtom = createMirroredAtom('certificates');
 export const eventsAtom = createMirroredAtom('events');

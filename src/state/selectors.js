@@ -1,7 +1,8 @@
-import { FREE_SLOT_COUNT, getCertificateState } from '@certleaf/domain';
+import { getCertificateState } from '@certleaf/domain';
 import { selector, selectorFamily } from 'recoil';
 
 import { memoizeByObject } from '../domain/memoize.js';
+import { getOwnedEntitlements } from '../domain/sync/localData.js';
 import { isSameJson } from '../domain/sync/mergeRecords.js';
 import { isAwaitingCheck } from '../domain/sync/syncSchedule.js';
 import { getUnloadedUnreadCount } from '../domain/sync/unreadCount.js';
@@ -10,6 +11,7 @@ import {
   eventsAtom,
   hasOlderEventsAtom,
   installationAtom,
+  keptEntitlementsAtom,
   nowMsAtom,
   queryResultsAtom,
   settingsAtom,
@@ -67,15 +69,15 @@ export const queryResultSelector = selectorFamily({
 export const entitlementsSelector = selector({
   key: 'entitlements',
   get: ({ get }) => {
-    const installation = get(installationAtom);
-    const slotTotal = installation?.slotTotal ?? FREE_SLOT_COUNT;
+    const entitlements = getOwnedEntitlements({
+      installation: get(installationAtom),
+      keptEntitlements: get(keptEntitlementsAtom),
+    });
     const usedSlotCount = get(certificatesAtom).length;
     return {
-      proOwned: installation?.proOwned ?? false,
-      slotTotal,
+      ...entitlements,
       usedSlotCount,
-      freeSlotCount: Math.max(0, slotTotal - usedSlotCount),
-      ownedProductIds: installation?.ownedProductIds ?? [],
+      freeSlotCount: Math.max(0, entitlements.slotTotal - usedSlotCount),
     };
   },
   ...KEEP_LAST_VALUE,

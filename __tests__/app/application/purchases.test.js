@@ -1,11 +1,13 @@
 import { purchaseProduct } from '../../../src/application/purchases/purchaseProduct.js';
 import { recoverPurchases } from '../../../src/application/purchases/recoverPurchases.js';
 import { restorePurchases } from '../../../src/application/purchases/restorePurchases.js';
+import { getRestoredMessage } from '../../../src/domain/purchases/purchaseText.js';
 import { createTestServices } from '../support/createTestServices.js';
 import {
   createGrantingHandler,
   createErrorHandler,
 } from '../support/handlers.js';
+import { buildCertificate } from '../support/records.js';
 
 function createStoreServices(verifyPurchase = createGrantingHandler()) {
   return createTestServices({
@@ -38,9 +40,7 @@ test.each(['offline', 'serverError', 'storeUnavailable', 'purchaseInvalid'])(
     const { services, backend, restartServices } = await createStoreServices(
       createErrorHandler(reason),
     );
-    await expect(purchaseProduct(services, 'pro')).rejects.toMatchObject({
-      reason,
-    });
+    await purchaseProduct(services, 'pro');
     backend.handlers.verifyPurchase = createGrantingHandler();
 
     const productIds = await recoverPurchases(await restartServices());
@@ -83,19 +83,82 @@ test.each([
   },
 );
 
-test('one failed transaction does not block the rest of a restore', async () => {
+test('a restore with one failed transaction reports both results', async () => {
   const { services } = await createStoreServices(
     jest
       .fn(createGrantingHandler())
-      .mockImplementationOnce(createErrorHandler('storeUnavailable')),
+      .mockImplementationOnce(createErrorHandler('purchaseExpired')),
   );
   await services.billing.addOrder('slots_5', 'finished');
   await services.billing.addOrder('pro', 'finished');
 
-  await expect(restorePurchases(services)).rejects.toMatchObject({
-    reason: 'storeUnavailable',
-  });
-  expect(services.localStore.getOptimisticData().installation.proOwned).toBe(
-    true,
+  const message = getRestoredMessage(await restorePurchases(services));
+
+  expect(message).toBe(
+    'Restored PRO. Couldn’t restore 5 slots. This was a test purchase, and it ended after 30 days.',
   );
+});
+
+test('purchaseProduct tells the backend about a pending order', async () => {
+  const { services, backend } = await createStoreServices();
+  services.billing.setScenario('pending');
+
+  await expect(purchaseProduct(services, 'pro')).rejects.toMatchObject({
+    reason: 'purchasePending',
+  });
+
+  expect(backend.getRequests('verifyPurchase')).toMatchObject([
+    { productId: 'pro' },
+  ]);
+});
+
+test('a background sync delivers an order that was paid while the app was closed', async () => {
+  const { services, backend } = await createStoreServices();
+  await services.billing.addOrder('pro', 'pending');
+  await services.billing.approvePendingOrders();
+
+  await services.pushGateway.emitMessage({ isForeground: false });
+
+  expect(backend.records.installation.proOwned).toBe(true);
+});
+
+describe('background syncs after a change of what the installation owns', () => {
+  async function listNotifications(changes) {
+    const { services, backend } = await createTestServices({
+      permissionStatus: 'granted',
+      installation: { proOwned: true, slotTotal: 28 },
+      certificates: ['a', 'b', 'c', 'd', 'e'].map(name =>
+        buildCertificate({ host: `${name}.example.com` }),
+      ),
+    });
+    const displayNotification = jest.spyOn(
+      services.notifications,
+      'displayNotification',
+    );
+    Object.assign(backend.records.installation, changes);
+
+    await services.pushGateway.emitMessage();
+    await services.pushGateway.emitMessage();
+
+    return displayNotification.mock.calls.map(
+      ([{ title, body }]) => `${title}: ${body}`,
+    );
+  }
+
+  test.each([
+    [{ slotTotal: 3 }, 'This phone lost 25 slots: 2 certificates are paused.'],
+    [{ slotTotal: 8 }, 'This phone lost 20 slots: A purchase was refunded'],
+    [
+      { proOwned: false },
+      'This phone lost PRO: Email and webhook alerts are off.',
+    ],
+  ])('notify the loss in %j once', async (changes, expectedText) => {
+    expect(await listNotifications(changes)).toEqual([
+      expect.stringContaining(expectedText),
+    ]);
+  });
+
+  test('do not notify a gain', async () => {
+    expect(await listNotifications({ slotTotal: 128 })).toEqual([]);
+  });
 });

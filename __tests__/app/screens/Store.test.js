@@ -1,3 +1,4 @@
+import { getEntitlements, getProduct } from '@certleaf/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBilling } from '../../../dev/fakes/billing.js';
@@ -9,7 +10,7 @@ import {
 } from '../support/handlers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { pressLabel } from './support/userActions.js';
+import { pressLabel, pressText } from './support/userActions.js';
 
 const BUY_PACK = 'Buy 5 slots for $1.99';
 const BUY_PRO = 'Unlock PRO · $9.99';
@@ -69,14 +70,65 @@ test('a cancelled purchase can be started again', async () => {
   expect(screen.getByLabelText(BUY_PACK)).toBeEnabled();
 });
 
-test('a pending purchase waits for approval', async () => {
-  billing.setScenario('pending');
-  const { backend } = await renderStore();
+test.each(['pending', 'requested'])(
+  'a %s order is Pending when the Store is opened again',
+  async scenario => {
+    billing.setScenario(scenario);
+    const { goBack, openRoute } = await renderStore();
+    await pressLabel(BUY_PACK);
 
+    await goBack();
+    await openRoute('Store');
+
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(BUY_PACK)).toBeNull();
+  },
+);
+
+test('a request that the user says was declined can be made again', async () => {
+  billing.setScenario('requested');
+  await renderStore();
   await pressLabel(BUY_PACK);
 
-  expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
-  expect(backend.getRequests('verifyPurchase')).toEqual([]);
+  await pressText('It was declined');
+
+  expect(screen.getByLabelText(BUY_PACK)).toBeEnabled();
+});
+
+test('a restore with a pending order names both', async () => {
+  await billing.addOrder('slots_5', 'pending');
+  await billing.addOrder('pro', 'finished');
+  await renderStore();
+
+  await pressLabel('Restore');
+
+  expect(
+    screen.getByText(
+      'Restored PRO. Your payment for 5 slots is still waiting for approval.',
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('without a record, the kept purchases are owned', async () => {
+  const entitlements = getEntitlements([getProduct('slots_100')]);
+
+  await renderStore({
+    handlers: {
+      getInstallation: createErrorHandler('notFound', { entitlements }),
+    },
+  });
+
+  expect(screen.getByText('Part of your 103 slots')).toBeOnTheScreen();
+});
+
+test('a recovery code is offered after the first purchase only', async () => {
+  await renderStore();
+  await pressLabel(BUY_PACK);
+  await pressLabel('Dismiss: In case you lose this phone');
+
+  await pressLabel(BUY_PRO);
+
+  expect(screen.queryByText('Get a recovery code')).toBeNull();
 });
 
 test('a pending purchase is granted when the store approves it', async () => {

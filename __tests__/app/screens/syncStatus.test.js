@@ -115,7 +115,7 @@ test('a sync that finds the cloud data deleted says so', async () => {
 
   await app.syncNow();
 
-  expect(screen.getByText('Your cloud data was deleted')).toBeOnTheScreen();
+  expect(screen.getByText('Your setup was moved or deleted')).toBeOnTheScreen();
 });
 
 test('a delivery log that cannot be refreshed gives its age', async () => {

@@ -77,6 +77,7 @@ function getUnchunkedEntries(data) {
     },
     [SYNC_KEY]: {
       installation: data.installation,
+      keptEntitlements: data.keptEntitlements,
       settings: data.settings,
       certificateCursor: data.certificateCursor,
       eventCursor: data.eventCursor,

@@ -4,6 +4,7 @@ import {
   collectReminderKeys,
   getTriggerId,
 } from '../../domain/notifications/reminderTriggers.js';
+import { isLossNotification } from '../../domain/purchases/lostPurchases.js';
 import { markEventsRead } from '../events.js';
 import {
   FIRED_TRIGGERS_KEY,
@@ -40,6 +41,9 @@ export async function markPressedRemindersRead(services) {
 function getTarget({ certificates }, { notificationId, certificateId }) {
   if (certificates.some(({ id }) => id === certificateId)) {
     return { screenName: 'Details', certificateId };
+  }
+  if (isLossNotification(notificationId)) {
+    return { screenName: 'Store', certificateId: null };
   }
   const screenName = isInactivityNotification(notificationId)
     ? 'Settings'

@@ -43,9 +43,14 @@ function selectEventsToNotify(localStore, unseenEvents) {
   const firedKeys = collectReminderKeys(
     getCachedList(localStore, FIRED_TRIGGERS_KEY),
   );
+  const transferredAt =
+    localStore.getOptimisticData().installation?.transferredAt ?? 0;
   return unseenEvents.filter(
     event =>
-      !event.read && !event.notified && !firedKeys.has(getReminderKey(event)),
+      event.createdAt > transferredAt &&
+      !event.read &&
+      !event.notified &&
+      !firedKeys.has(getReminderKey(event)),
   );
 }
 
@@ -61,7 +66,7 @@ async function markEventsNotified(services, events) {
   }
 }
 
-/** Displays each unread event once, except those of the first sync or a fired trigger. */
+/** Displays each unread event once, except those of the first sync, a transfer or a fired trigger. */
 export async function notifyNewEvents(services, isGranted) {
   const { localStore, notifications } = services;
   const data = localStore.getOptimisticData();

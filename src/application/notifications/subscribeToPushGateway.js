@@ -1,4 +1,5 @@
 import { createTaskQueue } from '../createTaskQueue.js';
+import { recoverPurchases } from '../purchases/recoverPurchases.js';
 import { reportUnexpectedError } from '../reportUnexpectedError.js';
 import { subscribeToSuccessfulSyncs, syncData } from '../sync/syncData.js';
 import { LAST_BACKGROUND_SYNC_KEY } from './cachedValues.js';
@@ -24,6 +25,8 @@ async function handleMessage(services, { isForeground = false } = {}) {
   const { lastSyncedAt, syncError } = localStore.getConfirmedData();
   if (!isForeground && syncError === null) {
     await localStore.setCachedValue(LAST_BACKGROUND_SYNC_KEY, lastSyncedAt);
+    // Google Play refunds a paid order that is not delivered within 3 days.
+    await recoverPurchases(services);
   }
 }
 

@@ -1,5 +1,6 @@
 import { isImportInProgress } from '../../domain/notifications/eventNotifications.js';
 import { getUnreadCount } from '../../domain/sync/unreadCount.js';
+import { notifyLostPurchases } from '../purchases/notifyLostPurchases.js';
 import { notifyNewEvents } from './notifyNewEvents.js';
 import { recordFiredTriggers, scheduleReminders } from './scheduleReminders.js';
 import { refreshPermissionStatus } from './systemStatus.js';
@@ -21,6 +22,7 @@ export async function updateNotifications(services) {
   if (!isImportInProgress(certificates, clock.getNowMs())) {
     await notifyNewEvents(services, isGranted);
   }
+  await notifyLostPurchases(services, isGranted);
   await scheduleReminders(services, { scheduledIds, isGranted });
 
   // On iOS, the badge needs the permission, and setBadgeCount can reject.

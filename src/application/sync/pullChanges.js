@@ -1,4 +1,5 @@
 import {
+  isInstallationReplaced,
   removeCertificates,
   removeCloudData,
 } from '../../domain/sync/localData.js';
@@ -6,20 +7,11 @@ import {
   mergeCertificates,
   mergeEvents,
 } from '../../domain/sync/mergeRecords.js';
+import { isNewTransfer } from '../../domain/sync/transferProgress.js';
+import { addLossNotification } from '../purchases/notifyLostPurchases.js';
 import { fetchEventChanges } from './fetchEventChanges.js';
-import { showDeletionNotice } from './syncNotices.js';
-
-/** Returns {installation, settings}, or null when the backend has none. */
-export async function fetchInstallation(api) {
-  try {
-    return await api.callFunction('getInstallation');
-  } catch (error) {
-    if (error.reason === 'notFound') {
-      return null;
-    }
-    throw error;
-  }
-}
+import { fetchInstallation } from './fetchInstallation.js';
+import { dismissDeletionNotice, showDeletionNotice } from './syncNotices.js';
 
 async function fetchCertificateChanges(api, data, certificateCount) {
   const listCertificates = request =>
@@ -46,26 +38,18 @@ async function fetchCertificateChanges(api, data, certificateCount) {
   return { ...listing, deletedIds: knownIds.filter(id => !listedIds.has(id)) };
 }
 
-/** Returns whether the cached installation no longer exists; installation may be null. */
-function isInstallationDeleted(data, installation) {
-  return (
-    data.installation !== null &&
-    data.installation.createdAt !== installation?.createdAt
-  );
-}
-
-/** Drops the cache of an installation that was deleted and created again. */
+/** Drops the cache and the queued edits of a deleted or transferred installation. */
 function removeReplacedData(data, installation) {
-  return isInstallationDeleted(data, installation)
-    ? removeCloudData(data)
+  return isInstallationReplaced(data, installation)
+    ? { ...removeCloudData(data), queuedEdits: [] }
     : data;
 }
 
-/** Returns what changed since the cursors, or null without an installation. */
+/** Returns the value of fetchInstallation, with what changed since the cursors. */
 async function fetchChanges(api, cachedData) {
   const response = await fetchInstallation(api);
-  if (response === null) {
-    return null;
+  if (response.installation === null) {
+    return response;
   }
   const { installation, settings } = response;
   const data = removeReplacedData(cachedData, installation);
@@ -77,13 +61,17 @@ async function fetchChanges(api, cachedData) {
 }
 
 function applyChanges(cachedData, changes) {
-  if (changes === null) {
-    return removeCloudData(cachedData);
-  }
   const { installation, settings, certificateChanges, eventChanges } = changes;
   const data = removeReplacedData(cachedData, installation);
+  if (installation === null) {
+    return {
+      ...removeCloudData(data),
+      keptEntitlements: changes.keptEntitlements,
+    };
+  }
   const mergedData = {
     ...data,
+    cachedValues: addLossNotification(data, installation),
     installation,
     settings,
     certificates: mergeCertificates(
@@ -122,7 +110,9 @@ export async function pullChanges(services) {
     ...applyChanges(latestData, changes),
     lastSyncedAt,
   }));
-  if (isInstallationDeleted(data, changes?.installation)) {
+  if (isNewTransfer(data.installation, changes.installation)) {
+    await dismissDeletionNotice(services);
+  } else if (isInstallationReplaced(data, changes.installation)) {
     await showDeletionNotice(services);
     await services.notifications.cancelDisplayedNotifications();
   }

@@ -1,12 +1,40 @@
-import { confirmEdit, rollBackEdit } from '../../domain/sync/edits.js';
+import {
+  confirmEdit,
+  dequeueEdit,
+  rollBackEdit,
+} from '../../domain/sync/edits.js';
+import { isInstallationReplaced } from '../../domain/sync/localData.js';
 import { reportUnexpectedError } from '../reportUnexpectedError.js';
+import { fetchInstallation } from './fetchInstallation.js';
 
-const TRANSIENT_REASONS = ['serverError', 'unauthenticated', 'rateLimited'];
+const TRANSIENT_REASONS = [
+  'serverError',
+  'unauthenticated',
+  'rateLimited',
+  'transferInProgress',
+];
+
+/**
+ * Returns whether edit would create the record again after another phone has
+ * deleted or transferred it. The backend ignores the other edits in that case.
+ */
+async function isObsolete({ api, localStore }, edit) {
+  if (edit.functionName !== 'updateSettings') {
+    return false;
+  }
+  const data = localStore.getConfirmedData();
+  const { installation } = await fetchInstallation(api);
+  return isInstallationReplaced(data, installation);
+}
 
 /** Returns null once edit has left the queue, and else its transient error. */
 async function sendEdit(services, edit) {
   const { api, localStore } = services;
   try {
+    if (await isObsolete(services, edit)) {
+      await localStore.updateData(data => dequeueEdit(data, edit));
+      return null;
+    }
     const response = await api.callFunction(edit.functionName, edit.request);
     await localStore.updateData(data => confirmEdit(data, edit, response));
   } catch (error) {

@@ -1,6 +1,7 @@
 import { useRecoilValue } from 'recoil';
 
 import { describeSyncProblem } from '../../domain/sync/syncProblem.js';
+import { getTransferRatio } from '../../domain/sync/transferProgress.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import {
@@ -23,7 +24,17 @@ function SyncProblemBanner({ offlineMessage, queries }) {
     queuedEditCount: useRecoilValue(queuedEditsAtom).length,
   };
   const problem = describeSyncProblem(status, offlineMessage, useNowMs());
+  const transferRatio = getTransferRatio(syncStatus.error);
 
+  if (isOnline && transferRatio !== null) {
+    return (
+      <Banner
+        icon="cellphone-arrow-down"
+        title="Your setup is moving to this phone"
+        message={`${Math.floor(100 * transferRatio)}% so far. It finishes by itself.`}
+      />
+    );
+  }
   if (problem === null) {
     return null;
   }

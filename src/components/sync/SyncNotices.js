@@ -42,9 +42,9 @@ export function SyncNotices() {
       {isDeletionNoticeShown && (
         <Banner
           tone="neutral"
-          icon="trash-can-outline"
-          title="Your cloud data was deleted"
-          message="The certificates you had are no longer checked. Your purchases are kept."
+          icon="cellphone-off"
+          title="Your setup was moved or deleted"
+          message="Its recovery code was entered on another phone, or its cloud data was deleted. This phone gets no more alerts for it."
           onDismiss={() => dismissDeletionNotice(services)}
         />
       )}

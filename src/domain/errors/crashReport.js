@@ -2,6 +2,7 @@ const REDACTED = '[redacted]';
 const MAX_TEXT_LENGTH = 1000;
 const WORD_PATTERN = /[^\s"`<>(){},;]+/g;
 const URL_PATTERN = /\b[a-z]{2,16}:\/\/\S+/gi;
+const RECOVERY_CODE_PATTERN = /\b\w{4}([\s-]+\w{4}){7,}\b/g;
 const SENSITIVE_WORD_PATTERNS = [
   // A host name, an IPv4 address, an email address or a JWT.
   /[^.][.@][^.]/,
@@ -13,10 +14,11 @@ const SENSITIVE_WORD_PATTERNS = [
   /\d{6}/,
 ];
 
-/** Replaces every word of text that could be a URL, host, email address or token. */
+/** Replaces every word of text that could be a URL, host, email address, token or code. */
 export function scrubText(text) {
   return text
     .replace(URL_PATTERN, REDACTED)
+    .replace(RECOVERY_CODE_PATTERN, REDACTED)
     .replace(WORD_PATTERN, word =>
       SENSITIVE_WORD_PATTERNS.some(pattern => pattern.test(word))
         ? REDACTED

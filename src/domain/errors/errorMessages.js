@@ -1,4 +1,7 @@
-import { getEndpointErrorMessage } from '@certleaf/domain';
+import {
+  getEndpointErrorMessage,
+  SANDBOX_LIFETIME_DAYS,
+} from '@certleaf/domain';
 
 const MESSAGES_BY_REASON = {
   offline: 'Can’t reach Certleaf. Check your connection and try again.',
@@ -17,6 +20,12 @@ const MESSAGES_BY_REASON = {
   checkerUnavailable:
     'Certleaf can’t run checks right now. Try again in a few minutes.',
 
+  invalidRecoveryCode:
+    'No setup has this code. Check each character. A code stops working when a new one is created or the cloud data is deleted.',
+  installationNotEmpty:
+    'The code is right, but a setup only moves to a phone with no certificates, email addresses or webhooks. Back up what you need, then use Delete cloud data in this phone’s Settings.',
+  transferInProgress: 'Your setup is being moved. Try again in a moment.',
+
   billingUnavailable:
     'The store isn’t available right now. Check that you’re signed in to it, then try again.',
   storeUnavailable:
@@ -26,6 +35,7 @@ const MESSAGES_BY_REASON = {
   purchasePending: 'Your payment is still waiting for approval.',
   purchaseCancelled: 'Cancelled. You weren’t charged.',
   purchaseRefunded: 'This purchase was refunded.',
+  purchaseExpired: `This was a test purchase, and it ended after ${SANDBOX_LIFETIME_DAYS} days.`,
 
   emptyFile: 'This file is empty.',
   notText:

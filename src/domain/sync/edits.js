@@ -54,7 +54,7 @@ export function applyEdit(data, { functionName, request, queuedAt }) {
   return EDIT_REDUCERS[functionName](data, request, queuedAt);
 }
 
-function dequeueEdit(data, edit) {
+export function dequeueEdit(data, edit) {
   return {
     ...data,
     queuedEdits: data.queuedEdits.filter(({ id }) => id !== edit.id),

@@ -1,10 +1,12 @@
-import { DEFAULT_SETTINGS } from '@certleaf/domain';
+import { DEFAULT_SETTINGS, getEntitlements } from '@certleaf/domain';
 
 import { mergeCertificates } from './mergeRecords.js';
 import { replaceEvents } from './unreadCount.js';
 
 const EMPTY_CLOUD_DATA = {
   installation: null,
+  // While installation is null, what the purchases give to the next record.
+  keptEntitlements: null,
   settings: DEFAULT_SETTINGS,
   certificates: [],
   certificateCursor: null,
@@ -43,6 +45,20 @@ export const EMPTY_LOCAL_DATA = {
 /** Returns data without anything that came from the backend. */
 export function removeCloudData(data) {
   return { ...data, ...EMPTY_CLOUD_DATA };
+}
+
+/** Returns whether data.installation was deleted or transferred. installation may be null. */
+export function isInstallationReplaced(data, installation) {
+  return (
+    data.installation !== null &&
+    data.installation.createdAt !== installation?.createdAt
+  );
+}
+
+export function getOwnedEntitlements({ installation, keptEntitlements }) {
+  const { proOwned, slotTotal, ownedProductIds } =
+    installation ?? keptEntitlements ?? getEntitlements([]);
+  return { proOwned, slotTotal, ownedProductIds };
 }
 
 /** Returns data without these certificates, their events and their queries. */

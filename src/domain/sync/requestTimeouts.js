@@ -17,6 +17,8 @@ const TIMEOUT_MS_BY_FUNCTION = {
   sendTestWebhook: OUTBOUND_TIMEOUT_MS,
   sendVerificationCode: OUTBOUND_TIMEOUT_MS,
   verifyPurchase: OUTBOUND_TIMEOUT_MS,
+  // The backend finishes a longer transfer without the app.
+  transferInstallation: 60 * SECOND_MS,
   // The function itself times out after 540 s.
   deleteCloudData: 550 * SECOND_MS,
 };

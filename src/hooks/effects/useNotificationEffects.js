@@ -64,7 +64,7 @@ function usePressNavigation() {
 
     function openTarget({ screenName, certificateId }) {
       const params = { certificateId };
-      if (screenName === 'Details') {
+      if (screenName === 'Details' || screenName === 'Store') {
         navigation.navigate(screenName, params);
       } else {
         navigation.navigate(

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import { AddDomainButton } from '../../components/certificates/AddDomainButton.js';
 import { Button } from '../../components/ui/Button.js';
@@ -27,13 +28,21 @@ export function FirstLaunch() {
         disabled={!isOnline}
         onPress={() => navigation.navigate('Import')}
       />
-      <Button
-        label="Restore from a backup"
-        variant="text"
-        isLoading={isOpeningBackup}
-        disabled={!isOnline}
-        onPress={openBackup}
-      />
+      <View>
+        <Button
+          label="I have a recovery code"
+          variant="text"
+          disabled={!isOnline}
+          onPress={() => navigation.navigate('Transfer')}
+        />
+        <Button
+          label="Restore from a backup"
+          variant="text"
+          isLoading={isOpeningBackup}
+          disabled={!isOnline}
+          onPress={openBackup}
+        />
+      </View>
     </EmptyState>
   );
 }

@@ -2,6 +2,7 @@ import { formatCount, isCheckOverdue } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { AlertsBlockedBanner } from '../../components/notifications/AlertsBlockedBanner.js';
+import { RecoveryCodeOffer } from '../../components/recovery/RecoveryCodeOffer.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Banner } from '../../components/ui/Banner.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
@@ -38,12 +39,13 @@ export function ListBanners({ certificateViews }) {
           tone="warning"
           icon="pause-circle-outline"
           title={`${formatCount(overLimitCount, 'certificate')} paused: not enough slots`}
-          message="A slot pack was refunded or moved to another phone. Restore it, add slots or delete certificates, and checks resume."
+          message="A slot pack was refunded, ended or taken over by other phones. Restore it, add slots or delete certificates, and checks resume."
           actionLabel="Open the Store"
           onAction={() => navigation.navigate('Store')}
         />
       )}
       {certificateViews.length > 0 && <AlertsBlockedBanner />}
+      {certificateViews.length > 0 && <RecoveryCodeOffer />}
     </>
   );
 }

@@ -9,6 +9,11 @@ import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { useServices } from '../../hooks/useServices.js';
 
+const DIALOG_MESSAGE = [
+  'Monitoring stops. Your certificates, alerts, settings, email addresses, webhooks and recovery code are removed for good. Your purchases are kept.',
+  'Changing phones? Just uninstall Certleaf here. Deleting also empties any other phone that shows this setup.',
+].join('\n\n');
+
 export function DeleteDataCard() {
   const services = useServices();
   const { isOnline } = useSyncStatus();
@@ -34,7 +39,7 @@ export function DeleteDataCard() {
       <ConfirmDialog
         isVisible={isDialogVisible}
         title="Delete your cloud data?"
-        message="Monitoring stops. Your certificates, alerts, settings, email addresses and webhooks are removed from the cloud and from this phone. This can’t be undone. Your purchases are kept: Restore purchases brings them back."
+        message={DIALOG_MESSAGE}
         confirmLabel="Delete all"
         isLoading={isRunning}
         onConfirm={deleteData}

@@ -47,8 +47,8 @@ export function PlanCard() {
       {excessCount > 0 && (
         <AppText variant="caption" tone="warning">
           {formatCount(excessCount, 'certificate is', 'certificates are')}{' '}
-          paused because a slot pack was refunded or moved to another phone.
-          Restore purchases, add slots or delete some to resume.
+          paused because a slot pack was refunded, ended or taken over by other
+          phones. Restore purchases, add slots or delete some to resume.
         </AppText>
       )}
       <AppText variant="caption" tone="muted">

@@ -1,3 +1,4 @@
+import { RecoveryCodeOffer } from '../../components/recovery/RecoveryCodeOffer.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { ListCard } from '../../components/ui/Card.js';
 import { Screen } from '../../components/ui/Screen.js';
@@ -18,11 +19,12 @@ export function StoreScreen({ route }) {
   const { reason, next } = route.params ?? {};
   const { isOnline } = useSyncStatus();
   const { listings, isLoading, reload } = useStoreListings();
-  const { offers, activeProductId, acceptOffer } = useStoreOffers(listings);
+  const { offers, areOrdersLoading, activeProductId, acceptOffer } =
+    useStoreOffers(listings);
   useContinueAfterPurchase(reason, next);
 
   const reasonBanner = reason && <ReasonBanner {...route.params} />;
-  if (isLoading) {
+  if (isLoading || areOrdersLoading) {
     return (
       <Screen>
         {reasonBanner}
@@ -48,6 +50,7 @@ export function StoreScreen({ route }) {
         <UnavailableBanner onRetry={reload} />
       )}
       <OrderBanners offers={offers} />
+      {!reason && <RecoveryCodeOffer />}
       {isProFirst && proCard}
       <ListCard title="Slot packs · Yours for good, and they add up">
         {offers

@@ -63,3 +63,15 @@ test('scrubCrashReport keeps the release, the error type and the stack', () => {
 
   expect(scrubCrashReport(event)).toEqual(event);
 });
+
+test.each(['-', ' ', ''])(
+  'scrubText redacts a recovery code with the separator "%s"',
+  separator => {
+    const code = '7KQ2-M9XD-4HTB-W6RC-P3VN-8FJ5-ZA1E-Y0GS'.replaceAll(
+      '-',
+      separator,
+    );
+
+    expect(scrubText(`Cannot use "${code}"`)).toBe('Cannot use "[redacted]"');
+  },
+);
