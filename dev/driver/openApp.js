@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { OFFER_ANSWERED_KEY } from '../../src/application/recovery/recoveryCode.js';
 import { callFunction } from '../backend/client.js';
 import { CLOCK_OFFSET_KEY } from '../preview/clock.js';
 import { swipeLeft } from './gestures.js';
@@ -63,8 +64,8 @@ function createBackendControls(page) {
 
 /**
  * Opens a fresh installation. Unless isFirstLaunch, it has already answered the
- * question about renewals, whose sheet would cover the list. Other options are
- * Playwright context options.
+ * question about renewals and the offer of a recovery code, which would cover
+ * the list. Other options are Playwright context options.
  */
 export async function openApp(
   { browser, previewUrl },
@@ -106,6 +107,10 @@ export async function openApp(
     await backendControls.callFunction('updateSettings', {
       autoRenewEnabled: false,
     });
+    await page.evaluate(
+      key => window.certleaf.services.localStore.setCachedValue(key, true),
+      OFFER_ANSWERED_KEY,
+    );
     await syncNow();
   }
 

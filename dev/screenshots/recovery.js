@@ -27,7 +27,7 @@ async function submitCode(page, text) {
 export async function captureCode(app, capture) {
   const { page } = app;
   await app.openRoute('Settings');
-  await scrollToText(page, 'Your plan');
+  await scrollToText(page, 'New or lost phone');
   await capture('settings');
 
   await app.openRoute('RecoveryCode');

@@ -18,6 +18,7 @@ import { DeleteDataCard } from './DeleteDataCard.js';
 import { FailureAlertRow } from './FailureAlertRow.js';
 import { PhoneAlertsCard } from './PhoneAlertsCard.js';
 import { PlanCard } from './PlanCard.js';
+import { RecoveryCard } from './RecoveryCard.js';
 
 function Section({ title, children }) {
   return (
@@ -64,6 +65,9 @@ function SettingsSections() {
       </Section>
       <Section title="Your plan">
         <PlanCard />
+      </Section>
+      <Section title="New or lost phone">
+        <RecoveryCard />
       </Section>
       <Section title="Your data">
         <DataCard />
