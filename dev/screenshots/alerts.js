@@ -2,12 +2,14 @@ import { DAY_MS } from '@certleaf/domain';
 
 import { pressButton } from '../driver/userActions.js';
 import { setStandInHost } from '../servers/index.js';
+import { AGENCY_ENTRIES } from './support/agency.js';
 import {
   SAMPLE_ENTRIES,
   LONGEST_HOST,
+  seedAgencyCertificates,
   seedSampleCertificates,
 } from './support/certificates.js';
-import { waitForText } from './support/page.js';
+import { scrollToText, waitForText } from './support/page.js';
 
 const HEALTHY_SETUP = { entries: [{ host: 'example.org' }], productIds: [] };
 
@@ -108,4 +110,29 @@ export async function captureFirstSync(app, capture) {
   await app.launch();
   await app.openRoute('Alerts');
   await capture('loading');
+}
+
+export async function captureSharedCertificate(app, capture) {
+  const { page } = app;
+  await app.callFunction('updateSettings', { autoRenewEnabled: false });
+  await seedAgencyCertificates(app);
+  await app.openRoute('Alerts');
+  await capture('shared');
+
+  const wildcardEntries = AGENCY_ENTRIES.filter(({ tags }) =>
+    tags.includes('Acme'),
+  );
+  for (const { host, scenario } of wildcardEntries.slice(3)) {
+    setStandInHost(host, { ...scenario, daysLeft: 198 });
+  }
+  await app.advanceClock(DAY_MS);
+  await app.runScheduledFunction('runChecks');
+  await app.syncNow();
+  await pressButton(page, /Renewed until.*3 of 40 hosts left/);
+  await capture('shared-renewed');
+
+  await pressButton(page, /Renewed until.*3 of 40 hosts left/);
+  await pressButton(page, /Expires in 6 days, 3 of 40 hosts left/);
+  await scrollToText(page, 'Yesterday');
+  await capture('shared-left');
 }

@@ -1,3 +1,4 @@
+export * from './alerts/index.js';
 export * from './channels/index.js';
 export * from './checks/index.js';
 export * from './diagnosis/index.js';

@@ -11,7 +11,11 @@ import { enterText, pressLabel } from './support/userActions.js';
 const LOCAL_NOON_MS = new Date(2027, 0, 9, 12).getTime();
 
 const shop = buildCertificate({ host: 'shop.example.com' });
-const mail = buildCertificate({ host: 'mail.example.net', port: 993 });
+const mail = buildCertificate({
+  host: 'mail.example.net',
+  port: 993,
+  sha256: 'mail-leaf',
+});
 const resolvedReminder = buildEvent(shop, {
   sha256: 'replaced',
   createdAt: LOCAL_NOON_MS - DAY_MS,

@@ -1,4 +1,4 @@
-import { summarizeEvents } from '@certleaf/domain';
+import { buildAlertItems, summarizeItems } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
 import { ApiError } from '../../../src/domain/errors/ApiError.js';
@@ -30,7 +30,9 @@ test('an unknown alert type is listed with the backend’s summary', async () =>
 });
 
 test('an unknown alert type is counted last in a summary', () => {
-  expect(summarizeEvents([unknownEvent, buildEvent(certificate)])).toBe(
+  const events = [unknownEvent, buildEvent(certificate)];
+
+  expect(summarizeItems(buildAlertItems({ events, certificates: [] }))).toBe(
     '2 alerts (1 expiring, 1 with an update)',
   );
 });

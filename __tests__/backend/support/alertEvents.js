@@ -1,15 +1,21 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
-import { DAY_MS } from '@certleaf/domain';
+import {
+  buildAlertItems,
+  DAY_MS,
+  readEvent,
+  sortItemsByUrgency,
+} from '@certleaf/domain';
 
 const EVENT_TIME_MS = Date.parse('2027-01-09T06:00:00Z');
 
+/** Returns a reminder about a leaf of its own. */
 export function createEvent({
   host = 'shop.example.com',
   daysLeft = 7,
   ...fields
 } = {}) {
-  return {
+  return readEvent({
     id: randomUUID(),
     certificateId: randomUUID(),
     type: 'expiryReminder',
@@ -17,17 +23,13 @@ export function createEvent({
     summary: `Expires in ${daysLeft} days`,
     hint: 'Renew the certificate, install it and reload the server.',
     host,
-    port: 443,
-    label: null,
-    failureReason: 'none',
-    sha256: 'ab'.repeat(32),
+    sha256: randomBytes(32).toString('hex'),
     expiresAt: EVENT_TIME_MS + daysLeft * DAY_MS,
     threshold: daysLeft,
     daysLeft,
     createdAt: EVENT_TIME_MS,
-    read: false,
     ...fields,
-  };
+  });
 }
 
 export function createExpiredEvent(fields = {}) {
@@ -53,6 +55,27 @@ export function createEventBurst(eventCount) {
   return [...reminders, createExpiredEvent()];
 }
 
+/** Returns a reminder for each of hostCount hosts that serve one wildcard leaf. */
+export function createSharedEvents(hostCount, fields = {}) {
+  return Array.from({ length: hostCount }, (_, index) =>
+    createEvent({
+      host: `host-${index}.example.com`,
+      sha256: 'ab'.repeat(32),
+      leafName: '*.example.com',
+      ...fields,
+    }),
+  );
+}
+
+export function createItems(events) {
+  return sortItemsByUrgency(buildAlertItems({ events, certificates: [] }));
+}
+
 export function createMessage(events) {
-  return { id: randomUUID(), createdAt: EVENT_TIME_MS, events };
+  return {
+    id: randomUUID(),
+    createdAt: EVENT_TIME_MS,
+    events,
+    items: createItems(events),
+  };
 }

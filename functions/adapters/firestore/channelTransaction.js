@@ -82,6 +82,8 @@ export function createChannelTransaction(
       return { message, channel, installation, isTransferring };
     },
 
+    getMessage: messageId => getRecord(messagesRef.doc(messageId)),
+
     setMessage(message) {
       transaction.set(
         messagesRef.doc(message.id),

@@ -2,6 +2,7 @@ import { decodeCursor, encodeCursor, getNewestFirstPage } from './cursors.js';
 import {
   getExistingDocuments,
   getInstallationId,
+  splitIntoChunks,
   toRecord,
 } from './documents.js';
 import {
@@ -12,6 +13,7 @@ import {
 } from './references.js';
 
 const DELIVERY_PAGE_SIZE = 25;
+const MAX_IN_FILTER_VALUE_COUNT = 30;
 
 function toRecordWithInstallationId(document) {
   return { ...toRecord(document), installationId: getInstallationId(document) };
@@ -62,6 +64,20 @@ export function createChannelAdapter(firestore) {
 
     getCertificates: (installationId, certificateIds) =>
       getRecords(getCertificatesRef(firestore, installationId), certificateIds),
+
+    /** Returns the certificates that serve or watch one of sha256s, some of them twice. */
+    async listLeafCertificates(installationId, sha256s) {
+      const certificatesRef = getCertificatesRef(firestore, installationId);
+      const queries = splitIntoChunks(
+        sha256s,
+        MAX_IN_FILTER_VALUE_COUNT,
+      ).flatMap(chunk => [
+        certificatesRef.where('sha256', 'in', chunk),
+        certificatesRef.where('renewalWatch.oldSha256', 'in', chunk),
+      ]);
+      const pages = await Promise.all(queries.map(query => query.get()));
+      return pages.flatMap(({ docs }) => docs.map(toRecord));
+    },
 
     findChannelByUnsubscribeToken: token =>
       findRecord('channels', 'unsubscribeToken', token),

@@ -7,6 +7,9 @@ const MAX_COUNT_BY_KIND = {
   webhook: LIMITS.maxWebhookCount,
 };
 
+/** Replaces what a channel has recorded about its previous target. */
+export const NEW_TARGET_FIELDS = { failure: null, sentItems: [] };
+
 /** Returns channel without its code hash, token, secret and full URL. */
 export function toPublicChannel(channel) {
   const { id, kind, enabled, createdAt, name, tags, failure } = channel;

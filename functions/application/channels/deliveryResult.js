@@ -1,6 +1,13 @@
-import { getChannelFailure } from '@certleaf/domain';
+import { addSentItems, getChannelFailure } from '@certleaf/domain';
 
 import { hasSameTarget } from './channelRecord.js';
+
+/** A generic webhook gets every event, so it records no items. */
+function getNextSentItems({ format, sentItems }, { delivery, items }) {
+  return delivery.status === 'sent' && format !== 'generic'
+    ? addSentItems(sentItems, items, delivery.at)
+    : sentItems;
+}
 
 /**
  * Logs attempt.delivery. The last attempt of a message is also recorded on
@@ -17,7 +24,11 @@ export function writeDeliveryResult(transaction, storedChannel, attempt) {
     return;
   }
   const failure = getChannelFailure(delivery);
-  if (failure !== null || storedChannel.failure !== null) {
-    transaction.setChannel({ ...storedChannel, failure });
+  const sentItems = getNextSentItems(storedChannel, attempt);
+  if (
+    failure !== storedChannel.failure ||
+    sentItems !== storedChannel.sentItems
+  ) {
+    transaction.setChannel({ ...storedChannel, failure, sentItems });
   }
 }

@@ -6,15 +6,16 @@ import {
   assertChannelAllowed,
   assertChannelEnabled,
   assertChannelExists,
+  NEW_TARGET_FIELDS,
   toPublicChannel,
 } from './channelRecord.js';
 import { deliverCode, issueCode } from './verificationCodes.js';
 
 function createAddressFields(address) {
   return {
+    ...NEW_TARGET_FIELDS,
     address,
     enabled: true,
-    failure: null,
     unsubscribeToken: randomBytes(32).toString('hex'),
   };
 }

@@ -1,3 +1,5 @@
+import { formatItemTitle } from '@certleaf/domain';
+
 export const TEST_TITLE = 'Certleaf: test message';
 export const TEST_TEXT = 'It works. Certificate alerts will arrive here.';
 
@@ -8,4 +10,10 @@ export function toSingleLine(text) {
 
 export function formatEventLine({ message, label }) {
   return toSingleLine(label ? `${message} (${label})` : message);
+}
+
+export function formatItemLine(item) {
+  return item.isMerged
+    ? toSingleLine(formatItemTitle(item))
+    : formatEventLine(item.event);
 }

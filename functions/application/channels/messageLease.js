@@ -2,12 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import {
   DELIVERY_RETRY_DELAYS_MS,
-  filterByChannelScope,
   isChannelActive,
   MINUTE_MS,
 } from '@certleaf/domain';
 
 import { writeDeliveryResult } from './deliveryResult.js';
+import {
+  getMessageContent,
+  getMessageDueAt,
+  holdMessage,
+} from './messageContent.js';
 import { sendMessage } from './sendMessage.js';
 
 /** Longer than any attempt. After a crash, the message is due when it expires. */
@@ -37,12 +41,15 @@ async function writeLease(transaction, dueMessage, alertData, nowMs) {
   }
   const isSendable =
     installation?.proOwned && channel && isChannelActive(channel);
-  // The tags of the channel or of a certificate can change before any attempt.
-  const events = isSendable
-    ? filterByChannelScope(channel, alertData).events
-    : [];
-  if (events.length === 0) {
+  const content =
+    isSendable && getMessageContent(channel, alertData, installation.settings);
+  if (!content || content.items.length === 0) {
     await cancelMessage(transaction, message);
+    return null;
+  }
+  const dueAt = getMessageDueAt(channel, content.items);
+  if (dueAt > nowMs && message.leaseId === null) {
+    await holdMessage(transaction, channel, message, dueAt);
     return null;
   }
 
@@ -57,14 +64,14 @@ async function writeLease(transaction, dueMessage, alertData, nowMs) {
     installationId: dueMessage.installationId,
     message: leasedMessage,
     channel,
-    events,
+    content,
     expiresAt,
   };
 }
 
 /**
  * Returns the exclusive right to send dueMessage, or null if another job leased
- * it after it was listed, or it is no longer to be sent.
+ * it after it was listed, or it is held or no longer to be sent.
  */
 export async function acquireLease(
   { clock, installations },
@@ -138,15 +145,20 @@ function scheduleRetry({ delivery, isRetryable }) {
 /** Makes and records one attempt. Returns its Delivery's status, and isThrottled. */
 export async function sendLeasedMessage(
   adapters,
-  { installationId, message, channel, events },
+  { installationId, message, channel, content },
 ) {
   const attempt = await sendMessage(
     adapters,
     channel,
-    { ...message, events },
+    { ...message, ...content },
     message.attemptCount + 1,
   );
   const delivery = scheduleRetry(attempt);
-  await recordAttempt(adapters, installationId, { message, channel, delivery });
+  await recordAttempt(adapters, installationId, {
+    message,
+    channel,
+    delivery,
+    items: content.items,
+  });
   return { status: delivery.status, isThrottled: attempt.isThrottled };
 }

@@ -6,7 +6,7 @@ import {
   isChannelActive,
 } from '@certleaf/domain';
 
-import { loadAlertData } from './alertData.js';
+import { loadEventRecords } from './alertData.js';
 
 // A message stores event ids only: 2,000 take 74 KB of a document's 1 MiB, and
 // the commit for 40 channels stays near 4 MB. The next run takes the rest.
@@ -34,12 +34,10 @@ async function listRecipients(adapters, installationId, eventIds) {
   if (channels.every(({ tags }) => tags.length === 0)) {
     return channels.map(channel => ({ channel, eventIds }));
   }
-  const alertData = await loadAlertData(adapters, installationId, eventIds);
+  const records = await loadEventRecords(adapters, installationId, eventIds);
   return channels.map(channel => ({
     channel,
-    eventIds: filterByChannelScope(channel, alertData).events.map(
-      ({ id }) => id,
-    ),
+    eventIds: filterByChannelScope(channel, records).events.map(({ id }) => id),
   }));
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   getChannelName,
   maskWebhookUrl,
-  summarizeEvents,
+  summarizeItems,
 } from '@certleaf/domain';
 
 import { buildAlertMail, buildTestMail } from './mail/alertMail.js';
@@ -35,9 +35,9 @@ async function sendWebhook({ clock, webhookClient }, channel, message) {
 }
 
 /**
- * Makes one attempt to send message, {id, createdAt, events, isTest?}. Returns
- * its unsaved Delivery, whether another attempt could succeed, and whether the
- * SMTP server asked for a lower rate.
+ * Makes one attempt to send message, {id, createdAt, events, items, isTest?}.
+ * Returns its unsaved Delivery, whether another attempt could succeed, and
+ * whether the SMTP server asked for a lower rate.
  */
 export async function sendMessage(adapters, channel, message, attemptNumber) {
   const at = adapters.clock.getNowMs();
@@ -68,7 +68,7 @@ export async function sendMessage(adapters, channel, message, attemptNumber) {
     messageId: message.id,
     eventId: message.events[0]?.id ?? null,
     eventCount: message.events.length,
-    summary: message.isTest ? 'Test message' : summarizeEvents(message.events),
+    summary: message.isTest ? 'Test message' : summarizeItems(message.items),
     status: failureCause ? 'failed' : 'sent',
     failureCause,
     httpCode,

@@ -46,7 +46,13 @@ async function sendTest(
     );
   }
 
-  const message = { id, createdAt: clock.getNowMs(), events: [], isTest: true };
+  const message = {
+    id,
+    createdAt: clock.getNowMs(),
+    events: [],
+    items: [],
+    isTest: true,
+  };
   const attempt = await sendMessage(adapters, channel, message, 1);
   const delivery = { ...attempt.delivery, id };
 
@@ -55,7 +61,11 @@ async function sendTest(
     const installation = await transaction.getInstallation();
     if (installation?.proOwned) {
       const latestChannel = await transaction.getChannel(channelId);
-      writeDeliveryResult(transaction, latestChannel, { channel, delivery });
+      writeDeliveryResult(transaction, latestChannel, {
+        channel,
+        delivery,
+        items: [],
+      });
     }
   });
   return { delivery };

@@ -13,6 +13,7 @@ import {
   assertChannelAllowed,
   assertChannelExists,
   hasSameTarget,
+  NEW_TARGET_FIELDS,
   toPublicChannel,
 } from './channelRecord.js';
 
@@ -68,7 +69,7 @@ export function applyWebhookChanges(storedChannel, changes) {
 
   return hasSameTarget(channel, storedChannel)
     ? channel
-    : { ...channel, failure: null };
+    : { ...channel, ...NEW_TARGET_FIELDS };
 }
 
 export async function addWebhook(adapters, installationId, request) {

@@ -1,6 +1,5 @@
 import { URL } from 'whatwg-url-minimum';
 
-import { hasTag } from '../input/index.js';
 import { MINUTE_MS } from '../time.js';
 import { getChatService, WEBHOOK_FORMATS } from './webhookFormats.js';
 
@@ -18,32 +17,6 @@ export function isChannelActive(channel) {
 /** Returns a channel's failure field after the last attempt of a message. */
 export function getChannelFailure({ failureCause, at }) {
   return failureCause === null ? null : { cause: failureCause, at };
-}
-
-/** Returns whether channel gets the alerts of certificate. */
-export function isInChannelScope(channel, certificate) {
-  return (
-    channel.tags.length === 0 ||
-    channel.tags.some(tag => hasTag(certificate.tags, tag))
-  );
-}
-
-/**
- * Returns the events and certificates that channel may be told about. A channel
- * with tags gets no event whose certificate is missing from certificates.
- */
-export function filterByChannelScope(channel, { events, certificates }) {
-  if (channel.tags.length === 0) {
-    return { events, certificates };
-  }
-  const taggedCertificates = certificates.filter(certificate =>
-    isInChannelScope(channel, certificate),
-  );
-  const taggedIds = new Set(taggedCertificates.map(({ id }) => id));
-  return {
-    events: events.filter(({ certificateId }) => taggedIds.has(certificateId)),
-    certificates: taggedCertificates,
-  };
 }
 
 /** Returns the address, the chat service, or the host of a generic webhook. */

@@ -37,15 +37,17 @@ function getAlertSubject(alert, certificate) {
 
 /** Returns the AlertEvent of alert, without its id and createdAt. */
 function buildEventFields(alert, certificate, settings, nowMs) {
-  const { host, port, label, leafName } = certificate;
+  const { host, port, connectHost = null, label, leafName } = certificate;
   const subject = getAlertSubject(alert, certificate);
   return createRecord(EVENT_DEFAULTS, {
     certificateId: certificate.id,
     type: alert.type,
     incidentIds: listDistinct(alert.incidents ?? [], 'id'),
+    incidentCodes: listDistinct(alert.incidents ?? [], 'code'),
     ...describeAlert(alert, certificate, settings, nowMs),
     host,
     port,
+    connectHost,
     label,
     leafName,
     ...subject,

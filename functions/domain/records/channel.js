@@ -13,6 +13,11 @@ const COMMON_DEFAULTS = {
   tags: [],
   // {cause, at} if the last finished message failed all of its attempts.
   failure: null,
+  // {key, certificateIds, sentAt} of each recent merged reminder or renewal
+  // that it received. Backend only.
+  sentItems: [],
+  // The id of the last message that was held to collect more events. Backend only.
+  heldMessageId: null,
 };
 
 export const EMAIL_CHANNEL_DEFAULTS = {

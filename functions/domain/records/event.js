@@ -13,6 +13,8 @@ export const EVENT_DEFAULTS = {
   // The ids of the incidents that it opens, or that recovered or renewed closes.
   // Empty in release 1.0.0.
   incidentIds: [],
+  // The codes of those incidents.
+  incidentCodes: [],
   // Whether the user has marked it read.
   read: false,
   // Set by a phone that displayed it and could not record that in its storage.
@@ -27,6 +29,8 @@ export const EVENT_DEFAULTS = {
   host: '',
   // The certificate's port.
   port: 443,
+  // The certificate's connectHost.
+  connectHost: null,
   // The certificate's label.
   label: null,
   // The certificate's failureReason; for invalid, that of the new incidents.

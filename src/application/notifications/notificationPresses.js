@@ -1,5 +1,10 @@
+import { groupAlerts } from '@certleaf/domain';
+
 import { isInactivityNotification } from '../../domain/notifications/inactivityTrigger.js';
-import { getReminderKey } from '../../domain/notifications/localReminders.js';
+import {
+  getReminderKey,
+  isMergedReminder,
+} from '../../domain/notifications/localReminders.js';
 import {
   collectReminderKeys,
   getTriggerId,
@@ -15,6 +20,31 @@ import {
 
 const MAX_PRESSED_ID_COUNT = 20;
 
+function listTriggers(localStore) {
+  return [FIRED_TRIGGERS_KEY, SCHEDULED_TRIGGERS_KEY].flatMap(key =>
+    getCachedList(localStore, key),
+  );
+}
+
+/** The notification of an item has the id of one of its events. */
+function listItemEventIds({ events }, notificationId) {
+  return (
+    groupAlerts(events)
+      .map(itemEvents => itemEvents.map(({ id }) => id))
+      .find(eventIds => eventIds.includes(notificationId)) ?? []
+  );
+}
+
+/** Returns the key by which the alerts center expands the notification's item. */
+function getExpandedKey(localStore, notificationId) {
+  const trigger = listTriggers(localStore).find(
+    entry => getTriggerId(entry) === notificationId,
+  );
+  return trigger && isMergedReminder(trigger.reminderKeys)
+    ? trigger.reminderKeys[0]
+    : notificationId;
+}
+
 /**
  * Marks the events of the pressed local reminders read. Call it after each sync
  * too: such an event usually arrives after the press.
@@ -23,9 +53,9 @@ export async function markPressedRemindersRead(services) {
   const { localStore } = services;
   const pressedIds = getCachedList(localStore, PRESSED_IDS_KEY);
   const pressedKeys = collectReminderKeys(
-    [FIRED_TRIGGERS_KEY, SCHEDULED_TRIGGERS_KEY]
-      .flatMap(key => getCachedList(localStore, key))
-      .filter(trigger => pressedIds.includes(getTriggerId(trigger))),
+    listTriggers(localStore).filter(trigger =>
+      pressedIds.includes(getTriggerId(trigger)),
+    ),
   );
   if (pressedKeys.size > 0) {
     const eventIds = localStore
@@ -52,9 +82,10 @@ function getTarget({ certificates }, { notificationId, certificateId }) {
 }
 
 /**
- * Calls openTarget({screenName, certificateId}) once per notification and marks
- * its events read. The system can report one press both as an event and as the
- * initial notification, and Android reports it again when it restores the activity.
+ * Calls openTarget({screenName, certificateId, expandedKey?}) once per
+ * notification and marks its events read. The system can report one press both as
+ * an event and as the initial notification, and Android reports it again when it
+ * restores the activity.
  */
 export async function handleNotificationPress(services, press, openTarget) {
   const { localStore } = services;
@@ -69,8 +100,13 @@ export async function handleNotificationPress(services, press, openTarget) {
     [...pressedIds, notificationId].slice(-MAX_PRESSED_ID_COUNT),
   );
 
-  openTarget(getTarget(localStore.getOptimisticData(), press));
-  // The notification of a single event has that event's id.
-  await markEventsRead(services, [notificationId]);
+  const data = localStore.getOptimisticData();
+  const target = getTarget(data, press);
+  openTarget(
+    target.screenName === 'Alerts'
+      ? { ...target, expandedKey: getExpandedKey(localStore, notificationId) }
+      : target,
+  );
+  await markEventsRead(services, listItemEventIds(data, notificationId));
   await markPressedRemindersRead(services);
 }

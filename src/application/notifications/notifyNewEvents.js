@@ -1,6 +1,10 @@
 import { LIMITS } from '@certleaf/domain';
 
-import { buildEventNotifications } from '../../domain/notifications/eventNotifications.js';
+import {
+  buildItemNotifications,
+  listNewItems,
+  listOutdatedNotificationIds,
+} from '../../domain/notifications/eventNotifications.js';
 import { getReminderKey } from '../../domain/notifications/localReminders.js';
 import { collectReminderKeys } from '../../domain/notifications/reminderTriggers.js';
 import {
@@ -54,6 +58,16 @@ function selectEventsToNotify(localStore, unseenEvents) {
   );
 }
 
+async function displayItems(notifications, items) {
+  for (const notification of buildItemNotifications(items)) {
+    await notifications.displayNotification(notification);
+  }
+  const outdatedIds = listOutdatedNotificationIds(items);
+  if (outdatedIds.length > 0) {
+    await notifications.cancelDisplayedNotifications(outdatedIds);
+  }
+}
+
 /** With full storage, only the backend can keep the next launch from repeating events. */
 async function markEventsNotified(services, events) {
   const eventIds = events
@@ -85,9 +99,7 @@ export async function notifyNewEvents(services, isGranted) {
   const events = isGranted
     ? selectEventsToNotify(localStore, unseenEvents)
     : [];
-  for (const notification of buildEventNotifications(events)) {
-    await notifications.displayNotification(notification);
-  }
+  await displayItems(notifications, listNewItems(data, events));
   // Saved last: after a crash the same id replaces the displayed notification.
   const isSaved = await saveSeenEvents(localStore, data);
   if (!isSaved && events.length > 0) {

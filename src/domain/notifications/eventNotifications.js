@@ -1,8 +1,13 @@
 import {
+  buildAlertItems,
+  formatItemHostCount,
+  formatItemHosts,
+  formatItemTitle,
   getAlertType,
+  isReminder,
   MINUTE_MS,
-  sortByUrgency,
-  summarizeEvents,
+  sortItemsByUrgency,
+  summarizeItems,
 } from '@certleaf/domain';
 
 import { formatShortEndpoint } from '../format.js';
@@ -22,44 +27,95 @@ export function isImportInProgress(certificates, nowMs) {
   );
 }
 
-function isSilentEvent(event) {
+/** Returns whether the notification of earlierEvent already counted the host of event. */
+function isHostAnnounced(event, earlierEvent, certificates) {
+  if (!earlierEvent || !isReminder(event)) {
+    return false;
+  }
+  const certificate = certificates.find(({ id }) => id === event.certificateId);
+  return (
+    certificate !== undefined &&
+    Math.max(
+      certificate.createdAt,
+      certificate.endpointChangedAt ?? 0,
+      ...certificate.replacementTimes,
+    ) <= earlierEvent.createdAt
+  );
+}
+
+/** Returns the items of data to which one of newEvents adds something, newest first. */
+export function listNewItems(data, newEvents) {
+  if (newEvents.length === 0) {
+    return [];
+  }
+  const newEventIds = new Set(newEvents.map(({ id }) => id));
+  const isNew = ({ id }) => newEventIds.has(id);
+
+  return buildAlertItems(data).filter(({ events }) => {
+    const earlierEvent = events.find(event => !isNew(event));
+    return events.some(
+      event =>
+        isNew(event) &&
+        !isHostAnnounced(event, earlierEvent, data.certificates),
+    );
+  });
+}
+
+/** Returns the ids under which items may have been displayed with fewer events. */
+export function listOutdatedNotificationIds(items) {
+  return items.flatMap(({ events }) => events.slice(1).map(({ id }) => id));
+}
+
+function isSilentItem({ event }) {
   return getAlertType(event).isSilent === true;
 }
 
-function buildEventNotification(event) {
+/** Its id is that of the item's newest event. */
+function buildItemNotification(item) {
+  const { event, events, hint, isMerged } = item;
+  const lines = isMerged
+    ? [
+        `${event.summary}, ${formatItemHostCount(item)}`,
+        formatItemHosts(item, formatShortEndpoint),
+      ]
+    : [event.summary];
   return {
-    id: event.id,
-    title: formatNotificationTitle(event),
-    body: event.hint ? `${event.summary}\n${event.hint}` : event.summary,
-    isSilent: isSilentEvent(event),
-    certificateId: event.certificateId,
+    id: events[0].id,
+    title: isMerged ? item.name : formatNotificationTitle(event),
+    body: [...lines, hint].filter(Boolean).join('\n'),
+    isSilent: isSilentItem(item),
+    certificateId: isMerged ? null : event.certificateId,
   };
 }
 
-function buildSummaryNotification(events) {
-  const [{ id, certificateId }] = events;
-  const hasOneCertificate = events.every(
-    event => event.certificateId === certificateId,
-  );
-  const lines = formatSummaryLines(
-    sortByUrgency(events),
-    event => `${formatShortEndpoint(event)}: ${event.summary}`,
+function formatItemLine(item) {
+  return item.isMerged
+    ? formatItemTitle(item)
+    : `${formatShortEndpoint(item.event)}: ${item.event.summary}`;
+}
+
+function buildSummaryNotification(items) {
+  const [{ id, certificateId }] = items[0].events;
+  const hasOneCertificate = items.every(
+    ({ event, isMerged }) => !isMerged && event.certificateId === certificateId,
   );
   return {
     id: `summary-${id}`,
-    title: summarizeEvents(events),
-    body: lines.join('\n'),
-    isSilent: events.every(isSilentEvent),
+    title: summarizeItems(items),
+    body: formatSummaryLines(sortItemsByUrgency(items), formatItemLine).join(
+      '\n',
+    ),
+    isSilent: items.every(isSilentItem),
     certificateId: hasOneCertificate ? certificateId : null,
   };
 }
 
 /**
- * Returns the notifications for events (newest first) in display order: one
- * for each event, or one summary when there are many.
+ * Returns the notifications for items (newest first) in display order: one for
+ * each item, or one summary when there are many.
  */
-export function buildEventNotifications(events) {
-  return events.length > MAX_SEPARATE_NOTIFICATION_COUNT
-    ? [buildSummaryNotification(events)]
-    : events.map(buildEventNotification).reverse();
+export function buildItemNotifications(items) {
+  return items.length > MAX_SEPARATE_NOTIFICATION_COUNT
+    ? [buildSummaryNotification(items)]
+    : items.map(buildItemNotification).reverse();
 }

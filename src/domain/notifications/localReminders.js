@@ -1,8 +1,11 @@
 import {
   DAY_MS,
   forecastReminders,
+  getAlertKey,
+  getLeafKey,
   getLifetimeMs,
   getOverdueAt,
+  groupItems,
   RUN_GRACE_PERIOD_MS,
 } from '@certleaf/domain';
 
@@ -17,29 +20,36 @@ export function getReminderKey({ certificateId, expiresAt, threshold }) {
   return `${certificateId}:${expiresAt}:${threshold}`;
 }
 
-function buildReminder(certificate, { threshold, checkAt }) {
-  const { id: certificateId, expiresAt } = certificate;
+/** Returns whether reminderKeys are those of several hosts with one expiry and threshold. */
+export function isMergedReminder(reminderKeys) {
+  const suffixes = reminderKeys.map(key => key.slice(key.indexOf(':')));
+  return reminderKeys.length > 1 && new Set(suffixes).size === 1;
+}
+
+function buildReminder(certificate, { type, threshold, checkAt }) {
+  const { id: certificateId, sha256, expiresAt } = certificate;
   return {
     type: 'expiry',
     key: getReminderKey({ certificateId, expiresAt, threshold }),
+    alertKey: getAlertKey({ type, sha256, expiresAt, threshold }),
     certificate,
     dueAt: checkAt + RUN_GRACE_PERIOD_MS,
   };
 }
 
 /** Its key matches no AlertEvent, so a renewal that is really late is notified too. */
-function buildUnconfirmedRenewal(certificate, { checkAt }) {
+function buildUnconfirmedRenewal(certificate, alert) {
   const type = 'unconfirmedRenewal';
-  return { ...buildReminder(certificate, { threshold: type, checkAt }), type };
+  return { ...buildReminder(certificate, { ...alert, threshold: type }), type };
 }
 
 /**
  * Returns what the phone announces about certificate if it never syncs again,
- * as {type, key, certificate, dueAt}, earliest first. An automatic renewal that
- * was on time at the last check has probably happened by overdueAt, so one
- * unconfirmedRenewal replaces the reminders from there on.
+ * as {type, key, alertKey, certificate, dueAt}, earliest first. An automatic
+ * renewal that was on time at the last check has probably happened by overdueAt,
+ * so one unconfirmedRenewal replaces the reminders from there on.
  */
-export const listLocalReminders = memoizeByObject((certificate, settings) => {
+const listCertificateReminders = memoizeByObject((certificate, settings) => {
   const overdueAt = getOverdueAt(certificate, settings);
   const isRenewalExpected =
     overdueAt !== null && certificate.lastCheckedAt < overdueAt;
@@ -54,3 +64,28 @@ export const listLocalReminders = memoizeByObject((certificate, settings) => {
   }
   return reminders;
 });
+
+const moveReminder = memoizeByObject((reminder, dueAt) => ({
+  ...reminder,
+  dueAt,
+}));
+
+/** Moves the reminders with one alertKey to the earliest dueAt among them. */
+function alignReminders(reminders) {
+  return groupItems(reminders, ({ alertKey }) => alertKey).flatMap(group => {
+    group.sort((left, right) => left.dueAt - right.dueAt);
+    return group.map(reminder => moveReminder(reminder, group[0].dueAt));
+  });
+}
+
+/** The hosts of one leaf are checked at different times, but announced together. */
+export function listLocalReminders(certificates, settings) {
+  const listReminders = certificate =>
+    listCertificateReminders(certificate, settings);
+
+  return groupItems(certificates, getLeafKey).flatMap(leafCertificates =>
+    leafCertificates.length === 1
+      ? listReminders(leafCertificates[0])
+      : alignReminders(leafCertificates.flatMap(listReminders)),
+  );
+}

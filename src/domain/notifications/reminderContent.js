@@ -1,4 +1,10 @@
-import { formatCount, getDaysLeft } from '@certleaf/domain';
+import {
+  formatCount,
+  formatHostCount,
+  getDaysLeft,
+  getSharedLeafName,
+  groupItems,
+} from '@certleaf/domain';
 
 import { formatShortDate, formatShortEndpoint, formatTime } from '../format.js';
 import {
@@ -23,24 +29,36 @@ function formatExpiry({ expiresAt, expiringIntermediate }, triggerAt) {
     : `${time}, of the intermediate “${expiringIntermediate}”`;
 }
 
+/** Returns one reminder per alertKey. sharedName is null unless it has several hosts. */
+function mergeReminders(reminders) {
+  return groupItems(reminders, ({ alertKey }) => alertKey).map(group => {
+    const certificates = group.map(({ certificate }) => certificate);
+    const sharedName =
+      group.length > 1
+        ? `${getSharedLeafName(certificates)}, ${formatHostCount(group.length)}`
+        : null;
+    return { ...group[0], sharedName };
+  });
+}
+
 function describeSingleReminder(reminder, triggerAt) {
-  const { certificate } = reminder;
+  const { certificate, sharedName } = reminder;
   const expiryLine = `Last known expiry: ${formatExpiry(certificate, triggerAt)}`;
   return {
-    title: formatNotificationTitle(certificate),
+    title: sharedName ?? formatNotificationTitle(certificate),
     lines: isUnconfirmedRenewal(reminder)
       ? ['Certleaf couldn’t confirm the renewal', expiryLine]
       : [expiryLine],
-    certificateId: certificate.id,
+    certificateId: sharedName ? null : certificate.id,
   };
 }
 
 function formatReminderLine(reminder, triggerAt) {
-  const { certificate } = reminder;
+  const { certificate, sharedName } = reminder;
   const text = isUnconfirmedRenewal(reminder)
     ? 'couldn’t confirm the renewal'
     : `last known expiry ${formatExpiry(certificate, triggerAt)}`;
-  return `${formatShortEndpoint(certificate)}: ${text}`;
+  return `${sharedName ?? formatShortEndpoint(certificate)}: ${text}`;
 }
 
 function describeReminders(reminders, triggerAt) {
@@ -60,10 +78,11 @@ function describeReminders(reminders, triggerAt) {
 
 /** Returns the notification, without an id, that shows reminders at triggerAt. */
 export function getReminderContent(reminders, triggerAt, lastSyncedAt) {
+  const mergedReminders = mergeReminders(reminders);
   const { title, lines, certificateId } =
-    reminders.length === 1
-      ? describeSingleReminder(reminders[0], triggerAt)
-      : describeReminders(reminders, triggerAt);
+    mergedReminders.length === 1
+      ? describeSingleReminder(mergedReminders[0], triggerAt)
+      : describeReminders(mergedReminders, triggerAt);
   const syncLine = `As of ${formatShortDate(lastSyncedAt, triggerAt)}. Open Certleaf for the latest.`;
   return {
     title,

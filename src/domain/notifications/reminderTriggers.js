@@ -1,8 +1,8 @@
-import { DAY_MS } from '@certleaf/domain';
+import { DAY_MS, getAlertKey, groupItems, isReminder } from '@certleaf/domain';
 import moment from 'moment';
 
 import { memoizeByObject } from '../memoize.js';
-import { getReminderKey, listLocalReminders } from './localReminders.js';
+import { listLocalReminders } from './localReminders.js';
 import { getReminderContent } from './reminderContent.js';
 
 /** Android accepts 50 triggers per app, and iOS 64. */
@@ -16,11 +16,11 @@ export function collectReminderKeys(triggers) {
   return new Set(triggers.flatMap(trigger => trigger.reminderKeys));
 }
 
-/** Includes the keys of events, which can sync before their certificate's record. */
+/** Returns the alertKey of each reminder event and the key of each fired reminder. */
 const getDeliveredKeys = memoizeByObject(
   (events, firedTriggers) =>
     new Set([
-      ...events.map(getReminderKey),
+      ...events.filter(isReminder).map(getAlertKey),
       ...collectReminderKeys(firedTriggers),
     ]),
 );
@@ -28,24 +28,13 @@ const getDeliveredKeys = memoizeByObject(
 /** Returns one array of undelivered reminders per UTC day, earliest day first. */
 const groupRemindersByDay = memoizeByObject(
   (certificates, settings, deliveredKeys) => {
-    const remindersByDay = new Map();
-    for (const certificate of certificates) {
-      for (const reminder of listLocalReminders(certificate, settings)) {
-        if (deliveredKeys.has(reminder.key)) {
-          continue;
-        }
-        const dayIndex = Math.floor(reminder.dueAt / DAY_MS);
-        const dayReminders = remindersByDay.get(dayIndex);
-        if (dayReminders) {
-          dayReminders.push(reminder);
-        } else {
-          remindersByDay.set(dayIndex, [reminder]);
-        }
-      }
-    }
-    return [...remindersByDay.values()].sort(
-      (left, right) => left[0].dueAt - right[0].dueAt,
+    const reminders = listLocalReminders(certificates, settings).filter(
+      ({ key, alertKey }) =>
+        !deliveredKeys.has(key) && !deliveredKeys.has(alertKey),
     );
+    return groupItems(reminders, ({ dueAt }) =>
+      Math.floor(dueAt / DAY_MS),
+    ).sort((left, right) => left[0].dueAt - right[0].dueAt);
   },
 );
 

@@ -6,7 +6,7 @@ import {
   markAllEventsRead,
   markEventsRead,
 } from '../../application/events.js';
-import { countUnread } from '../../domain/sync/unreadCount.js';
+import { countUnreadItems } from '../../domain/sync/unreadCount.js';
 import { eventsAtom } from '../../state/atoms.js';
 import { unloadedUnreadCountSelector } from '../../state/selectors.js';
 import { useServices } from '../useServices.js';
@@ -27,7 +27,7 @@ export function useEvents(certificateId = null) {
   return {
     events,
     unreadCount:
-      countUnread(events) + (certificateId ? 0 : unloadedUnreadCount),
+      countUnreadItems(events) + (certificateId ? 0 : unloadedUnreadCount),
     unloadedUnreadCount,
     markRead: useCallback(
       eventIds => markEventsRead(services, eventIds),

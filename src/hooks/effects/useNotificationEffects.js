@@ -62,8 +62,7 @@ function usePressNavigation() {
   useEffect(() => {
     const { crashReporter, notifications } = services;
 
-    function openTarget({ screenName, certificateId }) {
-      const params = { certificateId };
+    function openTarget({ screenName, ...params }) {
       if (screenName === 'Details' || screenName === 'Store') {
         navigation.navigate(screenName, params);
       } else {

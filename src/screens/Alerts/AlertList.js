@@ -1,14 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { CardSegment, ListTitle } from '../../components/ui/Card.js';
 import { ScreenList } from '../../components/ui/ScreenList.js';
+import { getReminderKey } from '../../domain/notifications/localReminders.js';
 import { useNowMs } from '../../hooks/data/useNowMs.js';
+import { AlertHostRow } from './AlertHostRow.js';
 import { createAlertListItems } from './alertListItems.js';
 import { AlertRow } from './AlertRow.js';
 
+function hasEventKey({ events }, key) {
+  return (
+    key !== null &&
+    events.some(event => event.id === key || getReminderKey(event) === key)
+  );
+}
+
+/** The item whose event has expandedKey as its id or reminder key starts expanded. */
 export function AlertList({
-  alerts,
+  items,
+  expandedKey,
   header,
   footer,
   onMarkRead,
@@ -17,40 +28,61 @@ export function AlertList({
 }) {
   const navigation = useNavigation();
   const nowMs = useNowMs();
-  const items = useMemo(
-    () => createAlertListItems(alerts, nowMs),
-    [alerts, nowMs],
+  const [isExpandedById, setIsExpandedById] = useState({});
+  const entries = useMemo(
+    () =>
+      createAlertListItems(
+        items,
+        item =>
+          item.isMerged &&
+          (isExpandedById[item.id] ?? hasEventKey(item, expandedKey)),
+        nowMs,
+      ),
+    [items, isExpandedById, expandedKey, nowMs],
   );
 
-  const openEvent = useCallback(
-    ({ id, certificateId }) => {
-      navigation.navigate('Details', { certificateId });
-      onMarkRead([id]);
+  const openDetails = useCallback(
+    ({ certificateId }) => navigation.navigate('Details', { certificateId }),
+    [navigation],
+  );
+
+  const openItem = useCallback(
+    (item, isExpanded) => {
+      if (item.isMerged) {
+        setIsExpandedById(values => ({ ...values, [item.id]: !isExpanded }));
+      } else {
+        openDetails(item.event);
+      }
+      onMarkRead(item.events.map(({ id }) => id));
     },
-    [navigation, onMarkRead],
+    [openDetails, onMarkRead],
   );
 
-  const renderItem = useCallback(
-    ({ item }) =>
-      item.type === 'header' ? (
-        <ListTitle>{item.title}</ListTitle>
+  const renderEntry = useCallback(
+    ({ item: { type, title, item, host, isExpanded, isFirst, isLast } }) =>
+      type === 'header' ? (
+        <ListTitle>{title}</ListTitle>
       ) : (
-        <CardSegment isFirst={item.isFirst} isLast={item.isLast}>
-          <AlertRow
-            event={item.event}
-            isResolved={item.isResolved}
-            onPress={openEvent}
-          />
+        <CardSegment isFirst={isFirst} isLast={isLast}>
+          {type === 'host' ? (
+            <AlertHostRow
+              host={host}
+              isRenewal={item.event.type === 'renewed'}
+              onPress={openDetails}
+            />
+          ) : (
+            <AlertRow item={item} isExpanded={isExpanded} onPress={openItem} />
+          )}
         </CardSegment>
       ),
-    [openEvent],
+    [openDetails, openItem],
   );
 
   return (
     <ScreenList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={item => item.key}
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={entry => entry.key}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onRefresh={onRefresh}

@@ -1,5 +1,6 @@
 import {
   formatEndpoint,
+  formatItemHostCount,
   getAlertType,
   ROUTINE_RENEWAL_HINT,
 } from '@certleaf/domain';
@@ -10,24 +11,13 @@ import { useTheme } from 'react-native-paper';
 import { EndpointText } from '../../components/certificates/EndpointText.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Badge } from '../../components/ui/Badge.js';
+import { Icon } from '../../components/ui/Icon.js';
 import { IconTile } from '../../components/ui/IconTile.js';
 import { ListRow } from '../../components/ui/ListRow.js';
 import { formatTime, joinParts } from '../../domain/format.js';
+import { hasUnreadEvent } from '../../domain/sync/unreadCount.js';
 import { RADIUS } from '../../theme.js';
-
-function getAccessibilityLabel(event, isResolved, hint) {
-  return [
-    !event.read && 'Unread',
-    formatEndpoint(event),
-    event.label,
-    event.summary,
-    formatTime(event.createdAt),
-    isResolved && 'Resolved',
-    hint,
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
+import { getItemResolutionLabel } from './resolutionLabels.js';
 
 /** Has the same size for either isVisible, so that the row's text does not reflow. */
 function UnreadMark({ isVisible }) {
@@ -38,36 +28,72 @@ function UnreadMark({ isVisible }) {
 }
 
 export const AlertRow = memo(function AlertRowContent({
-  event,
-  isResolved,
+  item,
+  isExpanded,
   onPress,
 }) {
+  const { event, events, isMerged, name } = item;
   const { icon, severity } = getAlertType(event);
+  const isUnread = hasUnreadEvent(events);
+  const resolutionLabel = getItemResolutionLabel(item);
+  const time = formatTime(events[0].createdAt);
+  const hostCount = formatItemHostCount(item);
   // The routine advice would repeat under every reminder in the list.
   const hint =
-    isResolved || event.hint === ROUTINE_RENEWAL_HINT ? null : event.hint;
+    resolutionLabel || item.hint === ROUTINE_RENEWAL_HINT ? null : item.hint;
+  const labelParts = isMerged
+    ? [name, event.summary, hostCount]
+    : [formatEndpoint(event), event.label, event.summary];
+
   return (
     <ListRow
       leading={
         <View style={styles.icon}>
-          <IconTile name={icon} tone={isResolved ? 'neutral' : severity} />
+          <IconTile name={icon} tone={resolutionLabel ? 'neutral' : severity} />
         </View>
       }
       title={
-        <EndpointText host={event.host} port={event.port} isDefaultPortHidden />
+        isMerged ? (
+          <EndpointText host={name} isDefaultPortHidden />
+        ) : (
+          <EndpointText
+            host={event.host}
+            port={event.port}
+            connectHost={event.connectHost}
+            isDefaultPortHidden
+          />
+        )
       }
       subtitle={
         <>
-          <AppText variant="caption" tone={isResolved ? 'muted' : 'text'}>
+          <AppText variant="caption" tone={resolutionLabel ? 'muted' : 'text'}>
             {event.summary}
           </AppText>
-          {` · ${joinParts([formatTime(event.createdAt), event.label])}`}
+          {` · ${isMerged ? hostCount : joinParts([time, event.label])}`}
         </>
       }
-      badge={isResolved && <Badge label="Resolved" />}
-      trailing={<UnreadMark isVisible={!event.read} />}
-      accessibilityLabel={getAccessibilityLabel(event, isResolved, hint)}
-      onPress={() => onPress(event)}
+      badge={resolutionLabel && <Badge label={resolutionLabel} />}
+      trailing={
+        <>
+          {isMerged && (
+            <View style={styles.chevron}>
+              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
+            </View>
+          )}
+          <UnreadMark isVisible={isUnread} />
+        </>
+      }
+      accessibilityLabel={[
+        isUnread && 'Unread',
+        ...labelParts,
+        time,
+        resolutionLabel,
+        hint,
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      aria-expanded={isMerged ? isExpanded : undefined}
+      onPress={() => onPress(item, isExpanded)}
     >
       {hint ? (
         <AppText
@@ -85,6 +111,7 @@ export const AlertRow = memo(function AlertRowContent({
 
 const styles = StyleSheet.create({
   icon: { alignSelf: 'flex-start' },
+  chevron: { alignSelf: 'flex-start', marginTop: 8, marginHorizontal: -4 },
   hint: { marginTop: 4 },
   mark: {
     alignSelf: 'flex-start',

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AlertsBlockedBanner } from '../../components/notifications/AlertsBlockedBanner.js';
@@ -7,20 +7,20 @@ import { PagingFooter } from '../../components/sync/PagingFooter.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Chip, ChipGroup } from '../../components/ui/Chip.js';
 import { Screen } from '../../components/ui/Screen.js';
+import { hasUnreadEvent } from '../../domain/sync/unreadCount.js';
 import { useCertificateView } from '../../hooks/data/useCertificateView.js';
-import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
 import { useEventPaging } from '../../hooks/data/useEventPaging.js';
 import { useEvents } from '../../hooks/data/useEvents.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { SPACING } from '../../theme.js';
 import { AlertList } from './AlertList.js';
-import { resolveAlerts } from './alertResolution.js';
 import { AlertsHeader } from './AlertsHeader.js';
 import {
   CertificateFilterChip,
   CertificateFilterSheet,
 } from './CertificateFilter.js';
 import { NoAlerts } from './NoAlerts.js';
+import { useAlertItems } from './useAlertItems.js';
 
 /** Calls clearFilters when another tab opens, but not for a screen above this one. */
 function useFilterReset(navigation, routeKey, clearFilters) {
@@ -43,19 +43,20 @@ export function AlertsScreen({ navigation, route }) {
   );
   const certificateId = certificateView?.id ?? null;
   const isUnresolvedOnly = route.params?.isUnresolvedOnly ?? false;
-  const certificateViews = useCertificateViews();
+  const expandedKey = route.params?.expandedKey ?? null;
   const { events, unreadCount, markRead } = useEvents(certificateId);
   const paging = useEventPaging(certificateId);
   const { syncNow } = useSyncStatus();
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const alerts = useMemo(
-    () => resolveAlerts(events, certificateViews, isUnresolvedOnly),
-    [events, certificateViews, isUnresolvedOnly],
-  );
-  const hasAlerts = alerts.length > 0;
+  const items = useAlertItems(events, { certificateId, isUnresolvedOnly });
+  const hasAlerts = items.length > 0;
   const clearFilters = useCallback(
     () =>
-      navigation.setParams({ certificateId: null, isUnresolvedOnly: false }),
+      navigation.setParams({
+        certificateId: null,
+        isUnresolvedOnly: false,
+        expandedKey: null,
+      }),
     [navigation],
   );
   useFilterReset(navigation, route.key, clearFilters);
@@ -70,7 +71,7 @@ export function AlertsScreen({ navigation, route }) {
       certificateId={certificateId}
       shownUnreadCount={
         isUnresolvedOnly
-          ? alerts.filter(({ event }) => !event.read).length
+          ? items.filter(item => hasUnreadEvent(item.events)).length
           : unreadCount
       }
       onClearFilter={clearFilters}
@@ -108,8 +109,9 @@ export function AlertsScreen({ navigation, route }) {
     <Screen header={header} isScrollable={!hasAlerts} onRefresh={syncNow}>
       {hasAlerts ? (
         <AlertList
-          key={certificateId}
-          alerts={alerts}
+          key={`${certificateId}/${expandedKey}`}
+          items={items}
+          expandedKey={expandedKey}
           header={<View style={styles.listHeader}>{listHeader}</View>}
           footer={olderAlertsFooter}
           onMarkRead={markRead}

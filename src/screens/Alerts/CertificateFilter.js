@@ -44,7 +44,11 @@ function CertificateOption({ certificateView, isSelected, onSelect }) {
     <OptionRow
       label={formatEndpoint(certificateView)}
       title={
-        <EndpointText host={certificateView.host} port={certificateView.port} />
+        <EndpointText
+          host={certificateView.host}
+          port={certificateView.port}
+          connectHost={certificateView.connectHost}
+        />
       }
       description={certificateView.label}
       badge={unreadCount > 0 && <Badge label={badgeLabel} tone="link" />}

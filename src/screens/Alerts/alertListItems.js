@@ -1,3 +1,5 @@
+import { groupItems } from '@certleaf/domain';
+import sortBy from 'lodash/sortBy.js';
 import moment from 'moment';
 
 import { formatShortDate, getDayOffset } from '../../domain/format.js';
@@ -14,25 +16,39 @@ function formatDayTitle(timeMs, nowMs) {
   }
 }
 
-/** Returns the list's items for the value of resolveAlerts: rows, and a header per local day. */
-export function createAlertListItems(alerts, nowMs) {
-  const days = alerts.map(({ event }) =>
-    new Date(event.createdAt).toDateString(),
-  );
-  return alerts.flatMap(({ event, isResolved }, index) => {
-    const day = days[index];
-    const row = {
-      type: 'row',
-      key: event.id,
-      event,
-      isResolved,
-      isFirst: day !== days[index - 1],
-      isLast: day !== days[index + 1],
-    };
-    if (!row.isFirst) {
-      return [row];
-    }
-    const title = formatDayTitle(event.createdAt, nowMs);
-    return [{ type: 'header', key: day, title }, row];
+/** Returns the row of item, and with isExpanded one per host, those left first. */
+function createItemRows(item, isExpanded) {
+  const hosts = isExpanded
+    ? sortBy(item.hosts, [({ isLeft }) => !isLeft, 'host', 'port'])
+    : [];
+  return [
+    { type: 'alert', key: item.id, item, isExpanded },
+    ...hosts.map(host => ({
+      type: 'host',
+      key: `${item.id}/${host.certificateId}`,
+      item,
+      host,
+    })),
+  ];
+}
+
+/** Returns the list's entries for the value of buildAlertItems: rows, and a header per local day. */
+export function createAlertListItems(items, isItemExpanded, nowMs) {
+  const getDay = ({ events }) => new Date(events[0].createdAt).toDateString();
+
+  return groupItems(items, getDay).flatMap(dayItems => {
+    const [firstItem] = dayItems;
+    const title = formatDayTitle(firstItem.events[0].createdAt, nowMs);
+    const rows = dayItems.flatMap(item =>
+      createItemRows(item, isItemExpanded(item)),
+    );
+    return [
+      { type: 'header', key: getDay(firstItem), title },
+      ...rows.map((row, index) => ({
+        ...row,
+        isFirst: index === 0,
+        isLast: index === rows.length - 1,
+      })),
+    ];
   });
 }

@@ -10,6 +10,7 @@ import {
   buildCertificate,
   buildEvent,
   buildPendingCertificate,
+  createTestId,
   NOW_MS,
 } from '../../support/records.js';
 
@@ -33,7 +34,13 @@ async function createFixture(options) {
 
 function buildEventsForHosts(eventCount, fields) {
   return Array.from({ length: eventCount }, (_, index) =>
-    buildEvent(buildCertificate({ host: `site${index}.example.com` }), fields),
+    buildEvent(
+      buildCertificate({
+        host: `site${index}.example.com`,
+        sha256: createTestId(),
+      }),
+      fields,
+    ),
   );
 }
 

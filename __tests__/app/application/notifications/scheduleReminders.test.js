@@ -46,8 +46,8 @@ test('a reminder is scheduled after its cloud check, worded as of the last sync'
 });
 
 test('the reminders of one day share one trigger', async () => {
-  const certificates = Array.from({ length: 40 }, () =>
-    buildCertificate({ daysLeft: 10 }),
+  const certificates = Array.from({ length: 40 }, (_, index) =>
+    buildCertificate({ daysLeft: 10, sha256: `leaf-${index}` }),
   );
 
   const { systemState } = await createFixture({ certificates });

@@ -7,7 +7,11 @@ import {
 } from '../../../../dev/servers/loopbackServer.js';
 import { createMailer } from '../../../../functions/adapters/channels/mailer.js';
 import { buildAlertMail } from '../../../../functions/application/channels/mail/alertMail.js';
-import { createEvent, createMessage } from '../../support/alertEvents.js';
+import {
+  createEvent,
+  createMessage,
+  createSharedEvents,
+} from '../../support/alertEvents.js';
 import {
   createRejectionOptions,
   startMailbox,
@@ -157,7 +161,7 @@ test('the subject names the first event and counts the rest', () => {
   );
 });
 
-test('hosts that share a certificate share one heading and hint', () => {
+test('certificates with one expiry share one heading and hint', () => {
   const { html } = buildAlertMail(
     createMessage(createEvents(40)),
     UNSUBSCRIBE_URL,
@@ -167,11 +171,26 @@ test('hosts that share a certificate share one heading and hint', () => {
   assert.equal(html.match(/What to do/g).length, 1);
 });
 
-test('the HTML for 628 hosts on one certificate is not clipped by Gmail', () => {
+test('the HTML for 628 certificates is not clipped by Gmail', () => {
   const { html } = buildAlertMail(
     createMessage(createEvents(628)),
     UNSUBSCRIBE_URL,
   );
 
   assert.ok(Buffer.byteLength(html) < GMAIL_CLIP_BYTE_COUNT);
+});
+
+test('the hosts of one certificate are one paragraph, with the hints that differ', () => {
+  const events = createSharedEvents(3, { hint: 'Renew it.' });
+  events[1] = { ...events[1], label: 'Shop', hint: 'Reload 203.0.113.7.' };
+
+  const { text } = buildAlertMail(createMessage(events), UNSUBSCRIBE_URL);
+
+  assert.deepEqual(text.split('\n\n')[1].split('\n'), [
+    '*.example.com expires in 7 days, 3 hosts',
+    '- host-0.example.com:443',
+    '- host-1.example.com:443 (Shop): Reload 203.0.113.7.',
+    '- host-2.example.com:443',
+    'What to do: Renew it.',
+  ]);
 });

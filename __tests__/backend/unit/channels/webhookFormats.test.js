@@ -6,6 +6,7 @@ import {
   createEvent,
   createExpiredEvent,
   createMessage,
+  createSharedEvents,
 } from '../../support/alertEvents.js';
 
 const SIGNING_TIME_MS = 1_700_000_000_000;
@@ -43,7 +44,10 @@ for (const format of ['generic', 'feishu', 'dingtalk']) {
 }
 
 test('the generic payload has the documented fields', () => {
-  const event = createEvent({ label: 'Shop' });
+  const event = createEvent({
+    label: 'Shop',
+    connectHost: 'origin.example.com',
+  });
 
   assert.deepEqual(
     JSON.parse(buildRequest('generic', { events: [event] }).body),
@@ -59,6 +63,7 @@ test('the generic payload has the documented fields', () => {
             certificateId: event.certificateId,
             host: 'shop.example.com',
             port: 443,
+            connectHost: 'origin.example.com',
             label: 'Shop',
             message: event.message,
             hint: event.hint,
@@ -91,6 +96,18 @@ test('a chat message gives a shared hint once', () => {
     '🟠 The certificate for b.example.com:443 expires in 7 days.',
     '→ Renew it.',
     'Jan 9, 2027, 06:00 UTC',
+  ]);
+});
+
+test('a chat message has one entry for the hosts of one certificate', () => {
+  const events = createSharedEvents(40, { hint: 'Renew it.' });
+
+  const { text } = JSON.parse(buildRequest('slack', { events }).body);
+
+  assert.deepEqual(text.split('\n').slice(1, -1), [
+    '🟠 *.example.com expires in 7 days, 40 hosts',
+    'host-0.example.com:443, host-1.example.com:443, host-2.example.com:443 and 37 more',
+    '→ Renew it.',
   ]);
 });
 

@@ -1,13 +1,17 @@
 import {
   formatCount,
   formatEndpoint,
+  formatItemHostCount,
   formatUtcDate,
   formatUtcDateTime,
   getAlertType,
+  groupItems,
+  listCountedHosts,
 } from '@certleaf/domain';
 
 import {
   formatEventLine,
+  formatItemLine,
   TEST_TEXT,
   TEST_TITLE,
   toSingleLine,
@@ -22,17 +26,18 @@ const COLORS_BY_SEVERITY = {
 
 // A row has little markup because Gmail clips a message after 102 KB.
 const ALERT_TEMPLATE = `<p style="margin:0;font-size:13px;color:#475569">{{time}}</p>
-{{#groups}}
+{{#cards}}
 <div style="margin-top:16px;border:1px solid #e2e8f0;border-radius:10px;overflow:hidden">
 <h2 style="margin:0;padding:10px 16px;background:{{fillColor}};color:{{textColor}};font-size:15px">{{heading}}</h2>
 <div style="padding:12px 16px;line-height:1.7">
 {{#rows}}
-<div><b>{{endpoint}}</b>{{#label}} · {{.}}{{/label}}</div>
+<div><b>{{name}}</b>{{#detail}} · {{.}}{{/detail}}</div>
+{{#hostLines.length}}<ul style="margin:2px 0 6px;padding-left:20px;font-size:14px;line-height:1.5;color:#475569">{{#hostLines}}<li>{{.}}</li>{{/hostLines}}</ul>{{/hostLines.length}}
 {{/rows}}
 </div>
 {{#hint}}<div style="padding:12px 16px;border-top:1px solid #e2e8f0;background:#f8fafc;font-size:14px;color:#475569"><b style="color:#0f172a">What to do:</b> {{.}}</div>{{/hint}}
 </div>
-{{/groups}}`;
+{{/cards}}`;
 
 const TEST_TEMPLATE = '<p style="margin:0;color:#475569">{{text}}</p>';
 
@@ -42,61 +47,92 @@ function formatHeading({ type, summary, daysLeft, expiresAt }) {
     : summary;
 }
 
-/** Groups the endpoints that share a problem, as those of one wildcard do. */
-function groupEvents(events) {
-  const groupByKey = new Map();
-  for (const event of events) {
-    const { hint, label } = event;
-    const heading = formatHeading(event);
-    const key = JSON.stringify([heading, hint]);
-    if (!groupByKey.has(key)) {
-      groupByKey.set(key, {
-        ...COLORS_BY_SEVERITY[getAlertType(event).severity],
-        heading,
-        hint,
-        rows: [],
-      });
-    }
-    groupByKey.get(key).rows.push({
-      endpoint: formatEndpoint(event),
-      label: label && toSingleLine(label),
-    });
+/** Returns a line per host of a merged item, with its hint if that is not the item's. */
+function listHostLines(item) {
+  if (!item.isMerged) {
+    return [];
   }
-  return [...groupByKey.values()];
+  const isRenewal = item.event.type === 'renewed';
+  return listCountedHosts(item)
+    .map(host => {
+      const line = formatEventLine({
+        message: formatEndpoint(host),
+        label: host.label,
+      });
+      const ownHint = host.event?.hint !== item.hint && host.event?.hint;
+      const note =
+        isRenewal && host.isLeft
+          ? 'had the old certificate at its last check'
+          : ownHint;
+      return note ? `${line}: ${toSingleLine(note)}` : line;
+    })
+    .sort();
 }
 
-function formatTextEntry(event) {
-  return event.hint
-    ? `${formatEventLine(event)}\nWhat to do: ${toSingleLine(event.hint)}`
-    : formatEventLine(event);
+function createRow(item) {
+  const { event, isMerged, name } = item;
+  const detail = isMerged ? formatItemHostCount(item) : event.label;
+  return {
+    name: isMerged ? toSingleLine(name) : formatEndpoint(event),
+    detail: detail && toSingleLine(detail),
+    hostLines: listHostLines(item),
+  };
+}
+
+/** Returns one card for the items that share a heading and a hint. */
+function createCards(items) {
+  const getKey = ({ event, hint }) =>
+    JSON.stringify([formatHeading(event), hint]);
+
+  return groupItems(items, getKey).map(cardItems => {
+    const [{ event, hint }] = cardItems;
+    return {
+      ...COLORS_BY_SEVERITY[getAlertType(event).severity],
+      heading: formatHeading(event),
+      hint,
+      rows: cardItems.map(createRow),
+    };
+  });
+}
+
+function formatTextEntry(item) {
+  return [
+    formatItemLine(item),
+    ...listHostLines(item).map(line => `- ${line}`),
+    ...(item.hint ? [`What to do: ${toSingleLine(item.hint)}`] : []),
+  ].join('\n');
 }
 
 function formatTextPart(paragraphs, unsubscribeUrl) {
   return [...paragraphs, `Unsubscribe: ${unsubscribeUrl}`].join('\n\n');
 }
 
-/** Names the most urgent event, which is the first, and counts the rest. */
-function formatSubject([{ host, label, summary }, ...otherEvents]) {
-  const line = formatEventLine({ message: `${host}: ${summary}`, label });
-  const suffix = otherEvents.length > 0 ? ` (+${otherEvents.length} more)` : '';
+/** Names the most urgent item, which is the first, and counts the rest. */
+function formatSubject([item, ...otherItems]) {
+  const { host, connectHost, label, summary } = item.event;
+  const name = connectHost ? `${host} via ${connectHost}` : host;
+  const line = item.isMerged
+    ? formatItemLine(item)
+    : formatEventLine({ message: `${name}: ${summary}`, label });
+  const suffix = otherItems.length > 0 ? ` (+${otherItems.length} more)` : '';
   // A mail client would decode "=?…?=" in a label as an RFC 2047 word.
   return `Certleaf: ${line.replaceAll('=?', '= ?')}${suffix}`;
 }
 
-export function buildAlertMail({ events, createdAt }, unsubscribeUrl) {
-  const title = formatCount(events.length, 'certificate alert');
+export function buildAlertMail({ items, createdAt }, unsubscribeUrl) {
+  const title = formatCount(items.length, 'certificate alert');
   const time = formatUtcDateTime(createdAt);
 
   return {
-    subject: formatSubject(events),
+    subject: formatSubject(items),
     text: formatTextPart(
-      [`${title}, ${time}`, ...events.map(formatTextEntry)],
+      [`${title}, ${time}`, ...items.map(formatTextEntry)],
       unsubscribeUrl,
     ),
     html: renderLayout(ALERT_TEMPLATE, {
       title,
       time,
-      groups: groupEvents(events),
+      cards: createCards(items),
       unsubscribeUrl,
     }),
   };

@@ -1,11 +1,13 @@
 import {
+  formatEndpoint,
+  formatItemHosts,
   formatUtcDateTime,
   getAlertType,
-  summarizeEvents,
+  summarizeItems,
 } from '@certleaf/domain';
 
 import {
-  formatEventLine,
+  formatItemLine,
   TEST_TEXT,
   TEST_TITLE,
   toSingleLine,
@@ -28,23 +30,28 @@ export function replaceMarkupCharacters(text) {
     .replaceAll('](', ']（');
 }
 
-/** Consecutive events with the same hint share it, below the last of them. */
-function formatEntry(event, nextEvent) {
-  const line = `${ICON_BY_SEVERITY[getAlertType(event).severity]} ${formatEventLine(event)}`;
-
-  return event.hint && event.hint !== nextEvent?.hint
-    ? `${line}\n→ ${toSingleLine(event.hint)}`
-    : line;
-}
-
-function formatAlertText({ events, createdAt }, listedCount) {
-  const listedEvents = events.slice(0, listedCount);
-  const omittedCount = events.length - listedCount;
+/** Consecutive items with the same hint share it, below the last of them. */
+function formatEntry(item, nextItem) {
+  const { event, hint, isMerged } = item;
+  const icon = ICON_BY_SEVERITY[getAlertType(event).severity];
 
   return [
-    `Certleaf: ${summarizeEvents(events)}`,
-    ...listedEvents.map((event, index) =>
-      formatEntry(event, listedEvents[index + 1]),
+    `${icon} ${formatItemLine(item)}`,
+    isMerged && formatItemHosts(item, formatEndpoint),
+    hint && hint !== nextItem?.hint && `→ ${toSingleLine(hint)}`,
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
+
+function formatAlertText({ items, createdAt }, listedCount) {
+  const listedItems = items.slice(0, listedCount);
+  const omittedCount = items.length - listedCount;
+
+  return [
+    `Certleaf: ${toSingleLine(summarizeItems(items))}`,
+    ...listedItems.map((item, index) =>
+      formatEntry(item, listedItems[index + 1]),
     ),
     ...(omittedCount > 0 ? [`…and ${omittedCount} more in the app.`] : []),
     formatUtcDateTime(createdAt),
@@ -52,7 +59,7 @@ function formatAlertText({ events, createdAt }, listedCount) {
 }
 
 /**
- * Returns the escaped text of message, with as many of its events as fit in
+ * Returns the escaped text of message, with as many of its items as fit in
  * maxSize, which is in the unit of getSize.
  */
 export function formatChatText(message, { maxSize, getSize, escapeText }) {
@@ -61,7 +68,7 @@ export function formatChatText(message, { maxSize, getSize, escapeText }) {
   }
 
   let text = escapeText(formatAlertText(message, 0));
-  for (let count = 1; count <= message.events.length; count += 1) {
+  for (let count = 1; count <= message.items.length; count += 1) {
     const longerText = escapeText(formatAlertText(message, count));
     if (getSize(longerText) > maxSize) {
       break;

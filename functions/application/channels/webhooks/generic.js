@@ -15,6 +15,7 @@ function toPayloadEvent(event) {
     certificateId: event.certificateId,
     host: event.host,
     port: event.port,
+    connectHost: event.connectHost,
     label: event.label,
     message: event.message,
     hint: event.hint,

@@ -1,15 +1,15 @@
-import { DAY_MS } from '@certleaf/domain';
+import { DAY_MS, getAlertResolution } from '@certleaf/domain';
 
-import { isAlertResolved } from '../../../../src/screens/Alerts/alertResolution.js';
-import { buildCertificate, buildEvent, NOW_MS } from '../../support/records.js';
+import { buildCertificate, buildEvent, NOW_MS } from '../support/records.js';
 
 const RAISED_AT = NOW_MS - DAY_MS;
 const INVALID = {
   type: 'invalid',
   threshold: null,
   incidentIds: ['first', 'second'],
+  incidentCodes: ['selfSigned', 'hostnameMismatch'],
 };
-const RELEASED_INVALID = { ...INVALID, incidentIds: [] };
+const RELEASED_INVALID = { ...INVALID, incidentIds: [], incidentCodes: [] };
 const STALLED = { type: 'renewalStalled', threshold: null };
 
 function buildIncidentFields(fields) {
@@ -21,78 +21,104 @@ function buildIncidentFields(fields) {
 }
 
 test.each([
-  ['an alert whose incidents are closed', true, INVALID, {}],
+  ['an alert whose incidents are closed', 'resolved', INVALID, {}],
   [
     'an alert with one open incident',
-    false,
+    null,
     INVALID,
     buildIncidentFields({ id: 'second' }),
   ],
   [
     'an alert whose fault has a newer incident',
-    true,
+    'resolved',
     INVALID,
     buildIncidentFields(),
   ],
   [
     'an alert that synced before its certificate',
-    false,
+    null,
     { ...INVALID, createdAt: NOW_MS },
     {},
   ],
   [
     'a 1.0.0 alert during an open incident',
-    false,
+    null,
     RELEASED_INVALID,
     buildIncidentFields(),
   ],
   [
     'a 1.0.0 alert before the open incident',
-    true,
+    'resolved',
     RELEASED_INVALID,
     buildIncidentFields({ openedAt: NOW_MS }),
   ],
   [
     'a 1.0.0 alert beside another type of incident',
-    true,
+    'resolved',
     RELEASED_INVALID,
     buildIncidentFields({ code: 'checkFailing' }),
   ],
-  ['a reminder for the served leaf', false, {}, {}],
-  ['a reminder for a replaced leaf', true, { sha256: 'old' }, {}],
+  ['a reminder for the served leaf', null, {}, {}],
+  ['a reminder for a replaced leaf', 'resolved', { sha256: 'old' }, {}],
   [
     'a reminder for the leaf of one address',
-    false,
+    null,
     { sha256: 'old' },
     { addresses: [{}, { sha256: 'old' }] },
   ],
   [
     'a reminder for the leaf of an unreachable address',
-    false,
+    null,
     { sha256: 'old' },
     { lastKnownLeaves: [{ sha256: 'old' }] },
   ],
-  ['a reminder for a replaced intermediate', true, { expiresAt: NOW_MS }, {}],
+  [
+    'a reminder for a replaced intermediate',
+    'resolved',
+    { expiresAt: NOW_MS },
+    {},
+  ],
   [
     'renewalStalled after a confirmation',
-    true,
+    'resolved',
     STALLED,
     { renewalLog: [{ type: 'confirmed', createdAt: NOW_MS }] },
   ],
   [
     'renewalStalled after another "I renewed"',
-    false,
+    null,
     STALLED,
     { renewalLog: [{ type: 'marked', createdAt: NOW_MS }] },
   ],
   [
     'recovered',
-    false,
+    null,
     { type: 'recovered', threshold: null, sha256: 'old' },
     {},
   ],
+  [
+    'an alert whose findings are accepted',
+    'accepted',
+    INVALID,
+    { acceptedFindings: INVALID.incidentCodes },
+  ],
+  [
+    'an alert with one accepted and one open finding',
+    null,
+    INVALID,
+    {
+      acceptedFindings: ['hostnameMismatch'],
+      ...buildIncidentFields({ id: 'first' }),
+    },
+  ],
+  [
+    'an alert from before an edit of the endpoint',
+    'edited',
+    INVALID,
+    { endpointChangedAt: NOW_MS },
+  ],
 ])(
-  'isAlertResolved for %s is %s',
+  'getAlertResolution for %s is %s',
   (_alert, expected, eventFields, certificateFields) => {
     const certificate = buildCertificate(certificateFields);
     const event = buildEvent(certificate, {
@@ -100,6 +126,6 @@ test.each([
       ...eventFields,
     });
 
-    expect(isAlertResolved(event, certificate)).toBe(expected);
+    expect(getAlertResolution(event, certificate)).toBe(expected);
   },
 );

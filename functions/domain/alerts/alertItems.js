@@ -1,0 +1,50 @@
+import { groupItems } from '../groupItems.js';
+import { getSharedLeafName } from '../sharedLeaves.js';
+import { groupAlerts } from './alertGroups.js';
+import { indexCertificates, listItemHosts } from './itemHosts.js';
+
+/** A hint can name a host or its addresses, so it needs a majority of events. */
+function getSharedHint(events) {
+  const majorityEvents = groupItems(events, ({ hint }) => hint).find(
+    group => group.length > events.length / 2,
+  );
+  return majorityEvents?.[0].hint ?? null;
+}
+
+function createAlertItem(events, hosts) {
+  const isMerged = hosts.length > 1;
+  // After a failed check, a summary says "last known", which is true of that host only.
+  const event =
+    events.find(({ failureReason }) => failureReason === 'none') ?? events[0];
+  return {
+    id: events.at(-1).id,
+    events,
+    event,
+    isMerged,
+    name: isMerged ? getSharedLeafName(hosts) : event.host,
+    hint: isMerged ? getSharedHint(events) : event.hint,
+    hosts,
+    leftCount: hosts.filter(({ isLeft }) => isLeft).length,
+  };
+}
+
+/**
+ * Merges the events that share a leaf and a problem. Returns the items, newest
+ * first, that the alerts center, notifications, mail and chat messages show.
+ *
+ * - id: the id of the oldest event.
+ * - events: newest first. event is the one whose type and summary stand for all.
+ * - hosts: {certificateId, host, port, connectHost, label, leafName, event,
+ *   resolution, isLeft}. event is null for a host that has raised none, and
+ *   isLeft says that the host still has the problem or the old leaf.
+ * - isMerged: whether there are several hosts. name is then that of the leaf.
+ */
+export function buildAlertItems({ events, certificates, settings }) {
+  const certificateIndex = indexCertificates(certificates, events);
+  return groupAlerts(events).map(groupEvents =>
+    createAlertItem(
+      groupEvents,
+      listItemHosts(groupEvents, certificateIndex, settings),
+    ),
+  );
+}

@@ -1,0 +1,6 @@
+export * from './alertGroups.js';
+export * from './alertItems.js';
+export * from './alertResolution.js';
+export * from './itemText.js';
+export { getOldLeafSha256 } from './itemHosts.js';
+export * from './urgency.js';

@@ -1,0 +1,59 @@
+import { formatEndpoint } from '@certleaf/domain';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { EndpointText } from '../../components/certificates/EndpointText.js';
+import { AppText } from '../../components/ui/AppText.js';
+import { Icon } from '../../components/ui/Icon.js';
+import { ICON_TILE_SIZE } from '../../components/ui/IconTile.js';
+import { ListRow } from '../../components/ui/ListRow.js';
+import { joinParts } from '../../domain/format.js';
+import { LABEL_BY_RESOLUTION } from './resolutionLabels.js';
+
+function getStateLabel({ isLeft, resolution }, isRenewal) {
+  if (resolution !== null || !isRenewal) {
+    return LABEL_BY_RESOLUTION[resolution];
+  }
+  return isLeft ? 'Old certificate at its last check' : 'Renewed';
+}
+
+/** One host under an expanded alert. */
+export const AlertHostRow = memo(function AlertHostRowContent({
+  host,
+  isRenewal,
+  onPress,
+}) {
+  const parts = [getStateLabel(host, isRenewal), host.label].filter(Boolean);
+
+  return (
+    <ListRow
+      leading={
+        <View style={styles.icon}>
+          <Icon
+            name={host.isLeft ? 'circle-outline' : 'check-circle'}
+            tone={host.isLeft ? 'muted' : 'ok'}
+            size={18}
+          />
+        </View>
+      }
+      title={
+        <AppText>
+          <EndpointText
+            host={host.host}
+            port={host.port}
+            connectHost={host.connectHost}
+            isDefaultPortHidden
+          />
+        </AppText>
+      }
+      subtitle={joinParts(parts)}
+      hasChevron
+      accessibilityLabel={[formatEndpoint(host), ...parts].join(', ')}
+      onPress={() => onPress(host)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  icon: { width: ICON_TILE_SIZE, alignItems: 'center' },
+});
