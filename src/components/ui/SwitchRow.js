@@ -1,7 +1,7 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Switch, useTheme } from 'react-native-paper';
 
-import { SPACING, TOUCH_TARGET_SIZE } from '../../theme.js';
+import { DISABLED_OPACITY, SPACING, TOUCH_TARGET_SIZE } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
@@ -39,6 +39,7 @@ export function SwitchRow({
         thumbColor={colors.onPrimary}
         trackColor={{ false: colors.outline, true: colors.primary }}
         accessibilityLabel={label}
+        style={disabled && styles.disabledSwitch}
         onValueChange={onValueChange}
       />
     </View>
@@ -64,4 +65,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingRight: SPACING.gap,
   },
+  // thumbColor and trackColor also replace Android's colors for disabled.
+  disabledSwitch: { opacity: DISABLED_OPACITY },
 });
