@@ -4,6 +4,7 @@ import {
   LONGEST_HOST,
   seedSampleCertificates,
 } from './support/certificates.js';
+import { waitForText } from './support/page.js';
 
 const FREE_SETUP = { entries: SAMPLE_ENTRIES.slice(1, 3), productIds: [] };
 
@@ -21,6 +22,10 @@ export async function captureSettings(app, capture) {
   await page.getByRole('textbox', { name: 'Days before expiry' }).fill('400');
   await pressButton(page, 'Save reminder');
   await capture('new-day-invalid');
+  await pressButton(page, 'Close sheet');
+
+  await page.getByText('Check healthy sites').click();
+  await capture('check-interval');
   await pressButton(page, 'Close sheet');
 
   await page.getByText('After 3 failed checks in a row').click();
@@ -68,6 +73,21 @@ export async function captureReminders(app, capture) {
     certificateId: certificates[LONGEST_HOST].id,
   });
   await capture('reminders-paused');
+}
+
+export async function captureAutoRenewQuestion(app, capture) {
+  const host = 'www.birch-dental-practice.example.org';
+  await app.callFunction('updateSettings', { autoRenewEnabled: null });
+  const certificates = await seedSampleCertificates(app, {
+    entries: [{ host, scenario: { lifetimeDays: 64, daysLeft: 12 } }],
+    productIds: [],
+  });
+  await waitForText(app.page, 'Does it renew by itself?');
+  await capture('auto-renew-question');
+
+  await pressButton(app.page, 'Remind me only if renewal is late');
+  await app.openRoute('Reminders', { certificateId: certificates[host].id });
+  await capture('reminders-inherited');
 }
 
 export async function captureRenderError(app, capture) {
