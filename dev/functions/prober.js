@@ -18,6 +18,7 @@ export const STAND_IN_TRAFFIC_LIMITS = {
   maxConnectionsPerAddress: 128,
   connectionRates: [],
   dnsLookupRates: [],
+  secondAttemptDelayMs: 0,
   secondAttemptRates: [],
 };
 

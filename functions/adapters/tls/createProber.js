@@ -38,6 +38,7 @@ export function createProber(
   const client = {
     network,
     timeoutMs,
+    secondAttemptDelayMs: trafficLimits.secondAttemptDelayMs,
     acquireSlot: createConnectionLimiter(trafficLimits),
     waitForDnsTurn: createThrottle(trafficLimits.dnsLookupRates),
     getSecureContext: createProbeContexts(network.trustedRoots),

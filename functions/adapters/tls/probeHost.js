@@ -1,4 +1,5 @@
 import { isIPv6 } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import {
   combineHandshakes,
@@ -23,6 +24,9 @@ const AAAA_TIMEOUT_RATIO = 0.2;
 export async function probeHost(check) {
   if (check.isCancelled?.()) {
     throw createCancelledError();
+  }
+  if (check.isSecondAttempt) {
+    await sleep(check.secondAttemptDelayMs);
   }
   const dnsDeadline = createDeadline(check.timeoutMs);
   const resolution = await runDnsLookup(check, dnsDeadline, () =>

@@ -10,6 +10,8 @@ export const TRAFFIC_LIMITS = {
   ],
   // A DNS lookup makes up to two of the 1,000 queries that it allows a second.
   dnsLookupRates: [{ count: 400, periodMs: SECOND_MS }],
-  // Per address, since the first attempts may have overloaded its server.
+  // The first attempts may have exceeded a server's rate limit, so second attempts
+  // start after a delay, and at these rates per address.
+  secondAttemptDelayMs: 2 * SECOND_MS,
   secondAttemptRates: [{ count: 1, periodMs: 100 }],
 };

@@ -22,6 +22,7 @@ import {
 } from '../../unit/diagnosis/support/probe.js';
 
 const HOST_COUNT = 23;
+const SECOND_ATTEMPT_DELAY_MS = 400;
 const serveWildcard = serveChain(
   createChain([intermediate], { sans: ['*.example.org'] }),
 );
@@ -32,7 +33,11 @@ async function importNames(t, handleConnection, options) {
     t,
     [socket => handleConnection(socket, sockets)],
     {
-      trafficLimits: { ...TRAFFIC_LIMITS, secondAttemptRates: [] },
+      trafficLimits: {
+        ...TRAFFIC_LIMITS,
+        secondAttemptDelayMs: SECOND_ATTEMPT_DELAY_MS,
+        secondAttemptRates: [],
+      },
       ...options,
     },
   );
@@ -67,6 +72,18 @@ test('a failed first attempt and a successful second one are one check', async t
   });
 
   assertOneCheckEach(await importNames(t, handleConnection), 'none');
+});
+
+test('second attempts outlast the period in which a server refuses connections', async t => {
+  let refusalEndMs;
+  function refuseAtFirst(socket) {
+    refusalEndMs ??= performance.now() + 0.9 * SECOND_ATTEMPT_DELAY_MS;
+    return performance.now() < refusalEndMs
+      ? resetConnection(socket)
+      : serveWildcard(socket);
+  }
+
+  assertOneCheckEach(await importNames(t, refuseAtFirst), 'none');
 });
 
 test('names on one silent address all fail within one job', async t => {
