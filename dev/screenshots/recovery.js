@@ -63,9 +63,16 @@ export async function captureTransfer(app, capture) {
   await waitForText(page, 'No setup has this code');
   await capture('unknown-code');
 
-  await submitCode(page, await createOtherSetup());
+  const recoveryCode = await createOtherSetup();
+  await submitCode(page, recoveryCode);
   await waitForText(page, 'Your setup is here');
   await capture('arrived');
+
+  await pressButton(page, 'Done');
+  await app.openRoute('Transfer');
+  await submitCode(page, recoveryCode);
+  await waitForText(page, 'This setup is already here');
+  await capture('own-code');
 
   await pressButton(page, 'Done');
   await app.openRoute('Transfer');

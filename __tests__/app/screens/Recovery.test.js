@@ -6,7 +6,31 @@ import { NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 import { RECOVERY_CODE, receiveTransfer } from '../support/transfer.js';
 import { loseNextResponse } from './support/loseNextResponse.js';
-import { enterText, pressLabel } from './support/userActions.js';
+import { enterText, pressLabel, pressText } from './support/userActions.js';
+
+const PROGRESS = { movedCount: 1, documentCount: 4 };
+
+test.each([
+  ['Recovery code', 'Create recovery code'],
+  ['I have a recovery code', 'Move my setup here'],
+])('"%s" in Settings leads to "%s"', async (title, expectedLabel) => {
+  await renderApp({ route: { name: 'Settings' } });
+
+  await pressText(title);
+
+  expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+});
+
+test('a launch during a transfer shows its progress and not the first launch', async () => {
+  await renderApp({
+    handlers: {
+      getInstallation: createErrorHandler('transferInProgress', PROGRESS),
+    },
+  });
+
+  expect(screen.getByText(/^25% so far/)).toBeOnTheScreen();
+  expect(screen.queryByText('Add your first domain')).toBeNull();
+});
 
 describe('Recovery code', () => {
   const WITH_CODE = { installation: { recoveryCodeCreatedAt: NOW_MS } };
@@ -119,12 +143,7 @@ describe('I have a recovery code', () => {
       const app = await renderTransfer({ transferInstallation });
       const getInstallation = jest
         .spyOn(app.backend.handlers, 'getInstallation')
-        .mockImplementation(
-          createErrorHandler('transferInProgress', {
-            movedCount: 1,
-            documentCount: 4,
-          }),
-        );
+        .mockImplementation(createErrorHandler('transferInProgress', PROGRESS));
       await submitCode();
       await act(() => jest.advanceTimersByTimeAsync(SECOND_MS));
       return { ...app, getInstallation };

@@ -4,14 +4,20 @@ import { View } from 'react-native';
 import { AddDomainButton } from '../../components/certificates/AddDomainButton.js';
 import { Button } from '../../components/ui/Button.js';
 import { EmptyState } from '../../components/ui/EmptyState.js';
+import { Skeleton } from '../../components/ui/Skeleton.js';
+import { getTransferRatio } from '../../domain/sync/transferProgress.js';
 import { usePickBackup } from '../../hooks/actions/usePickBackup.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 
 export function FirstLaunch() {
   const navigation = useNavigation();
-  const { isOnline } = useSyncStatus();
+  const { isOnline, error: syncError } = useSyncStatus();
   const { openBackup, isOpeningBackup } = usePickBackup();
+  const isTransferRunning = getTransferRatio(syncError) !== null;
 
+  if (isTransferRunning) {
+    return <Skeleton />;
+  }
   return (
     <EmptyState
       icon="leaf"
