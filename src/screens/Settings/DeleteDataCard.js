@@ -11,7 +11,7 @@ import { useServices } from '../../hooks/useServices.js';
 
 const DIALOG_MESSAGE = [
   'Monitoring stops. Your certificates, alerts, settings, email addresses, webhooks and recovery code are removed for good. Your purchases are kept.',
-  'Changing phones? Just uninstall Certleaf here. Deleting also empties any other phone that shows this setup.',
+  'If this setup appeared on your new phone by itself, just uninstall Certleaf here. Deleting empties both phones.',
 ].join('\n\n');
 
 export function DeleteDataCard() {
