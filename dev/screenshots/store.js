@@ -7,7 +7,11 @@ import {
   LONGEST_HOST,
   seedSampleCertificates,
 } from './support/certificates.js';
-import { waitForSnackbarToClose, waitForText } from './support/page.js';
+import {
+  scrollToText,
+  waitForSnackbarToClose,
+  waitForText,
+} from './support/page.js';
 
 const FULL_FREE_SETUP = { entries: SAMPLE_ENTRIES.slice(0, 3), productIds: [] };
 
@@ -94,6 +98,7 @@ export async function capturePlanOverLimit(app, capture) {
     productIds: ['pro'],
   });
   await app.openRoute('Settings');
+  await scrollToText(app.page, 'Your plan');
   await capture('plan-pro');
 
   for (let count = 0; count < MAX_INSTALLATIONS_PER_PURCHASE; count += 1) {
