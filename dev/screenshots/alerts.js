@@ -133,6 +133,6 @@ export async function captureSharedCertificate(app, capture) {
 
   await pressButton(page, /Renewed until.*3 of 40 hosts left/);
   await pressButton(page, /Expires in 6 days, 3 of 40 hosts left/);
-  await scrollToText(page, 'Yesterday');
+  await scrollToText(page, 'Expires in 24 days');
   await capture('shared-left');
 }

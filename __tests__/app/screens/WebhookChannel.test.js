@@ -19,7 +19,7 @@ async function renderNewWebhook(url, handlers) {
 
 async function renderSavedWebhook(handlers) {
   const app = await renderChannels({ channels: [WEBHOOK], handlers });
-  await pressLabel('DingTalk, …k9Qz · all certificates');
+  await pressLabel('DingTalk, URL …k9Qz · all certificates');
   return app;
 }
 

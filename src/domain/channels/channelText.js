@@ -50,10 +50,10 @@ function formatWebhookTarget(channel) {
   if (name !== null) {
     return getChannelTargetName(channel);
   }
-  return joinParts([
-    format === 'generic' && WEBHOOK_FORMATS.generic.name,
-    url.match(/….+/)?.[0],
-  ]);
+  const urlSuffix = url.match(/….+/)?.[0];
+  return format === 'generic'
+    ? joinParts([WEBHOOK_FORMATS.generic.name, urlSuffix])
+    : urlSuffix && `URL ${urlSuffix}`;
 }
 
 function describeEmail(channel) {

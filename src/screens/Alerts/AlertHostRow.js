@@ -17,6 +17,15 @@ function getStateLabel({ isLeft, resolution }, isRenewal) {
   return isLeft ? 'Old certificate at its last check' : 'Renewed';
 }
 
+function getStateIcon({ isLeft, resolution }) {
+  if (isLeft) {
+    return { name: 'alert-circle-outline', tone: 'warning' };
+  }
+  return resolution === 'edited' || resolution === 'accepted'
+    ? { name: 'minus-circle-outline', tone: 'muted' }
+    : { name: 'check-circle', tone: 'ok' };
+}
+
 /** One host under an expanded alert. */
 export const AlertHostRow = memo(function AlertHostRowContent({
   host,
@@ -29,11 +38,7 @@ export const AlertHostRow = memo(function AlertHostRowContent({
     <ListRow
       leading={
         <View style={styles.icon}>
-          <Icon
-            name={host.isLeft ? 'circle-outline' : 'check-circle'}
-            tone={host.isLeft ? 'muted' : 'ok'}
-            size={18}
-          />
+          <Icon {...getStateIcon(host)} size={20} />
         </View>
       }
       title={

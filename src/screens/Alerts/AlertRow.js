@@ -19,6 +19,8 @@ import { hasUnreadEvent } from '../../domain/sync/unreadCount.js';
 import { RADIUS } from '../../theme.js';
 import { getItemResolutionLabel } from './resolutionLabels.js';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Has the same size for either isVisible, so that the row's text does not reflow. */
 function UnreadMark({ isVisible }) {
   const { color } = useTheme().tones.link;
@@ -38,6 +40,9 @@ export const AlertRow = memo(function AlertRowContent({
   const resolutionLabel = getItemResolutionLabel(item);
   const time = formatTime(events[0].createdAt);
   const hostCount = formatItemHostCount(item);
+  const detail = isMerged
+    ? hostCount.replaceAll(' ', NO_BREAK_SPACE)
+    : joinParts([time, event.label]);
   // The routine advice would repeat under every reminder in the list.
   const hint =
     resolutionLabel || item.hint === ROUTINE_RENEWAL_HINT ? null : item.hint;
@@ -69,7 +74,7 @@ export const AlertRow = memo(function AlertRowContent({
           <AppText variant="caption" tone={resolutionLabel ? 'muted' : 'text'}>
             {event.summary}
           </AppText>
-          {` · ${isMerged ? hostCount : joinParts([time, event.label])}`}
+          {` · ${detail}`}
         </>
       }
       badge={resolutionLabel && <Badge label={resolutionLabel} />}
