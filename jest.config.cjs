@@ -1,17 +1,23 @@
 // The app shows local dates; tests expect the same ones on every machine.
 process.env.TZ = 'UTC';
 
-// Packages that are published as ES modules, JSX or Flow.
+// Packages that are published only as ES modules, JSX or Flow.
 const UNTRANSPILED_PACKAGES = [
   '@dr.pogodin/.*',
   '@?firebase.*',
-  '@?react-native.*',
+  '@react-native.*',
   '@react-navigation/.*',
   '@sentry/react-native',
   'expo.*',
   'p-limit',
   'p-timeout',
-  'recoil',
+  'react-native',
+  'react-native-background-fetch',
+  'react-native-confirmation-code-field',
+  'react-native-gesture-handler/(src|lib/commonjs/specs)',
+  'react-native-notify-kit',
+  'react-native-pdf',
+  'react-native-safe-area-context/jest',
   'standard-navigation',
   'uuid',
   'yocto-queue',
@@ -24,7 +30,8 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/app/support/setup.js'],
   transform: {
-    '\\.mjs$': 'babel-jest',
+    // Like Metro, this compiles only the syntax that Hermes lacks.
+    '\\.(m?js|tsx?)$': ['babel-jest', { caller: { engine: 'hermes' } }],
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [

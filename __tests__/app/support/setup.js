@@ -8,6 +8,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// React captures a stack for each element, and Jest's limit is 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => {
