@@ -63,6 +63,7 @@ export const {
   updateCertificate,
   updateCertificates,
   updateChannel,
+  updateEndpoint,
   updateSettings,
   verifyEmail,
   verifyPurchase,

@@ -71,6 +71,7 @@ export const {
   updateCertificate,
   updateCertificates,
   updateChannel,
+  updateEndpoint,
   updateSettings,
   verifyEmail,
   verifyPurchase,

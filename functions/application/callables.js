@@ -17,6 +17,7 @@ import {
   updateCertificate,
   updateCertificates,
 } from './certificates/updateCertificates.js';
+import { updateEndpoint } from './certificates/updateEndpoint.js';
 import {
   addEmail,
   changeEmailAddress,
@@ -104,6 +105,7 @@ export const CALLABLES = {
   listCertificates: { handleRequest: listCertificates },
   updateCertificate: { handleRequest: updateCertificate, ...EDIT_LIMIT },
   updateCertificates: { handleRequest: updateCertificates, ...EDIT_LIMIT },
+  updateEndpoint: { handleRequest: updateEndpoint, ...ON_DEMAND_LIMIT },
   deleteCertificate: { handleRequest: deleteCertificate, ...EDIT_LIMIT },
   deleteCertificates: { handleRequest: deleteCertificates, ...EDIT_LIMIT },
 

@@ -25,12 +25,3 @@ export function createSlotLimitError({ slotTotal }) {
     { slotTotal },
   );
 }
-
-/** reason is an error code of parseEndpoint. */
-export function createEndpointError(reason) {
-  return new RequestError(
-    'invalid-argument',
-    reason,
-    `host and port are not a public endpoint: ${reason}.`,
-  );
-}

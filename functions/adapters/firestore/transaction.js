@@ -8,7 +8,11 @@ import { addCheckShard } from './checkShards.js';
 import { getExistingDocuments, toRecord } from './documents.js';
 import { writeJob } from './jobs.js';
 import { listHeldPurchases } from './purchases.js';
-import { getCertificatesRef, getInstallationRef } from './references.js';
+import {
+  getCertificatesRef,
+  getInstallationRef,
+  getSnapshotsRef,
+} from './references.js';
 import { isTombstone, TOMBSTONE } from './tombstones.js';
 import {
   createTransferInProgressError,
@@ -69,10 +73,25 @@ export function createInstallationTransaction(
 
     listCertificates: () => queryCertificates(certificatesRef),
 
-    findCertificates: ({ host, port }) =>
-      queryCertificates(
+    /** A query for a null connectHost would miss the documents that lack the field. */
+    async findCertificates({ host, port, connectHost }) {
+      const certificates = await queryCertificates(
         certificatesRef.where('host', '==', host).where('port', '==', port),
-      ),
+      );
+      return certificates.filter(
+        certificate => certificate.connectHost === connectHost,
+      );
+    },
+
+    /** It reads first, so it must precede the other writes of the transaction. */
+    async deleteSnapshots(certificateId) {
+      const { docs } = await transaction.get(
+        getSnapshotsRef(firestore, installationId)
+          .where('certificateId', '==', certificateId)
+          .select(),
+      );
+      docs.forEach(document => transaction.delete(document.ref));
+    },
 
     /** Throws if getInstallation found a running deletion. */
     setInstallation(installation) {

@@ -1,21 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  createCertificate,
-  formatEndpoint,
-  getLookupError,
-  parseEndpoint,
-  RequestError,
-} from '@certleaf/domain';
+import { createCertificate } from '@certleaf/domain';
 
 import { evaluateProbeResult } from '../checks/checkCertificate.js';
-import { probeOnDemand } from '../checks/probeCertificate.js';
 import { createInstallation } from '../installations/installationRecord.js';
 import {
-  createEndpointError,
   createInstallationNotFoundError,
   createSlotLimitError,
 } from '../requestErrors.js';
+import {
+  createDuplicateError,
+  parseRequestEndpoint,
+  probeNewEndpoint,
+} from './newEndpoint.js';
 import { buildCertificateResponse } from './readCertificates.js';
 
 /**
@@ -33,12 +30,7 @@ async function validateAddition(transaction, installationId, certificate) {
   }
   const duplicate = sameEndpoint ?? sameId;
   if (duplicate) {
-    throw new RequestError(
-      'already-exists',
-      'duplicate',
-      `Certificate ${duplicate.id} already monitors ${formatEndpoint(duplicate)}.`,
-      { certificateId: duplicate.id },
-    );
+    throw createDuplicateError(duplicate);
   }
   const installation =
     storedInstallation ??
@@ -90,12 +82,8 @@ function saveCheckedCertificate(
 }
 
 export async function addCertificate(adapters, installationId, request) {
-  const endpoint = parseEndpoint(request.host, request.port);
-  if (endpoint.error) {
-    throw createEndpointError(endpoint.error);
-  }
   const certificate = createCertificate(
-    { id: randomUUID(), ...request, ...endpoint },
+    { id: randomUUID(), ...request, ...parseRequestEndpoint(request) },
     adapters.clock.getNowMs(),
   );
 
@@ -110,14 +98,11 @@ export async function addCertificate(adapters, installationId, request) {
     return buildCertificateResponse(adapters, installationId, savedCertificate);
   }
 
-  const probeResult = await probeOnDemand(adapters, certificate, {
-    trigger: 'add',
-    settings: installation.settings,
-  });
-  const lookupError = getLookupError(certificate.host, probeResult);
-  if (lookupError) {
-    throw createEndpointError(lookupError);
-  }
+  const probeResult = await probeNewEndpoint(
+    adapters,
+    certificate,
+    installation.settings,
+  );
   const checkedCertificate = await saveCheckedCertificate(
     adapters,
     installationId,

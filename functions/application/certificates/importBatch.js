@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   createCertificate,
   formatEndpoint,
-  parseEndpoint,
+  parseEndpointFields,
 } from '@certleaf/domain';
 
 import { getOrBuildInstallation } from '../installations/installationRecord.js';
@@ -67,7 +67,7 @@ export function importBatch(adapters, installationId, request) {
   const entries = request.entries.map(entry => ({
     id: randomUUID(),
     ...entry,
-    ...parseEndpoint(entry.host, entry.port),
+    ...parseEndpointFields(entry),
   }));
 
   return adapters.installations.runTransaction(

@@ -12,9 +12,14 @@ export function formatOutdatedAddresses(certificate) {
   return formatList(listDistinct(getOutdatedAddresses(certificate), 'address'));
 }
 
-/** Returns whether an entry of addresses has a valid, unexpired certificate. */
-export function isValidEntry({ sha256, findings }) {
-  return sha256 !== null && findings.every(isAdviceFinding);
+/** Returns whether an entry of addresses has a certificate with no fault but acceptedFindings. */
+export function isValidEntry({ sha256, findings }, acceptedFindings) {
+  return (
+    sha256 !== null &&
+    findings.every(
+      code => isAdviceFinding(code) || acceptedFindings.includes(code),
+    )
+  );
 }
 
 /** Returns the entries of certificate.addresses that have the problem code. */
@@ -81,13 +86,17 @@ export function hasCheckFailed(certificate) {
 
 /**
  * Returns whether the last check of certificate leaves open what address serves.
- * An address that DNS no longer lists serves nothing.
+ * An address that DNS no longer lists, or that is expected to be unreachable,
+ * serves nothing.
  */
 export function isAddressUnverified(address, certificate) {
   const { addresses, uncheckedAddresses, hasIpv6LookupFailed } = certificate;
   const entry = addresses.find(candidate => candidate.address === address);
   if (entry) {
-    return entry.sha256 === null;
+    return (
+      entry.sha256 === null &&
+      !certificate.acceptedFindings.includes('addressUnreachable')
+    );
   }
   // A CDN rotates its addresses, so any unchecked one can stand for this one.
   const isIpv6Unchecked = uncheckedAddresses.length > 0 || hasIpv6LookupFailed;

@@ -1,4 +1,4 @@
-import { formatEndpoint, isIpAddress } from '../input/index.js';
+import { formatHostPort, isIpAddress } from '../input/index.js';
 import { getStartTlsProtocol } from './ports.js';
 
 const LINE_CONTINUATION = ' \\\n  ';
@@ -12,13 +12,13 @@ function quoteArgument(value) {
   return /^[\w.:-]+$/.test(value) ? value : `'${value.replace(/'/g, "'\\''")}'`;
 }
 
-function buildClientCommand({ host, port, scope }, lastLines) {
-  const target = scope?.address ?? host;
+function buildClientCommand({ host, port, targetHost, scope }, lastLines) {
+  const target = scope?.address ?? targetHost;
   const sigalgs = SIGALGS_BY_KEY_TYPE[scope?.keyType];
   const protocol = getStartTlsProtocol(port);
   return [
     'openssl s_client',
-    `-connect ${quoteArgument(formatEndpoint({ host: target, port }))}`,
+    `-connect ${quoteArgument(formatHostPort({ host: target, port }))}`,
     !isIpAddress(host) && `-servername ${quoteArgument(host)}`,
     protocol && `-starttls ${protocol}`,
     sigalgs && `-sigalgs ${sigalgs}`,
@@ -39,7 +39,7 @@ function buildLeafCommand(context, options) {
 export const COMMANDS = {
   dns: {
     step: 'See what public DNS answers:',
-    build: ({ host }) => `dig @1.1.1.1 -q ${quoteArgument(host)}`,
+    build: ({ targetHost }) => `dig @1.1.1.1 -q ${quoteArgument(targetHost)}`,
   },
   caa: {
     step: 'See the CAA records:',

@@ -1,7 +1,9 @@
+import { getTargetHost } from '../input/index.js';
 import { getProblemScope } from './addresses.js';
 import {
   isAdviceFinding,
   isReasonExplained,
+  omitAcceptedFindings,
   sortFindings,
 } from './findings.js';
 import { BLOCKED_SMTP_PORT } from './ports.js';
@@ -37,27 +39,49 @@ function getUnknownProblemText(code, { problemTextByCode }) {
 /**
  * Returns {code, severity, shortTitle, title, hint} for each problem of a
  * Certificate record, worst first. A finding that explains failureReason
- * replaces it.
+ * replaces it. The accepted findings come last, and have isAccepted.
  */
 export function describeProblems(certificate) {
-  return getProblemCodes(certificate).map(code => {
-    if (!isKnownProblem(code)) {
-      return {
-        code,
-        severity: 'neutral',
-        ...getUnknownProblemText(code, certificate),
-      };
-    }
-    const problem = getProblem(code, certificate.port);
+  const codes = getProblemCodes(certificate);
+  return [
+    ...omitAcceptedFindings(codes, certificate).map(code =>
+      describeProblem(code, certificate),
+    ),
+    ...codes
+      .filter(code => certificate.acceptedFindings.includes(code))
+      .map(code => describeAcceptedProblem(code, certificate)),
+  ];
+}
+
+function describeAcceptedProblem(code, certificate) {
+  const title = getAcceptedProblemTitle(code, certificate);
+  return {
+    code,
+    severity: 'neutral',
+    shortTitle: title,
+    title,
+    hint: 'It raises no alert. Expiry reminders and other problems still do.',
+    isAccepted: true,
+  };
+}
+
+function describeProblem(code, certificate) {
+  if (!isKnownProblem(code)) {
     return {
       code,
-      severity: isAdviceFinding(code) ? 'warning' : 'danger',
-      shortTitle: problem.shortTitle,
-      title: problem.title,
-      hint: buildHint(problem, createContext(code, certificate)),
-      ...describeLastKnownExpiry(code, certificate),
+      severity: 'neutral',
+      ...getUnknownProblemText(code, certificate),
     };
-  });
+  }
+  const problem = getProblem(code, certificate.port);
+  return {
+    code,
+    severity: isAdviceFinding(code) ? 'warning' : 'danger',
+    shortTitle: problem.shortTitle,
+    title: problem.title,
+    hint: buildHint(problem, createContext(code, certificate)),
+    ...describeLastKnownExpiry(code, certificate),
+  };
 }
 
 /** Needs no findingDetails, so it also names the problem of an earlier check. */
@@ -66,6 +90,11 @@ export function getProblemShortTitle(code, certificate) {
     ? getProblem(code, certificate.port)
     : getUnknownProblemText(code, certificate);
   return problem.shortTitle;
+}
+
+/** Returns "Self-signed, as expected". */
+export function getAcceptedProblemTitle(code, certificate) {
+  return `${getProblemShortTitle(code, certificate)}, as expected`;
 }
 
 /**
@@ -104,6 +133,7 @@ function getProblem(code, port) {
 function createContext(code, certificate) {
   return {
     ...certificate,
+    targetHost: getTargetHost(certificate),
     details: certificate.findingDetails[code] ?? {},
     scope: getProblemScope(code, certificate),
   };

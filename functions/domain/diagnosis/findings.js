@@ -46,6 +46,19 @@ export function isAdviceFinding(code) {
   return EFFECT_BY_FINDING[code] === ADVICE;
 }
 
+/** The findings that acceptedFindings can hold. */
+export const ACCEPTABLE_FINDINGS = [
+  'selfSigned',
+  'unknownRoot',
+  'incompleteChain',
+  'hostnameMismatch',
+  ...FINDINGS.filter(isAdviceFinding),
+];
+
+export function omitAcceptedFindings(findings, { acceptedFindings }) {
+  return findings.filter(code => !acceptedFindings.includes(code));
+}
+
 /** Returns whether code makes a certificate invalid. */
 export function isInvalidFinding(code) {
   return EFFECT_BY_FINDING[code]?.status === 'invalid';

@@ -1,4 +1,9 @@
-import { getInvalidReason, sortFindings } from './findings.js';
+import {
+  getInvalidReason,
+  isInvalidFinding,
+  omitAcceptedFindings,
+  sortFindings,
+} from './findings.js';
 
 // The attempt that progressed furthest says the most about the server.
 const FAILURE_PRECEDENCE = ['handshake', 'timeout', 'connection'];
@@ -34,11 +39,11 @@ export function createFailedHandshake(address, failureReason, findings = []) {
   return { address, failureReason, findings, served: null };
 }
 
-/** Returns the handshakes that obtained a certificate, worst first. */
-export function listSuccessfulHandshakes(handshakes) {
+/** Returns the handshakes that obtained a certificate, worst first apart from acceptedFindings. */
+export function listSuccessfulHandshakes(handshakes, acceptedFindings = []) {
   return handshakes
     .filter(({ served }) => served !== null)
-    .sort(compareSeverity);
+    .sort((left, right) => compareSeverity(left, right, acceptedFindings));
 }
 
 /**
@@ -92,7 +97,6 @@ function compareFailures(left, right) {
 }
 
 const isExpired = ({ findings }) => findings.includes('expired');
-const isInvalid = ({ failureReason }) => failureReason !== 'none';
 
 /** An expired leaf precedes an intermediate that expired before it. */
 function compareExpiry(left, right) {
@@ -104,7 +108,9 @@ function compareExpiry(left, right) {
   );
 }
 
-function compareSeverity(left, right) {
+function compareSeverity(left, right, acceptedFindings) {
+  const isInvalid = ({ findings }) =>
+    omitAcceptedFindings(findings, { acceptedFindings }).some(isInvalidFinding);
   return (
     isExpired(right) - isExpired(left) ||
     isInvalid(right) - isInvalid(left) ||

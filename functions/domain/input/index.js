@@ -10,6 +10,7 @@ export {
   formatEndpoint,
   formatHostPort,
   getLookupError,
+  isDotlessName,
   parseEndpoint,
   splitEndpoint,
 } from './endpoint.js';

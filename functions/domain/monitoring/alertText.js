@@ -3,6 +3,7 @@ import {
   formatOutdatedAddresses,
   getProblemScope,
   hasCheckFailed,
+  isFaultFinding,
   listDistinct,
 } from '../diagnosis/index.js';
 import {
@@ -37,7 +38,7 @@ function getOutdatedAddressHint(certificate) {
 /** Returns the hint of an expiry alert; renewalHint applies to a routine one. */
 function getExpiryHint(certificate, renewalHint) {
   const caaProblem = describeProblems(certificate).find(
-    ({ code }) => code === 'caaForbidsIssuer',
+    ({ code, isAccepted }) => code === 'caaForbidsIssuer' && !isAccepted,
   );
   return (
     getOutdatedAddressHint(certificate) ??
@@ -153,6 +154,13 @@ export function describeCheckFailing({ certificate, endpoint }) {
 }
 
 export function describeRecovered({ alert, certificate, endpoint }) {
+  if (alert.isValidAgain && certificate.findings.some(isFaultFinding)) {
+    return {
+      summary: 'OK again',
+      message: `${endpoint} is OK again, apart from what is marked as expected.`,
+      hint: null,
+    };
+  }
   if (alert.isValidAgain) {
     return {
       summary: 'Valid again',

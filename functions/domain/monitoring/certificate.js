@@ -1,5 +1,6 @@
 import { applyTagChanges } from '../input/index.js';
 import { CERTIFICATE_DEFAULTS, createRecord } from '../records/index.js';
+import { applyAcceptedFindings } from './acceptedFindings.js';
 import { updateStatus } from './certificateState.js';
 import { endPrematureWatch } from './renewalWatch.js';
 import { getNextCheckAt } from './schedule.js';
@@ -7,7 +8,7 @@ import { createIdleWatch } from './watchTransitions.js';
 
 /**
  * Returns a pending certificate record. It is due at nowMs even when paused, so
- * that it gets its dates. fields are id, host, port and any editable field.
+ * that it gets its dates. fields are id, the endpoint and any editable field.
  */
 export function createCertificate(fields, nowMs) {
   return createRecord(CERTIFICATE_DEFAULTS, {
@@ -25,14 +26,14 @@ export function createCertificate(fields, nowMs) {
  */
 export function applyCertificateEdit(certificate, changes, nowMs) {
   const { addedTags, removedTags, ...fields } = changes;
-  const editedCertificate = {
+  const editedCertificate = applyAcceptedFindings({
     ...certificate,
     ...fields,
     tags: applyTagChanges(fields.tags ?? certificate.tags, {
       addedTags,
       removedTags,
     }),
-  };
+  });
   if (changes.paused === true) {
     const pausedReason = changes.pausedReason ?? null;
     return { ...editedCertificate, pausedReason, nextCheckAt: null };

@@ -1,7 +1,7 @@
 import {
   hasCheckFailed,
   isFaultFinding,
-  isReasonExplained,
+  omitAcceptedFindings,
   updateExpiryFindings,
 } from '../diagnosis/index.js';
 import { getDaysLeft } from '../time.js';
@@ -32,7 +32,8 @@ function getFindings(certificate, nowMs) {
  * alone decides which findings count for status, risk, incidents and renewals.
  */
 export function getFaults(certificate, nowMs) {
-  return getFindings(certificate, nowMs).filter(isFaultFinding);
+  const faults = getFindings(certificate, nowMs).filter(isFaultFinding);
+  return omitAcceptedFindings(faults, certificate);
 }
 
 /** Returns whether certificate has reached its first reminder. */
@@ -55,7 +56,7 @@ function getStatus(certificate, settings, nowMs) {
     return 'expired';
   }
   // A fault that is newer than the app shows only in failureReason.
-  if (faults.length > 0 || !isReasonExplained(certificate)) {
+  if (faults.length > 0 || certificate.failureReason !== 'none') {
     return 'invalid';
   }
   return isRenewalDue(certificate, settings, nowMs) ? 'expiring' : 'ok';

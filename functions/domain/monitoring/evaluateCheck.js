@@ -1,4 +1,4 @@
-import { hasCheckFailed } from '../diagnosis/index.js';
+import { hasCheckFailed, isFaultFinding } from '../diagnosis/index.js';
 import { LIMITS } from '../limits.js';
 import { createEvents } from './alertEvents.js';
 import { getFaults, updateStatus } from './certificateState.js';
@@ -15,7 +15,7 @@ function recordStatus(certificate, settings, nowMs) {
   const { status, failureReason, findings } = updatedCertificate;
   const [finding] = hasCheckFailed(certificate)
     ? findings
-    : getFaults(certificate, nowMs);
+    : [...getFaults(certificate, nowMs), ...findings.filter(isFaultFinding)];
   return {
     ...updatedCertificate,
     recentChecks: [

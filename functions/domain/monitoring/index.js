@@ -17,6 +17,7 @@ export { evaluateCheck } from './evaluateCheck.js';
 export { getIncidentAlertType, isIncidentAlert } from './incidentAlerts.js';
 export { isKeyTypeCheckDue } from './keyTypes.js';
 export { forecastReminders } from './reminders.js';
+export { replaceEndpoint } from './replaceEndpoint.js';
 export {
   isCheckOverdue,
   RUN_GRACE_PERIOD_MS,

@@ -1,8 +1,4 @@
-import {
-  isAddressUnverified,
-  isValidEntry,
-  listDistinct,
-} from '../diagnosis/index.js';
+import { isAddressUnverified, listDistinct } from '../diagnosis/index.js';
 import { mergeHistoryEntries } from './checkState.js';
 
 /**
@@ -158,15 +154,14 @@ export function getReplacedSha256s(sha256, previousLeaves, knownLeaves) {
     .map(leaf => leaf.sha256);
 }
 
-/** Returns whether an address went from the leaf of entry to one in entries. */
-export function isEntryOutdated(entry, entries, knownLeaves) {
+/** Returns whether an address went from the leaf of entry to one in validEntries. */
+export function isEntryOutdated(entry, validEntries, knownLeaves) {
   const successorSha256s = knownLeaves
     .filter(leaf => leaf.replacedSha256s.includes(entry.sha256))
     .map(leaf => leaf.sha256);
-  return entries.some(
+  return validEntries.some(
     otherEntry =>
       successorSha256s.includes(otherEntry.sha256) &&
-      otherEntry.notAfter > entry.notAfter &&
-      isValidEntry(otherEntry),
+      otherEntry.notAfter > entry.notAfter,
   );
 }

@@ -1,4 +1,12 @@
-import { getSanMatch, listSuccessfulHandshakes } from '../diagnosis/index.js';
+import {
+  getSanMatch,
+  isValidEntry,
+  listSuccessfulHandshakes,
+} from '../diagnosis/index.js';
+import {
+  applyAcceptedFindings,
+  removeAcceptedIncidents,
+} from './acceptedFindings.js';
 import { mergeHistoryEntries, updateCheckState } from './checkState.js';
 import { recordKeyTypes } from './keyTypes.js';
 import {
@@ -18,8 +26,8 @@ import { recordSnapshots } from './snapshots.js';
  */
 export function recordProbeResult(certificate, probeResult, nowMs) {
   const hasFailed = probeResult.served === null;
-  const checkedCertificate = {
-    ...updateCheckState(certificate, {
+  const checkedCertificate = applyAcceptedFindings({
+    ...updateCheckState(removeAcceptedIncidents(certificate), {
       probeStartedAt: probeResult.startedAt,
       failureHeldSince: null,
     }),
@@ -33,12 +41,16 @@ export function recordProbeResult(certificate, probeResult, nowMs) {
     consecutiveFailureCount: hasFailed
       ? certificate.consecutiveFailureCount + 1
       : 0,
-  };
+  });
   if (hasFailed) {
     return { certificate: checkedCertificate, snapshots: [] };
   }
 
-  const handshakes = listSuccessfulHandshakes(probeResult.handshakes);
+  const { acceptedFindings } = certificate;
+  const handshakes = listSuccessfulHandshakes(
+    probeResult.handshakes,
+    acceptedFindings,
+  );
   const previousLeaves = getPreviousLeaves(certificate);
   const lastKnownLeaves = getLastKnownLeaves(
     checkedCertificate,
@@ -56,6 +68,9 @@ export function recordProbeResult(certificate, probeResult, nowMs) {
       getReplacedSha256s(sha256, previousLeaves, knownLeaves),
     nowMs,
   });
+  const validEntries = checkedCertificate.addresses.filter(entry =>
+    isValidEntry(entry, acceptedFindings),
+  );
   const getSnapshotId = handshake =>
     snapshotUpdate.snapshotIds[handshakes.indexOf(handshake)] ?? null;
   const servingCertificate = updateCheckState(
@@ -64,10 +79,10 @@ export function recordProbeResult(certificate, probeResult, nowMs) {
       ...getLeafFields(certificate.host, probeResult.firstToExpire),
       ...getRevocationFields(handshakes),
       lastKnownLeaves,
-      addresses: checkedCertificate.addresses.map((entry, index, entries) => ({
+      addresses: checkedCertificate.addresses.map((entry, index) => ({
         ...entry,
         snapshotId: getSnapshotId(probeResult.handshakes[index]),
-        isOutdated: isEntryOutdated(entry, entries, knownLeaves),
+        isOutdated: isEntryOutdated(entry, validEntries, knownLeaves),
       })),
     },
     { knownLeaves, provenFindings: getProvenFindings(certificate, handshakes) },

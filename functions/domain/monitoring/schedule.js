@@ -1,4 +1,3 @@
-import { hasCheckFailed } from '../diagnosis/index.js';
 import { DAY_MS, getDaysLeft, HOUR_MS } from '../time.js';
 
 /** runChecks starts at 00, 06, 12 and 18 UTC: the multiples of this interval. */
@@ -23,7 +22,7 @@ export function getNextCheckAt(certificate, settings, checkedAt) {
     return null;
   }
   const isFrequent =
-    hasCheckFailed(certificate) ||
+    certificate.failureReason !== 'none' ||
     certificate.openIncidents.length > 0 ||
     getDaysLeft(certificate.expiresAt, checkedAt) <= FREQUENT_CHECK_DAYS;
   const intervalMs = isFrequent

@@ -79,6 +79,12 @@ export const CERTIFICATE_DEFAULTS = {
   host: null,
   // 1 to 65535.
   port: 443,
+  // The name or address that is resolved and connected to in place of host,
+  // which remains the SNI and the name to match.
+  connectHost: null,
+  // When updateEndpoint last changed one of those three fields. Earlier events
+  // are about another endpoint.
+  endpointChangedAt: null,
   // When it was added. The oldest records hold the slots.
   createdAt: null,
   // Incremented by every write, so that the app can drop a late response.
@@ -98,6 +104,8 @@ export const CERTIFICATE_DEFAULTS = {
   expiryDayAlert: null,
   // Whether it renews automatically, whatever settings.autoRenewEnabled says.
   autoRenewEnabled: false,
+  // The findings that the user expects. They affect no status, risk or alert.
+  acceptedFindings: [],
 
   // pending, ok, expiring, expired, error or invalid, at the last write.
   status: 'pending',
@@ -133,10 +141,14 @@ export const CERTIFICATE_DEFAULTS = {
   consecutiveFailureCount: 0,
   // {checkedAt, status, failureReason, finding?} of the last checks, oldest
   // first. finding is the worst one, and absent when there was only advice.
+  // With the status ok or expiring, it is an accepted one.
   recentChecks: [],
   // {id, code, openedAt} of each alerted fault that is not yet proven fixed. code
   // is checkFailing, expired, or a finding that makes the certificate invalid.
   openIncidents: [],
+  // The incidents whose findings were accepted since the last check. Undoing
+  // that returns them to openIncidents, so their alert is not repeated.
+  acceptedIncidents: [],
   // The times of the last checks that found a leaf replaced, oldest first.
   replacementTimes: [],
   // The backend's {shortTitle, title, hint} by problem code. Only API responses

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { ACCEPTABLE_FINDINGS, sortFindings } from '../diagnosis/index.js';
 import { deduplicateTags, normalizeTag } from '../input/index.js';
 import { LIMITS } from '../limits.js';
 
@@ -68,5 +69,8 @@ export const editableFieldsSchema = z
     reminderDays: reminderDaysSchema.nullable(),
     expiryDayAlert: z.boolean().nullable(),
     autoRenewEnabled: z.boolean(),
+    acceptedFindings: z
+      .array(z.enum(ACCEPTABLE_FINDINGS))
+      .overwrite(sortFindings),
   })
   .partial();

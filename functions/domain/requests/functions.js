@@ -24,6 +24,7 @@ import {
   registerPushTokenRequestSchema,
   updateCertificateRequestSchema,
   updateCertificatesRequestSchema,
+  updateEndpointRequestSchema,
   updateSettingsRequestSchema,
 } from './monitoring.js';
 import { verifyPurchaseRequestSchema } from './purchases.js';
@@ -62,6 +63,7 @@ export const REQUEST_SCHEMA_BY_FUNCTION = {
   updateCertificate: updateCertificateRequestSchema,
   updateCertificates: updateCertificatesRequestSchema,
   updateChannel: updateChannelRequestSchema,
+  updateEndpoint: updateEndpointRequestSchema,
   updateSettings: updateSettingsRequestSchema,
   verifyEmail: verifyEmailRequestSchema,
   verifyPurchase: verifyPurchaseRequestSchema,

@@ -20,12 +20,20 @@ export const certificateRequestSchema = z.strictObject({
   certificateId: idSchema,
 });
 
-/** parseEndpoint validates host and port, because its errors name the cause. */
-export const addCertificateRequestSchema = editableFieldsSchema.extend({
-  id: newIdSchema,
+/** parseEndpointFields validates these, because its errors name the cause. */
+const ENDPOINT_FIELDS = {
   host: z.string().max(2048),
   port: z.number().default(DEFAULT_PORT),
+  connectHost: z.string().max(2048).nullish(),
+};
+
+export const addCertificateRequestSchema = editableFieldsSchema.extend({
+  id: newIdSchema,
+  ...ENDPOINT_FIELDS,
 });
+
+export const updateEndpointRequestSchema =
+  certificateRequestSchema.extend(ENDPOINT_FIELDS);
 
 export const updateSettingsRequestSchema = settingsSchema.partial();
 

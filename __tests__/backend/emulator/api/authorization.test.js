@@ -42,6 +42,7 @@ const REJECTED_REQUESTS = {
   recheckRenewal: { certificateId },
   cancelRenewalWatch: { certificateId },
   updateCertificate: { certificateId, paused: true },
+  updateEndpoint: { certificateId, host: 'example.net' },
   changeEmailAddress: { channelId: emailId, address: 'other@example.org' },
   sendTestEmail: { channelId: emailId },
   sendTestWebhook: { channelId: webhookId },

@@ -64,9 +64,9 @@ export const ADVICE_PROBLEMS = {
     hintNamesScope: true,
     getHint: ({ scope }) =>
       `No certificate came from ${scope?.text ?? 'one address'}, so some visitors may not get through until you fix the server or its DNS record.`,
-    getSteps: ({ scope, host, port }) => [
+    getSteps: ({ scope, targetHost, port }) => [
       `Check that the service on ${scope?.text ?? 'each address'} is running, with TLS on port ${port} open to the internet.`,
-      `If a server was retired, remove its address from the DNS records of ${host}.`,
+      `If a server was retired, remove its address from the DNS records of ${targetHost}.`,
     ],
     command: COMMANDS.handshake,
   },

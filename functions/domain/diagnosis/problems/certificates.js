@@ -1,3 +1,4 @@
+import { isIpAddress } from '../../input/index.js';
 import { COMMANDS } from '../commands.js';
 import {
   INSTALL_CHAIN_STEP,
@@ -141,7 +142,9 @@ export const CERTIFICATE_PROBLEMS = {
     shortTitle: 'Name mismatch',
     title: 'Name doesn’t match',
     getHint: ({ host }) =>
-      `The certificate doesn’t cover ${host}, so have it reissued with that name among its alternative names (SANs).`,
+      isIpAddress(host)
+        ? `The certificate doesn’t cover ${host}, so have it reissued with that address, or watch the site’s domain with the address under “Connect to”.`
+        : `The certificate doesn’t cover ${host}, so have it reissued with that name among its alternative names (SANs).`,
     getSteps: ({ host }) => [
       `Have the certificate reissued with ${host} in its alternative names (SANs). The common name doesn’t count, and a wildcard covers one level only.`,
       `If you already have one, make sure the site for ${host} uses it and not the server’s default certificate.`,

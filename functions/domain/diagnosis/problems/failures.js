@@ -31,10 +31,10 @@ export const FAILURE_PROBLEMS = {
   dns: {
     shortTitle: 'DNS lookup failed',
     title: 'DNS lookup failed',
-    getHint: ({ host }) =>
-      `Public DNS gave no address for ${host}, so check its spelling, its DNS records and that the domain is still registered.`,
-    getSteps: ({ host }) => [
-      `Check that ${host} is spelled correctly and that the domain hasn’t lapsed at your registrar.`,
+    getHint: ({ targetHost }) =>
+      `Public DNS gave no address for ${targetHost}, so check its spelling, its DNS records and that the domain is still registered.`,
+    getSteps: ({ targetHost }) => [
+      `Check that ${targetHost} is spelled correctly and that the domain hasn’t lapsed at your registrar.`,
       'At your DNS provider, make sure the name has an A record, or a CNAME that leads to one.',
       'If you recently changed name servers, update or remove the DNSSEC (DS) record at your registrar.',
     ],
@@ -43,8 +43,8 @@ export const FAILURE_PROBLEMS = {
   privateAddress: {
     shortTitle: 'Private address',
     title: 'Not publicly reachable',
-    getHint: ({ host }) =>
-      `${host} points only to a private address, and Certleaf can’t check LAN or VPN hosts from the cloud.`,
+    getHint: ({ targetHost }) =>
+      `${targetHost} points only to a private address, and Certleaf can’t check LAN or VPN hosts from the cloud.`,
     getSteps: () => [
       'If the site should be public, point its A record at the server’s public address.',
       'If it’s meant to be internal, pause or delete it here and monitor it from inside your network.',
@@ -56,10 +56,10 @@ export const FAILURE_PROBLEMS = {
     title: 'Timed out',
     getHint: ({ port }) =>
       `The server didn’t answer in time, so check that it’s running and that your firewall allows port ${port}.`,
-    getSteps: ({ host, port }) => [
+    getSteps: ({ targetHost, port }) => [
       'Check that the server is running and isn’t overloaded.',
       `Allow inbound TCP port ${port} in your firewall or security group. Checks come from Google Cloud, with no fixed address.`,
-      `Check that ${host} still points to the right server.`,
+      `Check that ${targetHost} still points to the right server.`,
     ],
     command: COMMANDS.handshake,
   },
@@ -68,10 +68,10 @@ export const FAILURE_PROBLEMS = {
     title: 'Connection failed',
     getHint: ({ port }) =>
       `Nothing accepted the connection on port ${port}, so check that the service is running and the port is right.`,
-    getSteps: ({ host, port }) => [
+    getSteps: ({ targetHost, port }) => [
       'Start the service. If it won’t start, look in its log for a certificate or key error.',
       `Make sure it listens on port ${port} on its public address, and that the firewall allows that port.`,
-      `Check that ${host} still points to the right server.`,
+      `Check that ${targetHost} still points to the right server.`,
     ],
     command: COMMANDS.handshake,
   },
