@@ -44,11 +44,6 @@ export async function captureIncompleteChain(app, capture) {
 
   await pressButton(page, 'More actions');
   await capture('menu');
-  await pressButton(page, 'Add a label');
-  await capture('label');
-  await pressButton(page, 'Close sheet');
-
-  await pressButton(page, 'More actions');
   await pressButton(page, 'Delete certificate');
   await capture('delete');
   await pressButton(page, 'Cancel');

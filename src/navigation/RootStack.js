@@ -7,6 +7,7 @@ import { SlotCounter } from '../components/purchases/SlotCounter.js';
 import { ProBadge } from '../components/ui/Badge.js';
 import { IconButton } from '../components/ui/IconButton.js';
 import { AddCertificateScreen } from '../screens/AddCertificate/AddCertificateScreen.js';
+import { EditCertificateScreen } from '../screens/AddCertificate/EditCertificateScreen.js';
 import { ChainItemScreen } from '../screens/ChainItem/ChainItemScreen.js';
 import { ChannelsScreen } from '../screens/Channels/ChannelsScreen.js';
 import { DetailsScreen } from '../screens/Details/DetailsScreen.js';
@@ -86,6 +87,11 @@ export function RootStack() {
           'Add certificate',
           createBadgeOptions(<SlotCounter />),
         )}
+      />
+      <Stack.Screen
+        name="EditCertificate"
+        component={EditCertificateScreen}
+        options={createTaskOptions('Edit certificate')}
       />
       <Stack.Screen
         name="Import"

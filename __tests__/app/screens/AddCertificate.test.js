@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTimers } from '../support/fakeTimers.js';
 import { createErrorHandler } from '../support/handlers.js';
-import { buildCertificate } from '../support/records.js';
+import { buildCertificate, buildSnapshot } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 import { loseNextResponse } from './support/loseNextResponse.js';
 import { enterText, pressLabel, pressText } from './support/userActions.js';
@@ -186,4 +186,37 @@ test('leaving with typed input asks first', async () => {
 
   expect(screen.getByText('Discard what you typed?')).toBeOnTheScreen();
   expect(getCurrentRoute().name).toBe('AddCertificate');
+});
+
+describe('the www offer', () => {
+  async function addWithBothNames(host) {
+    const addCertificate = request => {
+      const certificate = buildCertificate(request);
+      const sans = ['example.org', 'www.example.org'];
+      return { certificate, snapshot: buildSnapshot(certificate, { sans }) };
+    };
+    const app = await renderForm(host, { handlers: { addCertificate } });
+    await pressLabel('Check and add');
+    return app;
+  }
+
+  test.each([
+    ['example.org', 'www.example.org'],
+    ['www.example.org', 'example.org'],
+  ])('after %s adds %s, and then ends', async (host, offeredHost) => {
+    await addWithBothNames(host);
+
+    await pressLabel(`Watch ${offeredHost}`);
+
+    expect(screen.getByText(`Now watching ${offeredHost}`)).toBeOnTheScreen();
+    expect(screen.queryByText(/^Also watch/)).toBeNull();
+  });
+
+  test('can be dismissed', async () => {
+    await addWithBothNames('example.org');
+
+    await pressLabel(/^Dismiss: Also watch/);
+
+    expect(screen.queryByText(/^Also watch/)).toBeNull();
+  });
 });

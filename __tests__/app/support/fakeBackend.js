@@ -81,6 +81,14 @@ function createDefaultHandlers(records, clock) {
       const certificate = buildCertificate(request);
       return { certificate, snapshot: buildSnapshot(certificate) };
     },
+    updateEndpoint({ certificateId, ...endpoint }) {
+      const { certificate, snapshot } = getCertificate({ certificateId });
+      const endpointChangedAt = clock.getNowMs();
+      return {
+        certificate: { ...certificate, ...endpoint, endpointChangedAt },
+        snapshot,
+      };
+    },
     updateCertificates: request => editRecords('updateCertificates', request),
     deleteCertificates: request => editRecords('deleteCertificates', request),
     markEventsNotified: request => markEvents(request, { notified: true }),

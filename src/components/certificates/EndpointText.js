@@ -3,18 +3,20 @@ import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { formatWrappableHost } from '../../domain/certificates/endpointLayout.js';
+import { TYPOGRAPHY } from '../../theme.js';
 
 // In points: what a row needs beside its title, and an average bold character.
 const RESERVED_WIDTH = 150;
 const CHARACTER_WIDTH = 8.5;
 
 /**
- * "host:port" with a muted port, for the inside of an AppText without
- * numberOfLines, or as a ListRow's title.
+ * "host:port" with a muted port, and connectHost on a line of its own, for the
+ * inside of an AppText without numberOfLines, or as a ListRow's title.
  */
 export function EndpointText({
   host,
   port = DEFAULT_PORT,
+  connectHost = null,
   isDefaultPortHidden = false,
 }) {
   const { color } = useTheme().tones.muted;
@@ -25,6 +27,11 @@ export function EndpointText({
     <>
       {formatWrappableHost(host, lineLength)}
       {!isPortHidden && <Text style={[styles.port, { color }]}>:{port}</Text>}
+      {connectHost && (
+        <Text style={[TYPOGRAPHY.caption, { color }]}>
+          {`\nvia\u00a0${formatWrappableHost(connectHost, lineLength)}`}
+        </Text>
+      )}
     </>
   );
 }

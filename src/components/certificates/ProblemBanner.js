@@ -20,7 +20,7 @@ export function ProblemBanner({
           {title}
         </AppText>
       </View>
-      <AppText selectable>{hint}</AppText>
+      {hint ? <AppText selectable>{hint}</AppText> : null}
       {children}
     </View>
   );

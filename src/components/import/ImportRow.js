@@ -19,7 +19,8 @@ const MAX_INPUT_LENGTH = 300;
  */
 export function ImportRow({ row, overLimitCount }) {
   const navigation = useNavigation();
-  const { host, port, input, outcome, unreadPort, omittedTags } = row;
+  const { host, port, connectHost, input, outcome, unreadPort, omittedTags } =
+    row;
   const isOverLimit = outcome === 'slotLimit' && overLimitCount > 0;
 
   function openStore() {
@@ -30,7 +31,7 @@ export function ImportRow({ row, overLimitCount }) {
     <ListRow
       title={
         host ? (
-          <EndpointText host={host} port={port} />
+          <EndpointText host={host} port={port} connectHost={connectHost} />
         ) : (
           input.slice(0, MAX_INPUT_LENGTH)
         )

@@ -1,10 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 
 import { DISABLED_OPACITY, RADIUS } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Spinner } from './Spinner.js';
+
+// Below this screen width, five labels fit side by side only in a smaller font.
+const COMPACT_WIDTH = 375;
 
 /** A line of ActionTiles, which wraps when they do not fit. */
 export function ActionBar({ children }) {
@@ -22,6 +25,7 @@ export function ActionTile({
   onPress,
 }) {
   const { colors } = useTheme();
+  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
   return (
     <TouchableRipple
       borderless
@@ -44,7 +48,7 @@ export function ActionTile({
           variant="badge"
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={styles.label}
+          style={[styles.label, isCompact && styles.compactLabel]}
         >
           {label}
         </AppText>
@@ -72,6 +76,7 @@ const styles = StyleSheet.create({
   },
   icon: { height: 24, justifyContent: 'center' },
   label: { fontSize: 11, fontWeight: '600' },
+  compactLabel: { fontSize: 10, letterSpacing: -0.3 },
   lock: { position: 'absolute', top: 5, right: 5 },
   disabled: { opacity: DISABLED_OPACITY },
 });

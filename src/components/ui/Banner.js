@@ -7,6 +7,7 @@ import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { TextLink } from './TextLink.js';
 
+/** Its action is a link with actionLabel and onAction, or else children. */
 export function Banner({
   tone = 'link',
   icon = 'information-outline',
@@ -15,8 +16,14 @@ export function Banner({
   actionLabel,
   onAction,
   onDismiss,
+  children,
 }) {
   const { fill } = useTheme().tones[tone];
+  const action = actionLabel ? (
+    <TextLink label={actionLabel} tone={tone} onPress={onAction} />
+  ) : (
+    children
+  );
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>
       <Icon name={icon} tone={tone} />
@@ -25,11 +32,7 @@ export function Banner({
           {title}
         </AppText>
         {message ? <AppText variant="caption">{message}</AppText> : null}
-        {actionLabel ? (
-          <View style={styles.action}>
-            <TextLink label={actionLabel} tone={tone} onPress={onAction} />
-          </View>
-        ) : null}
+        {action ? <View style={styles.action}>{action}</View> : null}
       </View>
       {onDismiss && (
         <IconButton

@@ -73,13 +73,16 @@ export function formatAttentionCount(count) {
   return formatCount(count, 'needs attention', 'need attention');
 }
 
-/** Returns the icon of a failure reason or finding. */
+/** Returns the icon of a failure reason, a finding or renewalDue. */
 export function getProblemIcon(code) {
   if (!isKnownProblem(code)) {
     return 'information-outline';
   }
   if (isAdviceFinding(code)) {
     return 'alert-outline';
+  }
+  if (code === 'renewalDue') {
+    return STATUS_APPEARANCES.expiring.icon;
   }
   if (code === 'revoked') {
     return 'cancel';

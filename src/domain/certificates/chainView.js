@@ -59,22 +59,19 @@ export function createChainLink(chainItem, context) {
   };
 }
 
-function createMissingLink(title, caption) {
-  return {
-    icon: 'link-variant-off',
-    tone: 'danger',
-    title: title || 'Unnamed issuer',
-    caption,
-  };
-}
-
 /** Returns the links above the last certificate that the server sent. */
-function createMissingLinks({ chain, findingDetails }) {
+function createMissingLinks({ chain, findingDetails }, { acceptedFindings }) {
   const { role, findings, issuerName } = chain.at(-1);
   const code = findings.find(isMissingIssuerFinding);
   if (!code || role === 'anchor') {
     return [];
   }
+  const createMissingLink = (title, caption) => ({
+    icon: 'link-variant-off',
+    tone: acceptedFindings.includes(code) ? 'neutral' : 'danger',
+    title: title || 'Unnamed issuer',
+    caption,
+  });
   if (!findingDetails[code]) {
     return [
       createMissingLink(
@@ -104,9 +101,9 @@ function createMissingLinks({ chain, findingDetails }) {
  * server did not send has no sha256.
  */
 export function getChainLinks(context) {
-  const { snapshot } = context;
+  const { certificateView, snapshot } = context;
   return [
     ...snapshot.chain.map(chainItem => createChainLink(chainItem, context)),
-    ...createMissingLinks(snapshot),
+    ...createMissingLinks(snapshot, certificateView),
   ];
 }

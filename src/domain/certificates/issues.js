@@ -4,6 +4,7 @@ import {
   getProblemShortTitle,
   isAdviceFinding,
   isKnownProblem,
+  omitAcceptedFindings,
 } from '@certleaf/domain';
 
 import { joinParts } from '../format.js';
@@ -32,9 +33,10 @@ export function getFaultCode(certificateView) {
     : null;
 }
 
-/** Returns the advice findings, and the unknown ones that are not the fault. */
+/** Returns the unaccepted advice, and the unknown findings that are not the fault. */
 export function listAdviceCodes(certificateView) {
-  return certificateView.findings.filter(code =>
+  const codes = omitAcceptedFindings(certificateView.findings, certificateView);
+  return codes.filter(code =>
     isKnownProblem(code)
       ? isAdviceFinding(code)
       : code !== getFaultCode(certificateView),

@@ -1,5 +1,6 @@
 import {
   formatCount,
+  getAcceptedProblemTitle,
   isAutoRenewEnabled,
   truncateText,
 } from '@certleaf/domain';
@@ -23,7 +24,17 @@ function describeFault(faultCode, certificateView, nowMs) {
   ]);
 }
 
-/** Returns {text?, icon?, iconTone?} for what the status badge does not say. */
+/** Returns "Self-signed, as expected", or an empty string. */
+function formatAcceptedFindings(certificateView) {
+  const { acceptedFindings, findings } = certificateView;
+  return joinParts(
+    findings
+      .filter(code => acceptedFindings.includes(code))
+      .map(code => getAcceptedProblemTitle(code, certificateView)),
+  );
+}
+
+/** Returns {text, icon?, iconTone?} for what the status badge does not say. */
 function describeState(certificateView, settings, nowMs) {
   if (certificateView.paused) {
     return { text: 'Paused', icon: 'pause-circle' };
@@ -43,9 +54,10 @@ function describeState(certificateView, settings, nowMs) {
       iconTone: 'warning',
     };
   }
+  const text = formatAcceptedFindings(certificateView);
   return isAutoRenewEnabled(certificateView, settings)
-    ? { icon: 'autorenew' }
-    : {};
+    ? { text, icon: 'autorenew' }
+    : { text };
 }
 
 /** Returns {text, icon?, iconTone?}, which follow the status badge of a row. */

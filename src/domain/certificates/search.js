@@ -17,15 +17,18 @@ const getSearchableText = memoizeByObject(certificate => {
   );
 });
 
-/** A URL or a Unicode domain also matches its host, on its port if it names one. */
+/** A URL or a Unicode domain also matches host or connectHost, on its port if it names one. */
 function createTermPredicate(term) {
   const foldedTerm = foldText(term);
-  const host = PLAIN_TERM_PATTERN.test(term) ? null : splitEndpoint(term).host;
+  const host = PLAIN_TERM_PATTERN.test(term)
+    ? undefined
+    : splitEndpoint(term).host;
   // With no default port, only a term that names its own port parses.
   const port = host && parseEndpoint(term, '').port;
   return certificate =>
     getSearchableText(certificate).includes(foldedTerm) ||
-    (certificate.host === host && (!port || certificate.port === port));
+    ([certificate.host, certificate.connectHost].includes(host) &&
+      (!port || certificate.port === port));
 }
 
 /** Returns the certificates whose endpoint, label, issuer and tags hold every word of searchText. */

@@ -1,9 +1,9 @@
 import {
   DEFAULT_PORT,
   editableFieldsSchema,
-  formatEndpoint,
+  formatHostPort,
   LIMITS,
-  parseEndpoint,
+  parseEndpointFields,
   settingsSchema,
 } from '@certleaf/domain';
 import { z } from 'zod';
@@ -17,6 +17,7 @@ const SCHEMA_VERSION = 1;
 const entrySchema = z.object({
   host: z.string(),
   port: z.union([z.number(), z.string()]).default(DEFAULT_PORT),
+  connectHost: z.string().nullish(),
   ...editableFieldsSchema.shape,
 });
 const backupSchema = z.object({
@@ -70,16 +71,17 @@ function parseEntry(value, index) {
       (typeof value?.host === 'string' && value.host) || `Entry ${index + 1}`;
     return { input, error: 'damagedEntry' };
   }
-  const endpoint = parseEndpoint(data.host, data.port);
+  const endpoint = parseEndpointFields(data);
   return endpoint.error
-    ? { input: formatEndpoint(data), error: endpoint.error }
+    ? { input: data[endpoint.field] ?? formatHostPort(data), ...endpoint }
     : { ...data, ...endpoint };
 }
 
 /**
  * Returns {exportedAt, settings, entries}, where exportedAt may be null, settings
- * has only those with a value in the file, and an entry is {host, port, ...editable
- * fields} or {input, error}. Throws a FileError if text is not a usable backup.
+ * has only those with a value in the file, and an entry is an endpoint with its
+ * editable fields, or {input, error, field?}. Throws a FileError if text is not a
+ * usable backup.
  */
 export function parseBackup(text) {
   const json = parseJson(text);

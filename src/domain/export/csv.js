@@ -36,6 +36,7 @@ function createRow(certificateView) {
     'Last checked (UTC)': formatTimeCell(certificateView.lastCheckedAt),
     'SHA-256': certificateView.sha256 && formatHexBytes(certificateView.sha256),
     Tags: formatTagList(certificateView.tags) || null,
+    'Connect to': certificateView.connectHost,
   };
 }
 

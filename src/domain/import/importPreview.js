@@ -95,6 +95,7 @@ export function describeImportRow(row) {
   if (error) {
     return joinParts([
       lineNumber && `Line ${lineNumber}`,
+      row.field === 'connectHost' && 'Connect to',
       getEndpointErrorMessage(error, input),
     ]);
   }

@@ -88,11 +88,15 @@ function getFindings(certificateView, nowMs) {
     ];
   }
 
-  return problems.map(problem => ({
-    ...problem,
-    ...getTroubleshootingGuide(problem.code, certificateView),
-    urgency: problem.severity === 'danger' ? 'Fix now' : 'Recommended',
-  }));
+  return problems.map(problem =>
+    problem.isAccepted
+      ? problem
+      : {
+          ...problem,
+          ...getTroubleshootingGuide(problem.code, certificateView),
+          urgency: problem.severity === 'danger' ? 'Fix now' : 'Recommended',
+        },
+  );
 }
 
 function getSnapshotView(certificateView, snapshot) {

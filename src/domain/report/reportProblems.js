@@ -21,9 +21,11 @@ function getExpiryCause(certificateView) {
 export function getRenewalProblem(certificateView, nowMs) {
   const { expiresAt, risk } = certificateView;
   const causeCode = getExpiryCause(certificateView);
-  const problem = describeProblems(certificateView).find(
-    ({ code }) => code === causeCode,
-  ) ?? {
+  // An accepted finding still explains the expiry.
+  const problem = describeProblems({
+    ...certificateView,
+    acceptedFindings: [],
+  }).find(({ code }) => code === causeCode) ?? {
     code: 'renewalDue',
     shortTitle: 'Renewal due',
     title: formatExpiry(expiresAt, nowMs),

@@ -23,6 +23,9 @@ function describeCertificateChanges(changes) {
   if ('tags' in changes || 'addedTags' in changes || 'removedTags' in changes) {
     return 'change the tags of';
   }
+  if ('acceptedFindings' in changes) {
+    return 'change what is expected of';
+  }
   if ('reminderDays' in changes || 'expiryDayAlert' in changes) {
     return 'change the reminders of';
   }

@@ -11,6 +11,7 @@ const TIMEOUT_MS_BY_FUNCTION = {
   checkNow: CHECK_TIMEOUT_MS,
   markRenewed: CHECK_TIMEOUT_MS,
   recheckRenewal: CHECK_TIMEOUT_MS,
+  updateEndpoint: CHECK_TIMEOUT_MS,
   addEmail: OUTBOUND_TIMEOUT_MS,
   changeEmailAddress: OUTBOUND_TIMEOUT_MS,
   sendTestEmail: OUTBOUND_TIMEOUT_MS,

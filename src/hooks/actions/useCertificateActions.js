@@ -24,6 +24,8 @@ export function useCertificateActions() {
 
     return {
       addCertificate: request => callAndStore('addCertificate', request),
+      updateEndpoint: (certificateId, endpoint) =>
+        callAndStore('updateEndpoint', { certificateId, ...endpoint }),
       checkNow: certificateId => callAndStore('checkNow', { certificateId }),
       markRenewed: (certificateId, { isAnotherRenewal }) =>
         callAndStore('markRenewed', { certificateId, isAnotherRenewal }),

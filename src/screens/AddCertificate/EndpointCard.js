@@ -7,8 +7,17 @@ import { FieldMessage } from '../../components/ui/FieldMessage.js';
 import { TextField } from '../../components/ui/TextField.js';
 import { PortField } from './PortField.js';
 
-export function EndpointCard({ form }) {
+export function EndpointCard({ form, isPreviewShown, autoFocus }) {
   const { endpoint, errors, isSaving } = form;
+  const hostInputProps = {
+    inputMode: 'url',
+    autoCapitalize: 'none',
+    autoComplete: 'off',
+    autoCorrect: false,
+    returnKeyType: 'go',
+    editable: !isSaving,
+    onSubmitEditing: form.submitForm,
+  };
   return (
     <Card title="Endpoint">
       <TextField
@@ -16,21 +25,15 @@ export function EndpointCard({ form }) {
         placeholder="example.com"
         value={form.input}
         error={errors.input}
-        inputMode="url"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        autoFocus
-        returnKeyType="go"
-        editable={!isSaving}
+        autoFocus={autoFocus}
         onChangeText={form.setInput}
-        onSubmitEditing={form.submitForm}
+        {...hostInputProps}
       />
-      {endpoint && !errors.input && (
+      {endpoint && isPreviewShown && (
         <FieldMessage isValid>
           Will watch{' '}
           <AppText variant="caption" style={styles.endpoint}>
-            <EndpointText {...endpoint} />
+            <EndpointText host={endpoint.host} port={endpoint.port} />
           </AppText>
         </FieldMessage>
       )}
@@ -39,6 +42,16 @@ export function EndpointCard({ form }) {
         error={errors.port}
         editable={!isSaving}
         onChangeText={form.setPortText}
+      />
+      <TextField
+        label="Connect to"
+        isOptional
+        placeholder="origin.example.com or an IP address"
+        hint={`Checks this server instead, asking it for ${endpoint?.host ?? 'the domain'}. Use it behind a CDN or before a DNS change.`}
+        value={form.connectInput}
+        error={errors.connectInput}
+        onChangeText={form.setConnectInput}
+        {...hostInputProps}
       />
     </Card>
   );

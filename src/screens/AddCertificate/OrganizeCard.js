@@ -1,16 +1,19 @@
 import { StyleSheet, View } from 'react-native';
 
-import { LabelField } from '../../components/certificates/LabelField.js';
 import { TagsField } from '../../components/certificates/TagsField.js';
 import { Card } from '../../components/ui/Card.js';
-import { FieldLabel } from '../../components/ui/TextField.js';
+import { FieldLabel, TextField } from '../../components/ui/TextField.js';
 
 export function OrganizeCard({ form }) {
   return (
     <Card title="Organize">
-      <LabelField
+      <TextField
+        label="Label"
+        isOptional
+        placeholder="Storefront"
         value={form.label}
         error={form.errors.label}
+        returnKeyType="done"
         editable={!form.isSaving}
         onChangeText={form.setLabel}
         onSubmitEditing={form.submitForm}

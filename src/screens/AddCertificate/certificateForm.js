@@ -1,10 +1,10 @@
 import {
-  applyTagChanges,
   DEFAULT_PORT,
   formatEndpoint,
   getEndpointErrorMessage,
   labelSchema,
   parseEndpoint,
+  parseEndpointFields,
   splitEndpoint,
 } from '@certleaf/domain';
 
@@ -12,18 +12,27 @@ import { parseTagDraft } from '../../domain/certificates/tagDraft.js';
 import { listTags } from '../../domain/certificates/tags.js';
 import { getErrorMessage } from '../../domain/errors/errorMessages.js';
 
-function getFieldErrors({ input, label, isSubmitted }, endpoint, isDuplicate) {
-  const errors = {
-    label: labelSchema.safeParse(label).error?.issues[0].message,
-  };
-  const { error } = endpoint;
-  if (isDuplicate) {
-    errors.input = getErrorMessage({ reason: 'duplicate' });
-  } else if (error && (isSubmitted || error !== 'empty')) {
-    const fieldName = parseEndpoint(input).error ? 'input' : 'port';
-    errors[fieldName] = getEndpointErrorMessage(error, input);
+/** Returns the message of an error of parseEndpointFields under its field's name. */
+function getEndpointErrors({ error, field }, fields) {
+  const { input, connectInput, isSubmitted } = fields;
+  if (!error || (error === 'empty' && !isSubmitted)) {
+    return {};
   }
-  return errors;
+  if (field === 'connectHost') {
+    return { connectInput: getEndpointErrorMessage(error, connectInput) };
+  }
+  const fieldName = parseEndpoint(input).error ? 'input' : 'port';
+  return { [fieldName]: getEndpointErrorMessage(error, input) };
+}
+
+/** Like getEndpointErrors for an ApiError; null when it concerns no field. */
+export function getRequestErrors(error) {
+  if (!['duplicate', 'invalidHost', 'notPublic'].includes(error.reason)) {
+    return null;
+  }
+  const fieldName =
+    error.details?.field === 'connectHost' ? 'connectInput' : 'input';
+  return { [fieldName]: getErrorMessage(error) };
 }
 
 /** Reduces input to its host if its port or scheme would override the port field. */
@@ -33,39 +42,45 @@ export function removePortFromInput(input) {
 }
 
 /**
- * Validates the fields of the Add form against the saved certificates. request
- * is null until all of them are valid. isSaved is whether an attempt whose
- * response was lost has added the certificate.
+ * Validates the fields of the form against the saved certificates. values is
+ * {label, tagChanges}, or null until every field is valid. isEndpointSaved is
+ * whether the certificate with fields.id has this endpoint already.
  */
 export function parseCertificateForm(fields, certificates) {
-  const { id, input, portText, label, savedTags, tagDraft } = fields;
-  const endpoint = parseEndpoint(input, portText || DEFAULT_PORT);
-  const savedCertificate = endpoint.error
-    ? null
-    : certificates.find(
-        certificate => formatEndpoint(certificate) === formatEndpoint(endpoint),
-      );
-  const isSaved = savedCertificate?.id === id;
-  const isDuplicate = Boolean(savedCertificate) && !isSaved;
-  const errors = getFieldErrors(fields, endpoint, isDuplicate);
+  const { id, input, portText, connectInput, savedTags, tagDraft } = fields;
+  const endpoint = parseEndpointFields({
+    host: input,
+    port: portText || DEFAULT_PORT,
+    connectHost: connectInput,
+  });
+  const endpointText = endpoint.error ? null : formatEndpoint(endpoint);
+  const savedCertificate = certificates.find(
+    certificate => formatEndpoint(certificate) === endpointText,
+  );
+  const isEndpointSaved = savedCertificate?.id === id;
+  const isDuplicate = Boolean(savedCertificate) && !isEndpointSaved;
+  const isEndpointValid = !endpoint.error && !isDuplicate;
+  const { data: label, error: labelError } = labelSchema.safeParse(
+    fields.label,
+  );
   const { changes: tagChanges, error: tagError } = parseTagDraft(
     tagDraft,
     [savedTags],
     listTags(certificates),
   );
-  const isValid = !endpoint.error && !isDuplicate && !errors.label && !tagError;
 
   return {
-    endpoint: endpoint.error || isDuplicate ? null : endpoint,
-    errors,
-    isSaved,
-    request: isValid
-      ? {
-          id,
-          ...endpoint,
-          label: label.trim() || null,
-          tags: applyTagChanges(savedTags, tagChanges),
-        }
-      : null,
+    endpoint: isEndpointValid ? endpoint : null,
+    isEndpointSaved,
+    errors: {
+      label: labelError?.issues[0].message,
+      ...(isDuplicate
+        ? getRequestErrors({ reason: 'duplicate' })
+        : getEndpointErrors(endpoint, fields)),
+    },
+    values:
+      isEndpointValid && !labelError && !tagError
+        ? { label: label || null, tagChanges }
+        : null,
   };
 }

@@ -6,6 +6,7 @@ import { RecoveryCodeOffer } from '../../components/recovery/RecoveryCodeOffer.j
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Banner } from '../../components/ui/Banner.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import { WwwOfferBanner } from './WwwOfferBanner.js';
 
 /** Everything that could keep an alert from reaching the user. */
 export function ListBanners({ certificateViews }) {
@@ -46,6 +47,7 @@ export function ListBanners({ certificateViews }) {
       )}
       {certificateViews.length > 0 && <AlertsBlockedBanner />}
       {certificateViews.length > 0 && <RecoveryCodeOffer />}
+      <WwwOfferBanner />
     </>
   );
 }

@@ -10,6 +10,7 @@ import { getChecklist } from './checklist.js';
 const ICONS_BY_OUTCOME = {
   passed: { name: 'check-circle', tone: 'ok' },
   failed: { name: 'close-circle', tone: 'danger' },
+  accepted: { name: 'bell-off-outline' },
   unknown: { name: 'help-circle-outline' },
   absent: { name: 'minus-circle-outline' },
 };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ActionBar, ActionTile } from '../../components/ui/ActionBar.js';
 import {
@@ -11,9 +11,11 @@ import { useCertificateActions } from '../../hooks/actions/useCertificateActions
 import { useSetPaused } from '../../hooks/actions/useSetPaused.js';
 import { useEntitlements } from '../../hooks/data/useEntitlements.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
-import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
 import { useProNavigation } from '../../hooks/ui/useProNavigation.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
+
+// The screen width, in units of fontScale, that five tiles need side by side.
+const MIN_ROW_WIDTH = 320;
 
 export function DetailsActions({ certificateView }) {
   const navigation = useNavigation();
@@ -23,7 +25,9 @@ export function DetailsActions({ certificateView }) {
   const { proOwned } = useEntitlements();
   const { isOnline } = useSyncStatus();
   const { showMessage } = useSnackbar();
-  const style = useIsNarrow() ? styles.wrappedTile : styles.tile;
+  const { width, fontScale } = useWindowDimensions();
+  const style =
+    width / fontScale < MIN_ROW_WIDTH ? styles.wrappedTile : styles.tile;
   const { id: certificateId, paused } = certificateView;
 
   const check = useAsyncAction(
@@ -76,5 +80,5 @@ export function DetailsActions({ certificateView }) {
 
 const styles = StyleSheet.create({
   tile: { flexBasis: 0, paddingHorizontal: 0 },
-  wrappedTile: { flexBasis: '30%' },
+  wrappedTile: { flexGrow: 0, flexBasis: '31.5%' },
 });

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Card } from '../../components/ui/Card.js';
 import { TextLink } from '../../components/ui/TextLink.js';
 import { Timeline } from '../../components/ui/Timeline.js';
+import { isLastKnown } from '../../domain/certificates/detailsView.js';
 import { getServerRows } from '../../domain/certificates/serverView.js';
 
 const PREVIEW_COUNT = 4;
@@ -24,9 +25,12 @@ export function ServersCard({ certificateView, nowMs }) {
     return null;
   }
   const visibleItems = isExpanded ? items : items.slice(0, PREVIEW_COUNT);
+  // After a failed check, the rows are those of that check.
+  const isOutdated =
+    certificateView.status !== 'error' && isLastKnown(certificateView);
 
   return (
-    <Card title="Servers">
+    <Card title={isOutdated ? 'Last known servers' : 'Servers'}>
       <Timeline items={visibleItems} isConnected={false} />
       {visibleItems.length < items.length && (
         <TextLink

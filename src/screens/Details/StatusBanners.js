@@ -1,17 +1,18 @@
-import { describeProblems } from '@certleaf/domain';
-
 import { ProblemBanner } from '../../components/certificates/ProblemBanner.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Banner } from '../../components/ui/Banner.js';
-import { TextLink } from '../../components/ui/TextLink.js';
-import {
-  isFaultStatus,
-  STATUS_APPEARANCES,
-} from '../../domain/certificates/certificateText.js';
+import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
 import { formatDay, formatTime } from '../../domain/format.js';
-import { useCopyText } from '../../hooks/actions/useCopyText.js';
 import { useSettings } from '../../hooks/data/useSettings.js';
-import { describeUnconfirmedFix, getStatusText } from './statusText.js';
+import { ProblemActions } from './ProblemActions.js';
+import { formatShareText, getLastGoodCheck } from './shareText.js';
+import {
+  describeAcceptedFinding,
+  describeUnconfirmedFix,
+  getStatusText,
+  listBannerProblems,
+} from './statusText.js';
+import { useAcceptedFindings } from './useAcceptedFindings.js';
 
 function PausedBanner({ pausedReason }) {
   return (
@@ -28,44 +29,40 @@ function PausedBanner({ pausedReason }) {
   );
 }
 
-function CopyRecordLink({ missingRecord }) {
-  const copyText = useCopyText();
-  return missingRecord ? (
-    <TextLink
-      label="Copy the record"
-      tone="warning"
-      onPress={() => copyText('Record', missingRecord)}
-    />
-  ) : null;
-}
-
-function LastGoodCheck({ certificateView, snapshot, nowMs }) {
-  const { checkedAt } =
-    certificateView.recentChecks.findLast(
-      ({ status }) => !isFaultStatus(status),
-    ) ?? {};
-  if (!checkedAt) {
-    return null;
-  }
+function LastGoodCheck({ checkedAt, changeText, nowMs }) {
   return (
     <AppText variant="caption" tone="neutral">
       Last good check: {formatDay(checkedAt, nowMs)}, {formatTime(checkedAt)}.
-      {snapshot?.firstSeenAt > checkedAt &&
-        ' This certificate was first seen after it.'}
+      {changeText && ` ${changeText}`}
     </AppText>
   );
 }
 
-/** Everything that is wrong with the certificate, worst first. */
+function AcceptedBanner({ certificateView, code }) {
+  const { restoreFinding } = useAcceptedFindings(certificateView);
+  return (
+    <Banner
+      tone="neutral"
+      icon="bell-off-outline"
+      {...describeAcceptedFinding(code, certificateView)}
+      actionLabel="Alert me again"
+      onAction={() => restoreFinding(code)}
+    />
+  );
+}
+
+/** Everything that is wrong with the certificate, worst first, then what is expected. */
 export function StatusBanners({ certificateView, snapshot, nowMs }) {
-  const problems = describeProblems(certificateView);
   const { settings } = useSettings();
+  const problems = listBannerProblems(certificateView, settings, nowMs);
+  const openProblems = problems.filter(({ isAccepted }) => !isAccepted);
   const statusText = getStatusText({
     certificateView,
     problems,
     settings,
     nowMs,
   });
+  const lastGoodCheck = getLastGoodCheck(certificateView, snapshot);
   const fixText = describeUnconfirmedFix(certificateView, nowMs);
   const { tone, icon } = STATUS_APPEARANCES[certificateView.status];
 
@@ -75,23 +72,29 @@ export function StatusBanners({ certificateView, snapshot, nowMs }) {
         <PausedBanner pausedReason={certificateView.pausedReason} />
       )}
       {statusText && <Banner tone={tone} icon={icon} {...statusText} />}
-      {problems.map((problem, index) => (
+      {openProblems.map((problem, index) => (
         <ProblemBanner key={problem.code} problem={problem}>
-          {index === 0 && isFaultStatus(certificateView.status) && (
-            <LastGoodCheck
-              certificateView={certificateView}
-              snapshot={snapshot}
-              nowMs={nowMs}
-            />
+          {index === 0 && lastGoodCheck && (
+            <LastGoodCheck {...lastGoodCheck} nowMs={nowMs} />
           )}
-          {problem.code === 'caaForbidsIssuer' && (
-            <CopyRecordLink
-              {...certificateView.findingDetails.caaForbidsIssuer}
-            />
-          )}
+          <ProblemActions
+            certificateView={certificateView}
+            problem={problem}
+            shareText={
+              index === 0 &&
+              formatShareText(certificateView, snapshot, openProblems)
+            }
+          />
         </ProblemBanner>
       ))}
       {fixText && <Banner tone="warning" icon="timer-sand" {...fixText} />}
+      {certificateView.acceptedFindings.map(code => (
+        <AcceptedBanner
+          key={code}
+          certificateView={certificateView}
+          code={code}
+        />
+      ))}
     </>
   );
 }

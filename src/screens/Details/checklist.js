@@ -1,7 +1,8 @@
 import {
+  describeProblems,
   formatCount,
-  getProblemShortTitle,
-  isInvalidFinding,
+  getTargetHost,
+  isFaultFinding,
   isIpAddress,
   isValidEntry,
   listDistinct,
@@ -14,15 +15,16 @@ const NOT_CHECKED = { outcome: 'unknown', value: 'Couldn’t be checked' };
 const MATCH_LABELS = { exact: 'Exact', wildcard: 'Wildcard' };
 
 function getTrustItem(certificateView, snapshot) {
-  const code = certificateView.findings.find(
-    finding =>
-      finding === 'expired' ||
-      (isInvalidFinding(finding) && finding !== 'hostnameMismatch'),
+  const problem = describeProblems(certificateView).find(
+    ({ code }) => isFaultFinding(code) && code !== 'hostnameMismatch',
   );
   // A finding that is newer than this app shows only in failureReason.
-  if (code || certificateView.failureReason === 'untrusted') {
-    const value = code && getProblemShortTitle(code, certificateView);
-    return { outcome: 'failed', label: 'Not trusted', value };
+  if (problem || certificateView.failureReason === 'untrusted') {
+    return {
+      outcome: problem?.isAccepted ? 'accepted' : 'failed',
+      label: 'Not trusted',
+      value: problem?.shortTitle,
+    };
   }
   return {
     outcome: 'passed',
@@ -31,9 +33,15 @@ function getTrustItem(certificateView, snapshot) {
   };
 }
 
-function getNameItem({ findings, host }, snapshot) {
+function getNameItem({ acceptedFindings, findings, host }, snapshot) {
   if (findings.includes('hostnameMismatch')) {
-    return { outcome: 'failed', label: 'Name', value: 'Not covered' };
+    return acceptedFindings.includes('hostnameMismatch')
+      ? {
+          outcome: 'accepted',
+          label: 'Name',
+          value: 'Not covered, as expected',
+        }
+      : { outcome: 'failed', label: 'Name', value: 'Not covered' };
   }
   const [bestName] = snapshot ? listAlternativeNames(host, snapshot) : [];
   return {
@@ -71,13 +79,13 @@ function getFamilyName(address) {
 
 function getFamilyItem(
   label,
-  { addresses, uncheckedAddresses, hasIpv6LookupFailed },
+  { acceptedFindings, addresses, uncheckedAddresses, hasIpv6LookupFailed },
 ) {
   const entries = addresses.filter(
     ({ address }) => getFamilyName(address) === label,
   );
   if (entries.length > 0) {
-    return { label, ...countValidServers(entries) };
+    return { label, ...countValidServers(entries, acceptedFindings) };
   }
   // Release 1.0.0, whose entries have no snapshotId, skipped IPv6.
   const isIpv6Unchecked =
@@ -89,10 +97,10 @@ function getFamilyItem(
     : { outcome: 'absent', label, value: 'No public address' };
 }
 
-function countValidServers(entries) {
+function countValidServers(entries, acceptedFindings) {
   const serverCount = listDistinct(entries, 'address').length;
   const faultyCount = listDistinct(
-    entries.filter(entry => !isValidEntry(entry)),
+    entries.filter(entry => !isValidEntry(entry, acceptedFindings)),
     'address',
   ).length;
   return {
@@ -103,12 +111,12 @@ function countValidServers(entries) {
 
 /**
  * Returns [{outcome, label, value}] for a check that obtained a certificate.
- * outcome is passed, failed, unknown or absent. snapshot may be null.
+ * outcome is passed, failed, accepted, unknown or absent. snapshot may be null.
  */
 export function getChecklist({ certificateView, snapshot, nowMs }) {
-  const { host } = certificateView;
-  const familyNames = isIpAddress(host)
-    ? [getFamilyName(host)]
+  const targetHost = getTargetHost(certificateView);
+  const familyNames = isIpAddress(targetHost)
+    ? [getFamilyName(targetHost)]
     : ['IPv4', 'IPv6'];
   return [
     getTrustItem(certificateView, snapshot),

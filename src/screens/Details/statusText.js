@@ -1,8 +1,10 @@
 import {
   DAY_MS,
+  describeProblems,
   getFaults,
   getProblemShortTitle,
   getRenewalHint,
+  isAdviceFinding,
   isAutoRenewEnabled,
   listReminders,
 } from '@certleaf/domain';
@@ -20,24 +22,41 @@ function describeAutomaticRenewal(certificateView, settings, nowMs) {
   return `Renews automatically. You’ll hear if it hasn’t by ${time}${formatDay(dueAt, nowMs)}.`;
 }
 
+/**
+ * Returns describeProblems(certificateView), led by a due renewal. That has no
+ * hint when another problem may explain the expiry.
+ */
+export function listBannerProblems(certificateView, settings, nowMs) {
+  const { status, paused, expiresAt } = certificateView;
+  const problems = describeProblems(certificateView);
+  if (status !== 'expiring') {
+    return problems;
+  }
+  const expiry = formatExpiry(expiresAt, nowMs);
+  const renewalProblem = {
+    code: 'renewalDue',
+    severity: 'warning',
+    title: paused ? `Last known certificate ${expiry.toLowerCase()}` : expiry,
+    hint: problems.every(({ isAccepted }) => isAccepted)
+      ? getRenewalHint(certificateView, settings)
+      : null,
+  };
+  return [renewalProblem, ...problems];
+}
+
 /** Returns the banner's {title, message} for a status that no problem describes, or null. */
 export function getStatusText({ certificateView, problems, settings, nowMs }) {
-  const { status, paused, expiresAt } = certificateView;
-  if (status === 'expiring') {
-    const expiry = formatExpiry(expiresAt, nowMs);
-    return {
-      title: paused ? `Last known certificate ${expiry.toLowerCase()}` : expiry,
-      message:
-        problems.length === 0 && getRenewalHint(certificateView, settings),
-    };
-  }
+  const { status, paused } = certificateView;
   if (status === 'pending' && !paused) {
     return {
       title: 'Waiting for the first check',
       message: 'The result appears here in a moment.',
     };
   }
-  if (status === 'ok' && !paused && problems.length === 0) {
+  const isTrusted = problems.every(
+    ({ code, isAccepted }) => isAccepted && isAdviceFinding(code),
+  );
+  if (status === 'ok' && !paused && isTrusted) {
     return {
       title: 'Valid and trusted',
       message:
@@ -65,4 +84,17 @@ export function describeUnconfirmedFix(certificateView, nowMs) {
         ? 'The last check didn’t find it, but couldn’t check every server.'
         : 'It has come back before, so it counts as fixed after 24 hours without it, or when you tap Check now.',
   };
+}
+
+/** Returns {title, message} for an accepted finding, also one that the last check did not see. */
+export function describeAcceptedFinding(code, certificateView) {
+  const problem = describeProblems(certificateView).find(
+    candidate => candidate.code === code,
+  );
+  return problem
+    ? { title: problem.title, message: problem.hint }
+    : {
+        title: `Marked as expected: ${getProblemShortTitle(code, certificateView)}`,
+        message: 'It isn’t seen now, and raises no alert if it appears.',
+      };
 }

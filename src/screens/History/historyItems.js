@@ -1,5 +1,6 @@
 import {
   formatCount,
+  getAcceptedProblemTitle,
   getAlertType,
   getProblemShortTitle,
   SECOND_MS,
@@ -28,21 +29,22 @@ function capitalizeText(text) {
 /** Returns the problem of an entry of recentChecks, or null for a valid certificate. */
 function getProblemCode({ status, failureReason, finding }) {
   if (!isFaultStatus(status)) {
-    return null;
+    return finding ?? null;
   }
   // Release 1.0.0 stored no finding.
   return status === 'expired' ? status : (finding ?? failureReason);
 }
 
-/** Returns {code, checks} for each run of checks with one result, oldest first. */
+/** Returns {code, isFault, checks} for each run of checks with one result, oldest first. */
 function groupChecks(recentChecks) {
   const groups = [];
   for (const check of recentChecks) {
     const code = getProblemCode(check);
-    if (groups.at(-1)?.code === code) {
+    const isFault = isFaultStatus(check.status);
+    if (groups.at(-1)?.code === code && groups.at(-1).isFault === isFault) {
       groups.at(-1).checks.push(check);
     } else {
-      groups.push({ code, checks: [check] });
+      groups.push({ code, isFault, checks: [check] });
     }
   }
   return groups;
@@ -83,15 +85,16 @@ function formatPeriod(checks, isOngoing, nowMs) {
     : `${formatDay(startMs, nowMs)} to ${formatDay(endMs, nowMs)}`;
 }
 
-function getResultAppearance(code, certificateView) {
+function getResultAppearance({ code, isFault }, certificateView) {
   if (code === null) {
     const { icon, tone } = STATUS_APPEARANCES.ok;
     return { icon, tone, title: 'Valid and trusted' };
   }
+  const getTitle = isFault ? getProblemShortTitle : getAcceptedProblemTitle;
   return {
     icon: getProblemIcon(code),
-    tone: 'danger',
-    title: getProblemShortTitle(code, certificateView),
+    tone: isFault ? 'danger' : 'neutral',
+    title: getTitle(code, certificateView),
   };
 }
 
@@ -113,15 +116,19 @@ function createEventItem(event, nowMs) {
 }
 
 /** Returns the Timeline items of a certificate's checks, events and replacements, newest first. */
-export function getHistoryItems(certificateView, events, nowMs) {
-  const { paused, recentChecks, replacementTimes } = certificateView;
+export function getHistoryItems(certificateView, allEvents, nowMs) {
+  const { endpointChangedAt, paused, recentChecks, replacementTimes } =
+    certificateView;
+  const events = allEvents.filter(
+    ({ createdAt }) => createdAt >= (endpointChangedAt ?? 0),
+  );
   const groups = groupChecks(recentChecks);
   // A single group can have begun before the oldest of recentChecks.
   const ongoingGroup = groups.length > 1 && !paused ? groups.at(-1) : null;
 
   const groupItems = groups.map(group => ({
     timeMs: group.checks[0].checkedAt,
-    ...getResultAppearance(group.code, certificateView),
+    ...getResultAppearance(group, certificateView),
     caption: joinParts([
       formatPeriod(group.checks, group === ongoingGroup, nowMs),
       formatCount(group.checks.length, 'check'),

@@ -1,3 +1,4 @@
+import { getTargetHost } from '@certleaf/domain';
 import { useState } from 'react';
 
 import { DeleteCertificatesDialog } from '../../components/certificates/DeleteCertificatesDialog.js';
@@ -32,7 +33,7 @@ export function NonPublicBanner({ certificateViews }) {
       <Banner
         tone="warning"
         icon="earth-off"
-        {...getBannerText(certificateViews.map(view => view.host))}
+        {...getBannerText(certificateViews.map(getTargetHost))}
         onAction={() => setIsConfirming(true)}
       />
       <DeleteCertificatesDialog

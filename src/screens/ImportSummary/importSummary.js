@@ -1,4 +1,4 @@
-import { getLookupError } from '@certleaf/domain';
+import { getLookupError, getTargetHost } from '@certleaf/domain';
 
 import { sortCertificates } from '../../domain/certificates/listOrder.js';
 import { hasProblem } from '../../domain/import/firstCheck.js';
@@ -66,7 +66,9 @@ export function getImportSummary(rows, certificateViews) {
     notAddedCount: notAddedRows.length,
     overLimitCount: filterByOutcome(notAddedRows, 'slotLimit').length,
     // Add would have rejected these.
-    nonPublicViews: addedViews.filter(view => getLookupError(view.host, view)),
+    nonPublicViews: addedViews.filter(view =>
+      getLookupError(getTargetHost(view), view),
+    ),
     items: [
       ...createItems(addedViews, notAddedRows, isChecking),
       ...createSection(

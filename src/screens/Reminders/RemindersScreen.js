@@ -28,7 +28,11 @@ function ReminderCards({ certificateView }) {
   return (
     <Screen>
       <AppText variant="row">
-        <EndpointText host={certificateView.host} port={certificateView.port} />
+        <EndpointText
+          host={certificateView.host}
+          port={certificateView.port}
+          connectHost={certificateView.connectHost}
+        />
       </AppText>
       <SyncBanner />
       {certificateView.paused && (

@@ -1,6 +1,7 @@
 import { CertificateGuard } from '../../components/certificates/CertificateGuard.js';
 import { SyncBanner } from '../../components/sync/SyncBanner.js';
 import { Screen } from '../../components/ui/Screen.js';
+import { isFaultStatus } from '../../domain/certificates/certificateText.js';
 import { useSnapshotsQuery } from '../../hooks/data/useQueries.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { GuideCard } from './GuideCard.js';
@@ -8,18 +9,22 @@ import { getGuides } from './guides.js';
 import { UpdateHistoryCard } from './UpdateHistoryCard.js';
 import { WatchCard } from './WatchCard.js';
 
-function Renewal({ certificateView }) {
+/** The steps come first for a fault, and with isFixRequested for any problem. */
+function Renewal({ certificateView, isFixRequested }) {
   const { syncNow } = useSyncStatus();
   const query = useSnapshotsQuery(certificateView.id, {
     refreshKey: certificateView.lastCheckedAt,
   });
+  const watchCard = <WatchCard key="watch" certificateView={certificateView} />;
+  const guideCards = getGuides(certificateView).map(guide => (
+    <GuideCard key={guide.code} guide={guide} />
+  ));
   return (
     <Screen onRefresh={syncNow}>
       <SyncBanner queries={[query]} />
-      <WatchCard certificateView={certificateView} />
-      {getGuides(certificateView).map(guide => (
-        <GuideCard key={guide.code} guide={guide} />
-      ))}
+      {isFixRequested || isFaultStatus(certificateView.status)
+        ? [...guideCards, watchCard]
+        : [watchCard, ...guideCards]}
       <UpdateHistoryCard certificateView={certificateView} query={query} />
     </Screen>
   );
@@ -28,7 +33,12 @@ function Renewal({ certificateView }) {
 export function RenewalScreen({ route }) {
   return (
     <CertificateGuard certificateId={route.params.certificateId}>
-      {certificateView => <Renewal certificateView={certificateView} />}
+      {certificateView => (
+        <Renewal
+          certificateView={certificateView}
+          isFixRequested={route.params.isFixRequested}
+        />
+      )}
     </CertificateGuard>
   );
 }

@@ -9,7 +9,12 @@ export function UpdateHistoryCard({ certificateView, query }) {
   if (!data) {
     return <QueryPlaceholder subject="the update history" {...query} />;
   }
-  const records = getUpdateRecords(data.snapshots, certificateView.renewalLog);
+  const { endpointChangedAt, renewalLog } = certificateView;
+  // A cached response can still have the snapshots of the previous endpoint.
+  const snapshots = data.snapshots.filter(
+    ({ firstSeenAt }) => firstSeenAt >= (endpointChangedAt ?? 0),
+  );
+  const records = getUpdateRecords(snapshots, renewalLog);
 
   return (
     <Card title="Update history">

@@ -35,6 +35,7 @@ export function WatchCard({ certificateView }) {
           <EndpointText
             host={certificateView.host}
             port={certificateView.port}
+            connectHost={certificateView.connectHost}
             isDefaultPortHidden
           />
         </AppText>

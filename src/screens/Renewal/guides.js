@@ -13,14 +13,17 @@ export function getGuides(certificateView) {
   const isNewLeafIssued =
     isRenewalUndone(certificateView) ||
     (isWatchOpen(renewalWatch) && renewalWatch.startedBy === 'user');
-  const problems = describeProblems(certificateView);
+  const problems = describeProblems(certificateView).filter(
+    ({ isAccepted }) => !isAccepted,
+  );
   const topics = problems.map(({ code, title }) => ({ code, title }));
-  const isRenewalExplained =
-    getOutdatedAddresses(certificateView).length > 0 ||
-    problems.some(
-      ({ code, severity }) =>
-        severity === 'danger' || code === 'intermediateExpiresBeforeLeaf',
-    );
+  const isOutdated = getOutdatedAddresses(certificateView).length > 0;
+  const isRenewalExplained = problems.some(
+    ({ code, severity }) =>
+      severity === 'danger' ||
+      code === 'intermediateExpiresBeforeLeaf' ||
+      (code === 'addressCertificateMismatch' && isOutdated),
+  );
 
   if (!isRenewalExplained && isNewLeafIssued) {
     topics.unshift({

@@ -44,12 +44,14 @@ test('a round trip is lossless', () => {
       '2606:4700::1111',
     ),
     port: fc.integer({ min: 1, max: 65535 }),
+    connectHost: fc.constantFrom(null, 'origin.test', '2606:4700::64'),
     label: fc.string({ unit: 'binary' }).map(label => label.trim() || null),
     tags: fc.subarray(['Acme, Inc.', 'Café', '北京']),
     paused: fc.boolean(),
     reminderDays: fc.option(reminderDays),
     expiryDayAlert: fc.option(fc.boolean()),
     autoRenewEnabled: fc.boolean(),
+    acceptedFindings: fc.subarray(['selfSigned', 'legacyTls']),
   });
 
   fc.assert(
@@ -81,6 +83,8 @@ test('a backup holds the setup and nothing else', () => {
       {
         host: 'example.org',
         port: 443,
+        connectHost: null,
+        acceptedFindings: [],
         label: null,
         tags: [],
         paused: false,
@@ -164,7 +168,7 @@ test('an invalid entry does not affect the others', () => {
       { input: 'Entry 1', error: 'damagedEntry' },
       { input: 'a.test', error: 'damagedEntry' },
       { input: 'nas.lan:443', error: 'notPublic' },
-      { host: 'b.test', port: 443 },
+      { host: 'b.test', port: 443, connectHost: null },
     ],
   );
 });
@@ -178,4 +182,14 @@ test('any JSON value in the certificate list yields one entry', () => {
     }),
     PROPERTY_OPTIONS,
   );
+});
+
+test('an entry with a private connectHost is invalid', () => {
+  const certificates = [{ host: 'a.test', connectHost: '10.0.0.5' }];
+
+  const { entries } = parseBackup(createEditedBackupText({ certificates }));
+
+  expect(entries).toEqual([
+    { input: '10.0.0.5', error: 'notPublic', field: 'connectHost' },
+  ]);
 });

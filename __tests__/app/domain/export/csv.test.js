@@ -36,6 +36,7 @@ test('a row holds the status of its certificate', () => {
     'Last checked (UTC)': '2027-01-09 11:00',
     'SHA-256': 'A1:B2',
     Tags: '"Acme, Inc."; EU',
+    'Connect to': '',
   });
 });
 
@@ -71,11 +72,12 @@ test('a tag that looks like a formula stays text', () => {
   );
 });
 
-test('importing the CSV yields the same hosts, ports, labels and tags', () => {
+test('importing the CSV yields the same endpoints, labels and tags', () => {
   const labelUnit = fc.constantFrom(...'"\',;|=#- aü北', 'b.test', '443');
   const entryArbitrary = fc.record({
     host: fc.constantFrom('a.test', '8.8.8.8', '2606:4700::1111'),
     port: fc.integer({ min: 1, max: 65535 }),
+    connectHost: fc.constantFrom(null, 'origin.test', '2606:4700::64'),
     label: fc.string({ unit: labelUnit }).map(label => label.trim() || null),
     tags: fc
       .array(fc.string({ unit: labelUnit, maxLength: 5 }), {
@@ -88,7 +90,11 @@ test('importing the CSV yields the same hosts, ports, labels and tags', () => {
     fc.property(fc.array(entryArbitrary, { minLength: 1 }), entries => {
       const csv = serializeStatusCsv(entries.map(buildCertificateView));
 
-      const rows = parseImportText(csv).map(row => ({ tags: [], ...row }));
+      const rows = parseImportText(csv).map(row => ({
+        connectHost: null,
+        tags: [],
+        ...row,
+      }));
       expect(rows).toMatchObject([{ isSkipped: true }, ...entries]);
     }),
     { seed: 20270109, numRuns: 200 },

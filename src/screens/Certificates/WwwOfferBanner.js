@@ -1,0 +1,22 @@
+import { formatShortEndpoint } from '../../domain/format.js';
+import { useWwwOffer } from '../../hooks/data/useWwwOffer.js';
+import { Banner } from '../../components/ui/Banner.js';
+import { WatchLink } from '../../components/certificates/WatchLink.js';
+
+export function WwwOfferBanner() {
+  const { offer, dismissOffer } = useWwwOffer();
+  if (offer === null) {
+    return null;
+  }
+  const { certificateView, endpoint } = offer;
+  return (
+    <Banner
+      icon="web-plus"
+      title={`Also watch ${formatShortEndpoint(endpoint)}?`}
+      message={`The certificate of ${certificateView.host} names it too, and it can break on its own.`}
+      onDismiss={dismissOffer}
+    >
+      <WatchLink endpoint={endpoint} tags={certificateView.tags} />
+    </Banner>
+  );
+}
