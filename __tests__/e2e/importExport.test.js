@@ -17,6 +17,8 @@ const SETUP_ENTRIES = [
   {
     host: 'api.example.org',
     port: 8443,
+    connectHost: 'self-signed.example.com',
+    acceptedFindings: ['selfSigned'],
     label: 'Bücher & Söhne',
     tags: ['Bücher', 'EU'],
     paused: false,
@@ -27,6 +29,8 @@ const SETUP_ENTRIES = [
   {
     host: 'example.org',
     port: 443,
+    connectHost: null,
+    acceptedFindings: [],
     label: null,
     tags: [],
     paused: false,
@@ -37,6 +41,8 @@ const SETUP_ENTRIES = [
   {
     host: 'mail.example.net',
     port: 993,
+    connectHost: null,
+    acceptedFindings: [],
     label: '=Mail',
     tags: ['EU'],
     paused: true,

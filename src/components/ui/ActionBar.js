@@ -9,9 +9,16 @@ import { Spinner } from './Spinner.js';
 // Below this screen width, five labels fit side by side only in a smaller font.
 const COMPACT_WIDTH = 375;
 
+function useIsCompact() {
+  return useWindowDimensions().width < COMPACT_WIDTH;
+}
+
 /** A line of ActionTiles, which wraps when they do not fit. */
 export function ActionBar({ children }) {
-  return <View style={styles.bar}>{children}</View>;
+  const isCompact = useIsCompact();
+  return (
+    <View style={[styles.bar, isCompact && styles.compactBar]}>{children}</View>
+  );
 }
 
 export function ActionTile({
@@ -25,7 +32,7 @@ export function ActionTile({
   onPress,
 }) {
   const { colors } = useTheme();
-  const isCompact = useWindowDimensions().width < COMPACT_WIDTH;
+  const isCompact = useIsCompact();
   return (
     <TouchableRipple
       borderless
@@ -64,6 +71,7 @@ export function ActionTile({
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  compactBar: { gap: 3 },
   tile: {
     flexGrow: 1,
     alignItems: 'center',

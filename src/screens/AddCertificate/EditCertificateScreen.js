@@ -16,7 +16,7 @@ function EditCertificate({ certificateView }) {
       form={form}
       submitLabel={needsCheck ? 'Check and save' : 'Save'}
       needsCheck={needsCheck}
-      offlineMessage="Connect to change the endpoint. The label and tags can be saved now."
+      offlineMessage="Only the label and tags can be changed now."
       warning={needsCheck && getResetWarning(certificateView)}
     />
   );

@@ -46,7 +46,7 @@ export function EndpointCard({ form, isPreviewShown, autoFocus }) {
       <TextField
         label="Connect to"
         isOptional
-        placeholder="origin.example.com or an IP address"
+        placeholder="Server name or IP address"
         hint={`Checks this server instead, asking it for ${endpoint?.host ?? 'the domain'}. Use it behind a CDN or before a DNS change.`}
         value={form.connectInput}
         error={errors.connectInput}

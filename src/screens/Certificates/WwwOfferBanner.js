@@ -13,7 +13,7 @@ export function WwwOfferBanner() {
     <Banner
       icon="web-plus"
       title={`Also watch ${formatShortEndpoint(endpoint)}?`}
-      message={`The certificate of ${certificateView.host} names it too, and it can break on its own.`}
+      message="The certificate you added names it too, but it can break on its own."
       onDismiss={dismissOffer}
     >
       <WatchLink endpoint={endpoint} tags={certificateView.tags} />

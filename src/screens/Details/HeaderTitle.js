@@ -5,6 +5,8 @@ import { AppText } from '../../components/ui/AppText.js';
 
 /** The width of the back and menu buttons with their margins. */
 const HEADER_BUTTONS_WIDTH = 136;
+/** The width of an average character in the header variant. */
+const CHARACTER_WIDTH = 9;
 
 /** The endpoint on one line, of which only the host is shortened, and its connectHost below. */
 export function HeaderTitle({ host, port, connectHost }) {
@@ -16,6 +18,9 @@ export function HeaderTitle({ host, port, connectHost }) {
     maxFontSizeMultiplier: connectHost ? 1.1 : 1.3,
   };
   const portText = `:${port}`;
+  const hostPort = formatHostPort({ host, port });
+  const variant =
+    hostPort.length * CHARACTER_WIDTH > maxWidth ? 'label' : 'header';
   return (
     <View
       accessible
@@ -24,11 +29,11 @@ export function HeaderTitle({ host, port, connectHost }) {
       style={{ maxWidth }}
     >
       <View style={styles.endpoint}>
-        <AppText variant="header" style={styles.host} {...textProps}>
-          {formatHostPort({ host, port }).slice(0, -portText.length)}
+        <AppText variant={variant} style={styles.host} {...textProps}>
+          {hostPort.slice(0, -portText.length)}
         </AppText>
         <AppText
-          variant="header"
+          variant={variant}
           tone="muted"
           style={styles.port}
           {...textProps}

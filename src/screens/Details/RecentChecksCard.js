@@ -21,13 +21,18 @@ export function RecentChecksCard({ certificateView, nowMs }) {
   }
   const { status } = recentChecks.at(-1);
   const sinceMs = status === 'expired' ? expiresAt : statusSince;
+  // An edit, or the time alone, can change the status between two checks.
+  const period =
+    status === certificateView.status
+      ? `since ${formatShortDate(sinceMs, nowMs)}`
+      : 'at the last check';
 
   return (
     <Card title="Recent checks">
       <CheckBars recentChecks={recentChecks} />
       <View style={styles.footer}>
         <AppText variant="caption" tone="muted" style={styles.caption}>
-          {`${STATUS_APPEARANCES[status].label} since ${formatShortDate(sinceMs, nowMs)}`}
+          {`${STATUS_APPEARANCES[status].label} ${period}`}
         </AppText>
         <TextLink
           label="History"

@@ -25,6 +25,7 @@ const CERTIFICATES = [
     id: 'api',
     host: 'api.example.org',
     port: 8443,
+    connectHost: 'origin.example.net',
     status: 'invalid',
     risk: 'high',
     expiresAt: 60,
@@ -64,6 +65,8 @@ test.each([
   ['cafe son', ['api']],
   ['CAFE\u0301', ['api']],
   ['brod', ['api']],
+  ['origin', ['api']],
+  ['https://origin.example.net/', ['api']],
   ['null', []],
   ['.*', []],
 ])('the search "%s" finds %j', (searchText, expected) => {

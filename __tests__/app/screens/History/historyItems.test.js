@@ -62,3 +62,11 @@ test('a result that every check shares claims no start', () => {
     'Valid and trusted | Jan 7 to today · 3 checks',
   ]);
 });
+
+test('the alerts of a previous endpoint are omitted', () => {
+  const lines = getLines([VALID], [{ createdAt: getTimeAgo(2) }], {
+    endpointChangedAt: NOW_MS,
+  });
+
+  expect(lines).toEqual(['Valid and trusted | Today, 12:00 · 1 check']);
+});
