@@ -1,6 +1,8 @@
+import { DAY_MS } from '@certleaf/domain';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import * as certificateText from '../../../src/domain/certificates/certificateText.js';
+import { NOW_MS } from '../support/records.js';
 import { loseNextResponse } from './support/loseNextResponse.js';
 import {
   enterSearchText,
@@ -68,6 +70,21 @@ test.each([
   await pressLabel(actionLabel);
 
   expect(getSavedValues(app, fieldName)).toEqual([true, false, true]);
+});
+
+test('"Renews manually" names the rows that the settings keep automatic', async () => {
+  const yearlyFields = { notBefore: NOW_MS - 300 * DAY_MS };
+  await renderList(
+    { api: { ...yearlyFields, autoRenewEnabled: true } },
+    { autoRenewEnabled: true },
+  );
+  await selectRows(['api', 'blog', 'shop']);
+
+  await pressLabel('Renews manually');
+
+  expect(screen.getByTestId('snackbar')).toHaveTextContent(
+    'Marked 1 certificate as renewing manually. “Only if renewal is late” in Settings still applies to 2 certificates.',
+  );
 });
 
 describe('with rows selected under two searches', () => {

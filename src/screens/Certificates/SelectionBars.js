@@ -1,12 +1,9 @@
-import { formatCount } from '@certleaf/domain';
-
 import { ActionBar, ActionTile } from '../../components/ui/ActionBar.js';
 import { Button } from '../../components/ui/Button.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { TabHeader } from '../../components/ui/TabHeader.js';
-import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
 import { useProNavigation } from '../../hooks/ui/useProNavigation.js';
-import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
+import { AutoRenewTile } from './AutoRenewTile.js';
 
 export function SelectionHeader({ selection }) {
   const openProScreen = useProNavigation();
@@ -47,8 +44,6 @@ export function SelectionHeader({ selection }) {
 }
 
 export function SelectionActions({ selection, rowActions }) {
-  const { updateCertificates } = useCertificateActions();
-  const { showMessage } = useSnackbar();
   const { selectedCertificates, endSelection } = selection;
   const pausedCertificates = selectedCertificates.filter(
     ({ paused }) => paused,
@@ -57,22 +52,9 @@ export function SelectionActions({ selection, rowActions }) {
     ({ paused }) => !paused,
   );
   const isEmpty = selectedCertificates.length === 0;
-  const hasManualRenewal = selectedCertificates.some(
-    ({ autoRenewEnabled }) => !autoRenewEnabled,
-  );
 
   function setPaused(certificateViews, paused) {
     rowActions.setPaused(certificateViews, paused);
-    endSelection();
-  }
-
-  function toggleAutoRenew() {
-    const autoRenewEnabled = hasManualRenewal;
-    const ids = selectedCertificates.map(({ id }) => id);
-    updateCertificates(ids, { autoRenewEnabled });
-    showMessage(
-      `Marked ${formatCount(ids.length, 'certificate')} as renewing ${autoRenewEnabled ? 'automatically' : 'manually'}`,
-    );
     endSelection();
   }
 
@@ -97,11 +79,9 @@ export function SelectionActions({ selection, rowActions }) {
         disabled={isEmpty}
         onPress={() => rowActions.editTags(selectedCertificates)}
       />
-      <ActionTile
-        label={hasManualRenewal ? 'Auto-renews' : 'Renews manually'}
-        icon={hasManualRenewal ? 'autorenew' : 'autorenew-off'}
-        disabled={isEmpty}
-        onPress={toggleAutoRenew}
+      <AutoRenewTile
+        certificateViews={selectedCertificates}
+        onSaved={endSelection}
       />
       <ActionTile
         label="Delete"

@@ -7,7 +7,7 @@ import { enterText, pressLabel } from './userActions.js';
 export const ROW_LABEL_PATTERN = /^(\w+)\.example\.org:443,/;
 
 /** Renders the rows shop (expiring), blog and api. fieldsByName changes them. */
-export function renderList(fieldsByName = {}) {
+export function renderList(fieldsByName = {}, settings = {}) {
   const buildRow = (name, fields) =>
     buildCertificate({
       host: `${name}.example.org`,
@@ -16,6 +16,7 @@ export function renderList(fieldsByName = {}) {
     });
   return renderApp({
     installation: { slotTotal: 8 },
+    settings,
     certificates: [
       buildRow('api', { daysLeft: 80, issuer: 'DigiCert' }),
       buildRow('blog', { daysLeft: 50, label: 'Client A' }),
