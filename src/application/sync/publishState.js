@@ -2,10 +2,12 @@ import { buildWidgetSummary } from '../../domain/widgets/widgetSummary.js';
 import { refreshBackgroundStatus } from '../notifications/systemStatus.js';
 import { updateNotifications } from '../notifications/updateNotifications.js';
 
-function updateWidgets({ clock, localStore, widgets }) {
-  return widgets.publishSummary(
-    buildWidgetSummary(localStore.getOptimisticData(), clock.getNowMs()),
-  );
+async function updateWidgets({ clock, localStore, widgets }) {
+  const data = localStore.getOptimisticData();
+  // lastSyncedAt is also null while the cache is unreadable.
+  if (data.lastSyncedAt !== null) {
+    await widgets.publishSummary(buildWidgetSummary(data, clock.getNowMs()));
+  }
 }
 
 const STEPS = [refreshBackgroundStatus, updateNotifications, updateWidgets];

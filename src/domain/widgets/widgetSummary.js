@@ -124,10 +124,7 @@ function getSyncedTextTimeline(lastSyncedAt, nowMs) {
   const getNextStart = unit => moment(nowMs).endOf(unit).valueOf() + 1;
   return [nowMs, getNextStart('day'), getNextStart('year')].map(startsAt => ({
     startsAt,
-    syncedText:
-      lastSyncedAt === null
-        ? null
-        : `Synced ${formatTimeOrDate(lastSyncedAt, startsAt)}`,
+    syncedText: `Synced ${formatTimeOrDate(lastSyncedAt, startsAt)}`,
   }));
 }
 

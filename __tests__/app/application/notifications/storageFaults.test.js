@@ -72,6 +72,17 @@ test.each([
   expect(getDisplayedIds()).toEqual([oldEvent.id, newEvent.id]);
 });
 
+test('an offline launch with unreadable storage keeps the widget summary', async () => {
+  const { services, storage, restartServices } = await createFixture();
+  const summary = services.widgets.getPublishedSummary();
+  failAllReads(storage);
+  services.connectivity.setConnected(false);
+
+  await syncData(await restartServices());
+
+  expect(services.widgets.getPublishedSummary()).toBe(summary);
+});
+
 describe('when storage becomes readable after the launch', () => {
   test('the alert that arrived meanwhile is notified', async () => {
     const { storage, restartServices, getDisplayedIds } = await createFixture();
