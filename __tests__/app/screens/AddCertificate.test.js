@@ -212,6 +212,16 @@ describe('the www offer', () => {
     expect(screen.queryByText(/^Also watch/)).toBeNull();
   });
 
+  test('does not return when the counterpart is deleted', async () => {
+    const { backend, syncNow } = await addWithBothNames('example.org');
+    await pressLabel('Watch www.example.org');
+
+    backend.records.certificates = backend.records.certificates.slice(0, 1);
+    await syncNow();
+
+    expect(screen.queryByText(/www\.example\.org[:?]/)).toBeNull();
+  });
+
   test('can be dismissed', async () => {
     await addWithBothNames('example.org');
 

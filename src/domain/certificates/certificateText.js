@@ -101,7 +101,9 @@ export function formatIssuer({ issuer, issuerCN, issuerOrganization }) {
 
 /** Returns the snackbar text for the record that an on-demand check returned. */
 export function getCheckResultMessage(certificate) {
-  const [problem] = describeProblems(certificate);
+  const problem = describeProblems(certificate).find(
+    ({ isAccepted }) => !isAccepted,
+  );
   const summary =
     problem?.title ??
     formatExpiry(certificate.expiresAt, certificate.lastCheckedAt);

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import {
   getWwwCounterpart,
   isWatched,
@@ -30,6 +32,15 @@ function getOffer(certificateViews, certificateId) {
 export function useWwwOffer() {
   const { localStore } = useServices();
   const certificateId = useCachedValue(CERTIFICATE_ID_KEY);
+  const offer = getOffer(useCertificateViews(), certificateId);
+  const hasEnded = certificateId !== null && offer === null;
+
+  // Otherwise, deleting the counterpart later would offer it again.
+  useEffect(() => {
+    if (hasEnded) {
+      localStore.setCachedValue(CERTIFICATE_ID_KEY, null);
+    }
+  }, [localStore, hasEnded]);
 
   async function updateOffer({ certificate, snapshot }) {
     if (snapshot && isWwwCounterpartNamed(certificate, snapshot)) {
@@ -38,7 +49,7 @@ export function useWwwOffer() {
   }
 
   return {
-    offer: getOffer(useCertificateViews(), certificateId),
+    offer,
     updateOffer,
     dismissOffer: () => localStore.setCachedValue(CERTIFICATE_ID_KEY, null),
   };

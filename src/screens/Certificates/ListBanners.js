@@ -8,7 +8,7 @@ import { Banner } from '../../components/ui/Banner.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { WwwOfferBanner } from './WwwOfferBanner.js';
 
-/** Everything that could keep an alert from reaching the user. */
+/** Everything that could keep an alert from reaching the user, then offers. */
 export function ListBanners({ certificateViews }) {
   const navigation = useNavigation();
   const { lastSyncedAt } = useSyncStatus();
