@@ -1,5 +1,8 @@
 import moment from 'moment';
 
+const UTC_DATE_TIME_FORMAT = 'MMM D, YYYY, HH:mm [UTC]';
+const UTC_DATE_TIME_PATTERN = /[A-Z][a-z]{2} \d\d?, \d{4}, \d\d:\d\d UTC/g;
+
 /** Returns count with its noun: "1 day", "12 days". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -29,10 +32,19 @@ export function truncateText(text, maxLength, suffixLength = 0) {
   return `${prefix.trimEnd()}…${suffix.trimStart()}`;
 }
 
+/** Has no label, so it is only for a document that states its time zone. */
 export function formatUtcDate(timeMs) {
   return moment.utc(timeMs).format('MMM D, YYYY');
 }
 
+/** Returns "Mar 10, 2027, 14:00 UTC", the only form of a date in an alert or a problem. */
 export function formatUtcDateTime(timeMs) {
-  return moment.utc(timeMs).format('MMM D, YYYY, HH:mm [UTC]');
+  return moment.utc(timeMs).format(UTC_DATE_TIME_FORMAT);
+}
+
+/** Replaces each result of formatUtcDateTime in text with formatTime(timeMs). */
+export function replaceUtcDateTimes(text, formatTime) {
+  return text.replace(UTC_DATE_TIME_PATTERN, match =>
+    formatTime(moment.utc(match, UTC_DATE_TIME_FORMAT).valueOf()),
+  );
 }

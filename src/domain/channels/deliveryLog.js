@@ -4,13 +4,9 @@ import {
   MINUTE_MS,
 } from '@certleaf/domain';
 
-import {
-  formatDate,
-  formatTime,
-  formatTimeOrDate,
-  joinParts,
-} from '../format.js';
+import { formatTime, formatTimeOrDate, joinParts } from '../format.js';
 import { describeFailureCause } from './failureCauses.js';
+import { formatDateTime, localizeTimes } from '../localTimes.js';
 
 const BADGE_BY_STATUS = {
   sent: { label: 'Sent', tone: 'ok' },
@@ -80,7 +76,9 @@ export function formatDeliverySubtitle(delivery, nowMs) {
   const { failureCause, status, summary } = delivery;
 
   return joinParts([
-    failureCause ? describeFailureCause(failureCause).title : summary,
+    failureCause
+      ? describeFailureCause(failureCause).title
+      : localizeTimes(summary),
     status === 'retrying'
       ? formatNextAttempt(delivery, nowMs)
       : formatTimeOrDate(delivery.at, nowMs),
@@ -94,9 +92,9 @@ export function getDeliveryFields(delivery) {
   const maxAttemptCount = DELIVERY_RETRY_DELAYS_MS.length + 1;
 
   return [
-    { label: 'Message', value: delivery.summary },
+    { label: 'Message', value: localizeTimes(delivery.summary) },
     { label: 'Webhook', value: delivery.maskedUrl },
-    { label: 'Time', value: `${formatDate(at)}, ${formatTime(at)}` },
+    { label: 'Time', value: formatDateTime(at) },
     {
       label: 'Attempt',
       value: eventCount > 0 && `${attemptNumber} of ${maxAttemptCount}`,

@@ -15,6 +15,7 @@ import {
   formatNotificationTitle,
   formatSummaryLines,
 } from './notificationContent.js';
+import { localizeTimes } from '../localTimes.js';
 
 const MAX_SEPARATE_NOTIFICATION_COUNT = 3;
 const MAX_IMPORT_WAIT_MS = 2 * MINUTE_MS;
@@ -70,6 +71,10 @@ function isSilentItem({ event }) {
   return getAlertType(event).isSilent === true;
 }
 
+function formatBody(lines) {
+  return localizeTimes(lines.filter(Boolean).join('\n'));
+}
+
 /** Its id is that of the item's newest event. */
 function buildItemNotification(item) {
   const { event, events, hint, isMerged } = item;
@@ -82,7 +87,7 @@ function buildItemNotification(item) {
   return {
     id: events[0].id,
     title: isMerged ? item.name : formatNotificationTitle(event),
-    body: [...lines, hint].filter(Boolean).join('\n'),
+    body: formatBody([...lines, hint]),
     isSilent: isSilentItem(item),
     certificateId: isMerged ? null : event.certificateId,
   };
@@ -102,8 +107,8 @@ function buildSummaryNotification(items) {
   return {
     id: `summary-${id}`,
     title: summarizeItems(items),
-    body: formatSummaryLines(sortItemsByUrgency(items), formatItemLine).join(
-      '\n',
+    body: formatBody(
+      formatSummaryLines(sortItemsByUrgency(items), formatItemLine),
     ),
     isSilent: items.every(isSilentItem),
     certificateId: hasOneCertificate ? certificateId : null,

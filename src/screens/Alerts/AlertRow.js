@@ -18,6 +18,7 @@ import { formatTime, joinParts } from '../../domain/format.js';
 import { hasUnreadEvent } from '../../domain/sync/unreadCount.js';
 import { RADIUS } from '../../theme.js';
 import { getItemResolutionLabel } from './resolutionLabels.js';
+import { localizeTimes } from '../../domain/localTimes.js';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -38,17 +39,19 @@ export const AlertRow = memo(function AlertRowContent({
   const { icon, severity } = getAlertType(event);
   const isUnread = hasUnreadEvent(events);
   const resolutionLabel = getItemResolutionLabel(item);
+  const summary = localizeTimes(event.summary);
   const time = formatTime(events[0].createdAt);
   const hostCount = formatItemHostCount(item);
   const detail = isMerged
     ? hostCount.replaceAll(' ', NO_BREAK_SPACE)
     : joinParts([time, event.label]);
   // The routine advice would repeat under every reminder in the list.
-  const hint =
-    resolutionLabel || item.hint === ROUTINE_RENEWAL_HINT ? null : item.hint;
+  const isHintShown =
+    item.hint && !resolutionLabel && item.hint !== ROUTINE_RENEWAL_HINT;
+  const hint = isHintShown ? localizeTimes(item.hint) : null;
   const labelParts = isMerged
-    ? [name, event.summary, hostCount]
-    : [formatEndpoint(event), event.label, event.summary];
+    ? [name, summary, hostCount]
+    : [formatEndpoint(event), event.label, summary];
 
   return (
     <ListRow
@@ -72,7 +75,7 @@ export const AlertRow = memo(function AlertRowContent({
       subtitle={
         <>
           <AppText variant="caption" tone={resolutionLabel ? 'muted' : 'text'}>
-            {event.summary}
+            {summary}
           </AppText>
           {` · ${detail}`}
         </>
@@ -101,12 +104,7 @@ export const AlertRow = memo(function AlertRowContent({
       onPress={() => onPress(item, isExpanded)}
     >
       {hint ? (
-        <AppText
-          variant="caption"
-          tone="muted"
-          numberOfLines={5}
-          style={styles.hint}
-        >
+        <AppText variant="caption" tone="muted" style={styles.hint}>
           {hint}
         </AppText>
       ) : null}

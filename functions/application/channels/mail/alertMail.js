@@ -2,7 +2,6 @@ import {
   formatCount,
   formatEndpoint,
   formatItemHostCount,
-  formatUtcDate,
   formatUtcDateTime,
   getAlertType,
   groupItems,
@@ -43,7 +42,7 @@ const TEST_TEMPLATE = '<p style="margin:0;color:#475569">{{text}}</p>';
 
 function formatHeading({ type, summary, daysLeft, expiresAt }) {
   return type === 'expiryReminder' && daysLeft > 0
-    ? `${summary}, on ${formatUtcDate(expiresAt)}`
+    ? `${summary}, on ${formatUtcDateTime(expiresAt)}`
     : summary;
 }
 
