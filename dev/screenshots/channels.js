@@ -149,7 +149,8 @@ export async function captureClientChannels(app, capture) {
   await app.callFunction('sendTestWebhook', { channelId });
 
   await app.openRoute('Settings');
-  await scrollToText(page, '1 failing');
+  await waitForText(page, '1 failing');
+  await scrollToText(page, 'Alerts elsewhere');
   await capture('settings-failing');
   await pressButton(page, /^Email and webhooks/);
   await waitForText(page, 'Signature rejected');
@@ -166,7 +167,7 @@ export async function captureClientChannels(app, capture) {
   await page.setContent(
     (await listReceivedMails('ops@example.com')).at(-1).html,
   );
-  await scrollToText(page, 'storefront14');
+  await scrollToText(page, 'Expires in 6 days');
   await capture('mail-merged');
 }
 
