@@ -15,7 +15,10 @@ const COLUMN_BY_NAME = {
       porta 端口 ポート`.split(/\s+/),
     pattern: /(\b|_)port(\b|_)/i,
   },
-  connectHost: { titles: ['connectto', 'connecthost'] },
+  connectHost: {
+    titles: ['connectto', 'connecthost'],
+    pattern: /^connect[\W_]*to(\b|_)/i,
+  },
   label: {
     titles: `label name displayname friendlyname sitename nickname alias title
       client clientname customer customername company project projectname
@@ -54,15 +57,17 @@ export function findColumnIndexes(cells, columnName) {
   );
 }
 
-/** Returns {name, index} per column; index is undefined if titles lack it. */
+/** Returns the value of findColumnIndexes for each column, by its name. */
 export function findColumns(titles, excludedIndexes) {
   const cells = titles.map((title, index) =>
     excludedIndexes.includes(index) ? '' : title,
   );
-  return Object.keys(COLUMN_BY_NAME).map(name => ({
-    name,
-    index: findColumnIndexes(cells, name)[0],
-  }));
+  return Object.fromEntries(
+    Object.keys(COLUMN_BY_NAME).map(name => [
+      name,
+      findColumnIndexes(cells, name),
+    ]),
+  );
 }
 
 export function isKnownTitle(text) {

@@ -17,6 +17,8 @@ const MESSAGE_BY_ERROR = {
   portMismatch: 'Leave out the port here. The domain’s port is used.',
   ambiguousPort:
     'The port is unclear. Write it like example.com:443, or add a header row.',
+  tooManyCells:
+    'This row has more cells than the header. Put several tags in quotes: "Acme, EU".',
   heading: 'A header, title or formatting',
   continuedCell: 'Part of a quoted cell above',
   tooLarge: `That’s more than ${MAX_MEGABYTE_COUNT} MB, the most Certleaf reads at once.`,

@@ -11,15 +11,21 @@ const REMARK_PATTERN = / \([^()]*\)/g;
 
 /** A title is not enough, since a "Host" column may name hosting companies. */
 function findHostIndexes(titles, sampleRows) {
-  const hasHosts = titles.map((_, index) =>
-    sampleRows.some(cells => containsHost(cells[index] ?? '')),
+  const [connectHostIndex] = findColumnIndexes(titles, 'connectHost');
+  const hasHosts = titles.map(
+    (_, index) =>
+      index !== connectHostIndex &&
+      sampleRows.some(cells => containsHost(cells[index] ?? '')),
   );
   const hostTitles = titles.map((title, index) =>
     hasHosts[index] ? title : '',
   );
   const hostIndexes = findColumnIndexes(hostTitles, 'host');
+  const hasEndpointTitle =
+    connectHostIndex !== undefined ||
+    titles.some(title => /^port$/i.test(title));
   // In "Machine,Port", the hosts are under a title that no list has.
-  return hostIndexes.length === 0 && titles.some(title => /^port$/i.test(title))
+  return hostIndexes.length === 0 && hasEndpointTitle
     ? [Math.max(0, hasHosts.indexOf(true))]
     : hostIndexes;
 }
@@ -41,8 +47,8 @@ export function parseHeader(text, sampleTexts, previousTable) {
   }
   const sampleRows = sampleTexts.map(row => splitCells(row, delimiter));
   const hostIndexes = findHostIndexes(titles, sampleRows);
-  const columns = findColumns(titles, hostIndexes);
-  const table = { delimiter, titles, hostIndexes, columns };
+  const indexesByColumn = findColumns(titles, hostIndexes);
+  const table = { delimiter, titles, hostIndexes, indexesByColumn };
   return hostIndexes.length > 0 ? table : null;
 }
 
@@ -54,21 +60,31 @@ function joinSubdomain(subdomain, domain) {
 
 /** Returns the candidates of text, or null if table does not govern it. */
 export function readTableRow(text, table) {
-  const { delimiter, titles, hostIndexes, columns } = table;
+  const { delimiter, titles, hostIndexes, indexesByColumn } = table;
   const cells = splitCells(text, delimiter);
   // In an aligned table, an empty cell would shift the cells after it.
   const minCellCount = delimiter === COLUMN_GAP ? titles.length : 2;
-  if (cells.length < minCellCount || cells.slice(titles.length).some(Boolean)) {
+  if (cells.length < minCellCount) {
     return null;
   }
+  if (cells.slice(titles.length).some(Boolean)) {
+    // Read on its own, a row with an unquoted tag list would lose its other cells.
+    return indexesByColumn.tag.length > 0
+      ? [{ input: text, error: 'tooManyCells' }]
+      : null;
+  }
   const row = Object.fromEntries(
-    columns.map(({ name, index }) => [name, cells[index] ?? '']),
+    Object.entries(indexesByColumn).map(([name, [index]]) => [
+      name,
+      cells[index] ?? '',
+    ]),
   );
   const portText =
     row.port.replace(PORT_DECORATION_PATTERN, '') ||
     (isWellKnownPort(row.service) ? row.service : '');
   const nameCells = [row.client, row.project, row.group].filter(Boolean);
-  const tags = parseTagCells(row.tag, nameCells);
+  const listCells = indexesByColumn.tag.map(index => cells[index] ?? '');
+  const tags = parseTagCells(listCells, nameCells);
   const candidates = hostIndexes
     .filter(index => cells[index])
     .flatMap(index => {

@@ -29,12 +29,12 @@ function splitTagList(text) {
 
 /**
  * Returns the distinct tags of a table row, which may exceed
- * LIMITS.maxTagCount. listCell holds several; each of nameCells holds one.
+ * LIMITS.maxTagCount. Each of listCells holds several; each of nameCells one.
  */
-export function parseTagCells(listCell, nameCells) {
+export function parseTagCells(listCells, nameCells) {
   const tags = [
     ...nameCells.map(unescapeFormula),
-    ...splitTagList(unescapeFormula(listCell)),
+    ...listCells.map(unescapeFormula).flatMap(splitTagList),
   ];
   return deduplicateTags(
     tags

@@ -54,6 +54,11 @@ test('formatEndpoint names the connectHost', () => {
 for (const text of [
   'Host,Connect to\na.test,origin.a.test',
   'connectHost;Domain\norigin.a.test;a.test',
+  'Domain,Connect to (host)\na.test,origin.a.test',
+  'Domain,Connect to server\na.test,origin.a.test',
+  'Public hostname,Connect host\na.test,origin.a.test',
+  'Connect to,Machine,Port\norigin.a.test,a.test,443',
+  'Name,Connect to\na.test,origin.a.test',
 ]) {
   test(`parseImportText reads the connectHost of ${JSON.stringify(text)}`, () => {
     const [, ...entries] = parseImportText(text);

@@ -33,6 +33,7 @@ for (const [description, header, row, expectedTags] of [
     'EU,Shop,a.test,Acme',
     ['Acme', 'Shop', 'EU'],
   ],
+  ['numbered columns', 'Host,Tag 1,Tag 2', 'a.test,Acme,EU', ['Acme', 'EU']],
   ['a repeated tag', 'Host,Client,Tag', 'a.test,Acme,ACME', ['Acme']],
   ['redundant spaces', 'Host,Tag', 'a.test, Birch   Dental ', ['Birch Dental']],
   ['an empty cell', 'Host,Port,Tag', 'a.test,443,', undefined],
@@ -41,6 +42,12 @@ for (const [description, header, row, expectedTags] of [
     assert.deepEqual(parseRow(header, row).tags, expectedTags);
   });
 }
+
+test('a tag list without quotes is an error, since it shifts the later cells', () => {
+  const entry = parseRow('Host,Tags,Port', 'a.test,Acme,EU,993');
+
+  assert.equal(entry.error, 'tooManyCells');
+});
 
 test('a long client name is shortened before the end that distinguishes it', () => {
   const { tags } = parseRow(
