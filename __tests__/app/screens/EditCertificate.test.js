@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { queueEdit } from '../../../src/application/sync/queueEdit.js';
 import { createErrorHandler } from '../support/handlers.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
@@ -64,6 +65,24 @@ test('a label and tags are saved offline, and need no check', async () => {
     tags: ['EU'],
   });
   expect(backend.getRequests('updateEndpoint')).toEqual([]);
+});
+
+test('a new endpoint waits for a queued accepted finding of the old one', async () => {
+  const { backend, services } = await renderForm({
+    handlers: { updateCertificates: createErrorHandler('serverError') },
+  });
+  await act(() =>
+    queueEdit(services, 'updateCertificates', {
+      certificateIds: [certificate.id],
+      acceptedFindings: ['selfSigned'],
+    }),
+  );
+  await pressLabel('Use 8443');
+
+  await pressLabel('Check and save');
+
+  expect(backend.getRequests('updateEndpoint')).toEqual([]);
+  expect(screen.getByTestId('snackbar')).toHaveTextContent(/had a problem/);
 });
 
 test('a new endpoint cannot be saved offline', async () => {

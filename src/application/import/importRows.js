@@ -1,7 +1,7 @@
 import { addCertificateRequestSchema } from '@certleaf/domain';
 
 import { storeCertificates } from '../sync/storeResults.js';
-import { flushEdits } from '../sync/syncData.js';
+import { flushConflictingEdits, flushEdits } from '../sync/syncData.js';
 
 const requestEntrySchema = addCertificateRequestSchema.strip();
 
@@ -25,7 +25,11 @@ export function assignRowIds({ createId }, rows) {
  */
 export async function importRows(services, rows, settings) {
   const sentRows = rows.filter(isSendable);
-  await flushEdits(services);
+  if (settings) {
+    await flushConflictingEdits(services, 'updateSettings');
+  } else {
+    await flushEdits(services);
+  }
   const { results } = await services.api.callFunction('importBatch', {
     entries: sentRows.map(row => requestEntrySchema.parse(row)),
     settings,

@@ -75,3 +75,18 @@ export async function flushEdits(services) {
     syncData(services).finally(unsubscribe).then(resolve);
   });
 }
+
+/**
+ * Like flushEdits, for a request whose result an edit of functionName would
+ * overwrite. It also rejects while a server error keeps such an edit queued.
+ */
+export async function flushConflictingEdits(services, functionName) {
+  await flushEdits(services);
+  const { editError, queuedEdits } = services.localStore.getConfirmedData();
+  if (
+    editError &&
+    queuedEdits.some(edit => edit.functionName === functionName)
+  ) {
+    throw editError;
+  }
+}

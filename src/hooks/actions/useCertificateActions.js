@@ -2,7 +2,11 @@ import { useMemo } from 'react';
 
 import { queueEdit } from '../../application/sync/queueEdit.js';
 import { storeCheckResult } from '../../application/sync/storeResults.js';
-import { flushEdits, syncData } from '../../application/sync/syncData.js';
+import {
+  flushConflictingEdits,
+  flushEdits,
+  syncData,
+} from '../../application/sync/syncData.js';
 import { useServices } from '../useServices.js';
 
 export function useCertificateActions() {
@@ -24,8 +28,11 @@ export function useCertificateActions() {
 
     return {
       addCertificate: request => callAndStore('addCertificate', request),
-      updateEndpoint: (certificateId, endpoint) =>
-        callAndStore('updateEndpoint', { certificateId, ...endpoint }),
+      async updateEndpoint(certificateId, endpoint) {
+        // Queued acceptedFindings would hide a fault of the new endpoint.
+        await flushConflictingEdits(services, 'updateCertificates');
+        return callAndStore('updateEndpoint', { certificateId, ...endpoint });
+      },
       checkNow: certificateId => callAndStore('checkNow', { certificateId }),
       markRenewed: (certificateId, { isAnotherRenewal }) =>
         callAndStore('markRenewed', { certificateId, isAnotherRenewal }),
