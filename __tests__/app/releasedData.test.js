@@ -105,6 +105,14 @@ describe('the device cache of release 1.0.0', () => {
     );
   });
 
+  test('lists every certificate again, for the fields that it lacks', async () => {
+    const { services, backend } = await openReleasedCache();
+
+    await syncData(services);
+
+    expect(backend.getRequests('listCertificates')).toEqual([{}]);
+  });
+
   test('notifies none of its unread alerts again', async () => {
     const { services } = await openReleasedCache();
     // One of the queued edits marks every alert read.

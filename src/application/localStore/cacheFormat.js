@@ -17,7 +17,7 @@ export const CACHE_FORMAT_VERSION = 2;
 export const MAX_CACHED_EVENT_COUNT = 500;
 
 export const SYNC_KEY = 'certleaf/sync';
-export const EDITS_KEY = 'certleaf/edits';
+const EDITS_KEY = 'certleaf/edits';
 export const VALUES_KEY = 'certleaf/values';
 
 // Android cannot read a storage entry of more than about 2 MB, and a small
@@ -137,6 +137,10 @@ function migrateVersion1(key, value) {
       queuedEdits: value.queuedEdits,
       rejectedEdits: value.refusedEdits,
     };
+  }
+  if (key === SYNC_KEY) {
+    // The cached certificates lack fields, so the next sync lists all of them.
+    return { ...value, certificateCursor: null };
   }
   return key === VALUES_KEY && value.listOptions
     ? { ...value, listOptions: migrateListOptions(value.listOptions) }
