@@ -40,7 +40,7 @@ export function NoAlerts({
         tone="ok"
         ringRatio={1}
         title={isStale ? 'All resolved as of the last sync' : 'All resolved'}
-        message={`Every problem in these ${olderAlertsFooter ? 'recent ' : ''}alerts is over.`}
+        message={`None of these ${olderAlertsFooter ? 'recent ' : ''}alerts needs action.`}
       >
         {filterActions}
       </EmptyState>
