@@ -1,32 +1,20 @@
-import { readdirSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
-import path from 'node:path';
-
+// Usage: npm test [-- suite…]
 import concurrently from 'concurrently';
 
 import { startBackend, TEST_CHECK_TIMEOUT_MS } from '../backend/index.js';
 
-function getNodeTestCommand(directory, concurrency) {
-  const testFiles = readdirSync(directory, { recursive: true })
-    .filter(fileName => fileName.endsWith('.test.js'))
-    .map(fileName => path.join(directory, fileName));
-  if (testFiles.length === 0) {
-    throw new Error(`${directory} contains no test files.`);
-  }
-  return `node --test --test-reporter=spec --test-concurrency=${concurrency} ${testFiles.join(' ')}`;
-}
+const NODE_TEST_ARGUMENTS =
+  '--test-reporter=spec dev/commands/testDirectory.js';
 
-const GET_COMMAND_BY_SUITE = {
-  app: () => 'npx jest',
-  native: () => getNodeTestCommand('__tests__/native', 1),
-  unit: () =>
-    getNodeTestCommand('__tests__/backend/unit', availableParallelism()),
-  emulator: () =>
-    getNodeTestCommand('__tests__/backend/emulator', availableParallelism()),
-  // These tests share the backend's clock and data.
-  e2e: () => getNodeTestCommand('__tests__/e2e', 1),
+const COMMAND_BY_SUITE = {
+  app: 'npx jest',
+  native: `node ${NODE_TEST_ARGUMENTS} __tests__/native`,
+  unit: `node ${NODE_TEST_ARGUMENTS} __tests__/backend/unit`,
+  emulator: `node ${NODE_TEST_ARGUMENTS} __tests__/backend/emulator`,
+  // Imported outside any suite, testApp.js keeps its browser for all files.
+  e2e: `node --import ./__tests__/e2e/support/testApp.js ${NODE_TEST_ARGUMENTS} __tests__/e2e`,
 };
-const SUITES = Object.keys(GET_COMMAND_BY_SUITE);
+const SUITES = Object.keys(COMMAND_BY_SUITE);
 
 const selectedSuites = process.argv.length > 2 ? process.argv.slice(2) : SUITES;
 const resultBySuite = new Map();
@@ -37,7 +25,7 @@ async function runSuite(suite) {
   }
   const startedAt = performance.now();
   const { result } = concurrently([
-    { name: suite, command: GET_COMMAND_BY_SUITE[suite]() },
+    { name: suite, command: COMMAND_BY_SUITE[suite] },
   ]);
   const [{ status }] = await Promise.allSettled([result]);
   resultBySuite.set(suite, {
@@ -46,19 +34,21 @@ async function runSuite(suite) {
   });
 }
 
-async function runAppSuites() {
+async function runStandaloneSuites() {
   await runSuite('app');
   await runSuite('native');
+  await runSuite('unit');
 }
 
-/** Starts the backend at once, and its suites when unitRun has freed the CPU. */
-async function runBackendSuites(unitRun) {
+async function runBackendSuites() {
   if (!selectedSuites.includes('emulator') && !selectedSuites.includes('e2e')) {
     return;
   }
+  // In a short run of the Firestore emulator, the JVM's optimizing compiler and
+  // concurrent collector cost more CPU time than they save.
+  process.env.JDK_JAVA_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
   const backend = await startBackend({ checkTimeoutMs: TEST_CHECK_TIMEOUT_MS });
   try {
-    await unitRun;
     await runSuite('emulator');
     await runSuite('e2e');
   } finally {
@@ -89,8 +79,9 @@ if (unknownSuite) {
   process.exit(2);
 }
 
-const unitRun = runSuite('unit');
-const runs = [runAppSuites(), unitRun, runBackendSuites(unitRun)];
-await Promise.all(runs.map(run => run.catch(console.error)));
+await Promise.all([
+  runStandaloneSuites(),
+  runBackendSuites().catch(console.error),
+]);
 printSummary();
 process.exitCode = selectedSuites.every(hasSuitePassed) ? 0 : 1;

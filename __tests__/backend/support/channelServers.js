@@ -26,6 +26,7 @@ export const RECEIVER_URL = 'https://hooks.example.com';
 export const PUBLIC_ADDRESS = '93.184.215.14';
 
 const authority = createAuthority();
+const productionNetwork = createNetwork([authority.pem]);
 
 /**
  * Starts an HTTPS receiver for the test t. Its network has the production
@@ -55,7 +56,7 @@ export async function startReceiver(t, leafOptions = {}) {
   t.after(() => Promise.all([tlsServer.stop(), httpServer.stop()]));
 
   receiver.network = {
-    ...createNetwork([authority.pem]),
+    ...productionNetwork,
     resolver: {
       resolve4: async () => receiver.addresses,
       resolve6: async () => [],
