@@ -6,11 +6,10 @@ import { createServices } from '../src/application/createServices.js';
 import { registerApp } from '../src/registerApp.js';
 import { connectToEmulators } from './connectToEmulators.js';
 import { createFakeBilling } from './fakes/billing.js';
-import { createFakeCrashReporter } from './fakes/crashReporter.js';
 
 const phoneAdapters = createPhoneAdapters();
 const { identityStorage, storage } = phoneAdapters;
-const crashReporter = createFakeCrashReporter({ onError: console.error });
+const crashReporter = { reportError: console.error };
 
 const { api } = connectToEmulators({
   // The default, loopback, works in the iOS simulator and through adb reverse.

@@ -18,9 +18,17 @@ const LEAF_PATH =
 const LEAF_SCALE = 2.25;
 const LEAF_OFFSET = -12 * LEAF_SCALE;
 
-const DARK = { color: '#34d399', trackColor: '#334155', trackOpacity: 1 };
-const LIGHT = { color: '#047857', trackColor: '#cbd5e1', trackOpacity: 1 };
-const MONOCHROME = {
+const DARK_PALETTE = {
+  color: '#34d399',
+  trackColor: '#334155',
+  trackOpacity: 1,
+};
+const LIGHT_PALETTE = {
+  color: '#047857',
+  trackColor: '#cbd5e1',
+  trackOpacity: 1,
+};
+const MONOCHROME_PALETTE = {
   color: '#ffffff',
   trackColor: '#ffffff',
   trackOpacity: 0.3,
@@ -85,27 +93,43 @@ async function renderAppIcon(browser, palette, backgroundColor) {
 }
 
 await writeFiles(ANDROID_DIRECTORY, {
-  'drawable/ic_launcher_foreground.xml': createVectorDrawable(DARK, 108, 52),
+  'drawable/ic_launcher_foreground.xml': createVectorDrawable(
+    DARK_PALETTE,
+    108,
+    52,
+  ),
   'drawable/ic_launcher_monochrome.xml': createVectorDrawable(
-    MONOCHROME,
+    MONOCHROME_PALETTE,
     108,
     48,
   ),
-  'drawable/ic_launcher_legacy.xml': createVectorDrawable(DARK, 48, 35),
-  'drawable/ic_notification.xml': createVectorDrawable(MONOCHROME, 24, 22),
-  'drawable/launch_mark.xml': createVectorDrawable(LIGHT, 288, 128),
-  'drawable-night/launch_mark.xml': createVectorDrawable(DARK, 288, 128),
+  'drawable/ic_launcher_legacy.xml': createVectorDrawable(DARK_PALETTE, 48, 35),
+  'drawable/ic_notification.xml': createVectorDrawable(
+    MONOCHROME_PALETTE,
+    24,
+    22,
+  ),
+  'drawable/launch_mark.xml': createVectorDrawable(LIGHT_PALETTE, 288, 128),
+  'drawable-night/launch_mark.xml': createVectorDrawable(
+    DARK_PALETTE,
+    288,
+    128,
+  ),
 });
 
 const browser = await chromium.launch({ executablePath: process.argv[2] });
 await writeFiles(IOS_DIRECTORY, {
-  'AppIcon.appiconset/icon.png': await renderAppIcon(browser, DARK, '#0f172a'),
+  'AppIcon.appiconset/icon.png': await renderAppIcon(
+    browser,
+    DARK_PALETTE,
+    '#0f172a',
+  ),
   'AppIcon.appiconset/icon-tinted.png': await renderAppIcon(
     browser,
-    MONOCHROME,
+    MONOCHROME_PALETTE,
     '#000000',
   ),
-  'LaunchMark.imageset/light.svg': createSvg(LIGHT, 128, 128),
-  'LaunchMark.imageset/dark.svg': createSvg(DARK, 128, 128),
+  'LaunchMark.imageset/light.svg': createSvg(LIGHT_PALETTE, 128, 128),
+  'LaunchMark.imageset/dark.svg': createSvg(DARK_PALETTE, 128, 128),
 });
 await browser.close();

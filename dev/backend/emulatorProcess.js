@@ -89,14 +89,14 @@ export async function startEmulators({
     throw new Error('The Firebase CLI (firebase) is not on PATH.', { cause });
   });
 
-  const exited = once(child, 'exit');
+  const pendingExit = once(child, 'exit');
   const terminateChild = () => child.killed || child.kill('SIGTERM');
   process.once('exit', terminateChild);
 
   async function stop() {
     process.off('exit', terminateChild);
     terminateChild();
-    await exited;
+    await pendingExit;
   }
 
   if (!(await followOutput(child, printLogs))) {

@@ -122,5 +122,5 @@ export async function resetBackend() {
   await assertSavedDataClosed();
   await clearFirestore(PROJECT_ID);
   devClock.reset();
-  await resetStandInHosts();
+  resetStandInHosts();
 }

@@ -22,7 +22,7 @@ async function runScheduledFunctions() {
 /** Runs the scheduled functions every minute; the emulator never fires them. */
 export function startSchedules() {
   let pendingRun = null;
-  // Overlapping runs would take the emulator's processes from their own jobs.
+  // Overlapping runs could use up FUNCTIONS_EMULATOR_PARALLEL and block their jobs.
   const timer = setInterval(() => {
     pendingRun ??= runScheduledFunctions().then(() => {
       pendingRun = null;

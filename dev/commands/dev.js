@@ -54,7 +54,7 @@ console.log('Starting the Firebase emulators…');
 // On Ctrl-C, startBackend stops the emulators and ends this process.
 process.once('SIGINT', () => console.log('\nSaving the data…'));
 await startBackend({ keepsData: true, publicDns: true, runSchedules: true });
-const preview = await servePreview(PREVIEW_PORT, readSavedState().dataId);
+const previewUrl = await servePreview(PREVIEW_PORT, readSavedState().dataId);
 startMetro();
 
 console.log(`
@@ -62,7 +62,7 @@ Add any public domain, or one of these stand-ins:
 ${formatStandInHosts()}
 
 Certleaf is running. Press Ctrl-C to stop it.
-  Browser preview  ${preview.url}
+  Browser preview  ${previewUrl}
   Metro            http://localhost:${METRO_PORT} (npm run android, npm run ios)
   Functions        ${getFunctionsUrl()}
   Backend log      build/backend/emulators.log

@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { OFFER_ANSWERED_KEY } from '../../src/application/recovery/recoveryCode.js';
 import { callFunction } from '../backend/client.js';
+import { createPurchaseRequest } from '../functions/purchases.js';
 import { CLOCK_OFFSET_KEY } from '../preview/clock.js';
 import { swipeLeft } from './gestures.js';
 import { interceptRequests } from './network.js';
@@ -38,11 +37,7 @@ function createBackendControls(page) {
 
     /** Records a purchase in the backend, bypassing the Store screen. */
     grantProduct: productId =>
-      callAsApp('verifyPurchase', {
-        platform: 'android',
-        productId,
-        transactionId: `dev-${randomUUID()}`,
-      }),
+      callAsApp('verifyPurchase', createPurchaseRequest(productId)),
 
     runScheduledFunction: functionName =>
       callFunction('runScheduledFunction', { functionName }),

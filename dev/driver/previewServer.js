@@ -1,9 +1,7 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import path from 'node:path';
 
-import { EMULATOR_HOST } from '../emulators.js';
 import { buildPreview } from '../preview/bundle.js';
+import { startHttpServer } from '../servers/loopbackServer.js';
 
 const CONTENT_TYPES = {
   '.css': 'text/css',
@@ -18,15 +16,9 @@ export async function startPreviewServer() {
   const filesByUrl = new Map(
     (await buildPreview()).map(file => [`/${path.basename(file.path)}`, file]),
   );
-  const server = createServer((request, response) => {
+  return startHttpServer((request, response) => {
     const file = filesByUrl.get(request.url) ?? filesByUrl.get('/index.html');
     response.setHeader('Content-Type', CONTENT_TYPES[path.extname(file.path)]);
     response.end(file.contents);
   });
-  await once(server.listen(0, EMULATOR_HOST), 'listening');
-
-  return {
-    url: `http://${EMULATOR_HOST}:${server.address().port}`,
-    stop: () => server.close().closeAllConnections(),
-  };
 }

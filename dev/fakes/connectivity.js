@@ -1,6 +1,6 @@
-export function createFakeConnectivity(isInitiallyConnected = true) {
+export function createFakeConnectivity() {
   const listeners = new Set();
-  let isConnected = isInitiallyConnected;
+  let isConnected = true;
 
   return {
     subscribe(listener) {

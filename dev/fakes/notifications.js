@@ -1,11 +1,9 @@
 /**
  * Keeps notifications in memory. state stands for the operating system's
- * state, and a test may change it. promptResult is the user's answer to the
- * permission prompt.
+ * state, and a test may change it.
  */
 export function createFakeNotifications({
   permissionStatus = 'undetermined',
-  promptResult = 'granted',
   initialPress = null,
 } = {}) {
   const state = {
@@ -33,7 +31,7 @@ export function createFakeNotifications({
     async requestPermission() {
       if (state.permissionStatus === 'undetermined') {
         state.promptCount += 1;
-        state.permissionStatus = promptResult;
+        state.permissionStatus = 'granted';
       }
     },
     async openSystemSettings() {

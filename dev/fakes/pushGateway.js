@@ -12,18 +12,15 @@ function createEmitter() {
 }
 
 /**
- * A PushGateway that emits token and then each of scriptedMessages when it is
- * registered. emitToken and emitMessage emit more at any time.
+ * A PushGateway that emits FAKE_PUSH_TOKEN and then each of scriptedMessages
+ * when it is registered. emitToken and emitMessage emit more at any time.
  */
-export function createFakePushGateway({
-  token = FAKE_PUSH_TOKEN,
-  scriptedMessages = [],
-} = {}) {
+export function createFakePushGateway({ scriptedMessages = [] } = {}) {
   const tokenEmitter = createEmitter();
   const messageEmitter = createEmitter();
 
   async function register() {
-    await tokenEmitter.emit(token);
+    await tokenEmitter.emit(FAKE_PUSH_TOKEN);
     for (const message of scriptedMessages) {
       await messageEmitter.emit(message);
     }

@@ -13,9 +13,6 @@ export function createFakeStorage(initialEntries = []) {
     async multiSet(pairs) {
       pairs.forEach(([key, value]) => entries.set(key, value));
     },
-    async removeItem(key) {
-      entries.delete(key);
-    },
     async multiRemove(keys) {
       keys.forEach(key => entries.delete(key));
     },

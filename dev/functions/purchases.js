@@ -1,3 +1,14 @@
+import { randomUUID } from 'node:crypto';
+
+/** Returns a verifyPurchase request for a new order that the dev store accepts. */
+export function createPurchaseRequest(productId) {
+  return {
+    platform: 'android',
+    productId,
+    transactionId: `dev-${randomUUID()}`,
+  };
+}
+
 /**
  * A store that has sold every transactionId that starts with "dev-". The order
  * "dev-1" is named "dev-pending-1" until it is paid.

@@ -2,6 +2,8 @@ import { fileURLToPath } from 'node:url';
 
 import * as esbuild from 'esbuild';
 
+import { EMULATOR_HOST } from '../emulators.js';
+
 const PREVIEW_DIRECTORY = fileURLToPath(new URL('.', import.meta.url));
 
 const LIVE_RELOAD_SCRIPT =
@@ -52,8 +54,8 @@ export async function buildPreview() {
 }
 
 /**
- * Serves the preview on loopback; a source change rebuilds and reloads it.
- * dataId identifies the backend's data.
+ * Serves the preview on loopback and resolves its URL. A source change rebuilds
+ * and reloads it. dataId identifies the backend's data.
  */
 export async function servePreview(port, dataId) {
   const context = await esbuild.context({
@@ -63,9 +65,9 @@ export async function servePreview(port, dataId) {
   });
   await context.watch();
   await context.serve({
-    host: '127.0.0.1',
+    host: EMULATOR_HOST,
     port,
     fallback: `${PREVIEW_DIRECTORY}index.html`,
   });
-  return { url: `http://127.0.0.1:${port}`, stop: () => context.dispose() };
+  return `http://${EMULATOR_HOST}:${port}`;
 }

@@ -11,7 +11,6 @@ import { createServices } from '../../src/application/createServices.js';
 import { syncData } from '../../src/application/sync/syncData.js';
 import { registerApp } from '../../src/registerApp.js';
 import { connectToEmulators } from '../connectToEmulators.js';
-import { createFakeCrashReporter } from '../fakes/crashReporter.js';
 import { createBrowserFiles } from '../fakes/files.js';
 import { createFakeIdentityStorage } from '../fakes/identityStorage.js';
 import { createFakeNativeAdapters } from '../fakes/nativeAdapters.js';
@@ -20,9 +19,7 @@ import { createPreviewClock } from './clock.js';
 import { createPreviewConnectivity } from './connectivity.js';
 
 const storage = AsyncStorage;
-const crashReporter = createFakeCrashReporter({
-  onError: error => window.reportError(error),
-});
+const crashReporter = { reportError: error => window.reportError(error) };
 const { api, auth } = connectToEmulators({
   persistence: browserLocalPersistence,
   crashReporter,

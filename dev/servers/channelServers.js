@@ -13,7 +13,7 @@ const MAIL_EXTENSION = '.eml';
 const WEBHOOK_EXTENSION = '.webhook.json';
 
 /** Starts the dev SMTP server, and the receiver of https://hooks.example.com. */
-export async function startChannelServers({ printLogs = true } = {}) {
+export async function startChannelServers({ printLogs }) {
   function printMessage(...lines) {
     if (printLogs) {
       console.log(`\n${lines.join('\n')}\n`);

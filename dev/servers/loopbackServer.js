@@ -1,10 +1,11 @@
 import { once } from 'node:events';
+import http from 'node:http';
 import net from 'node:net';
 
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
-/** Starts a TCP server on a free port; stop() also closes its connections. */
-export async function startLoopbackServer(handleConnection) {
+/** Starts a TCP server, by default on a free port; stop() closes its connections. */
+export async function startLoopbackServer(handleConnection, port = 0) {
   const sockets = new Set();
   const server = net.createServer({ noDelay: true }, socket => {
     sockets.add(socket);
@@ -13,7 +14,7 @@ export async function startLoopbackServer(handleConnection) {
     socket.on('error', () => socket.destroy());
     handleConnection(socket);
   });
-  server.listen({ host: LOOPBACK_ADDRESS, port: 0, backlog: 4096 });
+  server.listen({ host: LOOPBACK_ADDRESS, port, backlog: 4096 });
   await once(server, 'listening');
 
   return {
@@ -24,6 +25,16 @@ export async function startLoopbackServer(handleConnection) {
       await once(server, 'close');
     },
   };
+}
+
+/** Like startLoopbackServer, for an HTTP request listener. It also gives url. */
+export async function startHttpServer(handleRequest, port) {
+  const httpServer = http.createServer(handleRequest);
+  const server = await startLoopbackServer(
+    socket => httpServer.emit('connection', socket),
+    port,
+  );
+  return { ...server, url: `http://${LOOPBACK_ADDRESS}:${server.port}` };
 }
 
 /** Returns a loopback port that refuses connections. */

@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { text as readText } from 'node:stream/consumers';
 
-import { LOOPBACK_ADDRESS } from './loopbackServer.js';
+import { startHttpServer } from './loopbackServer.js';
 
 const RESPONSE_BY_PATH = new Map([
   ['slack', [200, 'ok']],
@@ -23,23 +22,12 @@ export function respondByPath({ url }, response) {
  * Starts an HTTP server on loopback, behind a stand-in host that terminates
  * TLS. It calls handleRequest({url, headers, body}, response).
  */
-export async function startWebhookServer(handleRequest, port = 0) {
-  const server = createServer((request, response) => {
+export function startWebhookServer(handleRequest, port) {
+  return startHttpServer((request, response) => {
     const { url, headers } = request;
-    let body = '';
-    request.setEncoding('utf8');
-    request.on('data', chunk => {
-      body += chunk;
-    });
-    request.on('end', () => handleRequest({ url, headers, body }, response));
-  });
-  await once(server.listen(port, LOOPBACK_ADDRESS), 'listening');
-
-  return {
-    port: server.address().port,
-    async stop() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+    readText(request).then(
+      body => handleRequest({ url, headers, body }, response),
+      error => response.destroy(error),
+    );
+  }, port);
 }

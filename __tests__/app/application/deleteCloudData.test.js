@@ -78,7 +78,7 @@ test('the widgets are cleared', async () => {
   expect(getPublishedSummary()).toEqual(EMPTY_WIDGET_SUMMARY);
 });
 
-test('offline, it rejects and removes nothing', async () => {
+test('offline, deleteCloudData rejects and removes nothing', async () => {
   const { services } = await createServicesWithData({ isOnline: false });
 
   await expect(deleteCloudData(services)).rejects.toMatchObject({
@@ -92,7 +92,7 @@ test('a running sync restores no data', async () => {
   const { services, backend } = await createServicesWithData();
   const delay = delayNextResponse(backend, 'listCertificates');
   const sync = syncData(services);
-  await delay.requested;
+  await delay.pendingRequest;
 
   const deletion = deleteCloudData(services);
   delay.releaseResponse();
@@ -107,7 +107,7 @@ test('the response to an earlier request is rejected', async () => {
   const check = services.api.callFunction('checkNow', {
     certificateId: shop.id,
   });
-  await delay.requested;
+  await delay.pendingRequest;
 
   await deleteCloudData(services);
   delay.releaseResponse();
@@ -119,7 +119,7 @@ test('an edit made during the deletion does not create the installation again', 
   const { services, backend } = await createServicesWithData();
   const delay = delayNextResponse(backend, 'deleteCloudData');
   const deletion = deleteCloudData(services);
-  await delay.requested;
+  await delay.pendingRequest;
 
   await queueEdit(services, 'updateSettings', { failAlertAfter: 2 });
   delay.releaseResponse();

@@ -175,8 +175,8 @@ test('a retry after a failure repeats the same id', async () => {
   await pressLabel('Check and add');
 
   const [firstRequest, secondRequest] = backend.getRequests('addCertificate');
-  expect(secondRequest).toEqual({ ...firstRequest, id: expect.any(String) });
-  expect(secondRequest.id).toBe(firstRequest.id);
+  expect(firstRequest.id).toEqual(expect.any(String));
+  expect(secondRequest).toEqual(firstRequest);
 });
 
 test('leaving with typed input asks first', async () => {

@@ -17,7 +17,7 @@ function renderDetails(certificate, options) {
   return renderCertificateScreen('Details', { certificate, ...options });
 }
 
-test('This is expected makes the certificate OK at once, also offline', async () => {
+test('"This is expected" makes the certificate OK at once, also offline', async () => {
   const { setOnline } = await renderDetails(SELF_SIGNED);
   await setOnline(false);
 
@@ -27,7 +27,7 @@ test('This is expected makes the certificate OK at once, also offline', async ()
   expect(screen.queryByText('Valid and trusted')).toBeNull();
 });
 
-test('This is expected keeps the findings that were accepted before', async () => {
+test('"This is expected" keeps the findings that were accepted before', async () => {
   const { backend } = await renderDetails({
     ...SELF_SIGNED,
     acceptedFindings: ['weakKey'],
@@ -53,7 +53,7 @@ test.each(['Undo', 'Alert me again'])(
   },
 );
 
-test('an accepted finding that is gone can still be taken back', async () => {
+test('an acceptance can be undone after its finding is gone', async () => {
   const { backend } = await renderDetails({ acceptedFindings: ['selfSigned'] });
 
   await pressText('Alert me again');
@@ -77,7 +77,7 @@ test('Share sends the problem as text without PRO', async () => {
   ]);
 });
 
-test('How to fix opens the Store without PRO', async () => {
+test('"How to fix" opens the Store without PRO', async () => {
   const { getCurrentRoute } = await renderDetails(SELF_SIGNED);
 
   await pressText('How to fix');
@@ -89,7 +89,7 @@ test.each([
   ['a fault', SELF_SIGNED],
   ['advice', { findings: ['legacyTls'] }],
   ['a due renewal', { daysLeft: 5 }],
-])('How to fix opens on the steps for %s', async (_name, certificate) => {
+])('"How to fix" opens on the steps for %s', async (_name, certificate) => {
   await renderDetails(certificate, { installation: { proOwned: true } });
 
   await pressText('How to fix');

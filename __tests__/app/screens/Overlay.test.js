@@ -1,10 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { renderApp } from '../support/renderApp.js';
+import { renderSettings } from './support/renderSettings.js';
 import { pressLabel } from './support/userActions.js';
-
-const renderSettings = () => renderApp({ route: { name: 'Settings' } });
 
 test('an open sheet hides the screen behind it from screen readers', async () => {
   await renderSettings();

@@ -1,10 +1,11 @@
 import { SECOND_MS } from '@certleaf/domain';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { advanceTimers } from '../support/fakeTimers.js';
 import { createErrorHandler } from '../support/handlers.js';
 import { NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { RECOVERY_CODE, receiveTransfer } from '../support/transfer.js';
+import { receiveTransfer, RECOVERY_CODE } from '../support/transfer.js';
 import { loseNextResponse } from './support/loseNextResponse.js';
 import { enterText, pressLabel, pressText } from './support/userActions.js';
 
@@ -145,7 +146,7 @@ describe('I have a recovery code', () => {
         .spyOn(app.backend.handlers, 'getInstallation')
         .mockImplementation(createErrorHandler('transferInProgress', PROGRESS));
       await submitCode();
-      await act(() => jest.advanceTimersByTimeAsync(SECOND_MS));
+      await advanceTimers(SECOND_MS);
       return { ...app, getInstallation };
     }
 
@@ -163,7 +164,7 @@ describe('I have a recovery code', () => {
 
       getInstallation.mockRestore();
       receiveTransfer(backend);
-      await act(() => jest.advanceTimersByTimeAsync(2 * SECOND_MS));
+      await advanceTimers(2 * SECOND_MS);
 
       expect(screen.getByText('Your setup is here')).toBeOnTheScreen();
     });

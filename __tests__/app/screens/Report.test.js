@@ -100,7 +100,7 @@ test('offline, the report on all certificates uses the cache', async () => {
   expect(screen.getByLabelText('Share PDF')).toBeEnabled();
 });
 
-test('offline, a certificate with no cached snapshot is not half reported', async () => {
+test('offline, a certificate with no cached snapshot has no report', async () => {
   await renderReport({ params: ONE_CERTIFICATE, isOnline: false });
 
   expect(screen.getByText('Couldn’t load the certificate')).toBeOnTheScreen();

@@ -2,17 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { createErrorHandler } from '../support/handlers.js';
-import { renderApp } from '../support/renderApp.js';
+import { renderSettings } from './support/renderSettings.js';
 import {
   enterText,
   pressLabel,
   pressText,
   setSwitch,
 } from './support/userActions.js';
-
-function renderSettings(options) {
-  return renderApp({ route: { name: 'Settings' }, ...options });
-}
 
 async function saveDay(text) {
   await enterText('Days before expiry', text);

@@ -5,11 +5,8 @@ import { createFakeBackgroundLimits } from '../../../dev/fakes/backgroundLimits.
 import { emitAppState } from '../support/emitAppState.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
+import { renderSettings } from './support/renderSettings.js';
 import { pressLabel, pressText } from './support/userActions.js';
-
-function renderSettings(options) {
-  return renderApp({ route: { name: 'Settings' }, ...options });
-}
 
 test('a denied permission leads to the system settings', async () => {
   const { services } = await renderSettings({ permissionStatus: 'denied' });
@@ -107,7 +104,7 @@ test('Turn off leads to the hibernation setting', async () => {
 describe('the banner on the list', () => {
   const HIBERNATION_TITLE = 'Alerts could stop in a few months';
 
-  async function renderList({ permissionStatus, ...systemSettings }) {
+  async function renderListWithLimits({ permissionStatus, ...systemSettings }) {
     const { services } = await renderApp({
       certificates: [buildCertificate()],
       permissionStatus,
@@ -119,7 +116,7 @@ describe('the banner on the list', () => {
   }
 
   test('leads to a denied notification permission first', async () => {
-    const { notifications } = await renderList({
+    const { notifications } = await renderListWithLimits({
       permissionStatus: 'denied',
       refreshStatus: 'denied',
     });
@@ -132,7 +129,9 @@ describe('the banner on the list', () => {
   test.each(['batteryRestricted', 'denied', 'managed'])(
     'leads to the setting behind the refreshStatus %s',
     async refreshStatus => {
-      const { backgroundLimits } = await renderList({ refreshStatus });
+      const { backgroundLimits } = await renderListWithLimits({
+        refreshStatus,
+      });
 
       await pressLabel('Open system settings');
 
@@ -141,7 +140,7 @@ describe('the banner on the list', () => {
   );
 
   test('disappears on return from turning hibernation off', async () => {
-    const { backgroundLimits } = await renderList({
+    const { backgroundLimits } = await renderListWithLimits({
       hibernationStatus: 'enabled',
     });
     expect(screen.getByText(HIBERNATION_TITLE)).toBeOnTheScreen();
@@ -154,7 +153,7 @@ describe('the banner on the list', () => {
   });
 
   test('about hibernation can be dismissed', async () => {
-    await renderList({ hibernationStatus: 'enabled' });
+    await renderListWithLimits({ hibernationStatus: 'enabled' });
 
     await pressLabel(`Dismiss: ${HIBERNATION_TITLE}`);
 

@@ -33,7 +33,7 @@ function renderStore({ params, ...options } = {}) {
   });
 }
 
-test('a skeleton stands in until the prices arrive', async () => {
+test('a skeleton is shown until the prices arrive', async () => {
   billing.listProducts = () => new Promise(() => {});
 
   await renderStore();

@@ -2,7 +2,6 @@
 import { createFakeClipboard } from '../../../dev/fakes/clipboard.js';
 import { createFakeClock } from '../../../dev/fakes/clock.js';
 import { createFakeConnectivity } from '../../../dev/fakes/connectivity.js';
-import { createFakeCrashReporter } from '../../../dev/fakes/crashReporter.js';
 import { createFakeFiles } from '../../../dev/fakes/files.js';
 import { createFakeNativeAdapters } from '../../../dev/fakes/nativeAdapters.js';
 import { createFakeNotifications } from '../../../dev/fakes/notifications.js';
@@ -36,7 +35,7 @@ export async function createTestServices({
     clipboard: createFakeClipboard(),
     clock,
     connectivity,
-    crashReporter: createFakeCrashReporter(),
+    crashReporter: { reportError() {} },
     createId: createTestId,
     files: createFakeFiles(),
     notifications: createFakeNotifications({ permissionStatus }),

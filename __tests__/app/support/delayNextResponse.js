@@ -1,14 +1,15 @@
 /**
  * Delays the response to the next call of functionName. The backend handles
  * the call at once; the app receives the response on releaseResponse().
+ * pendingRequest resolves when the backend has handled the call.
  */
 export function delayNextResponse(backend, functionName) {
   const { callFunction } = backend;
   let releaseResponse;
-  const released = new Promise(resolve => {
+  const pendingRelease = new Promise(resolve => {
     releaseResponse = resolve;
   });
-  const requested = new Promise(resolve => {
+  const pendingRequest = new Promise(resolve => {
     backend.callFunction = async (calledName, request) => {
       if (calledName !== functionName) {
         return callFunction(calledName, request);
@@ -18,9 +19,9 @@ export function delayNextResponse(backend, functionName) {
         return await callFunction(calledName, request);
       } finally {
         resolve();
-        await released;
+        await pendingRelease;
       }
     };
   });
-  return { requested, releaseResponse };
+  return { pendingRequest, releaseResponse };
 }

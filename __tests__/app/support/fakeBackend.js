@@ -4,17 +4,13 @@ import { ApiError } from '../../../src/domain/errors/ApiError.js';
 import { applyEdit } from '../../../src/domain/sync/edits.js';
 import { EMPTY_LOCAL_DATA } from '../../../src/domain/sync/localData.js';
 import { mergeCertificates } from '../../../src/domain/sync/mergeRecords.js';
+import { copyAsJson } from '../../support/copyAsJson.js';
 import {
   buildCertificate,
   buildInstallation,
   buildSnapshot,
 } from './records.js';
 import { assertValidRequest } from './requestValidation.js';
-
-/** Copies value as a network transfer would. */
-function copyJson(value) {
-  return JSON.parse(JSON.stringify(value));
-}
 
 function createDefaultHandlers(records, clock) {
   function getCertificate({ certificateId }) {
@@ -174,10 +170,10 @@ export function createFakeBackend({
     if (!handlers[functionName]) {
       throw new Error(`The test has no handler for ${functionName}`);
     }
-    assertValidRequest(functionName, copyJson(request));
-    const response = (await handlers[functionName](copyJson(request))) ?? {};
+    assertValidRequest(functionName, copyAsJson(request));
+    const response = (await handlers[functionName](copyAsJson(request))) ?? {};
     saveResponse(records, response);
-    return copyJson(response);
+    return copyAsJson(response);
   }
 
   /** Returns the requests that reached functionName, oldest first. */

@@ -10,6 +10,8 @@ jest.mock(
 
 // React captures a stack for each element, and Jest's limit is 100 frames.
 Error.stackTraceLimit = 10;
+// The preset's mock would record each of React's calls, several per component.
+performance.now = Date.now;
 
 configure({ asyncUtilTimeout: 10_000 });
 

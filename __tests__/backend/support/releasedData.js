@@ -1,24 +1,12 @@
-import { readFileSync } from 'node:fs';
-
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { FIELDS_BY_PATH, listReleasedDocuments } from './releasedDocuments.js';
 import { createTestBackend } from './testBackend.js';
 
 const TIMESTAMP_FIELD_NAMES = ['updatedAt', 'deleteAt'];
 
 /** The time at which the fixture was written. */
 export const FIXTURE_TIME_MS = Date.parse('2027-01-10T11:50:00Z');
-
-const FIELDS_BY_PATH = JSON.parse(
-  readFileSync(new URL('../../fixtures/1.0.0/firestore.json', import.meta.url)),
-);
-
-/** Returns the documents of collectionId that release 1.0.0 wrote. */
-export function listReleasedDocuments(collectionId) {
-  return Object.entries(FIELDS_BY_PATH)
-    .filter(([path]) => path.split('/').at(-2) === collectionId)
-    .map(([, fields]) => fields);
-}
 
 function restoreTimestamps(fields) {
   return Object.fromEntries(

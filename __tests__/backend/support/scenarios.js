@@ -106,7 +106,7 @@ export async function syncClient(client, cursors = {}) {
 }
 
 /**
- * Makes the client's records look written a day ago. updatedAt follows the
+ * Sets updatedAt of the client's records to a day ago. That field follows the
  * emulator's clock, which a test cannot advance.
  */
 export async function backdateWrites({ firestore }, client) {
@@ -123,7 +123,7 @@ export async function backdateWrites({ firestore }, client) {
   await batch.commit();
 }
 
-/** HOST is due, and its next check raises one expiryReminder. */
+/** Like setUpCertificate, at a time when the due check raises one expiryReminder. */
 export async function setUpDueReminder() {
   const setup = await setUpCertificate();
   setup.backend.clock.advance(60 * DAY_MS);

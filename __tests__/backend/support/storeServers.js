@@ -1,10 +1,9 @@
 import { generateKeyPairSync, randomInt, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
 import { jwtVerify, SignJWT } from 'jose';
 
+import { startHttpServer } from '../../../dev/servers/loopbackServer.js';
 import { createGooglePlayAuthClient } from '../../../functions/adapters/purchases/googlePlay.js';
 
 const APP_ID = 'com.certleaf.app';
@@ -14,26 +13,20 @@ const playKeys = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 const exportPem = key => key.export({ type: 'pkcs8', format: 'pem' });
 
-/** getResponse resolves [status, body], or rejects to reject the credentials. */
+/** getResponse resolves [status, body], or rejects, which answers 401. */
 async function startJsonServer(getResponse) {
   let outageStatus = null;
-  const server = createServer(async (request, response) => {
+  const server = await startHttpServer(async (request, response) => {
     const [status, body] = outageStatus
       ? [outageStatus]
       : await getResponse(request).catch(() => [401]);
     response.writeHead(status, { 'content-type': 'application/json' });
     response.end(JSON.stringify(body));
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-
   return {
-    url: `http://127.0.0.1:${server.address().port}`,
+    ...server,
     setOutageStatus(status) {
       outageStatus = status;
-    },
-    stop() {
-      server.close();
-      server.closeAllConnections();
     },
   };
 }

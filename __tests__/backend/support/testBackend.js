@@ -3,28 +3,23 @@ import { randomUUID } from 'node:crypto';
 import { CallError } from '../../../dev/backend/client.js';
 import { listJobDocuments } from '../../../dev/backend/jobs.js';
 import { assertSavedDataClosed } from '../../../dev/backend/savedData.js';
-import { createDevStoreVerifier } from '../../../dev/functions/purchases.js';
+import { createFakeClock } from '../../../dev/fakes/clock.js';
+import {
+  createDevStoreVerifier,
+  createPurchaseRequest,
+} from '../../../dev/functions/purchases.js';
 import { writeSnapshotAndEvents } from '../../../functions/adapters/firestore/checkResults.js';
 import { getJobCollectionId } from '../../../functions/adapters/firestore/references.js';
 import { createAdapters } from '../../../functions/adapters/index.js';
 import { JOBS } from '../../../functions/application/jobs.js';
 import { createFunctions } from '../../../functions/createFunctions.js';
+import { copyAsJson } from '../../support/copyAsJson.js';
 import { createFakeProber } from './fakeProber.js';
 import { createObservedFirestore } from './observedFirestore.js';
 import { START_MS } from './probeResults.js';
 
 // Every emulator test file imports this module.
 await assertSavedDataClosed();
-
-function createTestClock(startMs) {
-  let nowMs = startMs;
-  return {
-    getNowMs: () => nowMs,
-    advance(durationMs) {
-      nowMs += durationMs;
-    },
-  };
-}
 
 function createTestLogger() {
   const entries = [];
@@ -37,10 +32,6 @@ function createTestLogger() {
     warn: createLogFunction('warn'),
     error: createLogFunction('error'),
   };
-}
-
-function copyAsJson(value) {
-  return JSON.parse(JSON.stringify(value));
 }
 
 /**
@@ -56,7 +47,7 @@ export function createTestBackend({
   startMs = START_MS,
   ...parts
 } = {}) {
-  const clock = createTestClock(startMs);
+  const clock = createFakeClock(startMs);
   const { firestore, countOperations } = createObservedFirestore(projectId);
   const adapters = createAdapters({
     firestore,
@@ -83,11 +74,7 @@ export function createTestBackend({
     }
 
     const buyProduct = productId =>
-      callFunction('verifyPurchase', {
-        platform: 'android',
-        productId,
-        transactionId: `dev-${randomUUID()}`,
-      });
+      callFunction('verifyPurchase', createPurchaseRequest(productId));
 
     /** Commits events together, as a check of a PRO installation would. */
     async function storeEvents(events) {

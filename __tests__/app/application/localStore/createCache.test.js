@@ -17,7 +17,7 @@ function isCertificateKey(key) {
   return key.startsWith('certleaf/certificates/');
 }
 
-/** Lets storage write entryCount more entries, as if the process then died. */
+/** Lets storage write entryCount more entries, as if the process then crashed. */
 function failAfterWrites(storage, entryCount) {
   let remainingCount = entryCount;
   return jest.spyOn(storage, 'multiSet').mockImplementation(async pairs => {
@@ -65,8 +65,11 @@ test('a sync with nothing new rewrites only the sync entry', async () => {
 test('one changed certificate rewrites one chunk', async () => {
   const { services, backend } = await createTestServices({ certificates });
   const multiSet = jest.spyOn(services.storage, 'multiSet');
-  const [first, ...others] = certificates;
-  backend.records.certificates = [{ ...first, label: 'Shop' }, ...others];
+  const [firstCertificate, ...otherCertificates] = certificates;
+  backend.records.certificates = [
+    { ...firstCertificate, label: 'Shop' },
+    ...otherCertificates,
+  ];
 
   await syncData(services);
 

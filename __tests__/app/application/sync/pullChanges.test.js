@@ -57,7 +57,7 @@ test('syncs requested during a sync share one further run', async () => {
   const { services, backend } = await createTestServices();
   const delay = delayNextResponse(backend, 'getInstallation');
   syncData(services);
-  await delay.requested;
+  await delay.pendingRequest;
 
   const laterSyncs = [
     syncData(services),
@@ -106,24 +106,24 @@ test('an installation with another createdAt replaces the cache', async () => {
 });
 
 test('a sync follows the event cursor through every page of changes', async () => {
-  const [older, newer] = [buildEvent(shop), buildEvent(shop)];
+  const [olderEvent, newerEvent] = [buildEvent(shop), buildEvent(shop)];
   const { services, backend } = await createTestServices({
     certificates: [shop],
   });
   const pages = {
     'event-cursor': {
-      events: [older],
+      events: [olderEvent],
       syncCursor: 'second',
       pageCursor: 'second',
     },
-    second: { events: [newer], syncCursor: 'last', pageCursor: null },
+    second: { events: [newerEvent], syncCursor: 'last', pageCursor: null },
   };
   backend.handlers.listEvents = ({ syncCursor }) => pages[syncCursor];
 
   await syncData(services);
 
   expect(services.localStore.getOptimisticData()).toMatchObject({
-    events: [newer, older],
+    events: [newerEvent, olderEvent],
     eventCursor: 'last',
   });
 });
@@ -151,7 +151,7 @@ describe('a response that arrives late', () => {
     });
     const delay = delayNextResponse(backend, 'listCertificates');
     syncData(services);
-    await delay.requested;
+    await delay.pendingRequest;
     await queueEdit(services, 'updateCertificates', {
       certificateIds: [shop.id],
       paused: true,
@@ -173,7 +173,7 @@ describe('a response that arrives late', () => {
     });
     const delay = delayNextResponse(backend, 'getInstallation');
     syncData(services);
-    await delay.requested;
+    await delay.pendingRequest;
     await storeCheckResult(
       services,
       await services.api.callFunction('addCertificate', {
@@ -196,7 +196,7 @@ describe('a response that arrives late', () => {
     const { services, backend } = await createTestServices();
     const delay = delayNextResponse(backend, 'getInstallation');
     syncData(services);
-    await delay.requested;
+    await delay.pendingRequest;
     backend.records.installation = buildInstallation({ proOwned: true });
     await storeInstallation(services, backend.records.installation);
     const shownValues = new Set();

@@ -3,7 +3,7 @@ import {
   flushEdits,
   syncData,
 } from '../../../../src/application/sync/syncData.js';
-import { ApiError } from '../../../../src/domain/errors/ApiError.js';
+import { loseNextResponse } from '../../screens/support/loseNextResponse.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { delayNextResponse } from '../../support/delayNextResponse.js';
 import { createErrorHandler } from '../../support/handlers.js';
@@ -129,13 +129,7 @@ test('a rejected edit does not block the next one', async () => {
 
 test('an edit whose response was lost is sent again', async () => {
   const { services, backend } = await createOfflineServices();
-  const { updateCertificates } = backend.handlers;
-  backend.handlers.updateCertificates = jest
-    .fn(updateCertificates)
-    .mockImplementationOnce(request => {
-      updateCertificates(request);
-      throw new ApiError('offline', 'The connection was reset');
-    });
+  loseNextResponse(backend, 'updateCertificates');
   await editShop(services, { paused: true });
 
   await reconnect(services, 2);
@@ -203,7 +197,7 @@ test('flushEdits rejects when the sync in progress times out', async () => {
     .mockImplementationOnce(createErrorHandler('offline'));
   const delay = delayNextResponse(backend, 'updateSettings');
   await queueEdit(services, 'updateSettings', { failAlertAfter: 5 });
-  await delay.requested;
+  await delay.pendingRequest;
 
   const flush = flushEdits(services);
   delay.releaseResponse();

@@ -81,13 +81,13 @@ test.each([
 });
 
 test.each([
-  ['a leaf and a problem', { daysLeft: 6 }, { daysLeft: 6 }, [2]],
-  ['only a problem', { daysLeft: 6 }, { daysLeft: 6, sha256: 'b2' }, [1, 1]],
-  ['only a leaf', INCOMPLETE_CHAIN, TIMEOUT, [1, 1]],
-  ['a failure and no leaf', NEVER_REACHED, NEVER_REACHED, [1, 1]],
+  ['a leaf and a problem', [2], { daysLeft: 6 }, { daysLeft: 6 }],
+  ['only a problem', [1, 1], { daysLeft: 6 }, { daysLeft: 6, sha256: 'b2' }],
+  ['only a leaf', [1, 1], INCOMPLETE_CHAIN, TIMEOUT],
+  ['a failure and no leaf', [1, 1], NEVER_REACHED, NEVER_REACHED],
 ])(
-  'two hosts that share %s are grouped accordingly',
-  (_, firstFields, secondFields, expectedHostCounts) => {
+  'two hosts that share %s are in issues of %j hosts',
+  (_, expectedHostCounts, firstFields, secondFields) => {
     const { priorityIssues } = getReport([firstFields, secondFields]);
 
     expect(priorityIssues.map(issue => issue.certificateViews.length)).toEqual(

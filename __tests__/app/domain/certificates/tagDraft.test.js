@@ -9,7 +9,7 @@ test.each([
   ['no certificate', [[], []], [2, 0, 2]],
   ['one of two certificates', [['acme'], []], [2, 0, 1]],
   ['both certificates', [['Acme'], ['ACME']], [0, 2, 0]],
-])('three taps step a tag of %s', (_, tagLists, expectedCounts) => {
+])('three toggles cycle a tag of %s', (_, tagLists, expectedCounts) => {
   let draft = EMPTY_TAG_DRAFT;
 
   const counts = expectedCounts.map(() => {
@@ -40,7 +40,7 @@ test('a typed tag of 31 characters is an error', () => {
   });
 });
 
-test('a removed tag makes room for an added one', () => {
+test('a removed tag does not count toward the limit', () => {
   const draft = { ...EMPTY_TAG_DRAFT, addedTags: ['f'], removedTags: ['a'] };
 
   const { error } = parseTagDraft(draft, [['a', 'b', 'c', 'd', 'e']], []);

@@ -2,6 +2,7 @@ import {
   scrubCrashReport,
   scrubText,
 } from '../../../../src/domain/errors/crashReport.js';
+import { RECOVERY_CODE } from '../../support/transfer.js';
 
 test.each([
   ['a host', 'shop.example.com'],
@@ -67,10 +68,7 @@ test('scrubCrashReport keeps the release, the error type and the stack', () => {
 test.each(['-', ' ', ''])(
   'scrubText redacts a recovery code with the separator "%s"',
   separator => {
-    const code = '7KQ2-M9XD-4HTB-W6RC-P3VN-8FJ5-ZA1E-Y0GS'.replaceAll(
-      '-',
-      separator,
-    );
+    const code = RECOVERY_CODE.replaceAll('-', separator);
 
     expect(scrubText(`Cannot use "${code}"`)).toBe('Cannot use "[redacted]"');
   },

@@ -2,16 +2,14 @@ import { DAY_MS } from '@certleaf/domain';
 
 import { createCertificateReport } from '../../../../src/domain/report/certificateReport.js';
 import { getReportProblems } from '../../../../src/domain/report/reportProblems.js';
+import { ESCAPED_MARKUP, MARKUP } from '../../support/markup.js';
 import {
   buildCertificateView,
   buildPendingCertificate,
   buildSnapshot,
-  toCertificateView,
   NOW_MS,
+  toCertificateView,
 } from '../../support/records.js';
-
-const MARKUP = '<img src=x>{{{styles}}}';
-const ESCAPED_MARKUP = '&lt;img src&#x3D;x&gt;{{{styles}}}';
 
 function buildReport(fields, snapshotFields) {
   const certificate = buildCertificateView(fields);

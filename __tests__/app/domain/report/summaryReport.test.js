@@ -2,15 +2,13 @@ import { DAY_MS } from '@certleaf/domain';
 
 import { paginateRows } from '../../../../src/domain/report/paginateRows.js';
 import { createSummaryReport } from '../../../../src/domain/report/summaryReport.js';
+import { ESCAPED_MARKUP, MARKUP } from '../../support/markup.js';
 import {
   buildCertificate,
   buildPendingCertificate,
   NOW_MS,
   toCertificateView,
 } from '../../support/records.js';
-
-const MARKUP = '<img src=x>{{{styles}}}';
-const ESCAPED_MARKUP = '&lt;img src&#x3D;x&gt;{{{styles}}}';
 
 function buildSummaryHtml(certificates, scope) {
   return createSummaryReport(certificates.map(toCertificateView), NOW_MS, scope)

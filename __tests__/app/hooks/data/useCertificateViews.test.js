@@ -16,19 +16,21 @@ function useCertificateList() {
   return { certificates: useCertificateViews(), ...useCertificateActions() };
 }
 
-function getChangedHosts(before, after) {
-  return after.filter(item => !before.includes(item)).map(({ host }) => host);
+function getChangedHosts(previousViews, nextViews) {
+  return nextViews
+    .filter(view => !previousViews.includes(view))
+    .map(({ host }) => host);
 }
 
 test('pausing one certificate changes the identity of that one only', async () => {
   const { result } = await renderDataHook(useCertificateList, { certificates });
-  const before = result.current.certificates;
+  const previousViews = result.current.certificates;
 
   await act(() =>
     result.current.updateCertificates([blog.id], { paused: true }),
   );
 
-  expect(getChangedHosts(before, result.current.certificates)).toEqual([
+  expect(getChangedHosts(previousViews, result.current.certificates)).toEqual([
     blog.host,
   ]);
 });
@@ -37,12 +39,14 @@ test('a minute that passes changes no identity', async () => {
   const { result, services } = await renderDataHook(useCertificateList, {
     certificates,
   });
-  const before = result.current.certificates;
+  const previousViews = result.current.certificates;
 
   services.clock.advance(MINUTE_MS);
   await advanceTimers(MINUTE_MS);
 
-  expect(getChangedHosts(before, result.current.certificates)).toEqual([]);
+  expect(getChangedHosts(previousViews, result.current.certificates)).toEqual(
+    [],
+  );
 });
 
 test('the status follows the clock without a sync', async () => {
@@ -69,8 +73,8 @@ test('an add waits for the queued delete that frees its slot', async () => {
     await result.current.addCertificate({ host: 'example.org', port: 443 });
   });
 
-  const writes = backend.calls
+  const writeNames = backend.calls
     .map(call => call.functionName)
     .filter(name => /^(add|delete)/.test(name));
-  expect(writes).toEqual(['deleteCertificates', 'addCertificate']);
+  expect(writeNames).toEqual(['deleteCertificates', 'addCertificate']);
 });

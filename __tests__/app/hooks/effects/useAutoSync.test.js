@@ -50,11 +50,13 @@ test('an unreachable backend counts as offline until a retry succeeds', async ()
 });
 
 test('a pending certificate is polled until it has a result', async () => {
-  const pending = buildPendingCertificate();
+  const pendingCertificate = buildPendingCertificate();
   const { result, backend } = await renderDataHook(useSyncedData, {
-    certificates: [pending],
+    certificates: [pendingCertificate],
   });
-  backend.records.certificates = [buildCertificate({ id: pending.id })];
+  backend.records.certificates = [
+    buildCertificate({ id: pendingCertificate.id }),
+  ];
 
   await advanceTimers(SECOND_MS);
 

@@ -19,7 +19,7 @@ const DETAILS_ROUTE = {
   params: { certificateId: certificate.id },
 };
 
-async function renderFixture(notificationOptions, appOptions) {
+async function renderWithNotifications(notificationOptions, appOptions) {
   const notifications = createFakeNotifications(notificationOptions);
   const app = await renderApp({
     certificates: [certificate],
@@ -36,13 +36,13 @@ async function renderFixture(notificationOptions, appOptions) {
 }
 
 test('the app registers with the push gateway at start', async () => {
-  const { backend } = await renderFixture();
+  const { backend } = await renderWithNotifications();
 
   expect(backend.records.installation.pushToken).toBe(FAKE_PUSH_TOKEN);
 });
 
 test('the app registers again on return from the system settings', async () => {
-  const { services } = await renderFixture();
+  const { services } = await renderWithNotifications();
   await emitAppState('background');
   jest.spyOn(services.pushGateway, 'register');
 
@@ -53,7 +53,7 @@ test('the app registers again on return from the system settings', async () => {
 
 describe('permission', () => {
   test('is not requested before there is a certificate', async () => {
-    const { systemState } = await renderFixture(
+    const { systemState } = await renderWithNotifications(
       {},
       { certificates: [], events: [] },
     );
@@ -62,7 +62,10 @@ describe('permission', () => {
   });
 
   test('is requested after the first certificate, and reminders follow', async () => {
-    const app = await renderFixture({}, { certificates: [], events: [] });
+    const app = await renderWithNotifications(
+      {},
+      { certificates: [], events: [] },
+    );
     app.backend.records.certificates = [certificate];
 
     await app.syncNow();
@@ -72,7 +75,7 @@ describe('permission', () => {
   });
 
   test('is read again on return from the system settings', async () => {
-    const { systemState } = await renderFixture(
+    const { systemState } = await renderWithNotifications(
       { permissionStatus: 'denied' },
       { route: { name: 'Settings' } },
     );
@@ -87,7 +90,7 @@ describe('permission', () => {
 
 describe('a press', () => {
   test('opens Details and marks the alert read', async () => {
-    const app = await renderFixture();
+    const app = await renderWithNotifications();
 
     await app.pressNotification(event);
 
@@ -99,15 +102,15 @@ describe('a press', () => {
     ['a summary', null],
     ['the alert of a deleted certificate', 'deleted-certificate'],
   ])('on %s opens the alerts center', async (_, certificateId) => {
-    const app = await renderFixture({}, { route: DETAILS_ROUTE });
+    const app = await renderWithNotifications({}, { route: DETAILS_ROUTE });
 
     await app.pressNotification({ id: 'notification-1', certificateId });
 
     expect(app.getCurrentRoute().name).toBe('Alerts');
   });
 
-  test('on the request for a tap opens Settings', async () => {
-    const app = await renderFixture();
+  test('on the inactivity notification opens Settings', async () => {
+    const app = await renderWithNotifications();
 
     await app.pressNotification(buildInactivityTrigger(0).notification);
 
@@ -115,17 +118,23 @@ describe('a press', () => {
   });
 
   test('that launched the app opens Details', async () => {
-    const app = await renderFixture({ initialPress });
+    const app = await renderWithNotifications({ initialPress });
 
     expect(app.getCurrentRoute()).toMatchObject(DETAILS_ROUTE);
   });
 
   test('that the system reports again on the next launch is ignored', async () => {
     const storage = createFakeStorage();
-    const firstLaunch = await renderFixture({ initialPress }, { storage });
+    const firstLaunch = await renderWithNotifications(
+      { initialPress },
+      { storage },
+    );
     firstLaunch.unmount();
 
-    const secondLaunch = await renderFixture({ initialPress }, { storage });
+    const secondLaunch = await renderWithNotifications(
+      { initialPress },
+      { storage },
+    );
 
     expect(secondLaunch.getCurrentRoute().name).toBe('Certificates');
   });

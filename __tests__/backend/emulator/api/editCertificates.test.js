@@ -6,6 +6,7 @@ import { DAY_MS, MINUTE_MS } from '@certleaf/domain';
 
 import { createServedResult, START_MS } from '../../support/probeResults.js';
 import {
+  getIds,
   getInstallation,
   importHosts,
   listCertificates,
@@ -20,7 +21,7 @@ const EXPIRING_RESULT = createServedResult(5);
 describe('updating', () => {
   test('changes only the given fields, and increments the version', async () => {
     const { client, certificateId } = await setUpCertificate();
-    const [previous] = await listCertificates(client);
+    const [previousCertificate] = await listCertificates(client);
     const changes = { label: 'Shop', reminderDays: [5] };
 
     const { certificate } = await client.callFunction('updateCertificate', {
@@ -29,9 +30,9 @@ describe('updating', () => {
     });
 
     assert.deepEqual(certificate, {
-      ...previous,
+      ...previousCertificate,
       ...changes,
-      version: previous.version + 1,
+      version: previousCertificate.version + 1,
     });
   });
 
@@ -111,7 +112,7 @@ describe('updating', () => {
 
   test('updateCertificates skips unknown and repeated ids', async () => {
     const { client } = setUpClient();
-    const ids = (await importHosts(client, 2)).map(({ id }) => id);
+    const ids = getIds(await importHosts(client, 2));
 
     const { certificates } = await client.callFunction('updateCertificates', {
       certificateIds: [...ids, randomUUID(), ids[0]],
@@ -153,8 +154,8 @@ describe('deleting', () => {
 
   test('a repeated deleteCertificates frees each slot once', async () => {
     const { client } = setUpClient();
-    const [first, second] = await importHosts(client, 3);
-    const request = { certificateIds: [first.id, second.id, first.id] };
+    const [firstId, secondId] = getIds(await importHosts(client, 3));
+    const request = { certificateIds: [firstId, secondId, firstId] };
 
     await client.callFunction('deleteCertificates', request);
     await client.callFunction('deleteCertificates', request);

@@ -13,7 +13,7 @@ import {
   rejectOnce,
 } from '../../support/scenarios.js';
 
-/** A PRO installation's webhook and pending alert outlast a failed deletion. */
+/** Returns a PRO client whose failed deletion has left a webhook and an unsent alert. */
 async function setUpInterruptedDeletion(t) {
   const backend = await setUpChannelBackend(t);
   const client = await backend.createProClient();

@@ -135,7 +135,7 @@ describe('the rate limit', () => {
     assert.deepEqual(unlimitedNames, []);
   });
 
-  test('of checks does not apply to edits', async () => {
+  test('for checks does not apply to edits', async () => {
     const { client, certificateId } = await setUpCalls(60);
 
     const { certificate } = await client.callFunction('updateCertificate', {

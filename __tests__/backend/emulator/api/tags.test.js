@@ -5,7 +5,7 @@ import { listCertificates, setUpClient } from '../../support/scenarios.js';
 
 /** Imports one certificate per item of tagLists. */
 async function setUpTags(tagLists) {
-  const { client } = await setUpClient();
+  const { client } = setUpClient();
   const { results } = await client.callFunction('importBatch', {
     entries: tagLists.map((tags, index) => ({ host: `h${index}.test`, tags })),
   });

@@ -6,9 +6,9 @@ import { createFailureResult, DAY_MS, SCHEMA_VERSION } from '@certleaf/domain';
 import { createLeaf, createProbeResult } from '../../support/probeResults.js';
 import {
   FIXTURE_TIME_MS,
-  listReleasedDocuments,
   setUpReleasedBackend,
 } from '../../support/releasedData.js';
+import { listReleasedDocuments } from '../../support/releasedDocuments.js';
 
 const CERTIFICATES = listReleasedDocuments('certificates');
 const EVENT_IDS = listReleasedDocuments('events').map(({ id }) => id);
@@ -192,7 +192,7 @@ describe('the data of release 1.0.0', () => {
 describe('a stored certificate', () => {
   const healthyCertificate = findCertificate('healthy.example.org');
 
-  async function setUpCertificate(fields) {
+  async function setUpStoredCertificate(fields) {
     const setup = await setUpReleasedBackend();
     await setup.backend.firestore
       .doc(`installations/${setup.client.uid}/certificates/${fields.id}`)
@@ -202,7 +202,7 @@ describe('a stored certificate', () => {
 
   test('that lacks fields is checked with their defaults', async () => {
     const { id, host, port, createdAt } = healthyCertificate;
-    const setup = await setUpCertificate({ id, host, port, createdAt });
+    const setup = await setUpStoredCertificate({ id, host, port, createdAt });
 
     const certificate = await checkHost(
       setup,
@@ -214,7 +214,7 @@ describe('a stored certificate', () => {
   });
 
   test('of a later schemaVersion is not overwritten', async () => {
-    const setup = await setUpCertificate({
+    const setup = await setUpStoredCertificate({
       ...healthyCertificate,
       schemaVersion: SCHEMA_VERSION + 1,
     });

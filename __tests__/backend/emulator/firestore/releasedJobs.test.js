@@ -6,9 +6,9 @@ import { DAY_MS } from '@certleaf/domain';
 import { startReceiver } from '../../support/channelServers.js';
 import {
   FIXTURE_TIME_MS,
-  listReleasedDocuments,
   setUpReleasedBackend,
 } from '../../support/releasedData.js';
+import { listReleasedDocuments } from '../../support/releasedDocuments.js';
 
 test('a check job that release 1.0.0 queued is run', async () => {
   const { backend, client } = await setUpReleasedBackend();

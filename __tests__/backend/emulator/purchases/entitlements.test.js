@@ -1,15 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { createPurchaseRequest } from '../../../../dev/functions/purchases.js';
 import { getSlotTotal } from '../../support/scenarios.js';
 import { createTestBackend } from '../../support/testBackend.js';
 
-const PACK = {
-  platform: 'android',
-  productId: 'slots_5',
-  transactionId: 'dev-1',
-};
-const PRO = { platform: 'android', productId: 'pro', transactionId: 'dev-2' };
+const PACK_REQUEST = createPurchaseRequest('slots_5');
+const PRO_REQUEST = createPurchaseRequest('pro');
 
 test('packs combine with each other and with the free slots', async () => {
   const client = createTestBackend().createClient();
@@ -42,12 +39,15 @@ test('two purchases that are verified concurrently both count', async () => {
 
 test('purchases are restored after deleteCloudData', async () => {
   const client = createTestBackend().createClient();
-  await client.callFunction('verifyPurchase', PACK);
-  await client.callFunction('verifyPurchase', PRO);
+  await client.callFunction('verifyPurchase', PACK_REQUEST);
+  await client.callFunction('verifyPurchase', PRO_REQUEST);
   await client.callFunction('deleteCloudData');
 
-  await client.callFunction('verifyPurchase', PACK);
-  const { installation } = await client.callFunction('verifyPurchase', PRO);
+  await client.callFunction('verifyPurchase', PACK_REQUEST);
+  const { installation } = await client.callFunction(
+    'verifyPurchase',
+    PRO_REQUEST,
+  );
 
   assert.equal(installation.slotTotal, 8);
   assert.equal(installation.proOwned, true);
@@ -84,7 +84,7 @@ for (const [description, changes, reason] of [
     await assert.rejects(
       backend
         .createClient()
-        .callFunction('verifyPurchase', { ...PACK, ...changes }),
+        .callFunction('verifyPurchase', { ...PACK_REQUEST, ...changes }),
       { reason },
     );
     const collections = await backend.firestore.listCollections();

@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 
 import { HOUR_MS, MINUTE_MS } from '@certleaf/domain';
 
+import { createPurchaseRequest } from '../../../../dev/functions/purchases.js';
 import {
   assertNoData,
   getSlotTotal,
@@ -12,20 +13,16 @@ import {
 } from '../../support/scenarios.js';
 import { createTestBackend } from '../../support/testBackend.js';
 
-const PACK = {
-  platform: 'android',
-  productId: 'slots_5',
-  transactionId: 'dev-1',
-};
-const PRO = { platform: 'android', productId: 'pro', transactionId: 'dev-2' };
-const PACK_RECOVERY = { ...PACK, isRecovery: true };
+const PACK_REQUEST = createPurchaseRequest('slots_5');
+const PRO_REQUEST = createPurchaseRequest('pro');
+const RECOVERY_REQUEST = { ...PACK_REQUEST, isRecovery: true };
 const HOSTS = ['a', 'b', 'c', 'd', 'e'].map(name => `${name}.example.org`);
 
 /** Verifies request on new installations, an hour apart, and returns their clients. */
 async function addHolders(
   backend,
   holderCount,
-  { request = PACK, certificateCount = 1 } = {},
+  { request = PACK_REQUEST, certificateCount = 1 } = {},
 ) {
   const clients = Array.from({ length: holderCount }, () =>
     backend.createClient(),
@@ -87,8 +84,10 @@ test('a phone that syncs keeps the purchase when the reinstalls have certificate
   );
 });
 
-test('an installation that lost PRO is rejected PRO functions', async () => {
-  const [client] = await addHolders(createTestBackend(), 6, { request: PRO });
+test('PRO functions reject an installation that lost PRO', async () => {
+  const [client] = await addHolders(createTestBackend(), 6, {
+    request: PRO_REQUEST,
+  });
 
   await assert.rejects(client.callFunction('listChannels'), {
     reason: 'proRequired',
@@ -120,7 +119,7 @@ test('lost slots pause the newest certificates', async () => {
 test('restoring the lost slots resumes the certificates', async () => {
   const client = await setUpClientOverSlotLimit(createTestBackend());
 
-  await client.callFunction('verifyPurchase', PACK);
+  await client.callFunction('verifyPurchase', PACK_REQUEST);
 
   assert.deepEqual(await listPausedReasons(client), Array(5).fill(null));
 });
@@ -129,7 +128,7 @@ describe('a request with isRecovery', () => {
   test('creates the installation for a purchase that was never verified', async () => {
     const client = createTestBackend().createClient();
 
-    await client.callFunction('verifyPurchase', PACK_RECOVERY);
+    await client.callFunction('verifyPurchase', RECOVERY_REQUEST);
 
     assert.equal(await getSlotTotal(client), 8);
   });
@@ -139,7 +138,10 @@ describe('a request with isRecovery', () => {
     const [client] = await addHolders(backend, 1);
     await client.callFunction('deleteCloudData');
 
-    const response = await client.callFunction('verifyPurchase', PACK_RECOVERY);
+    const response = await client.callFunction(
+      'verifyPurchase',
+      RECOVERY_REQUEST,
+    );
 
     assert.deepEqual(response, { installation: null });
     await assertNoData(backend, client);
@@ -151,7 +153,7 @@ describe('a request with isRecovery', () => {
     const request = await source.callFunction('createRecoveryCode');
     await backend.createClient().callFunction('transferInstallation', request);
 
-    await source.callFunction('verifyPurchase', PACK_RECOVERY);
+    await source.callFunction('verifyPurchase', RECOVERY_REQUEST);
 
     await assertNoData(backend, source);
   });
@@ -162,7 +164,7 @@ describe('a request with isRecovery', () => {
     const client = backend.createClient();
     await client.callFunction('addCertificate', { host: HOST });
 
-    await client.callFunction('verifyPurchase', PACK_RECOVERY);
+    await client.callFunction('verifyPurchase', RECOVERY_REQUEST);
 
     assert.deepEqual(
       await Promise.all([...holders, client].map(getSlotTotal)),

@@ -88,11 +88,13 @@ test('ios: appAccountToken matches in the upper case that StoreKit prints', asyn
 
 test('ios: a restore under a new transactionId counts once', async t => {
   const { store, verifyPurchase } = await setUpStoreBackend(t, 'ios');
-  const original = store.addTransaction();
-  await verifyPurchase(original);
+  const originalTransaction = store.addTransaction();
+  await verifyPurchase(originalTransaction);
 
   const { installation } = await verifyPurchase(
-    store.addTransaction({ originalTransactionId: original.transactionId }),
+    store.addTransaction({
+      originalTransactionId: originalTransaction.transactionId,
+    }),
   );
 
   assert.equal(installation.slotTotal, 8);

@@ -18,7 +18,7 @@ function buildQuery(source, fieldPath, sortFieldPaths = []) {
 }
 
 // The test backend passes every query and write of every emulator test to
-// these assertions. The cases show that they notice what is missing.
+// these assertions. These cases prove that the assertions can fail.
 for (const [description, query] of [
   ['an exempt field', buildQuery({ collectionId: 'certificates' }, 'label')],
   [

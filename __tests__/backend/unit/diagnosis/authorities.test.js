@@ -30,13 +30,16 @@ import {
 } from './support/repository.js';
 
 const otherRoot = createAuthority({ subject: { CN: 'Other Root' } });
-const upper = createAuthority({ subject: { CN: 'Upper' }, issuer: root });
-const lower = createAuthority({
+const upperIssuer = createAuthority({ subject: { CN: 'Upper' }, issuer: root });
+const lowerIssuer = createAuthority({
   subject: { CN: 'Lower' },
-  issuer: upper,
+  issuer: upperIssuer,
   issuerUrl: getUrl('upper'),
 });
-const lowerLeaf = createHostLeaf({ issuer: lower, issuerUrl: getUrl('lower') });
+const lowerLeaf = createHostLeaf({
+  issuer: lowerIssuer,
+  issuerUrl: getUrl('lower'),
+});
 
 function buildPkcs7Bundle(x509Certificates) {
   const signedData = new pkijs.SignedData({
@@ -55,29 +58,29 @@ function buildPkcs7Bundle(x509Certificates) {
 }
 
 for (const [format, body] of Object.entries({
-  DER: getDer(upper),
-  'PKCS #7': buildPkcs7Bundle([reissueAuthority(upper), upper]),
+  DER: getDer(upperIssuer),
+  'PKCS #7': buildPkcs7Bundle([reissueAuthority(upperIssuer), upperIssuer]),
 })) {
   test(`a missing second intermediate is named from its ${format} download`, async t => {
-    const result = await probeWithResources(t, [lowerLeaf, lower], {
+    const probeResult = await probeWithResources(t, [lowerLeaf, lowerIssuer], {
       upper: body,
     });
 
-    assertUntrusted(result, ['incompleteChain']);
+    assertUntrusted(probeResult, ['incompleteChain']);
     assert.match(
-      getHint(result, 'incompleteChain'),
+      getHint(probeResult, 'incompleteChain'),
       /the intermediate “Upper”/,
     );
   });
 }
 
 test('two missing intermediates are both named', async t => {
-  const result = await probeWithResources(t, [lowerLeaf], {
-    lower: getDer(lower),
-    upper: getDer(upper),
+  const probeResult = await probeWithResources(t, [lowerLeaf], {
+    lower: getDer(lowerIssuer),
+    upper: getDer(upperIssuer),
   });
 
-  assert.match(getHint(result, 'incompleteChain'), /“Lower” and “Upper”/);
+  assert.match(getHint(probeResult, 'incompleteChain'), /“Lower” and “Upper”/);
 });
 
 test('a downloaded root that is not trusted is named as unknownRoot', async t => {
@@ -86,15 +89,15 @@ test('a downloaded root that is not trusted is named as unknownRoot', async t =>
     issuerUrl: getUrl('root'),
   });
 
-  const result = await probeWithResources(t, [privateLeaf], {
+  const probeResult = await probeWithResources(t, [privateLeaf], {
     root: getDer(otherRoot),
   });
 
-  assertUntrusted(result, ['unknownRoot']);
-  assert.match(getHint(result, 'unknownRoot'), /“Other Root”/);
+  assertUntrusted(probeResult, ['unknownRoot']);
+  assert.match(getHint(probeResult, 'unknownRoot'), /“Other Root”/);
 });
 
-for (const [name, servedLeaf, resources] of [
+for (const [description, servedLeaf, resources] of [
   ['has no caIssuers URL', createHostLeaf({ issuer: otherRoot }), {}],
   ['has a failing caIssuers URL', lowerLeaf, {}],
   ['points at a web page', lowerLeaf, { lower: '<html></html>' }],
@@ -103,31 +106,39 @@ for (const [name, servedLeaf, resources] of [
     lowerLeaf,
     {
       lower: getDer(
-        createIntermediate({ subject: lower.subject, hasKeyIds: false }),
+        createIntermediate({ subject: lowerIssuer.subject, hasKeyIds: false }),
       ),
     },
   ],
   [
     'points at a malformed issuer',
     lowerLeaf,
-    { lower: getDer(reissueAuthority(lower, { hasMalformedExtension: true })) },
+    {
+      lower: getDer(
+        reissueAuthority(lowerIssuer, { hasMalformedExtension: true }),
+      ),
+    },
   ],
 ]) {
-  test(`the hint names both causes when a lone leaf ${name}`, async t => {
-    const result = await probeWithResources(t, [servedLeaf], resources);
+  test(`the hint names both causes when a leaf without a chain ${description}`, async t => {
+    const probeResult = await probeWithResources(t, [servedLeaf], resources);
 
     assert.match(
-      getHint(result, 'incompleteChain'),
+      getHint(probeResult, 'incompleteChain'),
       /its intermediate, or a private authority/,
     );
   });
 }
 
 test('a named missing intermediate stays named when its URL fails', async t => {
-  const repository = await startRepository(t, { upper: getDer(upper) });
-  const { checkHost } = await startProber(t, [serveChain([lowerLeaf, lower])], {
-    repository,
-  });
+  const repository = await startRepository(t, { upper: getDer(upperIssuer) });
+  const { checkHost } = await startProber(
+    t,
+    [serveChain([lowerLeaf, lowerIssuer])],
+    {
+      repository,
+    },
+  );
   await checkHost();
   delete repository.resources.upper;
 
@@ -139,9 +150,11 @@ test('a named missing intermediate stays named when its URL fails', async t => {
 const distrustedRoot = { ...root, distrustAfter: getTimeInDays(-20) };
 
 test('a leaf issued after the distrust date of its root is untrusted', async t => {
-  const result = await probeChain(t, validChain, { roots: [distrustedRoot] });
+  const probeResult = await probeChain(t, validChain, {
+    roots: [distrustedRoot],
+  });
 
-  assertUntrusted(result, ['distrustedRoot']);
+  assertUntrusted(probeResult, ['distrustedRoot']);
 });
 
 test('a leaf issued before the distrust date of its root is ok', async t => {
@@ -153,25 +166,25 @@ test('a leaf issued before the distrust date of its root is ok', async t => {
 test('a cross-sign leads from a distrusted root to a trusted one', async t => {
   const chain = [...validChain, reissueAuthority(root, { issuer: otherRoot })];
 
-  const result = await probeChain(t, chain, {
+  const probeResult = await probeChain(t, chain, {
     roots: [distrustedRoot, otherRoot],
   });
 
-  assertOk(result);
-  assertPath(result, [...chain, otherRoot]);
+  assertOk(probeResult);
+  assertPath(probeResult, [...chain, otherRoot]);
 });
 
 const droppedCopy = reissueAuthority(intermediate, { issuer: otherRoot });
 
-for (const [name, issuers] of Object.entries({
+for (const [description, issuers] of Object.entries({
   before: [droppedCopy, intermediate],
   'with its root before': [droppedCopy, otherRoot, intermediate],
   after: [intermediate, droppedCopy],
 })) {
-  test(`a path to a dropped root ${name} a trusted path is ok`, async t => {
-    const result = await probeChain(t, [leaf, ...issuers]);
+  test(`a path to a dropped root ${description} a trusted path is ok`, async t => {
+    const probeResult = await probeChain(t, [leaf, ...issuers]);
 
-    assertOk(result);
-    assertPath(result, [...validChain, root]);
+    assertOk(probeResult);
+    assertPath(probeResult, [...validChain, root]);
   });
 }

@@ -12,11 +12,11 @@ import {
 import { startDnsServer } from './support/dnsServer.js';
 import { serveChain, startProber } from './support/probe.js';
 
-const PARENT = 'example.com';
-const OWN = ['issue', 'letsencrypt.org'];
-const OTHER = ['issue', 'pki.goog'];
-const FORBIDDING_ZONE = { [PARENT]: { caa: [OTHER] } };
-const WILDCARD = { sans: [`*.${PARENT}`] };
+const PARENT_DOMAIN = 'example.com';
+const OWN_ISSUER_RECORD = ['issue', 'letsencrypt.org'];
+const OTHER_ISSUER_RECORD = ['issue', 'pki.goog'];
+const FORBIDDING_ZONE = { [PARENT_DOMAIN]: { caa: [OTHER_ISSUER_RECORD] } };
+const WILDCARD_OPTIONS = { sans: [`*.${PARENT_DOMAIN}`] };
 const knownIssuer = createIntermediate({
   subject: { O: "Let's Encrypt", CN: 'E1' },
 });
@@ -39,20 +39,23 @@ async function checkZone(
   return { ...(await checkHost()), queryCount: resolveCaa.mock.callCount() };
 }
 
-for (const [name, zone, expectedRecord, leafOptions] of [
+for (const [description, zone, expectedRecord, leafOptions] of [
   [
     'a parent allows only another authority',
     FORBIDDING_ZONE,
-    `${PARENT}. CAA 0 issue`,
+    `${PARENT_DOMAIN}. CAA 0 issue`,
   ],
   [
     'a parent allows nobody',
-    { [PARENT]: { caa: [['issue', ';']] } },
-    `${PARENT}. CAA 0 issue`,
+    { [PARENT_DOMAIN]: { caa: [['issue', ';']] } },
+    `${PARENT_DOMAIN}. CAA 0 issue`,
   ],
   [
     'the host overrides its parent',
-    { [HOST]: { caa: [OTHER] }, [PARENT]: { caa: [OWN] } },
+    {
+      [HOST]: { caa: [OTHER_ISSUER_RECORD] },
+      [PARENT_DOMAIN]: { caa: [OWN_ISSUER_RECORD] },
+    },
     `${HOST}. CAA 0 issue`,
   ],
   [
@@ -60,31 +63,31 @@ for (const [name, zone, expectedRecord, leafOptions] of [
     {
       [HOST]: { cname: 'cdn.example.net' },
       'cdn.example.net': {},
-      'example.net': { caa: [OWN] },
+      'example.net': { caa: [OWN_ISSUER_RECORD] },
       ...FORBIDDING_ZONE,
     },
-    `${PARENT}. CAA 0 issue`,
+    `${PARENT_DOMAIN}. CAA 0 issue`,
   ],
   [
     'issuewild forbids a wildcard',
-    { [PARENT]: { caa: [OWN, ['issuewild', ';']] } },
-    `${PARENT}. CAA 0 issuewild`,
-    WILDCARD,
+    { [PARENT_DOMAIN]: { caa: [OWN_ISSUER_RECORD, ['issuewild', ';']] } },
+    `${PARENT_DOMAIN}. CAA 0 issuewild`,
+    WILDCARD_OPTIONS,
   ],
   [
     'only the host allows a wildcard above it',
-    { [HOST]: { caa: [OWN] }, ...FORBIDDING_ZONE },
-    `${PARENT}. CAA 0 issue`,
-    WILDCARD,
+    { [HOST]: { caa: [OWN_ISSUER_RECORD] }, ...FORBIDDING_ZONE },
+    `${PARENT_DOMAIN}. CAA 0 issue`,
+    WILDCARD_OPTIONS,
   ],
   [
     'the leaf has expired',
     FORBIDDING_ZONE,
-    `${PARENT}. CAA 0 issue`,
+    `${PARENT_DOMAIN}. CAA 0 issue`,
     { notAfter: getTimeInDays(-1) },
   ],
 ]) {
-  test(`the alert gives the record to add when ${name}`, async t => {
+  test(`the alert gives the record to add when ${description}`, async t => {
     const { events } = await checkZone(t, zone, leafOptions);
 
     assert.equal(
@@ -94,14 +97,18 @@ for (const [name, zone, expectedRecord, leafOptions] of [
   });
 }
 
-for (const [name, zone] of Object.entries({
+for (const [description, zone] of Object.entries({
   'there are no records': {},
-  'the issuer is one of several': { [PARENT]: { caa: [OTHER, OWN] } },
+  'the issuer is one of several': {
+    [PARENT_DOMAIN]: { caa: [OTHER_ISSUER_RECORD, OWN_ISSUER_RECORD] },
+  },
   'the issuer has parameters': {
-    [PARENT]: { caa: [OTHER, ['ISSUE', ' LetsEncrypt.org ; a=b']] },
+    [PARENT_DOMAIN]: {
+      caa: [OTHER_ISSUER_RECORD, ['ISSUE', ' LetsEncrypt.org ; a=b']],
+    },
   },
   'the host allows what its parent forbids': {
-    [HOST]: { caa: [OWN] },
+    [HOST]: { caa: [OWN_ISSUER_RECORD] },
     ...FORBIDDING_ZONE,
   },
   'the closest records restrict nothing': {
@@ -110,30 +117,32 @@ for (const [name, zone] of Object.entries({
   },
   'a CNAME target allows the issuer': {
     [HOST]: { cname: 'cdn.example.net' },
-    'cdn.example.net': { caa: [OWN] },
+    'cdn.example.net': { caa: [OWN_ISSUER_RECORD] },
     ...FORBIDDING_ZONE,
   },
-  'only wildcards are forbidden': { [PARENT]: { caa: [['issuewild', ';']] } },
+  'only wildcards are forbidden': {
+    [PARENT_DOMAIN]: { caa: [['issuewild', ';']] },
+  },
   'a query fails': { [HOST]: { error: 'SERVFAIL' }, ...FORBIDDING_ZONE },
 })) {
-  test(`there is no finding when ${name}`, async t => {
+  test(`there is no finding when ${description}`, async t => {
     assert.deepEqual((await checkZone(t, zone)).certificate.findings, []);
   });
 }
 
 test('an unknown critical tag forbids every issuer', async t => {
   const { events } = await checkZone(t, {
-    [PARENT]: { caa: [OWN, ['future', 'x', 128]] },
+    [PARENT_DOMAIN]: { caa: [OWN_ISSUER_RECORD, ['future', 'x', 128]] },
   });
 
   assert.match(events[0].hint, /remove the critical “future” record/);
 });
 
-for (const [name, leafOptions] of Object.entries({
+for (const [description, leafOptions] of Object.entries({
   'a leaf that is not expiring': { notAfter: getTimeInDays(60) },
   'an unknown issuer': { issuer: intermediate },
 })) {
-  test(`CAA is not looked up for ${name}`, async t => {
+  test(`CAA is not looked up for ${description}`, async t => {
     assert.equal(
       (await checkZone(t, FORBIDDING_ZONE, leafOptions)).queryCount,
       0,

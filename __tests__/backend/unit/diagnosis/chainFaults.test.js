@@ -23,154 +23,162 @@ const privateRoot = createAuthority();
 const privateIssuer = createIntermediate({ issuer: privateRoot });
 const lastAllowedIssuer = createAuthority({ issuer: root, pathLength: 0 });
 
-/** Each fault has the leaf's issuer, its options and what follows the leaf. */
+/** issuer signs the leaf, which is served with servedIssuers and extraIssuers. */
 const FAULTS = [
-  { name: 'only the leaf', finding: 'incompleteChain', served: [] },
   {
-    name: 'an unrelated intermediate',
+    description: 'only the leaf',
     finding: 'incompleteChain',
-    served: [createAuthority({ issuer: root })],
+    servedIssuers: [],
   },
   {
-    name: 'an intermediate with the right name and another key',
+    description: 'an unrelated intermediate',
     finding: 'incompleteChain',
-    served: [createIntermediate()],
+    servedIssuers: [createAuthority({ issuer: root })],
   },
   {
-    name: 'an intermediate with another key and no key identifier',
+    description: 'an intermediate with the right name and another key',
+    finding: 'incompleteChain',
+    servedIssuers: [createIntermediate()],
+  },
+  {
+    description: 'an intermediate with another key and no key identifier',
     finding: 'invalidSignature',
-    served: [createIntermediate({ hasKeyIds: false })],
+    servedIssuers: [createIntermediate({ hasKeyIds: false })],
   },
   {
-    name: 'an unserved private root',
+    description: 'an unserved private root',
     finding: 'unknownRoot',
     issuer: privateIssuer,
   },
   {
-    name: 'a served private root',
+    description: 'a served private root',
     finding: 'unknownRoot',
     issuer: privateIssuer,
-    served: [privateIssuer, privateRoot],
+    servedIssuers: [privateIssuer, privateRoot],
   },
   {
-    name: 'a private root with the name of a trusted root',
+    description: 'a private root with the name of a trusted root',
     finding: 'unknownRoot',
     issuer: createIntermediate({
       issuer: createAuthority({ subject: root.subject }),
     }),
   },
   {
-    name: 'a missing second intermediate',
+    description: 'a missing second intermediate',
     finding: 'unknownRoot',
     issuer: createAuthority({ issuer: intermediate }),
   },
   {
-    name: 'a forged leaf',
+    description: 'a forged leaf',
     finding: 'invalidSignature',
     leafOptions: { isSignatureForged: true },
   },
   {
-    name: 'a forged intermediate',
+    description: 'a forged intermediate',
     finding: 'invalidSignature',
     issuer: createIntermediate({ isSignatureForged: true }),
   },
   {
-    name: 'an issuer that is not a CA',
+    description: 'an issuer that is not a CA',
     finding: 'unauthorizedIssuer',
     issuer: createIntermediate({ isAuthority: false }),
   },
   {
-    name: 'an issuer without keyCertSign',
+    description: 'an issuer without keyCertSign',
     finding: 'unauthorizedIssuer',
     issuer: createIntermediate({ keyUsages: ['digitalSignature'] }),
   },
   {
-    name: 'an exceeded path length',
+    description: 'an exceeded path length',
     finding: 'unauthorizedIssuer',
     issuer: createIntermediate({ issuer: lastAllowedIssuer }),
-    extras: [lastAllowedIssuer],
+    extraIssuers: [lastAllowedIssuer],
   },
   {
-    name: 'a name that is not permitted',
+    description: 'a name that is not permitted',
     finding: 'unauthorizedIssuer',
     issuer: createIntermediate({ permittedNames: ['ample.com'] }),
   },
   {
-    name: 'an excluded name',
+    description: 'an excluded name',
     finding: 'unauthorizedIssuer',
     issuer: createIntermediate({ excludedNames: ['.example.com'] }),
   },
   {
-    name: 'an excluded host under a wildcard',
+    description: 'an excluded host under a wildcard',
     finding: 'unauthorizedIssuer',
     issuer: createIntermediate({ excludedNames: [HOST] }),
     leafOptions: { sans: ['*.example.com'] },
   },
   {
-    name: 'a leaf for clients',
+    description: 'a leaf for clients',
     finding: 'wrongKeyUsage',
     leafOptions: { extendedKeyUsages: ['clientAuth'] },
   },
   {
-    name: 'an intermediate for clients',
+    description: 'an intermediate for clients',
     finding: 'wrongKeyUsage',
     issuer: createIntermediate({ extendedKeyUsages: ['clientAuth'] }),
   },
   {
-    name: 'an unknown critical extension in the leaf',
+    description: 'an unknown critical extension in the leaf',
     finding: 'unknownCriticalExtension',
     leafOptions: { hasUnknownCriticalExtension: true },
   },
   {
-    name: 'an unknown critical extension in the intermediate',
+    description: 'an unknown critical extension in the intermediate',
     finding: 'unknownCriticalExtension',
     issuer: createIntermediate({ hasUnknownCriticalExtension: true }),
   },
   {
-    name: 'an expired intermediate',
+    description: 'an expired intermediate',
     finding: 'intermediateExpired',
     issuer: createIntermediate({ notAfter: getTimeInDays(-2) }),
   },
   {
-    name: 'an intermediate that is not yet valid',
+    description: 'an intermediate that is not yet valid',
     finding: 'notYetValid',
     issuer: createIntermediate({ notBefore: getTimeInDays(2) }),
   },
   {
-    name: 'a SHA-1 leaf',
+    description: 'a SHA-1 leaf',
     finding: 'weakSignature',
     leafOptions: { hash: 'sha1' },
   },
   {
-    name: 'an MD5 leaf',
+    description: 'an MD5 leaf',
     finding: 'weakSignature',
     issuer: createIntermediate({ key: RSA_KEY }),
     leafOptions: { hash: 'md5' },
   },
   {
-    name: 'a SHA-1 intermediate',
+    description: 'a SHA-1 intermediate',
     finding: 'weakSignature',
     issuer: createIntermediate({ hash: 'sha1' }),
   },
 ];
 
 function createFaultyChain(fault, leafOptions) {
-  const { issuer = intermediate, served = [issuer], extras = [] } = fault;
+  const {
+    issuer = intermediate,
+    servedIssuers = [issuer],
+    extraIssuers = [],
+  } = fault;
   const [faultyLeaf] = createChain([issuer], {
     ...fault.leafOptions,
     ...leafOptions,
   });
-  return [faultyLeaf, ...served, ...extras];
+  return [faultyLeaf, ...servedIssuers, ...extraIssuers];
 }
 
 for (const fault of FAULTS) {
-  test(`${fault.name} is untrusted with ${fault.finding}`, async t => {
-    const result = await probeChain(t, createFaultyChain(fault));
+  test(`${fault.description} is untrusted with ${fault.finding}`, async t => {
+    const probeResult = await probeChain(t, createFaultyChain(fault));
 
-    assertUntrusted(result, [fault.finding]);
+    assertUntrusted(probeResult, [fault.finding]);
   });
 
-  test(`${fault.name} is found behind an expired leaf`, async t => {
+  test(`${fault.description} is found behind an expired leaf`, async t => {
     const chain = createFaultyChain(fault, { notAfter: getTimeInDays(-1) });
 
     assertVerdict(await probeChain(t, chain), {
@@ -180,11 +188,11 @@ for (const fault of FAULTS) {
     });
   });
 
-  test(`${fault.name} is found without a verdict from OpenSSL`, async t => {
-    const result = await probeChain(t, createFaultyChain(fault), {
+  test(`${fault.description} is found without a verdict from OpenSSL`, async t => {
+    const probeResult = await probeChain(t, createFaultyChain(fault), {
       serverOptions: ABORTED_HANDSHAKE,
     });
 
-    assertUntrusted(result, [fault.finding, 'clientCertificateRequired']);
+    assertUntrusted(probeResult, [fault.finding, 'clientCertificateRequired']);
   });
 }

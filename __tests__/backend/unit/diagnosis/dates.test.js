@@ -32,10 +32,10 @@ function probeUnderRoot(t, notAfter) {
 }
 
 test('a healthy chain expires with its leaf', async t => {
-  const result = await probeChain(t, validChain);
+  const probeResult = await probeChain(t, validChain);
 
-  assert.equal(result.firstToExpire.expiresAt, leaf.notAfter);
-  assert.equal(result.firstToExpire.expiringIntermediate, null);
+  assert.equal(probeResult.firstToExpire.expiresAt, leaf.notAfter);
+  assert.equal(probeResult.firstToExpire.expiringIntermediate, null);
 });
 
 test('a leaf that is not yet valid is untrusted', async t => {
@@ -43,40 +43,40 @@ test('a leaf that is not yet valid is untrusted', async t => {
 });
 
 test('an intermediate that expires before the leaf sets expiresAt', async t => {
-  const result = await probeChain(t, createChain([expiringIssuer]));
+  const probeResult = await probeChain(t, createChain([expiringIssuer]));
 
-  assertVerdict(result, {
+  assertVerdict(probeResult, {
     status: 'expiring',
     findings: ['intermediateExpiresBeforeLeaf'],
   });
-  assert.equal(result.firstToExpire.expiresAt, expiringIssuer.notAfter);
+  assert.equal(probeResult.firstToExpire.expiresAt, expiringIssuer.notAfter);
 });
 
 test('the reminder names an expiring intermediate', async t => {
-  const result = await probeChain(t, createChain([expiringIssuer]));
+  const probeResult = await probeChain(t, createChain([expiringIssuer]));
 
-  const [reminder] = evaluateFirstCheck(result).events;
+  const [reminder] = evaluateFirstCheck(probeResult).events;
 
   assert.match(reminder.message, /Expiring CA.*5 days/);
 });
 
 test('an expiring root is named', async t => {
-  const result = await probeUnderRoot(t, getTimeInDays(5));
+  const probeResult = await probeUnderRoot(t, getTimeInDays(5));
 
-  assertVerdict(result, {
+  assertVerdict(probeResult, {
     status: 'expiring',
     findings: ['intermediateExpiresBeforeLeaf'],
   });
-  assert.equal(result.firstToExpire.expiringIntermediate, 'Old Root');
+  assert.equal(probeResult.firstToExpire.expiringIntermediate, 'Old Root');
 });
 
 test('an expired root is untrusted', async t => {
-  const result = await probeUnderRoot(t, getTimeInDays(-1));
+  const probeResult = await probeUnderRoot(t, getTimeInDays(-1));
 
-  assertUntrusted(result, ['intermediateExpired']);
+  assertUntrusted(probeResult, ['intermediateExpired']);
 });
 
-for (const [name, chain, nowMs, expected] of [
+for (const [description, chain, nowMs, expected] of [
   ['at notAfter', validChain, leaf.notAfter, []],
   ['just after notAfter', validChain, leaf.notAfter + 1, ['expired']],
   ['before notBefore', validChain, getTimeInDays(-11), ['notYetValid']],
@@ -88,7 +88,7 @@ for (const [name, chain, nowMs, expected] of [
     ['intermediateExpired'],
   ],
 ]) {
-  test(`date findings follow a nowMs ${name}`, async t => {
+  test(`date findings follow a nowMs ${description}`, async t => {
     const { findings } = await probeChain(t, chain, { nowMs });
 
     assert.deepEqual(findings, expected);

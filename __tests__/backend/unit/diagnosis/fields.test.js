@@ -84,15 +84,15 @@ for (const [key, hash, expected] of [
   test(`an ${expected[0]} chain is ok and reports its algorithms`, async t => {
     const chain = createChain([createIntermediate({ key })], { key, hash });
 
-    const result = await probeChain(t, chain);
+    const probeResult = await probeChain(t, chain);
 
-    const { keyAlgorithm, keyBits, signatureAlgorithm } = result.served;
-    assertOk(result);
+    const { keyAlgorithm, keyBits, signatureAlgorithm } = probeResult.served;
+    assertOk(probeResult);
     assert.deepEqual([keyAlgorithm, keyBits, signatureAlgorithm], expected);
   });
 }
 
-for (const [name, subject, expected] of [
+for (const [description, subject, expected] of [
   ['an empty subject', {}, { subject: '', subjectCN: null, name: HOST }],
   [
     'a non-ASCII subject',
@@ -123,14 +123,14 @@ for (const [name, subject, expected] of [
     { subject: 'O="Shop, CN=bank"', subjectCN: null, name: 'Shop, CN=bank' },
   ],
 ]) {
-  test(`a leaf with ${name} is ok and keeps its text`, async t => {
-    const result = await probeChain(
+  test(`a leaf with ${description} is ok and keeps its text`, async t => {
+    const probeResult = await probeChain(
       t,
       createChain([intermediate], { subject }),
     );
 
-    const { served } = result;
-    assertOk(result);
+    const { served } = probeResult;
+    assertOk(probeResult);
     assert.deepEqual(
       {
         subject: served.subject,
@@ -164,10 +164,10 @@ test('a leaf with 1,000 SANs is ok and lists them all', async t => {
   );
   const chain = createChain([intermediate], { sans });
 
-  const result = await probeChain(t, chain, { host: sans.at(-1) });
+  const probeResult = await probeChain(t, chain, { host: sans.at(-1) });
 
-  assertOk(result);
-  assert.deepEqual(result.served.sans, sans);
+  assertOk(probeResult);
+  assert.deepEqual(probeResult.served.sans, sans);
 });
 
 /** Checks firstChain, then secondChain with the record of the first check. */
@@ -176,17 +176,21 @@ async function probeTwice(t, firstChain, secondChain) {
   const { prober } = await startProber(t, [
     socket => serveChain(chain)(socket),
   ]);
-  const first = await prober.probeEndpoint(createRecord(), Date.now());
+  const firstResult = await prober.probeEndpoint(createRecord(), Date.now());
   chain = secondChain;
-  const { certificate } = evaluateFirstCheck(first);
-  return [first, await prober.probeEndpoint(certificate, Date.now())];
+  const { certificate } = evaluateFirstCheck(firstResult);
+  return [firstResult, await prober.probeEndpoint(certificate, Date.now())];
 }
 
 test('an unchanged certificate gives the same result again', async t => {
-  const [first, second] = await probeTwice(t, validChain, validChain);
+  const [firstResult, secondResult] = await probeTwice(
+    t,
+    validChain,
+    validChain,
+  );
 
-  assert.deepEqual(second.served, {
-    ...first.served,
+  assert.deepEqual(secondResult.served, {
+    ...firstResult.served,
     unusedCertificates: null,
   });
 });
@@ -194,14 +198,17 @@ test('an unchanged certificate gives the same result again', async t => {
 test('the second check reports a replaced certificate', async t => {
   const newLeaf = createHostLeaf({ key: { type: 'ed25519' } });
 
-  const [, second] = await probeTwice(t, validChain, [newLeaf, intermediate]);
+  const [, secondResult] = await probeTwice(t, validChain, [
+    newLeaf,
+    intermediate,
+  ]);
 
-  assert.equal(second.served.sha256, newLeaf.sha256);
-  assert.equal(second.served.keyAlgorithm, 'Ed25519');
+  assert.equal(secondResult.served.sha256, newLeaf.sha256);
+  assert.equal(secondResult.served.keyAlgorithm, 'Ed25519');
 });
 
 test('the second check reports a chain that broke under the same leaf', async t => {
-  const [, second] = await probeTwice(t, validChain, [leaf]);
+  const [, secondResult] = await probeTwice(t, validChain, [leaf]);
 
-  assert.deepEqual(second.findings, ['incompleteChain']);
+  assert.deepEqual(secondResult.findings, ['incompleteChain']);
 });

@@ -35,7 +35,7 @@ for (const [host, san, expected] of [
   });
 }
 
-for (const [name, host, san] of [
+for (const [description, host, san] of [
   ['a wildcard', 'y.a.com', '*.a.com'],
   ['an uppercase SAN', HOST, 'WWW.EXAMPLE.COM'],
   ['punycode', parseEndpoint('bücher.example').host, 'xn--bcher-kva.example'],
@@ -43,14 +43,14 @@ for (const [name, host, san] of [
   ['an IPv4 SAN', '203.0.113.1', '203.0.113.1'],
   ['an IPv6 SAN', '2001:db8::a', '2001:0DB8:0:0:0:0:0:A'],
 ]) {
-  test(`a host that matches through ${name} is ok`, async t => {
+  test(`a host that matches through ${description} is ok`, async t => {
     const chain = createChain([intermediate], { sans: [san] });
 
     assertOk(await probeChain(t, chain, { host }));
   });
 }
 
-for (const [name, host, sans] of [
+for (const [description, host, sans] of [
   ['a CN with no SAN', HOST, []],
   ['a CN beside other SANs', HOST, ['other.example.com']],
   ['a partial wildcard', 'foo.a.com', ['f*.a.com']],
@@ -60,7 +60,7 @@ for (const [name, host, sans] of [
   ['a URI SAN', HOST, [{ uniformResourceIdentifier: `a:b, DNS:${HOST}` }]],
   ['an IP address in a DNS SAN', '203.0.113.1', [{ dNSName: '203.0.113.1' }]],
 ]) {
-  test(`${name} is a hostnameMismatch`, async t => {
+  test(`${description} is a hostnameMismatch`, async t => {
     const chain = createChain([intermediate], { subject: { CN: host }, sans });
 
     assertVerdict(await probeChain(t, chain, { host }), {
@@ -81,8 +81,8 @@ test('SANs with special characters keep their text', async t => {
 
 test('a server that selects by SNI serves the certificate of the host', async t => {
   const context = tls.createSecureContext(getServerCredentials(validChain));
-  const SNICallback = (name, callback) =>
-    callback(null, name === HOST ? context : null);
+  const SNICallback = (serverName, callback) =>
+    callback(null, serverName === HOST ? context : null);
   const defaultChain = [createLeaf({ sans: ['default.example.net'] })];
 
   assertOk(
@@ -91,13 +91,16 @@ test('a server that selects by SNI serves the certificate of the host', async t 
 });
 
 const REJECT_SNI = {
-  SNICallback: (name, callback) => callback(new Error(`unknown name ${name}`)),
+  SNICallback: (serverName, callback) =>
+    callback(new Error(`unknown name ${serverName}`)),
 };
 
 test('a server that rejects the SNI name fails the handshake', async t => {
-  const result = await probeChain(t, validChain, { serverOptions: REJECT_SNI });
+  const probeResult = await probeChain(t, validChain, {
+    serverOptions: REJECT_SNI,
+  });
 
-  assertFailure(result, 'handshake');
+  assertFailure(probeResult, 'handshake');
 });
 
 test('no SNI is sent for an IP address', async t => {

@@ -44,21 +44,21 @@ for (const status of ['good', 'revoked', 'unknown']) {
 }
 
 test('the response of a delegated responder counts', async t => {
-  const result = await probeWithResponse(t, {
+  const probeResult = await probeWithResponse(t, {
     ...REVOKED,
     signer: createResponder(),
   });
 
-  assertRevocationStatus(result, 'revoked');
+  assertRevocationStatus(probeResult, 'revoked');
 });
 
 test('the hint gives the date and the reason', async t => {
-  const result = await probeWithResponse(t, REVOKED);
+  const probeResult = await probeWithResponse(t, REVOKED);
 
-  assert.match(getHint(result, 'revoked'), /Dec 24, 2026 \(superseded\)/);
+  assert.match(getHint(probeResult, 'revoked'), /Dec 24, 2026 \(superseded\)/);
 });
 
-for (const [name, options] of Object.entries({
+for (const [description, options] of Object.entries({
   'signed with another key': { signer: createIntermediate() },
   'from a server certificate of the issuer': { signer: createHostLeaf() },
   'from a responder of another issuer': {
@@ -71,7 +71,7 @@ for (const [name, options] of Object.entries({
   'that is stale': { thisUpdate: getTimeInDays(-8) },
   'from the future': { thisUpdate: getTimeInDays(1) },
 })) {
-  test(`a response ${name} does not count`, async t => {
+  test(`a response ${description} does not count`, async t => {
     assertRevocationStatus(
       await probeWithResponse(t, { ...REVOKED, ...options }),
       'unknown',
@@ -80,11 +80,11 @@ for (const [name, options] of Object.entries({
 }
 
 test('an unsigned error response leaves the revocation unknown', async t => {
-  const result = await probeWithResources(t, ocspChain, {
+  const probeResult = await probeWithResources(t, ocspChain, {
     ocsp: TRY_LATER_RESPONSE,
   });
 
-  assertRevocationStatus(result, 'unknown');
+  assertRevocationStatus(probeResult, 'unknown');
 });
 
 test('the responder is asked when the CRL is unavailable', async t => {

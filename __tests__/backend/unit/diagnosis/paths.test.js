@@ -19,7 +19,7 @@ import { probeChain } from './support/probe.js';
 
 const EXPIRED = { notAfter: getTimeInDays(-30) };
 const expiredRoot = createAuthority(EXPIRED);
-const unrelated = createAuthority({ issuer: createAuthority() });
+const unrelatedAuthority = createAuthority({ issuer: createAuthority() });
 
 /** Returns issuerCount intermediates under root, the lowest first. */
 function createIssuers(issuerCount) {
@@ -30,11 +30,11 @@ function createIssuers(issuerCount) {
   return issuers;
 }
 
-for (const [name, served] of [
+for (const [description, servedIssuers] of [
   ['the root', [intermediate, root]],
   ['the root before the intermediate', [root, intermediate]],
-  ['an unrelated certificate first', [unrelated, intermediate]],
-  ['an unrelated certificate last', [intermediate, unrelated]],
+  ['an unrelated certificate first', [unrelatedAuthority, intermediate]],
+  ['an unrelated certificate last', [intermediate, unrelatedAuthority]],
   ['duplicates', [leaf, intermediate, intermediate, root, root]],
   [
     'an expired cross-sign',
@@ -73,13 +73,13 @@ for (const [name, served] of [
     ],
   ],
 ]) {
-  test(`a chain served with ${name} is ok and shows the verified path`, async t => {
-    const result = await probeChain(t, [leaf, ...served], {
+  test(`a chain served with ${description} is ok and shows the verified path`, async t => {
+    const probeResult = await probeChain(t, [leaf, ...servedIssuers], {
       roots: [root, expiredRoot],
     });
 
-    assertOk(result);
-    assertPath(result, [leaf, intermediate, root]);
+    assertOk(probeResult);
+    assertPath(probeResult, [leaf, intermediate, root]);
   });
 }
 
@@ -88,10 +88,10 @@ for (const issuerCount of [0, 2, 12]) {
     const issuers = createIssuers(issuerCount);
     const chain = [createHostLeaf({ issuer: issuers[0] ?? root }), ...issuers];
 
-    const result = await probeChain(t, chain);
+    const probeResult = await probeChain(t, chain);
 
-    assertOk(result);
-    assertPath(result, [...chain, root]);
+    assertOk(probeResult);
+    assertPath(probeResult, [...chain, root]);
   });
 }
 
@@ -105,13 +105,13 @@ for (const order of [
   test(`intermediates served in the order ${order} are put in path order`, async t => {
     const [orderedLeaf, ...issuers] = createChain(createIssuers(3));
 
-    const result = await probeChain(t, [
+    const probeResult = await probeChain(t, [
       orderedLeaf,
       ...order.map(index => issuers[index]),
     ]);
 
-    assertOk(result);
-    assertPath(result, [orderedLeaf, ...issuers, root]);
+    assertOk(probeResult);
+    assertPath(probeResult, [orderedLeaf, ...issuers, root]);
   });
 }
 
@@ -119,19 +119,19 @@ test('a cross-sign is followed when only the old root is trusted', async t => {
   const oldRoot = createAuthority();
   const chain = [...validChain, reissueAuthority(root, { issuer: oldRoot })];
 
-  const result = await probeChain(t, chain, { roots: [oldRoot] });
+  const probeResult = await probeChain(t, chain, { roots: [oldRoot] });
 
-  assertOk(result);
-  assertPath(result, [...chain, oldRoot]);
+  assertOk(probeResult);
+  assertPath(probeResult, [...chain, oldRoot]);
 });
 
 test('the valid one of two trusted copies of a root is the anchor', async t => {
   const roots = [reissueAuthority(root, EXPIRED), root];
 
-  const result = await probeChain(t, validChain, { roots });
+  const probeResult = await probeChain(t, validChain, { roots });
 
-  assertOk(result);
-  assertPath(result, [...validChain, root]);
+  assertOk(probeResult);
+  assertPath(probeResult, [...validChain, root]);
 });
 
 test('an issuer name matches in any letter case', async t => {
@@ -140,13 +140,13 @@ test('an issuer name matches in any letter case', async t => {
     subject: { O: 'ISSUER  INC', CN: 'intermediate' },
   };
 
-  const result = await probeChain(t, [
+  const probeResult = await probeChain(t, [
     createHostLeaf({ issuer }),
     root,
     intermediate,
   ]);
 
-  assertOk(result);
+  assertOk(probeResult);
 });
 
 test('a served private root has the role anchor and the finding', async t => {
@@ -160,10 +160,13 @@ test('a served private root has the role anchor and the finding', async t => {
 });
 
 test('the search ends on authorities that cross-sign each other', async t => {
-  const [first, second] = [createAuthority(), createAuthority()];
+  const [firstAuthority, secondAuthority] = [
+    createAuthority(),
+    createAuthority(),
+  ];
   const crossSigns = Array.from({ length: 12 }, () => [
-    reissueAuthority(first, { issuer: second }),
-    reissueAuthority(second, { issuer: first }),
+    reissueAuthority(firstAuthority, { issuer: secondAuthority }),
+    reissueAuthority(secondAuthority, { issuer: firstAuthority }),
   ]).flat();
 
   assertUntrusted(await probeChain(t, createChain(crossSigns)), [
@@ -180,9 +183,12 @@ function corruptPublicKey({ pem, spki }) {
 }
 
 test('an intermediate with an unreadable key counts as missing', async t => {
-  const result = await probeChain(t, [leaf, corruptPublicKey(intermediate)]);
+  const probeResult = await probeChain(t, [
+    leaf,
+    corruptPublicKey(intermediate),
+  ]);
 
-  assertUntrusted(result, ['incompleteChain']);
+  assertUntrusted(probeResult, ['incompleteChain']);
 });
 
 test('a superfluous certificate with an unreadable key is ignored', async t => {

@@ -127,7 +127,7 @@ test('a mismatch is listed once after the intermediate has expired too', () => {
   );
 });
 
-for (const [name, fields, expected] of [
+for (const [description, fields, expected] of [
   [
     'the blocked port 25',
     { port: 25, failureReason: 'timeout' },
@@ -144,7 +144,7 @@ for (const [name, fields, expected] of [
     /by 203\.0\.113\.10 and 203\.0\.113\.12,/,
   ],
 ]) {
-  test(`the hint names ${name}`, () => {
+  test(`the hint names ${description}`, () => {
     assert.match(describeProblems(buildRecord(fields))[0].hint, expected);
   });
 }
@@ -166,7 +166,7 @@ for (const [faultyIndexes, expected] of [
   });
 }
 
-for (const [name, code, fields, expected] of [
+for (const [description, code, fields, expected] of [
   [
     'the outdated address',
     'renewalStalled',
@@ -189,7 +189,7 @@ for (const [name, code, fields, expected] of [
     /-connect '\[2001:db8::1\]:443' \\\n {2}<\/dev\/null$/,
   ],
 ]) {
-  test(`the ${code} command uses ${name}`, () => {
+  test(`the ${code} command uses ${description}`, () => {
     const { command } = getTroubleshootingGuide(code, buildRecord(fields));
 
     assert.match(command, expected);

@@ -7,7 +7,6 @@ import { getAlgorithms } from '../../../../functions/adapters/tls/certificates/a
 import { readFields } from '../../../../functions/adapters/tls/certificates/fields.js';
 import { getTrustFindings } from '../../../../functions/adapters/tls/chain/trustFindings.js';
 import { createTrustStore } from '../../../../functions/adapters/tls/chain/trustStore.js';
-import { parseCertdata } from '../../../../scripts/roots/parseCertdata.js';
 import { HOST, leaf } from './support/chains.js';
 
 function readPem(pem) {
@@ -20,14 +19,14 @@ test('every public root passes path validation as an anchor', () => {
   const trustStore = createTrustStore(MOZILLA_ROOTS);
   const leafFields = readPem(leaf.pem);
 
-  const rejected = roots.filter(
+  const rejectedRoots = roots.filter(
     root =>
       getTrustFindings([leafFields, root], 1, { trustStore, host: HOST })
         .length > 0,
   );
 
   assert.deepEqual(
-    rejected.map(root => root.name),
+    rejectedRoots.map(root => root.name),
     [],
   );
 });
@@ -55,44 +54,3 @@ for (const [name, expected] of [
     );
   });
 }
-
-function buildCertdata(serverTrust) {
-  const formatOctal = (attributeName, bytes) => {
-    const octets = Array.from(
-      Buffer.from(bytes),
-      byte => `\\${byte.toString(8).padStart(3, '0')}`,
-    );
-    return `${attributeName} MULTILINE_OCTAL\n${octets.join('')}\nEND`;
-  };
-  const identity = [
-    formatOctal('CKA_ISSUER', 'issuer'),
-    formatOctal('CKA_SERIAL_NUMBER', '1'),
-  ];
-  return [
-    'CKA_CLASS CK_OBJECT_CLASS CKO_CERTIFICATE',
-    'CKA_LABEL UTF8 "Example Root"',
-    ...identity,
-    formatOctal('CKA_VALUE', new X509Certificate(leaf.pem).raw),
-    formatOctal('CKA_NSS_SERVER_DISTRUST_AFTER', '241130235959Z'),
-    'CKA_CLASS CK_OBJECT_CLASS CKO_NSS_TRUST',
-    ...identity,
-    `CKA_TRUST_SERVER_AUTH CK_TRUST ${serverTrust}`,
-  ].join('\n');
-}
-
-test('parseCertdata reads a server root with its distrust date', () => {
-  assert.deepEqual(parseCertdata(buildCertdata('CKT_NSS_TRUSTED_DELEGATOR')), [
-    {
-      name: 'Example Root',
-      distrustAfter: '2024-11-30T23:59:59Z',
-      pem: leaf.pem,
-    },
-  ]);
-});
-
-test('parseCertdata skips a root that is not trusted for servers', () => {
-  assert.deepEqual(
-    parseCertdata(buildCertdata('CKT_NSS_MUST_VERIFY_TRUST')),
-    [],
-  );
-});

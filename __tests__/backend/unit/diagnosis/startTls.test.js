@@ -69,13 +69,13 @@ test('an LDAP response with 4-byte lengths, as in Active Directory, is read', as
   await assert.doesNotReject(negotiateStartTls(socket, 'ldap'));
 });
 
-for (const [name, protocol, response] of [
+for (const [description, protocol, response] of [
   ['a MySQL error packet', 'mysql', '\x0e\0\0\0\xffj\x04Not allowed'],
   ['a truncated MySQL greeting', 'mysql', '\x03\0\0\0\x0a8\0'],
   ['an empty LDAP message', 'ldap', '\x30\0'],
   ['an LDAP message with an invalid time', 'ldap', '\x30\x03\x18\x01x'],
 ]) {
-  test(`${name} fails with startTlsRefused`, async () => {
+  test(`${description} fails with startTlsRefused`, async () => {
     const socket = createFragmentedSocket(Buffer.from(response, 'latin1'));
 
     await assert.rejects(negotiateStartTls(socket, protocol), {
@@ -100,7 +100,7 @@ test('a complete SMTP server is read through STARTTLS', async t => {
   assertOk(await probeServers(t, [handleConnection], { port: 587 }));
 });
 
-for (const [name, handleConnection, findings] of [
+for (const [description, handleConnection, findings] of [
   [
     'a rejecting greeting',
     socket => socket.end('554 No service\r\n'),
@@ -121,18 +121,20 @@ for (const [name, handleConnection, findings] of [
   ],
   ['an endless greeting line', socket => socket.write('2'.repeat(200_000)), []],
 ]) {
-  test(`${name} fails the handshake`, async t => {
-    const result = await probeServers(t, [handleConnection], { port: 587 });
+  test(`${description} fails the handshake`, async t => {
+    const probeResult = await probeServers(t, [handleConnection], {
+      port: 587,
+    });
 
-    assertFailure(result, 'handshake', findings);
+    assertFailure(probeResult, 'handshake', findings);
   });
 }
 
 test('a mail server that never greets times out', async t => {
-  const result = await probeServers(t, [discardInput], {
+  const probeResult = await probeServers(t, [discardInput], {
     port: 587,
     timeoutMs: SHORT_TIMEOUT_MS,
   });
 
-  assertFailure(result, 'timeout');
+  assertFailure(probeResult, 'timeout');
 });

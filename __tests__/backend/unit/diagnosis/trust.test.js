@@ -28,9 +28,9 @@ test('a fault that only OpenSSL detects is chainRejected', async t => {
   });
   const sans = [HOST, { rfc822Name: 'admin@example.com' }];
 
-  const result = await probeChain(t, createChain([issuer], { sans }));
+  const probeResult = await probeChain(t, createChain([issuer], { sans }));
 
-  assertUntrusted(result, ['chainRejected']);
+  assertUntrusted(probeResult, ['chainRejected']);
 });
 
 for (const [range, expected] of [
@@ -74,12 +74,12 @@ test('constraints that the chain satisfies add no finding', async t => {
 });
 
 test('a self-signed, expired leaf for another name has all three findings', async t => {
-  const selfSigned = createLeaf({
+  const selfSignedLeaf = createLeaf({
     sans: ['other.example.net'],
     notAfter: getTimeInDays(-1),
   });
 
-  assertVerdict(await probeChain(t, [selfSigned]), {
+  assertVerdict(await probeChain(t, [selfSignedLeaf]), {
     status: 'expired',
     failureReason: 'selfSigned',
     findings: ['expired', 'selfSigned', 'hostnameMismatch'],
@@ -97,9 +97,9 @@ test('a self-signed leaf stays selfSigned when a trusted chain follows it', asyn
 });
 
 test('a self-signed leaf in the trust store is ok', async t => {
-  const selfSigned = createLeaf({ sans: [HOST] });
+  const selfSignedLeaf = createLeaf({ sans: [HOST] });
 
-  assertOk(await probeChain(t, [selfSigned], { roots: [selfSigned] }));
+  assertOk(await probeChain(t, [selfSignedLeaf], { roots: [selfSignedLeaf] }));
 });
 
 test('a SHA-1 signature on the root is ok', async t => {
@@ -127,9 +127,9 @@ test('a leaf that cannot be decoded fails with malformedCertificate', async t =>
 });
 
 test('an unrelated certificate that cannot be decoded is ignored', async t => {
-  const extra = createAuthority({ hasMalformedExtension: true });
+  const unusedAuthority = createAuthority({ hasMalformedExtension: true });
 
-  assertOk(await probeChain(t, [leaf, extra, intermediate]));
+  assertOk(await probeChain(t, [leaf, unusedAuthority, intermediate]));
 });
 
 test('each chain item carries the findings that it causes', async t => {

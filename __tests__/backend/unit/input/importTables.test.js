@@ -107,7 +107,7 @@ testImportCases(
       'a.test:443 b.test',
     ],
     [
-      'a long label in short',
+      'a long label truncated',
       `Host,Description\na.test,${'x'.repeat(81)}`,
       `a.test:443 ${'x'.repeat(79)}…`,
     ],

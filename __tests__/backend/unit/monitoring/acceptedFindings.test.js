@@ -6,7 +6,7 @@ import { describeProblems, editableFieldsSchema } from '@certleaf/domain';
 import { createLeaf } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
 
-const ACCEPTED = { acceptedFindings: ['selfSigned'] };
+const ACCEPTED_FIELDS = { acceptedFindings: ['selfSigned'] };
 
 function createSelfSignedLeaf(daysLeft, ...otherFindings) {
   return createLeaf({ daysLeft, findings: ['selfSigned', ...otherFindings] });
@@ -16,7 +16,7 @@ function createSelfSignedLeaf(daysLeft, ...otherFindings) {
 function acceptAfterAlert() {
   const monitor = createMonitor();
   monitor.checkHost(createSelfSignedLeaf(200));
-  monitor.editCertificate(ACCEPTED);
+  monitor.editCertificate(ACCEPTED_FIELDS);
   return monitor;
 }
 
@@ -62,7 +62,7 @@ test('accepting raises no recovered', () => {
   assert.deepEqual(monitor.getEventTypes(), ['invalid']);
 });
 
-test('undoing it before the next check repeats no alert', () => {
+test('undoing an acceptance before the next check repeats no alert', () => {
   const monitor = acceptAfterAlert();
 
   monitor.editCertificate({ acceptedFindings: [] });
@@ -72,7 +72,7 @@ test('undoing it before the next check repeats no alert', () => {
   assert.deepEqual(monitor.getEventTypes(), ['invalid']);
 });
 
-test('undoing it after a check alerts once more', () => {
+test('undoing an acceptance after a check alerts once more', () => {
   const monitor = acceptAfterAlert();
   monitor.runChecks(1, createSelfSignedLeaf(200));
 
@@ -83,7 +83,7 @@ test('undoing it after a check alerts once more', () => {
 });
 
 test('another finding alerts under its own name', () => {
-  const monitor = createMonitor(ACCEPTED);
+  const monitor = createMonitor(ACCEPTED_FIELDS);
 
   monitor.checkHost(createSelfSignedLeaf(200, 'hostnameMismatch'));
 
@@ -97,7 +97,7 @@ test('another finding alerts under its own name', () => {
 });
 
 test('describeProblems lists an accepted finding after advice', () => {
-  const monitor = createMonitor(ACCEPTED);
+  const monitor = createMonitor(ACCEPTED_FIELDS);
 
   monitor.checkHost(createSelfSignedLeaf(200, 'legacyTls'));
 
@@ -114,7 +114,7 @@ test('describeProblems lists an accepted finding after advice', () => {
 });
 
 test('the current snapshot is that of a fault which is not accepted', () => {
-  const monitor = createMonitor(ACCEPTED);
+  const monitor = createMonitor(ACCEPTED_FIELDS);
 
   monitor.checkHost(
     createSelfSignedLeaf(100),
@@ -126,7 +126,7 @@ test('the current snapshot is that of a fault which is not accepted', () => {
 });
 
 test('every reminder is still raised', () => {
-  const monitor = createMonitor(ACCEPTED);
+  const monitor = createMonitor(ACCEPTED_FIELDS);
 
   monitor.runDays(35, createSelfSignedLeaf(35));
 
@@ -134,7 +134,7 @@ test('every reminder is still raised', () => {
 });
 
 test('an outage and its end are still reported', () => {
-  const monitor = createMonitor(ACCEPTED);
+  const monitor = createMonitor(ACCEPTED_FIELDS);
 
   monitor.runChecks(4, null);
   monitor.runChecks(1, createSelfSignedLeaf(200));
@@ -144,7 +144,7 @@ test('an outage and its end are still reported', () => {
 });
 
 test('a renewal is still confirmed', () => {
-  const monitor = createMonitor({ ...ACCEPTED, proOwned: true });
+  const monitor = createMonitor({ ...ACCEPTED_FIELDS, proOwned: true });
   monitor.checkHost(createSelfSignedLeaf(20));
 
   monitor.runChecks(1, createSelfSignedLeaf(300));
@@ -152,7 +152,7 @@ test('a renewal is still confirmed', () => {
   assert.deepEqual(monitor.getEventTypes(), ['expiryReminder', 'renewed']);
 });
 
-test('an address that is expected to be unreachable holds back no renewal', () => {
+test('an address that is expected to be unreachable blocks no renewal', () => {
   const monitor = createMonitor({
     acceptedFindings: ['addressUnreachable'],
     proOwned: true,
@@ -166,7 +166,7 @@ test('an address that is expected to be unreachable holds back no renewal', () =
 });
 
 test('a server that a renewal missed is still marked', () => {
-  const monitor = createMonitor(ACCEPTED);
+  const monitor = createMonitor(ACCEPTED_FIELDS);
   const oldLeaf = createSelfSignedLeaf(20);
   monitor.checkHost(oldLeaf, oldLeaf);
 
@@ -176,7 +176,7 @@ test('a server that a renewal missed is still marked', () => {
 });
 
 test('the end of another incident does not call the certificate valid', () => {
-  const monitor = createMonitor(ACCEPTED);
+  const monitor = createMonitor(ACCEPTED_FIELDS);
   monitor.checkHost(createSelfSignedLeaf(-3));
 
   monitor.runChecks(1, createSelfSignedLeaf(300));

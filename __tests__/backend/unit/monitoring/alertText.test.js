@@ -83,8 +83,8 @@ test('recovered says when the certificate is still invalid', () => {
   const monitor = createMonitor();
   const leaf = createLeaf({ daysLeft: 80, findings: ['selfSigned'] });
 
-  [leaf, null, null, null, leaf].forEach(result =>
-    monitor.runChecks(1, result),
+  [leaf, null, null, null, leaf].forEach(servedLeaf =>
+    monitor.runChecks(1, servedLeaf),
   );
 
   assert.equal(

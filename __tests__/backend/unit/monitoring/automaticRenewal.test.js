@@ -76,7 +76,7 @@ for (const [lifetime, lifetimeMs, fields, expectedThresholds] of [
   });
 }
 
-test('turning it on after a reminder at 21 days left repeats none', () => {
+test('setting autoRenewEnabled after a reminder at 21 days left repeats none', () => {
   const monitor = createMonitor();
   const leaf = createLeaf({ daysLeft: 21, lifetimeMs: 90 * DAY_MS });
   monitor.checkHost(leaf);
@@ -87,7 +87,7 @@ test('turning it on after a reminder at 21 days left repeats none', () => {
   assert.deepEqual(monitor.getReminderThresholds(), [30]);
 });
 
-test('turning it on makes a certificate that is on time ok, and ends its watch', () => {
+test('setting autoRenewEnabled makes a certificate that is on time ok, and ends its watch', () => {
   const monitor = createMonitor({ proOwned: true });
   monitor.checkHost(createLeaf({ daysLeft: 5, lifetimeMs: 160 * HOUR_MS }));
 

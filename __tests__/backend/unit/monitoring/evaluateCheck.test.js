@@ -8,6 +8,7 @@ import { createMonitor } from './support/monitor.js';
 
 const LEAF = createLeaf({ daysLeft: 200 });
 const OTHER_LEAF = createLeaf({ daysLeft: 300 });
+const MISMATCHED_LEAF = { ...OTHER_LEAF, findings: ['hostnameMismatch'] };
 
 test('checks of an unchanged leaf write one snapshot', () => {
   const monitor = createMonitor();
@@ -39,10 +40,10 @@ for (const change of [
 
     monitor.runChecks(1, createLeaf({ daysLeft: 200, ...change }));
 
-    const [original, { id, firstSeenAt, checkedAt }] = monitor.snapshots;
+    const [firstSnapshot, { id, firstSeenAt, checkedAt }] = monitor.snapshots;
     assert.deepEqual(
       [id, firstSeenAt, checkedAt],
-      [original.id, START_MS, monitor.nowMs],
+      [firstSnapshot.id, START_MS, monitor.nowMs],
     );
   });
 }
@@ -81,13 +82,13 @@ test('statusSince is the first check that had the current status', () => {
 });
 
 test('two evaluations of the same record give an event the same id', () => {
-  const [first, second] = [createMonitor(), createMonitor()];
+  const [firstMonitor, secondMonitor] = [createMonitor(), createMonitor()];
   const leaf = createLeaf({ daysLeft: 5 });
 
-  first.checkHost(leaf);
-  second.runChecks(1, leaf);
+  firstMonitor.checkHost(leaf);
+  secondMonitor.runChecks(1, leaf);
 
-  assert.equal(first.events[0].id, second.events[0].id);
+  assert.equal(firstMonitor.events[0].id, secondMonitor.events[0].id);
 });
 
 test('events of the same type and time have distinct ids', () => {
@@ -106,4 +107,26 @@ test('recentChecks keeps the worst finding', () => {
   );
 
   assert.equal(monitor.certificate.recentChecks[0].finding, 'unknownRoot');
+});
+
+test('of the alerts of one check, the most urgent is the newest', () => {
+  const monitor = createMonitor();
+  monitor.runChecks(3, null);
+
+  monitor.runChecks(1, MISMATCHED_LEAF);
+
+  const [recoveredEvent] = monitor.getEvents('recovered');
+  assert.ok(
+    monitor.getEvents('invalid')[0].createdAt > recoveredEvent.createdAt,
+  );
+});
+
+test('a result whose probe started before the recorded one is dropped', () => {
+  const monitor = createMonitor();
+  monitor.checkHost(LEAF);
+  const { certificate } = monitor;
+
+  monitor.recordProbe([MISMATCHED_LEAF], { startedAt: monitor.nowMs - 1 });
+
+  assert.equal(monitor.certificate, certificate);
 });

@@ -5,10 +5,10 @@ import { DAY_MS } from '@certleaf/domain';
 import fc from 'fast-check';
 
 import {
-  certificateChange,
-  leaf,
+  certificateChangeArbitrary,
+  leafPoolArbitrary,
   RUN_OPTIONS,
-  settingsChange,
+  settingsChangeArbitrary,
 } from './support/arbitraries.js';
 import { createMonitor } from './support/monitor.js';
 
@@ -23,13 +23,13 @@ const SUMMARY_PATTERN_BY_FAULT = {
 const FAULTS = Object.keys(SUMMARY_PATTERN_BY_FAULT);
 
 /** Each step makes edits, then has two addresses serve a leaf each or time out. */
-const timeline = fc.record({
+const timelineArbitrary = fc.record({
   proOwned: fc.boolean(),
-  leaves: fc.tuple(leaf, leaf, leaf, fc.constant(null)),
+  leaves: leafPoolArbitrary,
   steps: fc.array(
     fc.record({
-      settingsChange,
-      certificateChange,
+      settingsChange: settingsChangeArbitrary,
+      certificateChange: certificateChangeArbitrary,
       action: fc.constantFrom(null, null, null, 'markRenewed', 'cancelWatch'),
       leafIndexes: fc.oneof(
         fc.nat(3).map(index => [index, index]),
@@ -99,7 +99,7 @@ function getChecks(input) {
 /** Calls assertCheck(check, earlierChecks) for each check outside a pause. */
 function testEachCheck(name, assertCheck) {
   test(name, () => {
-    const property = fc.property(timeline, input => {
+    const property = fc.property(timelineArbitrary, input => {
       const checks = getChecks(input).filter(({ paused }) => !paused);
       checks.forEach((check, index) =>
         assertCheck(check, checks.slice(0, index)),
@@ -136,14 +136,17 @@ testEachCheck(
 
     for (const fault of check.faults) {
       assert.ok(
-        checks.some(other => alertsFault(other, fault)),
+        checks.some(otherCheck => alertsFault(otherCheck, fault)),
         fault,
       );
     }
   },
 );
 
-/** Returns whether checks, none of which saw a fault, outlast the damping rule. */
+/**
+ * checks saw no fault. Returns whether both addresses answered one of them that
+ * was Check now, or came a day after the first answer.
+ */
 function provesFix(checks) {
   const [firstCheck] = checks.filter(({ answerCount }) => answerCount > 0);
   return checks.some(
@@ -158,7 +161,8 @@ testEachCheck(
     for (const fault of check.faults) {
       const cleanChecks = takeAfterLast(
         earlierChecks,
-        other => other.faults.includes(fault) || alertsFault(other, fault),
+        otherCheck =>
+          otherCheck.faults.includes(fault) || alertsFault(otherCheck, fault),
       );
 
       assert.ok(!provesFix(cleanChecks) || alertsFault(check, fault), fault);
@@ -175,7 +179,10 @@ testEachCheck(
         ({ answerCount, faults }) => answerCount > 0 && !faults.includes(fault),
       );
 
-      assert.ok(!faultyChecks.some(other => alertsFault(other, fault)), fault);
+      assert.ok(
+        !faultyChecks.some(otherCheck => alertsFault(otherCheck, fault)),
+        fault,
+      );
     }
   },
 );
@@ -193,14 +200,15 @@ testEachCheck(
   'a proven fix of the last fault is followed by recovered or renewed',
   (check, earlierChecks) => {
     const checks = [...earlierChecks, check];
-    const isFaulty = other =>
-      other.faults.length > 0 || hasEvent(other, 'expired');
+    const isFaulty = otherCheck =>
+      otherCheck.faults.length > 0 || hasEvent(otherCheck, 'expired');
     const cleanChecks = takeAfterLast(checks, isFaulty);
 
     if (checks.some(isFaulty) && provesFix(cleanChecks)) {
       assert.ok(
         cleanChecks.some(
-          other => claimsValid(other) || hasEvent(other, 'renewed'),
+          otherCheck =>
+            claimsValid(otherCheck) || hasEvent(otherCheck, 'renewed'),
         ),
       );
     }
@@ -217,7 +225,8 @@ testEachCheck(
 
     if (check.isFailureAlertDue) {
       assert.equal(
-        failedChecks.filter(other => hasEvent(other, 'checkFailing')).length,
+        failedChecks.filter(otherCheck => hasEvent(otherCheck, 'checkFailing'))
+          .length,
         1,
       );
     }
@@ -232,7 +241,7 @@ testEachCheck(
       ({ answerCount }) => answerCount > 0,
     );
 
-    if (failedChecks.some(other => hasEvent(other, 'checkFailing'))) {
+    if (failedChecks.some(otherCheck => hasEvent(otherCheck, 'checkFailing'))) {
       assert.equal(hasEvent(check, 'recovered'), check.answerCount > 0);
     }
   },

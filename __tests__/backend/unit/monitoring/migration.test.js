@@ -1,24 +1,16 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { DAY_MS, readCertificate } from '@certleaf/domain';
 
 import { createLeaf } from '../../support/probeResults.js';
+import { listReleasedDocuments } from '../../support/releasedDocuments.js';
 import { createMonitor } from './support/monitor.js';
-
-const RELEASED_DOCUMENTS = Object.values(
-  JSON.parse(
-    readFileSync(
-      new URL('../../../fixtures/1.0.0/firestore.json', import.meta.url),
-    ),
-  ),
-);
 
 /** Returns a monitor of the version 1 record of host, and the leaf that it last saw. */
 function openReleasedRecord(host, checkStateChanges) {
-  const record = RELEASED_DOCUMENTS.find(
-    fields => fields.checkState && fields.host === host,
+  const record = listReleasedDocuments('certificates').find(
+    fields => fields.host === host,
   );
   const monitor = createMonitor();
   monitor.certificate = readCertificate({

@@ -5,21 +5,22 @@ import { DAY_MS, forecastReminders, HOUR_MS } from '@certleaf/domain';
 import fc from 'fast-check';
 
 import {
-  certificateChange,
-  leaf,
+  certificateChangeArbitrary,
+  leafArbitrary,
+  leafPoolArbitrary,
   RUN_OPTIONS,
-  settingsChange,
+  settingsChangeArbitrary,
 } from './support/arbitraries.js';
 import { CHECK_DURATION_MS, createMonitor } from './support/monitor.js';
 
 /** Each step changes the settings, then serves one leaf or times out. */
-const timeline = fc.record({
+const timelineArbitrary = fc.record({
   proOwned: fc.boolean(),
-  leaves: fc.tuple(leaf, leaf, leaf, fc.constant(null)),
+  leaves: leafPoolArbitrary,
   steps: fc.array(
     fc.record({
-      settingsChange,
-      certificateChange,
+      settingsChange: settingsChangeArbitrary,
+      certificateChange: certificateChangeArbitrary,
       leafIndex: fc.nat(3),
       checkCount: fc.integer({ min: 1, max: 20 }),
     }),
@@ -91,7 +92,7 @@ function assertNoReminderRepeated(monitor) {
 }
 
 test('no monitored certificate passes a threshold unannounced', () => {
-  const property = fc.property(timeline, input => {
+  const property = fc.property(timelineArbitrary, input => {
     runTimeline(input, assertThresholdsAnnounced);
   });
 
@@ -99,7 +100,7 @@ test('no monitored certificate passes a threshold unannounced', () => {
 });
 
 test('no reminder follows one that went out at or below its threshold', () => {
-  const property = fc.property(timeline, input => {
+  const property = fc.property(timelineArbitrary, input => {
     runTimeline(input, assertNoReminderRepeated);
   });
 
@@ -108,9 +109,9 @@ test('no reminder follows one that went out at or below its threshold', () => {
 
 test('forecastReminders predicts the reminders of the scheduled checks', () => {
   const scenario = fc.record({
-    servedLeaf: leaf,
-    settings: settingsChange,
-    fields: certificateChange,
+    servedLeaf: leafArbitrary,
+    settings: settingsChangeArbitrary,
+    fields: certificateChangeArbitrary,
     startHour: fc.nat(23),
   });
   const property = fc.property(scenario, input => {
@@ -125,14 +126,14 @@ test('forecastReminders predicts the reminders of the scheduled checks', () => {
     const forecast = forecastReminders(monitor.certificate, monitor.settings);
     monitor.runDays(72, input.servedLeaf);
 
-    const raised = monitor.events
+    const raisedReminders = monitor.events
       .filter(event => event.threshold !== null)
       .map(({ type, threshold, createdAt }) => ({
         type,
         threshold,
         checkAt: createdAt - CHECK_DURATION_MS,
       }));
-    assert.deepEqual(forecast, raised);
+    assert.deepEqual(forecast, raisedReminders);
   });
 
   fc.assert(property, RUN_OPTIONS);

@@ -2,16 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createLeaf } from '../../support/probeResults.js';
-import { createMonitor } from './support/monitor.js';
+import { createMonitor, createProMonitor } from './support/monitor.js';
 
 const OLD_LEAF = createLeaf({ daysLeft: 25 });
 const NEW_LEAF = createLeaf({ daysLeft: 90 });
-
-function createWatchingMonitor(leaf = OLD_LEAF) {
-  const monitor = createMonitor({ proOwned: true });
-  monitor.checkHost(leaf);
-  return monitor;
-}
 
 test('a watch starts by itself at the largest reminder day', () => {
   const leaf = createLeaf({ daysLeft: 35 });
@@ -39,7 +33,7 @@ test('no watch starts without PRO', () => {
 });
 
 test('a new leaf with a later notAfter confirms the watch', () => {
-  const monitor = createWatchingMonitor();
+  const monitor = createProMonitor(OLD_LEAF);
 
   monitor.runChecks(1, NEW_LEAF);
 
@@ -62,7 +56,7 @@ for (const [replacement, leaves] of Object.entries({
   'a failed check': [null],
 })) {
   test(`${replacement} confirms nothing`, () => {
-    const monitor = createWatchingMonitor();
+    const monitor = createProMonitor(OLD_LEAF);
 
     monitor.runChecks(1, ...leaves);
 
@@ -76,7 +70,7 @@ test('renewing one of two leaves that expire together confirms nothing', () => {
     notAfter: OLD_LEAF.notAfter + 1000,
     keyAlgorithm: 'RSA',
   });
-  const monitor = createWatchingMonitor([OLD_LEAF, rsaLeaf]);
+  const monitor = createProMonitor([OLD_LEAF, rsaLeaf]);
 
   monitor.runChecks(1, [NEW_LEAF, rsaLeaf]);
 
@@ -84,7 +78,7 @@ test('renewing one of two leaves that expire together confirms nothing', () => {
 });
 
 test('a later leaf that has expired too confirms nothing', () => {
-  const monitor = createWatchingMonitor(createLeaf({ daysLeft: -10 }));
+  const monitor = createProMonitor(createLeaf({ daysLeft: -10 }));
 
   monitor.runChecks(1, createLeaf({ daysLeft: -5 }));
 
@@ -93,7 +87,7 @@ test('a later leaf that has expired too confirms nothing', () => {
 
 test('a revoked successor of a revoked leaf confirms nothing', () => {
   const findings = ['revoked'];
-  const monitor = createWatchingMonitor({ ...OLD_LEAF, findings });
+  const monitor = createProMonitor({ ...OLD_LEAF, findings });
 
   monitor.runChecks(1, { ...NEW_LEAF, findings });
 
@@ -102,7 +96,7 @@ test('a revoked successor of a revoked leaf confirms nothing', () => {
 
 test('a fault that the old leaf had too does not block the confirmation', () => {
   const findings = ['unknownRoot'];
-  const monitor = createWatchingMonitor(createLeaf({ daysLeft: 25, findings }));
+  const monitor = createProMonitor(createLeaf({ daysLeft: 25, findings }));
 
   monitor.runChecks(1, createLeaf({ daysLeft: 90, findings }));
 
@@ -114,7 +108,7 @@ for (const [dayCount, expectedState] of [
   [3, 'stalled'],
 ]) {
   test(`a watch is ${expectedState} after ${dayCount * 24} h without a renewal`, () => {
-    const monitor = createWatchingMonitor();
+    const monitor = createProMonitor(OLD_LEAF);
 
     monitor.runDays(dayCount, OLD_LEAF);
 
@@ -123,7 +117,7 @@ for (const [dayCount, expectedState] of [
 }
 
 test('an automatic watch stalls without an alert', () => {
-  const monitor = createWatchingMonitor();
+  const monitor = createProMonitor(OLD_LEAF);
 
   monitor.runDays(5, OLD_LEAF);
 
@@ -131,7 +125,7 @@ test('an automatic watch stalls without an alert', () => {
 });
 
 test('a stalled watch can still be confirmed', () => {
-  const monitor = createWatchingMonitor();
+  const monitor = createProMonitor(OLD_LEAF);
   monitor.runDays(5, OLD_LEAF);
 
   monitor.runChecks(1, NEW_LEAF);
@@ -140,7 +134,7 @@ test('a stalled watch can still be confirmed', () => {
 });
 
 test('renewed is raised once while a CDN alternates the old and the new leaf', () => {
-  const monitor = createWatchingMonitor();
+  const monitor = createProMonitor(OLD_LEAF);
 
   for (const leaf of [NEW_LEAF, OLD_LEAF, NEW_LEAF, OLD_LEAF, NEW_LEAF]) {
     monitor.runChecks(1, leaf);
@@ -149,8 +143,8 @@ test('renewed is raised once while a CDN alternates the old and the new leaf', (
   assert.equal(monitor.getEvents('renewed').length, 1);
 });
 
-test('renewed takes the place of recovered after an expiry', () => {
-  const monitor = createWatchingMonitor(createLeaf({ daysLeft: -2 }));
+test('renewed replaces recovered after an expiry', () => {
+  const monitor = createProMonitor(createLeaf({ daysLeft: -2 }));
 
   monitor.runChecks(2, NEW_LEAF);
 
@@ -158,7 +152,7 @@ test('renewed takes the place of recovered after an expiry', () => {
 });
 
 test('the next watch starts when the renewed leaf is due', () => {
-  const monitor = createWatchingMonitor();
+  const monitor = createProMonitor(OLD_LEAF);
 
   monitor.runDays(60, NEW_LEAF);
 
@@ -167,7 +161,7 @@ test('the next watch starts when the renewed leaf is due', () => {
 });
 
 test('an automatic watch ends when its leaf is no longer due', () => {
-  const monitor = createWatchingMonitor();
+  const monitor = createProMonitor(OLD_LEAF);
 
   monitor.editCertificate({ reminderDays: [5] });
   monitor.runChecks(1, OLD_LEAF);

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { formatOutdatedAddresses } from '@certleaf/domain';
 
 import { createLeaf } from '../../support/probeResults.js';
-import { createMonitor } from './support/monitor.js';
+import { runCheckSequence } from './support/monitor.js';
 
 const EXPIRED = createLeaf({ daysLeft: -2 });
 const EARLIER = createLeaf({ daysLeft: 15 });
@@ -14,13 +14,6 @@ const NEW = createLeaf({ daysLeft: 90 });
 const RSA = createLeaf({ daysLeft: 70, keyAlgorithm: 'RSA' });
 const SELF_SIGNED = createLeaf({ daysLeft: 900, findings: ['selfSigned'] });
 
-/** Runs one check per parameter, which lists the leaves by address. */
-function runChecks(...checks) {
-  const monitor = createMonitor({ proOwned: true });
-  checks.forEach(leaves => monitor.runChecks(1, ...leaves));
-  return monitor;
-}
-
 for (const [change, leaves] of Object.entries({
   'one server goes back to the old leaf': [OLD, NEW],
   'every server goes back to the old leaf': [OLD, OLD],
@@ -28,7 +21,7 @@ for (const [change, leaves] of Object.entries({
   'every server gets a self-signed leaf': [SELF_SIGNED, SELF_SIGNED],
 })) {
   test(`a confirmed watch reopens when ${change}`, () => {
-    const monitor = runChecks([OLD, OLD], [NEW, NEW], leaves, leaves);
+    const monitor = runCheckSequence([[OLD, OLD], [NEW, NEW], leaves, leaves]);
 
     assert.equal(monitor.getWatchState(), 'watching');
     assert.deepEqual(monitor.getLogTypes(), [
@@ -40,20 +33,20 @@ for (const [change, leaves] of Object.entries({
 }
 
 test('a reopened watch is confirmed again by the new leaf', () => {
-  const monitor = runChecks([OLD], [NEW], [SELF_SIGNED], [NEW]);
+  const monitor = runCheckSequence([[OLD], [NEW], [SELF_SIGNED], [NEW]]);
 
   assert.equal(monitor.getWatchState(), 'confirmed');
 });
 
 test('a reopened watch waits until its reopened incident closes', () => {
-  const monitor = runChecks([EXPIRED], [NEW], [EXPIRED], [NEW]);
+  const monitor = runCheckSequence([[EXPIRED], [NEW], [EXPIRED], [NEW]]);
 
   assert.equal(monitor.getWatchState(), 'watching');
   assert.deepEqual(monitor.getEventTypes(), ['expired', 'renewed', 'expired']);
 });
 
 test('a confirmed watch turns idle when its leaf is replaced by a valid one', () => {
-  const monitor = runChecks([OLD], [OTHER], [NEW]);
+  const monitor = runCheckSequence([[OLD], [OTHER], [NEW]]);
 
   assert.equal(monitor.getWatchState(), 'idle');
 });
@@ -63,7 +56,7 @@ for (const [expiry, leaf] of Object.entries({
   'at the same time': createLeaf({ daysLeft: 20, serial: '02' }),
 })) {
   test(`a replacement that expires ${expiry} leaves the watch idle`, () => {
-    const monitor = runChecks([OLD], [leaf]);
+    const monitor = runCheckSequence([[OLD], [leaf]]);
 
     assert.equal(monitor.getWatchState(), 'idle');
     assert.deepEqual(monitor.getLogTypes(), ['started', 'replaced']);
@@ -71,20 +64,23 @@ for (const [expiry, leaf] of Object.entries({
 }
 
 test('the renewal after a replacement that expires earlier is confirmed', () => {
-  const monitor = runChecks([OLD], [EARLIER], [NEW]);
+  const monitor = runCheckSequence([[OLD], [EARLIER], [NEW]]);
 
   const { state, oldSha256 } = monitor.certificate.renewalWatch;
   assert.deepEqual([state, oldSha256], ['confirmed', EARLIER.sha256]);
 });
 
 test('of two servers with their own leaves, neither is outdated', () => {
-  const { certificate } = runChecks([OLD, OTHER]);
+  const { certificate } = runCheckSequence([[OLD, OTHER]]);
 
   assert.equal(formatOutdatedAddresses(certificate), '');
 });
 
 test('renewing one of two servers with their own leaves gives that server’s date', () => {
-  const monitor = runChecks([OLD, OTHER], [NEW, OTHER]);
+  const monitor = runCheckSequence([
+    [OLD, OTHER],
+    [NEW, OTHER],
+  ]);
 
   const { summary, sha256 } = monitor.getEvents('renewed')[0];
   assert.deepEqual(
@@ -95,7 +91,10 @@ test('renewing one of two servers with their own leaves gives that server’s da
 });
 
 test('removing the server with the watched leaf confirms nothing', () => {
-  const monitor = runChecks([OLD, OTHER], [[], OTHER]);
+  const monitor = runCheckSequence([
+    [OLD, OTHER],
+    [[], OTHER],
+  ]);
 
   assert.deepEqual(monitor.getLogTypes(), ['started', 'ended']);
 });
@@ -125,7 +124,7 @@ for (const [change, checks, expectedCount] of [
   ['an added RSA leaf', [[OLD], [[OLD, RSA]]], 0],
 ]) {
   test(`${change} records ${expectedCount} replacementTimes`, () => {
-    const { replacementTimes } = runChecks(...checks).certificate;
+    const { replacementTimes } = runCheckSequence(checks).certificate;
 
     assert.equal(replacementTimes.length, expectedCount);
   });

@@ -4,20 +4,13 @@ import { test } from 'node:test';
 import { formatOutdatedAddresses, isPrimarySnapshot } from '@certleaf/domain';
 
 import { createLeaf } from '../../support/probeResults.js';
-import { createMonitor } from './support/monitor.js';
+import { runCheckSequence } from './support/monitor.js';
 
 const OLD = createLeaf({ daysLeft: 40 });
 const NEW = createLeaf({ daysLeft: 90 });
 const OTHER = createLeaf({ daysLeft: 60 });
 const RSA = createLeaf({ daysLeft: 70, keyAlgorithm: 'RSA' });
 const SELF_SIGNED = createLeaf({ daysLeft: 900, findings: ['selfSigned'] });
-
-/** Runs one check per element of checks, which lists the leaves by address. */
-function runChecks(checks) {
-  const monitor = createMonitor();
-  checks.forEach(leaves => monitor.runChecks(1, ...leaves));
-  return monitor;
-}
 
 for (const [situation, checks] of Object.entries({
   'the other address was renewed': [
@@ -44,7 +37,7 @@ for (const [situation, checks] of Object.entries({
 })) {
   test(`an address is outdated when ${situation}`, () => {
     assert.equal(
-      formatOutdatedAddresses(runChecks(checks).certificate),
+      formatOutdatedAddresses(runCheckSequence(checks).certificate),
       '203.0.113.10',
     );
   });
@@ -70,7 +63,10 @@ for (const [situation, checks] of Object.entries({
   ],
 })) {
   test(`no address is outdated when ${situation}`, () => {
-    assert.equal(formatOutdatedAddresses(runChecks(checks).certificate), '');
+    assert.equal(
+      formatOutdatedAddresses(runCheckSequence(checks).certificate),
+      '',
+    );
   });
 }
 
@@ -99,14 +95,14 @@ for (const [newLeaf, checks, expected] of [
 ]) {
   test(`the snapshot of ${newLeaf} has ${expected.length} predecessors`, () => {
     assert.deepEqual(
-      runChecks(checks).snapshots.at(-1).replacedSha256s,
+      runCheckSequence(checks).snapshots.at(-1).replacedSha256s,
       expected.map(leaf => leaf.sha256),
     );
   });
 }
 
 test('a record without knownLeaves gives the predecessor of its next leaf', () => {
-  const monitor = runChecks([[OLD]]);
+  const monitor = runCheckSequence([[OLD]]);
   monitor.certificate.checkState.knownLeaves = [];
 
   monitor.runChecks(1, NEW);
@@ -117,7 +113,7 @@ test('a record without knownLeaves gives the predecessor of its next leaf', () =
 test('two chains of one leaf have a snapshot each, and the worse is primary', () => {
   const brokenChain = { ...NEW, findings: ['incompleteChain'] };
 
-  const { certificate, snapshots } = runChecks([[NEW, brokenChain]]);
+  const { certificate, snapshots } = runCheckSequence([[NEW, brokenChain]]);
 
   assert.deepEqual(
     certificate.addresses.map(({ snapshotId }) =>
@@ -132,5 +128,5 @@ test('16 addresses with their own leaves write each snapshot once', () => {
     createLeaf({ daysLeft: 50 + index }),
   );
 
-  assert.equal(runChecks([leaves, leaves]).snapshots.length, 16);
+  assert.equal(runCheckSequence([leaves, leaves]).snapshots.length, 16);
 });

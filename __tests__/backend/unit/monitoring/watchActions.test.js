@@ -2,20 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createLeaf } from '../../support/probeResults.js';
-import { createMonitor } from './support/monitor.js';
+import { createProMonitor } from './support/monitor.js';
 
 const OLD_LEAF = createLeaf({ daysLeft: 60 });
 const DUE_LEAF = createLeaf({ daysLeft: 25 });
 const NEW_LEAF = createLeaf({ daysLeft: 150 });
 const NEW_LEAF_WITHOUT_CHAIN = { ...NEW_LEAF, findings: ['incompleteChain'] };
 
-function createProMonitor(leaf) {
-  const monitor = createMonitor({ proOwned: true });
-  monitor.checkHost(leaf);
-  return monitor;
-}
-
-test('"I renewed" starts a stalled watch afresh', () => {
+test('"I renewed" restarts a stalled watch', () => {
   const monitor = createProMonitor(DUE_LEAF);
   monitor.runDays(4, DUE_LEAF);
 

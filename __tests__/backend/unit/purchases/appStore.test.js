@@ -82,7 +82,7 @@ for (const status of [401, 404, 429, 500, 503]) {
 }
 
 test('getTransaction treats a refused connection as an outage', async () => {
-  server.stop();
+  await server.stop();
 
   await assert.rejects(verifier.getTransaction(server.addTransaction()), {
     reason: 'storeUnavailable',

@@ -1,7 +1,6 @@
-import http from 'node:http';
 import { buffer } from 'node:stream/consumers';
 
-import { startLoopbackServer } from '../../../../../dev/servers/loopbackServer.js';
+import { startHttpServer } from '../../../../../dev/servers/loopbackServer.js';
 import { probeChain } from './probe.js';
 
 export function getUrl(resourceName) {
@@ -14,7 +13,7 @@ export function getUrl(resourceName) {
  */
 export async function startRepository(t, resources) {
   const requestedNames = [];
-  const httpServer = http.createServer(async (request, response) => {
+  const { port, stop } = await startHttpServer(async (request, response) => {
     const resourceName = request.url.slice(1);
     const resource = resources[resourceName];
     requestedNames.push(resourceName);
@@ -24,14 +23,11 @@ export async function startRepository(t, resources) {
       response.writeHead(resource ? 200 : 404).end(resource);
     }
   });
-  const { port, stop } = await startLoopbackServer(socket =>
-    httpServer.emit('connection', socket),
-  );
   t.after(stop);
   return { port, resources, requestedNames };
 }
 
-/** Is probeChain with a repository of resources. */
+/** Like probeChain, with a repository that serves resources. */
 export async function probeWithResources(t, chain, resources, options) {
   const repository = await startRepository(t, resources);
   return probeChain(t, chain, { repository, ...options });

@@ -5,12 +5,12 @@ import { createLeaf, START_MS } from '../../../support/probeResults.js';
 
 export const RUN_OPTIONS = { seed: 20270101, numRuns: 200 };
 
-const reminderDays = fc.uniqueArray(fc.integer({ min: 1, max: 40 }), {
+const reminderDaysArbitrary = fc.uniqueArray(fc.integer({ min: 1, max: 40 }), {
   maxLength: 5,
 });
 
 // The half hour keeps an expiry out of the seconds that a check takes.
-export const leaf = fc
+export const leafArbitrary = fc
   .record({
     hoursLeft: fc.integer({ min: -24, max: 70 * 24 }),
     lifetimeDays: fc.constantFrom(1, 7, 45, 64, 90, 365),
@@ -31,9 +31,17 @@ export const leaf = fc
     }),
   );
 
-export const settingsChange = fc.record(
+/** The leaves that a timeline can serve; null is a timeout. */
+export const leafPoolArbitrary = fc.tuple(
+  leafArbitrary,
+  leafArbitrary,
+  leafArbitrary,
+  fc.constant(null),
+);
+
+export const settingsChangeArbitrary = fc.record(
   {
-    reminderDays,
+    reminderDays: reminderDaysArbitrary,
     expiryDayAlert: fc.boolean(),
     failAlertAfter: fc.integer({ min: 1, max: 5 }),
     autoRenewEnabled: fc.boolean(),
@@ -42,9 +50,9 @@ export const settingsChange = fc.record(
   { requiredKeys: [] },
 );
 
-export const certificateChange = fc.record(
+export const certificateChangeArbitrary = fc.record(
   {
-    reminderDays: fc.option(reminderDays, { freq: 2 }),
+    reminderDays: fc.option(reminderDaysArbitrary, { freq: 2 }),
     expiryDayAlert: fc.option(fc.boolean()),
     autoRenewEnabled: fc.boolean(),
     paused: fc.constantFrom(false, false, true),

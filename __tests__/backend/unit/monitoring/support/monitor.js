@@ -119,3 +119,17 @@ export function createMonitor({ settings, proOwned = false, ...fields } = {}) {
 
   return monitor;
 }
+
+/** Returns the monitor of a PRO installation after a first check of leaves. */
+export function createProMonitor(...leaves) {
+  const monitor = createMonitor({ proOwned: true });
+  monitor.checkHost(...leaves);
+  return monitor;
+}
+
+/** Returns a PRO monitor after one scheduled check per list of leaves by address. */
+export function runCheckSequence(leavesByCheck) {
+  const monitor = createMonitor({ proOwned: true });
+  leavesByCheck.forEach(leaves => monitor.runChecks(1, ...leaves));
+  return monitor;
+}
