@@ -39,7 +39,8 @@ function runScene(driver, { area, script }) {
 
   return driver.runApp(
     app => script(app, captureName => captureScreen(app.page, captureName)),
-    { deviceScaleFactor: 2 },
+    // Far from UTC, so that a date in the wrong time zone shows.
+    { deviceScaleFactor: 2, timezoneId: 'Pacific/Auckland' },
   );
 }
 

@@ -7,11 +7,15 @@ import {
   SAMPLE_ENTRIES,
   LONGEST_HOST,
   seedAgencyCertificates,
+  SAMPLE_HOSTS,
   seedSampleCertificates,
 } from './support/certificates.js';
 import { scrollToText, waitForText } from './support/page.js';
 
-const HEALTHY_SETUP = { entries: [{ host: 'example.org' }], productIds: [] };
+const HEALTHY_SETUP = {
+  entries: [{ host: SAMPLE_HOSTS.healthy }],
+  productIds: [],
+};
 
 async function denyPermission(app) {
   await app.evaluateServices(({ notifications }) => {
@@ -26,13 +30,13 @@ async function seedAlerts(app) {
     productIds: ['slots_20', 'pro'],
   });
   await app.callFunction('markRenewed', {
-    certificateId: certificates['shop.example.com'].id,
+    certificateId: certificates[SAMPLE_HOSTS.expiringSoon].id,
   });
   for (const [host, scenario] of [
-    ['old.example.com', { daysLeft: 88 }],
-    ['api.example.org', { daysLeft: 61 }],
-    ['cdn.example.net', { daysLeft: 3 }],
-    ['status.example.com', { sans: ['other.example.net'] }],
+    [SAMPLE_HOSTS.expired, { daysLeft: 88 }],
+    [SAMPLE_HOSTS.invalid, { daysLeft: 61 }],
+    [SAMPLE_HOSTS.cdn, { daysLeft: 3 }],
+    [SAMPLE_HOSTS.statusPage, { sans: ['default.shared-hosting.example.net'] }],
   ]) {
     setStandInHost(host, scenario);
     await app.advanceClock(DAY_MS);
@@ -57,7 +61,7 @@ export async function captureAlerts(app, capture) {
   await capture('filtered');
 
   await app.openRoute('Alerts', {
-    certificateId: certificates['example.org'].id,
+    certificateId: certificates[SAMPLE_HOSTS.healthy].id,
   });
   await capture('filtered-empty');
 

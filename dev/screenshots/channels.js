@@ -45,6 +45,10 @@ async function dispatchAlerts(app) {
 }
 
 export async function captureEmptyChannels(app, capture) {
+  await app.openRoute('Channels');
+  await capture('locked');
+  await app.openRoute('Settings');
+
   await unlockPro(app);
   const removeLogFault = await app.injectFault('listDeliveries', 'serverError');
   let removeFault = await app.injectFault('listChannels', 'noResponse');
@@ -97,8 +101,8 @@ export async function captureChannelList(app, capture) {
   await app.callFunction('addEmail', { address: LONG_ADDRESS });
   await addWebhook(app, 'slack', 'unavailable');
   await app.callFunction('addCertificate', {
-    host: 'expired.example.com',
-    port: 443,
+    host: 'expired.northwind-traders.example.com',
+    port: 8443,
   });
   await dispatchAlerts(app);
 

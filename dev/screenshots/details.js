@@ -4,6 +4,7 @@ import { REVOKED_SERIAL } from '../servers/standInRepository.js';
 import {
   LONGEST_HOST,
   LONGEST_LABEL,
+  SAMPLE_HOSTS,
   seedSampleCertificates,
 } from './support/certificates.js';
 import {
@@ -56,7 +57,10 @@ export async function capturePartialRenewal(app, capture) {
   const { page } = app;
   const host = 'store10.acme-hardware.example.com';
   const sans = [
-    ...Array.from({ length: 10 }, (_, index) => `cdn${index}.example.com`),
+    ...Array.from(
+      { length: 10 },
+      (_, index) => `cdn${index}.acme-hardware.example.com`,
+    ),
     { rfc822Name: 'ops@example.com' },
     { uniformResourceIdentifier: 'spiffe://example.com/production/storefront' },
     '*.acme-hardware.example.com',
@@ -98,43 +102,22 @@ export async function captureRevoked(app, capture) {
   await waitForText(page, 'Not trusted: revoked');
   await capture('revoked');
 
-  await openDetails(app, { host: 'caa-forbidden.example.com' });
+  await openDetails(app, {
+    host: 'caa-forbidden.northwind-traders.example.com',
+  });
   await waitForSnackbarToClose(page);
   await capture('caa');
-}
-
-export async function captureServers(app, capture) {
-  const { page } = app;
-  const certificateId = await openDetails(app, {
-    host: 'checkout-api.payments.eu-central-1.production.example.com',
-    port: 8443,
-    scenario: {
-      addresses: [
-        { rsaCertificate: { daysLeft: -3 } },
-        { failure: 'connection' },
-        { address: IPV6_ADDRESS, failure: 'noRoute' },
-      ],
-    },
-  });
-  await waitForText(page, 'Trust chain');
-  await scrollToText(page, /^Servers$/);
-  await capture('servers');
-
-  await pressButton(page, /^203.0.113.10,/);
-  await capture('server');
-
-  await app.openRoute('Server', { certificateId, address: '203.0.113.11' });
-  await capture('server-unreachable');
-
-  await app.openRoute('Server', { certificateId, address: '203.0.113.99' });
-  await capture('server-gone');
 }
 
 export async function captureSeveralFindings(app, capture) {
   await openDetails(app, {
     host: LONGEST_HOST,
     label: LONGEST_LABEL,
-    scenario: { daysLeft: -3, selfSigned: true, sans: ['other.example.net'] },
+    scenario: {
+      daysLeft: -3,
+      selfSigned: true,
+      sans: ['default.shared-hosting.example.net'],
+    },
   });
   await waitForText(app.page, 'Trust chain');
   await capture('several-findings');
@@ -145,11 +128,11 @@ export async function captureSeveralFindings(app, capture) {
 
 export async function captureOutage(app, capture) {
   const { page } = app;
-  await openDetails(app, { host: 'example.org' });
+  await openDetails(app, { host: SAMPLE_HOSTS.healthy });
   await waitForText(page, 'Trust chain');
   await capture('ok');
 
-  setStandInHost('example.org', { failure: 'connection' });
+  setStandInHost(SAMPLE_HOSTS.healthy, { failure: 'connection' });
   await pressAndAwaitCall(page, 'Check now', 'checkNow');
   await waitForText(page, 'Last known trust chain');
   await waitForSnackbarToClose(page);
@@ -160,11 +143,11 @@ export async function captureOutage(app, capture) {
 }
 
 export async function captureMissingData(app, capture) {
-  await openDetails(app, { host: 'dns-failure.example.com' });
+  await openDetails(app, { host: 'dns-failure.northwind-traders.example.com' });
   await capture('never-reached');
 
   await app.injectFault('getCertificate', 'noResponse');
-  await openDetails(app, { host: 'example.org' });
+  await openDetails(app, { host: SAMPLE_HOSTS.healthy });
   await capture('loading');
 
   await app.setOffline(true);

@@ -4,6 +4,7 @@ import { pressButton } from '../driver/userActions.js';
 import {
   LONGEST_HOST,
   LONGEST_LABEL,
+  SAMPLE_HOSTS,
   seedSampleCertificates,
 } from './support/certificates.js';
 import {
@@ -13,11 +14,11 @@ import {
 } from './support/page.js';
 
 const SHORT_LIST = [
-  'https://www.example.com/pricing',
-  'expiring.example.com:8443',
-  'example.org',
-  'printer.local',
-  'blog.example.net',
+  'https://www.northwind-traders.example.com/pricing',
+  'expiring.northwind-traders.example.com:8443',
+  SAMPLE_HOSTS.healthy,
+  'printer-second-floor.office.local',
+  SAMPLE_HOSTS.expiring,
 ];
 
 const UNCLEAR_LINES = [
@@ -34,13 +35,13 @@ const LONG_TABLE = [
   `${LONGEST_HOST},443,"${LONGEST_LABEL}"`,
   ...Array.from({ length: 55 }, (_, index) =>
     index % 8 === 0
-      ? `timeout.example.com,${8000 + index},`
+      ? `timeout.northwind-traders.example.com,${8000 + index},`
       : `storefront-${index}.northwind-traders.example.com,443,Client ${index}`,
   ),
-  'private-address.example.com,443,Intranet',
-  '*.example.org,443,',
-  'ops@example.org,443,',
-  'example.net,70000,',
+  'private-address.northwind-traders.example.com,443,Intranet',
+  '*.northwind-traders.example.org,443,',
+  'ops@northwind-traders.example.org,443,',
+  'orders-database.northwind-traders.example.net,70000,',
 ];
 
 function pasteLines({ page }, lines) {
@@ -49,14 +50,14 @@ function pasteLines({ page }, lines) {
 
 export async function captureImport(app, capture) {
   await seedSampleCertificates(app, {
-    entries: [{ host: 'example.org' }],
+    entries: [{ host: SAMPLE_HOSTS.healthy }],
     productIds: [],
   });
   await app.openRoute('Import');
   await capture('empty');
 
   await pasteLines(app, [
-    'example.org '.repeat(LIMITS.maxImportEntryCount + 1),
+    `${SAMPLE_HOSTS.healthy} `.repeat(LIMITS.maxImportEntryCount + 1),
   ]);
   await waitForText(app.page, 'the most Certleaf reads');
   await capture('too-many');

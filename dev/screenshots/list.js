@@ -1,9 +1,14 @@
 import { DAY_MS } from '@certleaf/domain';
 
-import { getCertificateRow, pressButton } from '../driver/userActions.js';
+import {
+  fillField,
+  getCertificateRow,
+  pressButton,
+} from '../driver/userActions.js';
 import {
   SAMPLE_ENTRIES,
   LONGEST_HOST,
+  SAMPLE_HOSTS,
   seedSampleCertificates,
 } from './support/certificates.js';
 import { waitForSnackbarToClose, waitForText } from './support/page.js';
@@ -30,10 +35,10 @@ export async function captureAdd(app, capture) {
   const { page } = app;
   const input = page.getByRole('textbox', { name: 'Domain or URL' });
   await pressButton(page, 'Add domain');
-  await input.fill('https://Shop.example.com/cart');
+  await input.fill('https://Shop.Delta-Outfitters.example.com/cart');
   await capture('add');
 
-  await input.fill('printer.local');
+  await input.fill('printer-second-floor.office.local');
   await page.getByText('Not publicly reachable').waitFor();
   await capture('add-invalid');
 
@@ -49,7 +54,7 @@ export async function captureAdd(app, capture) {
 
 export async function captureList(app, capture) {
   const { page } = app;
-  const row = getCertificateRow(page, 'shop.example.com:443');
+  const row = getCertificateRow(page, `${SAMPLE_HOSTS.expiringSoon}:443`);
   await seedSampleCertificates(app);
   await capture('full');
 
@@ -91,7 +96,7 @@ export async function captureListWarnings(app, capture) {
   await page.getByRole('switch', { name: 'Group by issuer' }).click();
   await app.setOffline(true);
   await waitForText(page, 'You’re offline');
-  await app.swipeLeft(getCertificateRow(page, 'example.org:443'));
+  await app.swipeLeft(getCertificateRow(page, `${SAMPLE_HOSTS.healthy}:443`));
   await capture('offline-swiped');
 
   await pressButton(page, 'Pause');
@@ -108,7 +113,21 @@ export async function captureListWarnings(app, capture) {
 
 export async function captureTypicalList(app, capture) {
   await seedSampleCertificates(app, {
-    entries: SAMPLE_ENTRIES.filter(({ host }) => host.length < 30),
+    entries: SAMPLE_ENTRIES.filter(({ host }) => host !== LONGEST_HOST),
   });
   await capture('typical');
+
+  await app.openRoute('Health');
+  await capture('typical-health');
+}
+
+export async function captureFirstTag(app, capture) {
+  await seedSampleCertificates(app, { entries: SAMPLE_ENTRIES.slice(5, 7) });
+  await pressButton(app.page, 'Select');
+  await pressButton(app.page, 'Select all');
+  await pressButton(app.page, 'Tags');
+  await capture('first-tag');
+
+  await fillField(app.page, 'Tag name', LONGEST_HOST);
+  await capture('first-tag-invalid');
 }

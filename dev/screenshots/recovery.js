@@ -117,3 +117,22 @@ export async function captureOldPhone(app, capture) {
   await app.syncNow();
   await capture('old-phone');
 }
+
+export async function captureFailedRequests(app, capture) {
+  const { page } = app;
+  await app.injectFault('createRecoveryCode', 'serverError');
+  await app.openRoute('RecoveryCode');
+  await pressButton(page, 'Create recovery code');
+  await waitForText(page, 'cloud had a problem');
+  await capture('code-error');
+
+  await app.injectFault('createRecoveryCode', 'noResponse');
+  await pressButton(page, 'Create recovery code');
+  await capture('code-creating');
+
+  await app.launch();
+  await app.injectFault('transferInstallation', 'serverError');
+  await app.openRoute('Transfer');
+  await submitCode(page, UNKNOWN_CODE);
+  await capture('form-error');
+}

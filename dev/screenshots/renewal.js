@@ -10,8 +10,8 @@ import { seedSampleCertificates } from './support/certificates.js';
 import { waitForSnackbarToClose, waitForText } from './support/page.js';
 
 const HOST = 'shop.delta-outfitters.example.com';
-const OLD_LEAF = { daysLeft: 9, issuer: 'Harbor CA' };
-const NEW_LEAF = { daysLeft: 88, issuer: 'Evergreen Trust' };
+const OLD_LEAF = { daysLeft: 9, issuer: 'Starfield Technologies, Inc.' };
+const NEW_LEAF = { daysLeft: 88, issuer: 'Google Trust Services' };
 
 async function openRenewal(app, scenario, productIds) {
   const entries = [{ host: HOST, scenario }];

@@ -1,5 +1,8 @@
 import { pressButton } from '../driver/userActions.js';
-import { seedSampleCertificates } from './support/certificates.js';
+import {
+  SAMPLE_HOSTS,
+  seedSampleCertificates,
+} from './support/certificates.js';
 
 export async function captureReports(app, capture) {
   const certificates = await seedSampleCertificates(app, {
@@ -13,14 +16,14 @@ export async function captureReports(app, capture) {
   await openReport();
   await capture('all-certificates');
 
-  await openReport('api.example.org');
+  await openReport(SAMPLE_HOSTS.invalid);
   await app.page.getByLabel('Share PDF').waitFor();
   await capture('one-certificate');
 
   await app.setOffline(true);
   await capture('offline');
 
-  await openReport('example.org');
+  await openReport(SAMPLE_HOSTS.healthy);
   await app.page.getByLabel('Try again').waitFor();
   await capture('offline-not-cached');
 

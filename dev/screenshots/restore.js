@@ -4,6 +4,7 @@ import { serializeBackup } from '../../src/domain/export/backup.js';
 import { pressButton } from '../driver/userActions.js';
 import {
   SAMPLE_ENTRIES,
+  SAMPLE_HOSTS,
   seedSampleCertificates,
 } from './support/certificates.js';
 import { waitForSnackbarToClose, waitForText } from './support/page.js';
@@ -12,7 +13,7 @@ const BACKUP_CERTIFICATES = [
   { host: 'storefront.northwind-traders.example.com', label: 'Northwind' },
   { host: 'orders-database.northwind-traders.example.com', port: 8443 },
   ...SAMPLE_ENTRIES.slice(5),
-  { host: 'nas.local' },
+  { host: 'backup-storage.head-office.local' },
 ];
 
 async function pickBackup({ page }, certificates, settingChanges) {
@@ -32,7 +33,9 @@ async function pickBackup({ page }, certificates, settingChanges) {
 }
 
 export async function captureRestore(app, capture) {
-  await seedSampleCertificates(app, { entries: [{ host: 'example.org' }] });
+  await seedSampleCertificates(app, {
+    entries: [{ host: SAMPLE_HOSTS.healthy }],
+  });
   await app.openRoute('Settings');
   await pickBackup(app, BACKUP_CERTIFICATES, { reminderDays: [45, 10] });
   await capture('preview');

@@ -2,6 +2,7 @@ import { pressButton } from '../driver/userActions.js';
 import {
   SAMPLE_ENTRIES,
   LONGEST_HOST,
+  SAMPLE_HOSTS,
   seedSampleCertificates,
 } from './support/certificates.js';
 import { waitForText } from './support/page.js';
@@ -51,7 +52,7 @@ export async function captureReminders(app, capture) {
   const { page } = app;
   const certificates = await seedSampleCertificates(app, {
     entries: [
-      { host: 'example.org' },
+      { host: SAMPLE_HOSTS.healthy },
       {
         host: LONGEST_HOST,
         scenario: { daysLeft: 10 },
@@ -61,7 +62,7 @@ export async function captureReminders(app, capture) {
     productIds: [],
   });
   await app.openRoute('Reminders', {
-    certificateId: certificates['example.org'].id,
+    certificateId: certificates[SAMPLE_HOSTS.healthy].id,
   });
   await page.getByRole('switch', { name: 'Renews automatically' }).click();
   await capture('reminders-auto-renew');

@@ -5,6 +5,7 @@ import { pressButton } from '../driver/userActions.js';
 import {
   SAMPLE_ENTRIES,
   LONGEST_HOST,
+  SAMPLE_HOSTS,
   seedSampleCertificates,
 } from './support/certificates.js';
 import {
@@ -26,7 +27,7 @@ export async function captureReasons(app, capture) {
   await seedSampleCertificates(app, FULL_FREE_SETUP);
   await app.openRoute('Store', {
     reason: 'slotLimit',
-    host: 'news.example.net',
+    host: 'newsletter.cafe-lumiere.example.net',
   });
   await capture('slot-limit');
 
@@ -104,7 +105,7 @@ export async function capturePlanOverLimit(app, capture) {
   for (let count = 0; count < MAX_INSTALLATIONS_PER_PURCHASE; count += 1) {
     const client = await signInAnonymously();
     await client.callFunction('verifyPurchase', pack);
-    await client.callFunction('addCertificate', { host: 'example.org' });
+    await client.callFunction('addCertificate', { host: SAMPLE_HOSTS.healthy });
   }
   await app.syncNow();
   await capture('plan-over-limit');

@@ -6,11 +6,15 @@ export const ROUTE_TEST_HOST = 'dual-stack.example.com';
 export const WEBHOOK_RECEIVER_PORT = 8025;
 
 const EXAMPLE_HOST_PATTERN = /(^|\.)example\.(com|net|org)$/;
+// Each named stand-in under SHORT_SUFFIX also answers under LONG_SUFFIX, which
+// gives it a host of a realistic length.
+const SHORT_SUFFIX = '.example.com';
+const LONG_SUFFIX = '.northwind-traders.example.com';
 const ISSUERS = [
-  { issuer: 'Evergreen Trust', lifetimeDays: 90 },
-  { issuer: 'Harbor CA', lifetimeDays: 199 },
-  { issuer: 'Northwind PKI', lifetimeDays: 90 },
-  { issuer: 'Summit Secure', lifetimeDays: 180 },
+  { issuer: 'Evergreen Trust Services', lifetimeDays: 90 },
+  { issuer: 'Harbor Certification Authority, Inc.', lifetimeDays: 199 },
+  { issuer: 'Northwind Public Key Infrastructure', lifetimeDays: 90 },
+  { issuer: 'Summit Secure Technologies Limited', lifetimeDays: 180 },
 ];
 const MIN_DEFAULT_DAYS_LEFT = 35;
 
@@ -117,7 +121,11 @@ const SCENARIOS_BY_HOST = {
   },
   'chain-rejected.example.com': {
     description: 'has an email name that its issuer excludes',
-    sans: ['chain-rejected.example.com', { rfc822Name: 'admin@example.com' }],
+    sans: [
+      `*${SHORT_SUFFIX}`,
+      `*${LONG_SUFFIX}`,
+      { rfc822Name: 'admin@example.com' },
+    ],
     intermediate: { excludedNames: [{ rfc822Name: 'example.com' }] },
   },
   'weak-key.example.com': {
@@ -188,18 +196,22 @@ const SCENARIOS_BY_HOST = {
 
 /** One {host, port, endpoint, description} for each named stand-in. */
 export const STAND_IN_HOSTS = Object.entries(SCENARIOS_BY_HOST).map(
-  ([host, { description, ports }]) => ({
-    host,
-    port: ports?.[0] ?? 443,
-    endpoint: ports ? `${host}:${ports[0]}` : host,
-    description,
-  }),
+  ([shortHost, { description, ports }]) => {
+    const host = shortHost.replace(SHORT_SUFFIX, LONG_SUFFIX);
+    return {
+      host,
+      port: ports?.[0] ?? 443,
+      endpoint: ports ? `${host}:${ports[0]}` : host,
+      description,
+    };
+  },
 );
 
 /** Returns the scenario that host has by default, or null for other hosts. */
 export function getBuiltInScenario(host) {
-  if (Object.hasOwn(SCENARIOS_BY_HOST, host)) {
-    return SCENARIOS_BY_HOST[host];
+  const shortHost = host.replace(LONG_SUFFIX, SHORT_SUFFIX);
+  if (Object.hasOwn(SCENARIOS_BY_HOST, shortHost)) {
+    return SCENARIOS_BY_HOST[shortHost];
   }
   return EXAMPLE_HOST_PATTERN.test(host) ? {} : null;
 }

@@ -15,24 +15,47 @@ export const LONGEST_HOST = [
 export const LONGEST_LABEL =
   'Müller & Søn International Holdings — checkout, invoices and the customer portal';
 
+/** Hosts of 25 to 60 characters, by their role in SAMPLE_ENTRIES. */
+export const SAMPLE_HOSTS = {
+  expired: 'legacy.emberhotels.example.org',
+  expiringSoon: 'shop.delta-outfitters.example.com',
+  expiring: 'blog.cafe-lumiere.example.net',
+  unreachable: 'mail.birchdental.example.net',
+  invalid: 'api.payments.eu-central-1.fjord-logistics.example.org',
+  healthy: 'www.harborcredit.example.org',
+  docs: 'docs.iris-optics.example.org',
+  cdn: 'assets.kestrel-air.example.net',
+  statusPage: 'status.juniperschools.example.com',
+  paused: 'beta.larchlibraries.example.org',
+  portal: 'customer-portal.staging.eu-west-1.example.com',
+};
+
 /** addCertificate requests; scenario is what the host's stand-in server does. */
 export const SAMPLE_ENTRIES = [
-  { host: 'old.example.com', scenario: { daysLeft: -3 } },
-  { host: 'shop.example.com', label: 'Storefront', scenario: { daysLeft: 5 } },
-  { host: 'blog.example.net', scenario: { daysLeft: 21 } },
-  { host: 'mail.example.net', port: 993, scenario: { failure: 'connection' } },
+  { host: SAMPLE_HOSTS.expired, scenario: { daysLeft: -3 } },
   {
-    host: 'api.example.org',
+    host: SAMPLE_HOSTS.expiringSoon,
+    label: 'Storefront',
+    scenario: { daysLeft: 5 },
+  },
+  { host: SAMPLE_HOSTS.expiring, scenario: { daysLeft: 21 } },
+  {
+    host: SAMPLE_HOSTS.unreachable,
+    port: 993,
+    scenario: { failure: 'connection' },
+  },
+  {
+    host: SAMPLE_HOSTS.invalid,
     port: 8443,
     label: 'Public API',
     scenario: { daysLeft: 61, omitsIntermediate: true },
   },
-  { host: 'example.org', label: 'Marketing website' },
-  { host: 'docs.example.org' },
-  { host: 'cdn.example.net' },
-  { host: 'status.example.com', label: 'Status page' },
-  { host: 'beta.example.org', isPausedAfterCheck: true },
-  { host: 'customer-portal.staging.eu-west-1.example.com' },
+  { host: SAMPLE_HOSTS.healthy, label: 'Marketing website' },
+  { host: SAMPLE_HOSTS.docs },
+  { host: SAMPLE_HOSTS.cdn },
+  { host: SAMPLE_HOSTS.statusPage, label: 'Status page' },
+  { host: SAMPLE_HOSTS.paused, isPausedAfterCheck: true },
+  { host: SAMPLE_HOSTS.portal },
   { host: LONGEST_HOST, label: LONGEST_LABEL, scenario: { daysLeft: 28 } },
 ];
 

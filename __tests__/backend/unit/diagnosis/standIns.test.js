@@ -31,7 +31,7 @@ import {
 } from './support/chains.js';
 import { createRecord, serveChain, SHORT_TIMEOUT_MS } from './support/probe.js';
 
-const TIMEOUT_HOST = 'timeout.example.com';
+const TIMEOUT_HOST = 'timeout.northwind-traders.example.com';
 const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'certleaf-'));
 process.env.DEV_STAND_IN_DIRECTORY = directory;
 const servers = await startStandInServers();
@@ -68,6 +68,12 @@ test('the named stand-ins cover every finding', async () => {
     new Set(results.flatMap(result => result.findings)),
     new Set(FINDINGS),
   );
+});
+
+test('a named stand-in also answers under its short name', async () => {
+  const { findings } = await probeHost('expired.example.com');
+
+  assert.deepEqual(findings, ['expired']);
 });
 
 test('the timeout stand-in times out', async () => {
