@@ -1,13 +1,10 @@
 import { DEFAULT_PORT } from '@certleaf/domain';
-import { StyleSheet, Text, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { formatWrappableHost } from '../../domain/certificates/endpointLayout.js';
 import { TYPOGRAPHY } from '../../theme.js';
-
-// In points: what a row needs beside its title, and an average bold character.
-const RESERVED_WIDTH = 150;
-const CHARACTER_WIDTH = 8.5;
+import { useLineLength } from '../../hooks/ui/useLineLength.js';
 
 /**
  * "host:port" with a muted port, and connectHost on a line of its own, for the
@@ -20,8 +17,7 @@ export function EndpointText({
   isDefaultPortHidden = false,
 }) {
   const { color } = useTheme().tones.muted;
-  const { width, fontScale } = useWindowDimensions();
-  const lineLength = (width - RESERVED_WIDTH) / (CHARACTER_WIDTH * fontScale);
+  const lineLength = useLineLength();
   const isPortHidden = isDefaultPortHidden && port === DEFAULT_PORT;
   return (
     <>

@@ -6,6 +6,7 @@ import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
 import { TextLink } from './TextLink.js';
+import { WrappableText } from './WrappableText.js';
 
 /** Its action is a link with actionLabel and onAction, or else children. */
 export function Banner({
@@ -29,9 +30,13 @@ export function Banner({
       <Icon name={icon} tone={tone} />
       <View style={styles.body}>
         <AppText variant="row" tone={tone}>
-          {title}
+          <WrappableText>{title}</WrappableText>
         </AppText>
-        {message ? <AppText variant="caption">{message}</AppText> : null}
+        {message ? (
+          <AppText variant="caption">
+            <WrappableText>{message}</WrappableText>
+          </AppText>
+        ) : null}
         {action ? <View style={styles.action}>{action}</View> : null}
       </View>
       {onDismiss && (

@@ -14,6 +14,7 @@ import { RADIUS, SPACING } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { IconButton } from './IconButton.js';
 import { Overlay } from './Overlay.js';
+import { WrappableText } from './WrappableText.js';
 
 const DISMISS_DISTANCE = 64;
 
@@ -45,11 +46,10 @@ function SheetHeader({ title, onDismiss }) {
       <AppText
         variant="header"
         accessibilityRole="header"
-        numberOfLines={2}
         maxFontSizeMultiplier={1.5}
         style={styles.fill}
       >
-        {title}
+        <WrappableText>{title}</WrappableText>
       </AppText>
       <IconButton
         icon="close"
@@ -65,6 +65,7 @@ function Sheet({
   progress,
   title,
   header,
+  footer,
   isPadded = false,
   isScrollable = true,
   onDismiss,
@@ -111,6 +112,7 @@ function Sheet({
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
+      {footer && <View style={styles.paddedContent}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -118,7 +120,8 @@ function Sheet({
 /**
  * A sheet of ListRows, or with isPadded a small form. A child that scrolls by
  * itself needs isScrollable={false}, which gives the sheet its full height.
- * header replaces the row with the title and the close button.
+ * header replaces the row with the title and the close button. footer stays
+ * below the scrolling children.
  * Children render outside the current screen, so they cannot call useRoute.
  */
 export function BottomSheet({ isVisible, ...sheetProps }) {

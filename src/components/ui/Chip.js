@@ -5,9 +5,15 @@ import { DISABLED_OPACITY, RADIUS, TOUCH_TARGET_SIZE } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 
-/** A 34-point pill inside a full-height touch target. A null label leaves the icon. */
+const CONTENT_GAP = 4;
+
+/**
+ * A 34-point pill inside a full-height touch target. A null label leaves the
+ * icon. suffix follows label, and stays whole when label is truncated.
+ */
 export function Chip({
   label,
+  suffix,
   accessibilityLabel = label,
   icon,
   trailingIcon,
@@ -39,6 +45,11 @@ export function Chip({
             {label}
           </AppText>
         )}
+        {suffix && (
+          <AppText tone={tone} style={[styles.label, styles.suffix]}>
+            {suffix}
+          </AppText>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={16} tone={tone} />}
       </View>
     </Pressable>
@@ -61,7 +72,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
+    gap: CONTENT_GAP,
     minHeight: 34,
     minWidth: TOUCH_TARGET_SIZE,
     paddingHorizontal: 11,
@@ -69,6 +80,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   label: { flexShrink: 1, fontSize: 13, fontWeight: '600' },
+  suffix: { flexShrink: 0, marginLeft: -CONTENT_GAP },
   dimmed: { opacity: DISABLED_OPACITY },
   group: {
     flexDirection: 'row',

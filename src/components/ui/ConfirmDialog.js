@@ -5,6 +5,7 @@ import { RADIUS } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Button } from './Button.js';
 import { Overlay } from './Overlay.js';
+import { WrappableText } from './WrappableText.js';
 
 /** Asks before an action, by default a destructive one. */
 export function ConfirmDialog({
@@ -37,7 +38,9 @@ export function ConfirmDialog({
               <AppText variant="heading" accessibilityRole="header">
                 {title}
               </AppText>
-              <AppText tone="muted">{message}</AppText>
+              <AppText tone="muted">
+                <WrappableText>{message}</WrappableText>
+              </AppText>
               <View style={styles.actions}>
                 <Button
                   label={cancelLabel}

@@ -4,6 +4,7 @@ import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
 import { SPACING } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { IconRing } from './Ring.js';
+import { WrappableText } from './WrappableText.js';
 
 /** An empty, no-match or error state. Its children are the buttons that lead on. */
 export function EmptyState({
@@ -24,7 +25,7 @@ export function EmptyState({
         {title}
       </AppText>
       <AppText tone="muted" style={styles.text}>
-        {message}
+        <WrappableText>{message}</WrappableText>
       </AppText>
       {children ? <View style={styles.actions}>{children}</View> : null}
     </View>

@@ -5,6 +5,8 @@ import { Snackbar } from 'react-native-paper';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement.js';
 import { SnackbarContext } from '../../hooks/ui/useSnackbar.js';
 import { RADIUS, SPACING } from '../../theme.js';
+import { formatWrappableText } from '../../domain/certificates/endpointLayout.js';
+import { useLineLength } from '../../hooks/ui/useLineLength.js';
 
 const MIN_DURATION_MS = 3000;
 const DURATION_PER_CHARACTER_MS = 50;
@@ -12,6 +14,7 @@ const DURATION_PER_CHARACTER_MS = 50;
 export function SnackbarProvider({ children }) {
   const [message, setMessage] = useState({ id: 0, text: '', isVisible: false });
   const [bottomOffset, setBottomOffset] = useState(0);
+  const lineLength = useLineLength();
   const snackbar = useMemo(
     () => ({
       setBottomOffset,
@@ -44,7 +47,7 @@ export function SnackbarProvider({ children }) {
               setMessage(current => ({ ...current, isVisible: false }))
             }
           >
-            {message.text}
+            {formatWrappableText(message.text, lineLength)}
           </Snackbar>
         </View>
       </KeyboardAvoidingView>

@@ -5,6 +5,7 @@ import { SPACING } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { IconTile } from './IconTile.js';
+import { WrappableText } from './WrappableText.js';
 
 function Connector({ isVisible, style }) {
   const backgroundColor = useTheme().colors.outlineVariant;
@@ -24,8 +25,8 @@ function TimelineItem({ item, isConnectedAbove, isConnectedBelow }) {
         <Connector isVisible={isConnectedBelow} style={styles.lowerConnector} />
       </View>
       <View style={styles.body}>
-        <AppText variant="row" numberOfLines={3}>
-          {title}
+        <AppText variant="row">
+          <WrappableText>{title}</WrappableText>
         </AppText>
         <AppText variant="caption" tone={captionTone}>
           {caption}

@@ -28,7 +28,8 @@ export function CertificateFilterChip({ certificateView, onPress }) {
     : ALL_CERTIFICATES_LABEL;
   return (
     <Chip
-      label={label}
+      label={certificateView?.host ?? label}
+      suffix={certificateView && `:${certificateView.port}`}
       accessibilityLabel={`Filter by certificate: ${label}`}
       trailingIcon="chevron-down"
       isSelected={certificateView !== null}

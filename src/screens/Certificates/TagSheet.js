@@ -1,5 +1,5 @@
 import { formatCount } from '@certleaf/domain';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import { TagsField } from '../../components/certificates/TagsField.js';
 import { AppText } from '../../components/ui/AppText.js';
@@ -14,45 +14,26 @@ import { useCertificateActions } from '../../hooks/actions/useCertificateActions
 import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 
-/** Mounted while the sheet is open, so each opening starts from the saved tags. */
-function TagForm({ tagLists, onSave }) {
-  const knownTags = listTags(useCertificateViews());
-  const [draft, setDraft] = useState({
-    ...EMPTY_TAG_DRAFT,
-    newTagText: knownTags.length === 0 ? '' : null,
-  });
-  const { changes, error } = parseTagDraft(draft, tagLists, knownTags);
-  const hasChanges =
-    !error && changes.addedTags.length + changes.removedTags.length > 0;
-
-  return (
-    <>
-      <AppText tone="muted">
-        {knownTags.length === 0
-          ? 'Group certificates by client or project, then filter the list, Health and reports by tag.'
-          : 'Tap a tag to add or remove it. Other tags stay.'}
-      </AppText>
-      <TagsField
-        draft={draft}
-        tagLists={tagLists}
-        knownTags={knownTags}
-        onChange={setDraft}
-      />
-      <Button
-        label="Save tags"
-        disabled={!hasChanges}
-        onPress={() => onSave(changes)}
-      />
-    </>
-  );
-}
-
 export function TagSheet({ isVisible, certificateViews, onSaved, onDismiss }) {
   const { updateCertificates } = useCertificateActions();
   const { showMessage } = useSnackbar();
+  const knownTags = listTags(useCertificateViews());
+  const hasKnownTags = knownTags.length > 0;
+  const [draft, setDraft] = useState(EMPTY_TAG_DRAFT);
+  const tagLists = certificateViews.map(({ tags }) => tags);
+  const { changes, error } = parseTagDraft(draft, tagLists, knownTags);
+  const hasChanges =
+    !error && changes.addedTags.length + changes.removedTags.length > 0;
   const countText = formatCount(certificateViews.length, 'certificate');
 
-  function saveTags(changes) {
+  // Each opening starts from the saved tags.
+  useLayoutEffect(() => {
+    if (isVisible) {
+      setDraft({ ...EMPTY_TAG_DRAFT, newTagText: hasKnownTags ? null : '' });
+    }
+  }, [hasKnownTags, isVisible]);
+
+  function saveTags() {
     onDismiss();
     onSaved();
     updateCertificates(
@@ -66,12 +47,22 @@ export function TagSheet({ isVisible, certificateViews, onSaved, onDismiss }) {
     <BottomSheet
       isVisible={isVisible}
       title={`Tag ${countText}`}
+      footer={
+        <Button label="Save tags" disabled={!hasChanges} onPress={saveTags} />
+      }
       isPadded
       onDismiss={onDismiss}
     >
-      <TagForm
-        tagLists={certificateViews.map(({ tags }) => tags)}
-        onSave={saveTags}
+      <AppText tone="muted">
+        {hasKnownTags
+          ? 'Tap a tag to add or remove it. Other tags stay.'
+          : 'Group certificates by client or project, then filter the list, Health and reports by tag.'}
+      </AppText>
+      <TagsField
+        draft={draft}
+        tagLists={tagLists}
+        knownTags={knownTags}
+        onChange={setDraft}
       />
     </BottomSheet>
   );

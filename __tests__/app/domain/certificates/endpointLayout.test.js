@@ -1,10 +1,13 @@
-import { formatWrappableHost } from '../../../../src/domain/certificates/endpointLayout.js';
+import {
+  formatWrappableHost,
+  formatWrappableText,
+} from '../../../../src/domain/certificates/endpointLayout.js';
 
 const LINE_LENGTH = 24;
 
 /** Shows a break opportunity as "|", and a hyphen that allows none as "=". */
-function showLineBreaks(host) {
-  return formatWrappableHost(host, LINE_LENGTH)
+function showLineBreaks(text, formatText = formatWrappableHost) {
+  return formatText(text, LINE_LENGTH)
     .replaceAll('\u200b', '|')
     .replaceAll('-\u2060', '=');
 }
@@ -19,6 +22,17 @@ test.each([
   ['2606:4700::1111', '[2606:|4700::|1111]'],
 ])('%s wraps as %s', (host, expected) => {
   expect(showLineBreaks(host)).toBe(expected);
+});
+
+test.each([
+  ['Checked example.org:8443.', 'Checked example.org:8443.'],
+  [
+    'Checked pay-api.eu.example.com:8443.',
+    'Checked pay-api|.eu|.example|.com:8443.',
+  ],
+  ['pay-api.eu.example.com', 'pay=api|.eu|.example.com'],
+])('the text "%s" wraps as "%s"', (text, expected) => {
+  expect(showLineBreaks(text, formatWrappableText)).toBe(expected);
 });
 
 test('a host of 253 characters keeps its start and its end', () => {
