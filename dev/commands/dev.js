@@ -60,6 +60,7 @@ startMetro();
 console.log(`
 Add any public domain, or one of these stand-ins:
 ${formatStandInHosts()}
+Each also answers without ".northwind-traders", as in expired.example.com.
 
 Certleaf is running. Press Ctrl-C to stop it.
   Browser preview  ${previewUrl}

@@ -1,12 +1,4 @@
-import {
-  DAY_MS,
-  DEFAULT_PORT,
-  formatCount,
-  formatConnectSuffix,
-  formatEndpoint,
-  HOUR_MS,
-  MINUTE_MS,
-} from '@certleaf/domain';
+import { DAY_MS, formatCount, HOUR_MS, MINUTE_MS } from '@certleaf/domain';
 import moment from 'moment';
 
 /** Returns "Mar 11, 2027" in the device's time zone, like every date below. */
@@ -59,6 +51,11 @@ export function formatDay(timeMs, nowMs) {
   }
 }
 
+/** Returns "yesterday, 18:00" or "Mar 11, 06:00". */
+export function formatDayAndTime(timeMs, nowMs) {
+  return `${formatDay(timeMs, nowMs)}, ${formatTime(timeMs)}`;
+}
+
 /** Returns "just now", "12 min ago", "2 hours ago" or "3 days ago". */
 export function formatTimeAgo(timeMs, nowMs) {
   const elapsedMs = nowMs - timeMs;
@@ -98,13 +95,6 @@ export function formatPublicKey({ keyAlgorithm, keyCurve, keyBits }) {
 /** Turns Node's "TLSv1" and "TLSv1.3" into "TLS 1.0" and "TLS 1.3". */
 export function formatTlsVersion(tlsVersion) {
   return tlsVersion === 'TLSv1' ? 'TLS 1.0' : tlsVersion.replace('v', ' ');
-}
-
-/** Returns formatEndpoint(endpoint) without the default port. */
-export function formatShortEndpoint(endpoint) {
-  return endpoint.port === DEFAULT_PORT
-    ? endpoint.host + formatConnectSuffix(endpoint)
-    : formatEndpoint(endpoint);
 }
 
 /** Joins the parts that are present with middle dots. */

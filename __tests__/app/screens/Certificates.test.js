@@ -23,7 +23,7 @@ test('a fresh installation invites the user to add a domain', async () => {
 test.each([
   [{ daysLeft: 60 }, 'OK, 60 days left, Example Trust'],
   [{ daysLeft: 5 }, 'Expiring, 5 days left, Example Trust'],
-  [{ daysLeft: -3 }, 'Expired, Expired 2 days ago · Example Trust'],
+  [{ daysLeft: -3 }, 'Expired, Expired 3 days ago · Example Trust'],
   [{ paused: true }, 'OK, 60 days left, Paused · Example Trust'],
   [
     { label: 'Shop', issuer: 'DigiCert, Inc.', tags: ['Acme', 'EU'] },

@@ -9,7 +9,7 @@ const renderDetails = options => renderCertificateScreen('Details', options);
 test.each([
   'Subject: example.org',
   'Issuer: Example Trust (Example CA 1)',
-  'Valid until: Mar 10, 2027, 14:00 UTC',
+  'Valid until: Mar 10, 2027, 14:00',
   'Public key: ECDSA P-256 · 256 bits',
   'Signature: ECDSA with SHA-384',
   'Serial number: 05:C1:7A:9E:42:B8:0D:63',

@@ -2,6 +2,7 @@ import { groupItems } from '../groupItems.js';
 import { getSharedLeafName } from '../sharedLeaves.js';
 import { groupAlerts } from './alertGroups.js';
 import { indexCertificates, listItemHosts } from './itemHosts.js';
+import { formatShortEndpoint } from '../input/index.js';
 
 /** A hint can name a host or its addresses, so it needs a majority of events. */
 function getSharedHint(events) {
@@ -21,7 +22,7 @@ function createAlertItem(events, hosts) {
     events,
     event,
     isMerged,
-    name: isMerged ? getSharedLeafName(hosts) : event.host,
+    name: isMerged ? getSharedLeafName(hosts) : formatShortEndpoint(event),
     hint: isMerged ? getSharedHint(events) : event.hint,
     hosts,
     leftCount: hosts.filter(({ isLeft }) => isLeft).length,

@@ -163,11 +163,18 @@ export function formatHostPort({ host, port }) {
 }
 
 /** Returns " via connectHost", or an empty string without a connectHost. */
-export function formatConnectSuffix({ connectHost }) {
+function formatConnectSuffix({ connectHost }) {
   return connectHost ? ` via ${connectHost}` : '';
 }
 
 /** Returns "host:port" or "host:port via connectHost". Equal for duplicates. */
 export function formatEndpoint(endpoint) {
   return formatHostPort(endpoint) + formatConnectSuffix(endpoint);
+}
+
+/** Returns formatEndpoint(endpoint) without the default port. */
+export function formatShortEndpoint(endpoint) {
+  return endpoint.port === DEFAULT_PORT
+    ? endpoint.host + formatConnectSuffix(endpoint)
+    : formatEndpoint(endpoint);
 }

@@ -6,9 +6,9 @@ export {
 } from './connectHost.js';
 export {
   DEFAULT_PORT,
-  formatConnectSuffix,
   formatEndpoint,
   formatHostPort,
+  formatShortEndpoint,
   getLookupError,
   isDotlessName,
   parseEndpoint,

@@ -6,12 +6,7 @@ import {
   isFaultFinding,
   listDistinct,
 } from '../diagnosis/index.js';
-import {
-  formatCount,
-  formatList,
-  formatUtcDate,
-  formatUtcDateTime,
-} from '../text.js';
+import { formatCount, formatList, formatUtcDateTime } from '../text.js';
 import { getFaults } from './certificateState.js';
 import { isAutoRenewEnabled } from './thresholds.js';
 
@@ -112,7 +107,7 @@ export function describeExpiryReminder(context) {
     return describeExpiryDay(context);
   }
   const time = `in ${formatCount(daysLeft, 'day')}`;
-  const date = formatUtcDate(certificate.expiresAt);
+  const date = formatUtcDateTime(certificate.expiresAt);
   return describeExpiry(context, time, `${time}, on ${date}`);
 }
 
@@ -178,7 +173,7 @@ export function describeRecovered({ alert, certificate, endpoint }) {
 }
 
 export function describeRenewed({ alert, endpoint }) {
-  const date = formatUtcDate(alert.newLeaf.notAfter);
+  const date = formatUtcDateTime(alert.newLeaf.notAfter);
   return {
     summary: `Renewed until ${date}`,
     message: `The certificate for ${endpoint} was renewed until ${date}.`,
@@ -204,7 +199,7 @@ function getStalledHint(certificate) {
 }
 
 export function describeRenewalStalled({ certificate, endpoint }) {
-  const date = formatUtcDate(certificate.renewalWatch.startedAt);
+  const date = formatUtcDateTime(certificate.renewalWatch.startedAt);
   const isReopened = certificate.renewalLog.at(-1).type === 'reopened';
   return {
     summary: 'Renewal still not confirmed',

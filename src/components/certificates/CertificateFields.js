@@ -7,6 +7,7 @@ import {
   formatSerial,
 } from '../../domain/format.js';
 import { CopyableField } from '../ui/CopyableField.js';
+import { formatDateTime } from '../../domain/localTimes.js';
 
 /** The fields that a Snapshot and a ChainItem have in common, for a FieldList. */
 export function CertificateFields({ item }) {
@@ -14,11 +15,13 @@ export function CertificateFields({ item }) {
     <>
       <CopyableField
         name="Valid from"
-        value={formatUtcDateTime(item.notBefore)}
+        value={formatDateTime(item.notBefore)}
+        copiedValue={formatUtcDateTime(item.notBefore)}
       />
       <CopyableField
         name="Valid until"
-        value={formatUtcDateTime(item.notAfter)}
+        value={formatDateTime(item.notAfter)}
+        copiedValue={formatUtcDateTime(item.notAfter)}
       />
       <CopyableField name="Public key" value={formatPublicKey(item)} />
       <CopyableField name="Signature" value={item.signatureAlgorithm} />

@@ -5,6 +5,7 @@ import { getProblemIcon } from '../../domain/certificates/certificateText.js';
 import { RADIUS, SPACING } from '../../theme.js';
 import { AppText } from '../ui/AppText.js';
 import { Icon } from '../ui/Icon.js';
+import { localizeTimes } from '../../domain/localTimes.js';
 
 /** problem is an item of describeProblems(certificate); children follow its hint. */
 export function ProblemBanner({
@@ -20,7 +21,7 @@ export function ProblemBanner({
           {title}
         </AppText>
       </View>
-      {hint ? <AppText selectable>{hint}</AppText> : null}
+      {hint ? <AppText selectable>{localizeTimes(hint)}</AppText> : null}
       {children}
     </View>
   );

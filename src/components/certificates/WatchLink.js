@@ -1,8 +1,8 @@
-import { formatShortEndpoint } from '../../domain/format.js';
 import { useAddEndpoint } from '../../hooks/actions/useAddEndpoint.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { TextLink } from '../ui/TextLink.js';
+import { formatShortEndpoint } from '@certleaf/domain';
 
 /** Adds endpoint with one tap. */
 export function WatchLink({ endpoint, tags = [] }) {

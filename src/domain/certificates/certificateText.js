@@ -1,15 +1,16 @@
 import {
-  DAY_MS,
   describeProblems,
   formatCount,
+  formatShortEndpoint,
+  getDaysLeft,
   getFindingEffect,
   getProblemShortTitle,
+  HOUR_MS,
   isAdviceFinding,
   isKnownProblem,
 } from '@certleaf/domain';
 
 import { getErrorMessage } from '../errors/errorMessages.js';
-import { formatShortEndpoint } from '../format.js';
 
 /** Every status, worst first, with its label and the tone of its badge. */
 export const STATUS_APPEARANCES = {
@@ -39,25 +40,45 @@ export const CHAIN_ROLE_LABELS = {
   unused: 'Sent, but not on the path',
 };
 
-/** Returns "Expires in 5 days" or "Expired 2 days ago" for a known expiresAt. */
+/**
+ * Returns "Expires in 5 days" or "Expired 3 days ago". Both counts are
+ * getDaysLeft, as in the CSV and the PDF. That counts a started day after expiry
+ * as a whole one, so the first two days are given in hours.
+ */
 export function formatExpiry(expiresAt, nowMs) {
-  const dayCount = Math.floor(Math.abs(expiresAt - nowMs) / DAY_MS);
-  const days = formatCount(dayCount, 'day');
-  if (expiresAt < nowMs) {
-    return dayCount === 0 ? 'Just expired' : `Expired ${days} ago`;
+  const daysLeft = getDaysLeft(expiresAt, nowMs);
+  if (daysLeft < -2) {
+    return `Expired ${formatCount(-daysLeft, 'day')} ago`;
   }
-  return dayCount === 0 ? 'Expires within 24 hours' : `Expires in ${days}`;
+  if (daysLeft < 0) {
+    const hourCount = Math.floor((nowMs - expiresAt) / HOUR_MS);
+    return hourCount === 0
+      ? 'Just expired'
+      : `Expired ${formatCount(hourCount, 'hour')} ago`;
+  }
+  return daysLeft === 0
+    ? 'Expires within 24 hours'
+    : `Expires in ${formatCount(daysLeft, 'day')}`;
 }
 
-/** Returns whether code, of a problem or an issue, is about the leaf's expiry. */
+/** Like formatExpiry, but "Chain expired 9 days ago" if an intermediate expired first. */
+export function formatCertificateExpiry(certificate, nowMs) {
+  const { expiresAt, expiringIntermediate } = certificate;
+  const expiry = formatExpiry(expiresAt, nowMs);
+  return expiringIntermediate !== null && expiresAt < nowMs
+    ? `Chain ${expiry.toLowerCase()}`
+    : expiry;
+}
+
+/** Returns whether code, of a problem or an issue, is about expiresAt. */
 export function isExpiryCode(code) {
-  return code === 'expired' || code === 'renewalDue';
+  return ['expired', 'intermediateExpired', 'renewalDue'].includes(code);
 }
 
-/** Returns "Incomplete chain" or "Expired 2 days ago" for the code of an issue. */
+/** Returns "Incomplete chain" or "Expired 3 days ago" for the code of an issue. */
 export function formatProblem(code, certificateView, nowMs) {
   return isExpiryCode(code)
-    ? formatExpiry(certificateView.expiresAt, nowMs)
+    ? formatCertificateExpiry(certificateView, nowMs)
     : getProblemShortTitle(code, certificateView);
 }
 

@@ -3,6 +3,7 @@ import {
   formatItemHostCount,
   formatItemHosts,
   formatItemTitle,
+  formatShortEndpoint,
   getAlertType,
   isReminder,
   MINUTE_MS,
@@ -10,7 +11,6 @@ import {
   summarizeItems,
 } from '@certleaf/domain';
 
-import { formatShortEndpoint } from '../format.js';
 import {
   formatNotificationTitle,
   formatSummaryLines,

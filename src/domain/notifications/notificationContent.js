@@ -1,10 +1,21 @@
-import { formatShortEndpoint, joinParts } from '../format.js';
+import { joinParts } from '../format.js';
+import {
+  DEFAULT_PORT,
+  formatShortEndpoint,
+  truncateText,
+} from '@certleaf/domain';
 
 const MAX_SUMMARY_LINE_COUNT = 4;
+// The system cuts a title after one line of about 36 characters.
+const MAX_HOST_LENGTH_BEFORE_PORT = 30;
 
 /** Returns the title of a notification about one certificate or event. */
 export function formatNotificationTitle(record) {
-  return joinParts([formatShortEndpoint(record), record.label]);
+  const host =
+    record.port === DEFAULT_PORT
+      ? record.host
+      : truncateText(record.host, MAX_HOST_LENGTH_BEFORE_PORT);
+  return joinParts([formatShortEndpoint({ ...record, host }), record.label]);
 }
 
 /** Returns a line for each of the first items, then the count of the rest. */

@@ -1,12 +1,13 @@
 import {
   formatCount,
   formatHostCount,
+  formatShortEndpoint,
   getDaysLeft,
   getSharedLeafName,
   groupItems,
 } from '@certleaf/domain';
 
-import { formatShortDate, formatShortEndpoint, formatTime } from '../format.js';
+import { formatShortDate, formatTime } from '../format.js';
 import {
   formatNotificationTitle,
   formatSummaryLines,

@@ -9,7 +9,7 @@ import {
 
 import {
   CHAIN_ROLE_LABELS,
-  formatExpiry,
+  formatCertificateExpiry,
   RISK_APPEARANCES,
   STATUS_APPEARANCES,
 } from '../certificates/certificateText.js';
@@ -57,7 +57,8 @@ function getCheckSummary({ lastCheckedAt, paused }) {
   ]);
 }
 
-function getTiles({ status, risk, expiresAt }, nowMs) {
+function getTiles(certificateView, nowMs) {
+  const { status, risk, expiresAt } = certificateView;
   const createTile = (caption, { label, tone }) => ({
     caption,
     value: label,
@@ -69,7 +70,7 @@ function getTiles({ status, risk, expiresAt }, nowMs) {
   }
   if (expiresAt !== null) {
     tiles.push({
-      caption: formatExpiry(expiresAt, nowMs),
+      caption: formatCertificateExpiry(certificateView, nowMs),
       value: formatUtcDate(expiresAt),
       tone: 'neutral',
     });

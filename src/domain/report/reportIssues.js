@@ -8,7 +8,7 @@ import {
 import intersection from 'lodash/intersection.js';
 
 import {
-  formatExpiry,
+  formatCertificateExpiry,
   STATUS_APPEARANCES,
 } from '../certificates/certificateText.js';
 import { listAdviceCodes } from '../certificates/issues.js';
@@ -36,7 +36,7 @@ function describeHost(code, certificateView, nowMs) {
   if (code === 'renewalDue') {
     return {
       tone: STATUS_APPEARANCES.expiring.tone,
-      summaryParts: [formatExpiry(expiresAt, nowMs)],
+      summaryParts: [formatCertificateExpiry(certificateView, nowMs)],
       problems: [getRenewalProblem(certificateView, nowMs)],
     };
   }
@@ -59,7 +59,10 @@ function describeHost(code, certificateView, nowMs) {
             expiresAt !== null &&
               `Last known expiry ${formatUtcDate(expiresAt)}`,
           ]
-        : [status === 'invalid' && 'Invalid', formatExpiry(expiresAt, nowMs)],
+        : [
+            status === 'invalid' && 'Invalid',
+            formatCertificateExpiry(certificateView, nowMs),
+          ],
     problems: problems.filter(problem => !adviceCodes.includes(problem.code)),
   };
 }

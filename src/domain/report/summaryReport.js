@@ -127,7 +127,7 @@ function getRow(certificateView) {
     tone: paused ? 'neutral' : STATUS_APPEARANCES[status].tone,
     risk: status === 'pending' ? UNKNOWN_VALUE : riskLabel,
     expiryDate: formatDateCell(certificateView.expiresAt),
-    daysLeft: daysLeft < 0 ? 'Past' : (daysLeft ?? UNKNOWN_VALUE),
+    daysLeft: daysLeft ?? UNKNOWN_VALUE,
     issuer: issuer === null ? UNKNOWN_VALUE : formatIssuerName(issuer),
     checkDate: formatDateCell(certificateView.lastCheckedAt),
   };

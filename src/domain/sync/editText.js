@@ -1,6 +1,4 @@
-import { formatCount } from '@certleaf/domain';
-
-import { formatShortEndpoint } from '../format.js';
+import { formatCount, formatShortEndpoint } from '@certleaf/domain';
 
 /** Returns "a.example.com" or "a.example.com and 2 more". */
 function formatCertificates(certificateIds, certificates) {

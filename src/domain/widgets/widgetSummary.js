@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   formatCount,
+  formatShortEndpoint,
   getCertificateState,
   getLeafKey,
   getSharedLeafName,
@@ -11,11 +12,7 @@ import moment from 'moment';
 
 import { RISK_APPEARANCES } from '../certificates/certificateText.js';
 import { countRenewalsByLeaf } from '../certificates/renewalCounts.js';
-import {
-  formatShortDate,
-  formatShortEndpoint,
-  formatTimeOrDate,
-} from '../format.js';
+import { formatShortDate, formatTimeOrDate } from '../format.js';
 import { memoizeByObject } from '../memoize.js';
 import { getNextChangeTime, getStatusTimeline } from './statusTimeline.js';
 

@@ -1,7 +1,6 @@
-import { describeProblems } from '@certleaf/domain';
+import { describeProblems, formatShortEndpoint } from '@certleaf/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { formatShortEndpoint } from '../../domain/format.js';
 import { hasProblem } from '../../domain/import/firstCheck.js';
 import { useEntitlements } from '../data/useEntitlements.js';
 import { useSnackbar } from '../ui/useSnackbar.js';
@@ -19,7 +18,8 @@ export function useAddEndpoint() {
   const { freeSlotCount } = useEntitlements();
   const { showMessage } = useSnackbar();
 
-  function openStore({ host }) {
+  function openStore(endpoint) {
+    const host = formatShortEndpoint(endpoint);
     navigation.navigate('Store', { reason: 'slotLimit', host });
     return null;
   }

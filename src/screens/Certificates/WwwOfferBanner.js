@@ -1,7 +1,7 @@
-import { formatShortEndpoint } from '../../domain/format.js';
 import { useWwwOffer } from '../../hooks/data/useWwwOffer.js';
 import { Banner } from '../../components/ui/Banner.js';
 import { WatchLink } from '../../components/certificates/WatchLink.js';
+import { formatShortEndpoint } from '@certleaf/domain';
 
 export function WwwOfferBanner() {
   const { offer, dismissOffer } = useWwwOffer();

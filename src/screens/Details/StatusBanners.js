@@ -2,7 +2,6 @@ import { ProblemBanner } from '../../components/certificates/ProblemBanner.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Banner } from '../../components/ui/Banner.js';
 import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
-import { formatDay, formatTime } from '../../domain/format.js';
 import { useSettings } from '../../hooks/data/useSettings.js';
 import { ProblemActions } from './ProblemActions.js';
 import { formatShareText, getLastGoodCheck } from './shareText.js';
@@ -13,6 +12,7 @@ import {
   listBannerProblems,
 } from './statusText.js';
 import { useAcceptedFindings } from './useAcceptedFindings.js';
+import { formatDayAndTime } from '../../domain/format.js';
 
 function PausedBanner({ pausedReason }) {
   return (
@@ -32,7 +32,7 @@ function PausedBanner({ pausedReason }) {
 function LastGoodCheck({ checkedAt, changeText, nowMs }) {
   return (
     <AppText variant="caption" tone="neutral">
-      Last good check: {formatDay(checkedAt, nowMs)}, {formatTime(checkedAt)}.
+      Last good check: {formatDayAndTime(checkedAt, nowMs)}.
       {changeText && ` ${changeText}`}
     </AppText>
   );

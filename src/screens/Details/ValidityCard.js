@@ -9,6 +9,7 @@ import { Card } from '../../components/ui/Card.js';
 import { Icon } from '../../components/ui/Icon.js';
 import { ProgressBar } from '../../components/ui/ProgressBar.js';
 import {
+  formatCertificateExpiry,
   getRemainingRatio,
   isFaultStatus,
   RISK_APPEARANCES,
@@ -17,8 +18,7 @@ import { isLastKnown } from '../../domain/certificates/detailsView.js';
 import { formatTags } from '../../domain/certificates/tags.js';
 import {
   formatDate,
-  formatDay,
-  formatTime,
+  formatDayAndTime,
   formatTimeAgo,
   joinParts,
 } from '../../domain/format.js';
@@ -35,10 +35,13 @@ function getExpiryText(certificateView, nowMs, isNarrow) {
   if (isLastKnown(certificateView)) {
     return `Last known expiry\n${date}`;
   }
-  if (isFaultStatus(status) && daysLeft >= 0) {
+  if (daysLeft < 0) {
+    return `${formatCertificateExpiry(certificateView, nowMs)}\n${date}`;
+  }
+  if (isFaultStatus(status)) {
     return `${formatCount(daysLeft, 'day')} left${isNarrow ? '\n' : ' · '}${date}`;
   }
-  return `${expiresAt < nowMs ? 'Expired' : 'Expires'}${isNarrow ? '\n' : ' '}${date}`;
+  return `Expires${isNarrow ? '\n' : ' '}${date}`;
 }
 
 function getNextCheckText({ nextCheckAt }, nowMs) {
@@ -47,7 +50,7 @@ function getNextCheckText({ nextCheckAt }, nowMs) {
   }
   return nextCheckAt <= nowMs
     ? 'Next check is due now'
-    : `Next check ${formatDay(nextCheckAt, nowMs)}, ${formatTime(nextCheckAt)}`;
+    : `Next check ${formatDayAndTime(nextCheckAt, nowMs)}`;
 }
 
 function CheckTimes({ certificateView, nowMs }) {

@@ -2,7 +2,7 @@ import { formatHostCount, HIGH_RISK_DAYS } from '@certleaf/domain';
 import intersection from 'lodash/intersection.js';
 
 import {
-  formatExpiry,
+  formatCertificateExpiry,
   formatProblem,
   getProblemIcon,
   isExpiryCode,
@@ -45,7 +45,9 @@ function getSummaryParts({ code, section }, certificateView, nowMs) {
     problem,
     status === 'error' && formatSince(statusSince, nowMs),
     isExpiryUrgent &&
-      (isLastKnown ? lastKnownExpiry : formatExpiry(expiresAt, nowMs)),
+      (isLastKnown
+        ? lastKnownExpiry
+        : formatCertificateExpiry(certificateView, nowMs)),
   ];
 }
 

@@ -13,14 +13,12 @@ import {
 } from '../../domain/certificates/certificateText.js';
 import {
   formatDay,
+  formatDayAndTime,
   formatTime,
   isSameDay,
   joinParts,
 } from '../../domain/format.js';
-
-function formatMoment(timeMs, nowMs) {
-  return `${formatDay(timeMs, nowMs)}, ${formatTime(timeMs)}`;
-}
+import { localizeTimes } from '../../domain/localTimes.js';
 
 function capitalizeText(text) {
   return text[0].toUpperCase() + text.slice(1);
@@ -73,7 +71,7 @@ function isGroupAlert(event, { checks }) {
 function formatPeriod(checks, isOngoing, nowMs) {
   const startMs = checks[0].checkedAt;
   const endMs = checks.at(-1).checkedAt;
-  const start = formatMoment(startMs, nowMs);
+  const start = formatDayAndTime(startMs, nowMs);
   if (checks.length === 1) {
     return start;
   }
@@ -101,7 +99,7 @@ function getResultAppearance({ code, isFault }, certificateView) {
 function createEventItem(event, nowMs) {
   const { icon, severity } = getAlertType(event);
   const isReminder = event.type === 'expiryReminder' && event.daysLeft > 0;
-  const moment = formatMoment(event.createdAt, nowMs);
+  const time = formatDayAndTime(event.createdAt, nowMs);
   return {
     timeMs: event.createdAt,
     tone: severity,
@@ -109,9 +107,13 @@ function createEventItem(event, nowMs) {
       ? {
           icon: 'bell-outline',
           title: `Reminder: ${formatCount(event.daysLeft, 'day')} left`,
-          caption: moment,
+          caption: time,
         }
-      : { icon, title: event.summary, caption: `${moment} · alert sent` }),
+      : {
+          icon,
+          title: localizeTimes(event.summary),
+          caption: `${time} · alert sent`,
+        }),
   };
 }
 
@@ -143,7 +145,7 @@ export function getHistoryItems(certificateView, allEvents, nowMs) {
     icon: 'swap-horizontal',
     tone: 'link',
     title: 'Certificate replaced',
-    caption: formatMoment(timeMs, nowMs),
+    caption: formatDayAndTime(timeMs, nowMs),
   }));
 
   return [...eventItems, ...groupItems, ...replacementItems]

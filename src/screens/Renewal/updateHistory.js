@@ -1,6 +1,7 @@
 import { formatCount, getDaysLeft, isInvalidFinding } from '@certleaf/domain';
 
-import { formatDate, formatTime, joinParts } from '../../domain/format.js';
+import { formatDate, joinParts } from '../../domain/format.js';
+import { formatDateTime } from '../../domain/localTimes.js';
 
 const APPEARANCE_BY_LOG_TYPE = {
   started: { icon: 'eye-outline', tone: 'link', title: 'Watch started' },
@@ -99,7 +100,7 @@ export function getUpdateRecords(snapshots, renewalLog) {
     .map(({ type, createdAt }) => ({
       timeMs: createdAt,
       ...APPEARANCE_BY_LOG_TYPE[type],
-      caption: `${formatDate(createdAt)}, ${formatTime(createdAt)}`,
+      caption: formatDateTime(createdAt),
     }))
     .reverse();
   return [...logRecords, ...snapshotRecords].sort(

@@ -1,11 +1,10 @@
-import { isWatchOpen } from '@certleaf/domain';
+import { formatShortEndpoint, isWatchOpen } from '@certleaf/domain';
 import { useState } from 'react';
 
 import {
   getCheckErrorMessage,
   getCheckResultMessage,
 } from '../../domain/certificates/certificateText.js';
-import { formatShortEndpoint } from '../../domain/format.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';

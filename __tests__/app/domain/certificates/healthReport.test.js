@@ -138,7 +138,7 @@ test('issues are ordered by status, then by expiry', () => {
   ]);
 
   expect(getSummaries(report)).toEqual([
-    'Expired 2 days ago',
+    'Expired 3 days ago',
     'Incomplete chain',
     'Timed out · since yesterday',
     'Expires in 2 days',

@@ -157,8 +157,8 @@ test('a renewal of one host after another is mailed at its start and its end', a
   await dispatchAfter(DAY_MS);
 
   assert.deepEqual(listSubjects(), [
-    'Certleaf: *.example.org: Renewed until Oct 28, 2027, 3 of 4 hosts left',
-    'Certleaf: *.example.org: Renewed until Oct 28, 2027, 4 hosts',
+    'Certleaf: *.example.org: Renewed until Oct 28, 2027, 20:00 UTC, 3 of 4 hosts left',
+    'Certleaf: *.example.org: Renewed until Oct 28, 2027, 20:00 UTC, 4 hosts',
   ]);
 });
 
@@ -170,7 +170,7 @@ test('the progress of an unfinished renewal is mailed once, a day later', async 
   await dispatchAfter(DAY_MS);
 
   assert.deepEqual(listSubjects().slice(1), [
-    'Certleaf: *.example.org: Renewed until Oct 28, 2027, 1 of 4 hosts left',
+    'Certleaf: *.example.org: Renewed until Oct 28, 2027, 20:00 UTC, 1 of 4 hosts left',
   ]);
 });
 

@@ -149,6 +149,17 @@ test('an unreachable server is a temporary failure', async t => {
   assert.equal(failure.isPermanent, false);
 });
 
+test('the subject names a port other than 443', () => {
+  const [event] = createEvents(1);
+
+  const { subject } = buildAlertMail(
+    createMessage([{ ...event, port: 8443 }]),
+    UNSUBSCRIBE_URL,
+  );
+
+  assert.match(subject, /^Certleaf: host-0\.example\.com:8443: /);
+});
+
 test('the subject names the first event and counts the rest', () => {
   const { subject } = buildAlertMail(
     createMessage(createEvents(4)),

@@ -10,12 +10,12 @@ for (const [behavior, leafOptions, expectedMessage] of [
   [
     'a reminder gives the days left and the date',
     { daysLeft: 1 },
-    'The certificate for shop.example.com:443 expires in 1 day, on Jan 2, 2027.',
+    'The certificate for shop.example.com:443 expires in 1 day, on Jan 2, 2027, 20:00 UTC.',
   ],
   [
     'a reminder names the intermediate that sets expiresAt',
     { daysLeft: 80, intermediateDaysLeft: 5 },
-    'The intermediate certificate “Example CA R1” for shop.example.com:443 expires in 5 days, on Jan 6, 2027.',
+    'The intermediate certificate “Example CA R1” for shop.example.com:443 expires in 5 days, on Jan 6, 2027, 20:00 UTC.',
   ],
   [
     'expiryDay gives the time of expiry',

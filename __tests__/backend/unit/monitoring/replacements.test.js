@@ -85,7 +85,7 @@ test('renewing one of two servers with their own leaves gives that server’s da
   const { summary, sha256 } = monitor.getEvents('renewed')[0];
   assert.deepEqual(
     [summary, sha256],
-    ['Renewed until Apr 1, 2027', NEW.sha256],
+    ['Renewed until Apr 1, 2027, 20:00 UTC', NEW.sha256],
   );
   assert.equal(monitor.certificate.renewalWatch.newSha256, NEW.sha256);
 });

@@ -2,6 +2,7 @@ import {
   formatCount,
   formatEndpoint,
   formatItemHostCount,
+  formatShortEndpoint,
   formatUtcDateTime,
   getAlertType,
   groupItems,
@@ -108,8 +109,8 @@ function formatTextPart(paragraphs, unsubscribeUrl) {
 
 /** Names the most urgent item, which is the first, and counts the rest. */
 function formatSubject([item, ...otherItems]) {
-  const { host, connectHost, label, summary } = item.event;
-  const name = connectHost ? `${host} via ${connectHost}` : host;
+  const { label, summary } = item.event;
+  const name = formatShortEndpoint(item.event);
   const line = item.isMerged
     ? formatItemLine(item)
     : formatEventLine({ message: `${name}: ${summary}`, label });

@@ -1,4 +1,4 @@
-import { formatList, formatUtcDate } from '../../text.js';
+import { formatList, formatUtcDateTime } from '../../text.js';
 import { COMMANDS } from '../commands.js';
 import {
   DOWNLOAD_CHAIN_STEP,
@@ -20,7 +20,7 @@ const REVOCATION_REASONS = {
 };
 
 function getRevokedHint({ details: { revokedAt, reason, intermediateName } }) {
-  const dateAndReason = `on ${formatUtcDate(revokedAt)} (${REVOCATION_REASONS[reason] ?? 'no reason given'})`;
+  const dateAndReason = `on ${formatUtcDateTime(revokedAt)} (${REVOCATION_REASONS[reason] ?? 'no reason given'})`;
   return intermediateName
     ? `The intermediate “${intermediateName}” was revoked ${dateAndReason}, so install the issuer’s current chain or have the certificate reissued.`
     : `Its issuer revoked this certificate ${dateAndReason}, so replace it with a new one.`;
@@ -60,7 +60,7 @@ export const AUTHORITY_PROBLEMS = {
     shortTitle: 'Distrusted authority',
     title: 'Not trusted: distrusted authority',
     getHint: ({ details: { name, distrustAfter } }) =>
-      `Browsers don’t trust certificates issued under “${name}” after ${formatUtcDate(distrustAfter)}, so get one under another root.`,
+      `Browsers don’t trust certificates issued under “${name}” after ${formatUtcDateTime(distrustAfter)}, so get one under another root.`,
     getSteps: ({ host }) => [
       `Ask the issuer for a chain to one of its current roots, or get a certificate for ${host} from another authority.`,
       INSTALL_STEP,
