@@ -1,21 +1,19 @@
-import { mkdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
-// Each function runs in a process of its own, so the offset is kept in a file.
-const STATE_DIRECTORY = new URL('../../build/backend/', import.meta.url);
-const OFFSET_FILE = new URL('clock-offset-ms', STATE_DIRECTORY);
+import { writeFileAtomically } from '../stateFiles.js';
+
+const OFFSET_FILE = path.resolve(
+  import.meta.dirname,
+  '../../build/backend/clock-offset-ms',
+);
 
 function getOffsetMs() {
   return Number(readFileSync(OFFSET_FILE, 'utf8'));
 }
 
 function setOffsetMs(offsetMs) {
-  const temporaryFile = new URL(
-    `clock-offset-ms.${process.pid}`,
-    STATE_DIRECTORY,
-  );
-  mkdirSync(STATE_DIRECTORY, { recursive: true });
-  writeFileSync(temporaryFile, String(offsetMs));
-  renameSync(temporaryFile, OFFSET_FILE);
+  writeFileAtomically(OFFSET_FILE, String(offsetMs));
 }
 
 export const devClock = {

@@ -4,8 +4,8 @@ import net from 'node:net';
 import pLimit from 'p-limit';
 
 import { createProber } from '../../functions/adapters/tls/index.js';
+import { memoizeByJson } from '../memoizeByJson.js';
 import { LOOPBACK_ADDRESS } from '../servers/loopbackServer.js';
-import { memoizeByJson } from '../servers/standInChains.js';
 import {
   getAddressScenarios,
   readServerInfo,

@@ -3,6 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import { writeFileAtomically, writeJsonAtomically } from '../stateFiles.js';
+
 // Function workers and tests read this from other processes.
 const STATE_DIRECTORY = fileURLToPath(
   new URL('../../build/channels', import.meta.url),
@@ -11,8 +13,7 @@ const SMTP_CONFIG_FILE = path.join(STATE_DIRECTORY, 'smtp.json');
 
 export function initializeChannelState(smtpConfig) {
   fs.rmSync(STATE_DIRECTORY, { recursive: true, force: true });
-  fs.mkdirSync(STATE_DIRECTORY, { recursive: true });
-  fs.writeFileSync(SMTP_CONFIG_FILE, JSON.stringify(smtpConfig));
+  writeJsonAtomically(SMTP_CONFIG_FILE, smtpConfig);
 }
 
 export function readSmtpConfig() {
@@ -21,10 +22,12 @@ export function readSmtpConfig() {
 
 /** Saves a received mail or request, and returns the path of its file. */
 export function writeMessageFile(extension, content) {
-  const basePath = path.join(STATE_DIRECTORY, `${Date.now()}-${randomUUID()}`);
-  fs.writeFileSync(basePath, content);
-  fs.renameSync(basePath, basePath + extension);
-  return basePath + extension;
+  const filePath = path.join(
+    STATE_DIRECTORY,
+    `${Date.now()}-${randomUUID()}${extension}`,
+  );
+  writeFileAtomically(filePath, content);
+  return filePath;
 }
 
 /** Returns the content of each file with extension, oldest first. */

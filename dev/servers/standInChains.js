@@ -3,6 +3,8 @@ import path from 'node:path';
 
 import { DAY_MS } from '@certleaf/domain';
 
+import { memoizeByJson } from '../memoizeByJson.js';
+import { readOptionalJson, writeJsonAtomically } from '../stateFiles.js';
 import {
   createAuthority,
   createLeaf,
@@ -10,25 +12,12 @@ import {
 } from './certificates.js';
 import { getDefaultProfile } from './standInHosts.js';
 import { getRepositoryUrls } from './standInRepository.js';
-import { readOptionalJson, writeJsonAtomically } from './standInState.js';
 
 const ROOT_SUBJECTS = {
   trusted: { O: 'Certleaf Development', CN: 'Development Root' },
   distrusted: { O: 'Certleaf Development', CN: 'Retired Root' },
   private: { CN: 'Private Root' },
 };
-
-/** Returns create, cached by the JSON text of its argument. */
-export function memoizeByJson(create) {
-  const results = new Map();
-  return argument => {
-    const key = JSON.stringify(argument);
-    if (!results.has(key)) {
-      results.set(key, create(argument));
-    }
-    return results.get(key);
-  };
-}
 
 /** The extra half day keeps the whole days left at daysLeft for 12 hours. */
 function getNotAfter(nowMs, daysLeft) {

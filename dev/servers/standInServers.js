@@ -1,5 +1,6 @@
 import { DAY_MS, getStartTlsProtocol } from '@certleaf/domain';
 
+import { memoizeByJson } from '../memoizeByJson.js';
 import { getServerCredentials } from './certificates.js';
 import {
   createTlsHandler,
@@ -9,11 +10,7 @@ import {
   serveHttp,
 } from './connectionHandlers.js';
 import { findClosedPort, startLoopbackServer } from './loopbackServer.js';
-import {
-  createChainFactory,
-  getChainSpecification,
-  memoizeByJson,
-} from './standInChains.js';
+import { createChainFactory, getChainSpecification } from './standInChains.js';
 import {
   createRepositoryHandler,
   REPOSITORY_HOST,

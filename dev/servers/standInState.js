@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
+import { readOptionalJson, writeJsonAtomically } from '../stateFiles.js';
 import { getBuiltInScenario } from './standInHosts.js';
 
-// The servers, the function workers and the tests are separate processes, so
-// they share this state through files.
 const DEFAULT_STATE_DIRECTORY = fileURLToPath(
   new URL('../../build/stand-ins', import.meta.url),
 );
@@ -20,24 +18,6 @@ function getStatePath(...segments) {
 
 function getScenarioPath(host) {
   return getStatePath('hosts', encodeURIComponent(host));
-}
-
-export function writeJsonAtomically(filePath, value) {
-  const temporaryPath = path.join(path.dirname(filePath), randomUUID());
-  fs.mkdirSync(path.dirname(filePath), { recursive: true });
-  fs.writeFileSync(temporaryPath, JSON.stringify(value));
-  fs.renameSync(temporaryPath, filePath);
-}
-
-export function readOptionalJson(filePath) {
-  try {
-    return JSON.parse(fs.readFileSync(filePath, 'utf8'));
-  } catch (error) {
-    if (error.code === 'ENOENT') {
-      return null;
-    }
-    throw error;
-  }
 }
 
 export function writeServerInfo(serverInfo) {

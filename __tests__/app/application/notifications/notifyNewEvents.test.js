@@ -71,12 +71,12 @@ test('a renewed event is notified without sound', async () => {
 
 test('many new events become one summary, most urgent first', async () => {
   const { systemState, syncEvents } = await createFixture();
-  const expired = buildEvent(certificate, {
+  const expiredEvent = buildEvent(certificate, {
     type: 'expired',
     summary: 'Expired on Jan 8, 2027',
   });
 
-  await syncEvents(expired, ...buildEventsForHosts(39));
+  await syncEvents(expiredEvent, ...buildEventsForHosts(39));
 
   expect(systemState.displayed).toMatchObject([
     {
@@ -100,12 +100,12 @@ test('a summary of renewals only is silent', async () => {
 
 test('the events of an import share one summary after its last check', async () => {
   const { backend, systemState, syncEvents } = await createFixture();
-  const pending = buildPendingCertificate();
-  backend.records.certificates = [certificate, pending];
+  const pendingCertificate = buildPendingCertificate();
+  backend.records.certificates = [certificate, pendingCertificate];
   await syncEvents(...buildEventsForHosts(4));
   backend.records.certificates = [
     certificate,
-    buildCertificate({ id: pending.id }),
+    buildCertificate({ id: pendingCertificate.id }),
   ];
 
   await syncEvents(...buildEventsForHosts(4));
@@ -192,11 +192,11 @@ test('the first successful sync notifies none of the existing events', async () 
 });
 
 test('loading older alerts notifies none of them', async () => {
-  const [newer, older] = [NOW_MS, NOW_MS - MINUTE_MS].map(createdAt =>
+  const [newerEvent, olderEvent] = [NOW_MS, NOW_MS - MINUTE_MS].map(createdAt =>
     buildEvent(certificate, { createdAt }),
   );
   const listEvents = ({ pageCursor, syncCursor }) => ({
-    events: pageCursor ? [older] : [newer],
+    events: pageCursor ? [olderEvent] : [newerEvent],
     syncCursor: 'event-cursor',
     pageCursor: pageCursor || syncCursor ? null : 'page-2',
   });

@@ -109,7 +109,7 @@ test('a failed sync keeps a trigger that the system has delayed', async () => {
   expect(systemState.scheduled).toContainEqual(firstTrigger);
 });
 
-describe('the request for a tap', () => {
+describe('the inactivity notification', () => {
   function createHibernatingFixture(certificateFields, options) {
     const backgroundLimits = createFakeBackgroundLimits({
       hibernationStatus: 'enabled',
@@ -120,8 +120,8 @@ describe('the request for a tap', () => {
     });
   }
 
-  /** Returns the days from NOW_MS to each scheduled request. */
-  function listRequestDays(systemState) {
+  /** Returns the days from NOW_MS to each of its triggers. */
+  function listTriggerDays(systemState) {
     return systemState.scheduled
       .filter(({ title }) => title.startsWith('Tap to keep'))
       .map(({ triggerAt }) => (triggerAt - NOW_MS) / DAY_MS);
@@ -134,7 +134,7 @@ describe('the request for a tap', () => {
 
     await syncData(services);
 
-    expect(listRequestDays(systemState)).toEqual([70]);
+    expect(listTriggerDays(systemState)).toEqual([70]);
   });
 
   test('is not postponed by a background sync', async () => {
@@ -144,7 +144,7 @@ describe('the request for a tap', () => {
 
     await syncData(await restartServices());
 
-    expect(listRequestDays(systemState)).toEqual([60]);
+    expect(listTriggerDays(systemState)).toEqual([60]);
   });
 
   test('is not repeated', async () => {
@@ -154,7 +154,7 @@ describe('the request for a tap', () => {
 
     await syncData(services);
 
-    expect(listRequestDays(systemState)).toEqual([]);
+    expect(listTriggerDays(systemState)).toEqual([]);
   });
 
   test('is cancelled when hibernation is turned off', async () => {
@@ -163,13 +163,13 @@ describe('the request for a tap', () => {
 
     await syncData(services);
 
-    expect(listRequestDays(systemState)).toEqual([]);
+    expect(listTriggerDays(systemState)).toEqual([]);
   });
 
   test('is not made when nothing is monitored', async () => {
     const { systemState } = await createHibernatingFixture({ paused: true });
 
-    expect(listRequestDays(systemState)).toEqual([]);
+    expect(listTriggerDays(systemState)).toEqual([]);
   });
 
   test('is not displaced by earlier reminders', async () => {
@@ -183,6 +183,6 @@ describe('the request for a tap', () => {
     );
 
     expect(systemState.scheduled).toHaveLength(50);
-    expect(listRequestDays(systemState)).toEqual([60]);
+    expect(listTriggerDays(systemState)).toEqual([60]);
   });
 });

@@ -195,12 +195,12 @@ test('a channel that is removed during an attempt stays removed and gets no retr
   assert.equal(backend.receiver.requests.length, 1);
 });
 
-for (const [name, sendMessage] of Object.entries({
+for (const [description, sendMessage] of Object.entries({
   'an alert': backend => backend.dispatchEvents(),
   'a test': (backend, channelId) =>
     backend.callFunction('sendTestWebhook', { channelId }),
 })) {
-  test(`cloud data that is deleted while ${name} is sent stays deleted`, async t => {
+  test(`cloud data that is deleted while ${description} is sent stays deleted`, async t => {
     const backend = await setUpChannelBackend(t);
     const channelId = await backend.addWebhook('generic', {
       path: 'unavailable',

@@ -1,11 +1,7 @@
 import assert from 'node:assert/strict';
-import { createServer } from 'node:http';
 import { test } from 'node:test';
 
-import {
-  LOOPBACK_ADDRESS,
-  startLoopbackServer,
-} from '../../../../dev/servers/loopbackServer.js';
+import { startHttpServer } from '../../../../dev/servers/loopbackServer.js';
 import { setUpChannelBackend } from '../../support/channelBackend.js';
 
 const ONE_CLICK_REQUEST = {
@@ -19,13 +15,10 @@ async function receiveAlertMail(t) {
   const channelId = await backend.addVerifiedEmail();
   await backend.dispatchEvents();
   const mail = backend.mails.pop();
-  const httpServer = createServer(backend.functions.unsubscribeEmail);
-  const { port, stop } = await startLoopbackServer(socket =>
-    httpServer.emit('connection', socket),
+  const { url: origin, stop } = await startHttpServer(
+    backend.functions.unsubscribeEmail,
   );
   t.after(stop);
-
-  const origin = `http://${LOOPBACK_ADDRESS}:${port}`;
   const { search } = new URL(mail.headers.get('list').unsubscribe.url);
   return {
     ...backend,
@@ -67,15 +60,20 @@ test('after a POST, the address gets no more alerts', async t => {
   assert.deepEqual(mails, []);
 });
 
-test('a missing, malformed or unknown token changes nothing', async t => {
-  const { isEnabled, origin } = await receiveAlertMail(t);
+for (const [description, search] of [
+  ['a missing', ''],
+  ['a malformed', '?token=1'],
+  ['an unknown', `?token=${'0'.repeat(64)}`],
+]) {
+  test(`${description} token changes nothing`, async t => {
+    const { isEnabled, origin } = await receiveAlertMail(t);
 
-  for (const search of ['', '?token=1', `?token=${'0'.repeat(64)}`]) {
     const response = await fetch(`${origin}/${search}`, ONE_CLICK_REQUEST);
+
     assert.equal(response.status, 404);
-  }
-  assert.equal(await isEnabled(), true);
-});
+    assert.equal(await isEnabled(), true);
+  });
+}
 
 test('the token of a replaced address does not disable the new one', async t => {
   const { callFunction, channelId, isEnabled, url } = await receiveAlertMail(t);

@@ -24,12 +24,16 @@ async function setUpUnverifiedEmail(t) {
   };
 }
 
-test('the mailed code verifies the address, also when the request is repeated', async t => {
+test('the mailed code verifies the address', async t => {
   const { code, verifyCode } = await setUpUnverifiedEmail(t);
 
+  assert.equal((await verifyCode(code)).channel.verified, true);
+});
+
+test('a repeated verifyEmail answers as before', async t => {
+  const { code, verifyCode } = await setUpUnverifiedEmail(t);
   const response = await verifyCode(code);
 
-  assert.equal(response.channel.verified, true);
   assert.deepEqual(await verifyCode(code), response);
 });
 

@@ -41,7 +41,7 @@ async function getCheckCountByHost(client) {
 }
 
 describe('a job', () => {
-  test('that dies halfway and runs again checks each certificate once', async () => {
+  test('that crashes halfway and runs again checks each certificate once', async () => {
     const { backend, client, job } = await setUpQueuedJob();
     backend.prober.runDuringNextProbe(OTHER_HOST, () => new Promise(() => {}));
     backend.runJob(job);
@@ -69,7 +69,7 @@ describe('a job', () => {
     assert.deepEqual(await listEventTypes(client), ['expiryReminder']);
   });
 
-  test('that nears its time limit hands the rest to a new job', async () => {
+  test('that nears its time limit defers the rest to a new job', async () => {
     const { backend, client } = setUpClient();
     await client.buyProduct('slots_500');
     const [{ host }] = await importHosts(client, 310);

@@ -121,12 +121,12 @@ test('a silent name server has the cause timeout', async t => {
   assert.equal(failure.failureCause, 'timeout');
 });
 
-for (const [name, leafOptions] of [
+for (const [description, leafOptions] of [
   ['self-signed', { issuer: undefined }],
   ['expired', { notAfter: Date.now() - DAY_MS }],
   ['for another name', { sans: ['other.example.com'] }],
 ]) {
-  test(`nothing is sent to a receiver whose certificate is ${name}`, async t => {
+  test(`nothing is sent to a receiver whose certificate is ${description}`, async t => {
     const { network, requests } = await startReceiver(t, leafOptions);
 
     assert.equal((await postJson(network)).failureCause, 'tls');

@@ -31,7 +31,7 @@ const RESULT_BY_NAME = {
   },
 };
 
-for (const [previousName, name, expected] of [
+for (const [previousName, description, expected] of [
   ['no check', 'a success', false],
   ['no check', 'a timeout', true],
   ['no check', 'a reset second handshake', true],
@@ -45,11 +45,11 @@ for (const [previousName, name, expected] of [
   ['two key types', 'two key types', false],
   ['two key types', 'a success', true],
 ]) {
-  test(`needsSecondAttempt is ${expected} for ${name} after ${previousName}`, () => {
+  test(`needsSecondAttempt is ${expected} for ${description} after ${previousName}`, () => {
     const certificate = createRecordAfter(RESULT_BY_NAME[previousName]);
 
     assert.equal(
-      needsSecondAttempt(certificate, RESULT_BY_NAME[name]),
+      needsSecondAttempt(certificate, RESULT_BY_NAME[description]),
       expected,
     );
   });
@@ -71,14 +71,14 @@ for (const [firstName, secondName, expectedName] of [
   });
 }
 
-for (const [name, expected] of [
+for (const [description, expected] of [
   ['a timeout', true],
   ['a silent first address', true],
   ['a DNS failure', false],
 ]) {
-  test(`isKnownSlow is ${expected} after ${name}`, () => {
+  test(`isKnownSlow is ${expected} after ${description}`, () => {
     assert.equal(
-      isKnownSlow(createRecordAfter(RESULT_BY_NAME[name])),
+      isKnownSlow(createRecordAfter(RESULT_BY_NAME[description])),
       expected,
     );
   });

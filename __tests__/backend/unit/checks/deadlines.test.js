@@ -63,9 +63,9 @@ test('hosts with 8 addresses do not fail for lack of CPU time', async t => {
     timeoutMs: SHORT_TIMEOUT_MS,
   });
 
-  const results = await probeTogether(prober, 10);
+  const probeResults = await probeTogether(prober, 10);
 
-  results.forEach(result => assertOk(result));
+  probeResults.forEach(probeResult => assertOk(probeResult));
 });
 
 test('names on a slow server wait for their slots without a timeout', async t => {
@@ -78,7 +78,7 @@ test('names on a slow server wait for their slots without a timeout', async t =>
   });
   mockDeadlines(t);
 
-  const results = await probeTogether(prober, 5);
+  const probeResults = await probeTogether(prober, 5);
 
-  results.forEach(result => assertOk(result));
+  probeResults.forEach(probeResult => assertOk(probeResult));
 });

@@ -37,13 +37,18 @@ function buildTimeouts(count, certificate, addressCount = count) {
   }));
 }
 
-for (const [name, failures, probedCount, expectedCount] of [
+for (const [description, failures, probedCount, expectedCount] of [
   ['20 timeouts', buildTimeouts(20, okRecord), 39, 20],
   ['20 timeouts', buildTimeouts(20, okRecord), 40, 0],
   ['19 timeouts', buildTimeouts(19, okRecord), 19, 0],
   ['300 timeouts on 3 addresses', buildTimeouts(300, okRecord, 3), 300, 0],
   ['20 repeated timeouts', buildTimeouts(20, silentRecord), 20, 0],
-  ['20 names that vanish', repeatFailure(20, okRecord, NXDOMAIN), 20, 20],
+  [
+    '20 known names with NXDOMAIN',
+    repeatFailure(20, okRecord, NXDOMAIN),
+    20,
+    20,
+  ],
   ['20 unknown new names', repeatFailure(20, newRecord, NXDOMAIN), 20, 0],
   [
     '20 new names with SERVFAIL',
@@ -60,7 +65,7 @@ for (const [name, failures, probedCount, expectedCount] of [
   ['a lost IPv6 route', repeatFailure(1, ipv6Record, IPV6_ONLY), 1, 1],
   ['a new IPv6-only host', repeatFailure(1, newRecord, IPV6_ONLY), 1, 0],
 ]) {
-  test(`a job of ${probedCount} with ${name} holds ${expectedCount} failures`, () => {
+  test(`a job of ${probedCount} with ${description} holds ${expectedCount} failures`, () => {
     assert.equal(
       selectHeldFailures(failures, probedCount, START_MS).length,
       expectedCount,

@@ -22,7 +22,7 @@ function failQueries({ resolver }, isFailing) {
     isFailing(host) ? Promise.reject(error) : resolve4(host);
 }
 
-for (const [name, injectFault] of Object.entries({
+for (const [description, injectFault] of Object.entries({
   'without an IPv4 route': network =>
     failConnections(network, IPV4_TEST_ADDRESS, 'ENETUNREACH'),
   'when the resolver answers only for the test host': network =>
@@ -31,7 +31,7 @@ for (const [name, injectFault] of Object.entries({
     network.resolver.resolve4 = () => new Promise(() => {});
   },
 })) {
-  test(`the self-test fails ${name}`, async t => {
+  test(`the self-test fails ${description}`, async t => {
     const { prober, network } = await startProber(t, [serveValid], {
       timeoutMs: SHORT_TIMEOUT_MS,
     });

@@ -48,30 +48,33 @@ for (const [position, connectionHandlers] of [
   ['first', [serveOld, serveNew]],
   ['second', [serveNew, serveOld]],
 ]) {
-  test(`the old certificate on the ${position} address decides`, async t => {
-    const result = await probeServers(t, connectionHandlers);
+  test(`the old certificate on the ${position} address sets the status`, async t => {
+    const probeResult = await probeServers(t, connectionHandlers);
 
-    assertVerdict(result, {
+    assertVerdict(probeResult, {
       status: 'expiring',
       findings: ['addressCertificateMismatch'],
     });
-    assert.equal(result.served.sha256, oldChain[0].sha256);
+    assert.equal(probeResult.served.sha256, oldChain[0].sha256);
   });
 }
 
 test('an invalid certificate outranks one that expires sooner', async t => {
-  const result = await probeServers(t, [serveOld, serveLeafOnly]);
+  const probeResult = await probeServers(t, [serveOld, serveLeafOnly]);
 
-  assertUntrusted(result, ['incompleteChain', 'addressCertificateMismatch']);
+  assertUntrusted(probeResult, [
+    'incompleteChain',
+    'addressCertificateMismatch',
+  ]);
 });
 
-test('a broken chain on one address decides under the same leaf', async t => {
-  const result = await probeServers(t, [serveNew, serveLeafOnly]);
+test('a broken chain on one address sets the status under the same leaf', async t => {
+  const probeResult = await probeServers(t, [serveNew, serveLeafOnly]);
 
-  assertUntrusted(result, ['incompleteChain']);
+  assertUntrusted(probeResult, ['incompleteChain']);
 });
 
-test('advice on an address that does not decide is kept', async t => {
+test('the findings of an address that does not set the status are kept', async t => {
   const serveLegacy = serveChain(validChain, {
     minVersion: 'TLSv1',
     maxVersion: 'TLSv1',
@@ -83,10 +86,13 @@ test('advice on an address that does not decide is kept', async t => {
 });
 
 test('the faults of two addresses are both shown, each with its address', async t => {
-  const result = await probeServers(t, [serveLeafOnly, serveSelfSigned]);
+  const probeResult = await probeServers(t, [serveLeafOnly, serveSelfSigned]);
 
-  assert.match(getHint(result, 'incompleteChain'), /only 203\.0\.113\.1\./);
-  assert.match(getHint(result, 'selfSigned'), /only 203\.0\.113\.2\./);
+  assert.match(
+    getHint(probeResult, 'incompleteChain'),
+    /only 203\.0\.113\.1\./,
+  );
+  assert.match(getHint(probeResult, 'selfSigned'), /only 203\.0\.113\.2\./);
 });
 
 describe('a valid, expiring address beside a self-signed one', () => {
@@ -99,7 +105,7 @@ describe('a valid, expiring address beside a self-signed one', () => {
     assert.deepEqual([status, expiresAt], ['invalid', oldChain[0].notAfter]);
   });
 
-  test('opens on the self-signed chain', async t => {
+  test('has the self-signed chain as its current snapshot', async t => {
     const { addresses, currentSnapshotId } = (await checkHost(t)).certificate;
 
     assert.equal(currentSnapshotId, addresses[1].snapshotId);
@@ -125,11 +131,11 @@ describe('a valid, expiring address beside a self-signed one', () => {
   });
 });
 
-test('a dead address beside a live one is ok with addressUnreachable', async t => {
+test('an unreachable address beside a valid one is ok with addressUnreachable', async t => {
   assertOk(await probeServers(t, [null, serveNew]), ['addressUnreachable']);
 });
 
-test('a live address keeps its result when another one times out', async t => {
+test('a valid address keeps its result when another one times out', async t => {
   function serveThenExpireDeadline(socket) {
     socket.on('close', () => t.mock.timers.tick(LIMITS.checkTimeoutMs));
     serveNew(socket);
@@ -140,30 +146,32 @@ test('a live address keeps its result when another one times out', async t => {
   ]);
   mockDeadlines(t);
 
-  const result = await prober.probeEndpoint(createRecord(), Date.now());
+  const probeResult = await prober.probeEndpoint(createRecord(), Date.now());
 
-  assertOk(result, ['addressUnreachable']);
+  assertOk(probeResult, ['addressUnreachable']);
   assert.deepEqual(
-    result.handshakes.map(entry => entry.failureReason),
+    probeResult.handshakes.map(entry => entry.failureReason),
     ['timeout', 'none'],
   );
 });
 
 test('when every address fails, the furthest attempt gives the reason', async t => {
-  const result = await probeServers(t, [null, serveHttp]);
+  const probeResult = await probeServers(t, [null, serveHttp]);
 
-  assertFailure(result, 'handshake', ['nonTlsResponse']);
+  assertFailure(probeResult, 'handshake', ['nonTlsResponse']);
 });
 
-for (const [name, handleConnection] of [
+for (const [description, handleConnection] of [
   ['is self-signed', serveSelfSigned],
   ['serves a broken chain', serveLeafOnly],
   ['does not answer', null],
 ]) {
-  test(`the hint names only the address that ${name}`, async t => {
-    const result = await probeServers(t, [serveNew, handleConnection]);
+  test(`the hint names only the address that ${description}`, async t => {
+    const probeResult = await probeServers(t, [serveNew, handleConnection]);
 
-    const [{ hint }] = describeProblems(evaluateFirstCheck(result).certificate);
+    const [{ hint }] = describeProblems(
+      evaluateFirstCheck(probeResult).certificate,
+    );
 
     assert.deepEqual(hint.match(/203\.0\.113\.\d/g), ['203.0.113.2']);
   });

@@ -43,7 +43,7 @@ function probeWithCrl(t, options) {
   return probeWithResources(t, chain, { crl: buildCrl(options) });
 }
 
-for (const [name, options, expected] of [
+for (const [description, options, expected] of [
   ['that lists it', { entries: [ENTRY] }, 'revoked'],
   [
     'that lists it without a reason',
@@ -72,12 +72,12 @@ for (const [name, options, expected] of [
     'unknown',
   ],
 ]) {
-  test(`a leaf is ${expected} by a CRL ${name}`, async t => {
+  test(`a leaf is ${expected} by a CRL ${description}`, async t => {
     assertRevocationStatus(await probeWithCrl(t, options), expected);
   });
 }
 
-for (const [name, options] of Object.entries({
+for (const [description, options] of Object.entries({
   'is signed with another key': { issuer: createIntermediate() },
   'names another issuer': {
     issuer: { ...intermediate, subject: { CN: 'Other' } },
@@ -98,7 +98,7 @@ for (const [name, options] of Object.entries({
     ],
   },
 })) {
-  test(`a CRL that ${name} does not count`, async t => {
+  test(`a CRL that ${description} does not count`, async t => {
     assertRevocationStatus(
       await probeWithCrl(t, { entries: [ENTRY], ...options }),
       'unknown',
@@ -106,13 +106,13 @@ for (const [name, options] of Object.entries({
   });
 }
 
-for (const [name, crl] of Object.entries({
+for (const [description, crl] of Object.entries({
   'answers 404': undefined,
   'gives a web page': '<html>Moved</html>',
   'gives half a CRL': buildCrl({ entries: [ENTRY] }).subarray(0, 2000),
   'closes the connection': response => response.destroy(),
 })) {
-  test(`a CRL URL that ${name} leaves the revocation unknown`, async t => {
+  test(`a CRL URL that ${description} leaves the revocation unknown`, async t => {
     assertRevocationStatus(
       await probeWithResources(t, chain, { crl }),
       'unknown',
@@ -128,32 +128,35 @@ for (const key of [
   test(`the CRL of an ${key.type} issuer is verified`, async t => {
     const issuer = createIntermediate({ key });
 
-    const result = await probeWithResources(
+    const probeResult = await probeWithResources(
       t,
       createChain([issuer], LEAF_OPTIONS),
       { crl: buildCrl({ issuer }) },
     );
 
-    assertRevocationStatus(result, 'good');
+    assertRevocationStatus(probeResult, 'good');
   });
 }
 
 test('the second CRL URL is tried when the first fails', async t => {
   const crlUrls = [getUrl('missing'), CRL_URL];
 
-  const result = await probeWithResources(
+  const probeResult = await probeWithResources(
     t,
     createChain([intermediate], { crlUrls }),
     { crl: buildCrl() },
   );
 
-  assertRevocationStatus(result, 'good');
+  assertRevocationStatus(probeResult, 'good');
 });
 
 test('the hint gives the date and the reason', async t => {
-  const result = await probeWithCrl(t, { entries: [ENTRY] });
+  const probeResult = await probeWithCrl(t, { entries: [ENTRY] });
 
-  assert.match(getHint(result, 'revoked'), /Dec 24, 2026 \(key compromise\)/);
+  assert.match(
+    getHint(probeResult, 'revoked'),
+    /Dec 24, 2026 \(key compromise\)/,
+  );
 });
 
 const revocableIssuer = createIntermediate({
@@ -163,20 +166,20 @@ const revocableIssuer = createIntermediate({
 const revocableChain = createChain([revocableIssuer], { crlUrls: [CRL_URL] });
 
 test('an intermediate on the CRL of its root is named as revoked', async t => {
-  const result = await probeWithResources(t, revocableChain, {
+  const probeResult = await probeWithResources(t, revocableChain, {
     rootCrl: buildCrl({ issuer: root, entries: [ENTRY] }),
   });
 
-  assertRevocationStatus(result, 'revoked');
-  assert.match(getHint(result, 'revoked'), /intermediate “Intermediate”/);
+  assertRevocationStatus(probeResult, 'revoked');
+  assert.match(getHint(probeResult, 'revoked'), /intermediate “Intermediate”/);
 });
 
 test('a good leaf under an intermediate without an answer is unknown', async t => {
-  const result = await probeWithResources(t, revocableChain, {
+  const probeResult = await probeWithResources(t, revocableChain, {
     crl: buildCrl({ issuer: revocableIssuer }),
   });
 
-  assertRevocationStatus(result, 'unknown');
+  assertRevocationStatus(probeResult, 'unknown');
 });
 
 test('no CRL is downloaded for a path to an untrusted root', async t => {
@@ -191,11 +194,11 @@ test('no CRL is downloaded for a path to an untrusted root', async t => {
   assert.deepEqual(repository.requestedNames, []);
 });
 
-for (const [name, crl] of [
+for (const [description, crl] of [
   ['can no longer be fetched', undefined],
   ['no longer lists it', buildCrl()],
 ]) {
-  test(`a revoked leaf stays revoked when its CRL ${name}`, async t => {
+  test(`a revoked leaf stays revoked when its CRL ${description}`, async t => {
     const repository = await startRepository(t, {
       crl: buildCrl({ entries: [ENTRY] }),
     });

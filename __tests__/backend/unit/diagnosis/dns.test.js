@@ -46,7 +46,7 @@ async function probeZone(
   const { prober, connectSocket } = await startGuardedProber(t, zone, {
     timeoutMs,
   });
-  const result = await prober.probeEndpoint(
+  const probeResult = await prober.probeEndpoint(
     { ...createRecord({ host }), connectHost },
     Date.now(),
   );
@@ -55,10 +55,10 @@ async function probeZone(
     targets.filter(target => target.host === host),
     'address',
   );
-  return { result, connectedAddresses };
+  return { probeResult, connectedAddresses };
 }
 
-for (const [name, addresses, expected] of [
+for (const [description, addresses, expected] of [
   ['IPv6 when there is no IPv4', [PUBLIC_IPV6], PUBLIC_IPV6],
   ['IPv6 when IPv4 is private', ['10.0.0.1', PUBLIC_IPV6], PUBLIC_IPV6],
   [
@@ -68,19 +68,19 @@ for (const [name, addresses, expected] of [
   ],
   ['one of two equal addresses', [PUBLIC_IPV4, PUBLIC_IPV4], PUBLIC_IPV4],
 ]) {
-  test(`a check connects only to ${name}`, async t => {
-    const { result, connectedAddresses } = await probeZone(t, {
+  test(`a check connects only to ${description}`, async t => {
+    const { probeResult, connectedAddresses } = await probeZone(t, {
       [HOST]: { addresses },
     });
 
-    assertOk(result);
+    assertOk(probeResult);
     assert.deepEqual(connectedAddresses, [expected]);
   });
 }
 
 test('connectHost gives the addresses, and the certificate must cover host', async t => {
   const connectHost = 'origin.example.net';
-  const { result, connectedAddresses } = await probeZone(
+  const { probeResult, connectedAddresses } = await probeZone(
     t,
     {
       [HOST]: { addresses: [PUBLIC_IPV6] },
@@ -89,7 +89,7 @@ test('connectHost gives the addresses, and the certificate must cover host', asy
     { connectHost },
   );
 
-  assertOk(result);
+  assertOk(probeResult);
   assert.deepEqual(connectedAddresses, [PUBLIC_IPV4]);
 });
 
@@ -104,13 +104,13 @@ test('a private connectHost gets no connection', async t => {
 });
 
 test('CNAMEs are followed and the certificate must cover the original name', async t => {
-  const { result } = await probeZone(t, {
+  const { probeResult } = await probeZone(t, {
     [HOST]: { cname: 'cdn.example.net' },
     'cdn.example.net': { cname: 'edge.example.net' },
     'edge.example.net': { addresses: [PUBLIC_IPV4] },
   });
 
-  assertOk(result);
+  assertOk(probeResult);
 });
 
 for (const address of [
@@ -123,47 +123,47 @@ for (const address of [
   '::ffff:10.0.0.1',
 ]) {
   test(`a name that resolves to ${address} is never connected to`, async t => {
-    const { result, connectedAddresses } = await probeZone(t, {
+    const { probeResult, connectedAddresses } = await probeZone(t, {
       [HOST]: { addresses: [address] },
     });
 
-    assertFailure(result, 'dns', ['privateAddress']);
+    assertFailure(probeResult, 'dns', ['privateAddress']);
     assert.deepEqual(connectedAddresses, []);
   });
 }
 
 test('a private IP address as the host is never connected to', async t => {
-  const { result, connectedAddresses } = await probeZone(
+  const { probeResult, connectedAddresses } = await probeZone(
     t,
     {},
     { host: '192.168.0.1' },
   );
 
-  assertFailure(result, 'dns', ['privateAddress']);
+  assertFailure(probeResult, 'dns', ['privateAddress']);
   assert.deepEqual(connectedAddresses, []);
 });
 
-for (const [name, zone] of [
+for (const [description, zone] of [
   ['NXDOMAIN', {}],
   ['SERVFAIL', { [HOST]: { error: 'SERVFAIL' } }],
   ['a name without addresses', { [HOST]: { addresses: [] } }],
   ['a dangling CNAME', { [HOST]: { cname: 'gone.example.net' } }],
 ]) {
-  test(`${name} is a dns failure`, async t => {
-    const { result } = await probeZone(t, zone);
+  test(`${description} is a dns failure`, async t => {
+    const { probeResult } = await probeZone(t, zone);
 
-    assertFailure(result, 'dns');
+    assertFailure(probeResult, 'dns');
   });
 }
 
 test('an unanswered query is a dns failure at the deadline', async t => {
-  const { result } = await probeZone(
+  const { probeResult } = await probeZone(
     t,
     { [HOST]: { isUnanswered: true } },
     { timeoutMs: SHORT_TIMEOUT_MS },
   );
 
-  assertFailure(result, 'dns');
+  assertFailure(probeResult, 'dns');
 });
 
 for (const [error, expected] of [
@@ -171,9 +171,9 @@ for (const [error, expected] of [
   ['NXDOMAIN', false],
 ]) {
   test(`hasResolverFailed is ${expected} after ${error}`, async t => {
-    const { result } = await probeZone(t, { [HOST]: { error } });
+    const { probeResult } = await probeZone(t, { [HOST]: { error } });
 
-    assert.equal(result.hasResolverFailed, expected);
+    assert.equal(probeResult.hasResolverFailed, expected);
   });
 }
 

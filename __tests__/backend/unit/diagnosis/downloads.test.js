@@ -51,13 +51,13 @@ test('a download follows a redirect', async t => {
   assert.deepEqual(await downloadUrl(getUrl('old')), crl);
 });
 
-for (const [name, url, expectedSocketCount] of [
+for (const [description, url, expectedSocketCount] of [
   ['a private address', PRIVATE_URL, 0],
   ['a redirect to a private address', getUrl('private'), 1],
   ['a redirect to another scheme', getUrl('ftp'), 1],
   ['a redirect loop', getUrl('loop'), 4],
 ]) {
-  test(`a download stops at ${name}`, async t => {
+  test(`a download stops at ${description}`, async t => {
     const { downloadUrl, sockets } = await startWithResources(t, {
       private: redirectTo(PRIVATE_URL),
       ftp: redirectTo('ftp://pki.example.com/crl'),
@@ -70,12 +70,12 @@ for (const [name, url, expectedSocketCount] of [
   });
 }
 
-for (const [name, sendResponse] of Object.entries({
+for (const [description, sendResponse] of Object.entries({
   'an endless body': response => response.write(Buffer.alloc(2048)),
   'a declared length': response =>
     response.writeHead(200, { 'content-length': 2048 }).write('0'),
 })) {
-  test(`a download stops at ${name} over its limit`, async t => {
+  test(`a download stops at ${description} over its limit`, async t => {
     const { downloadUrl } = await startWithResources(t, { crl: sendResponse });
 
     await assert.rejects(downloadUrl(getUrl('crl')), /maxByteCount/);
@@ -112,11 +112,11 @@ for (const [trigger, waitMs] of [
   });
 }
 
-for (const [name, resources] of [
+for (const [description, resources] of [
   ['a CRL', { crl }],
   ['a failing URL', {}],
 ]) {
-  test(`the checks of a job request ${name} once`, async t => {
+  test(`the checks of a job request ${description} once`, async t => {
     const { prober, repository } = await startWithResources(t, resources);
     const probeHost = () => prober.probeEndpoint(createRecord(), Date.now());
 
@@ -127,11 +127,11 @@ for (const [name, resources] of [
   });
 }
 
-for (const [name, options] of [
+for (const [description, options] of [
   ['Check now', { trigger: 'checkNow' }],
   ['the next run', { nowMs: getTimeInDays(0.25) }],
 ]) {
-  test(`${name} downloads the CRL again`, async t => {
+  test(`${description} downloads the CRL again`, async t => {
     const { checkHost, repository } = await startWithResources(t, { crl });
     await checkHost();
 

@@ -38,29 +38,29 @@ for (const [version, findings] of [
     });
 
   test(`a server with only ${version} is read`, async t => {
-    const result = await probeVersion(t);
+    const probeResult = await probeVersion(t);
 
-    assertOk(result, findings);
-    assert.equal(result.served.tlsVersion, version);
+    assertOk(probeResult, findings);
+    assert.equal(probeResult.served.tlsVersion, version);
   });
 
   test(`a ${version} server that requires a client certificate is read`, async t => {
-    const result = await probeVersion(t, {
+    const probeResult = await probeVersion(t, {
       requestCert: true,
       rejectUnauthorized: true,
     });
 
-    assertOk(result, [...findings, 'clientCertificateRequired']);
-    assert.equal(result.served.sha256, leaf.sha256);
+    assertOk(probeResult, [...findings, 'clientCertificateRequired']);
+    assert.equal(probeResult.served.sha256, leaf.sha256);
   });
 
   test(`an optional client certificate on ${version} is no finding`, async t => {
-    const result = await probeVersion(t, {
+    const probeResult = await probeVersion(t, {
       requestCert: true,
       rejectUnauthorized: false,
     });
 
-    assertOk(result, findings);
+    assertOk(probeResult, findings);
   });
 }
 
@@ -88,7 +88,7 @@ function resetAfterCertificate(socket) {
 
 const FATAL_ALERT_RECORD = Buffer.from([21, 3, 3, 0, 2, 2, 40]);
 
-for (const [name, handleConnection, findings] of [
+for (const [description, handleConnection, findings] of [
   ['plain HTTP', serveHttp, ['nonTlsResponse']],
   [
     'an SSH banner',
@@ -101,7 +101,7 @@ for (const [name, handleConnection, findings] of [
   ['a close without an answer', socket => socket.end(), []],
   ['a fatal alert', socket => socket.write(FATAL_ALERT_RECORD), []],
 ]) {
-  test(`${name} fails the handshake`, async t => {
+  test(`${description} fails the handshake`, async t => {
     assertFailure(
       await probeServers(t, [handleConnection]),
       'handshake',
@@ -119,16 +119,16 @@ function sendPartialRecord(socket) {
   socket.resume().write(Buffer.from([22, 3, 3, 0x40, 0]));
 }
 
-for (const [name, handleConnection] of [
+for (const [description, handleConnection] of [
   ['a silent server', discardInput],
   ['a server that stops in a record', sendPartialRecord],
 ]) {
-  test(`${name} times out`, async t => {
-    const result = await probeServers(t, [handleConnection], {
+  test(`${description} times out`, async t => {
+    const probeResult = await probeServers(t, [handleConnection], {
       timeoutMs: SHORT_TIMEOUT_MS,
     });
 
-    assertFailure(result, 'timeout');
+    assertFailure(probeResult, 'timeout');
   });
 }
 

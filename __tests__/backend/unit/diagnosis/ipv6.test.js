@@ -31,12 +31,12 @@ function failAaaaQuery({ resolver }) {
 }
 
 test('a fault on the IPv6 address alone is invalid and names it', async t => {
-  const result = await probeServers(t, [serveValid, serveLeafOnly], {
+  const probeResult = await probeServers(t, [serveValid, serveLeafOnly], {
     addresses,
   });
 
-  assertUntrusted(result, ['incompleteChain']);
-  assert.match(getHint(result, 'incompleteChain'), /only 2001:db8::1\./);
+  assertUntrusted(probeResult, ['incompleteChain']);
+  assert.match(getHint(probeResult, 'incompleteChain'), /only 2001:db8::1\./);
 });
 
 test('a closed IPv6 port beside a working IPv4 one is addressUnreachable', async t => {
@@ -61,11 +61,11 @@ test('at most 8 addresses of each family are checked', async t => {
   );
 });
 
-for (const [name, failingAddress, code] of [
+for (const [description, failingAddress, code] of [
   ['its route test fails', IPV6_TEST_ADDRESS, 'ETIMEDOUT'],
   ['the connection finds no route', IPV6_ADDRESS, 'ENETUNREACH'],
 ]) {
-  test(`the checker leaves IPv6 unchecked when ${name}`, async t => {
+  test(`the checker leaves IPv6 unchecked when ${description}`, async t => {
     const { checkHost, network } = await startBrokenIpv6(t);
     failConnections(network, failingAddress, code);
 

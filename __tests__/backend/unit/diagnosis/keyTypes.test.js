@@ -37,22 +37,26 @@ for (const [expiredKeyType, chains, serverOptions] of [
   ],
 ]) {
   test(`an expired ${expiredKeyType} certificate behind a valid one is named on ${serverOptions.maxVersion}`, async t => {
-    const result = await probeServers(t, [serveChains(chains, serverOptions)]);
+    const probeResult = await probeServers(t, [
+      serveChains(chains, serverOptions),
+    ]);
 
-    assertVerdict(result, { status: 'expired', findings: ['expired'] });
+    assertVerdict(probeResult, { status: 'expired', findings: ['expired'] });
     assert.match(
-      getHint(result, 'expired'),
+      getHint(probeResult, 'expired'),
       RegExp(`only the ${expiredKeyType} certificate`),
     );
   });
 }
 
 test('two valid certificates are ok and have an entry each', async t => {
-  const result = await probeServers(t, [serveChains([validChain, rsaChain])]);
+  const probeResult = await probeServers(t, [
+    serveChains([validChain, rsaChain]),
+  ]);
 
-  assertOk(result);
+  assertOk(probeResult);
   assert.deepEqual(
-    result.handshakes.map(({ served }) => served.keyAlgorithm),
+    probeResult.handshakes.map(({ served }) => served.keyAlgorithm),
     ['ECDSA', 'RSA'],
   );
 });
@@ -78,7 +82,7 @@ async function startCheckedServer(t, chains) {
 }
 
 for (const [
-  name,
+  description,
   { chains = [validChain], nextChains = chains, ...options },
   expected,
 ] of [
@@ -88,7 +92,7 @@ for (const [
   ['a new leaf', { nextChains: [createChain([intermediate])] }, 2],
   ['a known second certificate', { chains: [validChain, rsaChain] }, 2],
 ]) {
-  test(`the check of ${name} makes ${expected} handshakes`, async t => {
+  test(`the check of ${description} makes ${expected} handshakes`, async t => {
     const { checkHost, server, sockets } = await startCheckedServer(t, chains);
     server.handleConnection = serveChains(nextChains);
 
@@ -108,7 +112,7 @@ test('a removed expired certificate makes the host ok', async t => {
   assert.equal((await checkHost()).certificate.status, 'ok');
 });
 
-for (const [name, chains, expected] of [
+for (const [description, chains, expected] of [
   ['is ignored', [validChain], 'ok'],
   [
     'does not hide a known certificate',
@@ -116,7 +120,7 @@ for (const [name, chains, expected] of [
     'error',
   ],
 ]) {
-  test(`a timeout of the second handshake ${name}`, async t => {
+  test(`a timeout of the second handshake ${description}`, async t => {
     const { checkHost, server } = await startCheckedServer(t, chains);
     const connectionHandlers = [
       server.handleConnection,

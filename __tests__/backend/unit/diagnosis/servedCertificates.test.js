@@ -24,17 +24,17 @@ import {
   startProber,
 } from './support/probe.js';
 
-const extra = createAuthority({ subject: { CN: 'Extra' } });
+const unusedAuthority = createAuthority({ subject: { CN: 'Extra' } });
 
 function spyOnLeakingCall(t) {
   return t.mock.method(tls.TLSSocket.prototype, 'getPeerX509Certificate').mock;
 }
 
-for (const [name, chain] of [
-  ['a valid chain', [...validChain, root, extra]],
-  ['an incomplete chain', [leaf, extra]],
+for (const [description, chain] of [
+  ['a valid chain', [...validChain, root, unusedAuthority]],
+  ['an incomplete chain', [leaf, unusedAuthority]],
 ]) {
-  test(`a certificate beside ${name} is listed as unused`, async t => {
+  test(`a certificate beside ${description} is listed as unused`, async t => {
     const { served } = await probeChain(t, chain);
 
     assert.deepEqual(
@@ -45,7 +45,7 @@ for (const [name, chain] of [
 }
 
 test('Check now notices that an unused certificate was removed', async t => {
-  let chain = [...validChain, extra];
+  let chain = [...validChain, unusedAuthority];
   const { checkHost } = await startProber(t, [
     socket => serveChain(chain)(socket),
   ]);
@@ -59,7 +59,7 @@ test('Check now notices that an unused certificate was removed', async t => {
 
 test('a scheduled check of an unchanged chain keeps its snapshot without a leak', async t => {
   const { checkHost } = await startProber(t, [
-    serveChain([...validChain, extra]),
+    serveChain([...validChain, unusedAuthority]),
   ]);
   await checkHost();
   const leakingCall = spyOnLeakingCall(t);
@@ -87,24 +87,26 @@ describe('past maxLeakedByteCount', () => {
   const [issuedLeaf] = createChain([issuer, intermediate]);
 
   test('a chain that is out of order is ok, with its unused certificate', async t => {
-    const chain = [issuedLeaf, extra, intermediate, issuer];
+    const chain = [issuedLeaf, unusedAuthority, intermediate, issuer];
 
-    const result = await probeChain(t, chain, options);
+    const probeResult = await probeChain(t, chain, options);
 
-    assertOk(result);
-    assert.equal(result.served.unusedCertificates[0].name, 'Extra');
+    assertOk(probeResult);
+    assert.equal(probeResult.served.unusedCertificates[0].name, 'Extra');
   });
 
   test('more chains than one child process takes are all judged', async t => {
     const { prober } = await startProber(t, [serveChain([leaf])], options);
 
-    const results = await Promise.all(
+    const probeResults = await Promise.all(
       Array.from({ length: 40 }, () =>
         prober.probeEndpoint(createRecord(), Date.now()),
       ),
     );
 
-    results.forEach(result => assertUntrusted(result, ['incompleteChain']));
+    probeResults.forEach(probeResult =>
+      assertUntrusted(probeResult, ['incompleteChain']),
+    );
   });
 
   test('a reset of the connection of the child process is a failure', async t => {

@@ -1,9 +1,6 @@
-import {
-  createCertificate,
-  DEFAULT_SETTINGS,
-  evaluateCheck,
-} from '@certleaf/domain';
+import { createCertificate } from '@certleaf/domain';
 
+import { evaluateDefaultCheck } from '../../../support/checkResults.js';
 import { START_MS } from '../../../support/probeResults.js';
 
 /** Returns a record whose last check gave probeResult; a new one for null. */
@@ -15,11 +12,5 @@ export function createRecordAfter(probeResult) {
   if (probeResult === null) {
     return certificate;
   }
-  return evaluateCheck({
-    certificate,
-    probeResult,
-    settings: DEFAULT_SETTINGS,
-    proOwned: false,
-    nowMs: START_MS,
-  }).certificate;
+  return evaluateDefaultCheck(certificate, probeResult, START_MS).certificate;
 }

@@ -1,24 +1,18 @@
 import assert from 'node:assert/strict';
 
-import {
-  createCertificate,
-  DEFAULT_SETTINGS,
-  describeProblems,
-  evaluateCheck,
-} from '@certleaf/domain';
+import { createCertificate, describeProblems } from '@certleaf/domain';
 
+import { evaluateDefaultCheck } from '../../../support/checkResults.js';
 import { HOST } from './chains.js';
 
 /** Returns the record and events of a new certificate after probeResult. */
 export function evaluateFirstCheck(probeResult) {
   const nowMs = Date.now();
-  return evaluateCheck({
-    certificate: createCertificate({ id: 'id', host: HOST, port: 443 }, nowMs),
+  return evaluateDefaultCheck(
+    createCertificate({ id: 'id', host: HOST, port: 443 }, nowMs),
     probeResult,
-    settings: DEFAULT_SETTINGS,
-    proOwned: false,
     nowMs,
-  });
+  );
 }
 
 /** Returns the hint that the user reads for the problem code of probeResult. */

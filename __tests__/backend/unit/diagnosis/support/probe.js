@@ -1,10 +1,6 @@
 import net from 'node:net';
 
-import {
-  createCertificate,
-  DEFAULT_SETTINGS,
-  evaluateCheck,
-} from '@certleaf/domain';
+import { createCertificate } from '@certleaf/domain';
 
 import { getServerCredentials } from '../../../../../dev/servers/certificates.js';
 import { createTlsHandler } from '../../../../../dev/servers/connectionHandlers.js';
@@ -14,6 +10,7 @@ import {
   startLoopbackServer,
 } from '../../../../../dev/servers/loopbackServer.js';
 import { createProber } from '../../../../../functions/adapters/tls/index.js';
+import { evaluateDefaultCheck } from '../../../support/checkResults.js';
 import { HOST, root } from './chains.js';
 
 /** For tests whose servers never answer. */
@@ -57,8 +54,8 @@ export function createRecord(fields) {
  * Starts a loopback server for each connection handler; null is a closed port.
  * A name resolves to addresses, by default 203.0.113.1, .2 and so on, which lead
  * to those servers. Port 80 leads to repository. Returns the prober, the sockets
- * that it has opened, and checkHost(options), which checks one record again and
- * again, and returns what evaluateCheck does.
+ * that it has opened, and checkHost(options), which checks the same record at each
+ * call and returns the result of evaluateCheck.
  */
 export async function startProber(t, connectionHandlers, options = {}) {
   const {
@@ -113,13 +110,7 @@ export async function startProber(t, connectionHandlers, options = {}) {
     const probeResult = await prober.probeEndpoint(certificate, nowMs, {
       trigger,
     });
-    const checkResult = evaluateCheck({
-      certificate,
-      probeResult,
-      settings: DEFAULT_SETTINGS,
-      proOwned: false,
-      nowMs,
-    });
+    const checkResult = evaluateDefaultCheck(certificate, probeResult, nowMs);
     ({ certificate } = checkResult);
     return checkResult;
   }
