@@ -2,7 +2,11 @@ import { MINUTE_MS } from '@certleaf/domain';
 
 import { pressAndAwaitCall, pressButton } from '../driver/userActions.js';
 import { seedSampleCertificates } from './support/certificates.js';
-import { scrollToText, waitForText } from './support/page.js';
+import {
+  scrollToText,
+  waitForSnackbarToClose,
+  waitForText,
+} from './support/page.js';
 
 // 60 characters, watched on ports that differ in one digit.
 const HOST = 'checkout-api.payments.eu-north-1.fjord-logistics.example.com';
@@ -38,6 +42,7 @@ export async function capturePortsOfOneHost(app, capture) {
   await app.openRoute('Details', { certificateId: certificates[HOST].id });
   await pressAndAwaitCall(page, 'Check now', 'checkNow');
   await capture('details');
+  await waitForSnackbarToClose(page);
   await pressButton(page, 'More actions');
   await capture('menu');
   await pressButton(page, 'Delete certificate');
@@ -51,7 +56,9 @@ export async function captureImportedPorts(app, capture) {
     url: 'https://hooks.example.com/slack',
     format: 'slack',
   });
-  await seedSampleCertificates(app, { entries: [ENTRIES[0]] });
+  await seedSampleCertificates(app, {
+    entries: [{ ...ENTRIES[0], scenario: { daysLeft: -3 } }],
+  });
   await app.advanceClock(MINUTE_MS);
   await app.runScheduledFunction('dispatchAlerts');
   await app.openRoute('Channels');

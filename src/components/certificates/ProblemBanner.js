@@ -6,6 +6,7 @@ import { RADIUS, SPACING } from '../../theme.js';
 import { AppText } from '../ui/AppText.js';
 import { Icon } from '../ui/Icon.js';
 import { localizeTimes } from '../../domain/localTimes.js';
+import { useNowMs } from '../../hooks/data/useNowMs.js';
 
 /** problem is an item of describeProblems(certificate); children follow its hint. */
 export function ProblemBanner({
@@ -13,15 +14,16 @@ export function ProblemBanner({
   children,
 }) {
   const { fill } = useTheme().tones[severity];
+  const nowMs = useNowMs();
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>
       <View style={styles.heading}>
-        <Icon name={getProblemIcon(code)} tone={severity} />
+        <Icon name={getProblemIcon(code)} tone={severity} isInline />
         <AppText variant="row" tone={severity} style={styles.title}>
           {title}
         </AppText>
       </View>
-      {hint ? <AppText selectable>{localizeTimes(hint)}</AppText> : null}
+      {hint ? <AppText selectable>{localizeTimes(hint, nowMs)}</AppText> : null}
       {children}
     </View>
   );

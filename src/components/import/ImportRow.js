@@ -1,4 +1,4 @@
-import { LIMITS } from '@certleaf/domain';
+import { LIMITS, truncateText } from '@certleaf/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import {
@@ -9,9 +9,11 @@ import { EndpointText } from '../certificates/EndpointText.js';
 import { AppText } from '../ui/AppText.js';
 import { Badge } from '../ui/Badge.js';
 import { ListRow } from '../ui/ListRow.js';
+import { WrappableText } from '../ui/WrappableText.js';
 
-// A rejected line can be megabytes long, and a row shows two lines of it.
-const MAX_INPUT_LENGTH = 300;
+// A rejected line can be megabytes long. Its end is kept for the port.
+const MAX_INPUT_LENGTH = 90;
+const KEPT_SUFFIX_LENGTH = 30;
 
 /**
  * An entry with its outcome. A row over the slot limit opens the Store, which
@@ -33,7 +35,9 @@ export function ImportRow({ row, overLimitCount }) {
         host ? (
           <EndpointText host={host} port={port} connectHost={connectHost} />
         ) : (
-          input.slice(0, MAX_INPUT_LENGTH)
+          <WrappableText>
+            {truncateText(input, MAX_INPUT_LENGTH, KEPT_SUFFIX_LENGTH)}
+          </WrappableText>
         )
       }
       subtitle={describeImportRow(row)}
@@ -46,9 +50,9 @@ export function ImportRow({ row, overLimitCount }) {
         </AppText>
       )}
       {omittedTags && (
-        <AppText variant="caption" tone="warning" numberOfLines={3}>
+        <AppText variant="caption" tone="warning">
           Only {LIMITS.maxTagCount} tags fit. Left out:{' '}
-          {omittedTags.join(', ').slice(0, MAX_INPUT_LENGTH)}
+          {truncateText(omittedTags.join(', '), MAX_INPUT_LENGTH)}
         </AppText>
       )}
       {isOverLimit && (

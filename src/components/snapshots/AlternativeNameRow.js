@@ -11,6 +11,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../theme.js';
 import { WatchLink } from '../certificates/WatchLink.js';
 import { AppText } from '../ui/AppText.js';
 import { Badge } from '../ui/Badge.js';
+import { WrappableText } from '../ui/WrappableText.js';
 
 const BADGES_BY_KIND = {
   exact: { label: 'Exact match', tone: 'ok' },
@@ -47,7 +48,7 @@ export function AlternativeNameRow({ name, kind, certificateView }) {
       >
         <View style={styles.text}>
           <AppText variant="monospace" tone={badge?.tone} style={styles.name}>
-            {name}
+            <WrappableText>{name}</WrappableText>
           </AppText>
           {badge && <Badge {...badge} />}
         </View>

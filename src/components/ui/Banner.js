@@ -27,7 +27,7 @@ export function Banner({
   );
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>
-      <Icon name={icon} tone={tone} />
+      <Icon name={icon} tone={tone} isInline />
       <View style={styles.body}>
         <AppText variant="row" tone={tone}>
           <WrappableText>{title}</WrappableText>

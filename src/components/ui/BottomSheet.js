@@ -47,7 +47,7 @@ function SheetHeader({ title, onDismiss }) {
         variant="header"
         accessibilityRole="header"
         maxFontSizeMultiplier={1.5}
-        style={styles.fill}
+        style={styles.title}
       >
         <WrappableText>{title}</WrappableText>
       </AppText>
@@ -154,6 +154,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.screen,
     paddingRight: 6,
   },
+  title: { flex: 1, paddingVertical: 8 },
   fill: { flex: 1 },
   content: { paddingHorizontal: 2, paddingBottom: SPACING.gap },
   paddedContent: { padding: SPACING.screen, paddingTop: 4, gap: SPACING.gap },

@@ -5,6 +5,7 @@ import { useCopyText } from '../../hooks/actions/useCopyText.js';
 import { SPACING, TOUCH_TARGET_SIZE } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
+import { WrappableText } from './WrappableText.js';
 
 /** Holds CopyableFields inside a Card, so that they highlight from edge to edge. */
 export function FieldList({ children }) {
@@ -34,7 +35,7 @@ export function CopyableField({
             variant={isMonospace ? 'monospace' : 'body'}
             style={styles.value}
           >
-            {value}
+            <WrappableText>{value}</WrappableText>
           </AppText>
         </View>
         {isStacked && <Icon name="content-copy" size={18} tone="link" />}

@@ -30,6 +30,7 @@ export function CountLabel({ count, label, tone, style, onPress }) {
           variant="caption"
           tone="muted"
           maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={styles.label}
         >
           {label}
         </AppText>
@@ -45,4 +46,5 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET_SIZE,
     paddingVertical: 4,
   },
+  label: { textAlign: 'center' },
 });

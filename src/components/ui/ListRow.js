@@ -7,12 +7,14 @@ import { DISABLED_OPACITY, SPACING } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { Icon } from './Icon.js';
 import { Spinner } from './Spinner.js';
+import { WrappableText } from './WrappableText.js';
 
 /**
  * A row of a ListCard or CardSegment.
  * - icon gives a plain menu row; leading (an IconTile or Ring) a row with a bold title.
  * - title is cut after two lines, unless it is an element such as EndpointText.
- * - badge moves under the text on a narrow screen; trailing stays at the end.
+ * - badge stands beside the subtitle of such a title, and moves under the
+ *   text on a narrow screen. trailing stays at the end.
  * - action is a control of its own, outside the row's touch target.
  * Remaining props (accessibility, onLongPress) go to the touch target.
  */
@@ -35,6 +37,9 @@ export function ListRow({
   const isNarrow = useIsNarrow();
   // A larger font needs more lines for the same text.
   const { fontScale } = useWindowDimensions();
+  const isTitleElement = isValidElement(title);
+  const isBadgeBelowTitle = isTitleElement && Boolean(subtitle);
+  const sideBadge = isNarrow ? null : badge;
   const content = (
     <View style={[styles.content, disabled && styles.disabled]}>
       {icon && (
@@ -45,25 +50,28 @@ export function ListRow({
         <AppText
           variant={icon ? 'rowRegular' : 'row'}
           tone={titleTone}
-          numberOfLines={
-            isValidElement(title) ? undefined : Math.ceil(2 * fontScale)
-          }
+          numberOfLines={isTitleElement ? undefined : Math.ceil(2 * fontScale)}
         >
-          {title}
+          <WrappableText>{title}</WrappableText>
         </AppText>
-        {subtitle ? (
-          <AppText
-            variant="caption"
-            tone="muted"
-            numberOfLines={Math.ceil(3 * fontScale)}
-          >
-            {subtitle}
-          </AppText>
-        ) : null}
-        {children}
+        <View style={styles.details}>
+          <View style={styles.body}>
+            {subtitle ? (
+              <AppText
+                variant="caption"
+                tone="muted"
+                numberOfLines={Math.ceil(3 * fontScale)}
+              >
+                <WrappableText>{subtitle}</WrappableText>
+              </AppText>
+            ) : null}
+            {children}
+          </View>
+          {isBadgeBelowTitle && sideBadge}
+        </View>
         {badge && isNarrow && <View style={styles.badgeLine}>{badge}</View>}
       </View>
-      {!isNarrow && badge}
+      {!isBadgeBelowTitle && sideBadge}
       {trailing}
       {isLoading && <Spinner />}
       {hasChevron && !isLoading && <Icon name="chevron-right" />}
@@ -107,6 +115,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.gap,
   },
   body: { flex: 1, gap: 1 },
+  details: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   badgeLine: { flexDirection: 'row', marginTop: 4 },
   actionBeside: { paddingRight: SPACING.card },
   actionBelow: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },

@@ -41,7 +41,8 @@ export function OptionRow({
       title={title}
       titleTone={isSelected ? 'link' : 'text'}
       subtitle={description}
-      trailing={badge}
+      // A host needs the width, which a label leaves to its badge.
+      {...(title === label ? { trailing: badge } : { badge })}
       accessibilityRole="radio"
       accessibilityLabel={label}
       aria-checked={isSelected}

@@ -1,4 +1,5 @@
 import { AppText } from './AppText.js';
+import { WrappableText } from './WrappableText.js';
 
 export function SectionTitle({ children, style }) {
   return (
@@ -8,7 +9,7 @@ export function SectionTitle({ children, style }) {
       accessibilityRole="header"
       style={style}
     >
-      {children}
+      <WrappableText>{children}</WrappableText>
     </AppText>
   );
 }

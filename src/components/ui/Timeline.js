@@ -25,11 +25,11 @@ function TimelineItem({ item, isConnectedAbove, isConnectedBelow }) {
         <Connector isVisible={isConnectedBelow} style={styles.lowerConnector} />
       </View>
       <View style={styles.body}>
-        <AppText variant="row">
+        <AppText variant="row" numberOfLines={6}>
           <WrappableText>{title}</WrappableText>
         </AppText>
         <AppText variant="caption" tone={captionTone}>
-          {caption}
+          <WrappableText>{caption}</WrappableText>
         </AppText>
       </View>
       {onPress && <Icon name="chevron-right" />}

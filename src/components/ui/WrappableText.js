@@ -2,8 +2,8 @@ import { formatWrappableText } from '../../domain/certificates/endpointLayout.js
 import { useLineLength } from '../../hooks/ui/useLineLength.js';
 
 /**
- * For the inside of a Text: a long host in children wraps at its dots, and not
- * inside its port. children that are not a string are left as they are.
+ * Applies formatWrappableText to children, for the inside of a Text. children
+ * that are not a string are left as they are.
  */
 export function WrappableText({ children }) {
   const lineLength = useLineLength();

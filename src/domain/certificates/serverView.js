@@ -8,7 +8,6 @@ import {
 import { formatShortDate, joinParts } from '../format.js';
 import { getProblemIcon, STATUS_APPEARANCES } from './certificateText.js';
 
-const MAX_UNWRAPPED_ADDRESS_LENGTH = 22;
 const TONE_ORDER = ['danger', 'warning', 'ok', 'neutral'];
 const OUTDATED_PROBLEM = {
   code: 'addressCertificateMismatch',
@@ -17,13 +16,6 @@ const OUTDATED_PROBLEM = {
   title: 'Older certificate',
   hint: 'Another server has replaced this certificate, so install the new one here too and reload.',
 };
-
-/** Lets a long IPv6 address wrap after a colon, and not inside a group. */
-function formatAddress(address) {
-  return address.length > MAX_UNWRAPPED_ADDRESS_LENGTH
-    ? address.replaceAll(':', ':\u200b')
-    : address;
-}
 
 function compareTones(left, right) {
   return TONE_ORDER.indexOf(left) - TONE_ORDER.indexOf(right);
@@ -83,7 +75,7 @@ export function getServerRow(address, certificateView, nowMs) {
   const row = {
     address,
     worstEntry: worstProblem?.entry ?? entries[0],
-    title: formatAddress(address),
+    title: address,
   };
   if (!worstProblem) {
     const { icon, tone } = STATUS_APPEARANCES.ok;
@@ -116,7 +108,7 @@ export function getServerRows(certificateView, nowMs) {
     ...certificateView.uncheckedAddresses.map(address => ({
       icon: 'help-circle-outline',
       tone: 'neutral',
-      title: formatAddress(address),
+      title: address,
       caption: 'Not checked · Certleaf had no IPv6 route',
     })),
   ];

@@ -86,7 +86,10 @@ function describeWebhook(channel) {
     icon: getChannelTargetName(channel) === 'Slack' ? 'slack' : 'webhook',
     tone: enabled ? 'link' : 'neutral',
     subtitle: enabled
-      ? joinParts([formatWebhookTarget(channel), formatScope(channel)])
+      ? joinParts([
+          formatWebhookTarget(channel) ?? 'Webhook',
+          formatScope(channel),
+        ])
       : 'Turned off',
   };
 }

@@ -6,7 +6,7 @@ import {
 
 import { formatTime, formatTimeOrDate, joinParts } from '../format.js';
 import { describeFailureCause } from './failureCauses.js';
-import { formatDateTime, localizeTimes } from '../localTimes.js';
+import { formatDateTime } from '../localTimes.js';
 
 const BADGE_BY_STATUS = {
   sent: { label: 'Sent', tone: 'ok' },
@@ -76,9 +76,7 @@ export function formatDeliverySubtitle(delivery, nowMs) {
   const { failureCause, status, summary } = delivery;
 
   return joinParts([
-    failureCause
-      ? describeFailureCause(failureCause).title
-      : localizeTimes(summary),
+    failureCause ? describeFailureCause(failureCause).title : summary,
     status === 'retrying'
       ? formatNextAttempt(delivery, nowMs)
       : formatTimeOrDate(delivery.at, nowMs),
@@ -92,7 +90,7 @@ export function getDeliveryFields(delivery) {
   const maxAttemptCount = DELIVERY_RETRY_DELAYS_MS.length + 1;
 
   return [
-    { label: 'Message', value: localizeTimes(delivery.summary) },
+    { label: 'Message', value: delivery.summary },
     { label: 'Webhook', value: delivery.maskedUrl },
     { label: 'Time', value: formatDateTime(at) },
     {

@@ -71,8 +71,8 @@ function isSilentItem({ event }) {
   return getAlertType(event).isSilent === true;
 }
 
-function formatBody(lines) {
-  return localizeTimes(lines.filter(Boolean).join('\n'));
+function formatBody(lines, { createdAt }) {
+  return localizeTimes(lines.filter(Boolean).join('\n'), createdAt);
 }
 
 /** Its id is that of the item's newest event. */
@@ -87,7 +87,7 @@ function buildItemNotification(item) {
   return {
     id: events[0].id,
     title: isMerged ? item.name : formatNotificationTitle(event),
-    body: formatBody([...lines, hint]),
+    body: formatBody([...lines, hint], event),
     isSilent: isSilentItem(item),
     certificateId: isMerged ? null : event.certificateId,
   };
@@ -109,6 +109,7 @@ function buildSummaryNotification(items) {
     title: summarizeItems(items),
     body: formatBody(
       formatSummaryLines(sortItemsByUrgency(items), formatItemLine),
+      items[0].event,
     ),
     isSilent: items.every(isSilentItem),
     certificateId: hasOneCertificate ? certificateId : null,

@@ -1,6 +1,5 @@
 import {
   DEFAULT_PORT,
-  formatEndpoint,
   formatUtcDate,
   formatUtcDateTime,
   getSanMatch,
@@ -21,7 +20,12 @@ import {
   joinParts,
 } from '../format.js';
 import { CERTIFICATE_TEMPLATE } from './certificateTemplate.js';
-import { addHeading, getReportFileName, renderReport } from './renderReport.js';
+import {
+  addHeading,
+  formatReportEndpoint,
+  getReportFileName,
+  renderReport,
+} from './renderReport.js';
 import { getReportProblems } from './reportProblems.js';
 
 const SAN_MATCH_LABELS = { exact: 'Exact match', wildcard: 'Wildcard match' };
@@ -31,7 +35,7 @@ export function createCertificateReport(certificateView, snapshot, nowMs) {
   const { host, port } = certificateView;
   const view = {
     documentTitle: 'TLS certificate report',
-    headline: formatEndpoint(certificateView),
+    headline: formatReportEndpoint(certificateView),
     label: certificateView.label,
     subtitle: getCheckSummary(certificateView),
     tiles: getTiles(certificateView, nowMs),

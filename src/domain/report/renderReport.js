@@ -1,9 +1,13 @@
-import { formatUtcDateTime } from '@certleaf/domain';
+import { formatEndpoint, formatUtcDateTime } from '@certleaf/domain';
 import moment from 'moment';
 import Mustache from 'mustache';
 
 import { formatFileName } from '../export/fileName.js';
 import { REPORT_STYLES } from './reportStyles.js';
+import {
+  formatWrappableText,
+  ZERO_WIDTH_SPACE,
+} from '../certificates/endpointLayout.js';
 
 const LAYOUT_TEMPLATE = `<!doctype html>
 <html lang="en">
@@ -40,12 +44,26 @@ const LAYOUT_TEMPLATE = `<!doctype html>
 </body>
 </html>`;
 
+// The characters on one line of the table's Endpoint column.
+const ENDPOINT_LINE_LENGTH = 40;
+
+/** Returns formatEndpoint(endpoint), which wraps at its dots and not in its port. */
+export function formatReportEndpoint(endpoint) {
+  return formatWrappableText(formatEndpoint(endpoint), ENDPOINT_LINE_LENGTH);
+}
+
+/** Unlike a zero-width space, <wbr> is not copied or searched with the text. */
+function escapeValue(value) {
+  return Mustache.escape(value).replaceAll(ZERO_WIDTH_SPACE, '<wbr>');
+}
+
 /** Returns a whole HTML document. Mustache escapes every value of view. */
 export function renderReport(bodyTemplate, view, nowMs) {
   return Mustache.render(
     LAYOUT_TEMPLATE,
     { ...view, styles: REPORT_STYLES, createdAt: formatUtcDateTime(nowMs) },
     { body: bodyTemplate },
+    { escape: escapeValue },
   );
 }
 

@@ -1,5 +1,4 @@
 import {
-  formatEndpoint,
   formatHostCount,
   formatUtcDate,
   getSharedLeafName,
@@ -14,6 +13,7 @@ import {
 import { listAdviceCodes } from '../certificates/issues.js';
 import { joinParts } from '../format.js';
 import { getRenewalProblem, getReportProblems } from './reportProblems.js';
+import { formatReportEndpoint } from './renderReport.js';
 
 function describePaused({ expiresAt, lastCheckedAt }) {
   const hint = `Last checked on ${formatUtcDate(lastCheckedAt)}. Resume it to see what it serves now.`;
@@ -87,7 +87,7 @@ export function getIssueView(
   nowMs,
 ) {
   const hosts = certificateViews.map(certificateView => ({
-    endpoint: formatEndpoint(certificateView),
+    endpoint: formatReportEndpoint(certificateView),
     ...describeHost(code, certificateView, nowMs),
   }));
   const isShared = hosts.length > 1;

@@ -1,4 +1,4 @@
-import { formatCount, formatEndpoint, formatUtcDate } from '@certleaf/domain';
+import { formatCount, formatUtcDate } from '@certleaf/domain';
 
 import {
   RISK_APPEARANCES,
@@ -13,7 +13,12 @@ import { formatAdvice, TITLE_BY_SECTION } from '../certificates/issues.js';
 import { sortByExpiry } from '../certificates/listOrder.js';
 import { joinParts } from '../format.js';
 import { paginateRows } from './paginateRows.js';
-import { addHeading, getReportFileName, renderReport } from './renderReport.js';
+import {
+  addHeading,
+  formatReportEndpoint,
+  getReportFileName,
+  renderReport,
+} from './renderReport.js';
 import { getIssueView } from './reportIssues.js';
 import { SUMMARY_TEMPLATE } from './summaryTemplate.js';
 
@@ -121,7 +126,7 @@ function getRow(certificateView) {
   const riskLabel = RISK_APPEARANCES[risk].shortLabel;
 
   return {
-    endpoint: formatEndpoint(certificateView),
+    endpoint: formatReportEndpoint(certificateView),
     note: joinParts([paused && 'Paused', formatAdvice(certificateView), label]),
     status: STATUS_APPEARANCES[status].label,
     tone: paused ? 'neutral' : STATUS_APPEARANCES[status].tone,

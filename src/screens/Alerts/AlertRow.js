@@ -19,6 +19,7 @@ import { hasUnreadEvent } from '../../domain/sync/unreadCount.js';
 import { RADIUS } from '../../theme.js';
 import { getItemResolutionLabel } from './resolutionLabels.js';
 import { localizeTimes } from '../../domain/localTimes.js';
+import { WrappableText } from '../../components/ui/WrappableText.js';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -39,7 +40,7 @@ export const AlertRow = memo(function AlertRowContent({
   const { icon, severity } = getAlertType(event);
   const isUnread = hasUnreadEvent(events);
   const resolutionLabel = getItemResolutionLabel(item);
-  const summary = localizeTimes(event.summary);
+  const summary = localizeTimes(event.summary, event.createdAt);
   const time = formatTime(events[0].createdAt);
   const hostCount = formatItemHostCount(item);
   const detail = isMerged
@@ -48,7 +49,7 @@ export const AlertRow = memo(function AlertRowContent({
   // The routine advice would repeat under every reminder in the list.
   const isHintShown =
     item.hint && !resolutionLabel && item.hint !== ROUTINE_RENEWAL_HINT;
-  const hint = isHintShown ? localizeTimes(item.hint) : null;
+  const hint = isHintShown ? localizeTimes(item.hint, event.createdAt) : null;
   const labelParts = isMerged
     ? [name, summary, hostCount]
     : [formatEndpoint(event), event.label, summary];
@@ -105,7 +106,7 @@ export const AlertRow = memo(function AlertRowContent({
     >
       {hint ? (
         <AppText variant="caption" tone="muted" style={styles.hint}>
-          {hint}
+          <WrappableText>{hint}</WrappableText>
         </AppText>
       ) : null}
     </ListRow>

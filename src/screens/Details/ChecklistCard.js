@@ -27,7 +27,7 @@ export function ChecklistCard({ certificateView, snapshot, nowMs }) {
       {getChecklist({ certificateView, snapshot, nowMs }).map(
         ({ outcome, label, value }) => (
           <View key={label} accessible style={styles.item}>
-            <Icon {...ICONS_BY_OUTCOME[outcome]} />
+            <Icon {...ICONS_BY_OUTCOME[outcome]} isInline />
             <View style={styles.text}>
               <AppText variant="rowRegular">{label}</AppText>
               <AppText variant="caption" tone="muted" style={styles.value}>

@@ -24,6 +24,11 @@ import {
 } from '../../domain/format.js';
 import { useIsNarrow } from '../../hooks/ui/useIsNarrow.js';
 import { SPACING } from '../../theme.js';
+import { EndpointText } from '../../components/certificates/EndpointText.js';
+import { useLineLength } from '../../hooks/ui/useLineLength.js';
+
+// If the header hides more characters of the host, the card shows all of it.
+const MAX_HIDDEN_HOST_LENGTH = 8;
 
 /** The ring of a fault shows its icon, so the text gives the days left. */
 function getExpiryText(certificateView, nowMs, isNarrow) {
@@ -90,15 +95,21 @@ function ValidityBar({ certificateView, nowMs }) {
 }
 
 export function ValidityCard({ certificateView, nowMs }) {
-  const { label, risk, lastCheckedAt, expiresAt } = certificateView;
+  const { host, port, label, risk, lastCheckedAt, expiresAt } = certificateView;
   const labelText = joinParts([label, formatTags(certificateView)]);
   const isNarrow = useIsNarrow();
+  const isHostLong = host.length > useLineLength() + MAX_HIDDEN_HOST_LENGTH;
   const checkTimes = (
     <CheckTimes certificateView={certificateView} nowMs={nowMs} />
   );
 
   return (
     <Card>
+      {isHostLong && (
+        <AppText variant="row">
+          <EndpointText host={host} port={port} />
+        </AppText>
+      )}
       {labelText ? (
         <AppText variant="label">
           <Icon name="tag-outline" size={14} /> {labelText}

@@ -111,7 +111,7 @@ function createEventItem(event, nowMs) {
         }
       : {
           icon,
-          title: localizeTimes(event.summary),
+          title: localizeTimes(event.summary, event.createdAt),
           caption: `${time} · alert sent`,
         }),
   };

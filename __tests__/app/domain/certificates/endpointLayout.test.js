@@ -28,9 +28,11 @@ test.each([
   ['Checked example.org:8443.', 'Checked example.org:8443.'],
   [
     'Checked pay-api.eu.example.com:8443.',
-    'Checked pay-api|.eu|.example|.com:8443.',
+    'Checked pay-api|.eu|.example.com:8443.',
   ],
   ['pay-api.eu.example.com', 'pay=api|.eu|.example.com'],
+  ['At 06:00, 2001:db8:85a3::7:1', 'At 06:00, 2001:|db8:|85a3::|7:|1'],
+  ['Expires Mar 28', 'Expires Mar\u00a028'],
 ])('the text "%s" wraps as "%s"', (text, expected) => {
   expect(showLineBreaks(text, formatWrappableText)).toBe(expected);
 });

@@ -18,6 +18,14 @@ function buildReport(fields, snapshotFields) {
 }
 
 describe('createCertificateReport', () => {
+  test('a long endpoint wraps at its dots', () => {
+    const host = 'checkout.payments.production.example.com';
+
+    expect(buildReport({ host, port: 8443 }).html).toContain(
+      'checkout<wbr>.payments<wbr>.production<wbr>.example.com:8443',
+    );
+  });
+
   test.each([
     'No problems found',
     'Mar 10, 2027, 14:00 UTC',
