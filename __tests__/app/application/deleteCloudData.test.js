@@ -5,10 +5,10 @@ import { queueEdit } from '../../../src/application/sync/queueEdit.js';
 import { storeCheckResult } from '../../../src/application/sync/storeResults.js';
 import { syncData } from '../../../src/application/sync/syncData.js';
 import { EMPTY_WIDGET_SUMMARY } from '../../../src/domain/widgets/widgetSummary.js';
-import { loseNextResponse } from '../screens/support/loseNextResponse.js';
 import { createTestServices } from '../support/createTestServices.js';
 import { delayNextResponse } from '../support/delayNextResponse.js';
 import { advanceTimers, installFakeTimers } from '../support/fakeTimers.js';
+import { loseNextResponse } from '../support/loseNextResponse.js';
 import {
   buildCertificate,
   buildEvent,

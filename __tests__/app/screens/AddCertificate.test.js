@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTimers } from '../support/fakeTimers.js';
 import { createErrorHandler } from '../support/handlers.js';
+import { loseNextResponse } from '../support/loseNextResponse.js';
 import { buildCertificate, buildSnapshot } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { loseNextResponse } from './support/loseNextResponse.js';
 import { enterText, pressLabel, pressText } from './support/userActions.js';
 
 async function renderForm(input, options) {

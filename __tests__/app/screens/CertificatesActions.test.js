@@ -2,8 +2,8 @@ import { DAY_MS } from '@certleaf/domain';
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import * as certificateText from '../../../src/domain/certificates/certificateText.js';
+import { loseNextResponse } from '../support/loseNextResponse.js';
 import { NOW_MS } from '../support/records.js';
-import { loseNextResponse } from './support/loseNextResponse.js';
 import {
   enterSearchText,
   getRow,

@@ -2,9 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 
 import { queueEdit } from '../../../src/application/sync/queueEdit.js';
 import { createErrorHandler } from '../support/handlers.js';
+import { loseNextResponse } from '../support/loseNextResponse.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { loseNextResponse } from './support/loseNextResponse.js';
 import { enterText, pressLabel, pressText } from './support/userActions.js';
 
 const certificate = buildCertificate({

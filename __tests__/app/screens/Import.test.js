@@ -6,9 +6,9 @@ import {
   createImportHandler,
   createErrorHandler,
 } from '../support/handlers.js';
+import { loseNextResponse } from '../support/loseNextResponse.js';
 import { buildCertificate } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { loseNextResponse } from './support/loseNextResponse.js';
 import { enterText, pressText } from './support/userActions.js';
 
 const FIELD_LABEL = 'Domains or URLs';

@@ -3,10 +3,10 @@ import { screen } from '@testing-library/react-native';
 
 import { advanceTimers } from '../support/fakeTimers.js';
 import { createErrorHandler } from '../support/handlers.js';
+import { loseNextResponse } from '../support/loseNextResponse.js';
 import { NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
 import { receiveTransfer, RECOVERY_CODE } from '../support/transfer.js';
-import { loseNextResponse } from './support/loseNextResponse.js';
 import { enterText, pressLabel, pressText } from './support/userActions.js';
 
 const PROGRESS = { movedCount: 1, documentCount: 4 };

@@ -10,9 +10,9 @@ import {
   createImportHandler,
   createErrorHandler,
 } from '../support/handlers.js';
+import { loseNextResponse } from '../support/loseNextResponse.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';
 import { renderApp } from '../support/renderApp.js';
-import { loseNextResponse } from './support/loseNextResponse.js';
 import { pressLabel, pressText, setSwitch } from './support/userActions.js';
 
 const BACKUP_SETTINGS = {

@@ -3,10 +3,10 @@ import {
   flushEdits,
   syncData,
 } from '../../../../src/application/sync/syncData.js';
-import { loseNextResponse } from '../../screens/support/loseNextResponse.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { delayNextResponse } from '../../support/delayNextResponse.js';
 import { createErrorHandler } from '../../support/handlers.js';
+import { loseNextResponse } from '../../support/loseNextResponse.js';
 import { buildCertificate, buildEvent } from '../../support/records.js';
 
 const shop = buildCertificate({ host: 'shop.example.com' });

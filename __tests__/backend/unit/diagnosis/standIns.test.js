@@ -58,14 +58,14 @@ function writeFile(fileName, text) {
 }
 
 test('the named stand-ins cover every finding', async () => {
-  const results = await Promise.all(
+  const probeResults = await Promise.all(
     STAND_IN_HOSTS.filter(({ host }) => host !== TIMEOUT_HOST).map(
       ({ host, port }) => probeHost(host, { port }),
     ),
   );
 
   assert.deepEqual(
-    new Set(results.flatMap(result => result.findings)),
+    new Set(probeResults.flatMap(probeResult => probeResult.findings)),
     new Set(FINDINGS),
   );
 });
@@ -109,13 +109,13 @@ test('a scenario sets dates relative to its nowMs', async () => {
 });
 
 test('a host serves the same certificate after a failure', async () => {
-  const before = await probeHost(HOST);
+  const firstResult = await probeHost(HOST);
   setStandInHost(HOST, { failure: 'handshake' });
   assertFailure(await probeHost(HOST), 'handshake');
 
   resetStandInHosts();
 
-  assert.deepEqual(await probeHost(HOST), before);
+  assert.deepEqual(await probeHost(HOST), firstResult);
 });
 
 test('a certificate directory gives a later start the same chain', () => {

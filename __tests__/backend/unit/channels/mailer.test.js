@@ -6,20 +6,10 @@ import {
   startLoopbackServer,
 } from '../../../../dev/servers/loopbackServer.js';
 import { createMailer } from '../../../../functions/adapters/channels/mailer.js';
-import { buildAlertMail } from '../../../../functions/application/channels/mail/alertMail.js';
-import {
-  createEvent,
-  createMessage,
-  createSharedEvents,
-} from '../../support/alertEvents.js';
 import {
   createRejectionOptions,
   startMailbox,
 } from '../../support/channelServers.js';
-
-const UNSUBSCRIBE_URL =
-  'https://functions.example.com/unsubscribeEmail?token=1';
-const GMAIL_CLIP_BYTE_COUNT = 102_000;
 
 function sendMail(mailConfig, timeoutMs = 30_000) {
   return createMailer(() => mailConfig, timeoutMs).sendMail({
@@ -28,15 +18,6 @@ function sendMail(mailConfig, timeoutMs = 30_000) {
     subject: 'Subject',
     text: 'Text',
   });
-}
-
-function createEvents(eventCount) {
-  return Array.from({ length: eventCount }, (_, index) =>
-    createEvent({
-      host: `host-${index}.example.com`,
-      label: 'Production shop',
-    }),
-  );
 }
 
 test('the Message-ID follows the id of the message', async t => {
@@ -147,61 +128,4 @@ test('an unreachable server is a temporary failure', async t => {
   });
 
   assert.equal(failure.isPermanent, false);
-});
-
-test('the subject names a port other than 443', () => {
-  const [event] = createEvents(1);
-
-  const { subject } = buildAlertMail(
-    createMessage([{ ...event, port: 8443 }]),
-    UNSUBSCRIBE_URL,
-  );
-
-  assert.match(subject, /^Certleaf: host-0\.example\.com:8443: /);
-});
-
-test('the subject names the first event and counts the rest', () => {
-  const { subject } = buildAlertMail(
-    createMessage(createEvents(4)),
-    UNSUBSCRIBE_URL,
-  );
-
-  assert.equal(
-    subject,
-    'Certleaf: host-0.example.com: Expires in 7 days (Production shop) (+3 more)',
-  );
-});
-
-test('certificates with one expiry share one heading and hint', () => {
-  const { html } = buildAlertMail(
-    createMessage(createEvents(40)),
-    UNSUBSCRIBE_URL,
-  );
-
-  assert.equal(html.match(/Expires in 7 days, on Jan 16, 2027/g).length, 1);
-  assert.equal(html.match(/What to do/g).length, 1);
-});
-
-test('the HTML for 628 certificates is not clipped by Gmail', () => {
-  const { html } = buildAlertMail(
-    createMessage(createEvents(628)),
-    UNSUBSCRIBE_URL,
-  );
-
-  assert.ok(Buffer.byteLength(html) < GMAIL_CLIP_BYTE_COUNT);
-});
-
-test('the hosts of one certificate are one paragraph, with the hints that differ', () => {
-  const events = createSharedEvents(3, { hint: 'Renew it.' });
-  events[1] = { ...events[1], label: 'Shop', hint: 'Reload 203.0.113.7.' };
-
-  const { text } = buildAlertMail(createMessage(events), UNSUBSCRIBE_URL);
-
-  assert.deepEqual(text.split('\n\n')[1].split('\n'), [
-    '*.example.com expires in 7 days, 3 hosts',
-    '- host-0.example.com:443',
-    '- host-1.example.com:443 (Shop): Reload 203.0.113.7.',
-    '- host-2.example.com:443',
-    'What to do: Renew it.',
-  ]);
 });

@@ -1,4 +1,4 @@
-import { ApiError } from '../../../../src/domain/errors/ApiError.js';
+import { ApiError } from '../../../src/domain/errors/ApiError.js';
 
 /** The backend handles the next call of functionName, but the app gets an error. */
 export function loseNextResponse(backend, functionName) {
