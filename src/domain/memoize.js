@@ -1,14 +1,4 @@
-export function hasSameItems(left, right) {
-  if (left.length !== right.length) {
-    return false;
-  }
-  for (let index = 0; index < left.length; index += 1) {
-    if (left[index] !== right[index]) {
-      return false;
-    }
-  }
-  return true;
-}
+import { hasSameItems } from './equality.js';
 
 /**
  * Returns computeValue with a cache of one value per first parameter, which is

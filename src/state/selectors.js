@@ -1,9 +1,9 @@
 import { getCertificateState } from '@certleaf/domain';
 import { selector, selectorFamily } from 'recoil';
 
+import { isSameJson } from '../domain/equality.js';
 import { memoizeByObject } from '../domain/memoize.js';
 import { getOwnedEntitlements } from '../domain/sync/localData.js';
-import { isSameJson } from '../domain/sync/mergeRecords.js';
 import { isAwaitingCheck } from '../domain/sync/syncSchedule.js';
 import { getUnloadedUnreadCount } from '../domain/sync/unreadCount.js';
 import {

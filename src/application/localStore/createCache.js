@@ -1,4 +1,4 @@
-import { hasSameItems } from '../../domain/memoize.js';
+import { hasSameItems } from '../../domain/equality.js';
 import { EMPTY_LOCAL_DATA } from '../../domain/sync/localData.js';
 import {
   fromCacheEntries,

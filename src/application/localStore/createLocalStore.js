@@ -1,9 +1,7 @@
+import { isSameJson } from '../../domain/equality.js';
 import { applyEdit } from '../../domain/sync/edits.js';
 import { EMPTY_LOCAL_DATA } from '../../domain/sync/localData.js';
-import {
-  isSameJson,
-  reuseEqualRecords,
-} from '../../domain/sync/mergeRecords.js';
+import { reuseEqualRecords } from '../../domain/sync/mergeRecords.js';
 import { createTaskQueue } from '../createTaskQueue.js';
 import { createCache } from './createCache.js';
 

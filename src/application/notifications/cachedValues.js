@@ -1,4 +1,4 @@
-import { isSameJson } from '../../domain/sync/mergeRecords.js';
+import { isSameJson } from '../../domain/equality.js';
 
 export const FIRED_TRIGGERS_KEY = 'notifications/firedTriggers';
 export const HIBERNATION_STATUS_KEY = 'notifications/hibernationStatus';

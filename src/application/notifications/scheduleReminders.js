@@ -1,11 +1,10 @@
-import { hasSameItems } from '../../domain/memoize.js';
+import { hasSameItems, isSameJson } from '../../domain/equality.js';
 import { buildInactivityTrigger } from '../../domain/notifications/inactivityTrigger.js';
 import {
   getTriggerId,
   MAX_TRIGGER_COUNT,
   planReminderTriggers,
 } from '../../domain/notifications/reminderTriggers.js';
-import { isSameJson } from '../../domain/sync/mergeRecords.js';
 import {
   FIRED_TRIGGERS_KEY,
   getCachedList,

@@ -39,7 +39,7 @@ function MissingCertificate() {
 }
 
 /**
- * Renders children(certificate) once the certificate is loaded. A link or a
+ * Renders children(certificateView) once the certificate is loaded. A link or a
  * notification can name one that has been deleted.
  */
 export function CertificateGuard({ certificateId, children }) {

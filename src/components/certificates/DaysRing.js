@@ -13,7 +13,7 @@ import { Icon } from '../ui/Icon.js';
 import { Ring } from '../ui/Ring.js';
 
 export const SMALL_RING = { size: 46, strokeWidth: 4, iconSize: 20 };
-export const LARGE_RING = { size: 88, strokeWidth: 7, iconSize: 34 };
+const LARGE_RING = { size: 88, strokeWidth: 7, iconSize: 34 };
 
 function hasActiveFault({ paused, status }) {
   return !paused && isFaultStatus(status);

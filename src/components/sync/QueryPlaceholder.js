@@ -1,14 +1,18 @@
-import { ErrorBanner } from '../ui/ErrorBanner.js';
+import { getErrorMessage } from '../../domain/errors/errorMessages.js';
+import { Banner } from '../ui/Banner.js';
 import { Skeleton } from '../ui/Skeleton.js';
 
 /** Takes the place of a card whose query has no data yet. subject names that data. */
 export function QueryPlaceholder({ subject, isLoading, error, reload }) {
   if (error) {
     return (
-      <ErrorBanner
+      <Banner
+        tone="warning"
+        icon="cloud-alert-outline"
         title={`Couldn’t load ${subject}`}
-        error={error}
-        onRetry={reload}
+        message={getErrorMessage(error)}
+        actionLabel="Try again"
+        onAction={reload}
       />
     );
   }

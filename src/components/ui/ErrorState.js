@@ -5,7 +5,6 @@ export function ErrorState({
   icon = 'cloud-alert-outline',
   title,
   message,
-  isRetrying,
   onRetry,
 }) {
   return (
@@ -14,7 +13,6 @@ export function ErrorState({
         label="Try again"
         icon="refresh"
         variant="secondary"
-        isLoading={isRetrying}
         onPress={onRetry}
       />
     </EmptyState>

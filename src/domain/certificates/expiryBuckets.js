@@ -3,7 +3,7 @@ import { HIGH_RISK_DAYS, MEDIUM_RISK_DAYS } from '@certleaf/domain';
 import { RISK_APPEARANCES } from './certificateText.js';
 
 /** label is for an axis, and title for a filter. */
-export const EXPIRY_BUCKETS = [
+const EXPIRY_BUCKETS = [
   { label: 'Past', title: 'Past expiry', maxDaysLeft: -1 },
   { label: '0–7', title: '0–7 days left', maxDaysLeft: HIGH_RISK_DAYS },
   { label: '8–30', title: '8–30 days left', maxDaysLeft: MEDIUM_RISK_DAYS },

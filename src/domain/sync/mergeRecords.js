@@ -1,8 +1,5 @@
-import { hasSameItems, memoizeByObject } from '../memoize.js';
-
-export function isSameJson(left, right) {
-  return left === right || JSON.stringify(left) === JSON.stringify(right);
-}
+import { hasSameItems, isSameJson } from '../equality.js';
+import { memoizeByObject } from '../memoize.js';
 
 const indexById = memoizeByObject(
   records => new Map(records.map(record => [record.id, record])),

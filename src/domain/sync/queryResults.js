@@ -1,4 +1,4 @@
-import { isSameJson } from './mergeRecords.js';
+import { isSameJson } from '../equality.js';
 
 /** The JSON length of all cached responses together. */
 export const MAX_QUERY_CACHE_LENGTH = 400_000;

@@ -40,18 +40,18 @@ export function useImportRequest({
   const services = useServices();
   const navigation = useNavigation();
   const { showMessage } = useSnackbar();
-  const certificates = useCertificateViews();
+  const certificateViews = useCertificateViews();
   const { freeSlotCount } = useEntitlements();
   const [sentIdByEndpoint, setSentIdByEndpoint] = useState(initialIdByEndpoint);
 
   const previewEntries = useCallback(
     entries =>
       getPreviewRows(entries, {
-        certificates,
+        certificates: certificateViews,
         freeSlotCount,
         sentIdByEndpoint,
       }),
-    [certificates, freeSlotCount, sentIdByEndpoint],
+    [certificateViews, freeSlotCount, sentIdByEndpoint],
   );
 
   function showSummary(params) {

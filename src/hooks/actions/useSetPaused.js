@@ -12,7 +12,7 @@ function formatMessage(certificateCount, paused, isDelayed) {
     : `Monitoring ${paused ? 'paused' : 'resumed'}${scope}`;
 }
 
-/** Returns a stable setPaused(certificates, paused) that confirms in the snackbar. */
+/** Returns a stable setPaused(certificateViews, paused) that confirms in the snackbar. */
 export function useSetPaused() {
   const { updateCertificates } = useCertificateActions();
   const { localStore } = useServices();

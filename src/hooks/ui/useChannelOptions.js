@@ -11,7 +11,7 @@ import {
 } from '../../domain/certificates/tagDraft.js';
 import { listTags } from '../../domain/certificates/tags.js';
 import { describeScope } from '../../domain/channels/channelText.js';
-import { hasSameItems } from '../../domain/memoize.js';
+import { hasSameItems } from '../../domain/equality.js';
 import { useCertificateViews } from '../data/useCertificateViews.js';
 
 /**

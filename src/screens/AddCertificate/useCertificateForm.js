@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { EMPTY_TAG_DRAFT } from '../../domain/certificates/tagDraft.js';
 import { listTags } from '../../domain/certificates/tags.js';
-import { isSameJson } from '../../domain/sync/mergeRecords.js';
+import { isSameJson } from '../../domain/equality.js';
 import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
 import { useDebouncedValue } from '../../hooks/ui/useDebouncedValue.js';

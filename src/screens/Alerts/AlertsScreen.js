@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AlertsBlockedBanner } from '../../components/notifications/AlertsBlockedBanner.js';
@@ -12,6 +12,7 @@ import { useCertificateView } from '../../hooks/data/useCertificateView.js';
 import { useEventPaging } from '../../hooks/data/useEventPaging.js';
 import { useEvents } from '../../hooks/data/useEvents.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import { useTabLeave } from '../../hooks/ui/useTabLeave.js';
 import { SPACING } from '../../theme.js';
 import { AlertList } from './AlertList.js';
 import { AlertsHeader } from './AlertsHeader.js';
@@ -21,20 +22,6 @@ import {
 } from './CertificateFilter.js';
 import { NoAlerts } from './NoAlerts.js';
 import { useAlertItems } from './useAlertItems.js';
-
-/** Calls clearFilters when another tab opens, but not for a screen above this one. */
-function useFilterReset(navigation, routeKey, clearFilters) {
-  useEffect(
-    () =>
-      navigation.addListener('blur', () => {
-        const { routes, index } = navigation.getState();
-        if (routes[index].key !== routeKey) {
-          clearFilters();
-        }
-      }),
-    [navigation, routeKey, clearFilters],
-  );
-}
 
 export function AlertsScreen({ navigation, route }) {
   // Null without a filter, and once the filter's certificate is deleted.
@@ -59,7 +46,7 @@ export function AlertsScreen({ navigation, route }) {
       }),
     [navigation],
   );
-  useFilterReset(navigation, route.key, clearFilters);
+  useTabLeave(clearFilters);
 
   function selectFilter(selectedId) {
     navigation.setParams({ certificateId: selectedId });

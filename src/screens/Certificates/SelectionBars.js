@@ -7,8 +7,8 @@ import { AutoRenewTile } from './AutoRenewTile.js';
 
 export function SelectionHeader({ selection }) {
   const openProScreen = useProNavigation();
-  const { selectedCertificates, hiddenCount, isEveryMatchSelected } = selection;
-  const certificateIds = selectedCertificates.map(({ id }) => id);
+  const { selectedViews, hiddenCount, isEveryMatchSelected } = selection;
+  const certificateIds = selectedViews.map(({ id }) => id);
 
   return (
     <TabHeader
@@ -44,14 +44,10 @@ export function SelectionHeader({ selection }) {
 }
 
 export function SelectionActions({ selection, rowActions }) {
-  const { selectedCertificates, endSelection } = selection;
-  const pausedCertificates = selectedCertificates.filter(
-    ({ paused }) => paused,
-  );
-  const activeCertificates = selectedCertificates.filter(
-    ({ paused }) => !paused,
-  );
-  const isEmpty = selectedCertificates.length === 0;
+  const { selectedViews, endSelection } = selection;
+  const pausedViews = selectedViews.filter(({ paused }) => paused);
+  const activeViews = selectedViews.filter(({ paused }) => !paused);
+  const isEmpty = selectedViews.length === 0;
 
   function setPaused(certificateViews, paused) {
     rowActions.setPaused(certificateViews, paused);
@@ -63,32 +59,29 @@ export function SelectionActions({ selection, rowActions }) {
       <ActionTile
         label="Pause"
         icon="pause"
-        disabled={activeCertificates.length === 0}
-        onPress={() => setPaused(activeCertificates, true)}
+        disabled={activeViews.length === 0}
+        onPress={() => setPaused(activeViews, true)}
       />
-      {pausedCertificates.length > 0 && (
+      {pausedViews.length > 0 && (
         <ActionTile
           label="Resume"
           icon="play"
-          onPress={() => setPaused(pausedCertificates, false)}
+          onPress={() => setPaused(pausedViews, false)}
         />
       )}
       <ActionTile
         label="Tags"
         icon="tag-multiple-outline"
         disabled={isEmpty}
-        onPress={() => rowActions.editTags(selectedCertificates)}
+        onPress={() => rowActions.editTags(selectedViews)}
       />
-      <AutoRenewTile
-        certificateViews={selectedCertificates}
-        onSaved={endSelection}
-      />
+      <AutoRenewTile certificateViews={selectedViews} onSaved={endSelection} />
       <ActionTile
         label="Delete"
         icon="trash-can-outline"
         tone="danger"
         disabled={isEmpty}
-        onPress={() => rowActions.requestDeletion(selectedCertificates)}
+        onPress={() => rowActions.requestDeletion(selectedViews)}
       />
     </ActionBar>
   );

@@ -10,6 +10,7 @@ import {
 import { findTag, listTags } from '../../domain/certificates/tags.js';
 import { useCachedValue } from '../../hooks/data/useCachedValue.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
+import { useTabLeave } from '../../hooks/ui/useTabLeave.js';
 import { useServices } from '../../hooks/useServices.js';
 
 const CACHE_KEY = 'listOptions';
@@ -28,23 +29,6 @@ function useRouteFilters(onLink) {
       navigation.replaceParams({});
     }
   }, [isLoaded, navigation, onLink, params]);
-}
-
-/** Calls onLeave when another tab opens, but not when Details covers this one. */
-function useTabLeave(onLeave) {
-  const navigation = useNavigation();
-  const { key } = useRoute();
-
-  useEffect(
-    () =>
-      navigation.addListener('blur', () => {
-        const { routes, index } = navigation.getState();
-        if (routes[index].key !== key) {
-          onLeave?.();
-        }
-      }),
-    [key, navigation, onLeave],
-  );
 }
 
 /**

@@ -15,7 +15,7 @@ export function useSelection(certificateViews, matches) {
   const selectedIds = idSet ?? NO_IDS;
   const filterSelected = views =>
     isSelecting ? views.filter(({ id }) => selectedIds.has(id)) : [];
-  const selectedCertificates = filterSelected(certificateViews);
+  const selectedViews = filterSelected(certificateViews);
   const selectedMatchCount = filterSelected(matches).length;
 
   const endSelection = useCallback(() => setIdSet(null), []);
@@ -39,8 +39,8 @@ export function useSelection(certificateViews, matches) {
   return {
     isSelecting,
     selectedIds,
-    selectedCertificates,
-    hiddenCount: selectedCertificates.length - selectedMatchCount,
+    selectedViews,
+    hiddenCount: selectedViews.length - selectedMatchCount,
     isEveryMatchSelected: selectedMatchCount === matches.length,
     toggleSelection,
     endSelection,

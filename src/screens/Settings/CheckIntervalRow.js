@@ -1,10 +1,5 @@
-import { useState } from 'react';
-
 import { AppText } from '../../components/ui/AppText.js';
-import { ListRow } from '../../components/ui/ListRow.js';
-import { OptionSheet } from '../../components/ui/OptionSheet.js';
-
-const TITLE = 'Check healthy sites';
+import { ChoiceRow } from './ChoiceRow.js';
 
 const OPTIONS = [
   {
@@ -21,25 +16,15 @@ const OPTIONS = [
 ];
 
 export function CheckIntervalRow({ checkIntervalHours, onChange }) {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   const option = OPTIONS.find(({ value }) => value === checkIntervalHours);
   return (
-    <>
-      <ListRow
-        icon="timer-outline"
-        title={TITLE}
-        trailing={<AppText tone="muted">{option?.label}</AppText>}
-        hasChevron
-        onPress={() => setIsSheetVisible(true)}
-      />
-      <OptionSheet
-        isVisible={isSheetVisible}
-        title={TITLE}
-        options={OPTIONS}
-        selectedValue={checkIntervalHours}
-        onSelect={value => onChange({ checkIntervalHours: value })}
-        onDismiss={() => setIsSheetVisible(false)}
-      />
-    </>
+    <ChoiceRow
+      icon="timer-outline"
+      title="Check healthy sites"
+      trailing={<AppText tone="muted">{option?.label}</AppText>}
+      options={OPTIONS}
+      selectedValue={checkIntervalHours}
+      onSelect={value => onChange({ checkIntervalHours: value })}
+    />
   );
 }

@@ -1,11 +1,7 @@
 import { HOUR_MS, LIMITS, RUN_INTERVAL_MS } from '@certleaf/domain';
-import { useState } from 'react';
 
-import { ListRow } from '../../components/ui/ListRow.js';
-import { OptionSheet } from '../../components/ui/OptionSheet.js';
 import { describeFailAlertAfter } from '../../domain/certificates/reminders.js';
-
-const TITLE = 'Alert when a server is unreachable';
+import { ChoiceRow } from './ChoiceRow.js';
 
 const OPTIONS = Array.from(
   { length: LIMITS.maxFailAlertAfter },
@@ -20,25 +16,14 @@ const OPTIONS = Array.from(
 );
 
 export function FailureAlertRow({ failAlertAfter, onChange }) {
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
-    <>
-      <ListRow
-        icon="lan-disconnect"
-        title={TITLE}
-        subtitle={describeFailAlertAfter(failAlertAfter)}
-        hasChevron
-        onPress={() => setIsSheetVisible(true)}
-      />
-
-      <OptionSheet
-        isVisible={isSheetVisible}
-        title={TITLE}
-        options={OPTIONS}
-        selectedValue={failAlertAfter}
-        onSelect={value => onChange({ failAlertAfter: value })}
-        onDismiss={() => setIsSheetVisible(false)}
-      />
-    </>
+    <ChoiceRow
+      icon="lan-disconnect"
+      title="Alert when a server is unreachable"
+      subtitle={describeFailAlertAfter(failAlertAfter)}
+      options={OPTIONS}
+      selectedValue={failAlertAfter}
+      onSelect={value => onChange({ failAlertAfter: value })}
+    />
   );
 }
