@@ -4,11 +4,7 @@ export function listEvents(adapters, installationId, request) {
 
 export async function markEventsRead(adapters, installationId, request) {
   if (request.eventIds) {
-    await adapters.events.setEventFlag(
-      installationId,
-      request.eventIds,
-      'read',
-    );
+    await adapters.events.markEventsRead(installationId, request.eventIds);
   } else {
     await adapters.events.markAllEventsRead(installationId, request);
   }
@@ -16,10 +12,6 @@ export async function markEventsRead(adapters, installationId, request) {
 }
 
 export async function markEventsNotified(adapters, installationId, request) {
-  await adapters.events.setEventFlag(
-    installationId,
-    request.eventIds,
-    'notified',
-  );
+  await adapters.events.markEventsNotified(installationId, request);
   return {};
 }

@@ -87,7 +87,8 @@ function createDefaultHandlers(records, clock) {
     },
     updateCertificates: request => editRecords('updateCertificates', request),
     deleteCertificates: request => editRecords('deleteCertificates', request),
-    markEventsNotified: request => markEvents(request, { notified: true }),
+    markEventsNotified: request =>
+      markEvents(request, { notifiedDeviceIds: [request.deviceId] }),
     markEventsRead: request => markEvents(request, { read: true }),
     updateSettings(request) {
       records.installation ??= buildInstallation();

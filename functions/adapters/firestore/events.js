@@ -18,6 +18,7 @@ import { addUpdatedAt, WRITE_CHUNK_SIZE } from './writes.js';
 
 const HISTORY_PAGE_SIZE = 100;
 const SYNC_PAGE_SIZE = 500;
+const MAX_NOTIFIED_DEVICE_COUNT = 10;
 
 async function listHistory(eventsQuery, cursor) {
   const { records, readTime, nextStartAfter } = await getNewestFirstPage(
@@ -38,9 +39,9 @@ async function listHistory(eventsQuery, cursor) {
   };
 }
 
-/** Dispatching an event moves its updateTime, but only a flag changes it. */
+/** Dispatching an event moves its updateTime, but only read and notifiedDeviceIds change it. */
 function getChangeTime(document) {
-  return document.get('read') || document.get('notified')
+  return document.get('read') || document.get('notifiedDeviceIds')?.length > 0
     ? document.updateTime
     : document.createTime;
 }
@@ -91,11 +92,20 @@ async function countUnread(eventsQuery) {
   return aggregate.data().count;
 }
 
-function setDocumentFlag(transaction, documents, flagName) {
+function markDocumentsRead(transaction, documents) {
   for (const document of documents) {
-    if (!document.get(flagName)) {
-      transaction.update(document.ref, addUpdatedAt({ [flagName]: true }));
+    if (!document.get('read')) {
+      transaction.update(document.ref, addUpdatedAt({ read: true }));
     }
+  }
+}
+
+function markDocumentsNotified(transaction, documents, deviceId) {
+  for (const document of documents) {
+    const notifiedDeviceIds = [
+      ...new Set([...toRecord(document).notifiedDeviceIds, deviceId]),
+    ].slice(-MAX_NOTIFIED_DEVICE_COUNT);
+    transaction.update(document.ref, addUpdatedAt({ notifiedDeviceIds }));
   }
 }
 
@@ -105,6 +115,18 @@ export function createEventAdapter(firestore) {
     return certificateId
       ? eventsRef.where('certificateId', '==', certificateId)
       : eventsRef;
+  }
+
+  /** Calls updateDocuments(transaction, documents) for those of eventIds that exist. */
+  async function updateEvents(installationId, eventIds, updateDocuments) {
+    const eventsRef = getEventsRef(firestore, installationId);
+    const references = [...new Set(eventIds)].map(id => eventsRef.doc(id));
+    for (const chunk of splitIntoChunks(references, WRITE_CHUNK_SIZE)) {
+      await firestore.runTransaction(async transaction => {
+        const documents = await getExistingDocuments(transaction, chunk);
+        updateDocuments(transaction, documents);
+      });
+    }
   }
 
   return {
@@ -126,17 +148,13 @@ export function createEventAdapter(firestore) {
       };
     },
 
-    /** Sets flagName, 'read' or 'notified', on those of eventIds that exist. */
-    async setEventFlag(installationId, eventIds, flagName) {
-      const eventsRef = getEventsRef(firestore, installationId);
-      const references = [...new Set(eventIds)].map(id => eventsRef.doc(id));
-      for (const chunk of splitIntoChunks(references, WRITE_CHUNK_SIZE)) {
-        await firestore.runTransaction(async transaction => {
-          const documents = await getExistingDocuments(transaction, chunk);
-          setDocumentFlag(transaction, documents, flagName);
-        });
-      }
-    },
+    markEventsRead: (installationId, eventIds) =>
+      updateEvents(installationId, eventIds, markDocumentsRead),
+
+    markEventsNotified: (installationId, { eventIds, deviceId }) =>
+      updateEvents(installationId, eventIds, (transaction, documents) =>
+        markDocumentsNotified(transaction, documents, deviceId),
+      ),
 
     /** Marks the events up to createdAtOrBefore, or committed up to syncCursor. */
     async markAllEventsRead(
@@ -155,7 +173,7 @@ export function createEventAdapter(firestore) {
         const pageQuery = lastDocument ? query.startAfter(lastDocument) : query;
         lastDocument = await firestore.runTransaction(async transaction => {
           const { docs } = await transaction.get(pageQuery);
-          setDocumentFlag(transaction, docs.filter(isWithinCursor), 'read');
+          markDocumentsRead(transaction, docs.filter(isWithinCursor));
           return docs[WRITE_CHUNK_SIZE - 1];
         });
       } while (lastDocument);

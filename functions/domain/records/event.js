@@ -17,8 +17,8 @@ export const EVENT_DEFAULTS = {
   incidentCodes: [],
   // Whether the user has marked it read.
   read: false,
-  // Set by a phone that displayed it and could not record that in its storage.
-  notified: false,
+  // The phones that displayed it and could not record that in their storage.
+  notifiedDeviceIds: [],
   // A sentence that names the endpoint.
   message: '',
   // A few words, for a row that shows the endpoint beside them.

@@ -9,8 +9,12 @@ export const listEventsRequestSchema = z.strictObject({
   pageCursor: cursorSchema,
 });
 
-export const eventIdsRequestSchema = z.strictObject({
+const eventIdsRequestSchema = z.strictObject({
   eventIds: z.array(idSchema).max(LIMITS.maxImportEntryCount),
+});
+
+export const markEventsNotifiedRequestSchema = eventIdsRequestSchema.extend({
+  deviceId: idSchema,
 });
 
 export const markEventsReadRequestSchema = z.union([

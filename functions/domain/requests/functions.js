@@ -9,8 +9,8 @@ import {
   verifyEmailRequestSchema,
 } from './channels.js';
 import {
-  eventIdsRequestSchema,
   listEventsRequestSchema,
+  markEventsNotifiedRequestSchema,
   markEventsReadRequestSchema,
 } from './events.js';
 import { transferInstallationRequestSchema } from './installations.js';
@@ -51,7 +51,7 @@ export const REQUEST_SCHEMA_BY_FUNCTION = {
   listDeliveries: listDeliveriesRequestSchema,
   listEvents: listEventsRequestSchema,
   listSnapshots: certificateRequestSchema,
-  markEventsNotified: eventIdsRequestSchema,
+  markEventsNotified: markEventsNotifiedRequestSchema,
   markEventsRead: markEventsReadRequestSchema,
   markRenewed: markRenewedRequestSchema,
   recheckRenewal: certificateRequestSchema,

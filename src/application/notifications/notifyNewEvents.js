@@ -18,6 +18,7 @@ import {
   getCachedList,
   SEEN_EVENTS_KEY,
 } from './cachedValues.js';
+import { ensureDeviceId } from './deviceId.js';
 
 /** Counts the events of data as seen. Resolves to whether that was saved. */
 function saveSeenEvents(localStore, data) {
@@ -43,7 +44,7 @@ export async function restoreSeenEvents({ localStore }) {
   }
 }
 
-function selectEventsToNotify(localStore, unseenEvents) {
+function selectEventsToNotify(localStore, unseenEvents, deviceId) {
   const firedKeys = collectReminderKeys(
     getCachedList(localStore, FIRED_TRIGGERS_KEY),
   );
@@ -53,8 +54,15 @@ function selectEventsToNotify(localStore, unseenEvents) {
     event =>
       event.createdAt > transferredAt &&
       !event.read &&
-      !event.notified &&
+      !event.notifiedDeviceIds.includes(deviceId) &&
       !firedKeys.has(getReminderKey(event)),
+  );
+}
+
+/** Returns whether the user has accepted the problem, or edited the endpoint, of every host. */
+function isItemDismissed({ hosts }) {
+  return hosts.every(({ resolution }) =>
+    ['accepted', 'edited'].includes(resolution),
   );
 }
 
@@ -69,20 +77,24 @@ async function displayItems(notifications, items) {
 }
 
 /** With full storage, only the backend can keep the next launch from repeating events. */
-async function markEventsNotified(services, events) {
+async function markEventsNotified(services, events, deviceId) {
   const eventIds = events
     .slice(0, LIMITS.maxImportEntryCount)
     .map(({ id }) => id);
   try {
-    await services.api.callFunction('markEventsNotified', { eventIds });
+    await services.api.callFunction('markEventsNotified', {
+      eventIds,
+      deviceId,
+    });
   } catch (error) {
     reportUnexpectedError(services, error);
   }
 }
 
-/** Displays each unread event once, except those of the first sync, a transfer or a fired trigger. */
+/** Displays each event of selectEventsToNotify once, except those of the first sync. */
 export async function notifyNewEvents(services, isGranted) {
   const { localStore, notifications } = services;
+  const deviceId = await ensureDeviceId(services);
   const data = localStore.getOptimisticData();
   const seenEvents = localStore.getCachedValue(SEEN_EVENTS_KEY);
   if (seenEvents === null) {
@@ -97,12 +109,15 @@ export async function notifyNewEvents(services, isGranted) {
   }
 
   const events = isGranted
-    ? selectEventsToNotify(localStore, unseenEvents)
+    ? selectEventsToNotify(localStore, unseenEvents, deviceId)
     : [];
-  await displayItems(notifications, listNewItems(data, events));
+  const items = listNewItems(data, events).filter(
+    item => !isItemDismissed(item),
+  );
+  await displayItems(notifications, items);
   // Saved last: after a crash the same id replaces the displayed notification.
   const isSaved = await saveSeenEvents(localStore, data);
   if (!isSaved && events.length > 0) {
-    await markEventsNotified(services, events);
+    await markEventsNotified(services, events, deviceId);
   }
 }

@@ -56,7 +56,7 @@ const IGNORED_REQUESTS = {
   deleteCertificates: { certificateIds: [certificateId] },
   deleteChannel: { channelId: webhookId },
   listEvents: { certificateId },
-  markEventsNotified: { eventIds: [event.id] },
+  markEventsNotified: { eventIds: [event.id], deviceId: 'phone-1' },
   markEventsRead: { eventIds: [event.id] },
   updateCertificates: { certificateIds: [certificateId], paused: true },
 };

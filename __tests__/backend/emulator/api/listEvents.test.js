@@ -124,21 +124,24 @@ describe('listEvents', () => {
     assert.equal(page.unreadCount, null);
   });
 
-  test('syncs the mark of markEventsNotified', async () => {
+  test('syncs each deviceId of markEventsNotified once', async () => {
     const { client } = setUpClient();
     const [eventId] = await addEvents(client, 2);
     const { syncCursor } = await client.callFunction('listEvents');
-    await client.callFunction('markEventsNotified', {
-      eventIds: [eventId],
-    });
+    for (const deviceId of ['phone-1', 'phone-2', 'phone-1']) {
+      await client.callFunction('markEventsNotified', {
+        eventIds: [eventId],
+        deviceId,
+      });
+    }
 
     const { events } = await client.callFunction('listEvents', {
       syncCursor,
     });
 
     assert.deepEqual(
-      events.map(({ id, read, notified }) => ({ id, read, notified })),
-      [{ id: eventId, read: false, notified: true }],
+      events.map(event => [event.id, event.read, event.notifiedDeviceIds]),
+      [[eventId, false, ['phone-1', 'phone-2']]],
     );
   });
 
