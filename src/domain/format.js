@@ -101,3 +101,8 @@ export function formatTlsVersion(tlsVersion) {
 export function joinParts(parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins the sentences that are present. */
+export function joinSentences(sentences) {
+  return sentences.filter(Boolean).join(' ');
+}

@@ -22,11 +22,14 @@ function ReminderDayForm({ reminderDays, editedDay, onSave }) {
   }
 
   function submitDay() {
-    const result = addReminderDay(otherDays, text);
-    if (result.error) {
-      setError(result.error);
+    const { reminderDays: nextDays, error: dayError } = addReminderDay(
+      otherDays,
+      text,
+    );
+    if (dayError) {
+      setError(dayError);
     } else {
-      onSave(result.reminderDays);
+      onSave(nextDays);
     }
   }
 

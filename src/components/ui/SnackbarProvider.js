@@ -44,7 +44,10 @@ export function SnackbarProvider({ children }) {
             style={styles.snackbar}
             wrapperStyle={{ bottom: bottomOffset }}
             onDismiss={() =>
-              setMessage(current => ({ ...current, isVisible: false }))
+              setMessage(shownMessage => ({
+                ...shownMessage,
+                isVisible: false,
+              }))
             }
           >
             {formatWrappableText(message.text, lineLength)}

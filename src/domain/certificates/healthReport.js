@@ -10,6 +10,15 @@ import { listIssues, needsAttention } from './issues.js';
 import { sortCertificates } from './listOrder.js';
 import { countRenewalsByLeaf } from './renewalCounts.js';
 
+/** The statuses after a check, in the order in which a report counts them. */
+export const CHECKED_STATUSES = [
+  'ok',
+  'expiring',
+  'expired',
+  'invalid',
+  'error',
+];
+
 function countStatuses(certificateViews) {
   const counts = Object.fromEntries(
     Object.keys(STATUS_APPEARANCES).map(status => [status, 0]),

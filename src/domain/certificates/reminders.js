@@ -1,4 +1,4 @@
-import { formatCount, reminderDaysSchema } from '@certleaf/domain';
+import { formatCount, formatList, reminderDaysSchema } from '@certleaf/domain';
 
 import { joinParts } from '../format.js';
 
@@ -14,10 +14,13 @@ export function addReminderDay(reminderDays, text) {
   if (reminderDays.includes(day)) {
     return { error: 'You already have a reminder on that day.' };
   }
-  const result = reminderDaysSchema.safeParse([...reminderDays, day]);
-  return result.success
-    ? { reminderDays: result.data.sort((left, right) => right - left) }
-    : { error: result.error.issues[0].message };
+  const { data: nextDays, error } = reminderDaysSchema.safeParse([
+    ...reminderDays,
+    day,
+  ]);
+  return error
+    ? { error: error.issues[0].message }
+    : { reminderDays: nextDays.sort((left, right) => right - left) };
 }
 
 /** Returns "30, 14 and 7 days before · Expiry day". */
@@ -25,9 +28,10 @@ export function describeReminders({ reminderDays, expiryDayAlert }) {
   if (reminderDays.length === 0) {
     return expiryDayAlert ? 'Only on the expiry day' : 'No reminders';
   }
-  const earlierDays = reminderDays.slice(0, -1).join(', ');
-  const lastDay = formatCount(reminderDays.at(-1), 'day');
-  const days = earlierDays ? `${earlierDays} and ${lastDay}` : lastDay;
+  const days = formatList([
+    ...reminderDays.slice(0, -1),
+    formatCount(reminderDays.at(-1), 'day'),
+  ]);
   return joinParts([`${days} before`, expiryDayAlert && 'Expiry day']);
 }
 

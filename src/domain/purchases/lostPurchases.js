@@ -1,5 +1,6 @@
 import { formatCount } from '@certleaf/domain';
 
+import { joinSentences } from '../format.js';
 import { formatEntitlements } from './purchaseText.js';
 
 const ID_PREFIX = 'lost-purchases-';
@@ -29,7 +30,7 @@ export function buildLossNotification(previousData, installation) {
   return {
     id: `${ID_PREFIX}${previousData.lastSyncedAt}`,
     title: `This phone lost ${formatEntitlements(isProLost, lostSlotCount)}`,
-    body: sentences.filter(Boolean).join(' '),
+    body: joinSentences(sentences),
     isSilent: false,
     certificateId: null,
   };

@@ -1,6 +1,7 @@
 import { FREE_SLOT_COUNT, getEntitlements, getProduct } from '@certleaf/domain';
 
 import { getErrorMessage } from '../errors/errorMessages.js';
+import { joinSentences } from '../format.js';
 
 /** Returns "5 slots", "PRO" or "PRO and 25 slots". */
 export function formatEntitlements(hasPro, slotCount) {
@@ -34,7 +35,7 @@ export function getRestoredMessage({ grantedProductIds, failures }) {
       `Couldn’t restore ${formatFailures(otherFailures)}. ${getErrorMessage(otherFailures[0].error)}`,
   ];
   return (
-    sentences.filter(Boolean).join(' ') ||
+    joinSentences(sentences) ||
     'This store account has no purchases to restore.'
   );
 }

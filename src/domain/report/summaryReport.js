@@ -5,6 +5,7 @@ import {
   STATUS_APPEARANCES,
 } from '../certificates/certificateText.js';
 import {
+  CHECKED_STATUSES,
   getHealthHeadline,
   getHealthReport,
 } from '../certificates/healthReport.js';
@@ -22,7 +23,6 @@ import {
 import { getIssueView } from './reportIssues.js';
 import { SUMMARY_TEMPLATE } from './summaryTemplate.js';
 
-const TILE_STATUSES = ['ok', 'expiring', 'expired', 'invalid', 'error'];
 const UNKNOWN_VALUE = '–';
 
 /**
@@ -52,7 +52,7 @@ export function createSummaryReport(
       getHealthHeadline(health),
     ]),
     subtitle: getSubtitle(certificateViews, health),
-    tiles: TILE_STATUSES.map(status => getTile(status, health.statusCounts)),
+    tiles: CHECKED_STATUSES.map(status => getTile(status, health.statusCounts)),
     distribution: getBars(health.distribution),
     issues: [
       ...getSection('Priority issues', health.priorityIssues),

@@ -1,6 +1,6 @@
 import { formatCount } from '@certleaf/domain';
 
-import { formatTimeAgo } from '../format.js';
+import { formatTimeAgo, joinSentences } from '../format.js';
 
 const CAUSE_BY_REASON = {
   offline: 'Certleaf’s cloud isn’t answering.',
@@ -16,10 +16,6 @@ function describeLastSync(lastSyncedAt, nowMs) {
   return lastSyncedAt === null
     ? 'Not synced yet.'
     : `The last sync was ${formatTimeAgo(lastSyncedAt, nowMs)}.`;
-}
-
-function joinSentences(sentences) {
-  return sentences.filter(Boolean).join(' ');
 }
 
 /**

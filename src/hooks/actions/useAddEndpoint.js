@@ -1,7 +1,7 @@
 import { describeProblems, formatShortEndpoint } from '@certleaf/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { hasProblem } from '../../domain/import/firstCheck.js';
+import { isFaultStatus } from '../../domain/certificates/certificateText.js';
 import { useEntitlements } from '../data/useEntitlements.js';
 import { useSnackbar } from '../ui/useSnackbar.js';
 import { useCertificateActions } from './useCertificateActions.js';
@@ -26,7 +26,7 @@ export function useAddEndpoint() {
 
   function showResult(certificate) {
     const endpoint = formatShortEndpoint(certificate);
-    if (!hasProblem(certificate)) {
+    if (!isFaultStatus(certificate.status)) {
       showMessage(`Now watching ${endpoint}`);
       return;
     }

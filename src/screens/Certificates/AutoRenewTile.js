@@ -5,6 +5,7 @@ import {
 } from '@certleaf/domain';
 
 import { ActionTile } from '../../components/ui/ActionBar.js';
+import { joinSentences } from '../../domain/format.js';
 import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
 import { useSettings } from '../../hooks/data/useSettings.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
@@ -15,14 +16,12 @@ function describeManualRenewal(certificateViews, settings) {
     isAutoRenewInherited(certificateView, settings),
   ).length;
   const manualCount = certificateViews.length - inheritedCount;
-  return [
+  return joinSentences([
     manualCount > 0 &&
       `Marked ${formatCount(manualCount, 'certificate')} as renewing manually.`,
     inheritedCount > 0 &&
       `“Only if renewal is late” in Settings still applies to ${formatCount(inheritedCount, 'certificate')}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  ]);
 }
 
 export function AutoRenewTile({ certificateViews, onSaved }) {

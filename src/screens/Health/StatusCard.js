@@ -7,11 +7,12 @@ import {
   MAX_LABEL_FONT_SCALE,
 } from '../../components/ui/CountLabel.js';
 import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
-import { getHealthHeadline } from '../../domain/certificates/healthReport.js';
+import {
+  CHECKED_STATUSES,
+  getHealthHeadline,
+} from '../../domain/certificates/healthReport.js';
 import { RADIUS, SPACING } from '../../theme.js';
 import { ToneSegments } from './ToneSegments.js';
-
-const CHECKED_STATUSES = ['ok', 'expiring', 'expired', 'invalid', 'error'];
 
 // The longest label with a gap, at a fontScale of 1.
 const MIN_COLUMN_WIDTH = 58;

@@ -1,7 +1,7 @@
 import { getLookupError, getTargetHost } from '@certleaf/domain';
 
+import { isFaultStatus } from '../../domain/certificates/certificateText.js';
 import { sortCertificates } from '../../domain/certificates/listOrder.js';
-import { hasProblem } from '../../domain/import/firstCheck.js';
 import { filterByOutcome } from '../../domain/import/importPreview.js';
 
 const MAX_LEADING_ADDED_COUNT = 5;
@@ -25,7 +25,7 @@ function createItems(addedViews, notAddedRows, isChecking) {
   const views = isChecking
     ? addedViews
     : sortCertificates(addedViews, ['status']);
-  const isListedFirst = view => !isChecking && hasProblem(view);
+  const isListedFirst = view => !isChecking && isFaultStatus(view.status);
   const otherViews = views.filter(view => !isListedFirst(view));
   const sections = [
     createSection('Added', 'certificate', otherViews),
@@ -62,7 +62,7 @@ export function getImportSummary(rows, certificateViews) {
   return {
     addedCount: addedViews.length,
     checkedCount: checkedViews.length,
-    problemCount: addedViews.filter(hasProblem).length,
+    problemCount: addedViews.filter(view => isFaultStatus(view.status)).length,
     notAddedCount: notAddedRows.length,
     overLimitCount: filterByOutcome(notAddedRows, 'slotLimit').length,
     // Add would have rejected these.

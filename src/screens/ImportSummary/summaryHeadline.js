@@ -1,5 +1,7 @@
 import { formatCount } from '@certleaf/domain';
 
+import { joinSentences } from '../../domain/format.js';
+
 function getTitle({ addedCount, overLimitCount }, { isRestore, hasSettings }) {
   if (isRestore && overLimitCount > 0) {
     return 'Partly restored';
@@ -40,6 +42,6 @@ export function getSummaryHeadline(summary, { isRestore, hasSettings }) {
     icon: isSuccess ? 'check' : 'exclamation-thick',
     ratio: lacksSlots ? addedCount / (addedCount + overLimitCount) : 1,
     title: getTitle(summary, { isRestore, hasSettings }),
-    message: sentences.filter(Boolean).join(' ') || null,
+    message: joinSentences(sentences) || null,
   };
 }

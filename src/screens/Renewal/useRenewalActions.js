@@ -31,7 +31,7 @@ export function useRenewalActions(certificateView) {
   const { showMessage } = useSnackbar();
   const [question, setQuestion] = useState({ isVisible: false });
   const closeQuestion = () =>
-    setQuestion(previous => ({ ...previous, isVisible: false }));
+    setQuestion(shownQuestion => ({ ...shownQuestion, isVisible: false }));
   const describeError = error => getCheckErrorMessage(certificateView, error);
 
   const markAction = useAsyncAction(

@@ -8,7 +8,7 @@ const FAILED = { uri: null, hasFailed: true };
 /** Prints html to a PDF file. uri is null while printing and after a failure. */
 export function usePdfFile(html) {
   const { crashReporter, printer } = useServices();
-  const [result, setResult] = useState(PRINTING);
+  const [printState, setPrintState] = useState(PRINTING);
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
@@ -23,12 +23,15 @@ export function usePdfFile(html) {
       }
     }
 
-    setResult(PRINTING);
-    printFile().then(nextResult => isCurrent && setResult(nextResult));
+    setPrintState(PRINTING);
+    printFile().then(nextState => isCurrent && setPrintState(nextState));
     return () => {
       isCurrent = false;
     };
   }, [crashReporter, printer, html, attemptCount]);
 
-  return { ...result, retryPrinting: () => setAttemptCount(attemptCount + 1) };
+  return {
+    ...printState,
+    retryPrinting: () => setAttemptCount(attemptCount + 1),
+  };
 }
