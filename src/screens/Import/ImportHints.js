@@ -12,7 +12,7 @@ export function ImportHints() {
       <ListRow
         icon="table"
         title="Spreadsheet rows"
-        subtitle="Host, port and label, with or without a header"
+        subtitle="Host, port and label. With a header, also Tags and Connect to"
       />
       <ListRow
         icon="ethernet"
