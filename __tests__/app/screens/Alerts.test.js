@@ -57,12 +57,16 @@ test('alerts are grouped by day, newest first', async () => {
 
   const texts = screen.getAllByText(/^(Today|Thursday|Timed out|Expires in 7)/);
 
-  expect(texts.map(text => text.props.children)).toEqual([
+  const expectedTexts = [
     'Today',
     'Timed out 3 times in a row',
     'Thursday, Jan 7',
     'Expires in 7 days',
-  ]);
+  ];
+  expect(texts).toHaveLength(expectedTexts.length);
+  expectedTexts.forEach((expectedText, index) =>
+    expect(texts[index]).toHaveTextContent(expectedText),
+  );
 });
 
 test('a problem alert shows its hint', async () => {
