@@ -23,6 +23,7 @@ export async function setUpStoreBackend(t, platform) {
 
   return {
     backend,
+    client,
     store,
     verifyPurchase: ({ productId, transactionId, appAccountToken }) =>
       client.callFunction('verifyPurchase', {

@@ -7,10 +7,10 @@ import { writeSnapshotAndEvents } from './checkResults.js';
 import { addCheckShard } from './checkShards.js';
 import { getExistingDocuments, toRecord } from './documents.js';
 import { writeJob } from './jobs.js';
-import { listHeldPurchases } from './purchases.js';
 import {
   getCertificatesRef,
   getInstallationRef,
+  getPurchasesRef,
   getSnapshotsRef,
 } from './references.js';
 import { isTombstone, TOMBSTONE } from './tombstones.js';
@@ -49,8 +49,16 @@ export function createInstallationTransaction(
   return {
     ...createChannelTransaction(firestore, transaction, installationId),
 
-    listPurchases: () =>
-      listHeldPurchases(firestore, transaction, installationId),
+    async listPurchases() {
+      const { docs } = await transaction.get(
+        getPurchasesRef(firestore).where(
+          'installationIds',
+          'array-contains',
+          installationId,
+        ),
+      );
+      return docs.map(toRecord);
+    },
 
     /** Throws during a transfer, so that the transaction writes nothing. */
     async getInstallation() {

@@ -1,5 +1,5 @@
 import { createCertificateNotFoundError } from '../requestErrors.js';
-import { writeSlotChanges } from './applySlotLimit.js';
+import { writeSlotChanges } from './slotLimit.js';
 
 /** Returns the number of certificates that existed. */
 async function deleteRecords(transaction, certificateIds, nowMs) {

@@ -1,16 +1,16 @@
 import {
   applyCertificateEdit,
+  applySettings,
   LIMITS,
   RequestError,
-  applySettings,
 } from '@certleaf/domain';
 
 import {
   createCertificateNotFoundError,
   createSlotLimitError,
 } from '../requestErrors.js';
-import { getIdsOverSlotLimit } from './applySlotLimit.js';
 import { toPublicCertificate } from './readCertificates.js';
+import { getIdsOverSlotLimit } from './slotLimit.js';
 
 async function assertSlotsHeld(transaction, installation, certificateIds) {
   if (installation.certificateCount <= installation.slotTotal) {

@@ -6,7 +6,7 @@ import {
   transferPurchase,
 } from '@certleaf/domain';
 
-import { writeSlotChanges } from '../certificates/applySlotLimit.js';
+import { writeSlotChanges } from '../certificates/slotLimit.js';
 import { getInstallation } from './getInstallation.js';
 import { hashRecoveryCode } from './recoveryCodes.js';
 import { resumeChecks } from './suspension.js';

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 
 import { MINUTE_MS } from '@certleaf/domain';
 
-import { applySlotLimit } from '../../../../functions/application/certificates/applySlotLimit.js';
+import { writeSlotChanges } from '../../../../functions/application/certificates/slotLimit.js';
 import {
   buildEntries,
   listCertificates,
@@ -24,11 +24,19 @@ describe('with fewer slots than certificates', () => {
       backend.clock.advance(MINUTE_MS);
     }
 
-    async function setSlotTotal(slotTotal) {
-      await backend.adapters.installations.updateInstallation(client.uid, {
-        slotTotal,
+    function setSlotTotal(slotTotal) {
+      const { clock, installations } = backend.adapters;
+      return installations.runTransaction(client.uid, async transaction => {
+        const installation = await transaction.getInstallation();
+        const certificates = await transaction.listCertificates();
+        transaction.setInstallation({ ...installation, slotTotal });
+        writeSlotChanges(
+          transaction,
+          certificates,
+          slotTotal,
+          clock.getNowMs(),
+        );
       });
-      await applySlotLimit(backend.adapters, client.uid);
     }
 
     async function getPauseStates() {

@@ -3,7 +3,12 @@ import { test } from 'node:test';
 
 import { DAY_MS } from '@certleaf/domain';
 
-import { getSlotTotal, setUpClient } from '../../support/scenarios.js';
+import {
+  getSlotTotal,
+  importHosts,
+  listCertificates,
+  setUpClient,
+} from '../../support/scenarios.js';
 import { setUpStoreBackend } from '../../support/storeBackend.js';
 
 async function setUpPurchase(t, platform, storeFields) {
@@ -36,6 +41,25 @@ test('a refund that verifyPurchase sees stops counting at once', async t => {
   await assert.rejects(fixture.verifyPurchase(fixture.transaction));
 
   assert.equal(await fixture.getSlotTotal(), 3);
+});
+
+test('an interrupted refund leaves no certificate monitored without a slot', async t => {
+  const fixture = await setUpPurchase(t, 'ios');
+  await importHosts(fixture.client, 5);
+  fixture.transaction.revocationDate = 1;
+  const secondCallIndex = 1;
+  t.mock
+    .method(fixture.backend.firestore, 'runTransaction')
+    .mock.mockImplementationOnce(
+      () => Promise.reject(new Error('injected crash')),
+      secondCallIndex,
+    );
+  await fixture.recheckPurchases();
+
+  await fixture.recheckPurchases();
+
+  const certificates = await listCertificates(fixture.client);
+  assert.equal(certificates.filter(({ paused }) => !paused).length, 3);
 });
 
 test('a reversed refund counts again', async t => {

@@ -31,21 +31,3 @@ export function writeSlotChanges(transaction, certificates, slotTotal, nowMs) {
   }
   transaction.queueChecks(resumedCertificates, nowMs);
 }
-
-/** Call after slotTotal has changed. It is idempotent. */
-export function applySlotLimit(adapters, installationId) {
-  return adapters.installations.runTransaction(
-    installationId,
-    async transaction => {
-      const installation = await transaction.getInstallation();
-      if (installation) {
-        writeSlotChanges(
-          transaction,
-          await transaction.listCertificates(),
-          installation.slotTotal,
-          adapters.clock.getNowMs(),
-        );
-      }
-    },
-  );
-}
