@@ -1,7 +1,7 @@
 import { isIPv6 } from 'node:net';
 import { setImmediate } from 'node:timers/promises';
 
-import { createFailedHandshake } from '@certleaf/domain';
+import { createFailedHandshake, hasSecondKeyType } from '@certleaf/domain';
 
 import { EndpointError, NoIpv6RouteError } from './errors.js';
 import { isAlert } from './handshake.js';
@@ -79,7 +79,8 @@ async function readPeers(address, previousEntries, check) {
   } catch (error) {
     // A lost connection does not show that a known second certificate is gone.
     const isInconclusive =
-      previousEntries.length > 1 && error.failureReason !== 'handshake';
+      hasSecondKeyType(check.certificate, address) &&
+      error.failureReason !== 'handshake';
     if (isInconclusive || !(error instanceof EndpointError)) {
       throw error;
     }

@@ -1,4 +1,9 @@
-import { combineHandshakes, listDistinct } from '../diagnosis/index.js';
+import {
+  combineHandshakes,
+  listDistinct,
+  listSuccessfulHandshakes,
+} from '../diagnosis/index.js';
+import { hasSecondKeyType } from '../monitoring/index.js';
 
 function listByAddress(entries, address) {
   return entries.filter(entry => entry.address === address);
@@ -19,8 +24,8 @@ export function hasLostKeyType(certificate, { handshakes }) {
   return handshakes.some(
     ({ address, served }) =>
       served !== null &&
-      listByAddress(handshakes, address).length <
-        listByAddress(certificate.addresses, address).length,
+      listByAddress(handshakes, address).length === 1 &&
+      hasSecondKeyType(certificate, address),
   );
 }
 
@@ -52,17 +57,22 @@ export function mergeAttempts(firstResult, secondResult) {
   if (secondResult.served === null) {
     return firstResult;
   }
-  const countServed = handshakes =>
-    handshakes.filter(({ served }) => served !== null).length;
-  const handshakes = listDistinct(secondResult.handshakes, 'address').flatMap(
-    address => {
-      const firstHandshakes = listByAddress(firstResult.handshakes, address);
-      const secondHandshakes = listByAddress(secondResult.handshakes, address);
-      return countServed(firstHandshakes) > countServed(secondHandshakes)
-        ? firstHandshakes
-        : secondHandshakes;
-    },
+  // The second DNS answer can lack an address on which the first found a fault.
+  const addresses = listDistinct(
+    [
+      ...secondResult.handshakes,
+      ...listSuccessfulHandshakes(firstResult.handshakes),
+    ],
+    'address',
   );
+  const countServed = handshakes => listSuccessfulHandshakes(handshakes).length;
+  const handshakes = addresses.flatMap(address => {
+    const firstHandshakes = listByAddress(firstResult.handshakes, address);
+    const secondHandshakes = listByAddress(secondResult.handshakes, address);
+    return countServed(firstHandshakes) > countServed(secondHandshakes)
+      ? firstHandshakes
+      : secondHandshakes;
+  });
   const { failureReason, findings, findingDetails, served, firstToExpire } =
     combineHandshakes(handshakes);
   return {
@@ -73,5 +83,8 @@ export function mergeAttempts(firstResult, secondResult) {
     handshakes,
     served,
     firstToExpire,
+    uncheckedAddresses: secondResult.uncheckedAddresses.filter(
+      address => !addresses.includes(address),
+    ),
   };
 }

@@ -15,7 +15,7 @@ export {
 export { updateCheckState } from './checkState.js';
 export { evaluateCheck } from './evaluateCheck.js';
 export { getIncidentAlertType, isIncidentAlert } from './incidentAlerts.js';
-export { isKeyTypeCheckDue } from './keyTypes.js';
+export { hasSecondKeyType, isKeyTypeCheckDue } from './keyTypes.js';
 export { forecastReminders } from './reminders.js';
 export { replaceEndpoint } from './replaceEndpoint.js';
 export {

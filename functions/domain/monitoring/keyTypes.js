@@ -6,16 +6,31 @@ import { RUN_GRACE_PERIOD_MS } from './schedule.js';
 // The seventh daily check can start earlier in its run than the first one ended.
 const KEY_TYPE_CHECK_INTERVAL_MS = 7 * DAY_MS - RUN_GRACE_PERIOD_MS;
 
+function isWithinInterval(startMs, endMs) {
+  return startMs !== null && endMs - startMs < KEY_TYPE_CHECK_INTERVAL_MS;
+}
+
 /**
  * Returns whether a scheduled check asks every address for the other key type:
  * weekly, and always within a week of seeing a second certificate.
  */
 export function isKeyTypeCheckDue({ checkState }, nowMs) {
-  const isRecent = timeMs =>
-    timeMs !== null && nowMs - timeMs < KEY_TYPE_CHECK_INTERVAL_MS;
   return (
-    !isRecent(checkState.keyTypesCheckedAt) ||
-    isRecent(checkState.secondKeyTypeSeenAt)
+    !isWithinInterval(checkState.keyTypesCheckedAt, nowMs) ||
+    isWithinInterval(checkState.secondKeyTypeSeenAt, nowMs)
+  );
+}
+
+/**
+ * Returns whether address served two certificates when it last answered. That
+ * expires after a week of failed checks: a server that has removed one of them
+ * may never answer the handshake for its key type.
+ */
+export function hasSecondKeyType({ checkState, lastCheckedAt }, address) {
+  const { knownLeaves, secondKeyTypeSeenAt } = checkState;
+  return (
+    isWithinInterval(secondKeyTypeSeenAt, lastCheckedAt) &&
+    knownLeaves.filter(leaf => leaf.addresses.includes(address)).length > 1
   );
 }
 
@@ -24,10 +39,10 @@ export function recordKeyTypes(
   { handshakes, hasCheckedKeyTypes },
   nowMs,
 ) {
-  const hasSecondKeyType =
+  const isSecondKeyTypeServed =
     listDistinct(handshakes, 'address').length < handshakes.length;
   return updateCheckState(certificate, {
     ...(hasCheckedKeyTypes && { keyTypesCheckedAt: nowMs }),
-    ...(hasSecondKeyType && { secondKeyTypeSeenAt: nowMs }),
+    ...(isSecondKeyTypeServed && { secondKeyTypeSeenAt: nowMs }),
   });
 }

@@ -55,6 +55,17 @@ for (const [previousName, description, expected] of [
   });
 }
 
+test('a key type that is missing after an outage needs a second attempt', () => {
+  const certificate = createRecordAfter(
+    RESULT_BY_NAME['two key types'],
+    RESULT_BY_NAME['a DNS failure'],
+  );
+
+  assert.ok(
+    needsSecondAttempt(certificate, RESULT_BY_NAME['a reset second handshake']),
+  );
+});
+
 for (const [firstName, secondName, expectedName] of [
   ['a timeout', 'a success', 'a success'],
   ['a DNS failure', 'a timeout', 'a timeout'],
@@ -70,6 +81,15 @@ for (const [firstName, secondName, expectedName] of [
     );
   });
 }
+
+test('mergeAttempts keeps the fault of an address that the second DNS answer lacks', () => {
+  const firstResult = createProbeResult([null, expiredRsaLeaf], START_MS);
+  const secondResult = createProbeResult([leaf], START_MS);
+
+  const { findings } = mergeAttempts(firstResult, secondResult);
+
+  assert.ok(findings.includes('expired'));
+});
 
 for (const [description, expected] of [
   ['a timeout', true],

@@ -112,6 +112,17 @@ test('a removed expired certificate makes the host ok', async t => {
   assert.equal((await checkHost()).certificate.status, 'ok');
 });
 
+function timeOutSecondHandshakes(t, server) {
+  const connectionHandlers = [
+    server.handleConnection,
+    () => t.mock.timers.tick(LIMITS.checkTimeoutMs),
+  ];
+  let connectionCount = 0;
+  server.handleConnection = socket =>
+    connectionHandlers[connectionCount++ % 2](socket);
+  mockDeadlines(t);
+}
+
 for (const [description, chains, expected] of [
   ['is ignored', [validChain], 'ok'],
   [
@@ -122,14 +133,29 @@ for (const [description, chains, expected] of [
 ]) {
   test(`a timeout of the second handshake ${description}`, async t => {
     const { checkHost, server } = await startCheckedServer(t, chains);
-    const connectionHandlers = [
-      server.handleConnection,
-      () => t.mock.timers.tick(LIMITS.checkTimeoutMs),
-    ];
-    server.handleConnection = socket => connectionHandlers.shift()(socket);
-    mockDeadlines(t);
+    timeOutSecondHandshakes(t, server);
 
     const { certificate } = await checkHost({ trigger: 'checkNow' });
+
+    assert.equal(certificate.status, expected);
+  });
+}
+
+for (const [dayCounts, expected] of [
+  [[1, 2], 'error'],
+  [[8, 9], 'ok'],
+]) {
+  test(`timeouts of the second handshake ${dayCounts.join(' and ')} days after a second certificate give the status ${expected}`, async t => {
+    const { checkHost, server } = await startCheckedServer(t, [
+      validChain,
+      createRsaChain(EXPIRED),
+    ]);
+    timeOutSecondHandshakes(t, server);
+    await checkHost({ nowMs: getTimeInDays(dayCounts[0]) });
+
+    const { certificate } = await checkHost({
+      nowMs: getTimeInDays(dayCounts[1]),
+    });
 
     assert.equal(certificate.status, expected);
   });

@@ -1,16 +1,25 @@
-import { createCertificate } from '@certleaf/domain';
+import {
+  createCertificate,
+  DEFAULT_SETTINGS,
+  evaluateCheck,
+} from '@certleaf/domain';
 
-import { evaluateDefaultCheck } from '../../../support/checkResults.js';
 import { START_MS } from '../../../support/probeResults.js';
 
-/** Returns a record whose last check gave probeResult; a new one for null. */
-export function createRecordAfter(probeResult) {
-  const certificate = createCertificate(
+/** Returns a record whose checks gave probeResults; null stands for no check. */
+export function createRecordAfter(...probeResults) {
+  let certificate = createCertificate(
     { id: 'id', host: 'example.org' },
     START_MS,
   );
-  if (probeResult === null) {
-    return certificate;
+  for (const probeResult of probeResults.filter(Boolean)) {
+    ({ certificate } = evaluateCheck({
+      certificate,
+      probeResult,
+      settings: DEFAULT_SETTINGS,
+      proOwned: false,
+      nowMs: START_MS,
+    }));
   }
-  return evaluateDefaultCheck(certificate, probeResult, START_MS).certificate;
+  return certificate;
 }
