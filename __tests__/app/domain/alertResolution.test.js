@@ -103,6 +103,18 @@ test.each([
     { acceptedFindings: INVALID.incidentCodes },
   ],
   [
+    'a 1.0.0 alert whose finding is accepted',
+    'accepted',
+    { ...RELEASED_INVALID, failureReason: 'selfSigned' },
+    { acceptedFindings: ['selfSigned'] },
+  ],
+  [
+    'an alert with one accepted and one fixed finding',
+    'accepted',
+    INVALID,
+    { acceptedFindings: ['hostnameMismatch'] },
+  ],
+  [
     'an alert with one accepted and one open finding',
     null,
     INVALID,

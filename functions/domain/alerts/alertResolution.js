@@ -1,4 +1,4 @@
-import { isLeafServed } from '../diagnosis/index.js';
+import { getInvalidReason, isLeafServed } from '../diagnosis/index.js';
 import { getIncidentAlertType, isIncidentAlert } from '../monitoring/index.js';
 import { isReminder } from './alertGroups.js';
 
@@ -35,11 +35,18 @@ function isAlertResolved(event, certificate) {
   return isReminder(event) && isReminderResolved(event, certificate);
 }
 
-function isAlertAccepted({ type, incidentCodes }, { acceptedFindings = [] }) {
+/** An event of release 1.0.0 has only the failureReason of its findings. */
+function reportsFinding({ incidentCodes, failureReason }, code) {
+  return incidentCodes.length > 0
+    ? incidentCodes.includes(code)
+    : failureReason === getInvalidReason([code]);
+}
+
+function isAlertAccepted(event, certificate) {
   return (
-    type === 'invalid' &&
-    incidentCodes.length > 0 &&
-    incidentCodes.every(code => acceptedFindings.includes(code))
+    event.type === 'invalid' &&
+    !hasOpenIncident(event, certificate) &&
+    certificate.acceptedFindings.some(code => reportsFinding(event, code))
   );
 }
 

@@ -1,8 +1,11 @@
 import {
+  getAffectedEntries,
   getInvalidReason,
   hasCheckFailed,
+  isMissingIssuerFinding,
   isReasonExplained,
   omitAcceptedFindings,
+  sortFindings,
 } from '../diagnosis/index.js';
 import { updateCheckState } from './checkState.js';
 
@@ -30,7 +33,28 @@ export function applyAcceptedFindings(certificate) {
   };
 }
 
-/** From here on, a finding that is no longer accepted opens a new incident. */
+/**
+ * Without findingDetails, incompleteChain or unknownRoot is a guess, which a
+ * download of the missing issuers can turn into the other. Returns certificate
+ * with that finding of probeResult accepted, if the guess for its leaf was.
+ */
+export function acceptCorrectedFindings(certificate, { handshakes }) {
+  const { acceptedFindings, findings, findingDetails } = certificate;
+  const guessedSha256s = acceptedFindings
+    .filter(code => isMissingIssuerFinding(code) && !findingDetails[code])
+    .flatMap(code => getAffectedEntries(code, certificate))
+    .map(({ sha256 }) => sha256);
+  const correctedFindings = handshakes
+    .filter(({ served }) => guessedSha256s.includes(served?.sha256))
+    .flatMap(handshake => handshake.findings)
+    .filter(code => isMissingIssuerFinding(code) && !findings.includes(code));
+  return {
+    ...certificate,
+    acceptedFindings: sortFindings([...acceptedFindings, ...correctedFindings]),
+  };
+}
+
+/** A check calls it, so undoing an acceptance after a check opens a new incident. */
 export function removeAcceptedIncidents(certificate) {
   const { acceptedFindings, checkState } = certificate;
   const faultStates = Object.entries(checkState.faultStateByCode).filter(

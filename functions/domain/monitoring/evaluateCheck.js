@@ -1,5 +1,6 @@
 import { hasCheckFailed, isFaultFinding } from '../diagnosis/index.js';
 import { LIMITS } from '../limits.js';
+import { acceptCorrectedFindings } from './acceptedFindings.js';
 import { createEvents } from './alertEvents.js';
 import { getFaults, updateStatus } from './certificateState.js';
 import { addClosingAlert, getOpeningAlerts } from './incidentAlerts.js';
@@ -98,7 +99,11 @@ export function evaluateCheck({
   if (probeResult.startedAt < certificate.checkState.probeStartedAt) {
     return null;
   }
-  const probeUpdate = recordProbeResult(certificate, probeResult, nowMs);
+  const probeUpdate = recordProbeResult(
+    acceptCorrectedFindings(certificate, probeResult),
+    probeResult,
+    nowMs,
+  );
   const alertUpdate = evaluateAlerts(
     recordStatus(probeUpdate.certificate, settings, nowMs),
     {

@@ -5,7 +5,6 @@ import {
 } from '../diagnosis/index.js';
 import { LIMITS } from '../limits.js';
 import { DAY_MS } from '../time.js';
-import { getFaults } from './certificateState.js';
 import { updateCheckState } from './checkState.js';
 import { listReplacedLeaves } from './knownLeaves.js';
 
@@ -16,7 +15,7 @@ function createWatchedLeaf({ sha256, notAfter }, leaves, faults) {
   return {
     sha256,
     notAfter,
-    // The trust and name faults of the endpoint, which a successor may keep.
+    // The trust and name faults, accepted or not, which a successor may keep.
     faults,
     // This leaf, and those that must be renewed together with it.
     dueSha256s: listDistinct(leaves.filter(isDue), 'sha256'),
@@ -60,7 +59,7 @@ export function recordLeafHistory(certificate, previousLeaves, nowMs) {
       servedLeaf: createWatchedLeaf(
         certificate,
         certificate.checkState.knownLeaves,
-        getFaults(certificate, nowMs).filter(isInvalidFinding),
+        certificate.findings.filter(isInvalidFinding),
       ),
     },
   );

@@ -96,6 +96,27 @@ test('another finding alerts under its own name', () => {
   );
 });
 
+for (const [description, findingDetails, serial, expectedTypes] of [
+  ['a guess for the same leaf', {}, '01', []],
+  ['a guess for another leaf', {}, '02', ['invalid']],
+  ['proven', { incompleteChain: { rootName: 'Root' } }, '01', ['invalid']],
+]) {
+  test(`unknownRoot raises [${expectedTypes}] when the accepted incompleteChain was ${description}`, () => {
+    const monitor = createMonitor({ acceptedFindings: ['incompleteChain'] });
+    monitor.recordProbe(
+      [createLeaf({ daysLeft: 200, findings: ['incompleteChain'] })],
+      { findingDetails },
+    );
+
+    monitor.runChecks(
+      2,
+      createLeaf({ daysLeft: 200, serial, findings: ['unknownRoot'] }),
+    );
+
+    assert.deepEqual(monitor.getEventTypes(), expectedTypes);
+  });
+}
+
 test('describeProblems lists an accepted finding after advice', () => {
   const monitor = createMonitor(ACCEPTED_FIELDS);
 
@@ -150,6 +171,16 @@ test('a renewal is still confirmed', () => {
   monitor.runChecks(1, createSelfSignedLeaf(300));
 
   assert.deepEqual(monitor.getEventTypes(), ['expiryReminder', 'renewed']);
+});
+
+test('a renewal that keeps a finding is confirmed after its acceptance was undone', () => {
+  const monitor = createMonitor({ ...ACCEPTED_FIELDS, proOwned: true });
+  monitor.checkHost(createSelfSignedLeaf(20));
+  monitor.editCertificate({ acceptedFindings: [] });
+
+  monitor.runChecks(1, createSelfSignedLeaf(300));
+
+  assert.equal(monitor.getWatchState(), 'confirmed');
 });
 
 test('an address that is expected to be unreachable blocks no renewal', () => {
