@@ -1,13 +1,31 @@
-import { getOldLeafSha256, listDistinct } from '@certleaf/domain';
+import {
+  getOldLeafSha256,
+  isEndpointEdited,
+  listDistinct,
+} from '@certleaf/domain';
 
-/** Returns the stored {events} of eventIds, and their {certificates} as they are now. */
+function indexById(certificates) {
+  return new Map(
+    certificates.map(certificate => [certificate.id, certificate]),
+  );
+}
+
+/**
+ * Returns the stored {events} of eventIds, and their {certificates} as they are
+ * now. It omits an event about an endpoint that its certificate no longer has,
+ * to which the certificate's tags do not apply.
+ */
 export async function loadEventRecords({ channels }, installationId, eventIds) {
   const events = await channels.getEvents(installationId, eventIds);
   const certificates = await channels.getCertificates(
     installationId,
     listDistinct(events, 'certificateId'),
   );
-  return { events, certificates };
+  const certificateById = indexById(certificates);
+  const isObsolete = event =>
+    certificateById.has(event.certificateId) &&
+    isEndpointEdited(event, certificateById.get(event.certificateId));
+  return { events: events.filter(event => !isObsolete(event)), certificates };
 }
 
 /** Like loadEventRecords, plus the other hosts of each expiring or renewed leaf. */
@@ -17,9 +35,7 @@ async function loadAlertData(adapters, installationId, eventIds) {
     installationId,
     eventIds,
   );
-  const certificateById = new Map(
-    certificates.map(certificate => [certificate.id, certificate]),
-  );
+  const certificateById = indexById(certificates);
   const oldSha256s = new Set(
     events.flatMap(
       event =>

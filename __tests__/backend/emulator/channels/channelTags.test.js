@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { MINUTE_MS } from '@certleaf/domain';
+import { MINUTE_MS, SECOND_MS } from '@certleaf/domain';
 
 import { setUpChannelBackend } from '../../support/channelBackend.js';
 import { createServedResult } from '../../support/probeResults.js';
@@ -28,6 +28,7 @@ async function setUpTaggedHosts(t) {
   }
   return {
     ...backend,
+    idByHost,
     setTags: (host, tags) =>
       callFunction('updateCertificate', {
         certificateId: idByHost[host],
@@ -91,4 +92,19 @@ test('a retry with no certificate left is cancelled', async t => {
   await dispatchAfter(MINUTE_MS);
 
   assert.equal(listRequestHosts().length, 1);
+});
+
+test('a channel gets no event about the endpoint from before an edit', async t => {
+  const backend = await setUpTaggedHosts(t);
+  await backend.addWebhook('generic', { tags: ['Birch'] });
+  backend.clock.advance(SECOND_MS);
+
+  await backend.callFunction('updateEndpoint', {
+    certificateId: backend.idByHost['acme.example.org'],
+    host: 'shop.birch.example.org',
+  });
+  await backend.setTags('acme.example.org', ['Birch']);
+  await backend.dispatchAfter(MINUTE_MS);
+
+  assert.deepEqual(backend.listRequestHosts(), [['birch.example.org']]);
 });
