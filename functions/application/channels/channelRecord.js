@@ -29,6 +29,11 @@ export function toPublicChannel(channel) {
   return { id, kind, enabled, createdAt, name, tags, failure, ...details };
 }
 
+/** After a lost response, the user can edit name and tags before the add is repeated. */
+export function applyRepeatedAdd(storedChannel, { name, tags }) {
+  return { ...storedChannel, name, tags };
+}
+
 /** Returns whether both channels send the same request to the same receiver. */
 export function hasSameTarget(channel, otherChannel) {
   return ['address', 'url', 'format', 'secret'].every(

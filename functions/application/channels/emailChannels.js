@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { createRecord, EMAIL_CHANNEL_DEFAULTS } from '@certleaf/domain';
 
 import {
+  applyRepeatedAdd,
   assertChannelAllowed,
   assertChannelEnabled,
   assertChannelExists,
@@ -21,22 +22,24 @@ function createAddressFields(address) {
 }
 
 /**
- * Stores getNextChannel(stored channel or null) with a new code, and mails the
- * code. When getNextChannel returns null, nothing is stored or sent.
+ * getUpdate(storedChannel), where storedChannel may be null, returns {channel,
+ * needsCode}. Stores that channel, and with needsCode mails it a new code.
  */
-async function saveWithNewCode(
+async function saveEmailChannel(
   adapters,
   installationId,
   channelId,
-  getNextChannel,
+  getUpdate,
 ) {
   const issuedCode = await adapters.installations.runTransaction(
     installationId,
     async transaction => {
-      const storedChannel = await transaction.getChannel(channelId);
-      const channel = getNextChannel(storedChannel);
-      if (channel === null) {
-        return { channel: storedChannel };
+      const { channel, needsCode } = getUpdate(
+        await transaction.getChannel(channelId),
+      );
+      if (!needsCode) {
+        transaction.setChannel(channel);
+        return { channel };
       }
       await assertChannelAllowed(transaction, channel);
       return issueCode(
@@ -66,9 +69,10 @@ export function addEmail(
     ...createAddressFields(address),
   });
 
-  return saveWithNewCode(adapters, installationId, id, storedChannel =>
-    storedChannel ? null : channel,
-  );
+  return saveEmailChannel(adapters, installationId, id, storedChannel => ({
+    channel: storedChannel ? applyRepeatedAdd(storedChannel, channel) : channel,
+    needsCode: !storedChannel,
+  }));
 }
 
 export function changeEmailAddress(
@@ -76,18 +80,24 @@ export function changeEmailAddress(
   installationId,
   { channelId, address, ...commonFields },
 ) {
-  return saveWithNewCode(adapters, installationId, channelId, channel => {
+  return saveEmailChannel(adapters, installationId, channelId, channel => {
     assertChannelExists(channel, channelId, 'email');
-    return channel.address === address
-      ? null
-      : { ...channel, ...commonFields, ...createAddressFields(address) };
+    const needsCode = channel.address !== address;
+    return {
+      channel: {
+        ...channel,
+        ...commonFields,
+        ...(needsCode && createAddressFields(address)),
+      },
+      needsCode,
+    };
   });
 }
 
 export function sendVerificationCode(adapters, installationId, { channelId }) {
-  return saveWithNewCode(adapters, installationId, channelId, channel => {
+  return saveEmailChannel(adapters, installationId, channelId, channel => {
     assertChannelExists(channel, channelId, 'email');
     assertChannelEnabled(channel);
-    return channel.verified ? null : channel;
+    return { channel, needsCode: !channel.verified };
   });
 }

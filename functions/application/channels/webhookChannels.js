@@ -10,6 +10,7 @@ import {
 } from '@certleaf/domain';
 
 import {
+  applyRepeatedAdd,
   assertChannelAllowed,
   assertChannelExists,
   hasSameTarget,
@@ -81,17 +82,16 @@ export async function addWebhook(adapters, installationId, request) {
     createdAt: adapters.clock.getNowMs(),
   });
 
-  const channel = await adapters.installations.runTransaction(
+  return adapters.installations.runTransaction(
     installationId,
     async transaction => {
       const storedChannel = await transaction.getChannel(newChannel.id);
-      if (storedChannel) {
-        return storedChannel;
-      }
-      await assertChannelAllowed(transaction, newChannel);
-      transaction.setChannel(newChannel);
-      return newChannel;
+      const channel = storedChannel
+        ? applyRepeatedAdd(storedChannel, newChannel)
+        : newChannel;
+      await assertChannelAllowed(transaction, channel);
+      transaction.setChannel(channel);
+      return { channel: toPublicChannel(channel) };
     },
   );
-  return { channel: toPublicChannel(channel) };
 }

@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { MINUTE_MS, SECOND_MS } from '@certleaf/domain';
 
-import { setUpChannelBackend } from '../../support/channelBackend.js';
+import { ADDRESS, setUpChannelBackend } from '../../support/channelBackend.js';
+import { RECEIVER_URL } from '../../support/channelServers.js';
 import { createServedResult } from '../../support/probeResults.js';
 
 const TAGS_BY_HOST = {
@@ -108,3 +110,28 @@ test('a channel gets no event about the endpoint from before an edit', async t =
 
   assert.deepEqual(backend.listRequestHosts(), [['birch.example.org']]);
 });
+
+const CHANNEL_ID = randomUUID();
+const ADD_EMAIL_CALL = ['addEmail', { id: CHANNEL_ID, address: ADDRESS }];
+const ADD_WEBHOOK_CALL = [
+  'addWebhook',
+  { id: CHANNEL_ID, url: RECEIVER_URL, format: 'generic' },
+];
+
+for (const [firstCall, [functionName, request]] of [
+  [ADD_WEBHOOK_CALL, ADD_WEBHOOK_CALL],
+  [ADD_EMAIL_CALL, ADD_EMAIL_CALL],
+  [
+    ADD_EMAIL_CALL,
+    ['changeEmailAddress', { channelId: CHANNEL_ID, address: ADDRESS }],
+  ],
+]) {
+  test(`${functionName} saves its tags when an earlier call has saved its target`, async t => {
+    const { callFunction, listChannels } = await setUpChannelBackend(t);
+    await callFunction(...firstCall);
+
+    await callFunction(functionName, { ...request, tags: ['Acme'] });
+
+    assert.deepEqual((await listChannels())[0].tags, ['Acme']);
+  });
+}
