@@ -36,12 +36,10 @@ import { checkNow } from './checks/checkNow.js';
 import { listEvents, markEventsNotified, markEventsRead } from './events.js';
 import { deleteCloudData } from './installations/deleteCloudData.js';
 import { getInstallation } from './installations/getInstallation.js';
-import {
-  registerPushToken,
-  updateSettings,
-} from './installations/manageInstallation.js';
 import { createRecoveryCode } from './installations/recoveryCodes.js';
+import { registerPushToken } from './installations/registerPushToken.js';
 import { transferInstallation } from './installations/transferInstallation.js';
+import { updateSettings } from './installations/updateSettings.js';
 import { verifyPurchase } from './purchases/verifyPurchase.js';
 
 const ON_DEMAND_LIMIT = { getRateLimitName: () => 'onDemand' };

@@ -7,6 +7,7 @@ export * from './groupItems.js';
 export * from './input/index.js';
 export * from './installations/index.js';
 export * from './limits.js';
+export * from './listDistinct.js';
 export * from './monitoring/index.js';
 export * from './products.js';
 export * from './purchases/index.js';

@@ -8,7 +8,7 @@ import {
   createDevStoreVerifier,
   createPurchaseRequest,
 } from '../../../dev/functions/purchases.js';
-import { writeSnapshotAndEvents } from '../../../functions/adapters/firestore/checkResults.js';
+import { writeSnapshotsAndEvents } from '../../../functions/adapters/firestore/checkResults.js';
 import { getJobCollectionId } from '../../../functions/adapters/firestore/references.js';
 import { createAdapters } from '../../../functions/adapters/index.js';
 import { JOBS } from '../../../functions/application/jobs.js';
@@ -79,7 +79,7 @@ export function createTestBackend({
     /** Commits events together, as a check of a PRO installation would. */
     async function storeEvents(events) {
       const batch = firestore.batch();
-      writeSnapshotAndEvents(
+      writeSnapshotsAndEvents(
         firestore,
         batch,
         { id: uid, proOwned: true },

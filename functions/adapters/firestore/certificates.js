@@ -1,4 +1,4 @@
-import { writeSnapshotAndEvents } from './checkResults.js';
+import { writeSnapshotsAndEvents } from './checkResults.js';
 import {
   decodeCursor,
   encodeCursor,
@@ -67,13 +67,13 @@ export function createCertificateAdapter(firestore) {
       const query = changedSinceMicros
         ? selectChanges(certificatesRef, changedSinceMicros)
         : certificatesRef;
-      const result = await query.get();
+      const querySnapshot = await query.get();
       return {
-        certificates: result.docs
+        certificates: querySnapshot.docs
           .filter(({ updateTime }) => toMicros(updateTime) > changedSinceMicros)
           .map(toRecord),
         syncCursor: encodeCursor({
-          changedSinceMicros: toMicros(result.readTime),
+          changedSinceMicros: toMicros(querySnapshot.readTime),
         }),
       };
     },
@@ -90,7 +90,7 @@ export function createCertificateAdapter(firestore) {
         addUpdatedAt(certificate),
         { lastUpdateTime: updateTime },
       );
-      writeSnapshotAndEvents(firestore, batch, installation, checkResult);
+      writeSnapshotsAndEvents(firestore, batch, installation, checkResult);
       return (await tryWrite(batch.commit())) ? certificate : null;
     },
 

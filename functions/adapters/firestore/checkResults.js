@@ -4,7 +4,7 @@ import { getEventsRef, getSnapshotsRef } from './references.js';
 import { addDeleteAt, addUpdatedAt } from './writes.js';
 
 /** writer is a WriteBatch or a Transaction. */
-export function writeSnapshotAndEvents(
+export function writeSnapshotsAndEvents(
   firestore,
   writer,
   installation,

@@ -48,7 +48,7 @@ export function createJobAdapter(firestore) {
       }
     },
 
-    /** Returns true once for a job, and false if its document was deleted. */
+    /** Returns true for the first call with jobId, unless its document was deleted. */
     async claimLastAttempt(kind, jobId) {
       const jobRef = getJobsRef(firestore, kind).doc(jobId);
       const document = await jobRef.get();

@@ -17,7 +17,7 @@ export function createRateLimitAdapter(firestore) {
     ) {
       const reference = getRateLimitsRef(firestore).doc(installationId);
       let isCounted = false;
-      // Each conflict is another counted call, so the limits bound the loop.
+      // A write fails only when another call was counted, so the loop is bounded.
       while (!isCounted) {
         const document = await reference.get();
         const callTimes = (document.get(limitName) ?? [])

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { RequestError } from '@certleaf/domain';
 
 import { createChannelTransaction } from './channelTransaction.js';
-import { writeSnapshotAndEvents } from './checkResults.js';
+import { writeSnapshotsAndEvents } from './checkResults.js';
 import { addCheckShard } from './checkShards.js';
 import { getExistingDocuments, toRecord } from './documents.js';
 import { writeJob } from './jobs.js';
@@ -150,8 +150,13 @@ export function createInstallationTransaction(
       transaction.delete(certificatesRef.doc(certificateId));
     },
 
-    setSnapshotAndEvents(installation, checkResult) {
-      writeSnapshotAndEvents(firestore, transaction, installation, checkResult);
+    setSnapshotsAndEvents(installation, checkResult) {
+      writeSnapshotsAndEvents(
+        firestore,
+        transaction,
+        installation,
+        checkResult,
+      );
     },
 
     queueJob,

@@ -52,9 +52,9 @@ export function createProbeContexts(trustedRoots) {
 
 /**
  * Performs a TLS handshake on a connected socket. Resolves to inspection, the
- * value of inspectSession(tlsSocket, acceptedChain), and
+ * value of inspectSession(tlsSocket, verifiedChain), and
  * clientRejection, which is or resolves to true when the server requires a
- * client certificate. acceptedChain is getPeerCertificate(true) when OpenSSL
+ * client certificate. verifiedChain is getPeerCertificate(true) when OpenSSL
  * verified the chain, and otherwise null.
  */
 export function performHandshake(
@@ -62,7 +62,7 @@ export function performHandshake(
   inspectSession,
 ) {
   return new Promise((resolve, reject) => {
-    let acceptedChain = null;
+    let verifiedChain = null;
     let isSecure = false;
     const tlsSocket = tls.connect({
       socket,
@@ -72,14 +72,14 @@ export function performHandshake(
       minDHSize: 512,
       // Node has already built this object; building it again is expensive.
       checkServerIdentity: (_host, peerCertificate) => {
-        acceptedChain = peerCertificate;
+        verifiedChain = peerCertificate;
       },
     });
 
     // After an error, the certificates are readable only synchronously.
     function resolveInspection(clientRejection) {
       try {
-        const inspection = inspectSession(tlsSocket, acceptedChain);
+        const inspection = inspectSession(tlsSocket, verifiedChain);
         resolve({ inspection, clientRejection });
       } catch (error) {
         reject(error);

@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import {
   combineHandshakes,
   createFailureResult,
+  getTargetHost,
   LIMITS,
 } from '@certleaf/domain';
 
@@ -76,7 +77,7 @@ export async function probeHost(check) {
 
 /** Rejects when the A query fails, or is empty and the AAAA query fails. */
 async function resolveHost({ network, certificate, timeoutMs }) {
-  const host = certificate.connectHost ?? certificate.host;
+  const host = getTargetHost(certificate);
   const ipv6Query = resolveFamily(network, host, 6);
   const optionalIpv6Query = ipv6Query.catch(() => null);
   const ipv4Addresses = await resolveFamily(network, host, 4);

@@ -27,8 +27,8 @@ async function readSession(address, keyType, check) {
   async function handleSocket(socket) {
     const { inspection, clientRejection } = await performHandshake(
       { socket, host: check.host, secureContext },
-      (tlsSocket, acceptedChain) => ({
-        chain: readChain(tlsSocket, acceptedChain, check),
+      (tlsSocket, verifiedChain) => ({
+        chain: readChain(tlsSocket, verifiedChain, check),
         tlsVersion: tlsSocket.getProtocol(),
         cipher: tlsSocket.getCipher().name,
         isClientRejected: false,

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createCertificate } from '@certleaf/domain';
 
 import { evaluateProbeResult } from '../checks/checkCertificate.js';
-import { createInstallation } from '../installations/installationRecord.js';
+import { buildInstallation } from '../installations/installationRecord.js';
 import {
   createInstallationNotFoundError,
   createSlotLimitError,
@@ -34,11 +34,11 @@ async function validateAddition(transaction, installationId, certificate) {
   }
   const installation =
     storedInstallation ??
-    createInstallation(
+    (await buildInstallation(
+      transaction,
       installationId,
       certificate.createdAt,
-      await transaction.listPurchases(),
-    );
+    ));
   if (installation.certificateCount >= installation.slotTotal) {
     throw createSlotLimitError(installation);
   }
@@ -75,7 +75,7 @@ function saveCheckedCertificate(
         ...installation,
         certificateCount: installation.certificateCount + 1,
       });
-      transaction.setSnapshotAndEvents(installation, checkResult);
+      transaction.setSnapshotsAndEvents(installation, checkResult);
       return transaction.setCertificate(checkResult.certificate);
     },
   );

@@ -7,7 +7,7 @@ import {
 } from '@certleaf/domain';
 
 import { getOrBuildInstallation } from '../installations/installationRecord.js';
-import { writeStatusChanges } from '../installations/manageInstallation.js';
+import { writeSettingsEffects } from '../installations/updateSettings.js';
 import { toPublicCertificate } from './readCertificates.js';
 
 /** Saves the entries that are new and fit, and returns one result per entry. */
@@ -89,7 +89,7 @@ export function importBatch(adapters, installationId, request) {
 
       const settings = { ...installation.settings, ...request.settings };
       if (request.settings) {
-        writeStatusChanges(transaction, storedCertificates, settings, nowMs);
+        writeSettingsEffects(transaction, storedCertificates, settings, nowMs);
       }
       if (newCertificates.length > 0 || request.settings) {
         transaction.setInstallation({

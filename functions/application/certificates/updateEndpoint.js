@@ -52,7 +52,7 @@ function saveCheckedEndpoint(
         replaceEndpoint(certificate, endpoint, adapters.clock.getNowMs()),
         probeResult,
       );
-      transaction.setSnapshotAndEvents(installation, checkResult);
+      transaction.setSnapshotsAndEvents(installation, checkResult);
       return transaction.setCertificate(checkResult.certificate);
     },
   );

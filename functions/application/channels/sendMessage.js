@@ -41,7 +41,7 @@ async function sendWebhook({ clock, webhookClient }, channel, message) {
  */
 export async function sendMessage(adapters, channel, message, attemptNumber) {
   const at = adapters.clock.getNowMs();
-  const send = channel.kind === 'email' ? sendEmail : sendWebhook;
+  const sendToChannel = channel.kind === 'email' ? sendEmail : sendWebhook;
   const {
     failureCause,
     httpCode = null,
@@ -49,7 +49,7 @@ export async function sendMessage(adapters, channel, message, attemptNumber) {
     errorCode = null,
     isPermanent = false,
     isThrottled = false,
-  } = await send(adapters, channel, message);
+  } = await sendToChannel(adapters, channel, message);
 
   if (failureCause) {
     adapters.logger.warn('Delivery attempt failed', {

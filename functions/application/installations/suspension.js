@@ -3,7 +3,7 @@ import pMap from 'p-map';
 
 const TRANSACTION_CONCURRENCY = 20;
 
-/** Returns false, and writes nothing, if an alert can reach someone. */
+/** Returns false, and writes nothing, after a recent sync or with an active channel. */
 async function writeSuspension(transaction, nowMs) {
   const installation = await transaction.getInstallation();
   if (
@@ -40,7 +40,7 @@ async function suspendIfAbandoned({ clock, installations }, installation) {
 
 /**
  * Suspends those of installations that have no recent sync and no active
- * channel, and returns the others. After an error, an installation is returned.
+ * channel. Returns the others, and any whose suspension failed.
  */
 export async function suspendAbandonedInstallations(adapters, installations) {
   const suspensionFlags = await pMap(

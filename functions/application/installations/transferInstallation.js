@@ -11,7 +11,10 @@ import { getInstallation } from './getInstallation.js';
 import { hashRecoveryCode } from './recoveryCodes.js';
 import { resumeChecks } from './suspension.js';
 
-/** Purchases are merged and settings are replaced, so neither counts. */
+/**
+ * Throws if installation, which may be null, has certificates or channels. A
+ * transfer keeps its purchases and replaces its settings.
+ */
 async function assertEmpty(transaction, installation) {
   const channels = await transaction.listChannels();
   if (installation?.certificateCount > 0 || channels.length > 0) {
@@ -96,7 +99,10 @@ export async function finishTransfer({ clock, transfers }, installationId) {
   }
 }
 
-/** The code moves to the caller first, so a repeated request only finishes. */
+/**
+ * The first commit of a transfer gives targetId the recoveryCodeHash, so a
+ * repeated request finds targetId as sourceId, and only finishes the transfer.
+ */
 export async function transferInstallation(adapters, targetId, request) {
   const recoveryCodeHash = hashRecoveryCode(request.recoveryCode);
   const sourceId =

@@ -9,7 +9,7 @@ import {
 } from '@certleaf/domain';
 
 import { getInstallation } from '../installations/getInstallation.js';
-import { createInstallation } from '../installations/installationRecord.js';
+import { buildInstallation } from '../installations/installationRecord.js';
 import { acknowledgePurchase } from './acknowledgePurchase.js';
 import { savePurchase } from './savePurchase.js';
 
@@ -72,18 +72,17 @@ export async function verifyPurchase(adapters, installationId, request) {
 function ensureInstallation({ clock, installations }, installationId) {
   return installations.runTransaction(installationId, async transaction => {
     if (!(await transaction.getInstallation())) {
-      const purchases = await transaction.listPurchases();
       transaction.setInstallation(
-        createInstallation(installationId, clock.getNowMs(), purchases),
+        await buildInstallation(transaction, installationId, clock.getNowMs()),
       );
     }
   });
 }
 
 /**
- * Without a user's action, a purchase that was verified before neither creates
- * a record again nor evicts an installation. storedPurchase must be read first,
- * because a concurrent grant creates the record before the purchase.
+ * Returns whether a request with isRecovery may be granted. For a storedPurchase
+ * it must neither recreate a deleted installation nor evict one. storedPurchase
+ * is read first, because a concurrent grant stores it after the installation.
  */
 async function isRecoverable(
   { installations },

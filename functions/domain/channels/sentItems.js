@@ -13,7 +13,10 @@ function isRenewal({ type }) {
   return type === 'renewed';
 }
 
-/** Returns the hosts whose own event, raised or not, adds nothing once item is sent. */
+/**
+ * Returns the hosts for which a message with item already reports the reminder or
+ * the renewal, so that a later event of theirs would repeat it.
+ */
 function listCoveredHosts({ event, hosts }) {
   return hosts.filter(
     host =>

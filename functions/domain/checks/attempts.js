@@ -1,8 +1,8 @@
 import {
   combineHandshakes,
-  listDistinct,
   listSuccessfulHandshakes,
 } from '../diagnosis/index.js';
+import { listDistinct } from '../listDistinct.js';
 import { hasSecondKeyType } from '../monitoring/index.js';
 
 function listByAddress(entries, address) {

@@ -40,7 +40,10 @@ function findMassFailureReason(failures, probedCount) {
   });
 }
 
-/** An import often holds many names that are private or no longer exist. */
+/**
+ * Returns isNewFailure, except for a first check whose name is private or has no
+ * record: an import often has many of those.
+ */
 function isUnexpectedFailure({ certificate, probeResult }) {
   const isUnknownName =
     certificate.lastCheckedAt === null &&

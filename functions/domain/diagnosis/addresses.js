@@ -1,3 +1,4 @@
+import { listDistinct } from '../listDistinct.js';
 import { formatList } from '../text.js';
 import { DAY_MS } from '../time.js';
 import { isAdviceFinding } from './findings.js';
@@ -22,9 +23,17 @@ export function isValidEntry({ sha256, findings }, acceptedFindings) {
   );
 }
 
+/**
+ * Returns whether two leaves belong to one renewal. The notAfter of an RSA and
+ * an ECDSA leaf usually differs by minutes.
+ */
+export function areDueTogether(leaf, otherLeaf) {
+  return Math.abs(leaf.notAfter - otherLeaf.notAfter) < DAY_MS;
+}
+
 /** Returns the entries of certificate.addresses that have the problem code. */
 export function getAffectedEntries(code, certificate) {
-  const { addresses, sha256, notAfter } = certificate;
+  const { addresses, sha256 } = certificate;
   switch (code) {
     case 'addressCertificateMismatch':
       return getOutdatedAddresses(certificate);
@@ -35,12 +44,9 @@ export function getAffectedEntries(code, certificate) {
       return addresses.filter(
         entry => entry.sha256 === sha256 || entry.findings.includes(code),
       );
-    // An RSA and an ECDSA leaf are usually issued minutes apart.
     case 'renewalDue':
     case 'renewalStalled':
-      return addresses.filter(
-        entry => Math.abs(entry.notAfter - notAfter) < DAY_MS,
-      );
+      return addresses.filter(entry => areDueTogether(entry, certificate));
     default:
       return addresses.filter(entry => entry.findings.includes(code));
   }
@@ -72,11 +78,6 @@ export function getProblemScope(code, certificate) {
       : `the ${type} certificate`;
   });
   return { text: formatList(parts), address, keyType };
-}
-
-/** Returns the distinct values of fieldName in entries. */
-export function listDistinct(entries, fieldName) {
-  return [...new Set(entries.map(entry => entry[fieldName]))];
 }
 
 /** Returns whether the last check of certificate obtained no certificate. */

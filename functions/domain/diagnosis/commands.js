@@ -39,31 +39,34 @@ function buildLeafCommand(context, options) {
 export const COMMANDS = {
   dns: {
     step: 'See what public DNS answers:',
-    build: ({ targetHost }) => `dig @1.1.1.1 -q ${quoteArgument(targetHost)}`,
+    buildCommand: ({ targetHost }) =>
+      `dig @1.1.1.1 -q ${quoteArgument(targetHost)}`,
   },
   caa: {
     step: 'See the CAA records:',
-    build: ({ host, details }) =>
+    buildCommand: ({ host, details }) =>
       `dig @1.1.1.1 -t CAA -q ${quoteArgument(details.domain ?? host)}`,
   },
   handshake: {
     step: 'Try it from outside your network:',
-    build: context => buildClientCommand(context, ['</dev/null']),
+    buildCommand: context => buildClientCommand(context, ['</dev/null']),
   },
   modernHandshake: {
     step: 'See whether TLS 1.2 works:',
-    build: context => buildClientCommand(context, ['-tls1_2 </dev/null']),
+    buildCommand: context =>
+      buildClientCommand(context, ['-tls1_2 </dev/null']),
   },
   chain: {
     step: 'See the chain that the server sends:',
-    build: context => buildClientCommand(context, ['-showcerts </dev/null']),
+    buildCommand: context =>
+      buildClientCommand(context, ['-showcerts </dev/null']),
   },
   dates: {
     step: 'See the dates of what the server sends:',
-    build: context => buildLeafCommand(context, '-dates'),
+    buildCommand: context => buildLeafCommand(context, '-dates'),
   },
   leaf: {
     step: 'See the certificate that the server sends:',
-    build: context => buildLeafCommand(context, '-text'),
+    buildCommand: context => buildLeafCommand(context, '-text'),
   },
 };

@@ -113,7 +113,7 @@ export function getTroubleshootingGuide(code, certificate) {
   const context = createContext(code, certificate);
   return {
     steps: [...getSteps(context), command.step],
-    command: command.build(context),
+    command: command.buildCommand(context),
   };
 }
 

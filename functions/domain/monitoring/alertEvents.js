@@ -1,9 +1,6 @@
-import {
-  getAffectedEntries,
-  getInvalidReason,
-  listDistinct,
-} from '../diagnosis/index.js';
+import { getAffectedEntries, getInvalidReason } from '../diagnosis/index.js';
 import { deriveUuid } from '../ids.js';
+import { listDistinct } from '../listDistinct.js';
 import { createRecord, EVENT_DEFAULTS } from '../records/index.js';
 import { getDaysLeft } from '../time.js';
 import { describeAlert, getUrgencyRank } from './alertTypes.js';
@@ -37,7 +34,7 @@ function getAlertSubject(alert, certificate) {
 
 /** Returns the AlertEvent of alert, without its id and createdAt. */
 function buildEventFields(alert, certificate, settings, nowMs) {
-  const { host, port, connectHost = null, label, leafName } = certificate;
+  const { host, port, connectHost, label, leafName } = certificate;
   const subject = getAlertSubject(alert, certificate);
   return createRecord(EVENT_DEFAULTS, {
     certificateId: certificate.id,

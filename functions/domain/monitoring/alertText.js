@@ -4,8 +4,8 @@ import {
   getProblemScope,
   hasCheckFailed,
   isFaultFinding,
-  listDistinct,
 } from '../diagnosis/index.js';
+import { listDistinct } from '../listDistinct.js';
 import { formatCount, formatList, formatUtcDateTime } from '../text.js';
 import { getFaults } from './certificateState.js';
 import { isAutoRenewEnabled } from './thresholds.js';

@@ -26,7 +26,7 @@ function recordStatus(certificate, settings, nowMs) {
   };
 }
 
-// Not an equality: failAlertAfter can be lowered during an outage.
+// failAlertAfter can be lowered below consecutiveFailureCount during an outage.
 function isFailureAlertDue(certificate, settings) {
   return certificate.consecutiveFailureCount >= settings.failAlertAfter;
 }

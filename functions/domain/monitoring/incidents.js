@@ -2,9 +2,9 @@ import {
   getAffectedEntries,
   isAddressUnverified,
   isMissingIssuerFinding,
-  listDistinct,
 } from '../diagnosis/index.js';
 import { deriveUuid } from '../ids.js';
+import { listDistinct } from '../listDistinct.js';
 import { DAY_MS } from '../time.js';
 import { getFaults } from './certificateState.js';
 import { updateCheckState } from './checkState.js';
@@ -51,7 +51,7 @@ export function openIncident(certificate, code, nowMs) {
     return certificate;
   }
   const { id, createdAt, checkState, openIncidents } = certificate;
-  // Every incident raises an event, so no later one has this eventCount.
+  // Opening an incident increments eventCount, so the id is unique.
   const incidentId = deriveUuid(
     'incident',
     id,
@@ -90,7 +90,8 @@ function isDamped(certificate, code, nowMs) {
   const { openedAt } = findIncident(certificate, code);
   const isReopened =
     closedAt !== null && openedAt - closedAt < REOPEN_WINDOW_MS;
-  // Rounded, so that the seconds that a run takes do not add a fifth check.
+  // absentSince is seconds after the start of its run. Unrounded, the run
+  // DAMPING_PERIOD_MS later could still be within the period.
   return (
     isReopened &&
     nowMs < roundDownToRun(absentSince ?? nowMs) + DAMPING_PERIOD_MS

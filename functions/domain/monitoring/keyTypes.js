@@ -1,9 +1,9 @@
-import { listDistinct } from '../diagnosis/index.js';
+import { listDistinct } from '../listDistinct.js';
 import { DAY_MS } from '../time.js';
 import { updateCheckState } from './checkState.js';
 import { RUN_GRACE_PERIOD_MS } from './schedule.js';
 
-// The seventh daily check can start earlier in its run than the first one ended.
+// Under 7 days, because a check can be earlier in its run than a week before.
 const KEY_TYPE_CHECK_INTERVAL_MS = 7 * DAY_MS - RUN_GRACE_PERIOD_MS;
 
 function isWithinInterval(startMs, endMs) {

@@ -1,4 +1,5 @@
-import { isAddressUnverified, listDistinct } from '../diagnosis/index.js';
+import { isAddressUnverified } from '../diagnosis/index.js';
+import { listDistinct } from '../listDistinct.js';
 import { mergeHistoryEntries } from './checkState.js';
 
 /**

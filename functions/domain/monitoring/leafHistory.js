@@ -1,17 +1,16 @@
 import {
+  areDueTogether,
   isInvalidFinding,
   isLeafServed,
-  listDistinct,
 } from '../diagnosis/index.js';
 import { LIMITS } from '../limits.js';
-import { DAY_MS } from '../time.js';
+import { listDistinct } from '../listDistinct.js';
 import { updateCheckState } from './checkState.js';
 import { listReplacedLeaves } from './knownLeaves.js';
 
 /** Returns what a renewal watch needs to know about one of leaves. */
 function createWatchedLeaf({ sha256, notAfter }, leaves, faults) {
-  // An RSA and an ECDSA leaf are usually issued minutes apart.
-  const isDue = leaf => Math.abs(leaf.notAfter - notAfter) < DAY_MS;
+  const isDue = leaf => areDueTogether(leaf, { notAfter });
   return {
     sha256,
     notAfter,

@@ -1,8 +1,5 @@
-import {
-  hasCheckFailed,
-  isLeafServed,
-  listDistinct,
-} from '../diagnosis/index.js';
+import { hasCheckFailed, isLeafServed } from '../diagnosis/index.js';
+import { listDistinct } from '../listDistinct.js';
 import { getFaults } from './certificateState.js';
 
 // A watched leaf of release 1.0.0 has neither dueSha256s nor otherSha256s.

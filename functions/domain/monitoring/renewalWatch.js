@@ -7,6 +7,7 @@ import {
   createIdleWatch,
   endWatch,
   getLastWatchChange,
+  isRoutineWatch,
   isWatchCancelled,
   isWatchOpen,
   openWatch,
@@ -23,21 +24,19 @@ function startAutomaticWatch(certificate, nowMs) {
   );
 }
 
-/** Ends an automatic watch whose leaf new settings or a new intermediate leave not due. */
+/** Ends a routine watch if new settings or a new expiresAt make its leaf no longer due. */
 export function endPrematureWatch(certificate, settings, nowMs) {
-  const { renewalWatch, sha256 } = certificate;
   const isPremature =
-    isWatchOpen(renewalWatch) &&
-    renewalWatch.startedBy === 'automatic' &&
-    getLastWatchChange(certificate) !== 'reopened' &&
-    renewalWatch.oldSha256 === sha256 &&
-    !isRenewalDue(certificate, settings, nowMs);
+    isRoutineWatch(certificate) && !isRenewalDue(certificate, settings, nowMs);
   return isPremature
     ? endWatch(certificate, { type: 'ended', createdAt: nowMs })
     : certificate;
 }
 
-/** A lasting fault or an unreachable address must not stall the next renewal too. */
+/**
+ * Returns whether a later leaf than that of a stalled watch is due. A fault or an
+ * unreachable address can keep a watch stalled until then.
+ */
 function isNextRenewalDue(certificate, settings, nowMs) {
   const { servedLeaf, watchedLeaf } = certificate.checkState;
   return (

@@ -5,7 +5,7 @@ import { RENEWAL_WATCH_TIMEOUT_MS } from './renewalWatch.js';
 import {
   concludeWatch,
   endWatch,
-  getLastWatchChange,
+  isRoutineWatch,
   isWatchOpen,
   openWatch,
 } from './watchTransitions.js';
@@ -40,15 +40,10 @@ function findRecentlyReplacedLeaf(certificate, nowMs) {
   return nowMs - replacedLeaf.replacedAt < maxAgeMs ? replacedLeaf : null;
 }
 
-/** Returns the leaf of an open watch, unless that only awaits the next routine renewal. */
+/** Returns the watchedLeaf of an open watch that is not routine, or null. */
 function findAwaitedLeaf(certificate) {
-  const { renewalWatch, sha256, checkState } = certificate;
-  const isRoutine =
-    renewalWatch.startedBy === 'automatic' &&
-    renewalWatch.oldSha256 === sha256 &&
-    getLastWatchChange(certificate) !== 'reopened';
-  return isWatchOpen(renewalWatch) && !isRoutine
-    ? checkState.watchedLeaf
+  return isWatchOpen(certificate.renewalWatch) && !isRoutineWatch(certificate)
+    ? certificate.checkState.watchedLeaf
     : null;
 }
 

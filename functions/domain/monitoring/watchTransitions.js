@@ -17,6 +17,17 @@ export function getLastWatchChange({ renewalLog }) {
   return renewalLog.at(-1)?.type ?? null;
 }
 
+/** Returns whether the watch is open only because the served leaf became due. */
+export function isRoutineWatch(certificate) {
+  const { renewalWatch, sha256 } = certificate;
+  return (
+    isWatchOpen(renewalWatch) &&
+    renewalWatch.startedBy === 'automatic' &&
+    renewalWatch.oldSha256 === sha256 &&
+    getLastWatchChange(certificate) !== 'reopened'
+  );
+}
+
 /** Returns whether the user cancelled the watch when the current leaf was due. */
 export function isWatchCancelled({ renewalLog, sha256 }) {
   return sha256 !== null && renewalLog.at(-1)?.dueSha256 === sha256;

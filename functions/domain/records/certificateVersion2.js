@@ -21,8 +21,8 @@ function getLastFaults(certificate) {
 }
 
 /**
- * Returns the codes that version 1 had alerted. The device cache has no flags.
- * It only tells whether an alert is resolved, so every fault counts there.
+ * Returns the codes for which version 1 had raised an alert. A record from the
+ * device cache has no flags and raises no alert, so all of its faults count.
  */
 function getAlertedCodes(certificate, flags) {
   const {
@@ -59,8 +59,9 @@ function createFaultState({ addresses, sha256 }, code) {
 }
 
 /**
- * Version 1 stored the threshold of the last reminder, and not the days left
- * then. The last check bounds them, unless it raised nothing because of a pause.
+ * Returns the remindedLeaves entry of a sentExpiryAlerts entry. For the served
+ * leaf of an unpaused record, every reminder due by lastCheckedAt was raised.
+ * For any other leaf, those down to lowestThreshold were.
  */
 function migrateSentAlert(certificate, { sha256, expiresAt, lowestThreshold }) {
   const isMonitored = sha256 === certificate.sha256 && !certificate.paused;

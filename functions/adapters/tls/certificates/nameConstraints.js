@@ -5,13 +5,15 @@ import { BlockList, isIP } from 'node:net';
  * host. OpenSSL checks the other names in the chain.
  */
 export function createHostFilter({ permittedSubtrees, excludedSubtrees }) {
-  const permitted = readSubtrees(permittedSubtrees);
-  const excluded = readSubtrees(excludedSubtrees);
+  const permittedNames = readSubtrees(permittedSubtrees);
+  const excludedNames = readSubtrees(excludedSubtrees);
   return host => {
-    const permittedNames = isIP(host) ? permitted.ranges : permitted.domains;
+    const permittedBases = isIP(host)
+      ? permittedNames.ranges
+      : permittedNames.domains;
     return (
-      (permittedNames.length === 0 || containsHost(permitted, host)) &&
-      !containsHost(excluded, host)
+      (permittedBases.length === 0 || containsHost(permittedNames, host)) &&
+      !containsHost(excludedNames, host)
     );
   };
 }

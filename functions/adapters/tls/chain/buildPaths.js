@@ -11,17 +11,20 @@ export function buildPaths(leaf, servedIssuers, trustStore) {
   const paths = [];
 
   function findNextIssuers(path) {
-    const last = path.at(-1);
-    if (trustStore.hasCertificate(last) || isSelfSigned(last)) {
+    const lastCertificate = path.at(-1);
+    if (
+      trustStore.hasCertificate(lastCertificate) ||
+      isSelfSigned(lastCertificate)
+    ) {
       return [];
     }
     return [
-      ...trustStore.findIssuers(last),
+      ...trustStore.findIssuers(lastCertificate),
       ...servedIssuers.filter(
         issuer =>
           !path.includes(issuer) &&
           !trustStore.hasCertificate(issuer) &&
-          namesIssuer(last, issuer),
+          namesIssuer(lastCertificate, issuer),
       ),
     ];
   }

@@ -14,7 +14,7 @@ process.on('message', async ({ fd, host, keyType }) => {
   const handshake = await performHandshake(
     { socket, host, secureContext: getSecureContext(keyType) },
     tlsSocket => ({
-      acceptedPath: null,
+      verifiedPath: null,
       servedCertificates: readServedCertificates(tlsSocket),
       authorizationError: tlsSocket.authorizationError,
     }),

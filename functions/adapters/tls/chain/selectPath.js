@@ -18,21 +18,21 @@ const REEVALUATED_ERROR_CODES = [
 /**
  * Returns the chain of a handshake, or null when its served certificates are
  * needed and this process cannot list them:
- * - acceptedPath, the evaluated path when it needs no search, or else null.
+ * - verifiedPath, the evaluated path when it needs no search, or else null.
  * - servedCertificates, null for an unchanged, healthy leaf in a job.
  * - authorizationError, the code of OpenSSL's verdict.
  */
-export function readChain(tlsSocket, acceptedChain, check) {
+export function readChain(tlsSocket, verifiedChain, check) {
   const { authorizationError } = tlsSocket;
-  const acceptedPath =
-    acceptedChain && evaluateAcceptedChain(acceptedChain, check);
-  if (!check.isOnDemand && acceptedPath?.items[0].x509Certificate.knownLeaf) {
-    return { acceptedPath, servedCertificates: null, authorizationError };
+  const verifiedPath =
+    verifiedChain && evaluateVerifiedChain(verifiedChain, check);
+  if (!check.isOnDemand && verifiedPath?.items[0].x509Certificate.knownLeaf) {
+    return { verifiedPath, servedCertificates: null, authorizationError };
   }
   const servedCertificates = check.readServedCertificates(tlsSocket);
   return (
     servedCertificates && {
-      acceptedPath,
+      verifiedPath,
       servedCertificates,
       authorizationError,
     }
@@ -42,7 +42,7 @@ export function readChain(tlsSocket, acceptedChain, check) {
 /** Returns the best evaluated path of chain, with its servedCertificates. */
 export function selectPath(chain, check) {
   return {
-    ...(chain.acceptedPath ?? searchPaths(chain, check)),
+    ...(chain.verifiedPath ?? searchPaths(chain, check)),
     servedCertificates: chain.servedCertificates,
   };
 }
@@ -66,8 +66,8 @@ function attachKnownLeaf(leaf, { certificate }) {
  * Evaluates a chain that OpenSSL verified, without repeating that work. Returns
  * null when other served certificates could form a better path.
  */
-function evaluateAcceptedChain(acceptedChain, check) {
-  const [leaf, ...issuers] = readLinkedCertificates(acceptedChain);
+function evaluateVerifiedChain(verifiedChain, check) {
+  const [leaf, ...issuers] = readLinkedCertificates(verifiedChain);
   const x509Certificates = truncateAtAnchor(
     [attachKnownLeaf(leaf, check), ...issuers],
     check.trustStore,

@@ -1,6 +1,5 @@
 import { applySettings } from '@certleaf/domain';
 
-import { createInstallationNotFoundError } from '../requestErrors.js';
 import { getOrBuildInstallation } from './installationRecord.js';
 
 /** The settings that applySettings reads. */
@@ -10,8 +9,13 @@ const CERTIFICATE_SETTING_NAMES = [
   'checkIntervalHours',
 ];
 
-/** Writes those of certificates that settings change. */
-export function writeStatusChanges(transaction, certificates, settings, nowMs) {
+/** Writes those of certificates whose status, watch or schedule settings change. */
+export function writeSettingsEffects(
+  transaction,
+  certificates,
+  settings,
+  nowMs,
+) {
   for (const certificate of certificates) {
     const updatedCertificate = applySettings(certificate, settings, nowMs);
     const hasChanged = Object.entries(updatedCertificate).some(
@@ -36,26 +40,10 @@ export function updateSettings(adapters, installationId, changes) {
       const settings = { ...installation.settings, ...changes };
       if (CERTIFICATE_SETTING_NAMES.some(name => name in changes)) {
         const certificates = await transaction.listCertificates();
-        writeStatusChanges(transaction, certificates, settings, nowMs);
+        writeSettingsEffects(transaction, certificates, settings, nowMs);
       }
       transaction.setInstallation({ ...installation, settings });
       return { settings };
     },
   );
-}
-
-/** The app sends a token unprompted, so this must not create the record. */
-export async function registerPushToken(
-  adapters,
-  installationId,
-  { pushToken },
-) {
-  const isStored = await adapters.installations.updateInstallation(
-    installationId,
-    { pushToken },
-  );
-  if (!isStored) {
-    throw createInstallationNotFoundError();
-  }
-  return {};
 }

@@ -1,0 +1,4 @@
+/** Returns the distinct values of fieldName in entries. */
+export function listDistinct(entries, fieldName) {
+  return [...new Set(entries.map(entry => entry[fieldName]))];
+}
