@@ -40,7 +40,8 @@ function buildReminder(certificate, { type, threshold, checkAt }) {
 /** Its key matches no AlertEvent, so a renewal that is really late is notified too. */
 function buildUnconfirmedRenewal(certificate, alert) {
   const type = 'unconfirmedRenewal';
-  return { ...buildReminder(certificate, { ...alert, threshold: type }), type };
+  const { key } = buildReminder(certificate, { ...alert, threshold: type });
+  return { ...buildReminder(certificate, alert), type, key };
 }
 
 /**

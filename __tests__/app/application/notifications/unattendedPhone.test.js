@@ -42,6 +42,23 @@ describe('a certificate that renews automatically', () => {
     ]);
   });
 
+  test('gets none once another host of its leaf has raised the reminder', async () => {
+    const otherCertificate = buildCertificate({ daysLeft: 22 });
+    const { systemState } = await createFixture(
+      {
+        daysLeft: 22,
+        lastCheckedAt: NOW_MS - 18 * HOUR_MS,
+        remindedDaysLeft: [],
+      },
+      {
+        settings: { autoRenewEnabled: true },
+        events: [buildEvent(otherCertificate, { threshold: 22 })],
+      },
+    );
+
+    expect(systemState.scheduled).toEqual([]);
+  });
+
   test('gets none when it lasts 24 hours', async () => {
     const notAfter = NOW_MS + 20 * HOUR_MS;
     const { systemState } = await createFixture({
