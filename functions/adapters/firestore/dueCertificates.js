@@ -1,8 +1,11 @@
 import pMap from 'p-map';
 
 import { addCheckShard, CHECK_SHARDS } from './checkShards.js';
+import { splitIntoChunks } from './documents.js';
 import { tryWrite } from './writes.js';
 
+// The jobs of one query start together, however slow that query is.
+const PAGES_PER_QUERY = 10;
 const SCAN_PAGE_SIZE = 1000;
 const MAX_CONCURRENT_WRITE_COUNT = 50;
 
@@ -58,8 +61,10 @@ export function createDueCertificateAdapter(firestore) {
       const query = scheduleQuery
         .where('nextCheckAt', '<=', nowMs)
         .select('nextCheckAt');
-      for await (const documents of listDocumentPages(query, pageSize)) {
-        yield documents.map(document => document.ref.path);
+      const queryLimit = PAGES_PER_QUERY * pageSize;
+      for await (const documents of listDocumentPages(query, queryLimit)) {
+        const paths = documents.map(document => document.ref.path);
+        yield* splitIntoChunks(paths, pageSize);
       }
     },
   };
