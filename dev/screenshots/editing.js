@@ -33,7 +33,9 @@ export async function captureOrigin(app, capture) {
   await pressButton(page, /^Edit certificate/);
   await capture('edit');
 
-  await page.getByLabel('Connect to').fill('private-address.example.com');
+  await page
+    .getByLabel('Connect to')
+    .fill('private-address.northwind-traders.example.com');
   await pressButton(page, 'Check and save');
   await waitForText(page, 'Not publicly reachable');
   await capture('edit-error');

@@ -6,6 +6,7 @@ import { Badge } from '../ui/Badge.js';
 import { IconTile } from '../ui/IconTile.js';
 import { ListRow } from '../ui/ListRow.js';
 import { ChannelAction } from './ChannelAction.js';
+import { WrappableText } from '../ui/WrappableText.js';
 
 /**
  * With onPress, a failing channel leads to the cause in place of its action.
@@ -19,7 +20,7 @@ export function ChannelRow({ channel, form, onPress }) {
   return (
     <ListRow
       leading={<IconTile name={icon} tone={tone} />}
-      title={title}
+      title={<WrappableText>{title}</WrappableText>}
       subtitle={subtitle}
       badge={hasBadge && <Badge label="Failing" tone="danger" />}
       action={hasAction && <ChannelAction channel={channel} form={form} />}

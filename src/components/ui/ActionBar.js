@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk.js';
+import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TouchableRipple, useTheme } from 'react-native-paper';
 
@@ -8,16 +10,37 @@ import { Spinner } from './Spinner.js';
 
 // Below this screen width, five labels fit side by side only in a smaller font.
 const COMPACT_WIDTH = 375;
+// The screen width that each tile on a line needs, at a fontScale of 1.
+const MIN_TILE_WIDTH = 60;
+const MAX_LINE_LENGTH = 'Check now'.length;
 
 function useIsCompact() {
   return useWindowDimensions().width < COMPACT_WIDTH;
 }
 
-/** A line of ActionTiles, which wraps when they do not fit. */
+/** ActionTiles of equal width, on two lines when one does not hold them. */
 export function ActionBar({ children }) {
-  const isCompact = useIsCompact();
+  const { width, fontScale } = useWindowDimensions();
+  const tiles = Children.toArray(children);
+  const lineCount = width / fontScale < tiles.length * MIN_TILE_WIDTH ? 2 : 1;
+  const columnCount = Math.ceil(tiles.length / lineCount);
+  const halfGap = useIsCompact() ? 1.5 : 3;
+  const cellStyle = {
+    width: `${100 / columnCount}%`,
+    padding: halfGap,
+  };
   return (
-    <View style={[styles.bar, isCompact && styles.compactBar]}>{children}</View>
+    <View style={{ margin: -halfGap }}>
+      {chunk(tiles, columnCount).map(lineTiles => (
+        <View key={lineTiles[0].key} style={styles.line}>
+          {lineTiles.map(tile => (
+            <View key={tile.key} style={cellStyle}>
+              {tile}
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
 
@@ -28,7 +51,6 @@ export function ActionTile({
   isLocked = false,
   isLoading = false,
   disabled = false,
-  style,
   onPress,
 }) {
   const { colors } = useTheme();
@@ -43,7 +65,6 @@ export function ActionTile({
         styles.tile,
         { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
         disabled && styles.disabled,
-        style,
       ]}
       onPress={() => onPress()}
     >
@@ -53,7 +74,7 @@ export function ActionTile({
         </View>
         <AppText
           variant="badge"
-          numberOfLines={1}
+          numberOfLines={label.length > MAX_LINE_LENGTH ? 2 : 1}
           adjustsFontSizeToFit
           style={[styles.label, isCompact && styles.compactLabel]}
         >
@@ -70,20 +91,17 @@ export function ActionTile({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  compactBar: { gap: 3 },
+  line: { flexDirection: 'row', justifyContent: 'center' },
   tile: {
     flexGrow: 1,
     alignItems: 'center',
     gap: 3,
-    minWidth: 52,
-    paddingHorizontal: 4,
     paddingVertical: 9,
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
   icon: { height: 24, justifyContent: 'center' },
-  label: { fontSize: 11, fontWeight: '600' },
+  label: { fontSize: 11, fontWeight: '600', textAlign: 'center' },
   compactLabel: { fontSize: 10, letterSpacing: -0.3 },
   lock: { position: 'absolute', top: 5, right: 5 },
   disabled: { opacity: DISABLED_OPACITY },

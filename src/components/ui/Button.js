@@ -9,9 +9,13 @@ import {
 } from '../../theme.js';
 import { Icon } from './Icon.js';
 import { Spinner } from './Spinner.js';
+import { useMaxFontScale } from '../../hooks/ui/useMaxFontScale.js';
 
-// Paper keeps a label on one line, so its growth is capped to fit 320 points.
-const MAX_FONT_SIZE_MULTIPLIER = 1.6;
+// Paper keeps a label on one line, so its growth is capped.
+const MAX_FONT_SCALE = 1.6;
+// In points: an average character, and the margins around a label.
+const CHARACTER_WIDTH = 8;
+const RESERVED_WIDTH = 80;
 
 function getVariantColors({ colors, tones }, variant) {
   return {
@@ -38,6 +42,10 @@ export function Button({
   onPress,
 }) {
   const { color, fill } = getVariantColors(useTheme(), variant);
+  const fittingFontScale = useMaxFontScale(
+    label.length * CHARACTER_WIDTH,
+    RESERVED_WIDTH,
+  );
   const renderIcon = props => <Icon name={icon} color={props.color} />;
 
   function handlePress() {
@@ -55,7 +63,7 @@ export function Button({
       compact={isCompact}
       disabled={disabled}
       accessibilityLabel={accessibilityLabel}
-      maxFontSizeMultiplier={MAX_FONT_SIZE_MULTIPLIER}
+      maxFontSizeMultiplier={Math.min(fittingFontScale, MAX_FONT_SCALE)}
       style={[styles.button, style]}
       contentStyle={isCompact ? styles.compactContent : styles.content}
       labelStyle={[isCompact ? TYPOGRAPHY.label : TYPOGRAPHY.row, styles.label]}

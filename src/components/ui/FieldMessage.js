@@ -13,6 +13,7 @@ export function FieldMessage({ isValid = false, children }) {
         <Icon
           name={isValid ? 'check-circle' : 'alert-circle-outline'}
           size={16}
+          isInline
           tone={isValid ? 'ok' : 'danger'}
         />
       </View>

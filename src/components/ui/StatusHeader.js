@@ -28,7 +28,7 @@ export function StatusHeader({ icon, tone, ratio, title, message }) {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: 4 },
+  header: { alignItems: 'center', gap: 4, paddingVertical: 6 },
   text: { textAlign: 'center', paddingHorizontal: SPACING.screen },
   title: { marginTop: 6 },
 });

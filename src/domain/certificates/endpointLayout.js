@@ -9,7 +9,8 @@ const MAX_HOST_LENGTH = 80;
 const KEPT_SUFFIX_LENGTH = 36;
 const MAX_PORT_LENGTH = ':65535'.length;
 
-const HOST_PATTERN = /(?:[\w*-]+\.)+[a-z][\w-]+/gi;
+// Also matches an email address.
+const HOST_PATTERN = /(?:[\w*@-]+\.)+[a-z][\w-]+/gi;
 const LONG_IPV6_PATTERN = /(?:[\da-f]{1,4}::?){4,}/gi;
 const MONTH_AND_DAY_PATTERN = /\b([A-Z][a-z]{2}) (\d\d?)\b/g;
 
@@ -23,7 +24,7 @@ function allowBreaksAfterColons(address) {
 
 /** Returns the parts of host between which a line may break. */
 function splitHost(host, lineLength) {
-  const parts = host.split(/(?=\.)/);
+  const parts = host.split(/(?=[.@])/);
   // ".example.com" moves to the next line, rather than ".com" alone.
   const domain = parts.slice(-2).join('');
   return fitsWithPort(domain, lineLength)

@@ -98,6 +98,6 @@ export function CertificateList({
 
 const styles = StyleSheet.create({
   // The last row scrolls clear of the add button.
-  content: { paddingBottom: 76 },
+  content: { flexGrow: 1, paddingBottom: 76 },
   header: { gap: SPACING.gap, paddingBottom: 6 },
 });

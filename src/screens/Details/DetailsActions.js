@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ActionBar, ActionTile } from '../../components/ui/ActionBar.js';
 import {
@@ -14,9 +13,6 @@ import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { useProNavigation } from '../../hooks/ui/useProNavigation.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 
-// The screen width, in units of fontScale, that five tiles need side by side.
-const MIN_ROW_WIDTH = 320;
-
 export function DetailsActions({ certificateView }) {
   const navigation = useNavigation();
   const openProScreen = useProNavigation();
@@ -25,9 +21,6 @@ export function DetailsActions({ certificateView }) {
   const { proOwned } = useEntitlements();
   const { isOnline } = useSyncStatus();
   const { showMessage } = useSnackbar();
-  const { width, fontScale } = useWindowDimensions();
-  const style =
-    width / fontScale < MIN_ROW_WIDTH ? styles.wrappedTile : styles.tile;
   const { id: certificateId, paused } = certificateView;
 
   const check = useAsyncAction(
@@ -45,40 +38,30 @@ export function DetailsActions({ certificateView }) {
         icon="refresh"
         isLoading={check.isRunning}
         disabled={!isOnline}
-        style={style}
         onPress={check.runAction}
       />
       <ActionTile
         label={paused ? 'Resume' : 'Pause'}
         icon={paused ? 'play' : 'pause'}
-        style={style}
         onPress={() => setPaused([certificateView], !paused)}
       />
       <ActionTile
         label="Reminders"
         icon="bell-cog-outline"
-        style={style}
         onPress={() => navigation.navigate('Reminders', { certificateId })}
       />
       <ActionTile
         label="Renewal"
         icon="autorenew"
         isLocked={!proOwned}
-        style={style}
         onPress={() => openProScreen('Renewal', { certificateId })}
       />
       <ActionTile
         label="PDF"
         icon="file-document-outline"
         isLocked={!proOwned}
-        style={style}
         onPress={() => openProScreen('Report', { certificateId })}
       />
     </ActionBar>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flexBasis: 0, paddingHorizontal: 0 },
-  wrappedTile: { flexGrow: 0, flexBasis: '31.5%' },
-});

@@ -10,10 +10,16 @@ import { useAsyncAction } from '../../hooks/actions/useAsyncAction.js';
 import { useCopyText } from '../../hooks/actions/useCopyText.js';
 import { useServices } from '../../hooks/useServices.js';
 import { SPACING } from '../../theme.js';
+import { useMaxFontScale } from '../../hooks/ui/useMaxFontScale.js';
 
 const GROUPS_PER_LINE = 4;
 
+// In points: one line of the code, and the margins around it.
+const LINE_WIDTH = 235;
+const RESERVED_WIDTH = 66;
+
 function CodeCard({ recoveryCode }) {
+  const maxFontScale = useMaxFontScale(LINE_WIDTH, RESERVED_WIDTH);
   const groups = recoveryCode.split('-');
   const lines = [
     groups.slice(0, GROUPS_PER_LINE),
@@ -26,6 +32,7 @@ function CodeCard({ recoveryCode }) {
       <AppText
         variant="monospace"
         selectable
+        maxFontSizeMultiplier={maxFontScale}
         accessibilityLabel={spelledCode}
         style={styles.code}
       >

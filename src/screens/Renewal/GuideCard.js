@@ -1,11 +1,12 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { AppText } from '../../components/ui/AppText.js';
 import { Card } from '../../components/ui/Card.js';
 import { IconButton } from '../../components/ui/IconButton.js';
 import { useCopyText } from '../../hooks/actions/useCopyText.js';
-import { RADIUS, SPACING } from '../../theme.js';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme.js';
+import { WrappableText } from '../../components/ui/WrappableText.js';
 
 function Step({ number, text }) {
   const { fill } = useTheme().tones.link;
@@ -16,7 +17,9 @@ function Step({ number, text }) {
           {number}
         </AppText>
       </View>
-      <AppText style={styles.stepText}>{text}</AppText>
+      <AppText style={styles.stepText}>
+        <WrappableText>{text}</WrappableText>
+      </AppText>
     </View>
   );
 }
@@ -31,15 +34,20 @@ function Command({ command }) {
         { backgroundColor: background, borderColor: outlineVariant },
       ]}
     >
-      <ScrollView horizontal>
-        <AppText variant="monospace" selectable style={styles.commandText}>
-          {command}
+      {command.split('\n').map((line, index) => (
+        <AppText
+          key={index}
+          variant="monospace"
+          style={index === 0 ? styles.firstLine : styles.continuationLine}
+        >
+          <WrappableText>{line.trimStart()}</WrappableText>
         </AppText>
-      </ScrollView>
+      ))}
       <IconButton
         icon="content-copy"
         label="Copy command"
         size={18}
+        style={styles.copyButton}
         onPress={() => copyText('Command', command)}
       />
     </View>
@@ -69,10 +77,11 @@ const styles = StyleSheet.create({
   },
   stepText: { flex: 1, paddingTop: 2 },
   command: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    padding: SPACING.gap,
     borderRadius: RADIUS.input,
     borderWidth: 1,
   },
-  commandText: { padding: SPACING.gap, paddingRight: 0 },
+  firstLine: { paddingRight: TOUCH_TARGET_SIZE - SPACING.gap },
+  continuationLine: { paddingLeft: SPACING.gap, paddingTop: 2 },
+  copyButton: { position: 'absolute', top: -2, right: 0 },
 });

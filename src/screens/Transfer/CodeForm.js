@@ -11,7 +11,11 @@ import { TextField } from '../../components/ui/TextField.js';
 import { useSyncStatus } from '../../hooks/data/useSyncStatus.js';
 import { useFormExit } from '../../hooks/ui/useFormExit.js';
 import { TYPOGRAPHY } from '../../theme.js';
+import { useMaxFontScale } from '../../hooks/ui/useMaxFontScale.js';
 
+// In points: half of the code, and the margins around it.
+const LINE_WIDTH = 210;
+const RESERVED_WIDTH = 96;
 const INPUT_STYLE = {
   ...TYPOGRAPHY.monospace,
   fontSize: 17,
@@ -25,6 +29,7 @@ const KEYBOARD_TYPE =
 
 /** form is the value of useTransferForm. */
 export function CodeForm({ form }) {
+  const maxFontScale = useMaxFontScale(LINE_WIDTH, RESERVED_WIDTH);
   const { isOnline } = useSyncStatus();
   const { dialogProps } = useFormExit(
     form.characterCount > 0 && !form.isSubmitting,
@@ -61,6 +66,7 @@ export function CodeForm({ form }) {
           autoCorrect={false}
           autoFocus
           keyboardType={KEYBOARD_TYPE}
+          maxFontSizeMultiplier={maxFontScale}
           multiline
           returnKeyType="done"
           spellCheck={false}
