@@ -34,7 +34,9 @@ const AXE_RULES = [
 ];
 
 async function findViolations(page) {
-  await page.evaluate(axe.source);
+  if (await page.evaluate(() => window.axe === undefined)) {
+    await page.evaluate(axe.source);
+  }
   const { violations } = await page.evaluate(
     runOnly => window.axe.run({ runOnly, iframes: false }),
     AXE_RULES,
@@ -60,6 +62,8 @@ export async function captureVariants(page, pathPrefix) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({
+      // Ends the CSS transitions that the change of colorScheme starts.
+      animations: 'disabled',
       path: `${pathPrefix}-${colorScheme}-${viewport.width}.png`,
     });
     if (viewport === PHONE_VIEWPORT) {

@@ -13,7 +13,7 @@ import {
   waitForText,
 } from './support/page.js';
 
-const IPV6_ADDRESS = '2001:db8:85a3:8d3:1319:8a2e:370:7348';
+const IPV6_ADDRESS = '2001:db8:85a3::370:7348';
 
 async function openDetails(app, entry) {
   const certificates = await seedSampleCertificates(app, {
@@ -28,7 +28,7 @@ async function openDetails(app, entry) {
 export async function captureIncompleteChain(app, capture) {
   const { page } = app;
   await openDetails(app, {
-    host: 'shop.delta-outfitters.example.com',
+    host: 'shop.delta-gear.example.com',
     scenario: {
       daysLeft: 88,
       issuer: 'Google Trust Services',
