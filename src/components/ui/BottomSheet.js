@@ -112,7 +112,7 @@ function Sheet({
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={styles.paddedContent}>{footer}</View>}
+      {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );
 }
@@ -157,5 +157,6 @@ const styles = StyleSheet.create({
   title: { flex: 1, paddingVertical: 8 },
   fill: { flex: 1 },
   content: { paddingHorizontal: 2, paddingBottom: SPACING.gap },
+  footer: { padding: SPACING.screen, paddingTop: 8 },
   paddedContent: { padding: SPACING.screen, paddingTop: 4, gap: SPACING.gap },
 });

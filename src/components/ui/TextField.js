@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../../theme.js';
 import { AppText } from './AppText.js';
 import { FieldMessage } from './FieldMessage.js';
+import { WrappableText } from './WrappableText.js';
 
 /** An outlined input with optional controls inside. Remaining props go to TextInput. */
 export function InputBox({
@@ -70,7 +71,7 @@ export function TextField({ label, isOptional, hint, error, ...inputProps }) {
       {error ? <FieldMessage>{error}</FieldMessage> : null}
       {hint && !error ? (
         <AppText variant="caption" tone="muted">
-          {hint}
+          <WrappableText>{hint}</WrappableText>
         </AppText>
       ) : null}
     </View>
