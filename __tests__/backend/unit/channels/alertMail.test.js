@@ -54,6 +54,26 @@ test('certificates with one expiry share one heading and hint', () => {
   assert.equal(html.match(/What to do/g).length, 1);
 });
 
+test('a long endpoint wraps before its domain', () => {
+  const [event] = createEvents(1);
+
+  const { html } = buildAlertMail(
+    createMessage([{ ...event, host: 'storefront10.acme.example.com' }]),
+    UNSUBSCRIBE_URL,
+  );
+
+  assert.ok(html.includes('storefront10.acme<wbr>.example.com:443'));
+});
+
+test('an unsubscribe URL with a long host and a port stays whole', () => {
+  const { html } = buildAlertMail(
+    createMessage(createEvents(1)),
+    'https://functions.certleaf.example.com:8443/unsubscribe',
+  );
+
+  assert.doesNotMatch(html, /<wbr>/);
+});
+
 test('the HTML for 628 certificates is not clipped by Gmail', () => {
   const { html } = buildAlertMail(
     createMessage(createEvents(628)),

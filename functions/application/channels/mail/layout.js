@@ -31,7 +31,22 @@ This address was verified for alerts in the Certleaf app.
 </html>
 `;
 
+// The last two labels and the port of a host that a phone's line may not hold.
+// The lookahead excludes a URL, which can be the value of an attribute.
+const LONG_ENDPOINT_END_PATTERN =
+  /(?<=[\w.-]{10})(?:\.[\w-]+){2}:\d+(?=:? |$)/g;
+
+/** Lets a long endpoint wrap before its domain, and not inside its port. */
+function escapeValue(value) {
+  return Mustache.escape(value).replace(LONG_ENDPOINT_END_PATTERN, '<wbr>$&');
+}
+
 /** Renders contentTemplate under view.title. Mustache escapes every value. */
 export function renderLayout(contentTemplate, view) {
-  return Mustache.render(LAYOUT_TEMPLATE, view, { content: contentTemplate });
+  return Mustache.render(
+    LAYOUT_TEMPLATE,
+    view,
+    { content: contentTemplate },
+    { escape: escapeValue },
+  );
 }
