@@ -12,10 +12,10 @@ import {
 import { setUpStoreBackend } from '../../support/storeBackend.js';
 
 async function setUpPurchase(t, platform, storeFields) {
-  const fixture = await setUpStoreBackend(t, platform);
-  const transaction = fixture.store.addTransaction(storeFields);
-  await fixture.verifyPurchase(transaction);
-  return { ...fixture, transaction };
+  const setup = await setUpStoreBackend(t, platform);
+  const transaction = setup.store.addTransaction(storeFields);
+  await setup.verifyPurchase(transaction);
+  return { ...setup, transaction };
 }
 
 for (const [platform, refundFields] of [
@@ -25,74 +25,74 @@ for (const [platform, refundFields] of [
   ['android', { isVoided: true }],
 ]) {
   test(`${platform}: a purchase with ${JSON.stringify(refundFields)} stops counting`, async t => {
-    const fixture = await setUpPurchase(t, platform);
-    Object.assign(fixture.transaction, refundFields);
+    const setup = await setUpPurchase(t, platform);
+    Object.assign(setup.transaction, refundFields);
 
-    await fixture.recheckPurchases();
+    await setup.recheckPurchases();
 
-    assert.equal(await fixture.getSlotTotal(), 3);
+    assert.equal(await setup.getSlotTotal(), 3);
   });
 }
 
 test('a refund that verifyPurchase sees stops counting at once', async t => {
-  const fixture = await setUpPurchase(t, 'ios');
-  fixture.transaction.revocationDate = 1;
+  const setup = await setUpPurchase(t, 'ios');
+  setup.transaction.revocationDate = 1;
 
-  await assert.rejects(fixture.verifyPurchase(fixture.transaction));
+  await assert.rejects(setup.verifyPurchase(setup.transaction));
 
-  assert.equal(await fixture.getSlotTotal(), 3);
+  assert.equal(await setup.getSlotTotal(), 3);
 });
 
 test('an interrupted refund leaves no certificate monitored without a slot', async t => {
-  const fixture = await setUpPurchase(t, 'ios');
-  await importHosts(fixture.client, 5);
-  fixture.transaction.revocationDate = 1;
+  const setup = await setUpPurchase(t, 'ios');
+  await importHosts(setup.client, 5);
+  setup.transaction.revocationDate = 1;
   const secondCallIndex = 1;
   t.mock
-    .method(fixture.backend.firestore, 'runTransaction')
+    .method(setup.backend.firestore, 'runTransaction')
     .mock.mockImplementationOnce(
       () => Promise.reject(new Error('injected crash')),
       secondCallIndex,
     );
-  await fixture.recheckPurchases();
+  await setup.recheckPurchases();
 
-  await fixture.recheckPurchases();
+  await setup.recheckPurchases();
 
-  const certificates = await listCertificates(fixture.client);
+  const certificates = await listCertificates(setup.client);
   assert.equal(certificates.filter(({ paused }) => !paused).length, 3);
 });
 
 test('a reversed refund counts again', async t => {
-  const fixture = await setUpPurchase(t, 'ios');
-  fixture.transaction.revocationDate = 1;
-  await fixture.recheckPurchases();
-  delete fixture.transaction.revocationDate;
+  const setup = await setUpPurchase(t, 'ios');
+  setup.transaction.revocationDate = 1;
+  await setup.recheckPurchases();
+  delete setup.transaction.revocationDate;
 
-  await fixture.recheckPurchases();
+  await setup.recheckPurchases();
 
-  assert.equal(await fixture.getSlotTotal(), 8);
+  assert.equal(await setup.getSlotTotal(), 8);
 });
 
 for (const status of [404, 503]) {
   test(`HTTP ${status} from the store revokes nothing`, async t => {
-    const fixture = await setUpPurchase(t, 'android');
-    fixture.store.setOutageStatus(status);
+    const setup = await setUpPurchase(t, 'android');
+    setup.store.setOutageStatus(status);
 
-    await fixture.recheckPurchases();
+    await setup.recheckPurchases();
 
-    assert.equal(await fixture.getSlotTotal(), 8);
+    assert.equal(await setup.getSlotTotal(), 8);
   });
 }
 
 test('a failed acknowledgement is retried', async t => {
-  const fixture = await setUpPurchase(t, 'android', {
+  const setup = await setUpPurchase(t, 'android', {
     canAcknowledge: false,
   });
-  fixture.transaction.canAcknowledge = true;
+  setup.transaction.canAcknowledge = true;
 
-  await fixture.recheckPurchases();
+  await setup.recheckPurchases();
 
-  assert.equal(fixture.transaction.acknowledgementCount, 1);
+  assert.equal(setup.transaction.acknowledgementCount, 1);
 });
 
 for (const [elapsedDayCount, expectedSlotTotal] of [
@@ -100,40 +100,40 @@ for (const [elapsedDayCount, expectedSlotTotal] of [
   [30, 3],
 ]) {
   test(`a late refund leaves ${expectedSlotTotal} slots ${elapsedDayCount} days after the last recheck`, async t => {
-    const fixture = await setUpPurchase(t, 'ios');
-    fixture.backend.clock.advance(121 * DAY_MS);
-    await fixture.recheckPurchases();
-    fixture.transaction.revocationDate = 1;
-    fixture.backend.clock.advance(elapsedDayCount * DAY_MS);
+    const setup = await setUpPurchase(t, 'ios');
+    setup.backend.clock.advance(121 * DAY_MS);
+    await setup.recheckPurchases();
+    setup.transaction.revocationDate = 1;
+    setup.backend.clock.advance(elapsedDayCount * DAY_MS);
 
-    await fixture.recheckPurchases();
+    await setup.recheckPurchases();
 
-    assert.equal(await fixture.getSlotTotal(), expectedSlotTotal);
+    assert.equal(await setup.getSlotTotal(), expectedSlotTotal);
   });
 }
 
 test('a purchase that has left the list of voided ones is not restored', async t => {
-  const fixture = await setUpPurchase(t, 'android');
-  fixture.transaction.isVoided = true;
-  await fixture.recheckPurchases();
-  fixture.transaction.isVoided = false;
+  const setup = await setUpPurchase(t, 'android');
+  setup.transaction.isVoided = true;
+  await setup.recheckPurchases();
+  setup.transaction.isVoided = false;
 
-  await assert.rejects(fixture.verifyPurchase(fixture.transaction), {
+  await assert.rejects(setup.verifyPurchase(setup.transaction), {
     reason: 'purchaseRefunded',
   });
 });
 
-test('an old purchase that meets an outage is rechecked in the next run', async t => {
-  const fixture = await setUpPurchase(t, 'ios');
-  fixture.backend.clock.advance(121 * DAY_MS);
-  fixture.transaction.revocationDate = 1;
-  fixture.store.setOutageStatus(503);
-  await fixture.recheckPurchases();
-  fixture.store.setOutageStatus(null);
+test('an old purchase is rechecked in the run after an outage', async t => {
+  const setup = await setUpPurchase(t, 'ios');
+  setup.backend.clock.advance(121 * DAY_MS);
+  setup.transaction.revocationDate = 1;
+  setup.store.setOutageStatus(503);
+  await setup.recheckPurchases();
+  setup.store.setOutageStatus(null);
 
-  await fixture.recheckPurchases();
+  await setup.recheckPurchases();
 
-  assert.equal(await fixture.getSlotTotal(), 3);
+  assert.equal(await setup.getSlotTotal(), 3);
 });
 
 for (const [purchaseState, expectedSlotTotal, expectedAcknowledgementCount] of [
@@ -142,16 +142,16 @@ for (const [purchaseState, expectedSlotTotal, expectedAcknowledgementCount] of [
   ['CANCELLED', 3, 0],
 ]) {
   test(`a pending order that is now ${purchaseState} leaves ${expectedSlotTotal} slots without a call from the app`, async t => {
-    const fixture = await setUpStoreBackend(t, 'android');
-    const transaction = fixture.store.addTransaction({
+    const setup = await setUpStoreBackend(t, 'android');
+    const transaction = setup.store.addTransaction({
       purchaseState: 'PENDING',
     });
-    await assert.rejects(fixture.verifyPurchase(transaction));
+    await assert.rejects(setup.verifyPurchase(transaction));
     transaction.purchaseState = purchaseState;
 
-    await fixture.recheckPurchases();
+    await setup.recheckPurchases();
 
-    assert.equal(await fixture.getSlotTotal(), expectedSlotTotal);
+    assert.equal(await setup.getSlotTotal(), expectedSlotTotal);
     assert.equal(
       transaction.acknowledgementCount,
       expectedAcknowledgementCount,
@@ -167,30 +167,30 @@ for (const [platform, storeFields, dayCount, expectedSlotTotal] of [
   ['android', { isTest: true }, 30, 3],
 ]) {
   test(`${platform}: a test purchase leaves ${expectedSlotTotal} slots after ${dayCount} days`, async t => {
-    const fixture = await setUpPurchase(t, platform, storeFields);
-    fixture.backend.clock.advance(dayCount * DAY_MS);
+    const setup = await setUpPurchase(t, platform, storeFields);
+    setup.backend.clock.advance(dayCount * DAY_MS);
 
-    await fixture.recheckPurchases();
+    await setup.recheckPurchases();
 
-    assert.equal(await fixture.getSlotTotal(), expectedSlotTotal);
+    assert.equal(await setup.getSlotTotal(), expectedSlotTotal);
   });
 }
 
 test('a test purchase expires without an answer from the store', async t => {
-  const fixture = await setUpPurchase(t, 'ios', SANDBOX);
-  fixture.backend.clock.advance(30 * DAY_MS);
-  fixture.store.setOutageStatus(503);
+  const setup = await setUpPurchase(t, 'ios', SANDBOX);
+  setup.backend.clock.advance(30 * DAY_MS);
+  setup.store.setOutageStatus(503);
 
-  await fixture.recheckPurchases();
+  await setup.recheckPurchases();
 
-  assert.equal(await fixture.getSlotTotal(), 3);
+  assert.equal(await setup.getSlotTotal(), 3);
 });
 
 test('a restore does not renew an expired test purchase', async t => {
-  const fixture = await setUpPurchase(t, 'ios', SANDBOX);
-  fixture.backend.clock.advance(30 * DAY_MS);
+  const setup = await setUpPurchase(t, 'ios', SANDBOX);
+  setup.backend.clock.advance(30 * DAY_MS);
 
-  await assert.rejects(fixture.verifyPurchase(fixture.transaction), {
+  await assert.rejects(setup.verifyPurchase(setup.transaction), {
     reason: 'purchaseExpired',
   });
 });
