@@ -155,7 +155,7 @@ test('the hint gives the date and the reason', async t => {
 
   assert.match(
     getHint(probeResult, 'revoked'),
-    /Dec 24, 2026 \(key compromise\)/,
+    /Dec 24, 2026, 00:00 UTC \(key compromise\)/,
   );
 });
 

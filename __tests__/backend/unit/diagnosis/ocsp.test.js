@@ -55,7 +55,10 @@ test('the response of a delegated responder counts', async t => {
 test('the hint gives the date and the reason', async t => {
   const probeResult = await probeWithResponse(t, REVOKED);
 
-  assert.match(getHint(probeResult, 'revoked'), /Dec 24, 2026 \(superseded\)/);
+  assert.match(
+    getHint(probeResult, 'revoked'),
+    /Dec 24, 2026, 00:00 UTC \(superseded\)/,
+  );
 });
 
 for (const [description, options] of Object.entries({
