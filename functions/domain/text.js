@@ -3,6 +3,8 @@ import moment from 'moment';
 const UTC_DATE_TIME_FORMAT = 'MMM D, YYYY, HH:mm [UTC]';
 const UTC_DATE_TIME_PATTERN = /[A-Z][a-z]{2} \d\d?, \d{4}, \d\d:\d\d UTC/g;
 
+const MAX_SHORT_LIST_LENGTH = 3;
+
 /** Returns count with its noun: "1 day", "12 days". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
@@ -13,6 +15,15 @@ export function formatList(items) {
   return items.length > 1
     ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`
     : items.join('');
+}
+
+/** Like formatList, but returns "a, b, c and 37 more" for a long list. */
+export function formatShortList(items) {
+  const shownItems = items.slice(0, MAX_SHORT_LIST_LENGTH);
+  const omittedCount = items.length - shownItems.length;
+  return formatList(
+    omittedCount > 0 ? [...shownItems, `${omittedCount} more`] : items,
+  );
 }
 
 /**

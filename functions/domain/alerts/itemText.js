@@ -1,10 +1,8 @@
 import { groupItems } from '../groupItems.js';
 import { getAlertType } from '../monitoring/index.js';
 import { formatHostCount } from '../sharedLeaves.js';
-import { formatList } from '../text.js';
+import { formatShortList } from '../text.js';
 import { sortItemsByUrgency } from './urgency.js';
-
-const MAX_NAMED_HOST_COUNT = 3;
 
 /** Returns "40 hosts", or "3 of 40 hosts left" while only some are. */
 export function formatItemHostCount({ hosts, leftCount }) {
@@ -28,11 +26,7 @@ export function listCountedHosts({ hosts, leftCount }) {
 /** Returns "a, b, c and 37 more", after "Left: " if only some hosts are. */
 export function formatItemHosts(item, formatHost) {
   const hosts = listCountedHosts(item);
-  const names = hosts.slice(0, MAX_NAMED_HOST_COUNT).map(formatHost);
-  const omittedCount = hosts.length - names.length;
-  const list = formatList(
-    omittedCount > 0 ? [...names, `${omittedCount} more`] : names,
-  );
+  const list = formatShortList(hosts.map(formatHost));
   return hosts.length < item.hosts.length ? `Left: ${list}` : list;
 }
 

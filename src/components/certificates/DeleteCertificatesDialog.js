@@ -1,18 +1,10 @@
-import { formatCount, formatEndpoint, formatList } from '@certleaf/domain';
+import { formatCount, formatEndpoint, formatShortList } from '@certleaf/domain';
 
 import { useCertificateActions } from '../../hooks/actions/useCertificateActions.js';
 import { useSnackbar } from '../../hooks/ui/useSnackbar.js';
 import { ConfirmDialog } from '../ui/ConfirmDialog.js';
 
-const MAX_NAMED_COUNT = 3;
-
-/** A selection can include rows that the list does not show. */
-function formatEndpoints(certificateViews) {
-  const names = certificateViews.slice(0, MAX_NAMED_COUNT).map(formatEndpoint);
-  const otherCount = certificateViews.length - names.length;
-  return formatList(otherCount > 0 ? [...names, `${otherCount} more`] : names);
-}
-
+/** The message names the endpoints, since a selection can include hidden rows. */
 function getDialogText(certificateViews) {
   if (certificateViews.length === 1) {
     return {
@@ -22,7 +14,7 @@ function getDialogText(certificateViews) {
   }
   return {
     title: `Delete ${certificateViews.length} certificates?`,
-    message: `Certleaf stops checking ${formatEndpoints(certificateViews)}, and removes their alerts and history.`,
+    message: `Certleaf stops checking ${formatShortList(certificateViews.map(formatEndpoint))}, and removes their alerts and history.`,
   };
 }
 

@@ -1,10 +1,8 @@
-import { getTargetHost } from '@certleaf/domain';
+import { formatShortList, getTargetHost } from '@certleaf/domain';
 import { useState } from 'react';
 
 import { DeleteCertificatesDialog } from '../../components/certificates/DeleteCertificatesDialog.js';
 import { Banner } from '../../components/ui/Banner.js';
-
-const MAX_NAMED_HOST_COUNT = 3;
 
 function getBannerText(hosts) {
   if (hosts.length === 1) {
@@ -14,12 +12,9 @@ function getBannerText(hosts) {
       actionLabel: 'Remove it',
     };
   }
-  const unnamedCount = hosts.length - MAX_NAMED_HOST_COUNT;
-  const names = hosts.slice(0, MAX_NAMED_HOST_COUNT).join(', ');
-  const list = unnamedCount > 0 ? `${names} and ${unnamedCount} more` : names;
   return {
     title: `${hosts.length} domains aren’t publicly reachable`,
-    message: `They can’t be checked, but each uses a slot: ${list}.`,
+    message: `They can’t be checked, but each uses a slot: ${formatShortList(hosts)}.`,
     actionLabel: 'Remove them',
   };
 }
