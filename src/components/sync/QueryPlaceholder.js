@@ -3,7 +3,7 @@ import { Banner } from '../ui/Banner.js';
 import { Skeleton } from '../ui/Skeleton.js';
 
 /** Takes the place of a card whose query has no data yet. subject names that data. */
-export function QueryPlaceholder({ subject, isLoading, error, reload }) {
+export function QueryPlaceholder({ subject, isLoading, error, reloadQuery }) {
   if (error) {
     return (
       <Banner
@@ -12,7 +12,7 @@ export function QueryPlaceholder({ subject, isLoading, error, reload }) {
         title={`Couldn’t load ${subject}`}
         message={getErrorMessage(error)}
         actionLabel="Try again"
-        onAction={reload}
+        onAction={reloadQuery}
       />
     );
   }

@@ -16,7 +16,7 @@ import { useServices } from '../useServices.js';
  *
  * isLoading is true only while there is nothing to show. error is null during
  * a retry, whereas refreshError says that data is stale until one succeeds.
- * reload never rejects.
+ * reloadQuery never rejects.
  */
 export function useCachedQuery(
   functionName,
@@ -37,7 +37,7 @@ export function useCachedQuery(
   // Callers pass a new request object on every render.
   const requestJson = JSON.stringify(request);
 
-  const reload = useCallback(async () => {
+  const reloadQuery = useCallback(async () => {
     lastRequestNumber.current += 1;
     const requestNumber = lastRequestNumber.current;
     const isLatest = () => requestNumber === lastRequestNumber.current;
@@ -66,11 +66,11 @@ export function useCachedQuery(
 
   useEffect(() => {
     if (isEnabled && isLoaded) {
-      reload();
+      reloadQuery();
     }
-  }, [reload, isEnabled, isLoaded, isOnline, refreshKey]);
+  }, [reloadQuery, isEnabled, isLoaded, isOnline, refreshKey]);
 
-  useRetryAfterSync(error, reload);
+  useRetryAfterSync(error, reloadQuery);
 
   return {
     data,
@@ -78,6 +78,6 @@ export function useCachedQuery(
     isLoading: isEnabled && data === null && error === null,
     error,
     refreshError: data === null ? null : lastError,
-    reload,
+    reloadQuery,
   };
 }

@@ -35,7 +35,8 @@ export function ChannelsScreen() {
   const query = useChannelsQuery({ isEnabled: useIsFocused() });
   const log = useDeliveryLog(query.data?.channels ?? []);
   const [sheet, setSheet] = useState(null);
-  const reloadAll = () => Promise.all([query.reload(), log.query.reload()]);
+  const reloadQueries = () =>
+    Promise.all([query.reloadQuery(), log.query.reloadQuery()]);
 
   if (query.data === null) {
     return (
@@ -44,7 +45,7 @@ export function ChannelsScreen() {
           <ErrorState
             title="Couldn’t load your channels"
             message={getErrorMessage(query.error)}
-            onRetry={reloadAll}
+            onRetry={reloadQueries}
           />
         ) : (
           <Skeleton />
@@ -75,7 +76,7 @@ export function ChannelsScreen() {
           <ChannelsHeader query={query} logQuery={log.query} />
         }
         ListFooterComponent={<DeliveryLogFooter log={log} />}
-        onRefresh={reloadAll}
+        onRefresh={reloadQueries}
       />
       {sheet && (
         <DeliverySheet

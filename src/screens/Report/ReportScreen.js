@@ -56,7 +56,8 @@ export function ReportScreen({ route }) {
 function CertificateReport({ certificateView }) {
   // The time is fixed, or every clock tick would print the report again.
   const [createdAt] = useState(useNowMs());
-  const { snapshot, isLoading, error, reload } = useSnapshot(certificateView);
+  const { snapshot, isLoading, error, reloadQuery } =
+    useSnapshot(certificateView);
 
   if (isLoading) {
     return <ReportProgress />;
@@ -67,7 +68,7 @@ function CertificateReport({ certificateView }) {
         <ErrorState
           title="Couldn’t load the certificate"
           message={getErrorMessage(error)}
-          onRetry={reload}
+          onRetry={reloadQuery}
         />
       </Screen>
     );

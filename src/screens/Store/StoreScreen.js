@@ -18,7 +18,7 @@ import { useStoreOffers } from './useStoreOffers.js';
 export function StoreScreen({ route }) {
   const { reason, next } = route.params ?? {};
   const { isOnline } = useSyncStatus();
-  const { listings, isLoading, reload } = useStoreListings();
+  const { listings, isLoading, reloadListings } = useStoreListings();
   const { offers, areOrdersLoading, activeProductId, acceptOffer } =
     useStoreOffers(listings);
   useContinueAfterPurchase(reason, next);
@@ -47,7 +47,7 @@ export function StoreScreen({ route }) {
       {reasonBanner}
       <SyncBanner message="Connect to buy or restore. What you own keeps working." />
       {isOnline && listings.length === 0 && (
-        <UnavailableBanner onRetry={reload} />
+        <UnavailableBanner onRetry={reloadListings} />
       )}
       <OrderBanners offers={offers} />
       {!reason && <RecoveryCodeOffer />}

@@ -18,10 +18,14 @@ export function useStoreListings() {
     loadListings();
   }, [loadListings, isOnline]);
 
-  function reload() {
+  function reloadListings() {
     setListings(null);
     loadListings();
   }
 
-  return { listings: listings ?? [], isLoading: listings === null, reload };
+  return {
+    listings: listings ?? [],
+    isLoading: listings === null,
+    reloadListings,
+  };
 }

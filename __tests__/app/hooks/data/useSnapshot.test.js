@@ -19,7 +19,7 @@ test('a cached snapshot stays when its refresh fails', async () => {
   const { result, services } = await renderSnapshot();
   services.connectivity.setConnected(false);
 
-  await act(() => result.current.reload());
+  await act(() => result.current.reloadQuery());
 
   expect(result.current).toMatchObject({
     snapshot: { id: certificate.currentSnapshotId },
