@@ -73,8 +73,9 @@ async function readPeers(address, previousEntries, check) {
       hasPriority: true,
     });
     return {
-      // A certificate for another name is the server's default one.
-      peers: secondPeer.coversHost ? [firstPeer, secondPeer] : [firstPeer],
+      peers: isForSameSite(firstPeer, secondPeer)
+        ? [firstPeer, secondPeer]
+        : [firstPeer],
     };
   } catch (error) {
     // A lost connection does not show that a known second certificate is gone.
@@ -86,6 +87,17 @@ async function readPeers(address, previousEntries, check) {
     }
     return { peers: [firstPeer], isKeyTypeUnanswered: !isAlert(error.cause) };
   }
+}
+
+/**
+ * A second certificate for another name is the server's default one. When the
+ * first does not cover the host either, which the user can accept, its names count.
+ */
+function isForSameSite(firstPeer, secondPeer) {
+  const hasSharedName = secondPeer.leaf.dnsNames.some(name =>
+    firstPeer.leaf.dnsNames.includes(name),
+  );
+  return secondPeer.coversHost || (!firstPeer.coversHost && hasSharedName);
 }
 
 /** A known leaf on a new address is no change, since CDNs rotate addresses. */

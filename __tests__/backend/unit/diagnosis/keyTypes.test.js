@@ -70,6 +70,18 @@ test('a second certificate for another name is ignored', async t => {
   assertOk(await probeServers(t, [serveChains([validChain, defaultChain])]));
 });
 
+test('a second certificate counts when it has the names of a mismatching first one', async t => {
+  const sans = ['other.example.net'];
+  const chains = [
+    createChain([intermediate], { sans }),
+    createRsaChain({ sans, ...EXPIRED }),
+  ];
+
+  const { findings } = await probeServers(t, [serveChains(chains)]);
+
+  assert.deepEqual(findings, ['expired', 'hostnameMismatch']);
+});
+
 /** Returns a prober after its first check of a server that sends chains. */
 async function startCheckedServer(t, chains) {
   const server = { handleConnection: serveChains(chains) };
