@@ -1,12 +1,13 @@
 import { once } from 'node:events';
 import https from 'node:https';
-import { isIP } from 'node:net';
-import tls from 'node:tls';
 
 import { parseEndpoint } from '@certleaf/domain';
 import pTimeout from 'p-timeout';
 
-import { resolvePublicAddresses } from '../network/index.js';
+import {
+  connectVerifiedTls,
+  resolvePublicAddresses,
+} from '../network/index.js';
 
 const MAX_ADDRESS_COUNT = 3;
 const MAX_RESPONSE_BYTE_COUNT = 16 * 1024;
@@ -75,12 +76,7 @@ export function createWebhookClient(network, timeoutMs) {
   }
 
   async function sendRequest(socket, host, { url, headers, body }) {
-    const tlsSocket = tls.connect({
-      socket,
-      host,
-      servername: isIP(host) ? undefined : host,
-      secureContext: network.secureContext,
-    });
+    const tlsSocket = connectVerifiedTls(network, socket, host);
     try {
       const response = await new Promise((resolve, reject) => {
         const options = {

@@ -1,2 +1,3 @@
+export { connectVerifiedTls } from './connectVerifiedTls.js';
 export { createNetwork } from './createNetwork.js';
 export * from './resolvePublicAddresses.js';

@@ -27,7 +27,6 @@ export { isPrimarySnapshot } from './snapshots.js';
 export {
   getLifetimeMs,
   getOverdueAt,
-  getRenewalDueAt,
   isAutoRenewEnabled,
   isAutoRenewInherited,
   isExpiryDayAlertEnabled,

@@ -1,12 +1,13 @@
 import http from 'node:http';
 import https from 'node:https';
-import { isIP } from 'node:net';
-import tls from 'node:tls';
 import { urlToHttpOptions } from 'node:url';
 
 import pLimit from 'p-limit';
 
-import { resolvePublicAddresses } from '../../network/index.js';
+import {
+  connectVerifiedTls,
+  resolvePublicAddresses,
+} from '../../network/index.js';
 import { runWithConnection } from '../connection.js';
 import { createDeadline } from '../deadline.js';
 import { runDnsLookup } from '../dnsLookup.js';
@@ -62,7 +63,7 @@ async function requestUrl(url, request, context) {
       headers: { 'user-agent': 'Certleaf', ...request.headers },
       defaultPort,
       createConnection: () =>
-        client === https ? startTls(socket, host, network) : socket,
+        client === https ? connectVerifiedTls(network, socket, host) : socket,
     };
     const response = await new Promise((resolve, reject) => {
       client
@@ -81,11 +82,6 @@ async function requestUrl(url, request, context) {
   }
 
   return runWithConnection(context, { address, port, host }, handleSocket);
-}
-
-function startTls(socket, host, { secureContext }) {
-  const servername = isIP(host) ? undefined : host;
-  return tls.connect({ socket, host, servername, secureContext });
 }
 
 async function readBody(response, request, deadline) {
