@@ -1,9 +1,6 @@
-import {
-  createCertificate,
-  DEFAULT_SETTINGS,
-  evaluateCheck,
-} from '@certleaf/domain';
+import { createCertificate } from '@certleaf/domain';
 
+import { evaluateDefaultCheck } from '../../../support/checkResults.js';
 import { START_MS } from '../../../support/probeResults.js';
 
 /** Returns a record whose checks gave probeResults; null stands for no check. */
@@ -13,13 +10,11 @@ export function createRecordAfter(...probeResults) {
     START_MS,
   );
   for (const probeResult of probeResults.filter(Boolean)) {
-    ({ certificate } = evaluateCheck({
+    ({ certificate } = evaluateDefaultCheck(
       certificate,
       probeResult,
-      settings: DEFAULT_SETTINGS,
-      proOwned: false,
-      nowMs: START_MS,
-    }));
+      START_MS,
+    ));
   }
   return certificate;
 }
