@@ -2,6 +2,11 @@ import { DAY_MS } from '@certleaf/domain';
 import { screen } from '@testing-library/react-native';
 
 import { NOW_MS } from '../support/records.js';
+import { renderApp } from '../support/renderApp.js';
+import {
+  buildSharedCertificates,
+  toRenewedCertificate,
+} from '../support/sharedLeaf.js';
 import { renderCertificateScreen } from './support/renderCertificateScreen.js';
 import { pressText } from './support/userActions.js';
 
@@ -97,3 +102,24 @@ test.each([
   const [firstTitle] = screen.getAllByText(/^(What to try|example\.org:443)$/);
   expect(firstTitle).toHaveTextContent('What to try');
 });
+
+test.each([
+  ['Details', 7, /^The certificate has already been renewed on another host/],
+  ['Renewal', -1, 'Serve the new certificate'],
+])(
+  '%s with %i days left asks only to install what another host has renewed',
+  async (name, daysLeft, expected) => {
+    const [missedCertificate, otherCertificate] = buildSharedCertificates(2, {
+      daysLeft,
+      findings: daysLeft < 0 ? ['expired'] : [],
+    });
+
+    await renderApp({
+      installation: { proOwned: true },
+      certificates: [missedCertificate, toRenewedCertificate(otherCertificate)],
+      route: { name, params: { certificateId: missedCertificate.id } },
+    });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  },
+);

@@ -13,7 +13,12 @@ export function buildSharedCertificates(hostCount, fields) {
 }
 
 /** Returns certificate after a check that found a leaf with 90 days left. */
-export function toRenewedCertificate({ id, host, leafName }) {
+export function toRenewedCertificate({
+  id,
+  host,
+  leafName,
+  sha256: previousSha256,
+}) {
   const sha256 = 'renewed-leaf';
   return buildCertificate({
     id,
@@ -21,6 +26,7 @@ export function toRenewedCertificate({ id, host, leafName }) {
     leafName,
     daysLeft: 90,
     sha256,
+    previousSha256,
     addresses: [{ sha256 }],
   });
 }

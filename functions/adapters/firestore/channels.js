@@ -65,7 +65,7 @@ export function createChannelAdapter(firestore) {
     getCertificates: (installationId, certificateIds) =>
       getRecords(getCertificatesRef(firestore, installationId), certificateIds),
 
-    /** Returns the certificates that serve or watch one of sha256s, some of them twice. */
+    /** Returns the certificates that serve or have renewed one of sha256s, some of them twice. */
     async listLeafCertificates(installationId, sha256s) {
       const certificatesRef = getCertificatesRef(firestore, installationId);
       const queries = splitIntoChunks(
@@ -73,7 +73,7 @@ export function createChannelAdapter(firestore) {
         MAX_IN_FILTER_VALUE_COUNT,
       ).flatMap(chunk => [
         certificatesRef.where('sha256', 'in', chunk),
-        certificatesRef.where('renewalWatch.oldSha256', 'in', chunk),
+        certificatesRef.where('previousSha256', 'in', chunk),
       ]);
       const pages = await Promise.all(queries.map(query => query.get()));
       return pages.flatMap(({ docs }) => docs.map(toRecord));

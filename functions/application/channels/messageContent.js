@@ -3,6 +3,7 @@ import {
   filterByChannelScope,
   getItemDueAt,
   isItemSent,
+  omitObsoleteAlerts,
   sortByUrgency,
   sortItemsByUrgency,
 } from '@certleaf/domain';
@@ -12,14 +13,16 @@ import {
  * first. It runs before each attempt, because tags can change between two.
  */
 export function getMessageContent(channel, alertData, settings) {
+  const { events, certificates } = filterByChannelScope(channel, alertData);
   const items = buildAlertItems({
-    ...filterByChannelScope(channel, alertData),
+    events: omitObsoleteAlerts(events, certificates),
+    certificates,
     settings,
   }).filter(item => !isItemSent(channel.sentItems, item));
 
   return {
     items: sortItemsByUrgency(items),
-    events: sortByUrgency(items.flatMap(({ events }) => events)),
+    events: sortByUrgency(items.flatMap(item => item.events)),
   };
 }
 

@@ -5,6 +5,7 @@ import {
 } from '../certificates/readCertificates.js';
 import { commitEvaluation, evaluateProbeResult } from './checkCertificate.js';
 import { probeOnDemand } from './probeCertificate.js';
+import { queueSharedLeafChecks } from './sharedLeafChecks.js';
 
 /** Returns the result of this check, or of one that started later. */
 export async function checkNow(adapters, installationId, { certificateId }) {
@@ -23,6 +24,11 @@ export async function checkNow(adapters, installationId, { certificateId }) {
     loadedCertificate,
     ({ certificate, installation }) =>
       evaluateProbeResult(adapters, installation, certificate, probeResult),
+  );
+  await queueSharedLeafChecks(
+    adapters,
+    [{ ...loadedCertificate, installationId, checkedCertificate }],
+    probeResult.startedAt,
   );
   return checkedCertificate
     ? buildCertificateResponse(adapters, installationId, checkedCertificate)

@@ -77,13 +77,13 @@ function commitFailureHeldSince(adapters, check, failureHeldSince) {
 }
 
 export async function commitProbeResult(adapters, check, probeResult) {
-  const committedCertificate = await commitWhileDue(
+  check.checkedCertificate = await commitWhileDue(
     adapters,
     check,
     ({ certificate, installation }) =>
       evaluateProbeResult(adapters, installation, certificate, probeResult),
   );
-  return committedCertificate ? 'checked' : 'skipped';
+  return check.checkedCertificate ? 'checked' : 'skipped';
 }
 
 /** A certificate that was paused or checked meanwhile is no longer due. */

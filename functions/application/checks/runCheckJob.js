@@ -1,5 +1,6 @@
 import { checkDueCertificates } from './checkDueCertificates.js';
 import { loadDueCertificates } from './loadDueCertificates.js';
+import { queueSharedLeafChecks } from './sharedLeafChecks.js';
 
 /**
  * Checks those of job.certificatePaths that are still due, so running a job
@@ -12,6 +13,7 @@ export async function runCheckJob(adapters, job) {
     await loadDueCertificates(adapters, job.certificatePaths, startedAt),
     startedAt,
   );
+  await queueSharedLeafChecks(adapters, checks, startedAt);
   const getPaths = outcome =>
     checks.filter(check => check.outcome === outcome).map(({ path }) => path);
 

@@ -17,8 +17,11 @@ export function getAlertKey(event) {
 }
 
 function canJoinGroup({ events, certificateIds }, event) {
+  const isInWindow =
+    event.createdAt - events.at(-1).createdAt <= ALERT_GROUP_WINDOW_MS;
+  // A leaf is one renewal, however late it reaches its last host.
   return (
-    event.createdAt - events.at(-1).createdAt <= ALERT_GROUP_WINDOW_MS &&
+    (isInWindow || event.type === 'renewed') &&
     !certificateIds.has(event.certificateId)
   );
 }

@@ -2,18 +2,24 @@ import { groupItems } from '../groupItems.js';
 import { getSharedLeafName } from '../sharedLeaves.js';
 import { groupAlerts } from './alertGroups.js';
 import { indexCertificates, listItemHosts } from './itemHosts.js';
+import { MISSED_RENEWAL_HINT } from './missedRenewals.js';
 import { formatShortEndpoint } from '../input/index.js';
 
-/** A hint can name a host or its addresses, so it needs a majority of events. */
-function getSharedHint(events) {
-  const majorityEvents = groupItems(events, ({ hint }) => hint).find(
-    group => group.length > events.length / 2,
+/** Any other hint can name a host or its addresses, so it needs a majority. */
+function getSharedHint(hosts) {
+  const hints = hosts.flatMap(({ hint }) => hint ?? []);
+  if (hints.includes(MISSED_RENEWAL_HINT)) {
+    return MISSED_RENEWAL_HINT;
+  }
+  const majorityHints = groupItems(hints, String).find(
+    group => group.length > hints.length / 2,
   );
-  return majorityEvents?.[0].hint ?? null;
+  return majorityHints?.[0] ?? null;
 }
 
 function createAlertItem(events, hosts) {
   const isMerged = hosts.length > 1;
+  const leftHosts = hosts.filter(({ isLeft }) => isLeft);
   // After a failed check, a summary says "last known", which is true of that host only.
   const event =
     events.find(({ failureReason }) => failureReason === 'none') ?? events[0];
@@ -23,9 +29,9 @@ function createAlertItem(events, hosts) {
     event,
     isMerged,
     name: isMerged ? getSharedLeafName(hosts) : formatShortEndpoint(event),
-    hint: isMerged ? getSharedHint(events) : event.hint,
+    hint: getSharedHint(leftHosts.length > 0 ? leftHosts : hosts),
     hosts,
-    leftCount: hosts.filter(({ isLeft }) => isLeft).length,
+    leftCount: leftHosts.length,
   };
 }
 
@@ -35,13 +41,13 @@ function createAlertItem(events, hosts) {
  *
  * - id: the id of the oldest event.
  * - events: newest first. event is the one whose type and summary stand for all.
- * - hosts: {certificateId, host, port, connectHost, label, leafName, event,
+ * - hosts: {certificateId, host, port, connectHost, label, leafName, event, hint,
  *   resolution, isLeft}. event is null for a host that has raised none, and
  *   isLeft says that the host still has the problem or the old leaf.
  * - isMerged: whether there are several hosts. name is then that of the leaf.
  */
 export function buildAlertItems({ events, certificates, settings }) {
-  const certificateIndex = indexCertificates(certificates, events);
+  const certificateIndex = indexCertificates(certificates);
   return groupAlerts(events).map(groupEvents =>
     createAlertItem(
       groupEvents,

@@ -2,17 +2,22 @@ import { isLeafServed } from '../diagnosis/index.js';
 import { getAlertType, listReminders } from '../monitoring/index.js';
 import { getLeafKey } from '../sharedLeaves.js';
 import { ALERT_GROUP_WINDOW_MS, isReminder } from './alertGroups.js';
-import {
-  getAlertResolution,
-  isEndpointEdited,
-  isReminderResolved,
-} from './alertResolution.js';
+import { getAlertResolution, isReminderResolved } from './alertResolution.js';
+import { findMissedRenewalIds, MISSED_RENEWAL_HINT } from './missedRenewals.js';
+
+// The alerts whose hosts need nothing but the renewed leaf.
+const RENEWAL_ALERT_TYPES = [
+  'expiryReminder',
+  'expiryDay',
+  'expired',
+  'renewed',
+];
 
 /**
- * Returns {certificateById, certificatesBySha256}. The latter has the Set of
- * certificates that serve a leaf, or had a renewal watch or a reminder for it.
+ * Returns {certificateById, certificatesBySha256, missedRenewalIds}. The second
+ * has the Set of certificates that serve a leaf or have renewed it.
  */
-export function indexCertificates(certificates, events) {
+export function indexCertificates(certificates) {
   const certificateById = new Map();
   const certificatesBySha256 = new Map();
   function addLeaf(sha256, certificate) {
@@ -25,15 +30,13 @@ export function indexCertificates(certificates, events) {
   for (const certificate of certificates) {
     certificateById.set(certificate.id, certificate);
     addLeaf(certificate.sha256, certificate);
-    addLeaf(certificate.renewalWatch.oldSha256, certificate);
+    addLeaf(certificate.previousSha256, certificate);
   }
-  for (const event of events.filter(isReminder)) {
-    const certificate = certificateById.get(event.certificateId);
-    if (certificate && !isEndpointEdited(event, certificate)) {
-      addLeaf(event.sha256, certificate);
-    }
-  }
-  return { certificateById, certificatesBySha256 };
+  return {
+    certificateById,
+    certificatesBySha256,
+    missedRenewalIds: findMissedRenewalIds(certificates),
+  };
 }
 
 /**
@@ -61,6 +64,7 @@ function createHost(certificateId, record, state) {
     label,
     leafName,
     event: null,
+    hint: null,
     resolution: null,
     ...state,
   };
@@ -69,7 +73,12 @@ function createHost(certificateId, record, state) {
 function createEventHost(event, certificate) {
   const resolution = getAlertResolution(event, certificate);
   const isLeft = resolution === null && getAlertType(event).severity !== 'ok';
-  return createHost(event.certificateId, event, { event, resolution, isLeft });
+  return createHost(event.certificateId, event, {
+    event,
+    hint: event.hint,
+    resolution,
+    isLeft,
+  });
 }
 
 /** Returns null for a certificate whose reminder days lack that of reminder. */
@@ -93,15 +102,9 @@ function getRenewalState(renewal, certificate, oldSha256) {
     : null;
 }
 
-/**
- * Returns the hosts of a group of events. A reminder or a renewal also has the
- * other hosts of its old leaf, as of their last check: theirs can be a day later.
- */
-export function listItemHosts(events, certificateIndex, settings) {
+/** Returns the hosts of the old leaf of a reminder or a renewal that raised none of events. */
+function listOtherLeafHosts(events, certificateIndex, settings) {
   const { certificateById, certificatesBySha256 } = certificateIndex;
-  const hosts = events.map(event =>
-    createEventHost(event, certificateById.get(event.certificateId)),
-  );
   const [newestEvent] = events;
   const oldSha256 = getOldLeafSha256(
     newestEvent,
@@ -109,20 +112,44 @@ export function listItemHosts(events, certificateIndex, settings) {
   );
   const eventCertificateIds = new Set(events.map(event => event.certificateId));
 
-  for (const certificate of certificatesBySha256.get(oldSha256) ?? []) {
-    if (
-      eventCertificateIds.has(certificate.id) ||
-      certificate.paused ||
-      certificate.createdAt > newestEvent.createdAt + ALERT_GROUP_WINDOW_MS
-    ) {
-      continue;
-    }
-    const state = isReminder(newestEvent)
-      ? getReminderState(newestEvent, certificate, settings)
-      : getRenewalState(newestEvent, certificate, oldSha256);
-    if (state) {
-      hosts.push(createHost(certificate.id, certificate, state));
-    }
+  return [...(certificatesBySha256.get(oldSha256) ?? [])]
+    .filter(
+      ({ id, paused, createdAt }) =>
+        !eventCertificateIds.has(id) &&
+        !paused &&
+        createdAt <= newestEvent.createdAt + ALERT_GROUP_WINDOW_MS,
+    )
+    .flatMap(certificate => {
+      const state = isReminder(newestEvent)
+        ? getReminderState(newestEvent, certificate, settings)
+        : getRenewalState(newestEvent, certificate, oldSha256);
+      return state ? createHost(certificate.id, certificate, state) : [];
+    });
+}
+
+/**
+ * Returns the hosts of a group of events. A reminder or a renewal also has the
+ * other hosts of its old leaf, as of their last check: theirs can be a day later.
+ * Once no host is left, a reminder has only those that raised it.
+ */
+export function listItemHosts(events, certificateIndex, settings) {
+  const { certificateById, missedRenewalIds } = certificateIndex;
+  const [newestEvent] = events;
+  const eventHosts = events.map(event =>
+    createEventHost(event, certificateById.get(event.certificateId)),
+  );
+  const hosts = [
+    ...eventHosts,
+    ...listOtherLeafHosts(events, certificateIndex, settings),
+  ];
+  if (isReminder(newestEvent) && !hosts.some(({ isLeft }) => isLeft)) {
+    return eventHosts;
   }
-  return hosts;
+  const hasMissedRenewal = ({ certificateId, isLeft }) =>
+    isLeft &&
+    RENEWAL_ALERT_TYPES.includes(newestEvent.type) &&
+    missedRenewalIds.has(certificateId);
+  return hosts.map(host =>
+    hasMissedRenewal(host) ? { ...host, hint: MISSED_RENEWAL_HINT } : host,
+  );
 }

@@ -76,7 +76,7 @@ export function recordProbeResult(certificate, probeResult, nowMs) {
   const servingCertificate = updateCheckState(
     {
       ...snapshotUpdate.certificate,
-      ...getLeafFields(certificate.host, probeResult.firstToExpire),
+      ...getLeafFields(certificate, probeResult.firstToExpire),
       ...getRevocationFields(handshakes),
       lastKnownLeaves,
       addresses: checkedCertificate.addresses.map((entry, index) => ({
@@ -115,10 +115,21 @@ function getLeafName(host, { sans, subjectCN }) {
   return wildcardName ?? subjectCN ?? sans[0] ?? null;
 }
 
-function getLeafFields(host, { served, expiresAt, expiringIntermediate }) {
+function getPreviousSha256({ sha256, previousSha256, notAfter }, served) {
+  if (served.sha256 === sha256) {
+    return previousSha256;
+  }
+  return served.notAfter > notAfter ? sha256 : null;
+}
+
+function getLeafFields(
+  certificate,
+  { served, expiresAt, expiringIntermediate },
+) {
   return {
     sha256: served.sha256,
-    leafName: getLeafName(host, served),
+    previousSha256: getPreviousSha256(certificate, served),
+    leafName: getLeafName(certificate.host, served),
     issuer: served.issuerOrganization ?? served.issuerCN,
     notBefore: served.notBefore,
     notAfter: served.notAfter,

@@ -169,6 +169,8 @@ export const CERTIFICATE_DEFAULTS = {
   notBefore: null,
   // The end of the leaf's validity period.
   notAfter: null,
+  // The sha256 before this one; null unless that leaf expired earlier.
+  previousSha256: null,
   // The earliest notAfter on the path. Days left and reminders count to it.
   expiresAt: null,
   // The name of the issuer that sets expiresAt; null when the leaf sets it.

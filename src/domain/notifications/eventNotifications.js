@@ -7,6 +7,7 @@ import {
   getAlertType,
   isReminder,
   MINUTE_MS,
+  omitObsoleteAlerts,
   sortItemsByUrgency,
   summarizeItems,
 } from '@certleaf/domain';
@@ -49,7 +50,9 @@ export function listNewItems(data, newEvents) {
   if (newEvents.length === 0) {
     return [];
   }
-  const newEventIds = new Set(newEvents.map(({ id }) => id));
+  const newEventIds = new Set(
+    omitObsoleteAlerts(newEvents, data.certificates).map(({ id }) => id),
+  );
   const isNew = ({ id }) => newEventIds.has(id);
 
   return buildAlertItems(data).filter(({ events }) => {

@@ -2,7 +2,6 @@ import {
   formatEndpoint,
   formatItemHostCount,
   getAlertType,
-  ROUTINE_RENEWAL_HINT,
 } from '@certleaf/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -46,10 +45,7 @@ export const AlertRow = memo(function AlertRowContent({
   const detail = isMerged
     ? hostCount.replaceAll(' ', NO_BREAK_SPACE)
     : joinParts([time, event.label]);
-  // The routine advice would repeat under every reminder in the list.
-  const isHintShown =
-    item.hint && !resolutionLabel && item.hint !== ROUTINE_RENEWAL_HINT;
-  const hint = isHintShown ? localizeTimes(item.hint, event.createdAt) : null;
+  const hint = item.hint && localizeTimes(item.hint, event.createdAt);
   const labelParts = isMerged
     ? [name, summary, hostCount]
     : [formatEndpoint(event), event.label, summary];

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 
 import { useCertificateViews } from '../../hooks/data/useCertificateViews.js';
 import { useSettings } from '../../hooks/data/useSettings.js';
+import { omitRedundantHints } from './itemHints.js';
 
 function isUnresolved({ event, leftCount }) {
   return leftCount > 0 && getAlertType(event).severity !== 'ok';
@@ -18,6 +19,8 @@ export function useAlertItems(events, { certificateId, isUnresolvedOnly }) {
       ({ id }) => certificateId === null || id === certificateId,
     );
     const items = buildAlertItems({ events, certificates, settings });
-    return isUnresolvedOnly ? items.filter(isUnresolved) : items;
+    return omitRedundantHints(
+      isUnresolvedOnly ? items.filter(isUnresolved) : items,
+    );
   }, [events, certificateViews, settings, certificateId, isUnresolvedOnly]);
 }

@@ -2,10 +2,12 @@ import { ProblemBanner } from '../../components/certificates/ProblemBanner.js';
 import { AppText } from '../../components/ui/AppText.js';
 import { Banner } from '../../components/ui/Banner.js';
 import { STATUS_APPEARANCES } from '../../domain/certificates/certificateText.js';
+import { useHasMissedRenewal } from '../../hooks/data/useHasMissedRenewal.js';
 import { useSettings } from '../../hooks/data/useSettings.js';
 import { ProblemActions } from './ProblemActions.js';
 import { formatShareText, getLastGoodCheck } from './shareText.js';
 import {
+  applyMissedRenewalHint,
   describeAcceptedFinding,
   describeUnconfirmedFix,
   getStatusText,
@@ -54,7 +56,11 @@ function AcceptedBanner({ certificateView, code }) {
 /** Everything that is wrong with the certificate, worst first, then what is expected. */
 export function StatusBanners({ certificateView, snapshot, nowMs }) {
   const { settings } = useSettings();
-  const problems = listBannerProblems(certificateView, settings, nowMs);
+  const hasMissedRenewal = useHasMissedRenewal(certificateView.id);
+  const ownProblems = listBannerProblems(certificateView, settings, nowMs);
+  const problems = hasMissedRenewal
+    ? applyMissedRenewalHint(ownProblems)
+    : ownProblems;
   const openProblems = problems.filter(({ isAccepted }) => !isAccepted);
   const statusText = getStatusText({
     certificateView,

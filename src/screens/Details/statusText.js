@@ -7,9 +7,13 @@ import {
   isAdviceFinding,
   isAutoRenewEnabled,
   listReminders,
+  MISSED_RENEWAL_HINT,
 } from '@certleaf/domain';
 
-import { formatExpiry } from '../../domain/certificates/certificateText.js';
+import {
+  formatExpiry,
+  isExpiryCode,
+} from '../../domain/certificates/certificateText.js';
 import { formatDay, formatTime } from '../../domain/format.js';
 
 function describeAutomaticRenewal(certificateView, settings, nowMs) {
@@ -42,6 +46,15 @@ export function listBannerProblems(certificateView, settings, nowMs) {
       : null,
   };
   return [renewalProblem, ...problems];
+}
+
+/** Returns problems for a host whose leaf another host has renewed. */
+export function applyMissedRenewalHint(problems) {
+  return problems.map(problem =>
+    isExpiryCode(problem.code)
+      ? { ...problem, hint: MISSED_RENEWAL_HINT }
+      : problem,
+  );
 }
 
 /** Returns the banner's {title, message} for a status that no problem describes, or null. */

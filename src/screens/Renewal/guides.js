@@ -7,14 +7,19 @@ import {
 
 import { isRenewalUndone } from './renewalView.js';
 
-/** Returns [{ code, title, steps, command }]: one guide per problem, or else one for the renewal. */
-export function getGuides(certificateView) {
+/**
+ * Returns [{ code, title, steps, command }]: one guide per problem, or else one
+ * for the renewal. With hasMissedRenewal, an expired leaf needs no second renewal.
+ */
+export function getGuides(certificateView, { hasMissedRenewal = false } = {}) {
   const { renewalWatch } = certificateView;
   const isNewLeafIssued =
+    hasMissedRenewal ||
     isRenewalUndone(certificateView) ||
     (isWatchOpen(renewalWatch) && renewalWatch.startedBy === 'user');
   const problems = describeProblems(certificateView).filter(
-    ({ isAccepted }) => !isAccepted,
+    ({ code, isAccepted }) =>
+      !isAccepted && !(hasMissedRenewal && code === 'expired'),
   );
   const topics = problems.map(({ code, title }) => ({ code, title }));
   const isOutdated = getOutdatedAddresses(certificateView).length > 0;

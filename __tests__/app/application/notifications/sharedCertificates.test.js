@@ -4,7 +4,10 @@ import { handleNotificationPress } from '../../../../src/application/notificatio
 import { syncData } from '../../../../src/application/sync/syncData.js';
 import { createTestServices } from '../../support/createTestServices.js';
 import { buildEvent, NOW_MS } from '../../support/records.js';
-import { buildSharedCertificates } from '../../support/sharedLeaf.js';
+import {
+  buildSharedCertificates,
+  toRenewedCertificate,
+} from '../../support/sharedLeaf.js';
 
 const FAILURE = { type: 'checkFailing', summary: 'Timed out', threshold: null };
 const FIRST_RUN_AT = Date.parse('2027-01-09T18:00:00Z');
@@ -83,6 +86,23 @@ test('the reminder of a host that was added later replaces the notification', as
   expect(systemState.displayed).toMatchObject([
     { body: expect.stringContaining('2 hosts') },
   ]);
+});
+
+test('a reminder that syncs after its renewal is not notified', async () => {
+  const { backend, systemState, syncEvent } = await createFixture([
+    firstCertificate,
+  ]);
+  backend.records.certificates = [
+    {
+      ...toRenewedCertificate(firstCertificate),
+      lastCheckedAt: NOW_MS + HOUR_MS,
+      version: 2,
+    },
+  ];
+
+  await syncEvent(firstCertificate, { createdAt: NOW_MS });
+
+  expect(systemState.displayed).toEqual([]);
 });
 
 test('a failure of one more host is notified again, with that host first', async () => {

@@ -106,7 +106,7 @@ describe('when one of three hosts has renewed their leaf', () => {
   const OLD_LEAF = { sha256: 'a1' };
   const RENEWED_LEAF = {
     sha256: 'b2',
-    renewalWatch: { state: 'confirmed', oldSha256: 'a1' },
+    previousSha256: 'a1',
   };
 
   test('its expiry counts the hosts that are left', () => {

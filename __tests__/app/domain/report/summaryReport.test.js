@@ -116,7 +116,7 @@ test('counts the hosts that a renewal has missed', () => {
   const html = buildSummaryHtml([
     buildCertificate({ host: 'a.acme.test', ...oldLeaf }),
     buildCertificate({ host: 'b.acme.test', ...oldLeaf }),
-    buildCertificate({ renewalWatch: { state: 'confirmed', oldSha256: 'a1' } }),
+    buildCertificate({ previousSha256: 'a1' }),
   ]);
 
   expect(getIssueTitles(html)).toEqual(['*.acme.test · 2 of 3 hosts left']);

@@ -135,7 +135,7 @@ describe('the current entry', () => {
       buildCertificate(oldLeaf),
       buildCertificate(oldLeaf),
       buildCertificate({
-        renewalWatch: { state: 'confirmed', oldSha256: 'a1' },
+        previousSha256: 'a1',
       }),
     ]);
 

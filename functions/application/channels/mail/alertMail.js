@@ -59,7 +59,7 @@ function listHostLines(item) {
         message: formatEndpoint(host),
         label: host.label,
       });
-      const ownHint = host.event?.hint !== item.hint && host.event?.hint;
+      const ownHint = host.hint !== item.hint && host.hint;
       const note =
         isRenewal && host.isLeft
           ? 'had the old certificate at its last check'
