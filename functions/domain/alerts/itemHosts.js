@@ -114,10 +114,11 @@ function listOtherLeafHosts(events, certificateIndex, settings) {
 
   return [...(certificatesBySha256.get(oldSha256) ?? [])]
     .filter(
-      ({ id, paused, createdAt }) =>
+      ({ id, paused, createdAt, endpointChangedAt }) =>
         !eventCertificateIds.has(id) &&
         !paused &&
-        createdAt <= newestEvent.createdAt + ALERT_GROUP_WINDOW_MS,
+        (endpointChangedAt ?? createdAt) <=
+          newestEvent.createdAt + ALERT_GROUP_WINDOW_MS,
     )
     .flatMap(certificate => {
       const state = isReminder(newestEvent)

@@ -59,13 +59,6 @@ function selectEventsToNotify(localStore, unseenEvents, deviceId) {
   );
 }
 
-/** Returns whether the user has accepted the problem, or edited the endpoint, of every host. */
-function isItemDismissed({ hosts }) {
-  return hosts.every(({ resolution }) =>
-    ['accepted', 'edited'].includes(resolution),
-  );
-}
-
 async function displayItems(notifications, items) {
   for (const notification of buildItemNotifications(items)) {
     await notifications.displayNotification(notification);
@@ -111,10 +104,7 @@ export async function notifyNewEvents(services, isGranted) {
   const events = isGranted
     ? selectEventsToNotify(localStore, unseenEvents, deviceId)
     : [];
-  const items = listNewItems(data, events).filter(
-    item => !isItemDismissed(item),
-  );
-  await displayItems(notifications, items);
+  await displayItems(notifications, listNewItems(data, events));
   // Saved last: after a crash the same id replaces the displayed notification.
   const isSaved = await saveSeenEvents(localStore, data);
   if (!isSaved && events.length > 0) {

@@ -50,16 +50,21 @@ export function listNewItems(data, newEvents) {
   if (newEvents.length === 0) {
     return [];
   }
-  const newEventIds = new Set(
+  const newEventIds = new Set(newEvents.map(({ id }) => id));
+  const isNew = ({ id }) => newEventIds.has(id);
+  const currentEventIds = new Set(
     omitObsoleteAlerts(newEvents, data.certificates).map(({ id }) => id),
   );
-  const isNew = ({ id }) => newEventIds.has(id);
 
-  return buildAlertItems(data).filter(({ events }) => {
+  return buildAlertItems(data).filter(({ events, leftCount }) => {
     const earlierEvent = events.find(event => !isNew(event));
+    // An obsolete reminder still announces the other hosts of its leaf.
+    const isWorthNotifying = event =>
+      currentEventIds.has(event.id) || (isReminder(event) && leftCount > 0);
     return events.some(
       event =>
         isNew(event) &&
+        isWorthNotifying(event) &&
         !isHostAnnounced(event, earlierEvent, data.certificates),
     );
   });

@@ -85,3 +85,13 @@ test('a renewal that reaches its hosts days apart is one item', () => {
 
   assert.equal(items.filter(({ event }) => event.type === 'renewed').length, 1);
 });
+
+test('a reminder omits an endpoint that was edited to its leaf days later', () => {
+  const remindedMonitor = runHost('a', 10, 0);
+  const editedMonitor = runHost('b', 1, 0);
+  editedMonitor.certificate.endpointChangedAt = remindedMonitor.nowMs;
+
+  const [item] = listItems([remindedMonitor, editedMonitor]);
+
+  assert.equal(item.hosts.length, 1);
+});
