@@ -114,6 +114,5 @@ export async function pullChanges(services) {
     await dismissDeletionNotice(services);
   } else if (isInstallationReplaced(data, changes.installation)) {
     await showDeletionNotice(services);
-    await services.notifications.cancelDisplayedNotifications();
   }
 }

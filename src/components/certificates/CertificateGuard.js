@@ -25,7 +25,7 @@ function MissingCertificate() {
         <EmptyState
           icon="shield-off-outline"
           title="No longer in your list"
-          message="This certificate was deleted."
+          message="This certificate was deleted, or moved to another phone."
         >
           <Button
             label="Show my certificates"

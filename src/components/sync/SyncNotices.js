@@ -1,6 +1,7 @@
 import { useRecoilValue } from 'recoil';
 
 import {
+  DELETION_NOTICE,
   DELETION_NOTICE_KEY,
   dismissDeletionNotice,
   dismissRejectedEdit,
@@ -43,8 +44,7 @@ export function SyncNotices() {
         <Banner
           tone="neutral"
           icon="cellphone-off"
-          title="Your setup was moved or deleted"
-          message="Its recovery code was entered on another phone, or its cloud data was deleted. This phone gets no more alerts for it."
+          {...DELETION_NOTICE}
           onDismiss={() => dismissDeletionNotice(services)}
         />
       )}
