@@ -56,7 +56,14 @@ function formatDueTime(checkAt, nowMs) {
  */
 export function getReminderSchedule(certificateView, settings, nowMs) {
   const reminders = getReminders(certificateView, settings);
-  const forecast = forecastReminders(certificateView, settings);
+  const { paused } = certificateView;
+  // A resume checks at once, and sends the reminder that fell due meanwhile.
+  const forecast = forecastReminders(
+    paused
+      ? { ...certificateView, paused: false, nextCheckAt: nowMs }
+      : certificateView,
+    settings,
+  );
   const sentReminders = certificateView.remindedDaysLeft.map(daysLeft =>
     reminders.findLast(({ threshold }) => daysLeft <= threshold),
   );
@@ -65,6 +72,13 @@ export function getReminderSchedule(certificateView, settings, nowMs) {
     const { threshold, dueAt } = reminder;
     const { checkAt } =
       forecast.find(entry => entry.threshold === threshold) ?? {};
+    if (checkAt && paused) {
+      return {
+        icon: 'bell-off-outline',
+        stateText: 'Paused',
+        isUpcoming: false,
+      };
+    }
     if (checkAt || !dueAt) {
       const stateText = checkAt ? formatDueTime(checkAt, nowMs) : null;
       return { icon: 'bell-outline', stateText, isUpcoming: true };
@@ -79,8 +93,11 @@ export function getReminderSchedule(certificateView, settings, nowMs) {
     if (dueAt <= nowMs) {
       return { icon: 'history', stateText: 'Passed', isUpcoming: false };
     }
-    const stateText = certificateView.paused ? 'Paused' : 'Skipped';
-    return { icon: 'bell-off-outline', stateText, isUpcoming: false };
+    return {
+      icon: 'bell-off-outline',
+      stateText: 'Skipped',
+      isUpcoming: false,
+    };
   }
 
   return reminders.map(reminder => ({

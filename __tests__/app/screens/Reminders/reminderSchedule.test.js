@@ -20,9 +20,9 @@ test.each([
     ['Passed', 'Sent'],
   ],
   [
-    'nothing is due while paused',
-    { reminderDays: [45, 30], paused: true },
-    ['Passed', 'Paused'],
+    'the days that a resume would send are paused',
+    { reminderDays: [60, 45, 30], paused: true },
+    ['Passed', 'Paused', 'Paused'],
   ],
 ])('%s', (_behavior, fields, expected) => {
   const certificateView = buildCertificateView({
