@@ -1,7 +1,12 @@
 import { formatUtcDateTime } from '../../text.js';
 import { formatOutdatedAddresses } from '../addresses.js';
 import { COMMANDS } from '../commands.js';
-import { INSTALL_STEP, RENEW_STEP, REPLACE_CHAIN_STEPS } from './steps.js';
+import {
+  INSTALL_STEP,
+  RENEW_STEP,
+  RENEWAL_STEPS,
+  REPLACE_CHAIN_STEPS,
+} from './steps.js';
 
 function getDeploymentSteps(context) {
   const addressList = formatOutdatedAddresses(context);
@@ -112,7 +117,7 @@ export const RENEWAL_GUIDES = {
     getSteps: context =>
       formatOutdatedAddresses(context)
         ? getDeploymentSteps(context)
-        : [RENEW_STEP, INSTALL_STEP],
+        : RENEWAL_STEPS,
     command: COMMANDS.dates,
   },
   renewalStalled: { getSteps: getDeploymentSteps, command: COMMANDS.dates },

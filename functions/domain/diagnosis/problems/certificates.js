@@ -4,7 +4,7 @@ import {
   INSTALL_CHAIN_STEP,
   INSTALL_STEP,
   RELOAD_STEP,
-  RENEW_STEP,
+  RENEWAL_STEPS,
   REPLACE_CHAIN_STEPS,
 } from './steps.js';
 
@@ -19,11 +19,7 @@ export const CERTIFICATE_PROBLEMS = {
     title: 'Certificate expired',
     getHint: () =>
       'Visitors see a security warning, so renew the certificate and reload the server.',
-    getSteps: () => [
-      RENEW_STEP,
-      INSTALL_STEP,
-      'If it should have renewed by itself, look in the renewal log for a failed HTTP or DNS challenge.',
-    ],
+    getSteps: () => RENEWAL_STEPS,
     command: COMMANDS.dates,
   },
   selfSigned: {

@@ -13,3 +13,8 @@ export const REPLACE_CHAIN_STEPS = [
   INSTALL_CHAIN_STEP,
   RELOAD_STEP,
 ];
+export const RENEWAL_STEPS = [
+  RENEW_STEP,
+  INSTALL_STEP,
+  'If it should have renewed by itself, look in the renewal log for a failed HTTP or DNS challenge.',
+];
