@@ -23,6 +23,12 @@ function buildIncidentFields(fields) {
 test.each([
   ['an alert whose incidents are closed', 'resolved', INVALID, {}],
   [
+    'an alert whose finding is no longer accepted',
+    null,
+    INVALID,
+    { findings: ['selfSigned'] },
+  ],
+  [
     'an alert with one open incident',
     null,
     INVALID,

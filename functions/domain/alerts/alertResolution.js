@@ -19,6 +19,15 @@ export function isReminderResolved(event, certificate) {
     : !isLeafServed(event.sha256, certificate);
 }
 
+/** An incident also ends when its finding is accepted, which the user can take back. */
+function isFindingPresent(event, { sha256, findings }) {
+  return (
+    event.type === 'invalid' &&
+    event.sha256 === sha256 &&
+    findings.some(code => event.incidentCodes.includes(code))
+  );
+}
+
 function isAlertResolved(event, certificate) {
   if (event.type === 'renewalStalled') {
     return certificate.renewalLog.some(
@@ -30,7 +39,10 @@ function isAlertResolved(event, certificate) {
     return false;
   }
   if (isIncidentAlert(event)) {
-    return !hasOpenIncident(event, certificate);
+    return (
+      !hasOpenIncident(event, certificate) &&
+      !isFindingPresent(event, certificate)
+    );
   }
   return isReminder(event) && isReminderResolved(event, certificate);
 }
