@@ -109,12 +109,15 @@ test('a chain item opens its own details', async () => {
   expect(screen.getByLabelText('Issuer: CN=Example Root')).toBeOnTheScreen();
 });
 
-test('an automatic renewal gives the date from which it is late', async () => {
-  await renderDetails({ settings: { autoRenewEnabled: true } });
+test('an automatic renewal gives the date of the check that would find it late', async () => {
+  await renderDetails({
+    certificate: { nextCheckAt: Date.parse('2027-01-10T00:00:00Z') },
+    settings: { autoRenewEnabled: true },
+  });
 
   expect(
     screen.getByText(
-      'Renews automatically. You’ll hear if it hasn’t by Feb 16.',
+      'Renews automatically. You’ll hear if it hasn’t by Feb 17.',
     ),
   ).toBeOnTheScreen();
 });

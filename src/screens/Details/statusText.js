@@ -1,6 +1,7 @@
 import {
   DAY_MS,
   describeProblems,
+  forecastReminders,
   getFaults,
   getProblemShortTitle,
   getRenewalHint,
@@ -21,7 +22,9 @@ function describeAutomaticRenewal(certificateView, settings, nowMs) {
   if (!reminder) {
     return 'Renews automatically. Reminders are off.';
   }
-  const { dueAt } = reminder;
+  // The check that raises the reminder, as on the Reminders screen.
+  const dueAt =
+    forecastReminders(certificateView, settings)[0]?.checkAt ?? reminder.dueAt;
   const time = dueAt - nowMs < DAY_MS ? `${formatTime(dueAt)} ` : '';
   return `Renews automatically. You’ll hear if it hasn’t by ${time}${formatDay(dueAt, nowMs)}.`;
 }
