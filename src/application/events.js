@@ -11,15 +11,19 @@ export function filterEvents(events, certificateId) {
 }
 
 /** Removes each displayed {notificationId, certificateId} that isMatch accepts. */
-async function cancelNotifications({ crashReporter, notifications }, isMatch) {
+export async function cancelNotifications(
+  { crashReporter, notifications },
+  isMatch,
+) {
   try {
     const displayedNotifications =
       await notifications.getDisplayedNotifications();
-    await notifications.cancelDisplayedNotifications(
-      displayedNotifications
-        .filter(isMatch)
-        .map(({ notificationId }) => notificationId),
-    );
+    const notificationIds = displayedNotifications
+      .filter(isMatch)
+      .map(({ notificationId }) => notificationId);
+    if (notificationIds.length > 0) {
+      await notifications.cancelDisplayedNotifications(notificationIds);
+    }
   } catch (error) {
     crashReporter.reportError(error);
   }

@@ -1,13 +1,31 @@
-import { isImportInProgress } from '../../domain/notifications/eventNotifications.js';
+import { buildAlertItems } from '@certleaf/domain';
+import once from 'lodash/once.js';
+
+import {
+  isImportInProgress,
+  isNotificationResolved,
+} from '../../domain/notifications/eventNotifications.js';
 import { getUnreadCount } from '../../domain/sync/unreadCount.js';
+import { cancelNotifications } from '../events.js';
 import { notifyLostPurchases } from '../purchases/notifyLostPurchases.js';
 import { notifyNewEvents } from './notifyNewEvents.js';
 import { recordFiredTriggers, scheduleReminders } from './scheduleReminders.js';
 import { refreshPermissionStatus } from './systemStatus.js';
 
+function cancelResolvedNotifications(services) {
+  // Most syncs find no notification displayed, and need no items.
+  const getItems = once(() =>
+    buildAlertItems(services.localStore.getOptimisticData()),
+  );
+  return cancelNotifications(services, ({ notificationId }) =>
+    isNotificationResolved(getItems(), notificationId),
+  );
+}
+
 /**
- * Notifies the events that are new, reschedules the local reminders and sets
- * the badge. It is idempotent, but calls must not overlap.
+ * Removes the resolved notifications, notifies the events that are new,
+ * reschedules the local reminders and sets the badge. It is idempotent, but
+ * calls must not overlap.
  */
 export async function updateNotifications(services) {
   const { clock, localStore, notifications } = services;
@@ -18,6 +36,7 @@ export async function updateNotifications(services) {
     return;
   }
   await recordFiredTriggers(services, scheduledIds);
+  await cancelResolvedNotifications(services);
   // The events of an import arrive over several syncs, and share one summary.
   if (!isImportInProgress(certificates, clock.getNowMs())) {
     await notifyNewEvents(services, isGranted);

@@ -75,6 +75,15 @@ export function listOutdatedNotificationIds(items) {
   return items.flatMap(({ events }) => events.slice(1).map(({ id }) => id));
 }
 
+/** Returns whether notificationId is that of an item whose every host needs no more action. */
+export function isNotificationResolved(items, notificationId) {
+  return items.some(
+    ({ events, hosts }) =>
+      events.some(({ id }) => id === notificationId) &&
+      hosts.every(({ resolution }) => resolution !== null),
+  );
+}
+
 function isSilentItem({ event }) {
   return getAlertType(event).isSilent === true;
 }

@@ -22,6 +22,15 @@ const staggeredCertificates = buildSharedCertificates(4, { daysLeft: 33 }).map(
   }),
 );
 
+/** Returns certificate after a check, an hour after NOW_MS, that found it renewed. */
+function renewCertificate(certificate) {
+  return {
+    ...toRenewedCertificate(certificate),
+    lastCheckedAt: NOW_MS + HOUR_MS,
+    version: 2,
+  };
+}
+
 async function createFixture(certificates) {
   const { services, backend } = await createTestServices({
     certificates,
@@ -99,15 +108,31 @@ test.each([
       ...leftCertificates,
     ]);
     backend.records.certificates = [
-      {
-        ...toRenewedCertificate(firstCertificate),
-        lastCheckedAt: NOW_MS + HOUR_MS,
-        version: 2,
-      },
+      renewCertificate(firstCertificate),
       ...leftCertificates,
     ];
 
     await syncEvent(firstCertificate, { createdAt: NOW_MS });
+
+    expect(systemState.displayed).toHaveLength(expectedCount);
+  },
+);
+
+test.each([
+  [1, 1],
+  [2, 0],
+])(
+  'after %i of 2 hosts have renewed, %i reminders stay displayed',
+  async (renewedCount, expectedCount) => {
+    const certificates = [firstCertificate, secondCertificate];
+    const { backend, services, systemState, syncEvent } =
+      await createFixture(certificates);
+    await syncEvent(firstCertificate, { createdAt: NOW_MS });
+    backend.records.certificates = certificates.map((certificate, index) =>
+      index < renewedCount ? renewCertificate(certificate) : certificate,
+    );
+
+    await syncData(services);
 
     expect(systemState.displayed).toHaveLength(expectedCount);
   },
