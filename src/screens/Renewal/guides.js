@@ -9,7 +9,8 @@ import { isRenewalUndone } from './renewalView.js';
 
 /**
  * Returns [{ code, title, steps, command }]: one guide per problem, or else one
- * for the renewal. With hasMissedRenewal, an expired leaf needs no second renewal.
+ * for the renewal. An expired leaf that another host (hasMissedRenewal) or
+ * address has renewed gets only the guide to installing its successor.
  */
 export function getGuides(certificateView, { hasMissedRenewal = false } = {}) {
   const { renewalWatch } = certificateView;
@@ -17,12 +18,13 @@ export function getGuides(certificateView, { hasMissedRenewal = false } = {}) {
     hasMissedRenewal ||
     isRenewalUndone(certificateView) ||
     (isWatchOpen(renewalWatch) && renewalWatch.startedBy === 'user');
+  const isOutdated = getOutdatedAddresses(certificateView).length > 0;
+  const isRenewedElsewhere = hasMissedRenewal || isOutdated;
   const problems = describeProblems(certificateView).filter(
     ({ code, isAccepted }) =>
-      !isAccepted && !(hasMissedRenewal && code === 'expired'),
+      !isAccepted && !(isRenewedElsewhere && code === 'expired'),
   );
   const topics = problems.map(({ code, title }) => ({ code, title }));
-  const isOutdated = getOutdatedAddresses(certificateView).length > 0;
   const isRenewalExplained = problems.some(
     ({ code, severity }) =>
       severity === 'danger' ||

@@ -1,7 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { formatOutdatedAddresses, isPrimarySnapshot } from '@certleaf/domain';
+import {
+  describeProblems,
+  formatOutdatedAddresses,
+  isPrimarySnapshot,
+} from '@certleaf/domain';
 
 import { createLeaf } from '../../support/probeResults.js';
 import { runCheckSequence } from './support/monitor.js';
@@ -129,4 +133,15 @@ test('16 addresses with their own leaves write each snapshot once', () => {
   );
 
   assert.equal(runCheckSequence([leaves, leaves]).snapshots.length, 16);
+});
+
+test('an expired leaf that another address has renewed only needs replacing', () => {
+  const monitor = runCheckSequence([[OLD, OLD]]);
+
+  monitor.runDays(42, OLD, NEW);
+
+  assert.match(
+    describeProblems(monitor.certificate)[0].hint,
+    /install the new certificate .* only 203\.0\.113\.10/,
+  );
 });

@@ -2,20 +2,12 @@ import { formatUtcDateTime } from '../../text.js';
 import { formatOutdatedAddresses } from '../addresses.js';
 import { COMMANDS } from '../commands.js';
 import {
+  getDeploymentSteps,
+  getRenewalSteps,
   INSTALL_STEP,
   RENEW_STEP,
-  RENEWAL_STEPS,
   REPLACE_CHAIN_STEPS,
 } from './steps.js';
-
-function getDeploymentSteps(context) {
-  const addressList = formatOutdatedAddresses(context);
-  return [
-    `Reload the server${addressList && ` on ${addressList}`}.`,
-    'Check that it points at the renewed file.',
-    'If a load balancer or CDN is in front of it, install the certificate there too.',
-  ];
-}
 
 function getCaaFix({ missingRecord, unknownTag }) {
   return missingRecord
@@ -114,10 +106,7 @@ export const ADVICE_PROBLEMS = {
 /** Troubleshooting guides for the states of a renewal watch. */
 export const RENEWAL_GUIDES = {
   renewalDue: {
-    getSteps: context =>
-      formatOutdatedAddresses(context)
-        ? getDeploymentSteps(context)
-        : RENEWAL_STEPS,
+    getSteps: getRenewalSteps,
     command: COMMANDS.dates,
   },
   renewalStalled: { getSteps: getDeploymentSteps, command: COMMANDS.dates },

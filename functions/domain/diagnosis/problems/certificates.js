@@ -1,10 +1,11 @@
 import { isIpAddress } from '../../input/index.js';
+import { formatOutdatedAddresses } from '../addresses.js';
 import { COMMANDS } from '../commands.js';
 import {
+  getRenewalSteps,
   INSTALL_CHAIN_STEP,
   INSTALL_STEP,
   RELOAD_STEP,
-  RENEWAL_STEPS,
   REPLACE_CHAIN_STEPS,
 } from './steps.js';
 
@@ -17,9 +18,9 @@ export const CERTIFICATE_PROBLEMS = {
   expired: {
     shortTitle: 'Expired',
     title: 'Certificate expired',
-    getHint: () =>
-      'Visitors see a security warning, so renew the certificate and reload the server.',
-    getSteps: () => RENEWAL_STEPS,
+    getHint: context =>
+      `Visitors see a security warning, so ${formatOutdatedAddresses(context) ? 'install the new' : 'renew the'} certificate and reload the server.`,
+    getSteps: getRenewalSteps,
     command: COMMANDS.dates,
   },
   selfSigned: {

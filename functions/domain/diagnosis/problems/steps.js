@@ -1,3 +1,5 @@
+import { formatOutdatedAddresses } from '../addresses.js';
+
 export const RELOAD_STEP = 'Reload the server so that it reads the new files.';
 export const RENEW_STEP =
   'Renew the certificate with your provider. With Certbot, run “sudo certbot renew”.';
@@ -13,8 +15,24 @@ export const REPLACE_CHAIN_STEPS = [
   INSTALL_CHAIN_STEP,
   RELOAD_STEP,
 ];
-export const RENEWAL_STEPS = [
+const RENEWAL_STEPS = [
   RENEW_STEP,
   INSTALL_STEP,
   'If it should have renewed by itself, look in the renewal log for a failed HTTP or DNS challenge.',
 ];
+
+export function getDeploymentSteps(context) {
+  const addressList = formatOutdatedAddresses(context);
+  return [
+    `Reload the server${addressList && ` on ${addressList}`}.`,
+    'Check that it points at the renewed file.',
+    'If a load balancer or CDN is in front of it, install the certificate there too.',
+  ];
+}
+
+/** A leaf that another address has already renewed only needs replacing. */
+export function getRenewalSteps(context) {
+  return formatOutdatedAddresses(context)
+    ? getDeploymentSteps(context)
+    : RENEWAL_STEPS;
+}
