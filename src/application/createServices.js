@@ -1,7 +1,7 @@
 import { ApiError } from '../domain/errors/ApiError.js';
 import { createTaskQueue } from './createTaskQueue.js';
 import { createLocalStore } from './localStore/createLocalStore.js';
-import { markPressedRemindersRead } from './notifications/notificationPresses.js';
+import { markSeenRemindersRead } from './notifications/notificationPresses.js';
 import { subscribeToPushGateway } from './notifications/subscribeToPushGateway.js';
 import { subscribeToSuccessfulSyncs } from './sync/syncData.js';
 
@@ -37,9 +37,7 @@ export function createServices(adapters) {
   };
   subscribeToPushGateway(services);
   subscribeToSuccessfulSyncs(services, () =>
-    markPressedRemindersRead(services).catch(
-      adapters.crashReporter.reportError,
-    ),
+    markSeenRemindersRead(services).catch(adapters.crashReporter.reportError),
   );
   return services;
 }

@@ -1,6 +1,7 @@
 import { LIMITS } from '@certleaf/domain';
 
 import { mergeEvents } from '../domain/sync/mergeRecords.js';
+import { cancelNotifications } from './notifications/cancelNotifications.js';
 import { queueEdit } from './sync/queueEdit.js';
 
 /** Returns the events of one certificate, or all when certificateId is null. */
@@ -8,25 +9,6 @@ export function filterEvents(events, certificateId) {
   return certificateId
     ? events.filter(event => event.certificateId === certificateId)
     : events;
-}
-
-/** Removes each displayed {notificationId, certificateId} that isMatch accepts. */
-export async function cancelNotifications(
-  { crashReporter, notifications },
-  isMatch,
-) {
-  try {
-    const displayedNotifications =
-      await notifications.getDisplayedNotifications();
-    const notificationIds = displayedNotifications
-      .filter(isMatch)
-      .map(({ notificationId }) => notificationId);
-    if (notificationIds.length > 0) {
-      await notifications.cancelDisplayedNotifications(notificationIds);
-    }
-  } catch (error) {
-    crashReporter.reportError(error);
-  }
 }
 
 /** Marks the loaded events among eventIds read, and removes their notifications. */

@@ -1,5 +1,6 @@
-import { groupAlerts } from '@certleaf/domain';
+import { groupAlerts, isReminder } from '@certleaf/domain';
 
+import { listAnnouncedReminders } from '../../domain/notifications/eventNotifications.js';
 import { isInactivityNotification } from '../../domain/notifications/inactivityTrigger.js';
 import {
   getReminderKey,
@@ -46,26 +47,33 @@ function getExpandedKey(localStore, notificationId) {
 }
 
 /**
- * Marks the events of the pressed local reminders read. Call it after each sync
- * too: such an event usually arrives after the press.
+ * Marks the reminders read that the user has seen before they were raised: in a
+ * pressed local reminder, or in the merged reminder of another host. Call it
+ * after each sync too.
  */
-export async function markPressedRemindersRead(services) {
+export async function markSeenRemindersRead(services) {
   const { localStore } = services;
+  const data = localStore.getOptimisticData();
+  const unreadReminders = data.events.filter(
+    event => !event.read && isReminder(event),
+  );
+  if (unreadReminders.length === 0) {
+    return;
+  }
   const pressedIds = getCachedList(localStore, PRESSED_IDS_KEY);
   const pressedKeys = collectReminderKeys(
     listTriggers(localStore).filter(trigger =>
       pressedIds.includes(getTriggerId(trigger)),
     ),
   );
-  if (pressedKeys.size > 0) {
-    const eventIds = localStore
-      .getOptimisticData()
-      .events.filter(
-        event => !event.read && pressedKeys.has(getReminderKey(event)),
-      )
-      .map(({ id }) => id);
-    await markEventsRead(services, eventIds);
-  }
+  const seenReminders = [
+    ...unreadReminders.filter(event => pressedKeys.has(getReminderKey(event))),
+    ...listAnnouncedReminders(data),
+  ];
+  await markEventsRead(
+    services,
+    seenReminders.map(({ id }) => id),
+  );
 }
 
 function getTarget({ certificates }, { notificationId, certificateId }) {
@@ -108,5 +116,5 @@ export async function handleNotificationPress(services, press, openTarget) {
       : target,
   );
   await markEventsRead(services, listItemEventIds(data, notificationId));
-  await markPressedRemindersRead(services);
+  await markSeenRemindersRead(services);
 }

@@ -6,8 +6,8 @@ import {
   isNotificationResolved,
 } from '../../domain/notifications/eventNotifications.js';
 import { getUnreadCount } from '../../domain/sync/unreadCount.js';
-import { cancelNotifications } from '../events.js';
 import { notifyLostPurchases } from '../purchases/notifyLostPurchases.js';
+import { cancelNotifications } from './cancelNotifications.js';
 import { notifyNewEvents } from './notifyNewEvents.js';
 import { recordFiredTriggers, scheduleReminders } from './scheduleReminders.js';
 import { refreshPermissionStatus } from './systemStatus.js';

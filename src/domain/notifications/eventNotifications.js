@@ -5,6 +5,7 @@ import {
   formatItemTitle,
   formatShortEndpoint,
   getAlertType,
+  groupAlerts,
   isReminder,
   MINUTE_MS,
   omitObsoleteAlerts,
@@ -42,6 +43,21 @@ function isHostAnnounced(event, earlierEvent, certificates) {
       certificate.endpointChangedAt ?? 0,
       ...certificate.replacementTimes,
     ) <= earlierEvent.createdAt
+  );
+}
+
+/** Returns the unread reminders whose hosts an earlier, read reminder already counted. */
+export function listAnnouncedReminders({ events, certificates }) {
+  return groupAlerts(events.filter(isReminder)).flatMap(itemEvents =>
+    itemEvents.filter(
+      (event, index) =>
+        !event.read &&
+        isHostAnnounced(
+          event,
+          itemEvents.slice(index).find(({ read }) => read),
+          certificates,
+        ),
+    ),
   );
 }
 

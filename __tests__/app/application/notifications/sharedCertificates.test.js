@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, RUN_INTERVAL_MS } from '@certleaf/domain';
 
+import { markEventsRead } from '../../../../src/application/events.js';
 import { handleNotificationPress } from '../../../../src/application/notifications/notificationPresses.js';
 import { syncData } from '../../../../src/application/sync/syncData.js';
 import { createTestServices } from '../../support/createTestServices.js';
@@ -78,6 +79,18 @@ test('the reminder of another host adds no notification or badge count', async (
   await syncEvent(secondCertificate);
 
   expect(systemState).toMatchObject({ displayed: [], badgeCount: 1 });
+});
+
+test('a read reminder stays read when another host raises it', async () => {
+  const { services, systemState, syncEvent } =
+    await createFixture(expiringCertificates);
+  await syncEvent(firstCertificate);
+  await markEventsRead(services, [systemState.displayed[0].id]);
+
+  await syncEvent(secondCertificate);
+  await syncData(services);
+
+  expect(systemState.badgeCount).toBe(0);
 });
 
 test('the reminder of a host that was added later replaces the notification', async () => {
