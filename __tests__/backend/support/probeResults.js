@@ -70,7 +70,7 @@ function createHandshake(address, leaf, nowMs) {
     expiresAt: Math.min(notAfter, intermediate.notAfter),
     expiringIntermediate:
       intermediate.notAfter < notAfter ? intermediate.name : null,
-    served: {
+    servedLeaf: {
       sha256,
       notBefore,
       notAfter,

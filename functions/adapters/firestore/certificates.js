@@ -6,6 +6,7 @@ import {
   toMicros,
 } from './cursors.js';
 import {
+  buildInQueries,
   getExistingDocuments,
   getInstallationId,
   readEachDocument,
@@ -26,7 +27,6 @@ import {
 
 // A decoded response takes far more memory than the records in it.
 const READ_CHUNK_SIZE = 100;
-const MAX_IN_FILTER_SIZE = 30;
 
 /** updateTime is the precondition that commitCheckResult takes. */
 function toCertificateDocument(document) {
@@ -109,17 +109,11 @@ export function createCertificateAdapter(firestore) {
     },
 
     async deleteSnapshotsAndEvents(installationId, certificateIds) {
-      const collections = [
+      const queries = [
         getEventsRef(firestore, installationId),
         getSnapshotsRef(firestore, installationId),
-      ];
-      const queries = splitIntoChunks(
-        certificateIds,
-        MAX_IN_FILTER_SIZE,
-      ).flatMap(ids =>
-        collections.map(collection =>
-          collection.where('certificateId', 'in', ids),
-        ),
+      ].flatMap(collectionRef =>
+        buildInQueries(collectionRef, 'certificateId', certificateIds),
       );
       await Promise.all(queries.map(deleteMatches));
     },

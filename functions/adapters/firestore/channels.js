@@ -1,8 +1,8 @@
 import { decodeCursor, encodeCursor, getNewestFirstPage } from './cursors.js';
 import {
+  buildInQueries,
   getExistingDocuments,
   getInstallationId,
-  splitIntoChunks,
   toRecord,
 } from './documents.js';
 import {
@@ -13,7 +13,6 @@ import {
 } from './references.js';
 
 const DELIVERY_PAGE_SIZE = 25;
-const MAX_IN_FILTER_VALUE_COUNT = 30;
 
 function toRecordWithInstallationId(document) {
   return { ...toRecord(document), installationId: getInstallationId(document) };
@@ -68,13 +67,9 @@ export function createChannelAdapter(firestore) {
     /** Returns the certificates that serve or have renewed one of sha256s, some of them twice. */
     async listLeafCertificates(installationId, sha256s) {
       const certificatesRef = getCertificatesRef(firestore, installationId);
-      const queries = splitIntoChunks(
-        sha256s,
-        MAX_IN_FILTER_VALUE_COUNT,
-      ).flatMap(chunk => [
-        certificatesRef.where('sha256', 'in', chunk),
-        certificatesRef.where('previousSha256', 'in', chunk),
-      ]);
+      const queries = ['sha256', 'previousSha256'].flatMap(fieldName =>
+        buildInQueries(certificatesRef, fieldName, sha256s),
+      );
       const pages = await Promise.all(queries.map(query => query.get()));
       return pages.flatMap(({ docs }) => docs.map(toRecord));
     },

@@ -11,6 +11,8 @@ import {
 import { isTombstone } from './tombstones.js';
 import { getTransfer } from './transferMarkers.js';
 
+const MAX_IN_FILTER_VALUE_COUNT = 30;
+
 const READER_BY_COLLECTION_ID = {
   certificates: readCertificate,
   channels: readChannel,
@@ -83,5 +85,12 @@ export function splitIntoChunks(items, chunkSize) {
   return Array.from(
     { length: Math.ceil(items.length / chunkSize) },
     (_, index) => items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
+/** Returns the queries that together match each of values in fieldName. */
+export function buildInQueries(collectionRef, fieldName, values) {
+  return splitIntoChunks(values, MAX_IN_FILTER_VALUE_COUNT).map(chunk =>
+    collectionRef.where(fieldName, 'in', chunk),
   );
 }

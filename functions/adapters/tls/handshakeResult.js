@@ -41,7 +41,7 @@ export function createHandshakeResult(address, peer, lookups) {
     notRevokedAsOf,
     provenFindings,
     crlUrls: getCrlUrls(leaf),
-    served: {
+    servedLeaf: {
       ...getCommonFields(leaf),
       issuerCN: leaf.issuerCN,
       issuerOrganization: leaf.issuerOrganization,

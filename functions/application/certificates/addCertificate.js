@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createCertificate } from '@certleaf/domain';
 
-import { evaluateProbeResult } from '../checks/checkCertificate.js';
+import { evaluateProbeResult } from '../checks/commitEvaluation.js';
 import { buildInstallation } from '../installations/installationRecord.js';
 import {
   createInstallationNotFoundError,

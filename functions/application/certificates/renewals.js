@@ -4,8 +4,8 @@ import {
   startRenewalWatch,
 } from '@certleaf/domain';
 
-import { commitEvaluation } from '../checks/checkCertificate.js';
 import { checkNow } from '../checks/checkNow.js';
+import { commitEvaluation } from '../checks/commitEvaluation.js';
 import { createCertificateNotFoundError } from '../requestErrors.js';
 import {
   buildCertificateResponse,

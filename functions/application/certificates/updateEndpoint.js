@@ -1,6 +1,6 @@
 import { replaceEndpoint } from '@certleaf/domain';
 
-import { evaluateProbeResult } from '../checks/checkCertificate.js';
+import { evaluateProbeResult } from '../checks/commitEvaluation.js';
 import { createCertificateNotFoundError } from '../requestErrors.js';
 import {
   createDuplicateError,

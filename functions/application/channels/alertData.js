@@ -1,31 +1,13 @@
-import {
-  getOldLeafSha256,
-  isEndpointEdited,
-  listDistinct,
-} from '@certleaf/domain';
+import { getOldLeafSha256, listDistinct } from '@certleaf/domain';
 
-function indexById(certificates) {
-  return new Map(
-    certificates.map(certificate => [certificate.id, certificate]),
-  );
-}
-
-/**
- * Returns the stored {events} of eventIds, and their {certificates} as they are
- * now. It omits an event about an endpoint that its certificate no longer has,
- * to which the certificate's tags do not apply.
- */
+/** Returns the stored {events} of eventIds, and their {certificates} as they are now. */
 export async function loadEventRecords({ channels }, installationId, eventIds) {
   const events = await channels.getEvents(installationId, eventIds);
   const certificates = await channels.getCertificates(
     installationId,
     listDistinct(events, 'certificateId'),
   );
-  const certificateById = indexById(certificates);
-  const isObsolete = event =>
-    certificateById.has(event.certificateId) &&
-    isEndpointEdited(event, certificateById.get(event.certificateId));
-  return { events: events.filter(event => !isObsolete(event)), certificates };
+  return { events, certificates };
 }
 
 /** Like loadEventRecords, plus the other hosts of each expiring or renewed leaf. */
@@ -35,7 +17,9 @@ async function loadAlertData(adapters, installationId, eventIds) {
     installationId,
     eventIds,
   );
-  const certificateById = indexById(certificates);
+  const certificateById = new Map(
+    certificates.map(certificate => [certificate.id, certificate]),
+  );
   const oldSha256s = new Set(
     events.flatMap(
       event =>

@@ -7,11 +7,8 @@ import {
 } from '@certleaf/domain';
 
 import { writeDeliveryResult } from './deliveryResult.js';
-import {
-  getMessageContent,
-  getMessageDueAt,
-  holdMessage,
-} from './messageContent.js';
+import { getMessageDueAt, holdMessage } from './heldMessages.js';
+import { getMessageContent } from './messageContent.js';
 import { sendMessage } from './sendMessage.js';
 
 /** Longer than any attempt. After a crash, the message is due when it expires. */

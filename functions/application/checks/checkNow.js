@@ -3,7 +3,7 @@ import {
   getCertificate,
   loadCertificate,
 } from '../certificates/readCertificates.js';
-import { commitEvaluation, evaluateProbeResult } from './checkCertificate.js';
+import { commitEvaluation, evaluateProbeResult } from './commitEvaluation.js';
 import { probeOnDemand } from './probeCertificate.js';
 import { queueSharedLeafChecks } from './sharedLeafChecks.js';
 

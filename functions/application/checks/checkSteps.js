@@ -9,7 +9,7 @@ import {
   updateCheckState,
 } from '@certleaf/domain';
 
-import { commitEvaluation, evaluateProbeResult } from './checkCertificate.js';
+import { commitEvaluation, evaluateProbeResult } from './commitEvaluation.js';
 import { isDue } from './loadDueCertificates.js';
 import { probeCertificate } from './probeCertificate.js';
 
@@ -88,7 +88,7 @@ export async function commitProbeResult(adapters, check, probeResult) {
 
 /** A certificate that was paused or checked meanwhile is no longer due. */
 function commitWhileDue(adapters, check, evaluate) {
-  return commitEvaluation(adapters, check, document =>
-    isDue(document.certificate, check.jobStartedAt) ? evaluate(document) : null,
+  return commitEvaluation(adapters, check, records =>
+    isDue(records.certificate, check.jobStartedAt) ? evaluate(records) : null,
   );
 }

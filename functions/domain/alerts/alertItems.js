@@ -1,9 +1,9 @@
 import { groupItems } from '../groupItems.js';
+import { formatShortEndpoint } from '../input/index.js';
 import { getSharedLeafName } from '../sharedLeaves.js';
 import { groupAlerts } from './alertGroups.js';
 import { indexCertificates, listItemHosts } from './itemHosts.js';
 import { MISSED_RENEWAL_HINT } from './missedRenewals.js';
-import { formatShortEndpoint } from '../input/index.js';
 
 /** Any other hint can name a host or its addresses, so it needs a majority. */
 function getSharedHint(hosts) {

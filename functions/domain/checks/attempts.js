@@ -10,20 +10,22 @@ function listByAddress(entries, address) {
 }
 
 /** Returns whether DNS or any address failed in probeResult. */
-export function hasAnyFailure({ served, handshakes }) {
-  return served === null || handshakes.some(entry => entry.served === null);
+export function hasAnyFailure({ servedLeaf, handshakes }) {
+  return (
+    servedLeaf === null || handshakes.some(entry => entry.servedLeaf === null)
+  );
 }
 
 /** Returns whether probeResult fails, and the last check did not in that way. */
-export function isNewFailure(certificate, { served, failureReason }) {
-  return served === null && failureReason !== certificate.failureReason;
+export function isNewFailure(certificate, { servedLeaf, failureReason }) {
+  return servedLeaf === null && failureReason !== certificate.failureReason;
 }
 
 /** Returns whether an address that served two certificates now serves one. */
 export function hasLostKeyType(certificate, { handshakes }) {
   return handshakes.some(
-    ({ address, served }) =>
-      served !== null &&
+    ({ address, servedLeaf }) =>
+      servedLeaf !== null &&
       listByAddress(handshakes, address).length === 1 &&
       hasSecondKeyType(certificate, address),
   );
@@ -31,15 +33,15 @@ export function hasLostKeyType(certificate, { handshakes }) {
 
 function hasNewAddressFailure(certificate, { handshakes }) {
   return handshakes.some(
-    ({ address, served }) =>
-      served === null &&
+    ({ address, servedLeaf }) =>
+      servedLeaf === null &&
       listByAddress(certificate.addresses, address)[0]?.sha256 !== null,
   );
 }
 
 /** Returns whether a job probes certificate again before it records probeResult. */
 export function needsSecondAttempt(certificate, probeResult) {
-  if (probeResult.served === null) {
+  if (probeResult.servedLeaf === null) {
     return isNewFailure(certificate, probeResult);
   }
   return (
@@ -51,10 +53,10 @@ export function needsSecondAttempt(certificate, probeResult) {
 
 /** Returns one ProbeResult, with the better attempt on each address. */
 export function mergeAttempts(firstResult, secondResult) {
-  if (firstResult.served === null) {
+  if (firstResult.servedLeaf === null) {
     return secondResult;
   }
-  if (secondResult.served === null) {
+  if (secondResult.servedLeaf === null) {
     return firstResult;
   }
   // The second DNS answer can lack an address on which the first found a fault.
@@ -73,7 +75,7 @@ export function mergeAttempts(firstResult, secondResult) {
       ? firstHandshakes
       : secondHandshakes;
   });
-  const { failureReason, findings, findingDetails, served, firstToExpire } =
+  const { failureReason, findings, findingDetails, servedLeaf, firstToExpire } =
     combineHandshakes(handshakes);
   return {
     ...secondResult,
@@ -81,7 +83,7 @@ export function mergeAttempts(firstResult, secondResult) {
     findings,
     findingDetails,
     handshakes,
-    served,
+    servedLeaf,
     firstToExpire,
     uncheckedAddresses: secondResult.uncheckedAddresses.filter(
       address => !addresses.includes(address),

@@ -14,10 +14,10 @@ export function createFailureResult(failureReason, findings = []) {
     failureReason,
     findings,
     findingDetails: {},
-    // One result per address and key type. served is null in a failed one.
+    // One result per address and key type. servedLeaf is null in a failed one.
     handshakes: [],
-    // The served field of the worst handshake.
-    served: null,
+    // The servedLeaf of the worst handshake.
+    servedLeaf: null,
     // The handshake whose certificate expires first.
     firstToExpire: null,
     uncheckedAddresses: [],
@@ -36,13 +36,13 @@ export function createFailureResult(failureReason, findings = []) {
 }
 
 export function createFailedHandshake(address, failureReason, findings = []) {
-  return { address, failureReason, findings, served: null };
+  return { address, failureReason, findings, servedLeaf: null };
 }
 
 /** Returns the handshakes that obtained a certificate, worst first apart from acceptedFindings. */
 export function listSuccessfulHandshakes(handshakes, acceptedFindings = []) {
   return handshakes
-    .filter(({ served }) => served !== null)
+    .filter(({ servedLeaf }) => servedLeaf !== null)
     .sort((left, right) => compareSeverity(left, right, acceptedFindings));
 }
 
@@ -76,14 +76,16 @@ export function combineHandshakes(handshakes) {
         .reverse(),
     ),
     handshakes,
-    served: successfulHandshakes[0].served,
+    servedLeaf: successfulHandshakes[0].servedLeaf,
     firstToExpire: [...successfulHandshakes].sort(compareExpiry)[0],
   };
 }
 
 /** An RSA and an ECDSA leaf that one address serves together do not differ. */
 function doAddressesDiffer(handshakes) {
-  const leafCount = new Set(handshakes.map(({ served }) => served.sha256)).size;
+  const leafCount = new Set(
+    handshakes.map(({ servedLeaf }) => servedLeaf.sha256),
+  ).size;
   const countLeaves = address =>
     handshakes.filter(other => other.address === address).length;
   return handshakes.every(({ address }) => countLeaves(address) < leafCount);
@@ -103,8 +105,8 @@ function compareExpiry(left, right) {
   return (
     isExpired(right) - isExpired(left) ||
     left.expiresAt - right.expiresAt ||
-    left.served.notAfter - right.served.notAfter ||
-    left.served.sha256.localeCompare(right.served.sha256)
+    left.servedLeaf.notAfter - right.servedLeaf.notAfter ||
+    left.servedLeaf.sha256.localeCompare(right.servedLeaf.sha256)
   );
 }
 

@@ -45,7 +45,7 @@ export function acceptCorrectedFindings(certificate, { handshakes }) {
     .flatMap(code => getAffectedEntries(code, certificate))
     .map(({ sha256 }) => sha256);
   const correctedFindings = handshakes
-    .filter(({ served }) => guessedSha256s.includes(served?.sha256))
+    .filter(({ servedLeaf }) => guessedSha256s.includes(servedLeaf?.sha256))
     .flatMap(handshake => handshake.findings)
     .filter(code => isMissingIssuerFinding(code) && !findings.includes(code));
   return {

@@ -32,8 +32,8 @@ function shareAddress(leaf, otherLeaf) {
 
 /** Returns the knownLeaves entry of the leaf that all of handshakes obtained. */
 function createKnownLeaf(handshakes, previousLeaves) {
-  const [{ served, crlUrls }] = handshakes;
-  const { sha256, notAfter, keyAlgorithm } = served;
+  const [{ servedLeaf, crlUrls }] = handshakes;
+  const { sha256, notAfter, keyAlgorithm } = servedLeaf;
   const addresses = listDistinct(handshakes, 'address');
   const replacedLeaves = previousLeaves.filter(
     leaf =>
@@ -54,10 +54,10 @@ function createKnownLeaf(handshakes, previousLeaves) {
     ),
     // The prober reuses these fields instead of decoding the leaf again.
     keyAlgorithm,
-    keyCurve: served.keyCurve,
-    keyBits: served.keyBits,
-    publicKeySha256: served.publicKeySha256,
-    signatureAlgorithm: served.signatureAlgorithm,
+    keyCurve: servedLeaf.keyCurve,
+    keyBits: servedLeaf.keyBits,
+    publicKeySha256: servedLeaf.publicKeySha256,
+    signatureAlgorithm: servedLeaf.signatureAlgorithm,
     crlUrls,
   };
 }
@@ -83,11 +83,13 @@ export function getNextKnownLeaves({
   handshakes,
   lastKnownLeaves,
 }) {
-  const servedLeaves = handshakes.map(({ served }) => served);
+  const servedLeaves = handshakes.map(({ servedLeaf }) => servedLeaf);
   return listDistinct([...servedLeaves, ...lastKnownLeaves], 'sha256').map(
     sha256 => {
       const hasLeaf = leaf => leaf.sha256 === sha256;
-      const leafHandshakes = handshakes.filter(({ served }) => hasLeaf(served));
+      const leafHandshakes = handshakes.filter(({ servedLeaf }) =>
+        hasLeaf(servedLeaf),
+      );
       const leaf =
         leafHandshakes.length > 0
           ? createKnownLeaf(leafHandshakes, previousLeaves)

@@ -25,7 +25,7 @@ import { recordSnapshots } from './snapshots.js';
  * snapshots to write. A failed check keeps the fields of the last known leaf.
  */
 export function recordProbeResult(certificate, probeResult, nowMs) {
-  const hasFailed = probeResult.served === null;
+  const hasFailed = probeResult.servedLeaf === null;
   const checkedCertificate = applyAcceptedFindings({
     ...updateCheckState(removeAcceptedIncidents(certificate), {
       probeStartedAt: probeResult.startedAt,
@@ -97,14 +97,14 @@ export function recordProbeResult(certificate, probeResult, nowMs) {
   };
 }
 
-function createAddressEntry({ address, failureReason, findings, served }) {
+function createAddressEntry({ address, failureReason, findings, servedLeaf }) {
   return {
     address,
-    keyType: served?.keyAlgorithm ?? null,
+    keyType: servedLeaf?.keyAlgorithm ?? null,
     failureReason,
     findings,
-    sha256: served?.sha256 ?? null,
-    notAfter: served?.notAfter ?? null,
+    sha256: servedLeaf?.sha256 ?? null,
+    notAfter: servedLeaf?.notAfter ?? null,
     snapshotId: null,
     isOutdated: false,
   };
@@ -115,31 +115,31 @@ function getLeafName(host, { sans, subjectCN }) {
   return wildcardName ?? subjectCN ?? sans[0] ?? null;
 }
 
-function getPreviousSha256({ sha256, previousSha256, notAfter }, served) {
-  if (served.sha256 === sha256) {
+function getPreviousSha256({ sha256, previousSha256, notAfter }, servedLeaf) {
+  if (servedLeaf.sha256 === sha256) {
     return previousSha256;
   }
-  return served.notAfter > notAfter ? sha256 : null;
+  return servedLeaf.notAfter > notAfter ? sha256 : null;
 }
 
 function getLeafFields(
   certificate,
-  { served, expiresAt, expiringIntermediate },
+  { servedLeaf, expiresAt, expiringIntermediate },
 ) {
   return {
-    sha256: served.sha256,
-    previousSha256: getPreviousSha256(certificate, served),
-    leafName: getLeafName(certificate.host, served),
-    issuer: served.issuerOrganization ?? served.issuerCN,
-    notBefore: served.notBefore,
-    notAfter: served.notAfter,
+    sha256: servedLeaf.sha256,
+    previousSha256: getPreviousSha256(certificate, servedLeaf),
+    leafName: getLeafName(certificate.host, servedLeaf),
+    issuer: servedLeaf.issuerOrganization ?? servedLeaf.issuerCN,
+    notBefore: servedLeaf.notBefore,
+    notAfter: servedLeaf.notAfter,
     expiresAt,
     expiringIntermediate,
-    keyAlgorithm: served.keyAlgorithm,
-    keyCurve: served.keyCurve,
-    keyBits: served.keyBits,
-    publicKeySha256: served.publicKeySha256,
-    signatureAlgorithm: served.signatureAlgorithm,
+    keyAlgorithm: servedLeaf.keyAlgorithm,
+    keyCurve: servedLeaf.keyCurve,
+    keyBits: servedLeaf.keyBits,
+    publicKeySha256: servedLeaf.publicKeySha256,
+    signatureAlgorithm: servedLeaf.signatureAlgorithm,
   };
 }
 

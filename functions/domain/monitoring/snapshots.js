@@ -22,34 +22,34 @@ function getSnapshotDigest({ tlsVersion, cipher, chain, findingDetails }) {
 /** Returns one {id, digest, served} per handshake; equal ones share an id. */
 function identifySnapshots(certificateId, handshakes) {
   const digestsByLeaf = new Map();
-  return handshakes.map(({ served }) => {
-    const digest = getSnapshotDigest(served);
-    const digests = digestsByLeaf.get(served.sha256) ?? new Set();
-    digestsByLeaf.set(served.sha256, digests.add(digest));
+  return handshakes.map(({ servedLeaf }) => {
+    const digest = getSnapshotDigest(servedLeaf);
+    const digests = digestsByLeaf.get(servedLeaf.sha256) ?? new Set();
+    digestsByLeaf.set(servedLeaf.sha256, digests.add(digest));
     const variantIndex = [...digests].indexOf(digest);
     return {
-      id: getSnapshotId(certificateId, served.sha256, variantIndex),
+      id: getSnapshotId(certificateId, servedLeaf.sha256, variantIndex),
       digest,
-      served,
+      servedLeaf,
     };
   });
 }
 
 /** Returns the next storedSnapshots entry, and the snapshot unless it is current. */
 function updateSnapshot(
-  { id, digest, served },
+  { id, digest, servedLeaf },
   { certificate, getReplacedSha256s, nowMs },
 ) {
   const storedEntry = certificate.checkState.storedSnapshots.find(
     entry => entry.id === id,
   );
-  const unusedCertificates = served.unusedCertificates ?? [];
+  const unusedCertificates = servedLeaf.unusedCertificates ?? [];
   const unusedDigest = unusedCertificates
     .map(({ sha256 }) => sha256.slice(0, 16))
     .join();
   // unusedCertificates is null when the check did not read them.
   const areUnusedCurrent =
-    served.unusedCertificates === null ||
+    servedLeaf.unusedCertificates === null ||
     storedEntry?.unusedDigest === unusedDigest;
   const { firstSeenAt, replacedSha256s: storedSha256s = null } =
     storedEntry ?? {
@@ -59,7 +59,7 @@ function updateSnapshot(
   // A leaf that appeared beside another one can replace it later.
   const replacedSha256s =
     storedSha256s?.length === 0
-      ? getReplacedSha256s(served.sha256)
+      ? getReplacedSha256s(servedLeaf.sha256)
       : storedSha256s;
   if (
     storedEntry?.digest === digest &&
@@ -72,7 +72,7 @@ function updateSnapshot(
   return {
     entry: { id, digest, unusedDigest, firstSeenAt, replacedSha256s },
     snapshot: createRecord(SNAPSHOT_DEFAULTS, {
-      ...served,
+      ...servedLeaf,
       id,
       certificateId: certificate.id,
       checkedAt: nowMs,

@@ -44,7 +44,7 @@ test('a watch starts by itself at the largest reminder day', async () => {
   const { state, startedBy, oldSha256 } = await getWatch(client);
   assert.deepEqual(
     [state, startedBy, oldSha256],
-    ['watching', 'automatic', OLD_RESULT.served.sha256],
+    ['watching', 'automatic', OLD_RESULT.servedLeaf.sha256],
   );
 });
 
@@ -89,7 +89,7 @@ test('recheckRenewal confirms a watch and returns the new snapshot', async () =>
   );
 
   assert.equal(certificate.renewalWatch.state, 'confirmed');
-  assert.equal(snapshot.sha256, NEW_RESULT.served.sha256);
+  assert.equal(snapshot.sha256, NEW_RESULT.servedLeaf.sha256);
 });
 
 test('a stalled watch can still be confirmed', async () => {
@@ -144,6 +144,6 @@ test('listSnapshots returns each served leaf once, the newest first', async () =
 
   assert.deepEqual(
     snapshots.map(({ sha256 }) => sha256),
-    [NEW_RESULT.served.sha256, OLD_RESULT.served.sha256],
+    [NEW_RESULT.servedLeaf.sha256, OLD_RESULT.servedLeaf.sha256],
   );
 });

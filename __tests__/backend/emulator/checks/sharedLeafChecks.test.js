@@ -76,5 +76,5 @@ test('Check now returns its result when the other hosts cannot be listed', async
 
   const { certificate } = await checkHost();
 
-  assert.equal(certificate.sha256, createServedResult(89).served.sha256);
+  assert.equal(certificate.sha256, createServedResult(89).servedLeaf.sha256);
 });

@@ -55,7 +55,7 @@ for (const [position, connectionHandlers] of [
       status: 'expiring',
       findings: ['addressCertificateMismatch'],
     });
-    assert.equal(probeResult.served.sha256, oldChain[0].sha256);
+    assert.equal(probeResult.servedLeaf.sha256, oldChain[0].sha256);
   });
 }
 

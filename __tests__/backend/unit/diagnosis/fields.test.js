@@ -22,9 +22,9 @@ import {
 test('a check reads every field of the leaf and the connection', async t => {
   const x509 = new X509Certificate(leaf.pem);
 
-  const { served } = await probeChain(t, validChain);
+  const { servedLeaf } = await probeChain(t, validChain);
 
-  const { chain, ...fields } = served;
+  const { chain, ...fields } = servedLeaf;
   assert.deepEqual(fields, {
     subject: 'CN=www.example.com',
     subjectCN: 'www.example.com',
@@ -51,10 +51,10 @@ test('a check reads every field of the leaf and the connection', async t => {
 });
 
 test('the chain names each item with its role and issuer', async t => {
-  const { served } = await probeChain(t, validChain);
+  const { servedLeaf } = await probeChain(t, validChain);
 
   assert.deepEqual(
-    served.chain.map(item => [item.role, item.name, item.issuerName]),
+    servedLeaf.chain.map(item => [item.role, item.name, item.issuerName]),
     [
       ['leaf', HOST, 'Intermediate'],
       ['intermediate', 'Intermediate', 'Root'],
@@ -86,7 +86,8 @@ for (const [key, hash, expected] of [
 
     const probeResult = await probeChain(t, chain);
 
-    const { keyAlgorithm, keyBits, signatureAlgorithm } = probeResult.served;
+    const { keyAlgorithm, keyBits, signatureAlgorithm } =
+      probeResult.servedLeaf;
     assertOk(probeResult);
     assert.deepEqual([keyAlgorithm, keyBits, signatureAlgorithm], expected);
   });
@@ -129,13 +130,13 @@ for (const [description, subject, expected] of [
       createChain([intermediate], { subject }),
     );
 
-    const { served } = probeResult;
+    const { servedLeaf } = probeResult;
     assertOk(probeResult);
     assert.deepEqual(
       {
-        subject: served.subject,
-        subjectCN: served.subjectCN,
-        name: served.chain[0].name,
+        subject: servedLeaf.subject,
+        subjectCN: servedLeaf.subjectCN,
+        name: servedLeaf.chain[0].name,
       },
       expected,
     );
@@ -149,10 +150,13 @@ test('email and URI names are listed apart from the host names', async t => {
     { uniformResourceIdentifier: 'spiffe://example.com/a,b' },
   ];
 
-  const { served } = await probeChain(t, createChain([intermediate], { sans }));
+  const { servedLeaf } = await probeChain(
+    t,
+    createChain([intermediate], { sans }),
+  );
 
   assert.deepEqual(
-    [served.sans, served.emailSans, served.uriSans],
+    [servedLeaf.sans, servedLeaf.emailSans, servedLeaf.uriSans],
     [[HOST], ['ops@example.com'], ['spiffe://example.com/a,b']],
   );
 });
@@ -167,7 +171,7 @@ test('a leaf with 1,000 SANs is ok and lists them all', async t => {
   const probeResult = await probeChain(t, chain, { host: sans.at(-1) });
 
   assertOk(probeResult);
-  assert.deepEqual(probeResult.served.sans, sans);
+  assert.deepEqual(probeResult.servedLeaf.sans, sans);
 });
 
 /** Checks firstChain, then secondChain with the record of the first check. */
@@ -189,8 +193,8 @@ test('an unchanged certificate gives the same result again', async t => {
     validChain,
   );
 
-  assert.deepEqual(secondResult.served, {
-    ...firstResult.served,
+  assert.deepEqual(secondResult.servedLeaf, {
+    ...firstResult.servedLeaf,
     unusedCertificates: null,
   });
 });
@@ -203,8 +207,8 @@ test('the second check reports a replaced certificate', async t => {
     intermediate,
   ]);
 
-  assert.equal(secondResult.served.sha256, newLeaf.sha256);
-  assert.equal(secondResult.served.keyAlgorithm, 'Ed25519');
+  assert.equal(secondResult.servedLeaf.sha256, newLeaf.sha256);
+  assert.equal(secondResult.servedLeaf.keyAlgorithm, 'Ed25519');
 });
 
 test('the second check reports a chain that broke under the same leaf', async t => {

@@ -41,7 +41,7 @@ for (const [version, findings] of [
     const probeResult = await probeVersion(t);
 
     assertOk(probeResult, findings);
-    assert.equal(probeResult.served.tlsVersion, version);
+    assert.equal(probeResult.servedLeaf.tlsVersion, version);
   });
 
   test(`a ${version} server that requires a client certificate is read`, async t => {
@@ -51,7 +51,7 @@ for (const [version, findings] of [
     });
 
     assertOk(probeResult, [...findings, 'clientCertificateRequired']);
-    assert.equal(probeResult.served.sha256, leaf.sha256);
+    assert.equal(probeResult.servedLeaf.sha256, leaf.sha256);
   });
 
   test(`an optional client certificate on ${version} is no finding`, async t => {

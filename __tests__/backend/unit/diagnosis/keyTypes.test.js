@@ -56,7 +56,7 @@ test('two valid certificates are ok and have an entry each', async t => {
 
   assertOk(probeResult);
   assert.deepEqual(
-    probeResult.handshakes.map(({ served }) => served.keyAlgorithm),
+    probeResult.handshakes.map(({ servedLeaf }) => servedLeaf.keyAlgorithm),
     ['ECDSA', 'RSA'],
   );
 });

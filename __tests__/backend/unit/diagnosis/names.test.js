@@ -74,9 +74,12 @@ for (const [description, host, sans] of [
 test('SANs with special characters keep their text', async t => {
   const sans = [HOST, 'a, b', '"quoted"', 'back\\slash', "<b>it's</b>"];
 
-  const { served } = await probeChain(t, createChain([intermediate], { sans }));
+  const { servedLeaf } = await probeChain(
+    t,
+    createChain([intermediate], { sans }),
+  );
 
-  assert.deepEqual(served.sans, sans);
+  assert.deepEqual(servedLeaf.sans, sans);
 });
 
 test('a server that selects by SNI serves the certificate of the host', async t => {

@@ -153,9 +153,12 @@ test('a served private root has the role anchor and the finding', async t => {
   const privateRoot = createAuthority();
   const issuer = createIntermediate({ issuer: privateRoot });
 
-  const { served } = await probeChain(t, createChain([issuer, privateRoot]));
+  const { servedLeaf } = await probeChain(
+    t,
+    createChain([issuer, privateRoot]),
+  );
 
-  const { role, findings } = served.chain.at(-1);
+  const { role, findings } = servedLeaf.chain.at(-1);
   assert.deepEqual([role, findings], ['anchor', ['unknownRoot']]);
 });
 

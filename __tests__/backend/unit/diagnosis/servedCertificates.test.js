@@ -35,10 +35,10 @@ for (const [description, chain] of [
   ['an incomplete chain', [leaf, unusedAuthority]],
 ]) {
   test(`a certificate beside ${description} is listed as unused`, async t => {
-    const { served } = await probeChain(t, chain);
+    const { servedLeaf } = await probeChain(t, chain);
 
     assert.deepEqual(
-      served.unusedCertificates.map(item => item.name),
+      servedLeaf.unusedCertificates.map(item => item.name),
       ['Extra'],
     );
   });
@@ -92,7 +92,7 @@ describe('past maxLeakedByteCount', () => {
     const probeResult = await probeChain(t, chain, options);
 
     assertOk(probeResult);
-    assert.equal(probeResult.served.unusedCertificates[0].name, 'Extra');
+    assert.equal(probeResult.servedLeaf.unusedCertificates[0].name, 'Extra');
   });
 
   test('more chains than one child process takes are all judged', async t => {

@@ -101,11 +101,11 @@ test('a scenario sets dates relative to its nowMs', async () => {
   const nowMs = getTimeInDays(400);
   setStandInHost(HOST, { nowMs, daysLeft: 5, lifetimeDays: 45 });
 
-  const { served, findings } = await probeHost(HOST, { nowMs });
+  const { servedLeaf, findings } = await probeHost(HOST, { nowMs });
 
   assert.deepEqual(findings, []);
-  assert.equal(getDaysLeft(served.notAfter, nowMs), 5);
-  assert.equal(served.notAfter - served.notBefore, 45 * DAY_MS);
+  assert.equal(getDaysLeft(servedLeaf.notAfter, nowMs), 5);
+  assert.equal(servedLeaf.notAfter - servedLeaf.notBefore, 45 * DAY_MS);
 });
 
 test('a host serves the same certificate after a failure', async () => {

@@ -136,10 +136,10 @@ test('each chain item carries the findings that it causes', async t => {
   const issuer = createIntermediate({ hash: 'sha1' });
   const chain = createChain([issuer], { sans: ['other.example.net'] });
 
-  const { served } = await probeChain(t, chain);
+  const { servedLeaf } = await probeChain(t, chain);
 
   assert.deepEqual(
-    served.chain.map(item => item.findings),
+    servedLeaf.chain.map(item => item.findings),
     [['hostnameMismatch'], ['weakSignature'], []],
   );
 });

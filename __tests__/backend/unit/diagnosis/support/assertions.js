@@ -61,7 +61,7 @@ export function assertFailure(probeResult, failureReason, findings = []) {
 
 export function assertPath(probeResult, expectedCertificates) {
   assert.deepEqual(
-    probeResult.served.chain.map(item => item.sha256),
+    probeResult.servedLeaf.chain.map(item => item.sha256),
     expectedCertificates.map(certificate => certificate.sha256),
   );
 }

@@ -27,17 +27,17 @@ export function evaluateProbeResult(
  */
 export async function commitEvaluation(adapters, loadedCertificate, evaluate) {
   const { endpointChangedAt } = loadedCertificate.certificate;
-  let document = loadedCertificate;
+  let records = loadedCertificate;
   while (
-    document &&
-    document.certificate.endpointChangedAt === endpointChangedAt
+    records &&
+    records.certificate.endpointChangedAt === endpointChangedAt
   ) {
-    const { certificate, installation, updateTime } = document;
-    const checkResult = evaluate(document);
+    const { certificate, installation, updateTime } = records;
+    const checkResult = evaluate(records);
     if (!checkResult) {
       return null;
     }
-    const isReloaded = document !== loadedCertificate;
+    const isReloaded = records !== loadedCertificate;
     if (isReloaded || checkResult.events.length === 0) {
       const committedCertificate =
         await adapters.certificates.commitCheckResult(
@@ -49,7 +49,7 @@ export async function commitEvaluation(adapters, loadedCertificate, evaluate) {
         return committedCertificate;
       }
     }
-    document = await findCertificate(adapters, installation.id, certificate.id);
+    records = await findCertificate(adapters, installation.id, certificate.id);
   }
   return null;
 }
