@@ -39,7 +39,6 @@ export function CertificateRow({
   const { fontScale } = useWindowDimensions();
   const isNarrow = useIsNarrow();
   const isInline = fontScale <= MAX_INLINE_FONT_SCALE;
-  const { host, port, connectHost } = certificateView;
   const { text, icon, iconTone } = getRowCaption(certificateView, {
     settings,
     nowMs,
@@ -49,7 +48,7 @@ export function CertificateRow({
   return (
     <ListRow
       leading={<DaysRing certificateView={certificateView} nowMs={nowMs} />}
-      title={<EndpointText host={host} port={port} connectHost={connectHost} />}
+      title={<EndpointText endpoint={certificateView} />}
       accessibilityLabel={getAccessibilityLabel(certificateView, text)}
       {...rowProps}
     >

@@ -11,9 +11,7 @@ import { useLineLength } from '../../hooks/ui/useLineLength.js';
  * inside of an AppText without numberOfLines, or as a ListRow's title.
  */
 export function EndpointText({
-  host,
-  port = DEFAULT_PORT,
-  connectHost = null,
+  endpoint: { host, port = DEFAULT_PORT, connectHost = null },
   isDefaultPortHidden = false,
 }) {
   const { color } = useTheme().tones.muted;

@@ -21,8 +21,7 @@ const KEPT_SUFFIX_LENGTH = 30;
  */
 export function ImportRow({ row, overLimitCount }) {
   const navigation = useNavigation();
-  const { host, port, connectHost, input, outcome, unreadPort, omittedTags } =
-    row;
+  const { host, input, outcome, unreadPort, omittedTags } = row;
   const isOverLimit = outcome === 'slotLimit' && overLimitCount > 0;
 
   function openStore() {
@@ -33,7 +32,7 @@ export function ImportRow({ row, overLimitCount }) {
     <ListRow
       title={
         host ? (
-          <EndpointText host={host} port={port} connectHost={connectHost} />
+          <EndpointText endpoint={row} />
         ) : (
           <WrappableText>
             {truncateText(input, MAX_INPUT_LENGTH, KEPT_SUFFIX_LENGTH)}

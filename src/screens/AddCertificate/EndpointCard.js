@@ -33,7 +33,9 @@ export function EndpointCard({ form, isPreviewShown, autoFocus }) {
         <FieldMessage isValid>
           Will watch{' '}
           <AppText variant="caption" style={styles.endpoint}>
-            <EndpointText host={endpoint.host} port={endpoint.port} />
+            <EndpointText
+              endpoint={{ host: endpoint.host, port: endpoint.port }}
+            />
           </AppText>
         </FieldMessage>
       )}

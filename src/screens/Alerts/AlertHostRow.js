@@ -43,12 +43,7 @@ export const AlertHostRow = memo(function AlertHostRowContent({
       }
       title={
         <AppText>
-          <EndpointText
-            host={host.host}
-            port={host.port}
-            connectHost={host.connectHost}
-            isDefaultPortHidden
-          />
+          <EndpointText endpoint={host} isDefaultPortHidden />
         </AppText>
       }
       subtitle={joinParts(parts)}

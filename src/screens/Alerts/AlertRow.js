@@ -59,14 +59,9 @@ export const AlertRow = memo(function AlertRowContent({
       }
       title={
         isMerged ? (
-          <EndpointText host={name} isDefaultPortHidden />
+          <EndpointText endpoint={{ host: name }} isDefaultPortHidden />
         ) : (
-          <EndpointText
-            host={event.host}
-            port={event.port}
-            connectHost={event.connectHost}
-            isDefaultPortHidden
-          />
+          <EndpointText endpoint={event} isDefaultPortHidden />
         )
       }
       subtitle={

@@ -44,13 +44,7 @@ function CertificateOption({ certificateView, isSelected, onSelect }) {
   return (
     <OptionRow
       label={formatEndpoint(certificateView)}
-      title={
-        <EndpointText
-          host={certificateView.host}
-          port={certificateView.port}
-          connectHost={certificateView.connectHost}
-        />
-      }
+      title={<EndpointText endpoint={certificateView} />}
       description={certificateView.label}
       badge={unreadCount > 0 && <Badge label={badgeLabel} tone="link" />}
       isSelected={isSelected}

@@ -107,7 +107,7 @@ export function ValidityCard({ certificateView, nowMs }) {
     <Card>
       {isHostLong && (
         <AppText variant="row">
-          <EndpointText host={host} port={port} />
+          <EndpointText endpoint={{ host, port }} />
         </AppText>
       )}
       {labelText ? (

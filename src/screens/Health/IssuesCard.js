@@ -27,18 +27,11 @@ function IssueRow({ issue, onOpenList }) {
 
   if (certificateViews.length === 1) {
     const [certificateView] = certificateViews;
-    const { id, host, port, connectHost } = certificateView;
+    const { id } = certificateView;
     return (
       <ListRow
         {...rowProps}
-        title={
-          <EndpointText
-            host={host}
-            port={port}
-            connectHost={connectHost}
-            isDefaultPortHidden
-          />
-        }
+        title={<EndpointText endpoint={certificateView} isDefaultPortHidden />}
         accessibilityLabel={`${formatEndpoint(certificateView)}, ${summary}`}
         onPress={() => navigation.navigate('Details', { certificateId: id })}
       />
@@ -48,7 +41,7 @@ function IssueRow({ issue, onOpenList }) {
   return (
     <ListRow
       {...rowProps}
-      title={<EndpointText host={leafName} isDefaultPortHidden />}
+      title={<EndpointText endpoint={{ host: leafName }} isDefaultPortHidden />}
       badge={badgeLabel && <Badge label={badgeLabel} />}
       accessibilityLabel={[leafName, summary, badgeLabel]
         .filter(Boolean)

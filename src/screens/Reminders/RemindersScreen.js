@@ -28,11 +28,7 @@ function ReminderCards({ certificateView }) {
   return (
     <Screen>
       <AppText variant="row">
-        <EndpointText
-          host={certificateView.host}
-          port={certificateView.port}
-          connectHost={certificateView.connectHost}
-        />
+        <EndpointText endpoint={certificateView} />
       </AppText>
       <SyncBanner />
       {certificateView.paused && (

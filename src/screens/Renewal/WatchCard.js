@@ -32,12 +32,7 @@ export function WatchCard({ certificateView }) {
       />
       <View style={styles.body}>
         <AppText variant="label">
-          <EndpointText
-            host={certificateView.host}
-            port={certificateView.port}
-            connectHost={certificateView.connectHost}
-            isDefaultPortHidden
-          />
+          <EndpointText endpoint={certificateView} isDefaultPortHidden />
         </AppText>
         <AppText>{text}</AppText>
         <WatchButtons certificateView={certificateView} />
