@@ -33,7 +33,7 @@ export const TYPOGRAPHY = {
     letterSpacing: -0.3,
   },
   header: { fontSize: 17, lineHeight: 22, fontWeight: '600' },
-  row: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
+  row: { fontSize: 15, lineHeight: 20, fontWeight: '600', letterSpacing: -0.2 },
   rowRegular: { fontSize: 15, lineHeight: 20, fontWeight: '400' },
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   body: { fontSize: 14, lineHeight: 20, fontWeight: '400' },

@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.gap,
   },
   body: { flex: 1, gap: 1 },
-  details: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   badgeLine: { flexDirection: 'row', marginTop: 4 },
   actionBeside: { paddingRight: SPACING.card },
   actionBelow: { paddingHorizontal: SPACING.card, paddingBottom: SPACING.gap },

@@ -62,8 +62,8 @@ header strong { flex: 1; font-size: 13px; }
 .bar-row { display: flex; align-items: center; gap: 8px; padding: 2px 0; }
 .bar-label { flex: 0 0 44px; }
 .bar-count { flex: 0 0 30px; font-weight: 700; text-align: right; }
-.bar-track { display: flex; flex: 1; overflow: hidden; border-radius: 5px; background: #f1f5f9; }
-.bar { height: 10px; background: currentColor; }
+.bar-track { height: 10px; display: flex; flex: 1; overflow: hidden; border-radius: 5px; background: #f1f5f9; }
+.bar { background: currentColor; }
 
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 th, td { padding: 4px 6px; border-bottom: 1px solid #e2e8f0; text-align: left; vertical-align: top; }

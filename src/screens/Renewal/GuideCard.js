@@ -24,6 +24,11 @@ function Step({ number, text }) {
   );
 }
 
+/** Removes the indentation, and keeps a final backslash with its word. */
+function formatCommandLine(line) {
+  return line.trimStart().replace(/ \\$/, '\u00a0\\');
+}
+
 function Command({ command }) {
   const copyText = useCopyText();
   const { background, outlineVariant } = useTheme().colors;
@@ -40,7 +45,7 @@ function Command({ command }) {
           variant="monospace"
           style={index === 0 ? styles.firstLine : styles.continuationLine}
         >
-          <WrappableText>{line.trimStart()}</WrappableText>
+          <WrappableText>{formatCommandLine(line)}</WrappableText>
         </AppText>
       ))}
       <IconButton
