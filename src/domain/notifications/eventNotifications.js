@@ -9,6 +9,7 @@ import {
   isReminder,
   MINUTE_MS,
   omitObsoleteAlerts,
+  RUN_GRACE_PERIOD_MS,
   sortItemsByUrgency,
   summarizeItems,
 } from '@certleaf/domain';
@@ -46,19 +47,23 @@ function isHostAnnounced(event, earlierEvent, certificates) {
   );
 }
 
-/** Returns the unread reminders whose hosts an earlier, read reminder already counted. */
+/**
+ * Returns the unread reminders whose hosts a read reminder of an earlier run
+ * already counted. Within one run, the user can read one host and leave another.
+ */
 export function listAnnouncedReminders({ events, certificates }) {
-  return groupAlerts(events.filter(isReminder)).flatMap(itemEvents =>
-    itemEvents.filter(
-      (event, index) =>
+  return groupAlerts(events.filter(isReminder)).flatMap(itemEvents => {
+    const findEarlierReadEvent = event =>
+      itemEvents.find(
+        ({ read, createdAt }) =>
+          read && event.createdAt - createdAt >= RUN_GRACE_PERIOD_MS,
+      );
+    return itemEvents.filter(
+      event =>
         !event.read &&
-        isHostAnnounced(
-          event,
-          itemEvents.slice(index).find(({ read }) => read),
-          certificates,
-        ),
-    ),
-  );
+        isHostAnnounced(event, findEarlierReadEvent(event), certificates),
+    );
+  });
 }
 
 /** Returns the items of data to which one of newEvents adds something, newest first. */
