@@ -18,7 +18,7 @@ const ISSUERS = [
 ];
 const MIN_DEFAULT_DAYS_LEFT = 35;
 
-/** The scenario fields are described in docs/diagnosis.md. */
+/** The scenario fields are described in docs/development.md. */
 const SCENARIOS_BY_HOST = {
   'example.org': { description: 'valid', daysLeft: 74, ...ISSUERS[0] },
   'expiring.example.com': { description: 'expires in 21 days', daysLeft: 21 },

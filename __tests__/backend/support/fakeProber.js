@@ -5,7 +5,7 @@ import {
 } from '@certleaf/domain';
 
 import { createCancelledError } from '../../../functions/adapters/tls/errors.js';
-import { createLeaf, createProbeResult } from './probeResults.js';
+import { createFakeLeaf, createProbeResult } from './probeResults.js';
 
 /**
  * A prober for tests that control what happens during a check. By default every
@@ -13,7 +13,7 @@ import { createLeaf, createProbeResult } from './probeResults.js';
  */
 export function createFakeProber(startMs) {
   const defaultResult = createProbeResult(
-    [createLeaf({ notAfter: startMs + 80 * DAY_MS })],
+    [createFakeLeaf({ notAfter: startMs + 80 * DAY_MS })],
     startMs,
   );
   const resultByHost = new Map();

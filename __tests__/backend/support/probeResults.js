@@ -20,7 +20,7 @@ function getExpiryTime(daysLeft) {
  * Returns what a server is configured to serve. Leaves with equal dates and
  * serial have equal sha256. daysLeft and intermediateDaysLeft are at START_MS.
  */
-export function createLeaf({
+export function createFakeLeaf({
   daysLeft,
   notAfter = getExpiryTime(daysLeft),
   lifetimeMs = 365 * DAY_MS,
@@ -127,7 +127,7 @@ export function createProbeResult(leaves, nowMs) {
 /** Returns the ProbeResult of a trusted 90-day leaf with daysLeft at START_MS. */
 export function createServedResult(daysLeft) {
   return createProbeResult(
-    [createLeaf({ daysLeft, lifetimeMs: 90 * DAY_MS })],
+    [createFakeLeaf({ daysLeft, lifetimeMs: 90 * DAY_MS })],
     START_MS,
   );
 }

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import {
-  createLeaf,
+  createFakeLeaf,
   createProbeResult,
   START_MS,
 } from '../../support/probeResults.js';
 import { setUpCertificate } from '../../support/scenarios.js';
 
-const LEAF = createLeaf({ daysLeft: 80 });
+const LEAF = createFakeLeaf({ daysLeft: 80 });
 const { client, certificateId } = await setUpCertificate({
   probeResult: createProbeResult(
     [LEAF, { ...LEAF, findings: ['incompleteChain'] }],

@@ -10,14 +10,14 @@ import {
 
 import { ADDRESS, setUpChannelBackend } from '../../support/channelBackend.js';
 import {
-  createLeaf,
+  createFakeLeaf,
   createProbeResult,
   START_MS,
 } from '../../support/probeResults.js';
 
 const TAG_BY_NAME = { a: 'Acme', b: 'Acme', c: 'Birch', d: 'Birch' };
 const NAMES = Object.keys(TAG_BY_NAME);
-const NEW_LEAF = createLeaf({ daysLeft: 300 });
+const NEW_LEAF = createFakeLeaf({ daysLeft: 300 });
 
 /**
  * Adds a.example.org to d.example.org with one wildcard leaf, addIntervalMs
@@ -26,7 +26,7 @@ const NEW_LEAF = createLeaf({ daysLeft: 300 });
 async function setUpSharedLeaf(t, addIntervalMs = 0) {
   const backend = await setUpChannelBackend(t);
   const { callFunction, clock, dispatchAfter, mails, prober } = backend;
-  const leaf = createLeaf({ daysLeft: 32 });
+  const leaf = createFakeLeaf({ daysLeft: 32 });
   const idByName = {};
 
   function serveLeaf(name, servedLeaf) {

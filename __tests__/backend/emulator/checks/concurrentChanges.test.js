@@ -4,7 +4,7 @@ import { describe, test } from 'node:test';
 import { SECOND_MS } from '@certleaf/domain';
 
 import {
-  createLeaf,
+  createFakeLeaf,
   createProbeResult,
   START_MS,
 } from '../../support/probeResults.js';
@@ -92,7 +92,10 @@ describe('a reminder day that is removed during a check does not fire', () => {
 describe('checkNow', () => {
   test('that ends after a later check returns that check and raises nothing', async () => {
     const { backend, client, certificateId } = await setUpCertificate();
-    const staleLeaf = createLeaf({ daysLeft: 80, findings: ['selfSigned'] });
+    const staleLeaf = createFakeLeaf({
+      daysLeft: 80,
+      findings: ['selfSigned'],
+    });
     backend.prober.runDuringNextProbe(HOST, async () => {
       backend.clock.advance(SECOND_MS);
       await client.callFunction('checkNow', { certificateId });

@@ -3,7 +3,10 @@ import { describe, test } from 'node:test';
 
 import { createFailureResult, DAY_MS, SCHEMA_VERSION } from '@certleaf/domain';
 
-import { createLeaf, createProbeResult } from '../../support/probeResults.js';
+import {
+  createFakeLeaf,
+  createProbeResult,
+} from '../../support/probeResults.js';
 import {
   FIXTURE_TIME_MS,
   setUpReleasedBackend,
@@ -12,7 +15,7 @@ import { listReleasedDocuments } from '../../support/releasedDocuments.js';
 
 const CERTIFICATES = listReleasedDocuments('certificates');
 const EVENT_IDS = listReleasedDocuments('events').map(({ id }) => id);
-const NEW_LEAF = createLeaf({ notAfter: FIXTURE_TIME_MS + 89 * DAY_MS });
+const NEW_LEAF = createFakeLeaf({ notAfter: FIXTURE_TIME_MS + 89 * DAY_MS });
 
 function findCertificate(host) {
   return CERTIFICATES.find(certificate => certificate.host === host);
@@ -47,7 +50,7 @@ function createUnchangedResult({ addresses, failureReason, findings }) {
     return createFailureResult(failureReason, findings);
   }
   const leaves = addresses.map(entry => ({
-    ...createLeaf({ notAfter: entry.notAfter, findings: entry.findings }),
+    ...createFakeLeaf({ notAfter: entry.notAfter, findings: entry.findings }),
     sha256: entry.sha256,
   }));
   return createProbeResult(leaves, FIXTURE_TIME_MS);
@@ -166,7 +169,7 @@ describe('the data of release 1.0.0', () => {
       'invalid-then-failing.example.org',
     );
     const leaf = {
-      ...createLeaf({ notAfter, findings: ['selfSigned'] }),
+      ...createFakeLeaf({ notAfter, findings: ['selfSigned'] }),
       sha256,
     };
 

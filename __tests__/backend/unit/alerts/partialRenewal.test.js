@@ -8,11 +8,11 @@ import {
   ROUTINE_RENEWAL_HINT,
 } from '@certleaf/domain';
 
-import { createLeaf } from '../../support/probeResults.js';
+import { createFakeLeaf } from '../../support/probeResults.js';
 import { createMonitor } from '../monitoring/support/monitor.js';
 
-const OLD = createLeaf({ daysLeft: 35 });
-const NEW = createLeaf({ daysLeft: 200 });
+const OLD = createFakeLeaf({ daysLeft: 35 });
+const NEW = createFakeLeaf({ daysLeft: 200 });
 
 /** Returns a monitor that served OLD for oldDayCount days, then NEW for newDayCount. */
 function runHost(id, oldDayCount, newDayCount) {

@@ -4,12 +4,12 @@ import { test } from 'node:test';
 import { MINUTE_MS } from '@certleaf/domain';
 
 import { getMessageContent } from '../../../../functions/application/channels/messageContent.js';
-import { createLeaf } from '../../support/probeResults.js';
+import { createFakeLeaf } from '../../support/probeResults.js';
 import { createMonitor } from '../monitoring/support/monitor.js';
 
-const VALID = createLeaf({ daysLeft: 200 });
-const EXPIRING = createLeaf({ daysLeft: 5 });
-const SELF_SIGNED = createLeaf({ daysLeft: 90, findings: ['selfSigned'] });
+const VALID = createFakeLeaf({ daysLeft: 200 });
+const EXPIRING = createFakeLeaf({ daysLeft: 5 });
+const SELF_SIGNED = createFakeLeaf({ daysLeft: 90, findings: ['selfSigned'] });
 
 /** Returns the event types of a message that is sent after all checks of monitor. */
 function listSentTypes({ events, certificate, settings }) {

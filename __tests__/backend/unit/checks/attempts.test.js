@@ -9,14 +9,14 @@ import {
 } from '@certleaf/domain';
 
 import {
-  createLeaf,
+  createFakeLeaf,
   createProbeResult,
   START_MS,
 } from '../../support/probeResults.js';
 import { createRecordAfter } from './support/records.js';
 
-const leaf = createLeaf({ daysLeft: 80 });
-const expiredRsaLeaf = createLeaf({ daysLeft: -3, keyAlgorithm: 'RSA' });
+const leaf = createFakeLeaf({ daysLeft: 80 });
+const expiredRsaLeaf = createFakeLeaf({ daysLeft: -3, keyAlgorithm: 'RSA' });
 const RESULT_BY_NAME = {
   'no check': null,
   'a success': createProbeResult([leaf, leaf], START_MS),

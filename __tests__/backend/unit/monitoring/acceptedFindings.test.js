@@ -3,13 +3,16 @@ import { test } from 'node:test';
 
 import { describeProblems, editableFieldsSchema } from '@certleaf/domain';
 
-import { createLeaf } from '../../support/probeResults.js';
+import { createFakeLeaf } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
 
 const ACCEPTED_FIELDS = { acceptedFindings: ['selfSigned'] };
 
 function createSelfSignedLeaf(daysLeft, ...otherFindings) {
-  return createLeaf({ daysLeft, findings: ['selfSigned', ...otherFindings] });
+  return createFakeLeaf({
+    daysLeft,
+    findings: ['selfSigned', ...otherFindings],
+  });
 }
 
 /** Returns a monitor that has raised invalid for selfSigned and then accepted it. */
@@ -29,7 +32,7 @@ for (const code of [
   test(`an accepted ${code} stays listed, and affects no status, risk or alert`, () => {
     const monitor = createMonitor({ acceptedFindings: [code] });
 
-    monitor.checkHost(createLeaf({ daysLeft: 200, findings: [code] }));
+    monitor.checkHost(createFakeLeaf({ daysLeft: 200, findings: [code] }));
 
     const { findings, status, risk, failureReason } = monitor.certificate;
     assert.deepEqual(
@@ -104,13 +107,13 @@ for (const [description, findingDetails, serial, expectedTypes] of [
   test(`unknownRoot raises [${expectedTypes}] when the accepted incompleteChain was ${description}`, () => {
     const monitor = createMonitor({ acceptedFindings: ['incompleteChain'] });
     monitor.recordProbe(
-      [createLeaf({ daysLeft: 200, findings: ['incompleteChain'] })],
+      [createFakeLeaf({ daysLeft: 200, findings: ['incompleteChain'] })],
       { findingDetails },
     );
 
     monitor.runChecks(
       2,
-      createLeaf({ daysLeft: 200, serial, findings: ['unknownRoot'] }),
+      createFakeLeaf({ daysLeft: 200, serial, findings: ['unknownRoot'] }),
     );
 
     assert.deepEqual(monitor.getEventTypes(), expectedTypes);
@@ -139,7 +142,7 @@ test('the current snapshot is that of a fault which is not accepted', () => {
 
   monitor.checkHost(
     createSelfSignedLeaf(100),
-    createLeaf({ daysLeft: 200, findings: ['incompleteChain'] }),
+    createFakeLeaf({ daysLeft: 200, findings: ['incompleteChain'] }),
   );
 
   const { addresses, currentSnapshotId } = monitor.certificate;
@@ -188,10 +191,10 @@ test('an address that is expected to be unreachable blocks no renewal', () => {
     acceptedFindings: ['addressUnreachable'],
     proOwned: true,
   });
-  const oldLeaf = createLeaf({ daysLeft: 20 });
+  const oldLeaf = createFakeLeaf({ daysLeft: 20 });
   monitor.checkHost(oldLeaf, oldLeaf);
 
-  monitor.runChecks(1, createLeaf({ daysLeft: 300 }), null);
+  monitor.runChecks(1, createFakeLeaf({ daysLeft: 300 }), null);
 
   assert.deepEqual(monitor.getEventTypes(), ['expiryReminder', 'renewed']);
 });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { describeProblems } from '@certleaf/domain';
 
-import { createLeaf } from '../../support/probeResults.js';
+import { createFakeLeaf } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
 
 for (const [behavior, leafOptions, expectedMessage] of [
@@ -36,7 +36,7 @@ for (const [behavior, leafOptions, expectedMessage] of [
   test(behavior, () => {
     const monitor = createMonitor();
 
-    monitor.checkHost(createLeaf(leafOptions));
+    monitor.checkHost(createFakeLeaf(leafOptions));
 
     assert.equal(monitor.events[0].message, expectedMessage);
   });
@@ -52,8 +52,8 @@ test('checkFailing gives the failure reason and count', () => {
 
 for (const [type, leaf] of [
   ['checkFailing', null],
-  ['invalid', createLeaf({ daysLeft: 80, findings: ['hostnameMismatch'] })],
-  ['expired', createLeaf({ daysLeft: -1 })],
+  ['invalid', createFakeLeaf({ daysLeft: 80, findings: ['hostnameMismatch'] })],
+  ['expired', createFakeLeaf({ daysLeft: -1 })],
 ]) {
   test(`${type} carries the hint that Details shows`, () => {
     const monitor = createMonitor();
@@ -68,7 +68,7 @@ for (const [type, leaf] of [
 for (const type of ['expiryReminder', 'expiryDay', 'expired']) {
   test(`${type} says that the dates of an unreachable host are the last known`, () => {
     const monitor = createMonitor();
-    monitor.checkHost(createLeaf({ daysLeft: 2 }));
+    monitor.checkHost(createFakeLeaf({ daysLeft: 2 }));
 
     monitor.runDays(3, null);
 
@@ -81,7 +81,7 @@ for (const type of ['expiryReminder', 'expiryDay', 'expired']) {
 
 test('recovered says when the certificate is still invalid', () => {
   const monitor = createMonitor();
-  const leaf = createLeaf({ daysLeft: 80, findings: ['selfSigned'] });
+  const leaf = createFakeLeaf({ daysLeft: 80, findings: ['selfSigned'] });
 
   [leaf, null, null, null, leaf].forEach(servedLeaf =>
     monitor.runChecks(1, servedLeaf),
@@ -96,7 +96,10 @@ test('recovered says when the certificate is still invalid', () => {
 test('a reminder names the address whose certificate expires first', () => {
   const monitor = createMonitor();
 
-  monitor.checkHost(createLeaf({ daysLeft: 5 }), createLeaf({ daysLeft: 90 }));
+  monitor.checkHost(
+    createFakeLeaf({ daysLeft: 5 }),
+    createFakeLeaf({ daysLeft: 90 }),
+  );
 
   assert.match(monitor.events[0].hint, /203\.0\.113\.10/);
 });

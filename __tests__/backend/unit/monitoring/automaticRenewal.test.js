@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { DAY_MS, HOUR_MS, listReminders, SECOND_MS } from '@certleaf/domain';
 
-import { createLeaf, START_MS } from '../../support/probeResults.js';
+import { createFakeLeaf, START_MS } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
 
 const SETTINGS = { autoRenewEnabled: true };
@@ -11,7 +11,7 @@ const SETTINGS = { autoRenewEnabled: true };
 /** Returns the leaf that a server has at timeMs if it renews with a third left. */
 function getServedLeaf(lifetimeMs, timeMs) {
   const issuedAt = timeMs - (timeMs % ((lifetimeMs * 2) / 3));
-  return createLeaf({ notAfter: issuedAt + lifetimeMs, lifetimeMs });
+  return createFakeLeaf({ notAfter: issuedAt + lifetimeMs, lifetimeMs });
 }
 
 /** Runs the scheduled checks of dayCount days, and returns the last leaf served. */
@@ -65,7 +65,7 @@ for (const [lifetime, lifetimeMs, fields, expectedThresholds] of [
 ]) {
   test(`a lifetime of ${lifetime} with ${JSON.stringify(fields)} has reminders at ${expectedThresholds}`, () => {
     const monitor = createMonitor({ settings: SETTINGS, ...fields });
-    monitor.checkHost(createLeaf({ daysLeft: 0, lifetimeMs }));
+    monitor.checkHost(createFakeLeaf({ daysLeft: 0, lifetimeMs }));
 
     const reminders = listReminders(monitor.certificate, monitor.settings);
 
@@ -78,7 +78,7 @@ for (const [lifetime, lifetimeMs, fields, expectedThresholds] of [
 
 test('setting autoRenewEnabled after a reminder at 21 days left repeats none', () => {
   const monitor = createMonitor();
-  const leaf = createLeaf({ daysLeft: 21, lifetimeMs: 90 * DAY_MS });
+  const leaf = createFakeLeaf({ daysLeft: 21, lifetimeMs: 90 * DAY_MS });
   monitor.checkHost(leaf);
 
   monitor.updateSettings(SETTINGS);
@@ -89,7 +89,7 @@ test('setting autoRenewEnabled after a reminder at 21 days left repeats none', (
 
 test('setting autoRenewEnabled makes a certificate that is on time ok, and ends its watch', () => {
   const monitor = createMonitor({ proOwned: true });
-  monitor.checkHost(createLeaf({ daysLeft: 5, lifetimeMs: 160 * HOUR_MS }));
+  monitor.checkHost(createFakeLeaf({ daysLeft: 5, lifetimeMs: 160 * HOUR_MS }));
 
   monitor.updateSettings(SETTINGS);
 
@@ -107,7 +107,7 @@ for (const [failureCount, expectedTypes] of [
   test(`${failureCount} failed checks past the last known expiry raise ${expectedTypes.length} alerts`, () => {
     const monitor = createMonitor({ settings: SETTINGS });
     monitor.checkHost(
-      createLeaf({ notAfter: START_MS + 9 * HOUR_MS, lifetimeMs: DAY_MS }),
+      createFakeLeaf({ notAfter: START_MS + 9 * HOUR_MS, lifetimeMs: DAY_MS }),
     );
 
     monitor.runChecks(failureCount, null);

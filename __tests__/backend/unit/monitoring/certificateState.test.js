@@ -8,12 +8,12 @@ import {
   getDaysLeft,
 } from '@certleaf/domain';
 
-import { createLeaf, START_MS } from '../../support/probeResults.js';
+import { createFakeLeaf, START_MS } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
 
 function createCheckedCertificate(leafOptions, fields) {
   const monitor = createMonitor(fields);
-  monitor.checkHost(createLeaf(leafOptions));
+  monitor.checkHost(createFakeLeaf(leafOptions));
   return monitor.certificate;
 }
 
@@ -57,7 +57,7 @@ for (const [daysLeft, expectedRisk] of [
 ]) {
   test(`a failure with ${daysLeft} known days left is an error with ${expectedRisk} risk`, () => {
     const monitor = createMonitor();
-    monitor.checkHost(createLeaf({ daysLeft }));
+    monitor.checkHost(createFakeLeaf({ daysLeft }));
 
     monitor.checkHost(null);
 

@@ -3,11 +3,11 @@ import { test } from 'node:test';
 
 import { LIMITS } from '@certleaf/domain';
 
-import { createLeaf, START_MS } from '../../support/probeResults.js';
+import { createFakeLeaf, START_MS } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
 
-const LEAF = createLeaf({ daysLeft: 200 });
-const OTHER_LEAF = createLeaf({ daysLeft: 300 });
+const LEAF = createFakeLeaf({ daysLeft: 200 });
+const OTHER_LEAF = createFakeLeaf({ daysLeft: 300 });
 const MISMATCHED_LEAF = { ...OTHER_LEAF, findings: ['hostnameMismatch'] };
 
 test('checks of an unchanged leaf write one snapshot', () => {
@@ -38,7 +38,7 @@ for (const change of [
     const monitor = createMonitor();
     monitor.checkHost(LEAF);
 
-    monitor.runChecks(1, createLeaf({ daysLeft: 200, ...change }));
+    monitor.runChecks(1, createFakeLeaf({ daysLeft: 200, ...change }));
 
     const [firstSnapshot, { id, firstSeenAt, checkedAt }] = monitor.snapshots;
     assert.deepEqual(
@@ -83,7 +83,7 @@ test('statusSince is the first check that had the current status', () => {
 
 test('two evaluations of the same record give an event the same id', () => {
   const [firstMonitor, secondMonitor] = [createMonitor(), createMonitor()];
-  const leaf = createLeaf({ daysLeft: 5 });
+  const leaf = createFakeLeaf({ daysLeft: 5 });
 
   firstMonitor.checkHost(leaf);
   secondMonitor.runChecks(1, leaf);
@@ -103,7 +103,7 @@ test('recentChecks keeps the worst finding', () => {
   const monitor = createMonitor();
 
   monitor.checkHost(
-    createLeaf({ daysLeft: 80, findings: ['weakKey', 'unknownRoot'] }),
+    createFakeLeaf({ daysLeft: 80, findings: ['weakKey', 'unknownRoot'] }),
   );
 
   assert.equal(monitor.certificate.recentChecks[0].finding, 'unknownRoot');

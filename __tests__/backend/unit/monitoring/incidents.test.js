@@ -3,24 +3,30 @@ import { test } from 'node:test';
 
 import { DAY_MS } from '@certleaf/domain';
 
-import { createLeaf } from '../../support/probeResults.js';
+import { createFakeLeaf } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
 
 const LEAVES = {
-  valid: createLeaf({ daysLeft: 200 }),
-  mismatched: createLeaf({ daysLeft: 300, findings: ['hostnameMismatch'] }),
-  incomplete: createLeaf({ daysLeft: 200, findings: ['incompleteChain'] }),
-  incompleteAndMismatched: createLeaf({
+  valid: createFakeLeaf({ daysLeft: 200 }),
+  mismatched: createFakeLeaf({ daysLeft: 300, findings: ['hostnameMismatch'] }),
+  incomplete: createFakeLeaf({ daysLeft: 200, findings: ['incompleteChain'] }),
+  incompleteAndMismatched: createFakeLeaf({
     daysLeft: 300,
     findings: ['incompleteChain', 'hostnameMismatch'],
   }),
-  sameLeafUnknownRoot: createLeaf({ daysLeft: 200, findings: ['unknownRoot'] }),
-  otherLeafUnknownRoot: createLeaf({
+  sameLeafUnknownRoot: createFakeLeaf({
+    daysLeft: 200,
+    findings: ['unknownRoot'],
+  }),
+  otherLeafUnknownRoot: createFakeLeaf({
     daysLeft: 300,
     findings: ['unknownRoot'],
   }),
-  expired: createLeaf({ daysLeft: -3 }),
-  expiredAndSelfSigned: createLeaf({ daysLeft: -3, findings: ['selfSigned'] }),
+  expired: createFakeLeaf({ daysLeft: -3 }),
+  expiredAndSelfSigned: createFakeLeaf({
+    daysLeft: -3,
+    findings: ['selfSigned'],
+  }),
   timeout: null,
 };
 
@@ -172,7 +178,7 @@ test('raising failAlertAfter during an outage does not repeat checkFailing', () 
 test('an intermediate that expires raises invalid and not expired', () => {
   const monitor = createMonitor();
 
-  monitor.runDays(3, createLeaf({ daysLeft: 80, intermediateDaysLeft: 0 }));
+  monitor.runDays(3, createFakeLeaf({ daysLeft: 80, intermediateDaysLeft: 0 }));
 
   assert.deepEqual(monitor.getEventTypes(), ['expiryDay', 'invalid']);
 });

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { DAY_MS, readCertificate } from '@certleaf/domain';
 
-import { createLeaf } from '../../support/probeResults.js';
+import { createFakeLeaf } from '../../support/probeResults.js';
 import { listReleasedDocuments } from '../../support/releasedDocuments.js';
 import { createMonitor } from './support/monitor.js';
 
@@ -20,7 +20,7 @@ function openReleasedRecord(host, checkStateChanges) {
   monitor.nowMs = record.lastCheckedAt;
   const { sha256, notAfter, faults } = record.checkState.servedLeaf;
   const leaf = {
-    ...createLeaf({ notAfter, lifetimeMs: 90 * DAY_MS, findings: faults }),
+    ...createFakeLeaf({ notAfter, lifetimeMs: 90 * DAY_MS, findings: faults }),
     sha256,
   };
   return { monitor, leaf };

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createLeaf } from '../../support/probeResults.js';
+import { createFakeLeaf } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
 
 test('four checks of the same leaf at 13 days left raise one reminder', () => {
   const monitor = createMonitor();
 
-  monitor.runChecks(4, createLeaf({ daysLeft: 13 }));
+  monitor.runChecks(4, createFakeLeaf({ daysLeft: 13 }));
 
   assert.deepEqual(monitor.getReminderThresholds(), [14]);
 });
@@ -15,7 +15,7 @@ test('four checks of the same leaf at 13 days left raise one reminder', () => {
 test('of several thresholds crossed at once, only the smallest is announced', () => {
   const monitor = createMonitor({ settings: { reminderDays: [40, 30, 20] } });
 
-  monitor.runDays(10, createLeaf({ daysLeft: 19 }));
+  monitor.runDays(10, createFakeLeaf({ daysLeft: 19 }));
 
   assert.deepEqual(monitor.getReminderThresholds(), [20]);
 });
@@ -23,7 +23,7 @@ test('of several thresholds crossed at once, only the smallest is announced', ()
 test('a leaf that is never renewed raises each expiry alert once, on its day', () => {
   const monitor = createMonitor();
 
-  monitor.runDays(50, createLeaf({ daysLeft: 40 }));
+  monitor.runDays(50, createFakeLeaf({ daysLeft: 40 }));
 
   assert.deepEqual(
     monitor.events.map(({ type, daysLeft }) => [type, daysLeft]),
@@ -45,7 +45,7 @@ test('per-certificate reminderDays replace the global days', () => {
     reminderDays: [5],
   });
 
-  monitor.runDays(38, createLeaf({ daysLeft: 40 }));
+  monitor.runDays(38, createFakeLeaf({ daysLeft: 40 }));
 
   assert.deepEqual(monitor.getReminderThresholds(), [5]);
 });
@@ -53,7 +53,7 @@ test('per-certificate reminderDays replace the global days', () => {
 test('with reminders and the expiry-day alert off, only expired is raised', () => {
   const monitor = createMonitor({ reminderDays: [], expiryDayAlert: false });
 
-  monitor.runDays(12, createLeaf({ daysLeft: 10 }));
+  monitor.runDays(12, createFakeLeaf({ daysLeft: 10 }));
 
   assert.deepEqual(monitor.getEventTypes(), ['expired']);
 });
@@ -70,7 +70,7 @@ for (const [globalValue, override, expectedType] of [
       expiryDayAlert: override,
     });
 
-    monitor.runChecks(3, createLeaf({ daysLeft: 0 }));
+    monitor.runChecks(3, createFakeLeaf({ daysLeft: 0 }));
 
     assert.deepEqual(monitor.getEventTypes(), [expectedType]);
   });
@@ -78,8 +78,8 @@ for (const [globalValue, override, expectedType] of [
 
 test('a CDN that alternates the old and the new leaf repeats no reminder', () => {
   const monitor = createMonitor();
-  const oldLeaf = createLeaf({ daysLeft: 13 });
-  const newLeaf = createLeaf({ daysLeft: 90 });
+  const oldLeaf = createFakeLeaf({ daysLeft: 13 });
+  const newLeaf = createFakeLeaf({ daysLeft: 90 });
 
   for (const leaf of [oldLeaf, newLeaf, oldLeaf, newLeaf, oldLeaf]) {
     monitor.runChecks(1, leaf);
@@ -90,16 +90,16 @@ test('a CDN that alternates the old and the new leaf repeats no reminder', () =>
 
 test('a renewed leaf has reminders of its own', () => {
   const monitor = createMonitor();
-  monitor.checkHost(createLeaf({ daysLeft: 30 }));
+  monitor.checkHost(createFakeLeaf({ daysLeft: 30 }));
 
-  monitor.runDays(31, createLeaf({ daysLeft: 60 }));
+  monitor.runDays(31, createFakeLeaf({ daysLeft: 60 }));
 
   assert.deepEqual(monitor.getReminderThresholds(), [30, 30]);
 });
 
 test('adding a larger threshold after a reminder raises no other', () => {
   const monitor = createMonitor();
-  const leaf = createLeaf({ daysLeft: 13 });
+  const leaf = createFakeLeaf({ daysLeft: 13 });
   monitor.checkHost(leaf);
 
   monitor.settings.reminderDays = [20];
@@ -110,7 +110,7 @@ test('adding a larger threshold after a reminder raises no other', () => {
 
 test('a reminder is raised while the host is unreachable', () => {
   const monitor = createMonitor();
-  monitor.checkHost(createLeaf({ daysLeft: 31 }));
+  monitor.checkHost(createFakeLeaf({ daysLeft: 31 }));
 
   monitor.runDays(2, null);
 
@@ -120,14 +120,17 @@ test('a reminder is raised while the host is unreachable', () => {
 test('a reminder is raised while the certificate is untrusted', () => {
   const monitor = createMonitor();
 
-  monitor.runDays(2, createLeaf({ daysLeft: 31, findings: ['unknownRoot'] }));
+  monitor.runDays(
+    2,
+    createFakeLeaf({ daysLeft: 31, findings: ['unknownRoot'] }),
+  );
 
   assert.deepEqual(monitor.getReminderThresholds(), [30]);
 });
 
 test('expired is raised once from the last known dates of an unreachable host', () => {
   const monitor = createMonitor();
-  monitor.checkHost(createLeaf({ daysLeft: 1 }));
+  monitor.checkHost(createFakeLeaf({ daysLeft: 1 }));
 
   monitor.runDays(5, null);
 
@@ -136,9 +139,9 @@ test('expired is raised once from the last known dates of an unreachable host', 
 
 test('the leaf has its reminders again after an expiring intermediate is replaced', () => {
   const monitor = createMonitor();
-  monitor.checkHost(createLeaf({ daysLeft: 40, intermediateDaysLeft: 5 }));
+  monitor.checkHost(createFakeLeaf({ daysLeft: 40, intermediateDaysLeft: 5 }));
 
-  monitor.runDays(11, createLeaf({ daysLeft: 40 }));
+  monitor.runDays(11, createFakeLeaf({ daysLeft: 40 }));
 
   assert.deepEqual(monitor.getReminderThresholds(), [7, 30]);
 });
@@ -146,14 +149,14 @@ test('the leaf has its reminders again after an expiring intermediate is replace
 test('an on-demand check of a paused certificate raises no alert', () => {
   const monitor = createMonitor({ paused: true });
 
-  monitor.checkHost(createLeaf({ daysLeft: 5, findings: ['selfSigned'] }));
+  monitor.checkHost(createFakeLeaf({ daysLeft: 5, findings: ['selfSigned'] }));
 
   assert.deepEqual(monitor.events, []);
 });
 
 test('the alerts withheld while paused are raised after resuming', () => {
   const monitor = createMonitor({ paused: true });
-  const leaf = createLeaf({ daysLeft: 5, findings: ['selfSigned'] });
+  const leaf = createFakeLeaf({ daysLeft: 5, findings: ['selfSigned'] });
   monitor.checkHost(leaf);
 
   monitor.editCertificate({ paused: false });
@@ -164,7 +167,7 @@ test('the alerts withheld while paused are raised after resuming', () => {
 
 test('changing a sent day to another above the days left raises no other', () => {
   const monitor = createMonitor({ settings: { reminderDays: [45, 30] } });
-  const leaf = createLeaf({ daysLeft: 40 });
+  const leaf = createFakeLeaf({ daysLeft: 40 });
   monitor.checkHost(leaf);
 
   monitor.updateSettings({ reminderDays: [42, 30] });

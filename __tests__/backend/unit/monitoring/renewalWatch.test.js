@@ -1,14 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createLeaf } from '../../support/probeResults.js';
+import { createFakeLeaf } from '../../support/probeResults.js';
 import { createMonitor, createProMonitor } from './support/monitor.js';
 
-const OLD_LEAF = createLeaf({ daysLeft: 25 });
-const NEW_LEAF = createLeaf({ daysLeft: 90 });
+const OLD_LEAF = createFakeLeaf({ daysLeft: 25 });
+const NEW_LEAF = createFakeLeaf({ daysLeft: 90 });
 
 test('a watch starts by itself at the largest reminder day', () => {
-  const leaf = createLeaf({ daysLeft: 35 });
+  const leaf = createFakeLeaf({ daysLeft: 35 });
   const monitor = createMonitor({ proOwned: true });
 
   monitor.runDays(5, leaf);
@@ -47,10 +47,10 @@ test('a new leaf with a later notAfter confirms the watch', () => {
 
 for (const [replacement, leaves] of Object.entries({
   'a mismatched leaf': [
-    createLeaf({ daysLeft: 90, findings: ['hostnameMismatch'] }),
+    createFakeLeaf({ daysLeft: 90, findings: ['hostnameMismatch'] }),
   ],
   'a leaf with an incomplete chain': [
-    createLeaf({ daysLeft: 90, findings: ['incompleteChain'] }),
+    createFakeLeaf({ daysLeft: 90, findings: ['incompleteChain'] }),
   ],
   'a new leaf on one of two addresses': [OLD_LEAF, NEW_LEAF],
   'a failed check': [null],
@@ -66,7 +66,7 @@ for (const [replacement, leaves] of Object.entries({
 }
 
 test('renewing one of two leaves that expire together confirms nothing', () => {
-  const rsaLeaf = createLeaf({
+  const rsaLeaf = createFakeLeaf({
     notAfter: OLD_LEAF.notAfter + 1000,
     keyAlgorithm: 'RSA',
   });
@@ -78,9 +78,9 @@ test('renewing one of two leaves that expire together confirms nothing', () => {
 });
 
 test('a later leaf that has expired too confirms nothing', () => {
-  const monitor = createProMonitor(createLeaf({ daysLeft: -10 }));
+  const monitor = createProMonitor(createFakeLeaf({ daysLeft: -10 }));
 
-  monitor.runChecks(1, createLeaf({ daysLeft: -5 }));
+  monitor.runChecks(1, createFakeLeaf({ daysLeft: -5 }));
 
   assert.equal(monitor.getWatchState(), 'watching');
 });
@@ -96,9 +96,9 @@ test('a revoked successor of a revoked leaf confirms nothing', () => {
 
 test('a fault that the old leaf had too does not block the confirmation', () => {
   const findings = ['unknownRoot'];
-  const monitor = createProMonitor(createLeaf({ daysLeft: 25, findings }));
+  const monitor = createProMonitor(createFakeLeaf({ daysLeft: 25, findings }));
 
-  monitor.runChecks(1, createLeaf({ daysLeft: 90, findings }));
+  monitor.runChecks(1, createFakeLeaf({ daysLeft: 90, findings }));
 
   assert.equal(monitor.getWatchState(), 'confirmed');
 });
@@ -144,7 +144,7 @@ test('renewed is raised once while a CDN alternates the old and the new leaf', (
 });
 
 test('renewed replaces recovered after an expiry', () => {
-  const monitor = createProMonitor(createLeaf({ daysLeft: -2 }));
+  const monitor = createProMonitor(createFakeLeaf({ daysLeft: -2 }));
 
   monitor.runChecks(2, NEW_LEAF);
 

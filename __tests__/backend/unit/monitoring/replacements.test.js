@@ -3,16 +3,16 @@ import { test } from 'node:test';
 
 import { formatOutdatedAddresses } from '@certleaf/domain';
 
-import { createLeaf } from '../../support/probeResults.js';
+import { createFakeLeaf } from '../../support/probeResults.js';
 import { runCheckSequence } from './support/monitor.js';
 
-const EXPIRED = createLeaf({ daysLeft: -2 });
-const EARLIER = createLeaf({ daysLeft: 15 });
-const OLD = createLeaf({ daysLeft: 20 });
-const OTHER = createLeaf({ daysLeft: 50 });
-const NEW = createLeaf({ daysLeft: 90 });
-const RSA = createLeaf({ daysLeft: 70, keyAlgorithm: 'RSA' });
-const SELF_SIGNED = createLeaf({ daysLeft: 900, findings: ['selfSigned'] });
+const EXPIRED = createFakeLeaf({ daysLeft: -2 });
+const EARLIER = createFakeLeaf({ daysLeft: 15 });
+const OLD = createFakeLeaf({ daysLeft: 20 });
+const OTHER = createFakeLeaf({ daysLeft: 50 });
+const NEW = createFakeLeaf({ daysLeft: 90 });
+const RSA = createFakeLeaf({ daysLeft: 70, keyAlgorithm: 'RSA' });
+const SELF_SIGNED = createFakeLeaf({ daysLeft: 900, findings: ['selfSigned'] });
 
 for (const [change, leaves] of Object.entries({
   'one server goes back to the old leaf': [OLD, NEW],
@@ -53,7 +53,7 @@ test('a confirmed watch turns idle when its leaf is replaced by a valid one', ()
 
 for (const [expiry, leaf] of Object.entries({
   earlier: EARLIER,
-  'at the same time': createLeaf({ daysLeft: 20, serial: '02' }),
+  'at the same time': createFakeLeaf({ daysLeft: 20, serial: '02' }),
 })) {
   test(`a replacement that expires ${expiry} leaves the watch idle`, () => {
     const monitor = runCheckSequence([[OLD], [leaf]]);

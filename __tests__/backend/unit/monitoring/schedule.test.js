@@ -3,14 +3,14 @@ import { test } from 'node:test';
 
 import { DAY_MS, HOUR_MS, isCheckOverdue, MINUTE_MS } from '@certleaf/domain';
 
-import { createLeaf, START_MS } from '../../support/probeResults.js';
+import { createFakeLeaf, START_MS } from '../../support/probeResults.js';
 import { createMonitor } from './support/monitor.js';
 
-const HEALTHY_LEAF = createLeaf({ daysLeft: 200 });
+const HEALTHY_LEAF = createFakeLeaf({ daysLeft: 200 });
 
 for (const [situation, leaf, expectedGapHours, settings] of [
   ['a healthy certificate', HEALTHY_LEAF, 24],
-  ['14 days left', createLeaf({ daysLeft: 14 }), 6],
+  ['14 days left', createFakeLeaf({ daysLeft: 14 }), 6],
   ['a failing host', null, 6],
   ['an invalid certificate', { ...HEALTHY_LEAF, findings: ['selfSigned'] }, 6],
   ['checkIntervalHours 6', HEALTHY_LEAF, 6, { checkIntervalHours: 6 }],

@@ -7,14 +7,14 @@ import {
   isPrimarySnapshot,
 } from '@certleaf/domain';
 
-import { createLeaf } from '../../support/probeResults.js';
+import { createFakeLeaf } from '../../support/probeResults.js';
 import { runCheckSequence } from './support/monitor.js';
 
-const OLD = createLeaf({ daysLeft: 40 });
-const NEW = createLeaf({ daysLeft: 90 });
-const OTHER = createLeaf({ daysLeft: 60 });
-const RSA = createLeaf({ daysLeft: 70, keyAlgorithm: 'RSA' });
-const SELF_SIGNED = createLeaf({ daysLeft: 900, findings: ['selfSigned'] });
+const OLD = createFakeLeaf({ daysLeft: 40 });
+const NEW = createFakeLeaf({ daysLeft: 90 });
+const OTHER = createFakeLeaf({ daysLeft: 60 });
+const RSA = createFakeLeaf({ daysLeft: 70, keyAlgorithm: 'RSA' });
+const SELF_SIGNED = createFakeLeaf({ daysLeft: 900, findings: ['selfSigned'] });
 
 for (const [situation, checks] of Object.entries({
   'the other address was renewed': [
@@ -129,7 +129,7 @@ test('two chains of one leaf have a snapshot each, and the worse is primary', ()
 
 test('16 addresses with their own leaves write each snapshot once', () => {
   const leaves = Array.from({ length: 16 }, (_, index) =>
-    createLeaf({ daysLeft: 50 + index }),
+    createFakeLeaf({ daysLeft: 50 + index }),
   );
 
   assert.equal(runCheckSequence([leaves, leaves]).snapshots.length, 16);

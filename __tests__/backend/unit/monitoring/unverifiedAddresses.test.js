@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import {
-  createLeaf,
+  createFakeLeaf,
   NO_ROUTE,
   toIpv6Leaf,
 } from '../../support/probeResults.js';
 import { createMonitor, createProMonitor } from './support/monitor.js';
 
-const DUE_LEAF = createLeaf({ daysLeft: 25 });
-const VALID_LEAF = createLeaf({ daysLeft: 200 });
+const DUE_LEAF = createFakeLeaf({ daysLeft: 25 });
+const VALID_LEAF = createFakeLeaf({ daysLeft: 200 });
 const INCOMPLETE_LEAF = { ...VALID_LEAF, findings: ['incompleteChain'] };
 
 /** Ways in which the second address, which served toSecondLeaf(leaf), gives no answer. */
@@ -94,7 +94,7 @@ test('an address that stays down does not block the next renewal', () => {
   const monitor = createProMonitor(DUE_LEAF, DUE_LEAF);
   monitor.runDays(175, VALID_LEAF, null);
 
-  monitor.runChecks(1, createLeaf({ daysLeft: 400 }), null);
+  monitor.runChecks(1, createFakeLeaf({ daysLeft: 400 }), null);
 
   assert.equal(monitor.getWatchState(), 'confirmed');
 });

@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createLeaf } from '../../support/probeResults.js';
+import { createFakeLeaf } from '../../support/probeResults.js';
 import { createProMonitor } from './support/monitor.js';
 
-const OLD_LEAF = createLeaf({ daysLeft: 60 });
-const DUE_LEAF = createLeaf({ daysLeft: 25 });
-const NEW_LEAF = createLeaf({ daysLeft: 150 });
+const OLD_LEAF = createFakeLeaf({ daysLeft: 60 });
+const DUE_LEAF = createFakeLeaf({ daysLeft: 25 });
+const NEW_LEAF = createFakeLeaf({ daysLeft: 150 });
 const NEW_LEAF_WITHOUT_CHAIN = { ...NEW_LEAF, findings: ['incompleteChain'] };
 
 test('"I renewed" restarts a stalled watch', () => {
@@ -88,7 +88,10 @@ for (const [situation, dayCount, options] of [
 
 test('"I renewed" keeps a confirmation that followed a self-signed leaf', () => {
   const monitor = createProMonitor(DUE_LEAF);
-  monitor.runChecks(1, createLeaf({ daysLeft: 900, findings: ['selfSigned'] }));
+  monitor.runChecks(
+    1,
+    createFakeLeaf({ daysLeft: 900, findings: ['selfSigned'] }),
+  );
   monitor.runChecks(1, NEW_LEAF);
 
   monitor.markRenewed();
@@ -118,7 +121,7 @@ test('a cancelled watch raises no renewalStalled', () => {
 
 for (const [situation, leaf, expectedState] of [
   ['while its leaf is due', DUE_LEAF, 'idle'],
-  ['before its leaf is due', createLeaf({ daysLeft: 32 }), 'watching'],
+  ['before its leaf is due', createFakeLeaf({ daysLeft: 32 }), 'watching'],
 ]) {
   test(`a watch that is cancelled ${situation} is ${expectedState} two days later`, () => {
     const monitor = createProMonitor(leaf);

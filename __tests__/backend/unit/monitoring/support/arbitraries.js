@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@certleaf/domain';
 import fc from 'fast-check';
 
-import { createLeaf, START_MS } from '../../../support/probeResults.js';
+import { createFakeLeaf, START_MS } from '../../../support/probeResults.js';
 
 export const RUN_OPTIONS = { seed: 20270101, numRuns: 200 };
 
@@ -24,7 +24,7 @@ export const leafArbitrary = fc
     intermediateDaysLeft: fc.constantFrom(2000, 2000, 20),
   })
   .map(({ hoursLeft, lifetimeDays, ...options }) =>
-    createLeaf({
+    createFakeLeaf({
       ...options,
       notAfter: START_MS + (hoursLeft + 0.5) * HOUR_MS,
       lifetimeMs: lifetimeDays * DAY_MS,
