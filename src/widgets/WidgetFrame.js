@@ -1,6 +1,6 @@
 import { FlexWidget } from 'react-native-android-widget';
 
-import { CERTIFICATE_LIST_URL } from '../domain/widgets/widgetSummary.js';
+import { CERTIFICATE_LIST_URL } from '../domain/widgets/expiryRows.js';
 import { WidgetIcon } from './WidgetIcon.js';
 import { WidgetText } from './WidgetText.js';
 

@@ -2,10 +2,8 @@ import { DAY_MS, DEFAULT_SETTINGS } from '@certleaf/domain';
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import {
-  buildWidgetSummary,
-  CERTIFICATE_LIST_URL,
-} from '../../../src/domain/widgets/widgetSummary.js';
+import { CERTIFICATE_LIST_URL } from '../../../src/domain/widgets/expiryRows.js';
+import { buildWidgetSummary } from '../../../src/domain/widgets/widgetSummary.js';
 import { navigationRef } from '../../../src/navigation/navigationRef.js';
 import { createErrorHandler } from '../support/handlers.js';
 import { buildCertificate, NOW_MS } from '../support/records.js';

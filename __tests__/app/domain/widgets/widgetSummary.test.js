@@ -142,10 +142,13 @@ describe('the current entry', () => {
     expect(entry.expiries[0].hostCountText).toBe('2 of 3 left');
   });
 
-  test('names a custom port', () => {
-    const [entry] = buildEntries([buildCertificate({ port: 993 })]);
+  test.each([
+    [null, 'example.org:993'],
+    ['origin.example.net', 'example.org via origin.example.net:993'],
+  ])('a custom port ends the name with connectHost %s', (connectHost, name) => {
+    const certificate = buildCertificate({ port: 993, connectHost });
 
-    expect(getNames(entry)).toEqual(['example.org:993']);
+    expect(getNames(buildEntries([certificate])[0])).toEqual([name]);
   });
 });
 
