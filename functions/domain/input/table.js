@@ -58,6 +58,10 @@ function joinSubdomain(subdomain, domain) {
   return subdomain.endsWith(domain) ? subdomain : prefix + domain;
 }
 
+function isTagText(cell) {
+  return cell !== '' && !containsHost(cell) && !isWellKnownPort(cell);
+}
+
 /** Returns the candidates of text, or null if table does not govern it. */
 export function readTableRow(text, table) {
   const { delimiter, titles, hostIndexes, indexesByColumn } = table;
@@ -69,7 +73,7 @@ export function readTableRow(text, table) {
   }
   if (cells.slice(titles.length).some(Boolean)) {
     // Read on its own, a row with an unquoted tag list would lose its other cells.
-    return indexesByColumn.tag.length > 0
+    return indexesByColumn.tag.some(index => isTagText(cells[index]))
       ? [{ input: text, error: 'tooManyCells' }]
       : null;
   }

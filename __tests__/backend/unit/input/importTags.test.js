@@ -49,6 +49,15 @@ test('a tag list without quotes is an error, since it shifts the later cells', (
   assert.equal(entry.error, 'tooManyCells');
 });
 
+for (const [line, expectedPort] of [
+  ['mail.example.com, 993, Mail', 993],
+  ['a.example.com, b.example.com, c.example.com', 443],
+]) {
+  test(`"${line}" is read on its own below a Tag column`, () => {
+    assert.equal(parseRow('Domain,Tag', line).port, expectedPort);
+  });
+}
+
 test('a long client name is shortened before the end that distinguishes it', () => {
   const { tags } = parseRow(
     'Host,Client',
